@@ -41,3 +41,17 @@ export interface Timetable {
   /** Serves `from`, drives to `to` and waits for it to open. */
   advance(state: Float64Array, from: number, to: number): void;
 }
+
+export interface Solution {
+  /** The visits, 1 to n, in driving order. */
+  order: number[];
+  cost: number;
+  lateStops: number;
+}
+
+/** What a high stop costs in the last place, and a low stop in the first: 15 minutes. */
+export const PRIORITY_COST = 900;
+
+export function countVisits(problem: Problem): number {
+  return problem.service.length - 2;
+}

@@ -1,0 +1,131 @@
+import { InvalidProblemError } from './errors';
+import { countVisits, type Opening, type Problem } from './problem';
+
+export const MAX_VISITS = 200;
+
+/** Checks all but the drive times, which `validateDriveRow` takes a row at a time. */
+export function validateProblem(problem: Problem): void {
+  validateSizes(problem);
+  for (const weight of [problem.lateWeight, problem.waitWeight]) {
+    if (!Number.isFinite(weight) || weight < 0) {
+      throw new InvalidProblemError(
+        'bad_value',
+        `A weight must be 0 or more, not ${weight}`
+      );
+    }
+  }
+  problem.service.forEach((service, node) => {
+    validateTime(service, `The service time of node ${node}`);
+    validateOpenings(
+      problem.openings?.[node] ?? [
+        { open: problem.open[node], close: problem.close[node] ?? Infinity },
+      ],
+      node
+    );
+    for (const rank of [
+      problem.priority[node],
+      problem.placement?.[node] ?? 0,
+    ]) {
+      if (rank !== 0 && rank !== 1 && rank !== -1) {
+        throw new InvalidProblemError(
+          'bad_value',
+          `The priority and placement of node ${node} must be -1, 0 or 1, not ${rank}`
+        );
+      }
+    }
+  });
+}
+
+export function validateDriveRow(problem: Problem, from: number): void {
+  const row = problem.drive[from];
+  for (let to = row.length - 1; to > 0; to--) {
+    const time = row[to];
+    if (
+      !(typeof time === 'number' && time >= 0 && time < Infinity) &&
+      to !== from
+    ) {
+      validateTime(time, `The drive from node ${from} to node ${to}`);
+    }
+  }
+}
+
+export function holdsEveryVisitOnce(
+  problem: Problem,
+  order: readonly number[]
+): boolean {
+  return (
+    order.length === countVisits(problem) && holdsDistinctVisits(problem, order)
+  );
+}
+
+export function holdsDistinctVisits(
+  problem: Problem,
+  order: readonly number[]
+): boolean {
+  const visits = countVisits(problem);
+  return (
+    new Set(order).size === order.length &&
+    order.every((node) => Number.isInteger(node) && node >= 1 && node <= visits)
+  );
+}
+
+function validateSizes(problem: Problem): void {
+  const nodes = problem.service.length;
+  if (nodes < 2) {
+    throw new InvalidProblemError(
+      'wrong_size',
+      'A problem needs a start and an end'
+    );
+  }
+  if (nodes - 2 > MAX_VISITS) {
+    throw new InvalidProblemError(
+      'too_many_stops',
+      `A problem holds at most ${MAX_VISITS} stops, not ${nodes - 2}`
+    );
+  }
+  const { drive, open, close, priority, placement, door, openings } = problem;
+  const lists = { drive, open, close, priority, placement, door, openings };
+  for (const [name, list] of Object.entries(lists)) {
+    if (list && list.length !== nodes) {
+      throw new InvalidProblemError(
+        'wrong_size',
+        `${name} has ${list.length} entries for ${nodes} nodes`
+      );
+    }
+  }
+  const short = drive.findIndex((row) => row?.length !== nodes);
+  if (short >= 0) {
+    throw new InvalidProblemError(
+      'wrong_size',
+      `Row ${short} of drive must have ${nodes} entries`
+    );
+  }
+}
+
+function validateTime(time: number, subject: string): void {
+  if (!Number.isFinite(time)) {
+    throw new InvalidProblemError('missing_time', `${subject} is missing`);
+  }
+  if (time < 0) {
+    throw new InvalidProblemError('negative_time', `${subject} is negative`);
+  }
+}
+
+/** A window may lie before departure, so its ends may be negative. */
+function validateOpenings(openings: readonly Opening[], node: number): void {
+  const sound =
+    openings.length > 0 &&
+    openings.every(
+      ({ open, close }, index) =>
+        Number.isFinite(open) &&
+        (close >= open || open <= 0) &&
+        !Number.isNaN(close) &&
+        (index === 0 || open >= openings[index - 1].open)
+    );
+  if (!sound) {
+    throw new InvalidProblemError(
+      'bad_window',
+      `The window of node ${node} must open before it closes, and its openings be in time order`
+    );
+  }
+}
