@@ -1,1 +1,75 @@
+export {
+  addStops,
+  createPlan,
+  type EditContext,
+  editRoute,
+  editStop,
+  moveStop,
+  noteVehicleChange,
+  type Place,
+  removeStop,
+  returnToDraft,
+  type RouteFields,
+  setEnd,
+  setStart,
+  setStopLocation,
+} from './editing';
+export {
+  formatDay,
+  formatDistance,
+  formatDuration,
+  formatEta,
+  formatNumber,
+  formatWindow,
+} from './format';
+export {
+  formatCoordinates,
+  greatCircleKm,
+  parseCoordinates,
+  pointOf,
+} from './geography';
+export {
+  exceedsRouteLimit,
+  MAX_LENGTH,
+  MAX_ROUTE_KM,
+  MAX_SERVICE_MIN,
+  MAX_TAGS,
+  MAX_VISITS,
+} from './limits';
 export type * from './model';
+export { optimizeBlocker, type OptimizeBlocker } from './readiness';
+export {
+  defaultStopDetails,
+  destinationOf,
+  detailsOf,
+  findStop,
+  locatedAt,
+  mapStops,
+  type NewStop,
+  patched,
+  stopName,
+  stopsOf,
+} from './stops';
+export { fromUserUnits, type Quantity, toUserUnits, unitLabel } from './units';
+export {
+  type FieldErrors,
+  validateRoute,
+  validateStop,
+  validateVehicle,
+  type VehicleField,
+} from './validation';
+export { BUILT_IN_VEHICLES, DEFAULT_WORKDAY, limitsOf } from './vehicles';
+export {
+  clockFromMinutes,
+  clockOf,
+  dateOf,
+  daysBetween,
+  instantAt,
+  isClockTime,
+  isIsoDate,
+  localInstant,
+  minutesFromClock,
+  shiftDate,
+  type Zone,
+  zoneAt,
+} from './zones';

@@ -13,6 +13,22 @@ export interface Point {
 export type RouteStatus = 'draft' | 'optimized' | 'active' | 'completed';
 export type RouteGoal = 'finish-sooner' | 'drive-less';
 
+export type Traffic = 'live' | 'typical' | 'none';
+export type WeatherKind = 'rain' | 'fog' | 'snow';
+
+/** What a timed route says about itself. */
+export interface RouteReport {
+  traffic: Traffic;
+  /** Null when the weather slows nothing. A factor of 1.25 adds 25% to the drive. */
+  weather: { kind: WeatherKind | null; factor: number } | null;
+  /** The drive in the order entered, or null where that is not known from real roads. */
+  entered: { km: number; driveMin: number } | null;
+  /** Late stops that would be late even if they went first. */
+  outOfReachIds: string[];
+  /** A later departure that removes waiting at the first stop and makes nothing late. */
+  laterDepartTime: ClockTime | null;
+}
+
 export interface Route {
   id: string;
   name: string;
@@ -33,6 +49,8 @@ export interface Route {
   finishAt: IsoInstant | null;
   /** The drive to the end address or back to the start. */
   finalLeg: Leg | null;
+  report: RouteReport | null;
+  /** Outlives a return to draft, so that the next Optimize starts from the order found. */
   optimizedAt: IsoInstant | null;
   startedAt: IsoInstant | null;
   completedAt: IsoInstant | null;
@@ -45,7 +63,8 @@ export type StopKind = 'start' | 'end' | 'visit';
 export type GeocodeStatus = 'pending' | 'ok' | 'ambiguous' | 'failed';
 export type Priority = 'low' | 'normal' | 'high';
 export type Placement = 'first' | 'any' | 'last';
-export type StopStatus = 'pending' | 'arrived' | 'delivered' | 'failed' | 'skipped';
+export type StopStatus =
+  'pending' | 'arrived' | 'delivered' | 'failed' | 'skipped';
 export type RoadProblem = 'off_map' | 'far_from_road' | 'cut_off' | 'toll_only';
 
 export interface Suggestion extends Point {
@@ -98,6 +117,7 @@ export interface Leg {
   rests: Rest[];
 }
 
+/** In a draft, `sequence`, `leg`, `eta` and the lateness are those of the last Optimize. */
 export interface Stop extends StopDetails, StopLocation {
   id: string;
   routeId: string;
@@ -167,7 +187,8 @@ export interface Proof {
   lon: number | null;
 }
 
-export type ImportSource = 'image' | 'voice' | 'csv' | 'xlsx' | 'contacts' | 'paste';
+export type ImportSource =
+  'image' | 'voice' | 'csv' | 'xlsx' | 'contacts' | 'paste';
 
 export interface ImportBatch {
   id: string;

@@ -1,0 +1,53 @@
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+import type { IsoDate, IsoInstant, TimeWindow, Units } from './model';
+import { toUserUnits, unitLabel } from './units';
+import { clockOf, dateOf } from './zones';
+
+export function formatNumber(value: number, decimals = 0): string {
+  const [whole, fraction] = value.toFixed(decimals).split('.');
+  const grouped = whole.replace(/\B(?=(\d{3})+$)/g, ',');
+  return fraction ? `${grouped}.${fraction}` : grouped;
+}
+
+/** `12.4 km`, `1,250 mi` */
+export function formatDistance(km: number, units: Units): string {
+  const value = toUserUnits(km, 'distance', units);
+  const decimals = Math.abs(value) < 99.95 ? 1 : 0;
+  return `${formatNumber(value, decimals)} ${unitLabel('distance', units)}`;
+}
+
+/** `45 min`, `2 h`, `2 h 5 min` */
+export function formatDuration(minutes: number): string {
+  const whole = Math.round(minutes);
+  if (whole < 60) return `${whole} min`;
+  const hours = `${formatNumber(Math.floor(whole / 60))} h`;
+  return whole % 60 === 0 ? hours : `${hours} ${whole % 60} min`;
+}
+
+/** `Tue 2 Mar` */
+export function formatDay(date: IsoDate): string {
+  return format(parseISO(date), 'EEE d MMM');
+}
+
+/** `14:05` on the route's date, and `Wed 3 Mar 00:30` on another. */
+export function formatEta(eta: IsoInstant, routeDate: IsoDate): string {
+  const day = dateOf(eta);
+  return day === routeDate ? clockOf(eta) : `${formatDay(day)} ${clockOf(eta)}`;
+}
+
+/** `09:00–12:00`, `from 09:00 daily`, `Wed 3 Mar 22:00–02:00 next day`, or null with no window. */
+export function formatWindow(window: TimeWindow): string | null {
+  const { windowStart: start, windowEnd: end } = window;
+  if (!start && !end) return null;
+  const span =
+    start && end ? `${start}–${end}` : start ? `from ${start}` : `by ${end}`;
+  return [
+    window.windowDate && formatDay(window.windowDate),
+    span,
+    end && window.windowEndsNextDay && 'next day',
+    window.windowDaily && 'daily',
+  ]
+    .filter(Boolean)
+    .join(' ');
+}

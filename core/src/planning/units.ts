@@ -1,0 +1,38 @@
+import type { Units } from './model';
+
+export type Quantity = 'distance' | 'speed' | 'height' | 'weight';
+
+interface Scale {
+  metric: string;
+  imperial: string;
+  /** The size of the imperial unit in metric ones. */
+  size: number;
+}
+
+const SCALES: Record<Quantity, Scale> = {
+  distance: { metric: 'km', imperial: 'mi', size: 1.609344 },
+  speed: { metric: 'km/h', imperial: 'mph', size: 1.609344 },
+  height: { metric: 'm', imperial: 'ft', size: 0.3048 },
+  weight: { metric: 't', imperial: 'lb', size: 0.00045359237 },
+};
+
+export function unitLabel(quantity: Quantity, units: Units): string {
+  return SCALES[quantity][units === 'km' ? 'metric' : 'imperial'];
+}
+
+/** From the stored metric value to the user's units, unrounded. */
+export function toUserUnits(
+  value: number,
+  quantity: Quantity,
+  units: Units
+): number {
+  return units === 'km' ? value : value / SCALES[quantity].size;
+}
+
+export function fromUserUnits(
+  value: number,
+  quantity: Quantity,
+  units: Units
+): number {
+  return units === 'km' ? value : value * SCALES[quantity].size;
+}

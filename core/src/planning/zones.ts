@@ -1,0 +1,80 @@
+import lookUpZone from '@photostructure/tz-lookup';
+import moment from 'moment-timezone';
+import { pointOf } from './geography';
+import type { ClockTime, IsoDate, IsoInstant, StopLocation } from './model';
+
+// Instants are milliseconds since 1970 here. Nothing reads the device's zone or uses Intl.
+
+/** An IANA name, such as `Europe/Berlin`. */
+export type Zone = string;
+
+const MINUTE_MS = 60_000;
+const DAY_MS = 86_400_000;
+
+/** UTC for a place that is not located yet. */
+export function zoneAt(place: Pick<StopLocation, 'lat' | 'lon'>): Zone {
+  const point = pointOf(place);
+  return point ? lookUpZone(point.lat, point.lon) : 'UTC';
+}
+
+/** Minutes behind UTC. */
+function lagMin(ms: number, zone: Zone): number {
+  const rules = moment.tz.zone(zone);
+  if (!rules) throw new Error(`Unknown time zone ${zone}`);
+  return rules.utcOffset(ms);
+}
+
+/** A time that the clocks skip falls after the change, and one that they repeat is the first. */
+export function instantAt(date: IsoDate, time: ClockTime, zone: Zone): number {
+  const wall = Date.parse(`${date}T${time}:00Z`);
+  const lagBefore = lagMin(wall - DAY_MS, zone);
+  const byOldClock = wall + lagBefore * MINUTE_MS;
+  const lagAfter = lagMin(byOldClock, zone);
+  const byNewClock = wall + lagAfter * MINUTE_MS;
+  return lagMin(byNewClock, zone) === lagAfter ? byNewClock : byOldClock;
+}
+
+/** `2027-03-02T14:00:00-05:00`: the text holds the local day and time. */
+export function localInstant(ms: number, zone: Zone): IsoInstant {
+  const lag = lagMin(ms, zone);
+  const wall = new Date(ms - lag * MINUTE_MS).toISOString().slice(0, 19);
+  return `${wall}${lag > 0 ? '-' : '+'}${clockFromMinutes(Math.abs(lag))}`;
+}
+
+/** The day in an instant's own offset. */
+export function dateOf(instant: IsoInstant): IsoDate {
+  return instant.slice(0, 10);
+}
+
+/** The time in an instant's own offset. */
+export function clockOf(instant: IsoInstant): ClockTime {
+  return instant.slice(11, 16);
+}
+
+export function shiftDate(date: IsoDate, days: number): IsoDate {
+  return dateOf(new Date(Date.parse(date) + days * DAY_MS).toISOString());
+}
+
+export function daysBetween(from: IsoDate, to: IsoDate): number {
+  return (Date.parse(to) - Date.parse(from)) / DAY_MS;
+}
+
+export function clockFromMinutes(minutes: number): ClockTime {
+  return clockOf(new Date(minutes * MINUTE_MS).toISOString());
+}
+
+export function minutesFromClock(time: ClockTime): number {
+  return Number(time.slice(0, 2)) * 60 + Number(time.slice(3, 5));
+}
+
+export function isClockTime(text: string): boolean {
+  return /^([01]\d|2[0-3]):[0-5]\d$/.test(text);
+}
+
+export function isIsoDate(text: string): boolean {
+  return (
+    /^2\d{3}-\d\d-\d\d$/.test(text) &&
+    !Number.isNaN(Date.parse(text)) &&
+    shiftDate(text, 0) === text
+  );
+}
