@@ -1,0 +1,2 @@
+export { readCommand } from './readCommand';
+export { readOrders } from './readOrders';

@@ -1,0 +1,27 @@
+import { readFile, stat } from 'node:fs/promises';
+import {
+  checkFileSize,
+  ImportError,
+  importFile,
+  type Reading,
+} from '@route-optimizer/core/importing';
+
+const CAUSES: Record<string, string> = {
+  ENOENT: 'there is no such file',
+  EISDIR: 'it is a folder',
+  EACCES: 'permission was denied',
+};
+
+/** Throws an `ImportError` whose message names the cause. */
+export async function readOrders(path: string): Promise<Reading> {
+  let bytes: Uint8Array;
+  try {
+    checkFileSize((await stat(path)).size);
+    bytes = await readFile(path);
+  } catch (error) {
+    const { code, message } = error as NodeJS.ErrnoException;
+    if (!code) throw error;
+    throw new ImportError(`Cannot read ${path}: ${CAUSES[code] ?? message}.`);
+  }
+  return importFile(bytes);
+}

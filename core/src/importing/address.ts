@@ -1,0 +1,191 @@
+import type { Header } from './headers';
+import type { AddressPart, Meaning } from './knownHeaders';
+import { cellText, folded } from './sheet';
+
+const LOCALITY: AddressPart[] = [
+  'district',
+  'city',
+  'state',
+  'postcode',
+  'country',
+];
+export const ADDRESS_PARTS: AddressPart[] = [
+  'fullAddress',
+  'line1',
+  'houseNumber',
+  'line2',
+  'line3',
+  ...LOCALITY,
+];
+
+const STREET_WORD =
+  /\b(?:st|street|rd|road|ave?|avenue|blvd|boulevard|dr|drive|ln|lane|way|ct|court|pl|place|sq|square|ter|terrace|cir|circle|pkwy|parkway|hwy|highway|pike|trail|loop|close|crescent|row|mews|walk|rise|parade|quay|grove|gardens|alley|plaza|rue|rua|via|calle|avenida)\b/;
+const STREET_ENDING =
+  /(?:strasse|str\.?|weg|platz|gasse|allee|ring|damm|ufer|steig|markt|straat|laan)\.? ?\d/;
+const POSTCODE =
+  /\b[A-Z]{2},? \d{5}\b|\b[A-Z]{1,2}\d[A-Z\d]? ?\d[A-Z]{2}\b|\b[A-Z]\d[A-Z] ?\d[A-Z]\d\b|(?:^|, )(?:[A-Z]{1,2}-)?\d{4,5}(?:-\d{3}| ?[A-Z]{2})? [A-ZÀ-Þ][^\d\s]+[^\d]*$/;
+
+export function hasPostcode(text: string): boolean {
+  return POSTCODE.test(text);
+}
+
+/** A street with its house number. */
+export function hasStreet(text: string): boolean {
+  const plain = folded(text);
+  return (
+    (/\d/.test(plain) && STREET_WORD.test(plain)) || STREET_ENDING.test(plain)
+  );
+}
+
+export function looksLikeAddress(text: string): boolean {
+  return (
+    !text.includes('@') &&
+    (hasStreet(text) ||
+      hasPostcode(text) ||
+      /^\d+[a-z]? [^\d,]{4,}, \D{3}/i.test(text))
+  );
+}
+
+export function isAddressPart(meaning: Meaning | null): meaning is AddressPart {
+  return ADDRESS_PARTS.includes(meaning as AddressPart);
+}
+
+/** Columns with the same key make up one address. Shops mix `Street 1` with `Ship City`. */
+export function addressKey({ party, nth }: Header): string {
+  return `${party === 'unnamed' ? 'recipient' : party}${nth}`;
+}
+
+export interface AddressColumn {
+  column: number;
+  /** Null for a column that the user chose and whose header says nothing. */
+  part: AddressPart | null;
+}
+
+export interface AddressText {
+  address: string;
+  /** False when only a town or a postcode is given. */
+  hasLine: boolean;
+}
+
+export function addressLine(cell: string | undefined): string {
+  return cellText(cell)
+    .replace(/(?:\s*(?:,|\n|<br ?\/?>))+\s*/gi, (gap) =>
+      gap === ',' ? gap : ', '
+    )
+    .replace(/\s+/g, ' ')
+    .replace(/^, ?|, ?$/g, '');
+}
+
+const POSTCODE_AFTER_CITY =
+  /^(?:us|usa|united states.*|ca|canada|gb|uk|united kingdom|au|australia|nz|new zealand|ie|ireland)$/i;
+const UNITED_STATES = /^(?:us|usa|united states.*)$/i;
+const STATES_WITH_ZERO_ZIPS = /^(?:ct|ma|me|nh|nj|ri|vt|pr|vi)$/i;
+
+/** Writes one address from its columns as its country does. A state or a country alone is no address. */
+export function joinAddress(
+  row: string[],
+  columns: AddressColumn[]
+): AddressText {
+  const lines: string[] = [];
+  const parts: Partial<Record<AddressPart, string>> = {};
+  for (const { column, part } of columns) {
+    const text = addressLine(row[column]);
+    if (!text || /^[^\s@]+@\S+$/.test(text)) continue;
+    if (part && (part === 'houseNumber' || LOCALITY.includes(part)))
+      parts[part] = text;
+    else if (!lines.some((line) => `, ${line},`.includes(`, ${text},`)))
+      lines.push(text);
+  }
+  if (lines.length === 0 && !parts.city && !parts.postcode)
+    return { address: '', hasLine: false };
+
+  const country = parts.country ?? '';
+  const isAmerican =
+    UNITED_STATES.test(country) ||
+    (!country && STATES_WITH_ZERO_ZIPS.test(parts.state ?? ''));
+  parts.postcode = parts.postcode?.replace(/\.0+$/, '');
+  // A spreadsheet drops the zero of 02113, and no ZIP code has fewer than five digits.
+  if (isAmerican && /^\d{3,4}$/.test(parts.postcode ?? ''))
+    parts.postcode = parts.postcode?.padStart(5, '0');
+
+  const continental = country
+    ? !POSTCODE_AFTER_CITY.test(country)
+    : !parts.state &&
+      /^(?:[A-Z]{1,2}-)?\d{4}/.test(parts.postcode ?? '') &&
+      !STREET_WORD.test(folded(lines[0] ?? ''));
+  if (parts.houseNumber && lines.length > 0)
+    lines[0] = withHouseNumber(lines[0], parts.houseNumber, continental);
+
+  const street = lines.join(', ');
+  const { district, city, state, postcode } = withoutRepeats(street, parts);
+  const locality = continental
+    ? [spaced(postcode, city), state]
+    : [city, spaced(state, postcode)];
+  const address = [
+    street,
+    district,
+    ...locality,
+    withoutRepeats(street, parts).country,
+  ]
+    .filter(Boolean)
+    .join(', ');
+  return { address, hasLine: lines.length > 0 };
+}
+
+function spaced(first: string | undefined, second: string | undefined): string {
+  return first && second ? `${first} ${second}` : (first ?? second ?? '');
+}
+
+function withHouseNumber(
+  street: string,
+  houseNumber: string,
+  continental: boolean
+): string {
+  const number = houseNumber.replace(/\.0+$/, '');
+  if (street.startsWith(`${number} `) || street.endsWith(` ${number}`))
+    return street;
+  return continental || STREET_ENDING.test(folded(`${street} 1`))
+    ? `${street} ${number}`
+    : `${number} ${street}`;
+}
+
+/** Drops the parts that a full address already ends with, but not York after `12 York Road`. */
+function withoutRepeats(
+  street: string,
+  parts: Partial<Record<AddressPart, string>>
+): Partial<Record<AddressPart, string>> {
+  if (
+    !street.includes(',') &&
+    !(parts.postcode && street.includes(` ${parts.postcode}`))
+  )
+    return parts;
+  const missing = { ...parts };
+  let head = street.toLowerCase();
+  for (;;) {
+    const part = LOCALITY.find(
+      (name) =>
+        missing[name] && head.endsWith(` ${missing[name].toLowerCase()}`)
+    );
+    if (!part) break;
+    head = head
+      .slice(0, -(missing[part] as string).length)
+      .replace(/[ ,]+$/, '');
+    missing[part] = undefined;
+  }
+  for (const segment of head.split(', ').slice(1)) {
+    for (const name of LOCALITY) {
+      const text = missing[name]?.toLowerCase();
+      const isCode = name === 'postcode' || name === 'state';
+      if (
+        text === segment ||
+        (text &&
+          isCode &&
+          hasPostcode(segment.toUpperCase()) &&
+          ` ${segment} `.includes(` ${text} `))
+      ) {
+        missing[name] = undefined;
+      }
+    }
+  }
+  return missing;
+}

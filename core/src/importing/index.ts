@@ -1,0 +1,20 @@
+export { findAmbiguities, type Ambiguities } from './ambiguities';
+export {
+  toNewStop,
+  type Candidate,
+  type Reading,
+  type Warning,
+} from './candidate';
+export { ImportError } from './importError';
+export { checkFileSize, importFile, openFile } from './importFile';
+export {
+  likeliestSheet,
+  suggestLayout,
+  summarizeColumns,
+  type ColumnSummary,
+  type Field,
+  type Layout,
+} from './layout';
+export type { Progress } from './progress';
+export { readSheet } from './readSheet';
+export type { Sheet } from './sheet';

@@ -1,0 +1,120 @@
+export type AddressPart =
+  | 'line1'
+  | 'houseNumber'
+  | 'line2'
+  | 'line3'
+  | 'district'
+  | 'city'
+  | 'state'
+  | 'postcode'
+  | 'country'
+  | 'fullAddress';
+
+export type Meaning =
+  | AddressPart
+  | 'name'
+  | 'firstName'
+  | 'lastName'
+  | 'company'
+  | 'externalId'
+  | 'windowStart'
+  | 'windowEnd'
+  | 'window'
+  | 'service'
+  | 'priority'
+  | 'tags'
+  | 'note'
+  | 'lat'
+  | 'lon'
+  | 'coordinates'
+  | 'depot'
+  | 'orderStatus'
+  | 'cancelled'
+  | 'item'
+  | 'irrelevant';
+
+/**
+ * Headers without case, accents, spaces or the words for whose address it is.
+ * Within a meaning, the earlier header wins.
+ */
+export const KNOWN_HEADERS: Record<Meaning, string> = {
+  line1: `address1 addressline1 street1 streetaddress1 streetline1 addr1 line1 address12 address1and2
+    streetaddress street streetname streetandnumber addressstreet addressstreet1 addressline road
+    strasse str strassehausnummer strasseundhausnummer strassehausnr strassenr strasseundnr strasse1
+    adresse1 adresszeile1 anschrift1 rue straat calle via rua`,
+  fullAddress: `fulladdress completeaddress formattedaddress formatted address addresses addr stopaddress
+    postaladdress mailingaddress siteaddress jobaddress serviceaddress locationaddress propertyaddress
+    adresse adressen anschrift adres direccion indirizzo endereco morada`,
+  houseNumber: `housenumber houseno housenr streetnumber streetno buildingnumber hausnummer hausnr hnr huisnummer`,
+  line2: `address2 addressline2 street2 streetaddress2 streetline2 addr2 line2 addressstreet2 apartment apt
+    aptsuite aptunit apartmentsuite suite flat unitnumber unit extendedaddress adresszusatz zusatz
+    adresse2 adresszeile2 strasse2 anschrift2`,
+  line3: `address3 addressline3 street3 addr3 line3 adresse3 adresszeile3`,
+  district: `district neighborhood neighbourhood ortsteil stadtteil`,
+  city: `city town towncity citytown posttown suburb citysuburb locality municipality citystatezip citystate
+    ort stadt wohnort plzort postleitzahlort ville plaats woonplaats ciudad citta cidade`,
+  state: `state province stateprovince provincestate stateorprovince statecode provincecode stateregion statecounty
+    stateprovinceregion provincename statename region county bundesland kanton`,
+  postcode: `zip zipcode postcode postalcode postal zippostalcode zippostcode postalzipcode postcodezip
+    zippostal plz postleitzahl codepostal codigopostal cap cep eircode`,
+  country: `country countrycode countryregion countryname land landercode laendercode landiso pays pais`,
+  name: `label name fullname stopname locationname placename sitename customername customer clientname client
+    contactname contactperson contact displayname alias addressalias title kunde kundenname bezeichnung
+    ansprechpartner nom naam nombre`,
+  firstName: `firstname givenname forename customerfirstname vorname prenom`,
+  lastName: `lastname surname familyname customerlastname nachname familienname`,
+  company: `company companyname businessname business organization organisation organizationname
+    organization1name firma firmenname unternehmen`,
+  externalId: `externalid ordernumber orderno ordernr ordernum order incrementid orderincrementid orderreference
+    orderref orderid amazonorderid bestellnummer bestellnr bestellung auftragsnummer auftragsnr auftrag
+    auftragsid stopid jobid jobnumber jobno taskid visitid id ref reference referencenumber referenceno
+    refno referenz referenznummer salesrecordnumber invoicenumber invoiceno trackingnumber trackingid
+    consignmentnumber sendungsnummer lieferschein lieferscheinnummer belegnummer customerid customernumber
+    kundennummer kundennr`,
+  windowStart: `windowstart timewindowstart timewindowfrom windowfrom twfrom twstart timewindow1start
+    timewindowstart1 earliesttime earliest earliestarrival earliestarrivaltime completeafter notbefore
+    readytime readyfrom arriveafter starttime timestart timefrom fromtime opens open opentime openingtime
+    after from start slotstart zeitfenstervon zeitfensterstart zeitfensterbeginn zeitvon uhrzeitvon
+    fruhestens fruehestens von ab beginn`,
+  windowEnd: `windowend timewindowend timewindowto windowto twto twend timewindow1end timewindowend1 latesttime
+    latest latestarrival latestarrivaltime completebefore notafter duetime dueby arriveby arrivebefore
+    deadline endtime timeend timeto totime closes close closetime closingtime before until by to end slotend
+    zeitfensterbis zeitfensterende zeitbis uhrzeitbis spatestens spaetestens bis ende`,
+  window: `timewindow timewindows window timeslot slot timeframe timerange openinghours hours time zeitfenster
+    zeitraum offnungszeiten oeffnungszeiten uhrzeit zeit`,
+  service: `servicetime serviceduration timeatstop stopduration stoptime duration visitduration jobduration
+    dwelltime unloadtime unloadingtime timeonsite onsitetime service dauer servicezeit standzeit
+    aufenthalt aufenthaltsdauer entladezeit`,
+  priority: `priority prio prioritylevel urgency importance urgent prioritat prioritaet dringlichkeit`,
+  tags: `tags tag ordertags labels types categories category skills groupmembership schlagworte schlagworter
+    stichworte kategorie kategorien`,
+  note: `instructions instruction specialinstructions drivernotes driverinstructions notesfordriver customernote
+    customernotes notefromcustomer notesfromcustomer notefrom notesfrom messagefrom checkoutnote notes note
+    ordernotes ordernote taskdetails tasknotes comments comment customercomment remarks remark message
+    hinweis hinweise bemerkung bemerkungen anmerkung anmerkungen notiz notizen kommentar kundenkommentar`,
+  lat: `latitude lat gpslat gpslatitude breitengrad breite`,
+  lon: `longitude lon lng long gpslon gpslng gpslongitude langengrad laengengrad`,
+  coordinates: `coordinates coords latlon latlng latlong latitudelongitude gps geolocation koordinaten`,
+  depot: `isdepot depot stoptype type typ`,
+  orderStatus: `orderstatus status fulfillmentstatus fulfilmentstatus bestellstatus auftragsstatus`,
+  cancelled: `cancelledat canceledat cancelled canceled iscancelled storniert storniertam`,
+  item: `lineitemname lineitemsku sku item itemname itemtitle itemnumber product productname artikel
+    artikelnummer artikelname`,
+  // Near enough to a known header to mislead the fuzzy match.
+  irrelevant: `email emailaddress mailaddress emailadresse ipaddress macaddress webaddress addresstype addressid
+    date datum orderdate startdate enddate duedate phone stats count counter amount total notice
+    orderitemid ordertype orderitem ordertotal contract discount`,
+};
+
+/** Words that say whose address or name a column holds. */
+export const PARTY_WORDS = {
+  recipient: `shipping ship shipto shipment delivery deliver deliverto recipient destination dest dst dropoff
+    consignee receiver post postto liefer lieferung lieferadresse lieferanschrift versand versandadresse
+    empfanger empfaenger`,
+  payer: `billing bill billto buyer payment payer invoice sold rechnung rechnungs rechnungsadresse
+    rechnungsanschrift kaufer kaeufer`,
+  sender: `sender shipper shipfrom seller origin pickup return warehouse store vendor absender`,
+  home: `home privat`,
+  work: `business work geschaftlich`,
+  other: `other weitere weiteres`,
+};

@@ -1,0 +1,59 @@
+/** A table as text. Time and date cells are written as `09:30` and `2027-03-10 09:30`. */
+export interface Sheet {
+  name: string;
+  /** Index 0 is the spreadsheet's row 1. Rows may differ in length. */
+  rows: string[][];
+}
+
+const SPREADSHEET_ERROR =
+  /^#(?:N\/A|NV|REF!|BEZUG!|VALUE!|WERT!|NAME\?|DIV\/0!|NUM!|NULL!|ERROR!|SPILL!)$/i;
+const NO_VALUE = /^(?:n\/a|null|nan|undefined|\\N|[-–—_=*?]+)$/i;
+const INVISIBLE = /[\0-\b\v\f\u000e-\u001f\u00ad\u200b\u2060\ufeff]/g;
+const FULL_WIDTH = /[\uff01-\uff5e]/g;
+const FULL_WIDTH_OFFSET = 0xfee0;
+/** Exports write `'01060` or `="01060"` so that a spreadsheet keeps the zero. */
+const KEPT_AS_TEXT = /^'(?=[\d+=@-])(?!.*')(.*)$|^="(.*)"$/;
+const PLAIN = /^[A-Za-z\d][ -~]*$/;
+
+/** A cell's text with its line breaks, or '' where it only stands for "nothing". */
+export function cellText(cell: string | undefined): string {
+  if (!cell) return '';
+  const text = PLAIN.test(cell) ? cell.trim() : withoutExportMarks(cell);
+  return NO_VALUE.test(text) ? '' : text;
+}
+
+function withoutExportMarks(cell: string): string {
+  const text = cell
+    .replace(INVISIBLE, '')
+    .replace(/\r\n?/g, '\n')
+    .replace(FULL_WIDTH, (wide) =>
+      String.fromCharCode(wide.charCodeAt(0) - FULL_WIDTH_OFFSET)
+    )
+    .normalize('NFC')
+    .trim()
+    .replace(KEPT_AS_TEXT, '$1$2');
+  return SPREADSHEET_ERROR.test(text) ? '' : text;
+}
+
+/** A cell's text on one line, with single spaces. */
+export function cellLine(cell: string | undefined): string {
+  return cell ? cellText(cell).replace(/\s+/g, ' ') : '';
+}
+
+export function filledCells(row: string[]): string[] {
+  return row.map(cellLine).filter(Boolean);
+}
+
+export function widthOf(rows: string[][]): number {
+  return rows.reduce((width, row) => Math.max(width, row.length), 0);
+}
+
+/** Lower case without accents, so that `Straße`, `STRASSE` and `strasse` compare equal. */
+export function folded(text: string): string {
+  const lower = text.toLowerCase();
+  if (/^[ -~]*$/.test(lower)) return lower;
+  return lower
+    .replace(/ß/g, 'ss')
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '');
+}
