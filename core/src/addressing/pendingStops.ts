@@ -1,0 +1,62 @@
+import {
+  type EditContext,
+  type Plan,
+  type Point,
+  pointOf,
+  setStopLocation,
+  type Stop,
+  stopsOf,
+} from '../planning';
+import { type AddressSources, type Answers, locateAddresses } from './locate';
+
+type Now = Pick<EditContext, 'now'>;
+
+/** The queue. A start that has no address yet is not in it. */
+export function pendingStops(plan: Plan): Stop[] {
+  return stopsOf(plan).filter(
+    (stop) => stop.geocodeStatus === 'pending' && stop.address.trim() !== ''
+  );
+}
+
+/** A point of the route to rank suggestions by: the start, or the first stop that is located. */
+export function anchorOf(plan: Plan): Point | null {
+  const located = stopsOf(plan).find((stop) => stop.geocodeStatus === 'ok');
+  return located ? pointOf(located) : null;
+}
+
+/** Answers go by text, so one for a stop that has since been edited or pinned is dropped. */
+export function applyAnswers(plan: Plan, answers: Answers, context: Now): Plan {
+  return pendingStops(plan).reduce((current, stop) => {
+    const location = answers.get(stop.address);
+    return location
+      ? setStopLocation(current, stop.id, location, context)
+      : current;
+  }, plan);
+}
+
+export function locatePending(
+  plan: Plan,
+  sources: AddressSources
+): Promise<Answers> {
+  const addresses = pendingStops(plan).map((stop) => stop.address);
+  return locateAddresses(addresses, sources, anchorOf(plan));
+}
+
+/** For a caller whose plan cannot change while it waits. */
+export async function geocodePlan(
+  plan: Plan,
+  sources: AddressSources,
+  context: Now
+): Promise<Plan> {
+  return applyAnswers(plan, await locatePending(plan, sources), context);
+}
+
+/** Stops that block Optimize until the user picks, retypes, pins or removes them. */
+export function stopsNeedingAttention(plan: Plan): Stop[] {
+  return stopsOf(plan).filter(
+    ({ geocodeStatus, roadProblem }) =>
+      geocodeStatus === 'ambiguous' ||
+      geocodeStatus === 'failed' ||
+      roadProblem !== null
+  );
+}
