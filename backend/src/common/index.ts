@@ -1,0 +1,15 @@
+export { ApiError } from './ApiError';
+export type { BuildInput, BuildStep } from './buildStep';
+export type { Logger } from './logger';
+export {
+  UNITS_PER_DEGREE,
+  type LonLat,
+  type OsmNode,
+  type OsmRelation,
+  type OsmTags,
+  type OsmWay,
+} from './osm/elements';
+export { readExtract, scanExtract } from './osm/readExtract';
+export { writeExtract, type Extract } from './osm/writeExtract';
+export { SetupError } from './SetupError';
+export { startWorker } from './startWorker';
