@@ -1,0 +1,9 @@
+import type { BuildStep } from '../common';
+
+export { openTiles, type TileService } from './tileService';
+
+export const tilesBuildStep: BuildStep = {
+  version: 1,
+  // Loaded on demand: a start from the cache cuts no tiles.
+  build: async (input) => (await import('./buildTiles')).buildTiles(input),
+};
