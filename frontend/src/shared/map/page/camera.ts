@@ -1,0 +1,62 @@
+import type { Point } from '@route-optimizer/core/planning';
+import { latLngBounds, type Map as LeafletMap } from 'leaflet';
+import type { MapInsets } from '../messages';
+import { onAppMessage } from './bridge';
+import type { RouteLayer } from './routeLayer';
+
+const STREET_ZOOM = 16;
+/** Pins stand above their points, and the credit lies along the bottom. */
+const MARGIN = { side: 28, top: 44, bottom: 28 };
+const SMALLEST_STRIP = 160;
+
+/** Keeps the chosen points in the strip that nothing covers, until the user moves the map. */
+export function addCamera(map: LeafletMap, route: RouteLayer): void {
+  let framed: Point[] = [];
+  let insets: MapInsets = { top: 0, bottom: 0 };
+  let isFollowing = false;
+  let hasFitted = false;
+
+  function fit(): void {
+    const places =
+      framed.length > 0 ? framed.map(route.place) : route.pinPlaces();
+    const height = map.getSize().y;
+    if (!isFollowing || places.length === 0 || height === 0) return;
+    const bottom = Math.min(
+      insets.bottom,
+      Math.max(0, height - insets.top - SMALLEST_STRIP)
+    );
+    map.fitBounds(latLngBounds(places), {
+      paddingTopLeft: [MARGIN.side, insets.top + MARGIN.top],
+      paddingBottomRight: [MARGIN.side, bottom + MARGIN.bottom],
+      maxZoom: STREET_ZOOM,
+      animate: hasFitted,
+    });
+    hasFitted = true;
+  }
+
+  // Leaflet drops a move that is asked for during a zoom, so it waits for the zoom's end.
+  let isZooming = false;
+  map.on('zoomanim', () => (isZooming = true));
+  map.on('zoomend', () => (isZooming = false));
+  function fitSoon(): void {
+    if (isZooming) map.once('zoomend', () => requestAnimationFrame(fitSoon));
+    else fit();
+  }
+
+  for (const gesture of ['pointerdown', 'wheel', 'keydown']) {
+    map
+      .getContainer()
+      .addEventListener(gesture, () => (isFollowing = false), true);
+  }
+  map.on('resize', fitSoon);
+  onAppMessage('frame', ({ points }) => {
+    framed = points;
+    isFollowing = true;
+    fitSoon();
+  });
+  onAppMessage('insets', (message) => {
+    insets = message.insets;
+    document.body.style.setProperty('--covered', `${insets.bottom}px`);
+    fitSoon();
+  });
+}

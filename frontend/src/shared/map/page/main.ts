@@ -1,0 +1,31 @@
+import 'leaflet/dist/leaflet.css';
+import './page.css';
+import { map as createMap } from 'leaflet';
+import { colors } from '../../config/tokens';
+import { addBaseLayer } from './baseLayer';
+import { onAppMessage, send } from './bridge';
+import { addCamera } from './camera';
+import { startPicking } from './picker';
+import { addRouteLayer } from './routeLayer';
+
+for (const [name, value] of Object.entries(colors)) {
+  document.body.style.setProperty(`--${name}`, value);
+}
+
+const isStill = matchMedia('(prefers-reduced-motion: reduce)').matches;
+const map = createMap('map', {
+  center: [25, 0],
+  zoom: 1,
+  minZoom: 1,
+  maxZoom: 19,
+  zoomSnap: 0.25,
+  zoomControl: false,
+  attributionControl: false,
+  zoomAnimation: !isStill,
+  fadeAnimation: !isStill,
+});
+
+addBaseLayer(map);
+addCamera(map, addRouteLayer(map));
+onAppMessage('pick', () => startPicking(map));
+send({ type: 'ready' });

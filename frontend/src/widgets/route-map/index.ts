@@ -1,0 +1,2 @@
+export { planPins } from './model/planPins';
+export { MapSheet } from './ui/MapSheet';

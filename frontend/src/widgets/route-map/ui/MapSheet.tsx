@@ -1,0 +1,204 @@
+import BottomSheet from '@gorhom/bottom-sheet';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import Scan from 'lucide-react-native/icons/scan';
+import {
+  createContext,
+  use,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+} from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, radii, shadows, sizes } from '@/shared/config';
+import { MapCanvas, type MapCanvasProps } from '@/shared/map';
+import { IconButton } from '@/shared/ui/IconButton';
+
+interface MapSheetProps {
+  map: Omit<MapCanvasProps, 'insets' | 'recenterCount' | 'onPick'>;
+  /** Always in view, at the top of the sheet. Only this part drags the sheet, so that it never fights the list. */
+  header: ReactNode;
+  /** A list or a scroll view. It is given the height that the sheet shows. */
+  children: ReactNode;
+  /** An ActionBar, which stays put under the sheet. */
+  footer?: ReactNode;
+  /** Floating buttons for the top right corner. */
+  actions?: ReactNode;
+  /** The share of the height at which the sheet opens. */
+  restAt?: number;
+  onPressBack: () => void;
+  /** The user asked for the map's first view again. */
+  onRecenter?: () => void;
+  testID?: string;
+}
+
+const [LOW, MIDDLE, HIGH] = [0, 1, 2];
+const CONTROLS_GAP = 8;
+/** Until the first layout has measured them. */
+const GUESSED = { header: 76, footer: 81 };
+
+// The sheet takes its handle as a component, which would lose its state if it were made anew for each header.
+const HandleContent = createContext<ReactNode>(null);
+
+function Handle(): ReactNode {
+  return use(HandleContent);
+}
+
+/** A map that fills the screen, under a sheet that rests low, midway or high. */
+export function MapSheet({
+  map,
+  header,
+  children,
+  footer,
+  actions,
+  restAt = 0.45,
+  onPressBack,
+  onRecenter,
+  testID,
+}: MapSheetProps): ReactElement {
+  const window = useWindowDimensions();
+  const safeArea = useSafeAreaInsets();
+  const sheet = useRef<BottomSheet>(null);
+  const [height, setHeight] = useState(
+    window.height - (footer ? GUESSED.footer : 0)
+  );
+  const [headerHeight, setHeaderHeight] = useState(GUESSED.header);
+  const [rest, setRest] = useState(MIDDLE);
+  const [recenterCount, setRecenterCount] = useState(0);
+
+  const controlsBottom = safeArea.top + sizes.touch + 2 * CONTROLS_GAP;
+  const low = headerHeight + (footer ? 0 : safeArea.bottom);
+  const middle = Math.max(Math.round(height * restAt), low + sizes.touch);
+  const high = Math.max(height - controlsBottom, middle + 1);
+  const snapPoints = useMemo(() => [low, middle, high], [low, middle, high]);
+
+  const sheetTop = useSharedValue(window.height);
+  const bodySize = useAnimatedStyle(() => ({
+    height: Math.max(middle, height - sheetTop.get()) - headerHeight,
+  }));
+
+  // A selected stop should show both on the map and in the list.
+  useEffect(() => {
+    if (map.selectedId) sheet.current?.snapToIndex(MIDDLE);
+  }, [map.selectedId]);
+
+  function recenter(): void {
+    onRecenter?.();
+    setRecenterCount(recenterCount + 1);
+    if (rest === HIGH) sheet.current?.snapToIndex(MIDDLE);
+  }
+
+  const handle = (
+    <View
+      onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}
+      testID="map-sheet-handle"
+    >
+      <View className="my-2 h-1 w-10 self-center rounded-full bg-outline" />
+      <View className="flex-row items-start pb-2 pl-4 pr-1">
+        <View className="flex-1">{header}</View>
+        <IconButton
+          icon={rest === HIGH ? ChevronDown : ChevronUp}
+          label={
+            rest === HIGH ? 'Show more of the map' : 'Show more of the list'
+          }
+          color="secondary"
+          onPress={() =>
+            sheet.current?.snapToIndex(rest === MIDDLE ? HIGH : MIDDLE)
+          }
+          testID="map-sheet-toggle"
+        />
+      </View>
+    </View>
+  );
+
+  return (
+    <View className="flex-1 bg-canvas" testID={testID}>
+      <View
+        className="flex-1 overflow-hidden"
+        onLayout={({ nativeEvent: { layout } }) =>
+          layout.height > 0 && setHeight(layout.height)
+        }
+      >
+        <MapCanvas
+          {...map}
+          recenterCount={recenterCount}
+          insets={{
+            top: controlsBottom - CONTROLS_GAP,
+            bottom: rest === LOW ? low : middle,
+          }}
+        />
+        <View
+          className="absolute left-3"
+          style={{ top: safeArea.top + CONTROLS_GAP }}
+        >
+          <IconButton
+            floating
+            icon={ChevronLeft}
+            label="Back"
+            onPress={onPressBack}
+            testID="back"
+          />
+        </View>
+        <View
+          className="absolute right-3 flex-row gap-2"
+          style={{ top: safeArea.top + CONTROLS_GAP }}
+        >
+          <IconButton
+            floating
+            icon={Scan}
+            label="Recentre the map"
+            onPress={recenter}
+            testID="map-recenter"
+          />
+          {actions}
+        </View>
+        <HandleContent value={handle}>
+          <BottomSheet
+            ref={sheet}
+            index={MIDDLE}
+            snapPoints={snapPoints}
+            animatedPosition={sheetTop}
+            onChange={setRest}
+            animateOnMount={false}
+            enableDynamicSizing={false}
+            enableContentPanningGesture={false}
+            enableOverDrag={false}
+            accessible={false}
+            accessibilityRole="none"
+            accessibilityLabel={null}
+            backgroundComponent={null}
+            handleComponent={Handle}
+            style={[
+              shadows.card,
+              {
+                backgroundColor: colors.surface,
+                borderTopLeftRadius: radii.sheet,
+                borderTopRightRadius: radii.sheet,
+                marginHorizontal: Math.max(
+                  0,
+                  (window.width - sizes.column) / 2
+                ),
+              },
+            ]}
+          >
+            <Animated.View style={bodySize}>{children}</Animated.View>
+          </BottomSheet>
+        </HandleContent>
+      </View>
+      {footer && (
+        <View className="bg-surface">
+          <View className="w-full max-w-column self-center">{footer}</View>
+        </View>
+      )}
+    </View>
+  );
+}
