@@ -73,6 +73,7 @@ export function createPlan(
     returnToStart: fields.returnToStart ?? false,
     ...UNTIMED,
     optimizedAt: null,
+    enteredIds: [],
     startedAt: null,
     completedAt: null,
     finishedEarly: false,

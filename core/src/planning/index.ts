@@ -73,3 +73,43 @@ export {
   type Zone,
   zoneAt,
 } from './zones';
+export {
+  describeFailure,
+  type Failure,
+  markRoadProblems,
+  ROAD_PROBLEM_TEXT,
+  type StopProblem,
+} from './failure';
+export {
+  type Interlude,
+  interludesOf,
+  offersFor,
+  savingsOf,
+  treatWindowsAsOpeningHours,
+} from './itinerary';
+export type { Job, Outcome } from './optimize/job';
+export {
+  fetchRoads,
+  hasEstimatedLegs,
+  insertStops,
+  optimizePlan,
+  type Planned,
+  retimePlan,
+} from './optimize/optimize';
+export { problemOf } from './optimize/problem';
+export { overflowPlans, splitPlan } from './optimize/split';
+export { fetchLines, legRequestsOf } from './roads/lines';
+export type { Progress } from './roads/link';
+export type {
+  LegRequest,
+  LegsRequest,
+  Matrix,
+  MatrixRequest,
+  PlanningPorts,
+  RoutedLeg,
+} from './roads/ports';
+export { packRoadTable, type RoadTable, unpackRoadTable } from './roads/table';
+export { comparePlans, type PlanChange, reorderPlan } from './schedule/reorder';
+export { rescheduleRest, type RoadData } from './schedule/schedule';
+export { type Origin, tripOf } from './schedule/trip';
+export { hasWindow, windowAround } from './schedule/windows';

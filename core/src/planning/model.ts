@@ -52,6 +52,8 @@ export interface Route {
   report: RouteReport | null;
   /** Outlives a return to draft, so that the next Optimize starts from the order found. */
   optimizedAt: IsoInstant | null;
+  /** The visits as they were listed before the first Optimize. */
+  enteredIds: string[];
   startedAt: IsoInstant | null;
   completedAt: IsoInstant | null;
   finishedEarly: boolean;
@@ -133,6 +135,8 @@ export interface Stop extends StopDetails, StopLocation {
   late: boolean;
   lateMin: number;
   status: StopStatus;
+  /** Whether the driver really arrived in time. Null until attempted, and without a window. */
+  onTime: boolean | null;
   failReason: string | null;
   arrivedAt: IsoInstant | null;
   completedAt: IsoInstant | null;

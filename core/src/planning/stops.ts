@@ -76,6 +76,7 @@ export function createStop(
     late: false,
     lateMin: 0,
     status: 'pending',
+    onTime: null,
     failReason: null,
     arrivedAt: null,
     completedAt: null,

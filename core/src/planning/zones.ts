@@ -8,8 +8,8 @@ import type { ClockTime, IsoDate, IsoInstant, StopLocation } from './model';
 /** An IANA name, such as `Europe/Berlin`. */
 export type Zone = string;
 
-const MINUTE_MS = 60_000;
-const DAY_MS = 86_400_000;
+export const MINUTE_MS = 60_000;
+export const DAY_MS = 86_400_000;
 
 /** UTC for a place that is not located yet. */
 export function zoneAt(place: Pick<StopLocation, 'lat' | 'lon'>): Zone {
@@ -26,7 +26,14 @@ function lagMin(ms: number, zone: Zone): number {
 
 /** A time that the clocks skip falls after the change, and one that they repeat is the first. */
 export function instantAt(date: IsoDate, time: ClockTime, zone: Zone): number {
-  const wall = Date.parse(`${date}T${time}:00Z`);
+  return instantOfWall(
+    Date.parse(date) + minutesFromClock(time) * MINUTE_MS,
+    zone
+  );
+}
+
+/** `wall` is a local day and time, counted as if it were UTC. */
+export function instantOfWall(wall: number, zone: Zone): number {
   const lagBefore = lagMin(wall - DAY_MS, zone);
   const byOldClock = wall + lagBefore * MINUTE_MS;
   const lagAfter = lagMin(byOldClock, zone);

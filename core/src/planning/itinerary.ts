@@ -1,0 +1,96 @@
+import { type EditContext, returnToDraft } from './editing';
+import type {
+  IsoDate,
+  IsoInstant,
+  Leg,
+  Plan,
+  Rest,
+  Stop,
+  VehicleProfile,
+} from './model';
+import { hasWindow } from './schedule/windows';
+import { mapStops } from './stops';
+import { dateOf, MINUTE_MS } from './zones';
+
+const LONGEST_WITHOUT_REST_MIN = 12 * 60;
+
+/** What is listed above a stop: the days that begin and the rests taken on the way to it. */
+export type Interlude =
+  { kind: 'day'; date: IsoDate } | { kind: 'rest'; rest: Rest };
+
+/** One list for each visit, and a last one for the finish. Only a route of several days names them. */
+export function interludesOf({ route, visits }: Plan): Interlude[][] {
+  const arrivals: { leg: Leg | null; eta: IsoInstant | null }[] = [
+    ...visits,
+    { leg: route.finalLeg, eta: route.finishAt },
+  ];
+  let day = arrivals.some(({ eta }) => eta && dateOf(eta) !== route.date)
+    ? ''
+    : route.date;
+  return arrivals.map(({ leg, eta }) => {
+    const interludes: Interlude[] = [];
+    function reach(instant: IsoInstant): void {
+      if (dateOf(instant) === day) return;
+      day = dateOf(instant);
+      interludes.push({ kind: 'day', date: day });
+    }
+    for (const rest of leg?.rests ?? []) {
+      reach(rest.startAt);
+      interludes.push({ kind: 'rest', rest });
+    }
+    if (eta) reach(eta);
+    return interludes;
+  });
+}
+
+function hasUndatedWindow(stop: Stop): boolean {
+  return hasWindow(stop) && stop.windowDate === null && !stop.windowDaily;
+}
+
+/** What to offer for a timed route. */
+export function offersFor(
+  { route, visits }: Plan,
+  vehicle: VehicleProfile
+): { openingHours: boolean; rests: boolean } {
+  if (route.status !== 'optimized' || route.finishAt === null)
+    return { openingHours: false, rests: false };
+  const minutes =
+    (Date.parse(route.finishAt) - Date.parse(route.departAt)) / MINUTE_MS;
+  const isMetOvernight = (stop: Stop): boolean =>
+    stop.windowEndsNextDay && !stop.late;
+  return {
+    openingHours:
+      dateOf(route.finishAt) > route.date &&
+      visits.some((stop) => hasUndatedWindow(stop) && !isMetOvernight(stop)),
+    rests: vehicle.hours.kind === 'none' && minutes > LONGEST_WITHOUT_REST_MIN,
+  };
+}
+
+/** Takes up the offer: every undated window repeats daily. */
+export function treatWindowsAsOpeningHours(
+  plan: Plan,
+  context: Pick<EditContext, 'now'>
+): Plan {
+  const next = mapStops(plan, (stop) =>
+    hasUndatedWindow(stop) ? { ...stop, windowDaily: true } : stop
+  );
+  return next === plan ? plan : returnToDraft(next, context);
+}
+
+/** Pins undated windows to a date, so that they mean the same on a route of another day. */
+export function withDatedWindow(stop: Stop, date: IsoDate): Stop {
+  return hasUndatedWindow(stop) ? { ...stop, windowDate: date } : stop;
+}
+
+/** Against the order entered. Null when that is unknown. */
+export function savingsOf({
+  route,
+}: Plan): { km: number; driveMin: number } | null {
+  const entered = route.report?.entered;
+  return entered
+    ? {
+        km: entered.km - route.totalKm,
+        driveMin: entered.driveMin - route.driveMin,
+      }
+    : null;
+}

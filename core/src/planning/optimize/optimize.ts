@@ -1,0 +1,175 @@
+import type { Problem } from '../../solver';
+import type { Plan, Stop } from '../model';
+import type { Link } from '../roads/link';
+import type { PlanningPorts } from '../roads/ports';
+import type { Survey } from '../roads/requests';
+import { refuseIfBlocked, refuseIfTooLong } from '../schedule/reorder';
+import { schedule } from '../schedule/schedule';
+import { type Trip, tripOf } from '../schedule/trip';
+import { type Job, type Outcome, runJob, surveyRoads } from './job';
+import { refuseHopeless } from './lowerBound';
+import { problemOf } from './problem';
+import { routeEstimates } from './routeLegs';
+import { insertNodes, searchOrder } from './search';
+
+export interface Planned {
+  kind: 'planned';
+  plan: Plan;
+}
+
+/** With set-up and timing, a route is on screen within the 3 s of the search's allowance. */
+const SEARCH_MS = 2850;
+/** More new stops than this are no small edit, so the search starts afresh. */
+const WARM_START_ADDITIONS = 10;
+
+function nodesWhere({ visits }: Trip, test: (stop: Stop) => boolean): number[] {
+  return visits.flatMap((stop, index) => (test(stop) ? [index + 1] : []));
+}
+
+function inOrder(trip: Trip, order: readonly number[]): Trip {
+  return { ...trip, visits: order.map((node) => trip.visits[node - 1]) };
+}
+
+function checkedTrip({ plan, vehicle, origin }: Job): Trip {
+  refuseIfBlocked(plan);
+  return tripOf(plan, vehicle.hours, origin);
+}
+
+/** The order of the last Optimize, with the stops added since at their best places. */
+async function warmOrder(
+  plan: Plan,
+  trip: Trip,
+  problem: Problem,
+  link: Link
+): Promise<number[] | undefined> {
+  const added = nodesWhere(trip, (stop) => stop.eta === null);
+  const kept = nodesWhere(trip, (stop) => stop.eta !== null);
+  if (
+    plan.route.optimizedAt === null ||
+    added.length > Math.min(kept.length, WARM_START_ADDITIONS)
+  )
+    return undefined;
+  return insertNodes(problem, kept, added, link);
+}
+
+/** The trip in its best order, with every leg routed. */
+export async function findOrder(
+  job: Job,
+  trip: Trip,
+  survey: Survey
+): Promise<Trip> {
+  const { link } = survey;
+  await surveyRoads(job, trip, survey);
+  link.report('ordering', 0);
+  await link.breathe();
+  const problem = problemOf(trip, survey.table);
+  const starts = {
+    entered: nodesWhere(trip, () => true),
+    current: await warmOrder(job.plan, trip, problem, link),
+  };
+  const budget = { ms: SEARCH_MS, work: job.searchWork };
+  const { order } = await searchOrder(
+    problem,
+    starts,
+    budget,
+    link,
+    (fraction) => link.report('ordering', fraction)
+  );
+  const ordered = inOrder(trip, order);
+  await routeEstimates(ordered, survey);
+  link.report('ordering', 1);
+  return ordered;
+}
+
+/** The plan with the trip's order and times, refused if it is over the limit. */
+export function settle(
+  plan: Plan,
+  trip: Trip,
+  { link, table }: Survey
+): Planned {
+  const { route } = plan;
+  const now = new Date(link.ports.now()).toISOString();
+  const entered = new Set(route.enteredIds);
+  const present = new Set(plan.visits.map((stop) => stop.id));
+  const stamped: Plan = {
+    ...plan,
+    route: {
+      ...route,
+      status: route.status === 'draft' ? 'optimized' : route.status,
+      enteredIds: [
+        ...route.enteredIds.filter((id) => present.has(id)),
+        ...plan.visits.map((stop) => stop.id).filter((id) => !entered.has(id)),
+      ],
+      optimizedAt: now,
+      updatedAt: now,
+    },
+  };
+  const timed = schedule(stamped, trip, table);
+  refuseIfTooLong(timed);
+  return { kind: 'planned', plan: timed };
+}
+
+/** Fetches the road data that Optimize will need, so that it can be done in the background. */
+export function fetchRoads(
+  job: Job,
+  ports: PlanningPorts
+): Promise<Outcome<{ kind: 'ready' }>> {
+  return runJob(job, ports, async function (survey) {
+    const trip = checkedTrip(job);
+    refuseHopeless(trip);
+    await surveyRoads(job, trip, survey);
+    return { kind: 'ready' as const };
+  });
+}
+
+/** Orders and times a route, or with `origin` the rest of a running one, whose numbers are kept. */
+export function optimizePlan(
+  job: Job,
+  ports: PlanningPorts
+): Promise<Outcome<Planned>> {
+  return runJob(job, ports, async function (survey) {
+    const trip = checkedTrip(job);
+    refuseHopeless(trip);
+    return settle(job.plan, await findOrder(job, trip, survey), survey);
+  });
+}
+
+/** Moves the visits named, already added to the plan, to their best places and times the route. */
+export function insertStops(
+  job: Job & { stopIds: readonly string[] },
+  ports: PlanningPorts
+): Promise<Outcome<Planned>> {
+  return runJob(job, ports, async function (survey) {
+    const trip = checkedTrip(job);
+    refuseHopeless(trip);
+    await surveyRoads(job, trip, survey);
+    const kept = nodesWhere(trip, (stop) => !job.stopIds.includes(stop.id));
+    const added = nodesWhere(trip, (stop) => job.stopIds.includes(stop.id));
+    const ordered = inOrder(
+      trip,
+      await insertNodes(problemOf(trip, survey.table), kept, added, survey.link)
+    );
+    await routeEstimates(ordered, survey);
+    return settle(job.plan, ordered, survey);
+  });
+}
+
+/** Times a route in its present order on real roads: after a drag that left legs at "about". */
+export function retimePlan(
+  job: Job,
+  ports: PlanningPorts
+): Promise<Outcome<Planned>> {
+  return runJob(job, ports, async function (survey) {
+    const trip = checkedTrip(job);
+    await surveyRoads(job, trip, survey);
+    await routeEstimates(trip, survey);
+    return settle(job.plan, trip, survey);
+  });
+}
+
+export function hasEstimatedLegs({ route, visits }: Plan): boolean {
+  return (
+    visits.some((stop) => stop.status === 'pending' && stop.leg?.estimated) ||
+    route.finalLeg?.estimated === true
+  );
+}

@@ -1,0 +1,124 @@
+import { Refusal } from '../failure';
+import { greatCircleKm } from '../geography';
+import type { RoadProblem, VehicleLimits } from '../model';
+import { limitsOf } from '../vehicles';
+import { type Link, runTasks } from './link';
+import type { LegRequest, RoutedLeg } from './ports';
+import type { RoadTable } from './table';
+
+/** A table being filled. Problems are not stored with it, so a better map clears them. */
+export interface Survey {
+  link: Link;
+  table: RoadTable;
+  problems: Map<number, RoadProblem>;
+}
+
+/** Indexes of points in the table. */
+export interface Block {
+  sources: number[];
+  targets: number[];
+}
+
+// A call of either size ends well inside the 15 s timeout.
+const LEGS_PER_CALL = 50;
+const LEG_KM_PER_CALL = 2000;
+
+function refuseMisfit(fits: boolean): void {
+  if (!fits)
+    throw new Refusal({
+      kind: 'no-connection',
+      cause: 'The server’s answer does not fit the question.',
+    });
+}
+
+function isFigure(value: number | null | undefined): boolean {
+  return value === null || (typeof value === 'number' && value >= 0);
+}
+
+export function writeCell(
+  table: RoadTable,
+  cell: number,
+  minutes: number | null,
+  km: number | null
+): void {
+  refuseMisfit(isFigure(minutes) && isFigure(km));
+  const hasRoad = minutes !== null && km !== null;
+  table.minutes[cell] = hasRoad ? minutes : Infinity;
+  table.km[cell] = hasRoad ? km : Infinity;
+}
+
+export async function fetchBlock(
+  { link, table, problems }: Survey,
+  { sources, targets }: Block
+): Promise<void> {
+  const involved = Array.from(new Set([...sources, ...targets])).sort(
+    (a, b) => a - b
+  );
+  const positions = new Map(
+    involved.map((point, position) => [point, position])
+  );
+  const positionOf = (point: number): number => positions.get(point) ?? -1;
+  const request = {
+    coordinates: involved.map((point) => table.points[point]),
+    vehicle: table.vehicle,
+    departAt: table.departAt,
+    sources: sources.map(positionOf),
+    targets: targets.map(positionOf),
+  };
+  const matrix = await link.call((signal) =>
+    link.ports.getMatrix(request, signal)
+  );
+  refuseMisfit(
+    matrix.minutes?.length === sources.length &&
+      matrix.km?.length === sources.length
+  );
+  const { traffic, hourlyFactors, weatherFactor, weather } = matrix;
+  refuseMisfit([weatherFactor, ...hourlyFactors].every((factor) => factor > 0));
+  for (const { index, reason } of matrix.problems)
+    problems.set(involved[index], reason);
+  const usable = targets.map((to) => !problems.has(to));
+  sources.forEach((from, row) => {
+    if (problems.has(from)) return;
+    const [minutes, km] = [matrix.minutes[row], matrix.km[row]];
+    const offset = from * table.points.length;
+    for (let column = 0; column < targets.length; column++)
+      if (usable[column])
+        writeCell(table, offset + targets[column], minutes[column], km[column]);
+  });
+  // Conditions come from blocks that hold the first point, where the route begins. One live
+  // block makes the whole table age as live traffic does.
+  const live = table.conditions.traffic === 'live';
+  if (involved[0] === 0 && !problems.has(0))
+    table.conditions = { traffic, hourlyFactors, weatherFactor, weather };
+  if (live || traffic === 'live')
+    table.conditions = { ...table.conditions, traffic: 'live' };
+}
+
+/** Routes legs a few at a time, and hands over each answer with its index as it arrives. */
+export async function fetchLegs(
+  link: Link,
+  vehicle: VehicleLimits,
+  legs: readonly LegRequest[],
+  onLeg: (leg: RoutedLeg, index: number) => void
+): Promise<void> {
+  let taken = 0;
+  async function fetchFrom(first: number): Promise<void> {
+    let km = 0;
+    do km += greatCircleKm(legs[taken].from, legs[taken].to);
+    while (
+      ++taken < legs.length &&
+      taken - first < LEGS_PER_CALL &&
+      km < LEG_KM_PER_CALL
+    );
+    const request = {
+      vehicle: limitsOf(vehicle),
+      legs: legs.slice(first, taken),
+    };
+    const answers = await link.call((signal) =>
+      link.ports.getLegs(request, signal)
+    );
+    refuseMisfit(answers.length === request.legs.length);
+    answers.forEach((leg, index) => onLeg(leg, first + index));
+  }
+  await runTasks(() => (taken < legs.length ? fetchFrom(taken) : null));
+}

@@ -1,0 +1,83 @@
+import { pointOf } from '../geography';
+import type {
+  DriverHours,
+  IsoDate,
+  IsoInstant,
+  Plan,
+  Point,
+  RouteGoal,
+  Stop,
+  StopLocation,
+} from '../model';
+import { destinationOf } from '../stops';
+import type { Stint } from './drivingLimits';
+
+/** Where and when the driver sets off for the stops that are left. */
+export interface Origin {
+  /** A stop, or the driver's position. */
+  from: Pick<StopLocation, 'lat' | 'lon'>;
+  at: IsoInstant;
+}
+
+/** What is to be timed or ordered: a whole route, or the rest of one. Its nodes are the origin, the visits and the end. */
+export interface Trip {
+  origin: Point;
+  /** Whole seconds, in milliseconds since 1970. */
+  startMs: number;
+  visits: Stop[];
+  destination: Stop | null;
+  routeDate: IsoDate;
+  goal: RouteGoal;
+  hours: DriverHours;
+  stints: Stint[];
+}
+
+export function locate(place: Pick<StopLocation, 'lat' | 'lon'>): Point {
+  const point = pointOf(place);
+  if (!point) throw new Error('A stop must be located before it is planned');
+  return point;
+}
+
+function stintsBefore({ route, visits }: Plan, startMs: number): Stint[] {
+  const secondsAt = (instant: IsoInstant): number =>
+    Math.min(0, Math.round((Date.parse(instant) - startMs) / 1000));
+  const stints: Stint[] = [];
+  let leftAt = secondsAt(route.startedAt ?? route.departAt);
+  for (const { status, leg, arrivedAt, completedAt } of visits) {
+    if (status === 'pending' || !leg || !arrivedAt) continue;
+    const doneAt = completedAt ? secondsAt(completedAt) : 0;
+    stints.push({
+      leftAt,
+      drive: Math.round(leg.driveMin * 60),
+      arrivedAt: secondsAt(arrivedAt),
+      doneAt,
+    });
+    leftAt = doneAt;
+  }
+  return stints;
+}
+
+/** The pending visits, from `origin` or else from the start at the planned departure. */
+export function tripOf(plan: Plan, hours: DriverHours, origin?: Origin): Trip {
+  const startMs =
+    Math.floor(Date.parse(origin?.at ?? plan.route.departAt) / 1000) * 1000;
+  return {
+    origin: locate(origin?.from ?? plan.start),
+    startMs,
+    visits: plan.visits.filter((stop) => stop.status === 'pending'),
+    destination: destinationOf(plan),
+    routeDate: plan.route.date,
+    goal: plan.route.goal,
+    hours,
+    stints: stintsBefore(plan, startMs),
+  };
+}
+
+/** Each node's place. An open route's end has none. */
+export function placesOf({ origin, visits, destination }: Trip): Point[] {
+  return [
+    origin,
+    ...visits.map(locate),
+    ...(destination ? [locate(destination)] : []),
+  ];
+}
