@@ -1,0 +1,324 @@
+import { iso1A2Code } from '@rapideditor/country-coder';
+import { greatCircleKm } from '@route-optimizer/core/planning';
+import type { Database } from 'better-sqlite3';
+
+import type { LonLat } from '../../common';
+import type { Point } from '../../generated';
+import type { Locality } from '../indexFormat';
+import { remembered } from '../remembered';
+import { signatureOf } from '../text/tokens';
+import { MUNICIPAL_LEVEL, SETTLEMENT_REACH_KM, withHalves } from './mapTags';
+import { Outline } from './Outline';
+import { CELL_DEGREES, cellOf, CELLS_PER_ROW, type Finding } from './scratch';
+import type { Settlement, StoredArea } from './ScratchWriter';
+
+const NEIGHBOUR_REACH_KM = 0.7;
+/** A neighbour on the same street counts as this much closer. */
+const SAME_STREET_WEIGHT = 0.25;
+const LOCAL_LEVEL = 7;
+const IN_CELL =
+  'south <= :north AND north >= :south AND west <= :east AND east >= :west';
+
+interface Area extends StoredArea {
+  id: number;
+  outline: Outline;
+}
+
+interface Neighbour extends Point {
+  street: string;
+  town: string;
+  postcode: string;
+  state: string;
+}
+
+interface PlacedSettlement extends Settlement {
+  municipality: Area | undefined;
+}
+
+export interface Setting {
+  locality: Locality;
+  postcode: string;
+  postcodeIsOwn: boolean;
+}
+
+function municipalityIn(areas: Area[]): Area | undefined {
+  return (
+    areas.find(({ level }) => level === MUNICIPAL_LEVEL) ??
+    areas.find(({ level }) => level === LOCAL_LEVEL)
+  );
+}
+
+function least<T>(items: T[], measure: (item: T) => number): T | undefined {
+  let best: T | undefined;
+  let lowest = 1;
+  for (const item of items) {
+    const value = measure(item);
+    if (value < lowest) [best, lowest] = [item, value];
+  }
+  return best;
+}
+
+function cellsAround(
+  cell: number,
+  reach: number
+): [from: number, to: number][] {
+  return Array.from({ length: 2 * reach + 1 }, (_, row) => {
+    const middle = cell + (row - reach) * CELLS_PER_ROW;
+    return [middle - reach, middle + reach];
+  });
+}
+
+/** Fills in what an address leaves out. It is quick when asked cell by cell. */
+export class Surroundings {
+  private readonly areasIn;
+  private readonly settlementsIn;
+  private readonly neighboursOf;
+  private readonly aliasesIn;
+  private readonly postalTowns: (name: string) => boolean;
+  private readonly countryAt = remembered(
+    1000,
+    (point: string) => iso1A2Code(point.split(' ').map(Number) as LonLat) ?? ''
+  );
+
+  constructor(db: Database) {
+    const idsIn = (table: string): ((cell: number) => number[]) => {
+      const select = db
+        .prepare<object, number>(`SELECT id FROM ${table} WHERE ${IN_CELL}`)
+        .pluck();
+      return (cell) => {
+        const south = Math.floor(cell / CELLS_PER_ROW) * CELL_DEGREES - 90;
+        const west = (cell % CELLS_PER_ROW) * CELL_DEGREES - 180;
+        return select.all({
+          south,
+          west,
+          north: south + CELL_DEGREES,
+          east: west + CELL_DEGREES,
+        });
+      };
+    };
+    const selectArea = db.prepare<[number], { json: string; lines: string }>(
+      'SELECT json, lines FROM areas WHERE id = ?'
+    );
+    const area = remembered(2000, (id: number): Area => {
+      const row = selectArea.get(id)!;
+      const stored = JSON.parse(row.json) as StoredArea;
+      return {
+        ...stored,
+        id,
+        outline: new Outline(
+          JSON.parse(row.lines) as LonLat[][],
+          stored.south,
+          stored.north
+        ),
+      };
+    });
+    const selectSettlement = db
+      .prepare<[number], string>('SELECT json FROM settlements WHERE id = ?')
+      .pluck();
+    const settlement = remembered(5000, (id: number): PlacedSettlement => {
+      const stored = JSON.parse(selectSettlement.get(id)!) as Settlement;
+      return { ...stored, municipality: municipalityIn(this.areasAt(stored)) };
+    });
+    const [areaIds, settlementIds] = [
+      idsIn('area_boxes'),
+      idsIn('settlement_boxes'),
+    ];
+    this.areasIn = remembered(20, (cell: number) => areaIds(cell).map(area));
+    this.settlementsIn = remembered(2, (cell: number) =>
+      settlementIds(cell).map(settlement)
+    );
+
+    const selectNeighbours = db.prepare<number[], Neighbour>(
+      'SELECT street, town, postcode, state, lat, lon FROM neighbours WHERE cell BETWEEN ? AND ?'
+    );
+    this.neighboursOf = remembered(2, (cell: number) =>
+      cellsAround(cell, 1).flatMap((row) => selectNeighbours.all(...row))
+    );
+
+    const selectAliases = db
+      .prepare<unknown[], string>(
+        'SELECT alias FROM aliases WHERE street = ? AND cell BETWEEN ? AND ?'
+      )
+      .pluck();
+    this.aliasesIn = remembered(2, (cell: number) =>
+      remembered(5000, (street: string) => {
+        const signature = signatureOf(street);
+        return cellsAround(cell, 1).flatMap((row) =>
+          selectAliases.all(signature, ...row)
+        );
+      })
+    );
+
+    db.exec(`CREATE TABLE scratch.postal_towns AS SELECT town FROM neighbours GROUP BY town HAVING count(*) >= 10;
+             CREATE INDEX scratch.postal_town_names ON postal_towns (town)`);
+    const selectPostalTown = db.prepare(
+      'SELECT 1 FROM postal_towns WHERE town = ?'
+    );
+    this.postalTowns = remembered(
+      5000,
+      (name: string) => selectPostalTown.get(name) !== undefined
+    );
+  }
+
+  /** The street's own name, and the others that its nearby roads carry. */
+  streetNames(street: string, point: Point): string[] {
+    return [
+      ...new Set([
+        ...withHalves(street),
+        ...this.aliasesIn(cellOf(point))(street),
+      ]),
+    ];
+  }
+
+  settingOf(finding: Finding): Setting {
+    const { address, lat, lon } = finding;
+    const areas = this.areasAt(finding);
+    const municipality = municipalityIn(areas);
+    const ownTown = address.towns.at(0);
+    const neighbourTown = ownTown
+      ? undefined
+      : this.neighbourWith('town', finding, municipality);
+    const postalTown = ownTown ?? neighbourTown?.town;
+    const settlements = this.settlementsAround(
+      finding,
+      municipality,
+      postalTown
+    );
+    const isLocal = (area: Area): boolean =>
+      area.level >= LOCAL_LEVEL || area.isTown;
+    const local = [
+      ...address.towns,
+      ...(postalTown ? [postalTown] : []),
+      ...[...areas.filter(isLocal), ...settlements].flatMap(
+        ({ names }) => names
+      ),
+    ];
+    const state = address.state || (neighbourTown?.state ?? '');
+    const wider = [
+      state,
+      ...areas.filter((area) => !isLocal(area)).flatMap(({ names }) => names),
+    ];
+    const ownPostcode =
+      address.postcode || areas.find((area) => area.postcode)?.postcode;
+    const distinct = (names: string[]): string[] =>
+      [...new Set(names.flatMap(withHalves))].filter(Boolean).sort();
+    return {
+      locality: {
+        country:
+          address.country ||
+          this.countryAt(`${lon.toFixed(3)} ${lat.toFixed(3)}`),
+        town: postalTown ?? (municipality ?? settlements.at(0))?.names[0] ?? '',
+        state,
+        local: distinct(local),
+        wider: distinct(wider),
+      },
+      postcode:
+        ownPostcode ??
+        this.neighbourWith('postcode', finding, municipality, postalTown)
+          ?.postcode ??
+        '',
+      postcodeIsOwn: ownPostcode !== undefined,
+    };
+  }
+
+  private areasAt(point: Point): Area[] {
+    return this.areasIn(cellOf(point)).filter(({ outline }) =>
+      outline.contains(point)
+    );
+  }
+
+  /** The nearest address that has the part, on this side of the municipal border. */
+  private neighbourWith(
+    part: 'town' | 'postcode',
+    finding: Finding,
+    municipality: Area | undefined,
+    town?: string
+  ): Neighbour | undefined {
+    const street =
+      finding.kind === 'street' ? finding.names[0] : finding.address.street;
+    const kmPerLat = greatCircleKm(finding, {
+      lat: finding.lat - 1,
+      lon: finding.lon,
+    });
+    const kmPerLon = kmPerLat * Math.cos((finding.lat * Math.PI) / 180);
+    let nearest = 1;
+    return least(this.neighboursOf(cellOf(finding)), (neighbour) => {
+      if (
+        !neighbour[part] ||
+        (town && neighbour.town && neighbour.town !== town)
+      )
+        return Infinity;
+      const north = (neighbour.lat - finding.lat) * kmPerLat;
+      const east = (neighbour.lon - finding.lon) * kmPerLon;
+      const weight =
+        street && neighbour.street === street ? SAME_STREET_WEIGHT : 1;
+      const distance =
+        (Math.sqrt(north * north + east * east) * weight) / NEIGHBOUR_REACH_KM;
+      if (
+        distance >= nearest ||
+        (municipality && !municipality.outline.contains(neighbour))
+      )
+        return Infinity;
+      return (nearest = distance);
+    });
+  }
+
+  /** The nearest settlement of each size, the one with the best claim first. */
+  private settlementsAround(
+    point: Point,
+    municipality: Area | undefined,
+    postalTown: string | undefined
+  ): Settlement[] {
+    const claim = (settlement: Settlement): number =>
+      greatCircleKm(point, settlement) / settlement.reachKm;
+    const eligible = this.settlementsIn(cellOf(point)).filter(
+      (settlement) =>
+        settlement.municipality?.id === municipality?.id ||
+        // The boroughs of a large city are often municipalities.
+        (settlement.place === 'city' &&
+          settlement.municipality !== undefined &&
+          !settlement.municipality.names.some((name) =>
+            name.includes(settlement.names[0])
+          ))
+    );
+    const isTown = ({ place }: Settlement): boolean =>
+      place in SETTLEMENT_REACH_KM;
+    const town = least(eligible.filter(isTown), claim);
+    const nearestTown = least(eligible.filter(isTown), (settlement) =>
+      claim(settlement) < 1 ? greatCircleKm(point, settlement) / 100 : 1
+    );
+    const sizes = new Set(
+      eligible
+        .filter(
+          (settlement) => !isTown(settlement) || settlement.place === 'city'
+        )
+        .map(({ place }) => place)
+    );
+    const others = [...sizes].map((size) =>
+      least(
+        eligible.filter(({ place }) => place === size),
+        claim
+      )
+    );
+    return (
+      [town, nearestTown, ...others]
+        .filter((settlement) => settlement !== undefined)
+        .filter(
+          (settlement) =>
+            settlement === town ||
+            settlement.place !== 'city' ||
+            !town ||
+            (town.municipality !== undefined &&
+              town.municipality.id === settlement.municipality?.id)
+        )
+        // Where the map has a town for the address, another town's node does not overrule it.
+        .filter(
+          (settlement) =>
+            !postalTown ||
+            settlement.names.includes(postalTown) ||
+            !isTown(settlement) ||
+            !this.postalTowns(settlement.names[0])
+        )
+    );
+  }
+}

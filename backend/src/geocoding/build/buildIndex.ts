@@ -1,0 +1,41 @@
+import { rm } from 'node:fs/promises';
+import { join } from 'node:path';
+
+import Database from 'better-sqlite3';
+
+import type { BuildInput } from '../../common';
+import { INDEX_FILE, INDEX_SCHEMA, INDEX_VERSION } from '../indexFormat';
+import { collect } from './collect';
+import { SCRATCH_SCHEMA } from './scratch';
+import { ScratchWriter } from './ScratchWriter';
+import { writeSpots } from './writeSpots';
+import { writeTerms } from './writeTerms';
+
+const CACHE_KIB = 32_000;
+
+export async function buildIndex(input: BuildInput): Promise<void> {
+  const stage = (from: number, to: number): BuildInput => ({
+    ...input,
+    onProgress: (done) => input.onProgress(from + done * (to - from)),
+  });
+  const scratchPath = join(input.outputDir, 'scratch.sqlite');
+  const db = new Database(join(input.outputDir, INDEX_FILE));
+  try {
+    db.prepare('ATTACH ? AS scratch').run(scratchPath);
+    // A build that fails is thrown away whole, so it needs no journal.
+    db.unsafeMode();
+    for (const file of ['main', 'scratch'])
+      db.exec(
+        `PRAGMA ${file}.journal_mode = OFF; PRAGMA ${file}.synchronous = OFF; PRAGMA ${file}.cache_size = -${CACHE_KIB}`
+      );
+    db.exec(`BEGIN; ${INDEX_SCHEMA} ${SCRATCH_SCHEMA}`);
+    await collect(stage(0, 0.5), new ScratchWriter(db));
+    await writeSpots(db, stage(0.5, 0.9));
+    await writeTerms(db, input.signal);
+    db.exec(`PRAGMA user_version = ${INDEX_VERSION}; COMMIT`);
+    input.onProgress(1);
+  } finally {
+    db.close();
+    await rm(scratchPath, { force: true });
+  }
+}

@@ -1,0 +1,135 @@
+import { setImmediate } from 'node:timers/promises';
+
+import type { Database } from 'better-sqlite3';
+
+import type { BuildInput } from '../../common';
+import { postcodeKey, SOURCE } from '../indexFormat';
+import { remembered } from '../remembered';
+import { countryOf } from '../text/countries';
+import { mappedKeys } from '../text/houseNumbers';
+import type { NameKind } from '../text/names';
+import { withHalves } from './mapTags';
+import type { Finding } from './scratch';
+import { Surroundings } from './Surroundings';
+
+const PAGE = 2000;
+
+function spotWriter(db: Database): (finding: Finding) => void {
+  const surroundings = new Surroundings(db);
+  const id = (sql: string) => db.prepare<unknown[], number>(sql).pluck();
+  const findName = id('SELECT id FROM names WHERE kind = ? AND text = ?');
+  const addName = id(
+    'INSERT INTO names (kind, text, lat, lon) VALUES (?, ?, ?, ?) RETURNING id'
+  );
+  const findLocality = id('SELECT id FROM localities WHERE json = ?');
+  const addLocality = id(
+    'INSERT INTO localities (json) VALUES (?) RETURNING id'
+  );
+  const addSpot = db.prepare(
+    'INSERT OR IGNORE INTO spots VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)'
+  );
+  const addPostcode = db.prepare(`
+    INSERT INTO postcodes VALUES (:code, :town, :lat, :lon, :lat, :lon) ON CONFLICT DO UPDATE
+    SET south = min(south, :lat), west = min(west, :lon), north = max(north, :lat), east = max(east, :lon)`);
+  const localityId = remembered(
+    5000,
+    (json: string) => findLocality.get(json) ?? addLocality.get(json)!
+  );
+  const keysOf = remembered(10, (country: string) =>
+    remembered(5000, (number: string) => mappedKeys(number, countryOf(country)))
+  );
+  let count = 0;
+
+  return (finding) => {
+    const { kind, names, address, source, lat, lon } = finding;
+    const { locality, postcode, postcodeIsOwn } =
+      surroundings.settingOf(finding);
+    const where = localityId(JSON.stringify(locality));
+    const nameId = (nameKind: NameKind, text: string): number =>
+      findName.get(nameKind, text) ?? addName.get(nameKind, text, lat, lon)!;
+    const add = (
+      name: number,
+      key: string,
+      seq: number,
+      origin: number,
+      number = '',
+      street = ''
+    ): void => {
+      addSpot.run(
+        name,
+        key,
+        where,
+        seq,
+        lat,
+        lon,
+        origin,
+        number,
+        street,
+        postcode,
+        Number(postcodeIsOwn)
+      );
+    };
+    // A street or a town has one spot in each locality, since all of them get sequence 0.
+    const addOnce = (nameKind: NameKind, text: string): void =>
+      add(nameId(nameKind, text), '', 0, source);
+
+    if (kind !== 'address') {
+      for (const name of names.flatMap(withHalves)) addOnce(kind, name);
+      return;
+    }
+    count += 1;
+    for (const name of names)
+      add(
+        nameId('place', name),
+        '',
+        count,
+        source,
+        address.number,
+        address.street
+      );
+    if (address.towns.length > 0) addOnce('area', address.towns[0]);
+    if (postcodeIsOwn)
+      addPostcode.run({
+        code: postcodeKey(postcode),
+        town: locality.town,
+        lat,
+        lon,
+      });
+    if (!address.street || !address.number) return;
+    const { own, covered } = keysOf(locality.country)(address.number);
+    for (const street of surroundings.streetNames(address.street, finding)) {
+      const name = nameId('street', street);
+      add(name, '', 0, SOURCE.mapped);
+      for (const key of own) add(name, key, count, source, address.number);
+      for (const key of covered)
+        add(name, key, count, SOURCE.covered, address.number);
+    }
+  };
+}
+
+/** Gives every finding its surroundings and files it under its names. */
+export async function writeSpots(
+  db: Database,
+  { onProgress, signal }: Pick<BuildInput, 'onProgress' | 'signal'>
+): Promise<void> {
+  db.exec('CREATE INDEX scratch.findings_by_cell ON findings (cell)');
+  const total =
+    db.prepare<[], number>('SELECT count(*) FROM findings').pluck().get() ?? 0;
+  const page = db.prepare<
+    number[],
+    { cell: number; rowid: number; json: string }
+  >(
+    `SELECT cell, rowid, json FROM findings WHERE (cell, rowid) > (?, ?) ORDER BY cell, rowid LIMIT ${PAGE}`
+  );
+  const write = spotWriter(db);
+  let last = { cell: -1, rowid: 0 };
+  for (let done = 0; done < total; done += PAGE) {
+    for (const row of page.all(last.cell, last.rowid)) {
+      write(JSON.parse(row.json) as Finding);
+      last = row;
+    }
+    onProgress(Math.min(1, (done + PAGE) / total));
+    await setImmediate();
+    signal.throwIfAborted();
+  }
+}

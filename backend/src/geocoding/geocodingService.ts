@@ -1,0 +1,63 @@
+import {
+  formatCoordinates,
+  parseCoordinates,
+} from '@route-optimizer/core/planning';
+
+import type {
+  GeocodeBatchRequest,
+  GeocodeRequest,
+  Suggestion,
+} from '../generated';
+import type { Geocoder } from './ports';
+
+export interface GeocodingService {
+  readonly source: Geocoder['source'];
+  geocode(request: GeocodeRequest, signal?: AbortSignal): Promise<Suggestion[]>;
+  geocodeBatch(
+    request: GeocodeBatchRequest,
+    signal?: AbortSignal
+  ): Promise<Suggestion[][]>;
+  close(): void;
+}
+
+export function createGeocodingService(geocoder: Geocoder): GeocodingService {
+  async function geocode(
+    request: GeocodeRequest,
+    signal?: AbortSignal
+  ): Promise<Suggestion[]> {
+    const point = parseCoordinates(request.query);
+    return point
+      ? [{ address: formatCoordinates(point), ...point, exact: true }]
+      : geocoder.search(request, signal);
+  }
+
+  async function geocodeBatch(
+    { queries, near }: GeocodeBatchRequest,
+    signal?: AbortSignal
+  ): Promise<Suggestion[][]> {
+    const answers = new Map<string, Suggestion[]>();
+    const waiting = [...new Set(queries)];
+    async function work(): Promise<void> {
+      try {
+        for (
+          let query = waiting.pop();
+          query !== undefined;
+          query = waiting.pop()
+        )
+          answers.set(query, await geocode({ query, near }, signal));
+      } finally {
+        // After a failure the others stop too.
+        waiting.length = 0;
+      }
+    }
+    await Promise.all(Array.from({ length: geocoder.concurrency }, work));
+    return queries.map((query) => answers.get(query) ?? []);
+  }
+
+  return {
+    source: geocoder.source,
+    geocode,
+    geocodeBatch,
+    close: () => geocoder.close(),
+  };
+}

@@ -1,0 +1,139 @@
+import { join } from 'node:path';
+
+import Database from 'better-sqlite3';
+
+import type { Point } from '../../generated';
+import {
+  INDEX_FILE,
+  INDEX_VERSION,
+  type Locality,
+  type NameRow,
+  type Spot,
+} from '../indexFormat';
+import { remembered } from '../remembered';
+import type { Query } from '../text/nameMatch';
+import { withOneLetterLess } from '../text/spelling';
+import { distinct, type Gazetteer, type PostcodeUse } from './gazetteer';
+
+/** A term used more often than this only finds the names that it anchors. */
+const RARE_USES = 12;
+const MOST_LOOSE_NAMES = 60;
+const MOST_PREFIX_POSTINGS = 4000;
+const SPOT =
+  'SELECT key, locality, lat, lon, source, number, street, postcode, postcodeIsOwn FROM spots';
+
+/** Reads the index that `buildIndex` wrote. */
+export class AddressIndex implements Gazetteer {
+  readonly locality: (id: number) => Locality;
+  private readonly db: Database.Database;
+  private readonly sql;
+  private readonly namesByTerm: (term: string) => NameRow[];
+  private readonly termsLike: (word: string) => string[];
+
+  constructor(dir: string) {
+    const db = new Database(join(dir, INDEX_FILE), {
+      readonly: true,
+      fileMustExist: true,
+    });
+    this.db = db;
+    try {
+      if (db.pragma('user_version', { simple: true }) !== INDEX_VERSION)
+        throw new Error(
+          'The address index is unfinished or from another version.'
+        );
+      this.sql = {
+        names: db.prepare<{ term: string }, NameRow>(`
+          SELECT id, kind, text FROM postings JOIN names ON id = name WHERE term = :term
+          AND anchor >= (SELECT uses > ${RARE_USES} FROM terms WHERE term = :term)`),
+        namesByPrefix: db.prepare<object, NameRow>(`
+          SELECT id, kind, text FROM names WHERE id IN (
+            SELECT name FROM postings WHERE term BETWEEN :from AND :to LIMIT ${MOST_PREFIX_POSTINGS}
+          ) ORDER BY kind = 'place', abs(lat - :lat) + abs(lon - :lon), length(text) LIMIT ${MOST_LOOSE_NAMES}`),
+        slips: db
+          .prepare<[string], string>(
+            'SELECT DISTINCT term FROM slips WHERE slip IN (SELECT value FROM json_each(?))'
+          )
+          .pluck(),
+        spots: db.prepare<[number, string], Spot>(
+          `${SPOT} WHERE name = ? AND key = ?`
+        ),
+        nearNumbers: db.prepare<object, Spot>(`
+          ${SPOT} WHERE name = :name AND key > '' AND locality IN (SELECT value FROM json_each(:localities))
+          ORDER BY abs(key - :number), key LIMIT :limit`),
+        locality: db
+          .prepare<[number], string>('SELECT json FROM localities WHERE id = ?')
+          .pluck(),
+        postcode: db.prepare<[string], PostcodeUse>(
+          'SELECT town, south, west, north, east FROM postcodes WHERE code = ?'
+        ),
+      };
+    } catch (error) {
+      db.close();
+      throw error;
+    }
+    this.locality = remembered(
+      20_000,
+      (id: number) => JSON.parse(this.sql.locality.get(id)!) as Locality
+    );
+    this.namesByTerm = remembered(5000, (term: string) =>
+      this.sql.names.all({ term })
+    );
+    this.termsLike = remembered(5000, (word: string) =>
+      this.sql.slips.all(JSON.stringify(withOneLetterLess(word)))
+    );
+  }
+
+  namesIn({ tokens }: Query): NameRow[] {
+    const terms = new Set<string>();
+    for (const token of tokens) {
+      for (const run of token.runs)
+        for (const form of run.forms) terms.add(form);
+      if (token.kind !== 'letters' || token.text.length < 3) continue;
+      const spellings = [
+        token.text,
+        ...token.forms.filter(
+          (form) => form === token.key || token.key.length > 6
+        ),
+        ...token.runs.slice(1, 2).map((run) => run.key),
+      ];
+      for (const spelling of new Set(spellings))
+        for (const term of this.termsLike(spelling)) terms.add(term);
+    }
+    return distinct([...terms].flatMap(this.namesByTerm));
+  }
+
+  namesStarting(prefixes: string[], near: Point | undefined): NameRow[] {
+    const { lat = null, lon = null } = near ?? {};
+    return distinct(
+      prefixes.flatMap((from) =>
+        this.sql.namesByPrefix.all({ from, to: `${from}\u{10ffff}`, lat, lon })
+      )
+    );
+  }
+
+  spots(name: NameRow, key = ''): Spot[] {
+    return this.sql.spots.all(name.id, key);
+  }
+
+  housesNearNumber(
+    name: NameRow,
+    localities: number[],
+    number: number,
+    limit: number
+  ): Spot[] {
+    return this.sql.nearNumbers.all({
+      name: name.id,
+      localities: JSON.stringify(localities),
+      number,
+      limit,
+    });
+  }
+
+  postcodeUses(code: string): PostcodeUse[] {
+    return this.sql.postcode.all(code);
+  }
+
+  close(): void {
+    this.db.close();
+  }
+}

@@ -1,0 +1,309 @@
+import { greatCircleKm } from '@route-optimizer/core/planning';
+
+import { type Locality, postcodeKey, type Spot } from '../indexFormat';
+import { remembered } from '../remembered';
+import { countriesNamed, type Country, countryOf } from '../text/countries';
+import type { TypedNumber } from '../text/houseNumbers';
+import { findName, type Match, type Query } from '../text/nameMatch';
+import { COST, nameOf } from '../text/names';
+import { hasRole, signatureOf } from '../text/tokens';
+import type { Gazetteer } from './gazetteer';
+import { postcodeFit, typedPostcodes } from './postcodeFit';
+import type { Reading } from './readings';
+import { strayPositions, straysCastDoubt } from './strayWords';
+
+/** How the rest of a query agrees with a spot. */
+export interface Verdict {
+  /** The query names another town, state or country, or has words that may. */
+  elsewhere: boolean;
+  otherPostcode: boolean;
+  /** How many of the town and the postcode were typed and agree. */
+  agreements: number;
+  strays: number;
+}
+
+const NEARBY_DISTRICT_KM = 2.5;
+const signature = remembered(5000, signatureOf);
+
+/** Crosses off the parts of a query as they are explained. */
+class Tally {
+  readonly free: boolean[];
+
+  constructor(length: number) {
+    this.free = new Array<boolean>(length).fill(true);
+  }
+
+  isFree({ start, end }: Pick<Match, 'start' | 'end'>): boolean {
+    for (let at = start; at < end; at += 1) if (!this.free[at]) return false;
+    return true;
+  }
+
+  take(span: Pick<Match, 'start' | 'end'>): boolean {
+    if (!this.isFree(span)) return false;
+    this.free.fill(false, span.start, span.end);
+    return true;
+  }
+}
+
+function longestFirst(a: Match, b: Match): number {
+  return b.end - b.start - (a.end - a.start) || a.cost - b.cost;
+}
+
+/** Weighs one query against spots. */
+export class Judge {
+  private readonly areaMatches = remembered(5000, (text: string) =>
+    findName(this.query, nameOf('area', text))
+  );
+
+  /** `areas` are the towns and districts of the region that the query names. */
+  constructor(
+    private readonly index: Gazetteer,
+    private readonly query: Query,
+    private readonly areas: Reading[]
+  ) {}
+
+  verdict(
+    reading: Reading,
+    number: TypedNumber | null,
+    spot: Spot,
+    alsoExplained: Pick<Match, 'start' | 'end'>[] = []
+  ): Verdict {
+    const { tokens } = this.query;
+    const locality = this.index.locality(spot.locality);
+    const country = countryOf(locality.country);
+    const tally = new Tally(tokens.length);
+    for (const span of [reading, ...(number ? [number] : []), ...alsoExplained])
+      tally.take(span);
+
+    const towns = this.townsIn(locality.local, tally);
+    const postcode = this.takePostcode(tally, spot, locality, country);
+    const confirmed = towns.length > 0 || postcode === 'same';
+    // A province may share its name with its capital, and then the capital is meant.
+    const namesOtherTown = (): boolean =>
+      this.areas.some(
+        (area) =>
+          area.cost < COST.typo &&
+          tally.isFree(area) &&
+          this.isTownPosition(area, reading)
+      );
+    const elsewhereFirst = !confirmed && namesOtherTown();
+    for (const match of locality.wider
+      .flatMap(this.areaMatches)
+      .sort(longestFirst))
+      tally.take(match);
+    const abroad = this.takeStateAndCountry(
+      tally,
+      spot,
+      locality,
+      country,
+      reading
+    );
+    const farDistrict = this.takeDistricts(
+      tally,
+      spot,
+      reading,
+      towns.length > 0
+    );
+
+    const strays = strayPositions({ tokens, free: tally.free });
+    const townConfirmed = towns.some(
+      (town) => postcode === 'same' || !this.isPartOfLongerName(town, strays)
+    );
+    // A British or Dutch postcode is a few houses, so it settles the matter alone.
+    const pinpointed =
+      postcode === 'same' &&
+      spot.postcodeIsOwn === 1 &&
+      /[a-z]/i.test(spot.postcode) &&
+      /^(GB|NL|CA|IE)$/.test(country.code);
+    const noTownMapped = postcode === 'same' && locality.local.length === 0;
+    const leftovers = {
+      tokens,
+      free: tally.free,
+      reading,
+      number,
+      country,
+      townConfirmed: townConfirmed || pinpointed || noTownMapped,
+    };
+    return {
+      elsewhere:
+        elsewhereFirst ||
+        abroad ||
+        farDistrict ||
+        straysCastDoubt(leftovers, strays, postcode === 'same'),
+      otherPostcode:
+        postcode === 'other' ||
+        (postcode === 'possible' &&
+          !townConfirmed &&
+          !spot.postcode &&
+          locality.local.length === 0),
+      agreements: Number(townConfirmed) + Number(postcode === 'same'),
+      strays: strays.length,
+    };
+  }
+
+  /** A match is passed over where the same words are, or are part of, another town's exact name. */
+  private townsIn(names: string[], tally: Tally): Match[] {
+    const matches = names.flatMap(this.areaMatches).sort(longestFirst);
+    const isOutdone = (match: Match): boolean =>
+      this.areas.some(
+        (area) =>
+          area.start <= match.start &&
+          area.end >= match.end &&
+          area.cost < COST.typo &&
+          !area.unfinished &&
+          tally.isFree(area) &&
+          (area.end - area.start > match.end - match.start ||
+            match.cost >= COST.typo) &&
+          !matches.some(
+            (other) =>
+              other !== match &&
+              other.start >= area.start &&
+              other.end <= area.end &&
+              (other.end <= match.start || other.start >= match.end)
+          )
+      );
+    return matches.filter((match) => !isOutdone(match) && tally.take(match));
+  }
+
+  private takePostcode(
+    tally: Tally,
+    spot: Spot,
+    locality: Locality,
+    country: Country
+  ): 'same' | 'possible' | 'other' | 'none' {
+    const { tokens, open } = this.query;
+    const mapped = postcodeKey(spot.postcode);
+    const last = tokens.length - 1;
+    if (
+      open &&
+      tokens[last].kind === 'number' &&
+      mapped.startsWith(tokens[last].text) &&
+      tally.take({ start: last, end: last + 1 })
+    )
+      return 'same';
+    const typed = typedPostcodes(tokens, tally.free, country, mapped);
+    // "3511 AB" is not "3511 CD", though "3511" alone would do.
+    const whole = typed.filter(
+      (a) =>
+        !typed.some(
+          (b) =>
+            b !== a && b.start <= a.start && b.end >= a.end && a.code !== mapped
+        )
+    );
+    const fits = whole.map((span) =>
+      postcodeFit(this.index, span.code, spot, locality, country)
+    );
+    const fit = (['same', 'other', 'possible'] as const).find((kind) =>
+      fits.includes(kind)
+    );
+    if (fit) tally.take(whole[fits.indexOf(fit)]);
+    return fit ?? 'none';
+  }
+
+  /** Gives whether the query names a state or a country that the spot is not in. */
+  private takeStateAndCountry(
+    tally: Tally,
+    spot: Spot,
+    locality: Locality,
+    country: Country,
+    reading: Reading
+  ): boolean {
+    const { tokens } = this.query;
+    const mappedNames = [...locality.wider, ...locality.local].map(signature);
+    const ownStates = (): Country['states'] =>
+      country.states.filter(
+        (state) =>
+          state.names.some((name) => mappedNames.includes(name)) ||
+          (spot.postcode !== '' && state.postcodes?.test(spot.postcode))
+      );
+    let abroad = false;
+    for (let start = 0; start < tokens.length; start += 1)
+      for (let end = start + tokens[start].runs.length; end > start; end -= 1) {
+        if (!tally.isFree({ start, end })) continue;
+        const { key } = tokens[start].runs[end - start - 1];
+        const state = country.states.find(({ names }) => names.includes(key));
+        const countries = countriesNamed(key);
+        if (!state && countries.length === 0) continue;
+        const isOwn =
+          countries.includes(country.code) ||
+          (country.code === '' && key.length > 3) ||
+          (state !== undefined &&
+            (ownStates().includes(state) || ownStates().length === 0));
+        // "In", "or" and "Georgia" are also plain words, so only their place makes them a state.
+        const standsAsOne =
+          start >= reading.end &&
+          (!tally.free[end] || tokens[end].gap === ',') &&
+          (tokens[start].gap === ',' || !tally.free[start - 1]) &&
+          key.length > 1 &&
+          !hasRole(tokens[start], 'unit');
+        const isCode = key.length <= 3 && !state && !/^(usa|uk)$/.test(key);
+        if (isOwn) tally.take({ start, end });
+        else if (standsAsOne && !isCode) abroad = true;
+      }
+    return abroad;
+  }
+
+  /** District borders are vague, so one close by is no contradiction once the town agrees. */
+  private takeDistricts(
+    tally: Tally,
+    spot: Spot,
+    reading: Reading,
+    townAgrees: boolean
+  ): boolean {
+    const named = this.areas
+      .filter(
+        (area) =>
+          area.cost < COST.typo &&
+          tally.isFree(area) &&
+          this.isTownPosition(area, reading)
+      )
+      .sort(longestFirst);
+    for (const area of named)
+      if (
+        townAgrees &&
+        this.index
+          .spots(area.row)
+          .some((centre) => greatCircleKm(centre, spot) < NEARBY_DISTRICT_KM)
+      )
+        tally.take(area);
+    return named.some((area) => tally.isFree(area));
+  }
+
+  /** Ahead of the street, a town's name may be part of a company's: "Towson Dental". */
+  private isTownPosition({ start, end }: Match, reading: Reading): boolean {
+    const { tokens } = this.query;
+    const endsSegment =
+      end === tokens.length ||
+      tokens[end].gap === ',' ||
+      tokens[end].kind !== 'letters' ||
+      end === reading.start;
+    const startsSegment =
+      start === 0 ||
+      tokens[start].gap === ',' ||
+      tokens[start - 1].kind !== 'letters' ||
+      hasRole(tokens[start - 1], 'townPrefix');
+    return start >= reading.end
+      ? startsSegment || start === reading.end || endsSegment
+      : startsSegment && endsSegment;
+  }
+
+  /** "West Springfield" does not confirm Springfield. */
+  private isPartOfLongerName({ start, end }: Match, strays: number[]): boolean {
+    const { tokens } = this.query;
+    const hasCommas = tokens[tokens.length - 1].segment > 0;
+    const joins = (at: number, gapAt: number): boolean =>
+      strays.includes(at) &&
+      tokens[gapAt].gap !== ',' &&
+      tokens[at].kind !== 'glyph' &&
+      (hasCommas ||
+        tokens[gapAt].gap === '-' ||
+        hasRole(
+          tokens[at],
+          'modifier',
+          'direction',
+          'particle',
+          'trailingType'
+        ));
+    return joins(start - 1, start) || joins(end, end);
+  }
+}

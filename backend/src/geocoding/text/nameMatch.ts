@@ -1,0 +1,248 @@
+import { COST, type Name, type Wording } from './names';
+import { isOneEditApart } from './spelling';
+import { hasRole, type Token, type Word } from './tokens';
+
+export interface Query {
+  tokens: Token[];
+  /** The user is still typing, so the text may stop anywhere. */
+  open: boolean;
+}
+
+/** Where a name stands in a query: tokens `start` up to but not including `end`. */
+export interface Match {
+  start: number;
+  end: number;
+  cost: number;
+  /** The query stops before the name does. */
+  unfinished: boolean;
+}
+
+const SHORTEST_MISTYPED = 4;
+
+function isSame(typed: Word, mapped: Word): boolean {
+  if (typed.key === mapped.key) return true;
+  // "N" and "No" may both be short for one word, yet as names they differ.
+  if (
+    typed.text.length <= 2 &&
+    mapped.text.length <= 2 &&
+    !/\d/.test(typed.key + mapped.key)
+  )
+    return false;
+  return typed.forms.some((form) => mapped.forms.includes(form));
+}
+
+export function isMistyped(typed: Word, mapped: Word): boolean {
+  if (mapped.text.length < SHORTEST_MISTYPED) return false;
+  const close =
+    isOneEditApart(typed.text, mapped.text) ||
+    isOneEditApart(typed.key, mapped.key) ||
+    (typed.key.length > 6 &&
+      typed.forms.some((form) => isOneEditApart(form, mapped.key)));
+  return (
+    close &&
+    /^[a-z]+$/.test(typed.key + mapped.key) &&
+    !/^[ivx]+$/.test(mapped.key) &&
+    // "Upper" for "Lower" or "Place" for "Plaza" is another street, not a slip.
+    !(hasRole(typed, 'direction') && hasRole(mapped, 'direction'))
+  );
+}
+
+/** "J." for "Josef", or "Gral." for "General". */
+function isCutShort(short: Token, full: Token): boolean {
+  if (
+    short.kind !== 'letters' ||
+    short.key[0] !== full.key[0] ||
+    short.key.length >= full.key.length
+  )
+    return false;
+  if (short.key.length === 1)
+    return (
+      hasRole(full, 'givenName', 'title') ||
+      (short.dotted && !hasRole(full, 'direction'))
+    );
+  return short.dotted && full.key.startsWith(short.key);
+}
+
+interface Step {
+  /** Positions in the query and in the name. */
+  typedAt: number;
+  nameAt: number;
+  cost: number;
+  mistyped: boolean;
+  /** Words of the name that were typed in full, or with one slip. */
+  solid: number;
+}
+
+function follow(
+  query: Query,
+  words: Token[],
+  start: number,
+  step: Step,
+  found: Match[]
+): void {
+  const { tokens, open } = query;
+  const { typedAt, nameAt, cost, mistyped, solid } = step;
+  const typed = tokens[typedAt] as Token | undefined;
+  const mapped = words[nameAt] as Token | undefined;
+  const advance = (
+    typedBy: number,
+    nameBy: number,
+    extra: number,
+    isSolid = false
+  ): void =>
+    follow(
+      query,
+      words,
+      start,
+      {
+        typedAt: typedAt + typedBy,
+        nameAt: nameAt + nameBy,
+        cost: cost + extra,
+        mistyped: mistyped || extra === COST.typo,
+        solid: solid + (isSolid ? 1 : 0),
+      },
+      found
+    );
+
+  if (!mapped || (!typed && open)) {
+    if (solid > 0)
+      found.push({
+        start,
+        end: typedAt,
+        cost,
+        unfinished: mapped !== undefined,
+      });
+    return;
+  }
+  if (!typed || (typedAt > start && typed.gap === ',' && mapped.gap !== ','))
+    return;
+
+  let same = false;
+  for (let t = 0; t < typed.runs.length; t += 1)
+    for (let n = 0; n < mapped.runs.length; n += 1) {
+      if (same && t > 0 && n > 0) break;
+      if (!isSame(typed.runs[t], mapped.runs[n])) continue;
+      same = true;
+      advance(t + 1, n + 1, 0, true);
+    }
+  if (same) return;
+
+  if (
+    open &&
+    typedAt === tokens.length - 1 &&
+    mapped.runs.some((run) => run.key.startsWith(typed.key))
+  )
+    found.push({ start, end: tokens.length, cost, unfinished: true });
+  if (!mistyped) {
+    for (let n = 0; n < mapped.runs.length; n += 1)
+      if (
+        isMistyped(typed, mapped.runs[n]) &&
+        isEveryWordTyped(words, nameAt, n)
+      )
+        advance(1, n + 1, COST.typo, true);
+    if (
+      typed.runs.length > 1 &&
+      isEveryWordTyped(tokens, typedAt, 1) &&
+      isMistyped(typed.runs[1], mapped)
+    )
+      advance(2, 1, COST.typo, true);
+  }
+  const isLast = nameAt === words.length - 1;
+  if (!isLast && (isCutShort(typed, mapped) || isCutShort(mapped, typed)))
+    advance(1, 1, COST.slight);
+  if (
+    !isLast &&
+    hasRole(mapped, 'particle') &&
+    !(nameAt === 0 && mapped.key.length === 1)
+  )
+    advance(0, 1, COST.slight);
+  if (
+    typedAt > start &&
+    hasRole(typed, 'particle') &&
+    !hasRole(typed, 'direction')
+  )
+    advance(1, 0, COST.slight);
+}
+
+/** The one edit between joined words must not be a whole word, such as the N of "N Main". */
+function isEveryWordTyped(words: Token[], from: number, more: number): boolean {
+  return (
+    more === 0 ||
+    words.slice(from, from + more + 1).every((word) => word.text.length > 1)
+  );
+}
+
+/** Polish, Czech and Greek maps leave out the word for street that people write. */
+function withSilentType(match: Match, tokens: Token[], name: Name): Match {
+  const before = tokens[match.start - 1];
+  const silent =
+    hasRole(before, 'silentType') &&
+    tokens[match.start].gap !== ',' &&
+    (before.key === 'ul' || !hasRole(name.words[0], 'leadingType'));
+  return silent ? { ...match, start: match.start - 1 } : match;
+}
+
+function matchWording(
+  query: Query,
+  { words, cost }: Wording,
+  found: Match[]
+): void {
+  if (words.length === 0) return;
+  for (let start = 0; start < query.tokens.length; start += 1)
+    follow(
+      query,
+      words,
+      start,
+      { typedAt: start, nameAt: 0, cost, mistyped: false, solid: 0 },
+      found
+    );
+}
+
+/** Every place where the whole name stands in the query, less those that a better one covers. */
+export function findName(query: Query, name: Name): Match[] {
+  const found: Match[] = [];
+  for (const wording of name.wordings) matchWording(query, wording, found);
+  const matches =
+    name.kind === 'street'
+      ? found.map((match) => withSilentType(match, query.tokens, name))
+      : found;
+  const kept: Match[] = [];
+  const order = (a: Match, b: Match): number =>
+    a.cost - b.cost ||
+    b.end - b.start - (a.end - a.start) ||
+    Number(a.unfinished) - Number(b.unfinished);
+  for (const match of matches.sort(order))
+    if (
+      !kept.some(({ start, end }) => start <= match.start && end >= match.end)
+    )
+      kept.push(match);
+  return kept;
+}
+
+/** Some telling words of the name, in any order: enough to suggest it, never to accept it. */
+export function findNameLoosely(
+  { tokens, open }: Query,
+  name: Name
+): Match | null {
+  const last = tokens.at(-1);
+  const isTyped = (token: Token, word: Token): boolean =>
+    token.key === word.key ||
+    (token.key.length > SHORTEST_MISTYPED && isMistyped(token, word)) ||
+    ((token.key.length >= SHORTEST_MISTYPED || (open && token === last)) &&
+      word.key.startsWith(token.key));
+  const start = tokens.findIndex(
+    (token) =>
+      token.kind !== 'number' &&
+      (token.key.length > 2 || token.kind === 'glyph') &&
+      name.telling.some((word) => isTyped(token, word))
+  );
+  if (start < 0) return null;
+  const belongs = (token: Token | undefined): boolean =>
+    token?.segment === tokens[start].segment &&
+    name.words.some((word) => isTyped(token, word) || isSame(token, word));
+  let [from, end] = [start, start + 1];
+  while (belongs(tokens[from - 1])) from -= 1;
+  while (belongs(tokens[end])) end += 1;
+  const missing = Math.max(0, name.words.length - (end - from));
+  return { start: from, end, cost: COST.loose + missing, unfinished: false };
+}

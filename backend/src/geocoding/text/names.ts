@@ -1,0 +1,185 @@
+import { remembered } from '../remembered';
+import { hasRole, relinked, type Token, tokenize } from './tokens';
+
+export type NameKind = 'street' | 'place' | 'area';
+
+/** What each liberty taken with a name costs. From `omitted` up, it may mean another name. */
+export const COST = { slight: 1, omitted: 4, typo: 6, loose: 20 } as const;
+
+/** One way to write a name. */
+export interface Wording {
+  words: Token[];
+  cost: number;
+}
+
+export interface Name {
+  kind: NameKind;
+  words: Token[];
+  /** The words that tell it from other names. */
+  telling: Token[];
+  wordings: Wording[];
+}
+
+const TOWN_CONNECTORS = new Set(
+  'am an im in ob bei upon on sur en aan nad pod'.split(' ')
+);
+const GLYPH_TOWN_ENDINGS = '市区區町村县縣시구군';
+
+function isGeneric(word: Token): boolean {
+  return hasRole(word, 'leadingType', 'trailingType', 'particle', 'direction');
+}
+
+function isDirection(word: Token | undefined): boolean {
+  return (
+    word !== undefined &&
+    /^(north|south|east|west)/.test(word.forms.at(-1) ?? '') &&
+    hasRole(word, 'direction')
+  );
+}
+
+/** "улица Ленина" is also "Ленина улица" and "Ленина". */
+function withTypeMoved({ words, cost }: Wording): Wording[] {
+  const first = words[0];
+  const last = words[words.length - 1];
+  const leads = hasRole(first, 'leadingType');
+  const trails = hasRole(last, 'trailingType');
+  if (words.length < 2 || (!leads && !trails)) return [];
+  const wordings: Wording[] = [];
+  if (leads && hasRole(first, 'trailingType'))
+    wordings.push({ words: [...words.slice(1), first], cost });
+  if (trails && hasRole(last, 'leadingType'))
+    wordings.push({ words: [last, ...words.slice(0, -1)], cost });
+  const rest = leads ? words.slice(1) : words.slice(0, -1);
+  if (
+    leads !== trails &&
+    rest.some(
+      (word) =>
+        word.kind === 'letters' && !hasRole(word, 'particle', 'direction')
+    )
+  )
+    wordings.push({ words: rest, cost: cost + COST.omitted });
+  return wordings;
+}
+
+/** "North Main Street" is also "Main Street North" and "Main Street". */
+function withDirectionMoved(words: Token[]): Wording[] {
+  if (words.length < 3) return [];
+  const first = words[0];
+  const last = words[words.length - 1];
+  const wordings: Wording[] = [];
+  if (isDirection(first))
+    wordings.push(
+      { words: [...words.slice(1), first], cost: COST.omitted },
+      { words: words.slice(1), cost: COST.omitted }
+    );
+  if (isDirection(last))
+    wordings.push(
+      { words: [last, ...words.slice(0, -1)], cost: COST.omitted },
+      { words: words.slice(0, -1), cost: COST.omitted }
+    );
+  return wordings;
+}
+
+function isForename({ key, roles }: Token): boolean {
+  // Slavic names stand in the genitive: Adama, Marii, Jerzego.
+  const stems = [
+    key.slice(0, -1),
+    `${key.slice(0, -1)}a`,
+    key.replace(/ego$/, 'y'),
+  ];
+  return (
+    roles.has('givenName') ||
+    roles.has('title') ||
+    (/(a|ii|y|ego)$/.test(key) &&
+      stems.some((stem) => hasRole(tokenize(stem)[0], 'givenName')))
+  );
+}
+
+/** "Via Giuseppe Garibaldi" is also "Via Garibaldi". Saints keep their title. */
+function withoutForenames(words: Token[]): Wording[] {
+  if (hasRole(words.at(-1), 'trailingType')) return [];
+  const head = hasRole(words[0], 'leadingType') ? 1 : 0;
+  const wordings: Wording[] = [];
+  for (let at = head; at < words.length - 1; at += 1) {
+    const word = words[at];
+    if (hasRole(word, 'particle')) continue;
+    if (
+      !isForename(word) ||
+      hasRole(word, 'modifier') ||
+      (/^s(an|ain|a?o|w|v)/.test(word.key) && hasRole(word, 'title'))
+    )
+      break;
+    const rest = words.slice(at + 1);
+    if (rest.some((other) => other.key.length > 3 && !isGeneric(other)))
+      wordings.push({
+        words: [...words.slice(0, head), ...rest],
+        cost: COST.omitted,
+      });
+  }
+  return wordings;
+}
+
+function streetWordings(words: Token[]): Wording[] {
+  const whole = [{ words, cost: 0 }, ...withoutForenames(words)];
+  return [
+    ...whole,
+    ...whole.flatMap(withTypeMoved),
+    ...withDirectionMoved(words),
+  ];
+}
+
+/** "Stadt Feldkirch", "Buchs (SG)" and "Frankfurt am Main" are known by one word. */
+function areaWordings(words: Token[]): Wording[] {
+  const from =
+    words.length > 1 &&
+    words[0].key.length > 2 &&
+    hasRole(words[0], 'townPrefix')
+      ? 1
+      : 0;
+  const cut = words.findIndex(
+    (word, at) =>
+      at > from && (word.gap === ',' || TOWN_CONNECTORS.has(word.key))
+  );
+  const glyphEnding =
+    words.length > 2 &&
+    GLYPH_TOWN_ENDINGS.includes(words[words.length - 1].key);
+  const short = words.slice(from, cut > 0 ? cut : glyphEnding ? -1 : undefined);
+  return short.length < words.length
+    ? [
+        { words, cost: 0 },
+        { words: short, cost: COST.slight },
+      ]
+    : [{ words, cost: 0 }];
+}
+
+function readName(kind: NameKind, text: string): Name {
+  const words = tokenize(text);
+  const telling = words.filter((word) => !isGeneric(word));
+  const wordings =
+    kind === 'street'
+      ? streetWordings(words)
+      : kind === 'area'
+        ? areaWordings(words)
+        : [{ words, cost: 0 }];
+  return {
+    kind,
+    words,
+    telling: telling.length > 0 ? telling : words,
+    wordings: wordings.map((wording) =>
+      wording.words === words
+        ? wording
+        : { ...wording, words: relinked(wording.words) }
+    ),
+  };
+}
+
+const NAMES_KEPT = 8_000;
+const readers = {
+  street: remembered(NAMES_KEPT, (text: string) => readName('street', text)),
+  place: remembered(NAMES_KEPT, (text: string) => readName('place', text)),
+  area: remembered(NAMES_KEPT, (text: string) => readName('area', text)),
+};
+
+export function nameOf(kind: NameKind, text: string): Name {
+  return readers[kind](text);
+}
