@@ -1,6 +1,14 @@
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
-import type { IsoDate, IsoInstant, TimeWindow, Units } from './model';
+import type {
+  IsoDate,
+  IsoInstant,
+  RouteReport,
+  TimeWindow,
+  Traffic,
+  Units,
+  WeatherKind,
+} from './model';
 import { toUserUnits, unitLabel } from './units';
 import { clockOf, dateOf } from './zones';
 
@@ -50,4 +58,29 @@ export function formatWindow(window: TimeWindow): string | null {
   ]
     .filter(Boolean)
     .join(' ');
+}
+
+const TRAFFIC_TEXT: Record<Traffic, string> = {
+  live: 'Live traffic',
+  typical: 'Typical traffic',
+  none: 'No traffic data',
+};
+const WEATHER_TEXT: Record<WeatherKind, string> = {
+  rain: 'Rain',
+  fog: 'Fog',
+  snow: 'Snow',
+};
+
+/** `Typical traffic`, and `Snow, +25%` when the weather counts. */
+export function describeConditions({
+  traffic,
+  weather,
+}: RouteReport): string[] {
+  if (!weather) return [TRAFFIC_TEXT[traffic]];
+  const percent = Math.round((weather.factor - 1) * 100);
+  const name = weather.kind ? WEATHER_TEXT[weather.kind] : 'Weather';
+  return [
+    TRAFFIC_TEXT[traffic],
+    `${name}, ${percent < 0 ? '' : '+'}${percent}%`,
+  ];
 }

@@ -15,6 +15,7 @@ export {
   setStopLocation,
 } from './editing';
 export {
+  describeConditions,
   formatDay,
   formatDistance,
   formatDuration,
@@ -29,6 +30,7 @@ export {
   pointOf,
 } from './geography';
 export {
+  DEFAULT_SERVICE_MIN,
   exceedsRouteLimit,
   MAX_LENGTH,
   MAX_ROUTE_KM,

@@ -1,6 +1,8 @@
 export const MAX_VISITS = 200;
 export const MAX_ROUTE_KM = 10_000;
 export const MAX_SERVICE_MIN = 240;
+/** Until the user sets another. */
+export const DEFAULT_SERVICE_MIN = 5;
 export const MAX_TAGS = 20;
 
 /** In characters. */

@@ -1,0 +1,31 @@
+import {
+  setTimeout as sleep,
+  setImmediate as yieldTurn,
+} from 'node:timers/promises';
+import type { AddressSources } from '@route-optimizer/core/addressing';
+import type { PlanningPorts } from '@route-optimizer/core/planning';
+import { geocodeBatch, getLegs, getMatrix } from './generated';
+import { ServerError } from './request';
+
+export { ServerError };
+
+/** What core needs of a server, over HTTP. */
+export function connect(
+  url: string,
+  token?: string
+): PlanningPorts & AddressSources {
+  const options = {
+    baseURL: url,
+    headers: token ? { Authorization: `Bearer ${token}` } : {},
+  };
+  return {
+    geocodeBatch: (queries, near) =>
+      geocodeBatch({ queries, near: near ?? undefined }, options),
+    getMatrix: (request, signal) => getMatrix(request, { ...options, signal }),
+    getLegs: (request, signal) => getLegs(request, { ...options, signal }),
+    retryAfterMs: (error) =>
+      error instanceof ServerError ? error.retryAfterMs : null,
+    now: Date.now,
+    pause: (ms) => (ms > 0 ? sleep(ms) : yieldTurn()),
+  };
+}

@@ -1,0 +1,52 @@
+import axios, { type AxiosRequestConfig, isAxiosError } from 'axios';
+
+const TIMEOUT_MS = 15_000;
+const BUSY_STATUSES = [429, 503];
+
+const http = axios.create({ timeout: TIMEOUT_MS });
+
+/** A call that the server refused or never answered. */
+export class ServerError extends Error {
+  constructor(
+    message: string,
+    /** Set when the server is only busy. */
+    readonly retryAfterMs: number | null = null
+  ) {
+    super(message);
+  }
+}
+
+function toServerError(error: unknown, server: string | undefined): unknown {
+  if (!isAxiosError(error)) return error;
+  if (!error.response)
+    return new ServerError(
+      `${server} did not answer (${error.message || error.code}).`
+    );
+  const { status, data, headers } = error.response;
+  const seconds = BUSY_STATUSES.includes(status)
+    ? Number(headers['retry-after'])
+    : NaN;
+  return new ServerError(
+    `${server} refused: ${data?.message ?? `HTTP ${status}.`}`,
+    Number.isNaN(seconds) ? null : seconds * 1000
+  );
+}
+
+/** The generated client sends every call through here. */
+export async function request<Body>(
+  call: AxiosRequestConfig,
+  options?: AxiosRequestConfig
+): Promise<Body> {
+  let data: Body;
+  try {
+    const headers = { ...call.headers, ...options?.headers };
+    ({ data } = await http.request<Body>({ ...call, ...options, headers }));
+  } catch (error) {
+    throw toServerError(error, options?.baseURL);
+  }
+  if (typeof data !== 'object')
+    throw new ServerError(
+      `${options?.baseURL} is not a Route Optimizer server.`
+    );
+  return data;
+}
