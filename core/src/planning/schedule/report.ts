@@ -9,8 +9,6 @@ import { GRACE } from './windows';
 
 /** A shorter wait is not worth a new departure time. */
 const LEAST_DELAY_MIN = 5;
-/** Traffic at the later hour can overshoot the opening, so the delay is trimmed and tried again. */
-const DELAY_TRIES = 4;
 
 export function conditionsOf(
   trip: Trip,
@@ -35,10 +33,11 @@ export function outOfReachIds(
 ): string[] {
   const timeLegs = createLegTimer(trip, table, rules);
   return trip.visits
-    .filter(
-      (_, index) =>
-        legs[index].late > GRACE && timeLegs([index + 1])[0].late > GRACE
-    )
+    .filter((_, index) => {
+      if (legs[index].late <= GRACE) return false;
+      const [direct] = timeLegs([index + 1]);
+      return direct.late > GRACE && !direct.estimated;
+    })
     .map((stop) => stop.id);
 }
 
@@ -49,30 +48,40 @@ export function laterDepartTime(
   legs: readonly TimedLeg[]
 ): ClockTime | null {
   const wholeMinutes = (seconds: number): number => Math.floor(seconds / 60);
-  let delayMin = wholeMinutes(legs[0].eta - legs[0].arrival);
-  for (
-    let tries = 0;
-    tries < DELAY_TRIES && delayMin >= LEAST_DELAY_MIN;
-    tries++
-  ) {
-    const later = { ...trip, startMs: trip.startMs + delayMin * MINUTE_MS };
-    const departAt = localInstant(later.startMs, rules.zones[0]);
-    if (dateOf(departAt) !== trip.routeDate) return null;
-    const laterLegs = createLegTimer(
+  function delayed(delayMin: number, visits: Trip['visits']): TimedLeg[] {
+    const later = {
+      ...trip,
+      visits,
+      startMs: trip.startMs + delayMin * MINUTE_MS,
+    };
+    return createLegTimer(
       later,
       table,
       rulesOf(later, table)
     )(nodesInOrder(later));
-    const overshoot = delayMin * 60 + laterLegs[0].eta - legs[0].eta;
-    if (overshoot <= 0) {
-      const harms = laterLegs.some(
-        (leg, index) => wholeMinutes(leg.late) > wholeMinutes(legs[index].late)
-      );
-      return harms ? null : clockOf(departAt);
-    }
-    delayMin -= Math.ceil(overshoot / 60);
   }
-  return null;
+  if (legs[0].eta - legs[0].arrival < LEAST_DELAY_MIN * 60) return null;
+  // The first drive takes another time at another hour, so the longest delay is found by halving.
+  let [harmless, tooLong] = [0, wholeMinutes(legs[0].eta) + 1];
+  while (tooLong - harmless > 1) {
+    const delayMin = Math.floor((harmless + tooLong) / 2);
+    if (
+      delayMin * 60 + delayed(delayMin, trip.visits.slice(0, 1))[0].eta <=
+      legs[0].eta
+    )
+      harmless = delayMin;
+    else tooLong = delayMin;
+  }
+  const departAt = localInstant(
+    trip.startMs + harmless * MINUTE_MS,
+    rules.zones[0]
+  );
+  if (harmless < LEAST_DELAY_MIN || dateOf(departAt) !== trip.routeDate)
+    return null;
+  const harms = delayed(harmless, trip.visits).some(
+    (leg, index) => wholeMinutes(leg.late) > wholeMinutes(legs[index].late)
+  );
+  return harms ? null : clockOf(departAt);
 }
 
 /** The drive through `enteredIds`, followed by the visits added since. */

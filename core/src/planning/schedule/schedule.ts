@@ -102,6 +102,27 @@ function assemble(
   return { route, start, visits, end };
 }
 
+function refuseBrokenLegs(
+  trip: Trip,
+  table: RoadTable,
+  legs: readonly TimedLeg[]
+): void {
+  const index = legs.findIndex((leg) => !Number.isFinite(leg.km));
+  if (index < 0) return;
+  if (Number.isNaN(legs[index].km))
+    throw new Refusal({
+      kind: 'no-connection',
+      cause: 'The roads between these stops are not on this device yet.',
+    });
+  // The fault lies with the stop being left if no road leads from there back to the origin either.
+  const size = table.points.length;
+  const back =
+    Math.floor(legs[index].cell / size) * size + indexerOf(table)(trip.origin);
+  const isDeadEnd = index > 0 && table.minutes[back] === Infinity;
+  const stop = trip.visits[isDeadEnd ? index - 1 : index] ?? trip.destination;
+  throw new Refusal({ kind: 'no-road', stopIds: [stop.id] });
+}
+
 /** Writes the trip's order and times into the plan, after the stops already handled. */
 export function schedule(
   plan: Plan,
@@ -111,18 +132,7 @@ export function schedule(
 ): Plan {
   const rules = rulesOf(trip, table);
   const legs = createLegTimer(trip, table, rules)(nodesInOrder(trip));
-  const broken = legs.find((leg) => !Number.isFinite(leg.km));
-  if (broken) {
-    const stop = trip.visits[broken.node - 1] ?? trip.destination;
-    throw new Refusal(
-      broken.km === Infinity
-        ? { kind: 'no-road', stopIds: [stop.id] }
-        : {
-            kind: 'no-connection',
-            cause: 'The roads between these stops are not on this device yet.',
-          }
-    );
-  }
+  refuseBrokenLegs(trip, table, legs);
   const timings = legs.map((leg, index) =>
     timingOf(leg, trip.startMs, rules.zones[index], rules.zones[index + 1])
   );

@@ -1,0 +1,44 @@
+import { expect, test } from 'vitest';
+import {
+  defaultStopDetails,
+  formatDistance,
+  formatDuration,
+  formatWindow,
+  fromUserUnits,
+  toUserUnits,
+} from '.';
+
+test('distances and durations', () => {
+  expect([
+    formatDistance(12.44, 'km'),
+    formatDistance(99.97, 'km'),
+    formatDistance(10_000, 'mi'),
+  ]).toEqual(['12.4 km', '100 km', '6,214 mi']);
+  expect([0.2, 59.6, 125].map(formatDuration)).toEqual([
+    '0 min',
+    '1 h',
+    '2 h 5 min',
+  ]);
+});
+
+test('feet and pounds', () => {
+  expect(fromUserUnits(13.5, 'height', 'mi')).toBeCloseTo(4.1148, 6);
+  expect(toUserUnits(3.5, 'weight', 'mi')).toBeCloseTo(7716.18, 2);
+});
+
+test.each([
+  [{}, null],
+  [{ windowEnd: '12:00' }, 'by 12:00'],
+  [{ windowStart: '09:00', windowDaily: true }, 'from 09:00 daily'],
+  [
+    {
+      windowStart: '22:00',
+      windowEnd: '02:00',
+      windowEndsNextDay: true,
+      windowDate: '2027-03-03',
+    },
+    'Wed 3 Mar 22:00–02:00 next day',
+  ],
+])('the window %o', (window, text) => {
+  expect(formatWindow({ ...defaultStopDetails(), ...window })).toBe(text);
+});

@@ -1,0 +1,270 @@
+import fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+import {
+  draftPlan,
+  fakePorts,
+  type FakeRoads,
+  north,
+  NOW,
+  optimized,
+  testContext,
+} from '../../planningFixtures';
+import {
+  addStops,
+  BUILT_IN_VEHICLES,
+  clockFromMinutes,
+  defaultStopDetails,
+  describeConditions,
+  editStop,
+  greatCircleKm,
+  type Plan,
+  pointOf,
+  reorderPlan,
+  rescheduleRest,
+  savingsOf,
+} from '..';
+
+const vehicle = BUILT_IN_VEHICLES.car;
+const rush: FakeRoads = { traffic: 'typical', hourlyFactors: [1, 2, 1, 1] };
+const clocks = ({ visits }: Plan) =>
+  visits.map((stop) => stop.eta?.slice(11, 16));
+const driveMinutes = ({ visits }: Plan) =>
+  visits.map((stop) => stop.leg?.driveMin);
+
+test('every ETA follows the formula of the specification', async () => {
+  const visit = fc.record({
+    km: fc.integer({ min: -60, max: 60 }),
+    serviceMin: fc.integer({ min: 0, max: 30 }),
+    opens: fc.option(fc.integer({ min: 400, max: 700 })),
+    closes: fc.option(fc.integer({ min: 701, max: 800 })),
+  });
+  await fc.assert(
+    fc.asyncProperty(
+      fc.array(visit, { minLength: 1, maxLength: 8 }),
+      async (inputs) => {
+        const visits = inputs.map(
+          ({ km, serviceMin, opens, closes }, index) => ({
+            ...north(km),
+            serviceMin,
+            externalId: String(index),
+            windowStart: opens === null ? null : clockFromMinutes(opens),
+            windowEnd: closes === null ? null : clockFromMinutes(closes),
+          })
+        );
+        const { plan } = await optimized(draftPlan({ visits }), fakePorts(), {
+          searchWork: 5,
+        });
+        let [minute, at] = [480, 0];
+        for (const stop of plan.visits) {
+          const { km, serviceMin, opens, closes } =
+            inputs[Number(stop.externalId)];
+          minute = Math.max(minute + Math.abs(km - at), opens ?? 0);
+          expect([stop.eta?.slice(11, 16), stop.late]).toEqual([
+            clockFromMinutes(minute % 1440),
+            minute > (closes ?? Infinity),
+          ]);
+          [minute, at] = [minute + serviceMin, km];
+        }
+        expect(plan.route.finishAt?.slice(11, 16)).toBe(
+          clockFromMinutes(minute % 1440)
+        );
+      }
+    ),
+    { numRuns: 40 }
+  );
+});
+
+describe('traffic and weather', () => {
+  test('each part of a leg gets the traffic of its hour', async () => {
+    const { plan } = await optimized(
+      draftPlan({
+        departTime: '08:30',
+        visits: [north(20), north(40), north(70)],
+      }),
+      fakePorts(rush)
+    );
+    expect(driveMinutes(plan)).toEqual([20, 30, 50]);
+  });
+
+  test('the search avoids the lateness that a later rush brings', async () => {
+    const draft = draftPlan({
+      visits: [north(-10), { ...north(55), windowEnd: '09:20' }],
+    });
+    expect((await optimized(draft)).plan.visits[0].address).toBe('Stop 1');
+    expect(clocks((await optimized(draft, fakePorts(rush))).plan)[0]).toBe(
+      '08:55'
+    );
+  });
+
+  test('weather is counted once, and only for its hours', async () => {
+    const ports = fakePorts({
+      traffic: 'typical',
+      weatherFactor: 1.25,
+      weather: { kind: 'snow', hours: 1 },
+    });
+    const { plan } = await optimized(
+      draftPlan({ visits: [north(48), north(96)] }),
+      ports
+    );
+    expect(driveMinutes(plan)).toEqual([60, 48]);
+    expect(describeConditions(plan.route.report!)).toEqual([
+      'Typical traffic',
+      'Snow, +25%',
+    ]);
+  });
+
+  test('today’s jam does not slow a leg on a later day', async () => {
+    const ports = fakePorts({
+      traffic: 'live',
+      road: (from, to, departAt) => ({
+        km: greatCircleKm(from, to),
+        minutes:
+          greatCircleKm(from, to) * (departAt.startsWith('2027-03-02') ? 3 : 1),
+      }),
+    });
+    const { plan } = await optimized(
+      draftPlan({
+        visits: [
+          {
+            windowDate: '2027-03-04',
+            windowStart: '09:00',
+            placement: 'first',
+          },
+          {},
+        ],
+      }),
+      ports
+    );
+    expect(plan.visits.map((stop) => stop.leg)).toMatchObject([
+      { driveMin: 15, estimated: false },
+      { driveMin: 5, estimated: false },
+    ]);
+  });
+});
+
+describe('the report', () => {
+  test('gives the savings against the order first entered, also after an edit', async () => {
+    const { plan } = await optimized(
+      draftPlan({ visits: [north(30), north(10), north(20)] })
+    );
+    expect(savingsOf(plan)).toEqual({ km: 30, driveMin: 30 });
+    const again = await optimized(
+      editStop(plan, plan.visits[0].id, { note: 'Ring' }, testContext())
+    );
+    expect(savingsOf(again.plan)).toEqual({ km: 30, driveMin: 30 });
+  });
+
+  test('tells a stop out of reach from one that is late because of another', async () => {
+    const visits = [
+      { ...north(20), windowEnd: '08:25', placement: 'last' as const },
+      { ...north(50), windowEnd: '08:30' },
+    ];
+    const { plan } = await optimized(draftPlan({ visits }));
+    expect(plan.visits.map((stop) => stop.lateMin)).toEqual([20, 55]);
+    expect(plan.route.report?.outOfReachIds).toEqual([plan.visits[0].id]);
+  });
+
+  test('offers a later departure, allowing for the traffic then', async () => {
+    const draft = draftPlan({
+      visits: [{ ...north(20), windowStart: '10:00', windowEnd: '10:05' }],
+    });
+    expect((await optimized(draft)).plan.route.report?.laterDepartTime).toBe(
+      '09:40'
+    );
+    const later = (await optimized(draft, fakePorts(rush))).plan.route.report
+      ?.laterDepartTime;
+    expect(later).toBe('09:20');
+    expect(
+      (await optimized(draftPlan({ visits: [{}] }))).plan.route.report
+        ?.laterDepartTime
+    ).toBeNull();
+  });
+});
+
+describe('a drag', () => {
+  test('retimes the route offline, keeps its status and tells the cost', async () => {
+    const { plan, table } = await optimized(
+      draftPlan({ visits: [{ windowEnd: '08:10' }, {}, {}] })
+    );
+    const moved = reorderPlan(
+      plan,
+      { stopId: plan.visits[2].id, toIndex: 0 },
+      { vehicle, table, now: NOW }
+    );
+    if (moved.kind !== 'planned') throw new Error(moved.kind);
+    expect(
+      moved.plan.visits.map((stop) => [stop.sequence, stop.address])
+    ).toEqual([
+      [1, 'Stop 3'],
+      [2, 'Stop 1'],
+      [3, 'Stop 2'],
+    ]);
+    expect(clocks(moved.plan)).toEqual(['08:15', '08:25', '08:30']);
+    expect(moved.plan.route.status).toBe('optimized');
+    expect(moved.change).toEqual({
+      km: 15,
+      driveMin: 15,
+      finishMin: 15,
+      lateStops: 1,
+    });
+  });
+
+  test('is refused when it crosses the limit', async () => {
+    const { plan, table } = await optimized(
+      draftPlan({ visits: [north(-1000), north(-3000), north(-6000)] })
+    );
+    expect(
+      reorderPlan(
+        plan,
+        { stopId: plan.visits[2].id, toIndex: 0 },
+        { vehicle, table, now: NOW }
+      )
+    ).toEqual({ kind: 'too-long', km: 13_000, atLeast: false });
+  });
+
+  test('never falls back to straight lines', async () => {
+    const { plan } = await optimized(draftPlan({ visits: [{}, {}] }));
+    expect(
+      reorderPlan(
+        plan,
+        { stopId: plan.visits[1].id, toIndex: 0 },
+        { vehicle, table: null, now: NOW }
+      ).kind
+    ).toBe('no-connection');
+  });
+});
+
+test('a running route is retimed from its last stop, and a stop with no road data has no ETA', async () => {
+  const { plan, table } = await optimized(
+    draftPlan({
+      returnToStart: true,
+      visits: [{ placement: 'first' }, {}, { placement: 'last' }],
+    }),
+    fakePorts({ hourlyFactors: [1, 2] })
+  );
+  const running: Plan = {
+    ...plan,
+    route: { ...plan.route, status: 'active' },
+    visits: [
+      { ...plan.visits[0], status: 'delivered' },
+      ...plan.visits.slice(1),
+    ],
+  };
+  const grown = addStops(
+    running,
+    [{ ...defaultStopDetails(), address: 'New', ...north(1) }],
+    testContext('new')
+  ).plan;
+  const timed = rescheduleRest(
+    grown,
+    { from: pointOf(plan.visits[0])!, at: '2027-03-02T08:00:00Z' },
+    { vehicle, table }
+  );
+  expect(clocks(timed)).toEqual(['08:05', '09:10', '09:20', undefined]);
+  expect(timed.visits.map((stop) => stop.sequence)).toEqual([1, 2, 3, 4]);
+  expect(timed.visits[0]).toBe(running.visits[0]);
+  expect(timed.route).toMatchObject({
+    finishAt: '2027-03-02T09:50:00+01:00',
+    totalKm: 30,
+  });
+});
