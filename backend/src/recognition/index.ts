@@ -1,0 +1,5 @@
+export { MAX_IMAGE_BYTES } from './prepareImage';
+export {
+  createRecognitionService,
+  type RecognitionService,
+} from './recognitionService';

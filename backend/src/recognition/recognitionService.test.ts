@@ -1,0 +1,126 @@
+import { readdirSync } from 'node:fs';
+import { checklistOf } from '@route-optimizer/core/importing';
+import sharp from 'sharp';
+import { afterAll, describe, expect, test, vi } from 'vitest';
+import { MAX_IMAGE_BYTES } from './prepareImage';
+import { createRecognitionService } from './recognitionService';
+import { photographAddresses } from './testPhoto';
+
+function blank(width: number, height: number) {
+  return sharp({ create: { width, height, channels: 3, background: 'white' } });
+}
+
+describe('with Tesseract', () => {
+  const service = createRecognitionService();
+  afterAll(() => service.close());
+
+  test.each([
+    { layout: 'list', tiltDegrees: 6, font: 'sans-serif', seed: 11 },
+    { layout: 'labels', tiltDegrees: -13, font: 'serif', seed: 12 },
+  ] as const)(
+    'reads 18 of 20 from a tilted, shadowed, turned photo: $layout',
+    async (options) => {
+      const { jpeg, addresses } = await photographAddresses(options);
+      expect(await sharp(jpeg).metadata()).toMatchObject({
+        width: 4000,
+        height: 3000,
+        orientation: 6,
+      });
+      const ticked = checklistOf(await service.recognize(jpeg))
+        .filter(({ isAddress }) => isAddress)
+        .map(({ address }) => address);
+      expect(ticked).toHaveLength(20);
+      expect(
+        addresses.filter((address) => ticked.includes(address)).length
+      ).toBeGreaterThanOrEqual(18);
+      expect(
+        readdirSync('.').filter((name) => name.includes('traineddata'))
+      ).toEqual([]);
+    }
+  );
+
+  test('reads a screenshot in dark mode', async () => {
+    const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="600" height="200"><rect width="600" height="200" fill="#111"/>
+      <text x="30" y="100" font-size="28" font-family="sans-serif" fill="#eee">41 Heron Road, Salem, OR 97301</text></svg>`;
+    const lines = await service.recognize(
+      await sharp(Buffer.from(svg)).webp().toBuffer()
+    );
+    expect(lines.map(({ text }) => text)).toEqual([
+      '41 Heron Road, Salem, OR 97301',
+    ]);
+  });
+
+  test.each([
+    [1, 1],
+    [300, 200],
+    [5000, 1],
+  ])('finds nothing in a blank %i × %i image', async (width, height) => {
+    expect(
+      await service.recognize(await blank(width, height).png().toBuffer())
+    ).toEqual([]);
+  });
+});
+
+describe('with a stand-in engine', () => {
+  function setUp() {
+    const engine = {
+      read: vi.fn().mockResolvedValue([]),
+      close: vi.fn().mockResolvedValue(undefined),
+    };
+    return { engine, service: createRecognitionService(engine) };
+  }
+
+  test('refuses what is too large or no photo, and the engine never sees it', async () => {
+    const { engine, service } = setUp();
+    const jpeg = await blank(400, 400).jpeg().toBuffer();
+    const huge = Buffer.from(jpeg);
+    const frame = huge.indexOf(Buffer.from([0xff, 0xc0]));
+    huge.writeUInt16BE(12_000, frame + 5);
+    huge.writeUInt16BE(12_000, frame + 7);
+    const cases = [
+      [Buffer.alloc(MAX_IMAGE_BYTES + 1), 'too_large'],
+      [huge, 'too_large'],
+      [Buffer.alloc(0), 'unreadable_image'],
+      [
+        Buffer.from(
+          '<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>'
+        ),
+        'unreadable_image',
+      ],
+      [jpeg.subarray(0, jpeg.length - 400), 'unreadable_image'],
+    ] as const;
+    for (const [image, code] of cases)
+      await expect(service.recognize(image)).rejects.toMatchObject({ code });
+    expect(engine.read).not.toHaveBeenCalled();
+  });
+
+  test('reads one image at a time and turns away a fifth', async () => {
+    const { engine, service } = setUp();
+    const image = await blank(20, 20).png().toBuffer();
+    let release = () => {};
+    engine.read.mockReturnValueOnce(
+      new Promise((resolve) => (release = () => resolve([])))
+    );
+    const calls = Array.from({ length: 5 }, () =>
+      service.recognize(image).catch(({ code }) => code)
+    );
+    expect(await Promise.race(calls)).toBe('busy');
+    await vi.waitFor(() => expect(engine.read).toHaveBeenCalledTimes(1));
+    release();
+    await Promise.all(calls);
+    expect(engine.read).toHaveBeenCalledTimes(4);
+  });
+
+  test('goes on after a failure, and stops the engine when idle', async () => {
+    vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] });
+    const { engine, service } = setUp();
+    const image = await blank(20, 20).png().toBuffer();
+    engine.read.mockRejectedValueOnce(new Error('out of memory'));
+    await expect(service.recognize(image)).rejects.toThrow('out of memory');
+    expect(await service.recognize(image)).toEqual([]);
+    expect(engine.close).not.toHaveBeenCalled();
+    await vi.runAllTimersAsync();
+    expect(engine.close).toHaveBeenCalledTimes(1);
+    vi.useRealTimers();
+  });
+});
