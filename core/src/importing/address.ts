@@ -19,14 +19,21 @@ export const ADDRESS_PARTS: AddressPart[] = [
 ];
 
 const STREET_WORD =
-  /\b(?:st|street|rd|road|ave?|avenue|blvd|boulevard|dr|drive|ln|lane|way|ct|court|pl|place|sq|square|ter|terrace|cir|circle|pkwy|parkway|hwy|highway|pike|trail|loop|close|crescent|row|mews|walk|rise|parade|quay|grove|gardens|alley|plaza|rue|rua|via|calle|avenida)\b/;
+  /\b(?:st|street|rd|road|ave?|avenue|blvd|boulevard|dr|drive|ln|lane|way|ct|court|pl|place|sq|square|ter|terrace|cir|circle|pkwy|parkway|hwy|highway|pike|trail|loop|close|crescent|row|mews|walk|rise|parade|quay|grove|gardens|alley|plaza|broadway|rue|rua|via|calle|avenida)\b/;
 const STREET_ENDING =
   /(?:strasse|str\.?|weg|platz|gasse|allee|ring|damm|ufer|steig|markt|straat|laan)\.? ?\d/;
 const POSTCODE =
-  /\b[A-Z]{2},? \d{5}\b|\b[A-Z]{1,2}\d[A-Z\d]? ?\d[A-Z]{2}\b|\b[A-Z]\d[A-Z] ?\d[A-Z]\d\b|(?:^|, )(?:[A-Z]{1,2}-)?\d{4,5}(?:-\d{3}| ?[A-Z]{2})? [A-ZÀ-Þ][^\d\s]+[^\d]*$/;
+  /\b[A-Z]{2},? \d{5}\b|\b[A-Z]{1,2}\d[A-Z\d]? ?\d[A-Z]{2}\b|\b[A-Z]\d[A-Z] ?\d[A-Z]\d\b/;
+const POSTCODE_AND_TOWN =
+  /(?:^|, )(?:[A-Z]{1,2}-)?\d{4,5}(?:-\d{3}| ?[A-Z]{2})? ([A-ZÀ-Þ][^\d,]+)\D*$/;
 
 export function hasPostcode(text: string): boolean {
-  return POSTCODE.test(text);
+  if (POSTCODE.test(text)) return true;
+  // `1023 Foxglove Court` has the shape of `9490 Vaduz`.
+  const town = POSTCODE_AND_TOWN.exec(text)?.[1];
+  return (
+    town !== undefined && !STREET_WORD.test(folded(town).replace(/^st\b/, ''))
+  );
 }
 
 /** A street with its house number. */

@@ -36,7 +36,8 @@ export type WarningCode =
   | 'billing_address'
   | 'unread_column'
   | 'rounded_id'
-  | 'too_long';
+  | 'too_long'
+  | 'hidden_row';
 
 export interface Warning {
   /** As a spreadsheet numbers it, from 1. */

@@ -18,3 +18,10 @@ export {
 export type { Progress } from './progress';
 export { readSheet } from './readSheet';
 export type { Sheet } from './sheet';
+export {
+  readDictation,
+  readEntries,
+  readPastedText,
+  type ListEntry,
+} from './lists';
+export { checklistOf, type ChecklistEntry } from './photoLines';

@@ -52,6 +52,8 @@ export async function readSheet(
       ? withinHeader(rows[index], header, columns.address, warn)
       : rows[index];
     const candidate = reader.read(cells, index + 1, warn);
+    if (sheet.hiddenRows?.has(index + 1))
+      warn('hidden_row', 'This row is hidden or filtered out in the workbook.');
 
     const isOutsideBody =
       (index < firstBody && !header) ||

@@ -3,6 +3,8 @@ export interface Sheet {
   name: string;
   /** Index 0 is the spreadsheet's row 1. Rows may differ in length. */
   rows: string[][];
+  /** The numbers of the rows that a workbook hides or filters out. */
+  hiddenRows?: Set<number>;
 }
 
 const SPREADSHEET_ERROR =
