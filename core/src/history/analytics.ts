@@ -1,6 +1,4 @@
-import { addDays, formatISO, parseISO } from 'date-fns';
-
-import type { IsoDate, Route } from '../planning';
+import { dateOf, type IsoDate, type Route, shiftDate } from '../planning';
 import type { TalliedRoute } from './tally';
 
 export interface Totals {
@@ -25,7 +23,7 @@ const HOUR_MS = 60 * MINUTE_MS;
 
 /** The local day on which a route was completed, which need not be the day it was planned for. */
 export function dayDriven(route: Route): IsoDate {
-  return route.completedAt?.slice(0, 10) ?? route.date;
+  return route.completedAt ? dateOf(route.completedAt) : route.date;
 }
 
 export function totalsOf(routes: readonly TalliedRoute[]): Totals {
@@ -62,14 +60,10 @@ export function dailyTotals(
     byDay.set(day, [...(byDay.get(day) ?? []), row]);
   }
   const days: DayTotals[] = [];
-  for (let day = first; day <= last; day = shiftDay(day, 1)) {
+  for (let day = first; day <= last; day = shiftDate(day, 1)) {
     days.push({ day, totals: totalsOf(byDay.get(day) ?? []) });
   }
   return days;
-}
-
-export function shiftDay(day: IsoDate, days: number): IsoDate {
-  return formatISO(addDays(parseISO(day), days), { representation: 'date' });
 }
 
 function timeWorkedMs({ startedAt, completedAt }: Route): number {

@@ -1,6 +1,7 @@
 import Papa from 'papaparse';
 
 import type { IsoInstant, Plan, Proof, Route, Stop, Units } from '../planning';
+import { toUserUnits } from '../planning';
 
 interface StopRecord {
   route: Route;
@@ -10,14 +11,12 @@ interface StopRecord {
 
 type Cell = string | number | null | undefined;
 
-const KM_PER_MILE = 1.609344;
 /** Without it Excel reads the file in the computer's legacy encoding. */
 const BYTE_ORDER_MARK = '\uFEFF';
 /** Text that a spreadsheet would run as a formula, or whose digits it would drop. */
 const MISREAD_TEXT = /^\s*[=+\-@]|^[\t\r]|^0\d+$|^\d{12,}$/;
 
 function columns(units: Units): Record<string, (record: StopRecord) => Cell> {
-  const unitKm = units === 'mi' ? KM_PER_MILE : 1;
   return {
     Route: ({ route }) => route.name,
     'Route date': ({ route }) => route.date,
@@ -38,7 +37,8 @@ function columns(units: Units): Record<string, (record: StopRecord) => Cell> {
     Completed: ({ stop }) => localTimestamp(stop.completedAt),
     'On time': ({ stop }) =>
       stop.onTime === null ? null : yesOrNo(stop.onTime),
-    [`Leg (${units})`]: ({ stop }) => stop.leg && rounded(stop.leg.km / unitKm),
+    [`Leg (${units})`]: ({ stop }) =>
+      stop.leg && rounded(toUserUnits(stop.leg.km, 'distance', units)),
     'Leg (min)': ({ stop }) => stop.leg && rounded(stop.leg.driveMin),
     Recipient: ({ proof }) => proof?.recipientName,
     Comment: ({ proof }) => proof?.comment,

@@ -1,4 +1,4 @@
-export { dailyTotals, dayDriven, shiftDay, totalsOf } from './analytics';
+export { dailyTotals, dayDriven, totalsOf } from './analytics';
 export type { DayTotals, Totals } from './analytics';
 export { csvHeader, csvRows } from './csv';
 export { completedRoutes, findTags, tagsInUse } from './filter';

@@ -1,0 +1,148 @@
+import Papa from 'papaparse';
+import { describe, expect, it } from 'vitest';
+import { draftPlan } from '../planningFixtures';
+import {
+  completedRoutes,
+  csvHeader,
+  csvRows,
+  dailyTotals,
+  findTags,
+  tagsInUse,
+  tallyOf,
+  totalsOf,
+} from '.';
+
+function finished(day, stops, route = {}) {
+  const plan = draftPlan({ visits: stops.map(() => ({})) });
+  return {
+    ...plan,
+    route: {
+      ...plan.route,
+      status: 'completed',
+      totalKm: 30,
+      driveMin: 45,
+      startedAt: `${day}T21:30:00-05:00`,
+      completedAt: `${day}T23:30:00-05:00`,
+      ...route,
+    },
+    visits: plan.visits.map((stop, index) => ({
+      ...stop,
+      status: 'delivered',
+      sequence: index + 1,
+      ...stops[index],
+    })),
+  };
+}
+const rowOf = (plan) => ({ route: plan.route, tally: tallyOf(plan) });
+
+const friday = rowOf(
+  finished('2027-03-26', [
+    { onTime: true, tags: ['Fragile'] },
+    { status: 'failed', onTime: false },
+    { status: 'skipped' },
+  ])
+);
+const monday = rowOf(
+  finished('2027-03-29', [
+    { onTime: true, tags: ['fragile', 'cold'] },
+    { onTime: true },
+    {},
+    {},
+  ])
+);
+
+describe('analytics', () => {
+  it('weighs rates by stops and hours, not by routes', () => {
+    expect(totalsOf([friday, monday])).toEqual({
+      routes: 2,
+      delivered: 5,
+      failed: 1,
+      km: 60,
+      driveHours: 1.5,
+      onTimeRate: 0.75,
+      stopsPerHour: 1.5,
+    });
+  });
+
+  it('invents no rate', () => {
+    expect(totalsOf([])).toMatchObject({
+      routes: 0,
+      onTimeRate: null,
+      stopsPerHour: null,
+    });
+  });
+
+  it('puts a route on its local day and keeps idle days', () => {
+    expect(
+      dailyTotals([friday, monday], '2027-03-26', '2027-03-29').map(
+        ({ totals }) => totals.delivered
+      )
+    ).toEqual([1, 0, 0, 4]);
+  });
+});
+
+describe('filters', () => {
+  const rows = [friday, rowOf(draftPlan()), monday];
+  const passing = (filter) =>
+    completedRoutes(rows, { from: null, to: null, tag: null, ...filter });
+
+  it('take both end days and a tag in any case, latest first', () => {
+    expect(
+      passing({ from: '2027-03-26', to: '2027-03-29', tag: 'FRAGILE' })
+    ).toEqual([monday, friday]);
+    expect(passing({ to: '2027-03-28' })).toEqual([friday]);
+    expect(passing({ tag: 'cold' })).toEqual([monday]);
+  });
+
+  it('find a mistyped tag', () => {
+    expect(tagsInUse(rows)).toEqual(['Fragile', 'cold']);
+    expect(findTags(tagsInUse(rows), 'fragle')).toEqual(['Fragile']);
+  });
+});
+
+describe('the CSV file', () => {
+  function exported(stop, proof = null, units = 'km') {
+    const plan = finished('2027-03-26', [stop]);
+    const text =
+      csvHeader(units) +
+      csvRows(
+        plan,
+        proof ? [{ stopId: plan.visits[0].id, photoUris: [], ...proof }] : [],
+        units
+      );
+    expect(text[0]).toBe('\uFEFF');
+    return Papa.parse(text, { header: true, skipEmptyLines: true }).data[0];
+  }
+
+  it('holds the stop, its proof and local times in the chosen units', () => {
+    const stop = {
+      address: 'Müllerstraße 1, "Hof"',
+      lon: -76.5,
+      completedAt: '2027-03-26T22:05:09-05:00',
+      leg: { km: 16.09344, driveMin: 12 },
+    };
+    expect(
+      exported(stop, { recipientName: 'Ada', signatureSvg: '<svg/>' }, 'mi')
+    ).toMatchObject({
+      Address: 'Müllerstraße 1, "Hof"',
+      Longitude: '-76.5',
+      Completed: '2027-03-26 22:05:09',
+      'Leg (mi)': '10',
+      Recipient: 'Ada',
+      Signed: 'yes',
+    });
+  });
+
+  it.each([
+    '=1+1',
+    '+49 30',
+    '-2',
+    '@SUM(A1)',
+    '=A1\nB',
+    ' =A1',
+    '00123',
+    '4100000000001',
+  ])('keeps %j as text', (externalId) => {
+    expect(exported({ externalId })['Stop ID']).toBe(`'${externalId}`);
+  });
+});

@@ -1,0 +1,184 @@
+import fc from 'fast-check';
+import { expect, it } from 'vitest';
+import { completedRoutes, dailyTotals, tallyOf, totalsOf } from '../history';
+import { BUILT_IN_VEHICLES } from '../planning';
+import { draftPlan, north, optimized } from '../planningFixtures';
+import { advance, currentStop, isOpen, undo, undoStepOf } from '.';
+
+const visit = fc
+  .record({
+    km: fc.integer({ min: -40, max: 40 }),
+    serviceMin: fc.integer({ min: 0, max: 30 }),
+    window: fc.constantFrom(
+      {},
+      { windowEnd: '09:00' },
+      { windowStart: '10:00', windowEnd: '14:00' },
+      { windowStart: '08:00', windowEnd: '12:00', windowDaily: true }
+    ),
+  })
+  .map(({ km, serviceMin, window }) => ({
+    ...north(km),
+    serviceMin,
+    ...window,
+  }));
+
+const step = fc.record({
+  kind: fc.oneof(
+    {
+      weight: 12,
+      arbitrary: fc.constantFrom(
+        'arrive',
+        'deliver',
+        'fail',
+        'skip',
+        'do-next'
+      ),
+    },
+    { weight: 1, arbitrary: fc.constantFrom('start', 'finish-early') }
+  ),
+  /** Null aims at the current stop. */
+  target: fc.option(fc.nat(), { freq: 2 }),
+  minutes: fc.integer({ min: 0, max: 300 }),
+});
+
+const run = fc.record({
+  sketch: fc.record({
+    visits: fc.array(visit, { minLength: 1, maxLength: 7 }),
+    returnToStart: fc.boolean(),
+  }),
+  steps: fc.array(step, { maxLength: 30, size: 'max' }),
+});
+
+const MOVES = {
+  pending: ['arrived', 'delivered', 'failed', 'skipped'],
+  arrived: ['delivered', 'failed'],
+  delivered: [],
+  failed: [],
+  skipped: [],
+};
+const sum = (numbers) => numbers.reduce((total, value) => total + value, 0);
+
+async function drive({ sketch, steps }, check = () => {}) {
+  let { plan, table } = await optimized(draftPlan(sketch));
+  let clock = Date.parse(plan.route.departAt);
+  const closing = { kind: 'finish-early', target: null, minutes: 1 };
+  for (const { kind, target, minutes } of [
+    { kind: 'start', target: null, minutes: 0 },
+    ...steps,
+    closing,
+  ]) {
+    clock += minutes * 60_000;
+    const stop =
+      target === null
+        ? currentStop(plan)
+        : plan.visits[target % plan.visits.length];
+    const action = ['start', 'finish-early'].includes(kind)
+      ? { kind }
+      : { kind, stopId: stop?.id, reason: 'Closed' };
+    const before = structuredClone(plan);
+    const after = advance(plan, action, {
+      vehicle: BUILT_IN_VEHICLES.car,
+      table,
+      now: new Date(clock).toISOString(),
+    });
+    expect(plan).toEqual(before);
+    check(plan, action, after);
+    plan = after;
+  }
+  return plan;
+}
+
+it('keeps the state rules through any actions', async () => {
+  await fc.assert(
+    fc.asyncProperty(run, async (script) => {
+      await drive(script, (before, action, after) => {
+        if (before.route.status === 'completed')
+          return expect(after).toBe(before);
+        expect(after.route.status).toBe(
+          after.visits.some(isOpen) ? 'active' : 'completed'
+        );
+        expect(
+          after.visits
+            .map(
+              ({ status }) => ({ pending: 'p', arrived: 'a' })[status] ?? 'd'
+            )
+            .join('')
+        ).toMatch(/^d*a?p*$/);
+        expect(after.visits).toHaveLength(before.visits.length);
+        for (const old of before.visits) {
+          const stop = after.visits.find(({ id }) => id === old.id);
+          expect(stop.sequence).toBe(old.sequence);
+          if (!isOpen(old)) expect(stop).toBe(old);
+          if (action.kind === 'finish-early' && isOpen(old))
+            expect(stop.status).toBe('skipped');
+          else
+            expect([old.status, ...MOVES[old.status]]).toContain(stop.status);
+          if (['delivered', 'failed'].includes(stop.status))
+            expect(Date.parse(stop.arrivedAt)).toBeLessThanOrEqual(
+              Date.parse(stop.completedAt)
+            );
+        }
+      });
+    })
+  );
+});
+
+it('undoes any action exactly, from a step that has been stored as text', async () => {
+  await fc.assert(
+    fc.asyncProperty(run, async (script) => {
+      await drive(script, (before, action, after) => {
+        expect(
+          undo(
+            after,
+            JSON.parse(JSON.stringify(undoStepOf(before, action, after)))
+          )
+        ).toStrictEqual(before);
+      });
+    }),
+    { numRuns: 40 }
+  );
+});
+
+it('gives History the sums over its routes, and each route the distance driven', async () => {
+  await fc.assert(
+    fc.asyncProperty(
+      fc.array(run, { minLength: 1, maxLength: 4 }),
+      async (scripts) => {
+        const plans = await Promise.all(scripts.map((script) => drive(script)));
+        const kmNorth = ({ lat }) =>
+          (lat - north(0).lat) / (north(1).lat - north(0).lat);
+        for (const { route, start, visits } of plans) {
+          const path = [
+            start,
+            ...visits.filter((stop) => stop.arrivedAt),
+            ...(route.returnToStart && !route.finishedEarly ? [start] : []),
+          ].map(kmNorth);
+          expect(route.totalKm).toBeCloseTo(
+            sum(path.slice(1).map((km, index) => Math.abs(km - path[index]))),
+            2
+          );
+        }
+        const rows = completedRoutes(
+          plans.map((plan) => ({ route: plan.route, tally: tallyOf(plan) })),
+          { from: null, to: null, tag: null }
+        );
+        const stops = plans.flatMap((plan) => plan.visits);
+        const expected = {
+          routes: plans.length,
+          delivered: stops.filter((stop) => stop.status === 'delivered').length,
+          failed: stops.filter((stop) => stop.status === 'failed').length,
+          km: sum(plans.map(({ route }) => route.totalKm)),
+          driveHours: sum(plans.map(({ route }) => route.driveMin)) / 60,
+        };
+        const days = dailyTotals(rows, '2027-03-01', '2027-03-12');
+        for (const [figure, value] of Object.entries(expected)) {
+          expect(totalsOf(rows)[figure]).toBeCloseTo(value);
+          expect(sum(days.map(({ totals }) => totals[figure]))).toBeCloseTo(
+            value
+          );
+        }
+      }
+    ),
+    { numRuns: 40 }
+  );
+});

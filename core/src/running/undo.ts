@@ -1,0 +1,27 @@
+import type { IsoInstant, Plan } from '../planning';
+import type { RunAction } from './actions';
+
+/** The way back from the last action. It is plain JSON, so it can be stored. */
+export interface UndoStep {
+  action: RunAction;
+  before: Plan;
+  /** The `updatedAt` that the action left. */
+  leftAt: IsoInstant;
+}
+
+export function undoStepOf(
+  before: Plan,
+  action: RunAction,
+  after: Plan
+): UndoStep {
+  return { action, before, leftAt: after.route.updatedAt };
+}
+
+/** Not once the route has changed in another way, since going back would lose that change too. */
+export function canUndo(plan: Plan, step: UndoStep): boolean {
+  return plan.route.updatedAt === step.leftAt;
+}
+
+export function undo(plan: Plan, step: UndoStep): Plan {
+  return canUndo(plan, step) ? step.before : plan;
+}
