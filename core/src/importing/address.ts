@@ -85,7 +85,8 @@ export function addressLine(cell: string | undefined): string {
 
 const POSTCODE_AFTER_CITY =
   /^(?:us|usa|united states.*|ca|canada|gb|uk|united kingdom|au|australia|nz|new zealand|ie|ireland)$/i;
-const UNITED_STATES = /^(?:us|usa|united states.*)$/i;
+const FIVE_DIGIT_POSTCODES =
+  /^(?:us|usa|united states.*|de|germany|deutschland|fr|france|es|spain|it|italy)$/i;
 const STATES_WITH_ZERO_ZIPS = /^(?:ct|ma|me|nh|nj|ri|vt|pr|vi)$/i;
 
 /** Writes one address from its columns as its country does. A state or a country alone is no address. */
@@ -107,12 +108,12 @@ export function joinAddress(
     return { address: '', hasLine: false };
 
   const country = parts.country ?? '';
-  const isAmerican =
-    UNITED_STATES.test(country) ||
+  const hasFiveDigits =
+    FIVE_DIGIT_POSTCODES.test(country) ||
     (!country && STATES_WITH_ZERO_ZIPS.test(parts.state ?? ''));
   parts.postcode = parts.postcode?.replace(/\.0+$/, '');
-  // A spreadsheet drops the zero of 02113, and no ZIP code has fewer than five digits.
-  if (isAmerican && /^\d{3,4}$/.test(parts.postcode ?? ''))
+  // A spreadsheet drops the zero of 02113.
+  if (hasFiveDigits && /^\d{3,4}$/.test(parts.postcode ?? ''))
     parts.postcode = parts.postcode?.padStart(5, '0');
 
   const continental = country

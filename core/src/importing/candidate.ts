@@ -37,6 +37,7 @@ export type WarningCode =
   | 'unread_column'
   | 'rounded_id'
   | 'too_long'
+  | 'error_cell'
   | 'hidden_row';
 
 export interface Warning {

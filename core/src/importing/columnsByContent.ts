@@ -59,7 +59,8 @@ export function columnsByContent(
     { length: widthOf(sample) },
     (_, column) => column
   );
-  if (headers.length === 0 && isPlainList(sample))
+  const isPairs = sample.every((row) => parseCoordinates(row.join(',')));
+  if (headers.length === 0 && (isPairs || isPlainList(sample)))
     return { ...named, address: everyColumn };
 
   const values = everyColumn.map((column) =>

@@ -4,7 +4,7 @@ import {
   isAddressPart,
   looksLikeAddress,
 } from './address';
-import type { Header, Party } from './headers';
+import { isBareNumber, WEAK_RANK, type Header, type Party } from './headers';
 import type { Meaning } from './knownHeaders';
 import type { Columns } from './layout';
 import { cellLine, filledCells } from './sheet';
@@ -87,18 +87,28 @@ function byPreference(a: Column, b: Column): number {
 /** Some headers mean different things in different exports, and only the values tell which. */
 function correctedByValues(
   column: Column,
-  _index: number,
+  index: number,
   all: Column[]
 ): Column {
-  const { meaning, party, values } = column;
-  if (meaning === 'name' && party === 'unnamed' && values.length > 0) {
+  const { meaning, key, party, values } = column;
+  if (
+    isBareNumber(column) &&
+    [all[index - 1], all[index + 1]].some(lacksHouseNumbers)
+  ) {
+    // `No.` before the street may as well count the rows.
+    const counts =
+      index === 0 && values.every((value, row) => Number(value) === row + 1);
+    if (!counts) return { ...column, meaning: 'houseNumber' };
+  }
+  if (values.length === 0) return column;
+  if (meaning === 'name' && party === 'unnamed') {
     const hasPersonColumn = all.some(
       (other) => other.meaning === 'name' && other.party !== 'unnamed'
     );
     const orderName = hasPersonColumn ? /^\S*\d\S*$/ : /^#\S*\d\S*$/;
     if (
-      values.filter((value) => orderName.test(value)).length >
-      values.length / 2
+      key === 'name' &&
+      values.filter((value) => orderName.test(value)).length > values.length / 2
     ) {
       return { ...column, meaning: 'externalId', rank: -1 };
     }
@@ -108,27 +118,38 @@ function correctedByValues(
     values.some(looksLikeAddress) &&
     !values.some(readsAsTime)
   ) {
-    return { ...column, meaning: 'fullAddress', rank: Infinity };
+    return { ...column, meaning: 'fullAddress', rank: WEAK_RANK };
   }
   const isForeign =
-    (meaning === 'service' &&
-      !values.some((value) => /^\W?\d|^pt\d/i.test(value))) ||
-    (meaning === 'service' &&
-      party === 'recipient' &&
-      values.every(
-        (value) => /[a-z]{6}/i.test(value) && !/minute/i.test(value)
-      )) ||
-    (meaning === 'window' &&
-      party === 'unnamed' &&
-      values.every((value) => parseMoment(value, null)?.date)) ||
-    (meaning === 'windowStart' && values.every(looksLikeAddress)) ||
-    (meaning === 'line2' &&
-      values.every((value) =>
-        /^(?:kg|g|lbs?|pcs?|each|ea|box|stk|stück)\.?$/i.test(value)
-      )) ||
-    (isAddressPart(meaning) &&
-      values.every((value) => /^\S+@\S+$|^https?:/.test(value)));
-  return isForeign && values.length > 0 ? { ...column, meaning: null } : column;
+    FOREIGN_VALUES[key] ?? (isAddressPart(meaning) ? isWebAddress : null);
+  return isForeign && values.every(isForeign)
+    ? { ...column, meaning: null }
+    : column;
+}
+
+/** Values that show a vague header to be about something else: a carrier's service, the time of ordering. */
+const FOREIGN_VALUES: Record<string, ((value: string) => boolean) | undefined> =
+  {
+    service: (value) => !/^\W?\d[\d.,: ]*(?:h|m|s|$)/i.test(value),
+    time: (value) =>
+      /^[^-]*:\d\d:\d\d[^-]*$/.test(value) ||
+      (!parseRange(value, null) && Boolean(parseMoment(value, null)?.date)),
+    from: looksLikeAddress,
+    unit: (value) =>
+      /^(?:kg|g|lbs?|pcs?|each|ea|box|stk|stück)\.?$/i.test(value),
+    title: (value) => /^(?:mr|mrs|ms|miss|mx|dr|prof)\.?$/i.test(value),
+  };
+
+function isWebAddress(value: string): boolean {
+  return /^\S+@\S+$|^https?:/.test(value);
+}
+
+function lacksHouseNumbers(column: Column | undefined): boolean {
+  if (!column || !hasStreetColumn([column])) return false;
+  return (
+    column.values.filter((value) => /\d/.test(value)).length <
+    column.values.length / 2
+  );
 }
 
 function readsAsTime(value: string): boolean {
@@ -149,7 +170,7 @@ function addressColumns(all: Column[]): number[] {
   }
   const bothHaveStreets =
     hasStreetColumn(of('recipient')) &&
-    hasStreetColumn(of('unnamed').filter(({ rank }) => rank < 100));
+    hasStreetColumn(of('unnamed').filter(({ rank }) => rank < WEAK_RANK));
   const delivery = bothHaveStreets
     ? of('recipient')
     : of('recipient', 'unnamed');
@@ -198,12 +219,13 @@ function oneAddress(columns: Column[]): Column[] {
   const repeats = street.values.some((line) =>
     full.values.some((address) => cellLine(address).includes(line))
   );
-  if (!repeats && full.rank < 100) return best;
+  if (!repeats && full.rank < WEAK_RANK) return best;
   const hasTown = best.some(
     ({ meaning }) => meaning === 'city' || meaning === 'postcode'
   );
   const keepsStreet =
-    full.rank >= 100 || (hasTown && street.values.length >= full.values.length);
+    full.rank >= WEAK_RANK ||
+    (hasTown && street.values.length >= full.values.length);
   return best.filter((column) => column !== (keepsStreet ? full : street));
 }
 

@@ -23,7 +23,8 @@ export async function parseDelimited(
   for (let start = 0, size = STEP_CHARS; start < text.length;) {
     const lineEnd = text.indexOf('\n', start + size);
     const end = lineEnd < 0 ? text.length : lineEnd;
-    const { data, errors } = parse(text.slice(start, end), delimiter);
+    const step = text.slice(start, end);
+    let { data, errors } = parse(step, delimiter);
     if (
       errors.length > 0 &&
       end < text.length &&
@@ -32,6 +33,14 @@ export async function parseDelimited(
       // The step ended inside a quoted cell.
       size *= 2;
       continue;
+    }
+    // Amazon's tab-separated reports quote nothing, so a cell may well begin with a quotation mark.
+    if (errors.length > 0 && delimiter === '\t') {
+      ({ data, errors } = Papa.parse<string[]>(step, {
+        delimiter,
+        newline: '\n',
+        fastMode: true,
+      }));
     }
     if (errors.length > 0) {
       const row = rows.length + (errors[0].row ?? 0) + 1;

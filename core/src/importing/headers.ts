@@ -6,6 +6,8 @@ export type Party = keyof typeof PARTY_WORDS | 'unnamed';
 
 export interface Header {
   meaning: Meaning | null;
+  /** The known header that it matched. */
+  key: string;
   /** Lower wins among columns of one meaning. */
   rank: number;
   party: Party;
@@ -15,10 +17,11 @@ export interface Header {
   unitMin: number;
 }
 
-type Match = Pick<Header, 'meaning' | 'rank'>;
+type Match = Pick<Header, 'meaning' | 'key' | 'rank'>;
 
 export const UNKNOWN_HEADER: Header = {
   meaning: null,
+  key: '',
   rank: 0,
   party: 'unnamed',
   nth: 1,
@@ -27,7 +30,8 @@ export const UNKNOWN_HEADER: Header = {
 
 const LONGEST_HEADER = 60;
 const SHORTEST_FUZZY = 6;
-const FUZZY_RANK = 100;
+/** From here on a match is a guess: a near spelling, or a vague word such as `Location`. */
+export const WEAK_RANK = 100;
 const UNITS: [RegExp, number][] = [
   [/^(?:s|secs?|seconds?|sek|sekunden)$/, 1 / 60],
   [/^(?:h|hrs?|hours?|std|stunden)$/, 60],
@@ -44,7 +48,7 @@ for (const [meaning, names] of Object.entries(KNOWN_HEADERS)) {
   names
     .split(/\s+/)
     .forEach((name, rank) =>
-      MATCHES.set(name, { meaning: meaning as Meaning, rank })
+      MATCHES.set(name, { meaning: meaning as Meaning, key: name, rank })
     );
 }
 const PARTIES = new Map<string, Party>();
@@ -63,6 +67,11 @@ export function likelyHeader(cell: string): Header {
   return known.meaning ? known : describe(cell, nearMatch);
 }
 
+/** `No.` or `Nr.`: a house number in an address, and otherwise an ID. */
+export function isBareNumber({ key }: Header): boolean {
+  return /^(?:number|no|nr|nummer)$/.test(key);
+}
+
 function describe(
   cell: string,
   lookUp: (key: string) => Match | undefined
@@ -78,7 +87,7 @@ function describe(
       : { ...header, nth: Number(numbered[1]) };
   }
 
-  const all = wordsOf(text);
+  const all = wordsOf(text.replace('#', ' number '));
   const unitMin =
     UNITS.find(([unit]) => all.some((word) => unit.test(word)))?.[1] ?? 1;
   const { party, words } = splitParty(all);
@@ -152,14 +161,14 @@ function loneWordMatch(
   if (
     /^(?:recipient|consignee|receiver|buyer|empfanger|empfaenger)$/.test(key)
   ) {
-    return { meaning: 'name', rank: 1 };
+    return { meaning: 'name', key, rank: 1 };
   }
   const isPlace =
     /^(?:destination|shipto|billto|deliverto|dropoff|location|place|where|ziel|standort)$/.test(
       key
     ) ||
     (party === 'recipient' && bare.join('') === 'location');
-  return isPlace ? { meaning: 'fullAddress', rank: FUZZY_RANK } : undefined;
+  return isPlace ? { meaning: 'fullAddress', key, rank: WEAK_RANK } : undefined;
 }
 
 const namesByShape = new Map<string, Fuse<string>>();
@@ -184,5 +193,5 @@ function nearMatch(key: string): Match | undefined {
     .search(key)
     .find(({ item }) => item.replace(/\D/g, '') === digits);
   const match = nearest && MATCHES.get(nearest.item);
-  return match && { ...match, rank: match.rank + FUZZY_RANK };
+  return match && { ...match, rank: match.rank + WEAK_RANK };
 }

@@ -1,12 +1,13 @@
-import type { ImportSource } from '../planning';
+import { formatNumber, type ImportSource } from '../planning';
 import type { Reading } from './candidate';
 import { ImportError } from './importError';
 import { likeliestSheet, suggestLayout } from './layout';
 import { ignoreProgress, type Progress } from './progress';
 import { readSheet } from './readSheet';
-import { cellLine, type Sheet } from './sheet';
+import { cellLine, widthOf, type Sheet } from './sheet';
 
 const MAX_FILE_MB = 5;
+const MAX_COLUMNS = 1000;
 const MEGABYTE = 1024 * 1024;
 
 const OTHER_KINDS: [RegExp, string][] = [
@@ -64,6 +65,11 @@ export async function openFile(
     rows.some((row) => row.some(cellLine))
   );
   if (sheets.length === 0) throw new ImportError('This file is empty.');
+  if (sheets.some(({ rows }) => widthOf(rows) > MAX_COLUMNS)) {
+    throw new ImportError(
+      `This file has more than ${formatNumber(MAX_COLUMNS)} columns. Remove those that are not needed.`
+    );
+  }
   return { source, sheets };
 }
 

@@ -47,13 +47,13 @@ export const KNOWN_HEADERS: Record<Meaning, string> = {
     adresse adressen anschrift adres direccion indirizzo endereco morada`,
   houseNumber: `housenumber houseno housenr streetnumber streetno buildingnumber hausnummer hausnr hnr huisnummer`,
   line2: `address2 addressline2 street2 streetaddress2 streetline2 addr2 line2 addressstreet2 apartment apt
-    aptsuite aptunit apartmentsuite suite flat unitnumber unit extendedaddress adresszusatz zusatz
+    aptsuite aptunit aptnumber apartmentnumber apartmentsuite suite flat unitnumber unit extendedaddress adresszusatz zusatz
     adresse2 adresszeile2 strasse2 anschrift2`,
   line3: `address3 addressline3 street3 addr3 line3 adresse3 adresszeile3`,
   district: `district neighborhood neighbourhood ortsteil stadtteil`,
   city: `city town towncity citytown posttown suburb citysuburb locality municipality citystatezip citystate
     ort stadt wohnort plzort postleitzahlort ville plaats woonplaats ciudad citta cidade`,
-  state: `state province stateprovince provincestate stateorprovince statecode provincecode stateregion statecounty
+  state: `state province stateprovince provincestate stateorprovince statecode stateabbreviation provincecode stateregion statecounty
     stateprovinceregion provincename statename region county bundesland kanton`,
   postcode: `zip zipcode postcode postalcode postal zippostalcode zippostcode postalzipcode postcodezip
     zippostal plz postleitzahl codepostal codigopostal cap cep eircode`,
@@ -65,19 +65,19 @@ export const KNOWN_HEADERS: Record<Meaning, string> = {
   lastName: `lastname surname familyname customerlastname nachname familienname`,
   company: `company companyname businessname business organization organisation organizationname
     organization1name firma firmenname unternehmen`,
-  externalId: `externalid ordernumber orderno ordernr ordernum order incrementid orderincrementid orderreference
+  externalId: `externalid ordernumber orderno ordernr ordernum order ordername incrementid orderincrementid orderreference
     orderref orderid amazonorderid bestellnummer bestellnr bestellung auftragsnummer auftragsnr auftrag
     auftragsid stopid jobid jobnumber jobno taskid visitid id ref reference referencenumber referenceno
     refno referenz referenznummer salesrecordnumber invoicenumber invoiceno trackingnumber trackingid
     consignmentnumber sendungsnummer lieferschein lieferscheinnummer belegnummer customerid customernumber
-    kundennummer kundennr`,
+    kundennummer kundennr stopnumber number no nr nummer`,
   windowStart: `windowstart timewindowstart timewindowfrom windowfrom twfrom twstart timewindow1start
     timewindowstart1 earliesttime earliest earliestarrival earliestarrivaltime completeafter notbefore
-    readytime readyfrom arriveafter starttime timestart timefrom fromtime opens open opentime openingtime
+    readytime readyfrom ready arriveafter starttime timestart timefrom fromtime opens open opentime openingtime
     after from start slotstart zeitfenstervon zeitfensterstart zeitfensterbeginn zeitvon uhrzeitvon
     fruhestens fruehestens von ab beginn`,
   windowEnd: `windowend timewindowend timewindowto windowto twto twend timewindow1end timewindowend1 latesttime
-    latest latestarrival latestarrivaltime completebefore notafter duetime dueby arriveby arrivebefore
+    latest latestarrival latestarrivaltime completebefore notafter duetime dueby due arriveby arrivebefore
     deadline endtime timeend timeto totime closes close closetime closingtime before until by to end slotend
     zeitfensterbis zeitfensterende zeitbis uhrzeitbis spatestens spaetestens bis ende`,
   window: `timewindow timewindows window timeslot slot timeframe timerange openinghours hours time zeitfenster

@@ -183,10 +183,8 @@ export function likeliestSheet(sheets: Sheet[]): number {
         filledCells(located.map((column) => row[column])).join(', ')
       )
       .filter(Boolean);
-    const isNamed = headerRow !== null && texts.length > 0;
-    return (
-      Math.min(3, texts.filter(looksLikeAddress).length) + (isNamed ? 3 : 0)
-    );
+    const named = headerRow === null ? 0 : 1 + 2 * Math.sign(texts.length);
+    return Math.min(3, texts.filter(looksLikeAddress).length) + named;
   });
   return scores.indexOf(Math.max(...scores));
 }

@@ -69,7 +69,9 @@ export function isNameLine(line: string): boolean {
 
 function entriesOf(text: string): ListEntry[] {
   const lines = withoutListMarks(
-    text.split(/\r\n|[\r\n\u2028]/).map((line) => addressLine(line))
+    text
+      .split(/\r\n|[\r\n\u2028]/)
+      .map((line) => addressLine(line.replace(/\*\*/g, '')))
   );
   const blocks = lines
     .join('\n')
@@ -91,7 +93,15 @@ function blockEntries(lines: string[]): ListEntry[] {
       isNameLine(line) &&
       /^[A-Z\d -]{4,8}$/.test(lines[index + 1] ?? '') &&
       hasPostcode(lines[index + 1]);
-    if (isOpen && (continuesAddress(line) || isTownAbovePostcode))
+    // Where house numbers come first, `2210 Kings Ridge` is the next address and not a postcode with its town.
+    const isNextHouse =
+      /^\d/.test(line) &&
+      /^\d(?!.*\b(?:rue|avenue d|boulevard d))/i.test(last?.address ?? '');
+    if (
+      isOpen &&
+      !isNextHouse &&
+      (continuesAddress(line) || isTownAbovePostcode)
+    )
       last.address += `, ${line}`;
     else if (!/^[^\d]*:$/.test(line))
       entries.push({ address: line, label: '' });

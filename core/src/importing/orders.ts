@@ -73,7 +73,12 @@ export function createOrderBook(): OrderBook {
         .map(({ candidate }) => candidate.row),
       warnings: [
         ...(depot?.warnings ?? []),
-        ...located.flatMap(({ warnings }) => warnings),
+        // Of a skipped row, only what explains the skipping.
+        ...orders.flatMap(({ candidate, warnings }) =>
+          candidate.address
+            ? warnings
+            : warnings.filter(({ code }) => code === 'bad_coordinates')
+        ),
       ],
     };
   }

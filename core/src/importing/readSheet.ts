@@ -1,3 +1,4 @@
+import { parseCoordinates } from '../planning';
 import { looksLikeAddress } from './address';
 import type { Candidate, Reading, Warn, Warning } from './candidate';
 import { ImportError } from './importError';
@@ -98,24 +99,31 @@ function repeatsHeader(cells: string[], header: string[]): boolean {
 function isRemark(
   cells: string[],
   opening: string,
-  { address, lat }: Candidate,
+  { address, label }: Candidate,
   isOutsideBody: boolean
 ): boolean {
   const words = folded(opening);
   if (TOTAL.test(words) || REPORT_LINE.test(words)) {
-    return (
-      !address ||
-      (lat === null &&
-        address.startsWith(opening) &&
-        !(TOTAL.test(words)
-          ? looksLikeAddress(address)
-          : looksLikeAddress(opening)))
-    );
+    // A total may sum the latitudes too.
+    if (!address || parseCoordinates(address)) return true;
+    return address.startsWith(opening) && !looksLikeAddress(opening);
   }
+  if (
+    !address &&
+    /^\d+ (?:record|row)/.test(folded(filledCells(cells).join(' ')))
+  )
+    return true;
+  if (
+    !address &&
+    !label &&
+    filledCells(cells).some((cell) => TOTAL.test(folded(cell)))
+  )
+    return true;
   return (
     isOutsideBody &&
     filledCells(cells).length === 1 &&
-    !looksLikeAddress(opening)
+    !looksLikeAddress(opening) &&
+    !parseCoordinates(opening)
   );
 }
 

@@ -8,10 +8,16 @@ import {
 } from './address';
 import { findAmbiguities } from './ambiguities';
 import type { Candidate, Warn } from './candidate';
-import { UNKNOWN_HEADER, type Header } from './headers';
+import { isBareNumber, UNKNOWN_HEADER, type Header } from './headers';
 import type { Meaning } from './knownHeaders';
 import { headersOf, type Layout } from './layout';
-import { cellLine, cellText, folded, type Sheet } from './sheet';
+import {
+  cellLine,
+  cellText,
+  folded,
+  isSpreadsheetError,
+  type Sheet,
+} from './sheet';
 import {
   marksDepot,
   readPoint,
@@ -51,6 +57,7 @@ export function createRowReader(sheet: Sheet, layout: Layout): RowReader {
       header.meaning === wanted ? [column] : []
     );
   }
+  const mapped = Object.values(columns).flat();
   const statusColumns = meaning('orderStatus');
   const cancelledColumns = meaning('cancelled');
   const depotColumns = meaning('depot').map((column) => ({
@@ -81,6 +88,13 @@ export function createRowReader(sheet: Sheet, layout: Layout): RowReader {
       parseCoordinates(address);
     if (address && !hasLine && !point && hasStreetColumn)
       warn('no_street', 'The address has no street.');
+    for (const column of mapped) {
+      if (isSpreadsheetError(cells[column]))
+        warn(
+          'error_cell',
+          `A cell holds the error ${cells[column]} and was read as empty.`
+        );
+    }
     if (isCancelled(cells))
       warn('cancelled_order', 'This order was cancelled or refunded.');
     const window = {
@@ -154,7 +168,8 @@ function groupAddresses(
     .find((header) => isAddressPart(header?.meaning));
   for (const column of columns) {
     const header = headers[column] ?? UNKNOWN_HEADER;
-    const part = isAddressPart(header.meaning) ? header.meaning : null;
+    const meaning = isBareNumber(header) ? 'houseNumber' : header.meaning;
+    const part = isAddressPart(meaning) ? meaning : null;
     const key = addressKey(part ? header : (firstPart ?? UNKNOWN_HEADER));
     groups.set(key, [...(groups.get(key) ?? []), { column, part }]);
   }

@@ -9,12 +9,12 @@ export interface Sheet {
 
 const SPREADSHEET_ERROR =
   /^#(?:N\/A|NV|REF!|BEZUG!|VALUE!|WERT!|NAME\?|DIV\/0!|NUM!|NULL!|ERROR!|SPILL!)$/i;
-const NO_VALUE = /^(?:n\/a|null|nan|undefined|\\N|[-–—_=*?]+)$/i;
+const NO_VALUE = /^(?:n\/a|null|nan|undefined|\\N|[-–—_=*?:]+|```\w*)$/i;
 const INVISIBLE = /[\0-\b\v\f\u000e-\u001f\u00ad\u200b\u2060\ufeff]/g;
 const FULL_WIDTH = /[\uff01-\uff5e]/g;
 const FULL_WIDTH_OFFSET = 0xfee0;
 /** Exports write `'01060` or `="01060"` so that a spreadsheet keeps the zero. */
-const KEPT_AS_TEXT = /^'(?=[\d+=@-])(?!.*')(.*)$|^="(.*)"$/;
+const KEPT_AS_TEXT = /^'(?=[\d+=@-])(?!.*')(.*)$|^="(.*)"$|^"([\d -]+)"$/;
 const PLAIN = /^[A-Za-z\d][ -~]*$/;
 
 /** A cell's text with its line breaks, or '' where it only stands for "nothing". */
@@ -27,14 +27,19 @@ export function cellText(cell: string | undefined): string {
 function withoutExportMarks(cell: string): string {
   const text = cell
     .replace(INVISIBLE, '')
+    .replace(/[\u00a0\u202f]/g, ' ')
     .replace(/\r\n?/g, '\n')
     .replace(FULL_WIDTH, (wide) =>
       String.fromCharCode(wide.charCodeAt(0) - FULL_WIDTH_OFFSET)
     )
     .normalize('NFC')
     .trim()
-    .replace(KEPT_AS_TEXT, '$1$2');
+    .replace(KEPT_AS_TEXT, '$1$2$3');
   return SPREADSHEET_ERROR.test(text) ? '' : text;
+}
+
+export function isSpreadsheetError(cell: string | undefined): boolean {
+  return cell?.[0] === '#' && SPREADSHEET_ERROR.test(cell);
 }
 
 /** A cell's text on one line, with single spaces. */

@@ -1,5 +1,5 @@
 import { Buffer } from 'buffer';
-import { detect } from 'chardet';
+import { analyse } from 'chardet';
 import iconv from 'iconv-lite';
 import { parseDelimited } from './delimited';
 import { ImportError } from './importError';
@@ -8,6 +8,7 @@ import type { Sheet } from './sheet';
 
 const STEP_BYTES = 32_768;
 const SAMPLE_BYTES = 4096;
+const VALID_UTF8 = 80;
 
 export async function readTextFile(
   bytes: Uint8Array,
@@ -33,7 +34,13 @@ export async function readTextFile(
 }
 
 async function decode(bytes: Uint8Array, progress: Progress): Promise<string> {
-  const encoding = detect(await sampleOf(bytes, progress)) ?? '';
+  const guesses = analyse(await sampleOf(bytes, progress));
+  // With under four accents in English text, chardet ranks valid UTF-8 below Latin-1, which Excel writes as Windows-1252.
+  const best =
+    guesses.find(
+      ({ name, confidence }) => name === 'UTF-8' && confidence >= VALID_UTF8
+    ) ?? guesses[0];
+  const encoding = (best?.name ?? '').replace(/^ISO-8859-1$/, 'windows-1252');
   if (!iconv.encodingExists(encoding))
     throw new ImportError('This is not a CSV or Excel file, or it is damaged.');
   const decoder = iconv.getDecoder(encoding);

@@ -125,7 +125,9 @@ export function readTags(texts: string[]): string[] {
   for (const text of texts) {
     for (const piece of text.split(/[,;|\n]|:::/)) {
       const tag = piece.replace(/\s+/g, ' ').trim();
-      if (tag && !tags.has(tag.toLowerCase())) tags.set(tag.toLowerCase(), tag);
+      // Google Contacts marks its own groups with a star.
+      if (tag && !tag.startsWith('* ') && !tags.has(tag.toLowerCase()))
+        tags.set(tag.toLowerCase(), tag);
     }
   }
   return [...tags.values()];

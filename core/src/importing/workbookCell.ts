@@ -4,6 +4,14 @@ import { clockAt } from './times';
 const DAY_SECONDS = 86_400;
 /** Excel's own precision. */
 const DIGITS = 15;
+const ERRORS: Record<number, string> = {
+  0: '#NULL!',
+  7: '#DIV/0!',
+  15: '#VALUE!',
+  23: '#REF!',
+  29: '#NAME?',
+  36: '#NUM!',
+};
 
 type FormatKind =
   | 'plain'
@@ -34,7 +42,8 @@ export function textOfCell(
   { t: type, v: value, z }: CellObject,
   date1904: boolean
 ): string {
-  if (value === undefined || value === null || type === 'e') return '';
+  if (value === undefined || value === null) return '';
+  if (type === 'e') return ERRORS[Number(value)] ?? '#N/A';
   if (typeof value !== 'number') return String(value);
   const format = String(z ?? 'General');
   const kind = kinds.get(format) ?? kindOf(format);
