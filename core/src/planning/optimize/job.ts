@@ -1,7 +1,7 @@
 import { type Failure, failureOf, Refusal, type StopProblem } from '../failure';
 import { pointOf } from '../geography';
 import type { Plan, Point } from '../model';
-import { FIRST_CALL_PAIRS, fetchAllPairs } from '../roads/allPairs';
+import { fillTable } from '../roads/fillTable';
 import { createLink, type Watch } from '../roads/link';
 import type { PlanningPorts } from '../roads/ports';
 import { fetchBlock, type Survey } from '../roads/requests';
@@ -150,8 +150,9 @@ export async function surveyRoads(
 ): Promise<void> {
   survey.link.report('roads', 0);
   await checkConditions(job, survey);
-  await fetchAllPairs(survey, FIRST_CALL_PAIRS);
-  refuseRoadProblems(job, trip, survey);
-  refuseOceans(trip, survey.table);
+  await fillTable(survey, () => {
+    refuseRoadProblems(job, trip, survey);
+    refuseOceans(trip, survey.table);
+  });
   survey.link.report('roads', 1);
 }

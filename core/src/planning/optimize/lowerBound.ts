@@ -8,35 +8,21 @@ import { locate, type Trip } from '../schedule/trip';
 /** The earth is no sphere, and roads end a little short of their stops. */
 const SURE_SHARE = 0.99;
 
-/** The edges of the shortest tree that joins the points, by Prim's method. */
-export function spanningTree(
-  count: number,
-  distance: (a: number, b: number) => number
-): { from: number; to: number; km: number }[] {
-  const outside = Array.from(
-    { length: Math.max(0, count - 1) },
-    (_, index) => ({ from: 0, to: index + 1, km: Infinity })
-  );
-  const tree: typeof outside = [];
-  for (let joined = 0; outside.length > 0;) {
-    let nearest = 0;
-    for (let index = 0; index < outside.length; index++) {
-      const edge = outside[index];
-      const km = distance(joined, edge.to);
-      if (km < edge.km) Object.assign(edge, { from: joined, km });
-      if (edge.km < outside[nearest].km) nearest = index;
-    }
-    joined = outside[nearest].to;
-    tree.push(...outside.splice(nearest, 1));
-  }
-  return tree;
-}
-
+/** The shortest tree that joins the points, by Prim's method. */
 function treeKm(points: readonly Point[]): number {
-  return sumOf(
-    spanningTree(points.length, (a, b) => greatCircleKm(points[a], points[b])),
-    (edge) => edge.km
-  );
+  const outside = points.slice(1).map((point) => ({ point, km: Infinity }));
+  let total = 0;
+  for (let joined = points[0]; outside.length > 0;) {
+    let nearest = outside[0];
+    for (const other of outside) {
+      other.km = Math.min(other.km, greatCircleKm(joined, other.point));
+      if (other.km < nearest.km) nearest = other;
+    }
+    outside.splice(outside.indexOf(nearest), 1);
+    joined = nearest.point;
+    total += nearest.km;
+  }
+  return total;
 }
 
 /** Refuses a trip that straight lines prove too long in any order. */

@@ -5,12 +5,12 @@ import type { PlanningPorts } from '../roads/ports';
 import type { Survey } from '../roads/requests';
 import { refuseIfBlocked, refuseIfTooLong } from '../schedule/reorder';
 import { schedule } from '../schedule/schedule';
-import { type Trip, tripOf } from '../schedule/trip';
+import { inOrder, type Trip, tripOf } from '../schedule/trip';
 import { type Job, type Outcome, runJob, surveyRoads } from './job';
 import { refuseHopeless } from './lowerBound';
-import { problemOf } from './problem';
 import { routeEstimates } from './routeLegs';
 import { insertNodes, searchOrder } from './search';
+import { problemWithEstimates, searchWide } from './wideSearch';
 
 export interface Planned {
   kind: 'planned';
@@ -24,10 +24,6 @@ const WARM_START_ADDITIONS = 10;
 
 function nodesWhere({ visits }: Trip, test: (stop: Stop) => boolean): number[] {
   return visits.flatMap((stop, index) => (test(stop) ? [index + 1] : []));
-}
-
-function inOrder(trip: Trip, order: readonly number[]): Trip {
-  return { ...trip, visits: order.map((node) => trip.visits[node - 1]) };
 }
 
 function checkedTrip({ plan, vehicle, origin }: Job): Trip {
@@ -62,19 +58,20 @@ export async function findOrder(
   await surveyRoads(job, trip, survey);
   link.report('ordering', 0);
   await link.breathe();
-  const problem = problemOf(trip, survey.table);
+  const problem = await problemWithEstimates(trip, survey);
   const starts = {
     entered: nodesWhere(trip, () => true),
     current: await warmOrder(job.plan, trip, problem, link),
   };
-  const budget = { ms: SEARCH_MS, work: job.searchWork };
-  const { order } = await searchOrder(
-    problem,
-    starts,
-    budget,
-    link,
-    (fraction) => link.report('ordering', fraction)
-  );
+  const { order } = survey.table.wide
+    ? await searchWide(trip, problem, starts, job.searchWork, survey)
+    : await searchOrder(
+        problem,
+        starts,
+        { ms: SEARCH_MS, work: job.searchWork },
+        link,
+        (fraction) => link.report('ordering', fraction)
+      );
   const ordered = inOrder(trip, order);
   await routeEstimates(ordered, survey);
   link.report('ordering', 1);
@@ -147,7 +144,12 @@ export function insertStops(
     const added = nodesWhere(trip, (stop) => job.stopIds.includes(stop.id));
     const ordered = inOrder(
       trip,
-      await insertNodes(problemOf(trip, survey.table), kept, added, survey.link)
+      await insertNodes(
+        await problemWithEstimates(trip, survey),
+        kept,
+        added,
+        survey.link
+      )
     );
     await routeEstimates(ordered, survey);
     return settle(job.plan, ordered, survey);

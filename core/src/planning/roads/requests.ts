@@ -2,6 +2,14 @@ import { Refusal } from '../failure';
 import { greatCircleKm } from '../geography';
 import type { RoadProblem, VehicleLimits } from '../model';
 import { limitsOf } from '../vehicles';
+import {
+  clockOf,
+  dateOf,
+  instantAt,
+  localInstant,
+  shiftDate,
+  zoneAt,
+} from '../zones';
 import { type Link, runTasks } from './link';
 import type { LegRequest, RoutedLeg } from './ports';
 import type { RoadTable } from './table';
@@ -35,7 +43,7 @@ function isFigure(value: number | null | undefined): boolean {
   return value === null || (typeof value === 'number' && value >= 0);
 }
 
-export function writeCell(
+function writeCell(
   table: RoadTable,
   cell: number,
   minutes: number | null,
@@ -121,4 +129,30 @@ export async function fetchLegs(
     answers.forEach((leg, index) => onLeg(leg, first + index));
   }
   await runTasks(() => (taken < legs.length ? fetchFrom(taken) : null));
+}
+
+/** Routes single cells, at the table's own hour of the week so that its hourly factors apply. */
+export async function routeCells(
+  { link, table }: Survey,
+  cells: readonly { cell: number; withoutLiveTraffic: boolean }[],
+  onProgress?: (fraction: number) => void
+): Promise<void> {
+  const { points, departAt } = table;
+  const zone = zoneAt(points[0]);
+  const weekLater = localInstant(
+    instantAt(shiftDate(dateOf(departAt), 7), clockOf(departAt), zone),
+    zone
+  );
+  const legs = cells.map(({ cell, withoutLiveTraffic }) => ({
+    from: points[Math.floor(cell / points.length)],
+    to: points[cell % points.length],
+    departAt: withoutLiveTraffic ? weekLater : departAt,
+  }));
+  let done = 0;
+  await fetchLegs(link, table.vehicle, legs, ({ minutes, km }, index) => {
+    const { cell, withoutLiveTraffic } = cells[index];
+    writeCell(table, cell, minutes, km);
+    if (withoutLiveTraffic) table.typicalCells.push(cell);
+    onProgress?.(++done / cells.length);
+  });
 }

@@ -1,4 +1,4 @@
-import { estimatePair, type Figures } from '../roads/estimates';
+import { createEstimator, type Figures } from '../roads/estimates';
 import { indexerOf, type RoadTable } from '../roads/table';
 import { createTimetable, type LegLog, type Rules } from './timetable';
 import { placesOf, type Trip } from './trip';
@@ -15,7 +15,8 @@ export interface TimedLeg extends LegLog, Figures {
   cell: number;
   /** An estimate, or live traffic on a later day: the leg is still to be routed. */
   estimated: boolean;
-  outlivesLiveTraffic: boolean;
+  /** It begins too late for today's traffic to count. */
+  withoutLiveTraffic: boolean;
 }
 
 const NO_MOVE = { minutes: 0, km: 0, cell: -1, estimated: false };
@@ -32,19 +33,18 @@ export function createLegTimer(
       ? (Date.parse(table.departAt) - trip.startMs) / 1000 + LIVE_TRAFFIC_HOLDS
       : Infinity;
 
+  let estimate: ReturnType<typeof createEstimator> | undefined;
+
   function roadBetween(fromNode: number, toNode: number): typeof NO_MOVE {
     const [from, to] = [indexes[fromNode], indexes[toNode]];
     if (toNode === indexes.length || (from === to && from >= 0)) return NO_MOVE;
     if (from < 0 || to < 0) return { ...NO_MOVE, minutes: NaN, km: NaN };
     const cell = from * table.points.length + to;
-    return table.wide && Number.isNaN(table.minutes[cell])
-      ? { ...estimatePair(table, from, to), cell, estimated: true }
-      : {
-          minutes: table.minutes[cell],
-          km: table.km[cell],
-          cell,
-          estimated: false,
-        };
+    const [minutes, km] = [table.minutes[cell], table.km[cell]];
+    if (!table.wide || !Number.isNaN(minutes))
+      return { minutes, km, cell, estimated: false };
+    estimate ??= createEstimator(table);
+    return { ...estimate(from, to), cell, estimated: true };
   }
 
   return (nodes) => {
@@ -61,12 +61,12 @@ export function createLegTimer(
         ? Math.round(road.minutes * 60)
         : 0;
       timetable.advance(state, from, node);
-      const outlivesLiveTraffic =
+      const withoutLiveTraffic =
         road.cell >= 0 && logs[place].leftAt > liveUntil;
       const estimated =
         road.estimated ||
-        (outlivesLiveTraffic && !table.typicalCells.includes(road.cell));
-      return { ...road, ...logs[place], node, estimated, outlivesLiveTraffic };
+        (withoutLiveTraffic && !table.typicalCells.includes(road.cell));
+      return { ...road, ...logs[place], node, estimated, withoutLiveTraffic };
     });
   };
 }

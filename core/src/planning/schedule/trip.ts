@@ -81,3 +81,8 @@ export function placesOf({ origin, visits, destination }: Trip): Point[] {
     ...(destination ? [locate(destination)] : []),
   ];
 }
+
+/** The trip with its visits in the order of these nodes. */
+export function inOrder(trip: Trip, order: readonly number[]): Trip {
+  return { ...trip, visits: order.map((node) => trip.visits[node - 1]) };
+}

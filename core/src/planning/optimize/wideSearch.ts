@@ -1,0 +1,75 @@
+import {
+  evaluateOrder,
+  type Problem,
+  type SearchOptions,
+  type Solution,
+} from '../../solver';
+import { createEstimator } from '../roads/estimates';
+import type { Survey } from '../roads/requests';
+import { inOrder, type Trip } from '../schedule/trip';
+import { problemOf } from './problem';
+import { routeEstimates } from './routeLegs';
+import { searchOrder } from './search';
+
+/**
+ * Each round searches, then routes the estimated legs of its result. Early rounds believe the
+ * estimates, to find the long legs worth having. Later ones mark them up, to settle on routed legs.
+ */
+const ROUNDS = [
+  { markUp: 1, ms: 1000 },
+  { markUp: 1, ms: 1000 },
+  { markUp: 1, ms: 1500 },
+  { markUp: 1.3, ms: 3000 },
+];
+const ROWS_PER_BREATH = 8;
+
+/** The solver's problem, with a wide table's gaps estimated. */
+export async function problemWithEstimates(
+  trip: Trip,
+  { table, link }: Survey,
+  markUp = 1
+): Promise<Problem> {
+  if (!table.wide) return problemOf(trip, table);
+  const estimate = createEstimator(table);
+  const size = table.points.length;
+  const minutes = table.minutes.slice();
+  for (let from = 0; from < size; from++) {
+    if (from % ROWS_PER_BREATH === 0) await link.breathe();
+    for (let to = 0; to < size; to++)
+      if (Number.isNaN(minutes[from * size + to]))
+        minutes[from * size + to] = estimate(from, to).minutes * markUp;
+  }
+  return problemOf(trip, table, minutes);
+}
+
+/** The best of several searches, each judged on routed legs alone. */
+export async function searchWide(
+  trip: Trip,
+  firstProblem: Problem,
+  { entered, current }: Pick<SearchOptions, 'current' | 'entered'>,
+  work: number | undefined,
+  survey: Survey
+): Promise<Solution> {
+  const { link } = survey;
+  const totalMs = ROUNDS.reduce((sum, { ms }) => sum + ms, 0);
+  let [spentMs, problem] = [0, firstProblem];
+  let best: Solution | undefined;
+  for (const { markUp, ms } of ROUNDS) {
+    if (best) problem = await problemWithEstimates(trip, survey, markUp);
+    const starts = { entered: best?.order ?? entered, current };
+    const { order } = await searchOrder(
+      problem,
+      starts,
+      { ms, work },
+      link,
+      (fraction) => link.report('ordering', (spentMs + fraction * ms) / totalMs)
+    );
+    spentMs += ms;
+    await routeEstimates(inOrder(trip, order), survey);
+    const routed = evaluateOrder(problemOf(trip, survey.table), order);
+    // The solver has judged the current order against the best so far, and kept it.
+    const isCurrent = order.every((node, place) => node === current?.[place]);
+    if (!best || isCurrent || routed.cost < best.cost) best = routed;
+  }
+  return best as Solution;
+}

@@ -1,0 +1,130 @@
+import { greatCircleKm } from '../geography';
+import { runTasks } from './link';
+import { type Block, fetchBlock, routeCells, type Survey } from './requests';
+import type { RoadTable } from './table';
+
+/** A good order mostly goes to one of a stop's nearest few. */
+const NEIGHBOURS = 10;
+/** A matrix search covers a disc, so past this a single leg is cheaper. */
+const MATRIX_REACH_KM = 120;
+/** Sources share a call when they are this close, as a share of the distance to their targets. */
+const SHARING = 0.25;
+const SOURCES_PER_CALL = 8;
+/** Of the progress shown; links take the rest. */
+const BLOCKS_SHARE = 0.8;
+
+interface Layout {
+  km: number[][];
+  /** The other points, nearest first. */
+  ranked: number[][];
+}
+
+function layoutOf({ points }: RoadTable): Layout {
+  const km: number[][] = [];
+  points.forEach((point, from) =>
+    km.push(
+      points.map((other, to) =>
+        to < from ? km[to][from] : greatCircleKm(point, other)
+      )
+    )
+  );
+  const ranked = km.map((row, from) =>
+    points
+      .map((_, to) => to)
+      .filter((to) => to !== from)
+      .sort((a, b) => row[a] - row[b])
+  );
+  return { km, ranked };
+}
+
+/** Every point is in a block, if only with itself, so that its road problem is found. */
+function nearBlocks(
+  { points, minutes }: RoadTable,
+  { km, ranked }: Layout
+): Block[] {
+  const wanted = ranked.map((others, from) =>
+    [from, ...others.slice(0, NEIGHBOURS)].filter(
+      (to) =>
+        km[from][to] <= MATRIX_REACH_KM &&
+        Number.isNaN(minutes[from * points.length + to])
+    )
+  );
+  const blocks: Block[] = [];
+  wanted.forEach((targets, from) => {
+    if (targets.length === 0) return;
+    const reach = SHARING * km[from][targets[targets.length - 1]];
+    const sources = [
+      from,
+      ...ranked[from].filter(
+        (other) => km[from][other] <= reach && wanted[other].length > 0
+      ),
+    ].slice(0, SOURCES_PER_CALL);
+    blocks.push({
+      sources,
+      targets: Array.from(new Set(sources.flatMap((source) => wanted[source]))),
+    });
+    for (const source of sources) wanted[source] = [];
+  });
+  return blocks;
+}
+
+/**
+ * The cells, routed in neither direction, of pairs with no third point in the circle between them
+ * (the Gabriel graph). They join all the points, with no long way round.
+ */
+function missingLinks(
+  { table, problems }: Survey,
+  { km, ranked }: Layout
+): number[] {
+  const size = table.points.length;
+  function isLink(from: number, to: number): boolean {
+    const span = km[from][to];
+    for (const other of ranked[from]) {
+      if (other === to) return true;
+      if (
+        km[from][other] ** 2 + km[other][to] ** 2 < span * span &&
+        !problems.has(other)
+      )
+        return false;
+    }
+    return true;
+  }
+  const cells: number[] = [];
+  for (let from = 0; from < size; from++) {
+    for (let to = from + 1; to < size && !problems.has(from); to++) {
+      const isUnknown =
+        Number.isNaN(table.minutes[from * size + to]) &&
+        Number.isNaN(table.minutes[to * size + from]);
+      if (isUnknown && !problems.has(to) && isLink(from, to))
+        cells.push(from * size + to);
+    }
+  }
+  return cells;
+}
+
+/** Routes the pairs that a good order is likely to use, and enough others to estimate the rest. */
+export async function fetchNearPairs(
+  survey: Survey,
+  onProgress: (fraction: number) => void
+): Promise<void> {
+  const layout = layoutOf(survey.table);
+  await survey.link.breathe();
+  const blocks = nearBlocks(survey.table, layout);
+  const total = blocks.length;
+  let done = 0;
+  await runTasks(() => {
+    const block = blocks.shift();
+    return block
+      ? fetchBlock(survey, block).then(() =>
+          onProgress((BLOCKS_SHARE * ++done) / total)
+        )
+      : null;
+  });
+  const links = missingLinks(survey, layout).map((cell) => ({
+    cell,
+    withoutLiveTraffic: false,
+  }));
+  await routeCells(survey, links, (fraction) =>
+    onProgress(BLOCKS_SHARE + (1 - BLOCKS_SHARE) * fraction)
+  );
+}
