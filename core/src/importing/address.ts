@@ -197,3 +197,14 @@ function withoutRepeats(
   }
   return missing;
 }
+
+/** An address from its named parts, as a contact card holds them. */
+export function addressFromParts(
+  parts: Partial<Record<AddressPart, string | null>>
+): string {
+  const cells = ADDRESS_PARTS.map((part) => parts[part] ?? '');
+  return joinAddress(
+    cells,
+    ADDRESS_PARTS.map((part, column) => ({ part, column }))
+  ).address;
+}

@@ -1,4 +1,4 @@
-export { findAmbiguities, type Ambiguities } from './ambiguities';
+export { findAmbiguities } from './ambiguities';
 export {
   toNewStop,
   type Candidate,
@@ -8,6 +8,7 @@ export {
 export { ImportError } from './importError';
 export { checkFileSize, importFile, openFile } from './importFile';
 export {
+  HEADER_SEARCH_ROWS,
   likeliestSheet,
   suggestLayout,
   summarizeColumns,
@@ -17,7 +18,7 @@ export {
 } from './layout';
 export type { Progress } from './progress';
 export { readSheet } from './readSheet';
-export type { Sheet } from './sheet';
+export { filledCells, folded, type Sheet } from './sheet';
 export {
   readDictation,
   readEntries,
@@ -25,3 +26,4 @@ export {
   type ListEntry,
 } from './lists';
 export { checklistOf, type ChecklistEntry } from './photoLines';
+export { addressFromParts } from './address';

@@ -1,0 +1,122 @@
+import {
+  toNewStop,
+  type Candidate,
+  type Reading,
+} from '@route-optimizer/core/importing';
+import {
+  addStops,
+  MAX_VISITS,
+  overflowPlans,
+  setStart,
+  type EditContext,
+  type ImportBatch,
+  type ImportSource,
+  type NewStop,
+  type Plan,
+  type StopLocation,
+} from '@route-optimizer/core/planning';
+
+/** A year's orders should not become hundreds of routes with one tick. */
+const MAX_OVERFLOW = 5 * MAX_VISITS;
+
+export interface Selection {
+  /** Ticked, and within the route's limit. */
+  fitting: Candidate[];
+  /** Ticked, but past the limit. */
+  dropped: Candidate[];
+  /** The dropped rows that can go into further routes. */
+  overflow: Candidate[];
+  /** The file's depot, when the route has no start yet. */
+  start: Candidate | null;
+}
+
+export function selectRows(
+  { stops, start }: Reading,
+  leftOut: ReadonlySet<number>,
+  plan: Plan
+): Selection {
+  const ticked = stops.filter(({ row }) => !leftOut.has(row));
+  const room = Math.max(0, MAX_VISITS - plan.visits.length);
+  return {
+    fitting: ticked.slice(0, room),
+    dropped: ticked.slice(room),
+    overflow: ticked.slice(room, room + MAX_OVERFLOW),
+    start: plan.start.address.trim() === '' ? start : null,
+  };
+}
+
+export interface ImportChoice {
+  source: ImportSource;
+  reading: Reading;
+  leftOut: ReadonlySet<number>;
+  keepsOverflow: boolean;
+  defaultServiceMin: number;
+  /** What the preview has found so far, by address. */
+  locations: ReadonlyMap<string, StopLocation>;
+}
+
+export interface Imported {
+  /** The route first, then any made for the overflow. */
+  plans: Plan[];
+  batches: ImportBatch[];
+  added: number;
+  dropped: number;
+}
+
+/** Everything that one import writes. */
+export function applyImport(
+  plan: Plan,
+  choice: ImportChoice,
+  context: EditContext
+): Imported {
+  const {
+    source,
+    reading,
+    leftOut,
+    keepsOverflow,
+    defaultServiceMin,
+    locations,
+  } = choice;
+  function newStop(candidate: Candidate): NewStop {
+    const stop = toNewStop(candidate, defaultServiceMin);
+    return candidate.lat === null
+      ? { ...stop, ...locations.get(candidate.address) }
+      : stop;
+  }
+  function batch(routeId: string, acceptedCount: number): ImportBatch {
+    const rowCount = reading.stops.length + reading.skippedRows.length;
+    return {
+      id: context.newId(),
+      routeId,
+      source,
+      rowCount,
+      acceptedCount,
+      createdAt: context.now,
+    };
+  }
+
+  const { fitting, dropped, overflow, start } = selectRows(
+    reading,
+    leftOut,
+    plan
+  );
+  const started = start
+    ? setStart(
+        plan,
+        { address: start.address, lat: start.lat, lon: start.lon },
+        context
+      )
+    : plan;
+  const filled = addStops(started, fitting.map(newStop), context).plan;
+  const kept = keepsOverflow ? overflow : [];
+  const further = overflowPlans(filled, kept.map(newStop), context);
+  return {
+    plans: [filled, ...further],
+    batches: [
+      batch(plan.route.id, fitting.length),
+      ...further.map(({ route, visits }) => batch(route.id, visits.length)),
+    ],
+    added: fitting.length,
+    dropped: dropped.length - kept.length,
+  };
+}

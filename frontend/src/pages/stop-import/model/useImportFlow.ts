@@ -1,0 +1,181 @@
+import {
+  checklistOf,
+  ImportError,
+  openFile,
+  readDictation,
+  readEntries,
+  readPastedText,
+  readSheet,
+  type ListEntry,
+} from '@route-optimizer/core/importing';
+import type { ImportSource } from '@route-optimizer/core/planning';
+import { useEffect, useState } from 'react';
+import { recognizeText } from '@/shared/api';
+import { discardTemporary } from '@/shared/lib/temporaryFile';
+import { useCameraAccess } from '@/shared/lib/useCameraAccess';
+import { openAddressBook } from '../lib/addressBook';
+import { uploadOf } from '../lib/pickedContent';
+import { pickFile } from '../lib/pickFile';
+import { pickPhoto, type PhotoOrigin } from '../lib/pickPhoto';
+import { mappingStep, type Step, type TextSource } from './steps';
+import { useTask, type Activity, type Failure } from './useTask';
+
+export type Source = TextSource | PhotoOrigin | 'file' | 'contacts';
+
+export interface ImportFlow {
+  /** Empty at the list of sources. The last is on screen. */
+  steps: Step[];
+  activity: Activity | null;
+  failure: Failure | null;
+  cameraRefused: boolean;
+  contactsProblem: 'refused' | 'unavailable' | null;
+  open: (source: Source) => void;
+  change: (step: Step) => void;
+  advance: () => void;
+  back: () => void;
+  cancel: () => void;
+}
+
+function previewOf(source: ImportSource, entries: ListEntry[]): Step {
+  return { kind: 'preview', source, reading: readEntries(entries) };
+}
+
+/** Leads from any source to the one preview. */
+export function useImportFlow(): ImportFlow {
+  const [steps, setSteps] = useState<Step[]>([]);
+  const [contactsProblem, setContactsProblem] =
+    useState<ImportFlow['contactsProblem']>(null);
+  const [photo, setPhoto] = useState<string | null>(null);
+  const { activity, failure, run, cancel } = useTask();
+  const camera = useCameraAccess();
+  // The copy is kept for Retry, until there is another or the page closes.
+  useEffect(() => (photo ? () => discardTemporary(photo) : undefined), [photo]);
+
+  function push(step: Step | null): void {
+    if (step) setSteps([...steps, step]);
+  }
+
+  function recognize(uri: string | null): void {
+    if (!uri) return;
+    setPhoto(uri);
+    run<Step>(async ({ report, signal }) => {
+      report('Reading the photo');
+      const entries = checklistOf(
+        await recognizeText({ image: await uploadOf(uri) }, { signal })
+      );
+      if (entries.length === 0)
+        throw new ImportError(
+          'No text was found in the photo. Take it upright, closer and in more light.'
+        );
+      return { kind: 'checklist', entries };
+    }, push);
+  }
+
+  function open(source: Source): void {
+    cancel();
+    setContactsProblem(null);
+    if (source === 'paste' || source === 'voice')
+      push({ kind: 'text', source, text: '' });
+    else if (source === 'file') {
+      run(async ({ report }) => {
+        const bytes = await pickFile();
+        const file =
+          bytes && (await openFile(bytes, report('Reading the file')));
+        return file && mappingStep(file.source, file.sheets);
+      }, push);
+    } else if (source === 'contacts') {
+      run(
+        ({ report }) => {
+          report('Reading your contacts');
+          return openAddressBook();
+        },
+        (book) =>
+          book.kind === 'open'
+            ? push({
+                kind: 'contacts',
+                addresses: book.addresses,
+                chosen: new Set(),
+              })
+            : setContactsProblem(book.kind)
+      );
+    } else
+      run(
+        async () =>
+          source === 'library' || (await camera.request())
+            ? pickPhoto(source)
+            : null,
+        recognize
+      );
+  }
+
+  function advance(): void {
+    const step = steps[steps.length - 1];
+    if (step.kind === 'checklist')
+      push(
+        previewOf(
+          'image',
+          step.entries.filter(({ isAddress }) => isAddress)
+        )
+      );
+    else if (step.kind === 'contacts')
+      push(
+        previewOf(
+          'contacts',
+          step.addresses.filter(({ id }) => step.chosen.has(id))
+        )
+      );
+    else if (step.kind === 'mapping') {
+      const { source, sheets, sheetIndex, layout } = step;
+      run<Step>(
+        async ({ report }) => ({
+          kind: 'preview',
+          source,
+          reading: await readSheet(
+            sheets[sheetIndex],
+            layout,
+            report('Reading the rows')
+          ),
+        }),
+        push
+      );
+    } else if (step.kind === 'text' && step.source === 'voice')
+      push(previewOf('voice', readDictation(step.text)));
+    else if (step.kind === 'text') {
+      run(async ({ report }) => {
+        const pasted = await readPastedText(
+          step.text,
+          report('Reading the text')
+        );
+        return pasted.kind === 'table'
+          ? mappingStep('paste', [pasted.sheet])
+          : previewOf('paste', pasted.entries);
+      }, push);
+    }
+  }
+
+  function change(step: Step): void {
+    setSteps((current) =>
+      current[current.length - 1]?.kind === step.kind
+        ? [...current.slice(0, -1), step]
+        : current
+    );
+  }
+
+  function back(): void {
+    cancel();
+    setSteps(steps.slice(0, -1));
+  }
+
+  return {
+    steps,
+    activity,
+    failure,
+    cameraRefused: camera.refused,
+    contactsProblem,
+    open,
+    change,
+    advance,
+    back,
+    cancel,
+  };
+}

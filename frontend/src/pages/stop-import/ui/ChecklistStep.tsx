@@ -1,0 +1,78 @@
+import type { ChecklistEntry } from '@route-optimizer/core/importing';
+import type { ReactElement } from 'react';
+import { FlatList, TextInput, View } from 'react-native';
+import { CheckMark } from '@/shared/ui/CheckRow';
+import { inputStyle } from '@/shared/ui/inputStyle';
+import { MAX_FONT_SCALE, Text } from '@/shared/ui/Text';
+import { Touchable } from '@/shared/ui/Touchable';
+import { counted } from '../lib/counted';
+import { ContinueBar } from './ContinueBar';
+
+interface ChecklistStepProps {
+  entries: ChecklistEntry[];
+  onChange: (entries: ChecklistEntry[]) => void;
+  onPressContinue: () => void;
+}
+
+export function ChecklistStep({
+  entries,
+  onChange,
+  onPressContinue,
+}: ChecklistStepProps): ReactElement {
+  const ticked = entries.filter(({ isAddress }) => isAddress).length;
+  function edit(index: number, changes: Partial<ChecklistEntry>): void {
+    onChange(
+      entries.map((entry, at) =>
+        at === index ? { ...entry, ...changes } : entry
+      )
+    );
+  }
+  return (
+    <>
+      <FlatList
+        data={entries}
+        keyboardShouldPersistTaps="handled"
+        removeClippedSubviews={false}
+        initialNumToRender={25}
+        contentContainerStyle={{ gap: 8, padding: 16, paddingTop: 8 }}
+        ListHeaderComponent={
+          <Text variant="label">
+            Tick the addresses, and correct anything that was misread.
+          </Text>
+        }
+        renderItem={({ item: { address, label, isAddress }, index }) => (
+          <View className="flex-row items-center">
+            <Touchable
+              role="checkbox"
+              aria-checked={isAddress}
+              aria-label={address}
+              onPress={() => edit(index, { isAddress: !isAddress })}
+              className="size-touch justify-center"
+              testID={`stop-import-line-tick-${index}`}
+            >
+              <CheckMark checked={isAddress} />
+            </Touchable>
+            <View className="flex-1 gap-0.5">
+              {label ? <Text variant="caption">{label}</Text> : null}
+              <TextInput
+                multiline
+                aria-label={`Line ${index + 1}`}
+                value={address}
+                onChangeText={(text) => edit(index, { address: text })}
+                autoCorrect={false}
+                maxFontSizeMultiplier={MAX_FONT_SCALE}
+                style={inputStyle(false)}
+                testID={`stop-import-line-${index}`}
+              />
+            </View>
+          </View>
+        )}
+      />
+      <ContinueBar
+        missing={ticked === 0 && 'Tick at least one address.'}
+        label={`Preview ${counted(ticked, 'stop')}`}
+        onPress={onPressContinue}
+      />
+    </>
+  );
+}
