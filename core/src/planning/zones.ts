@@ -17,10 +17,14 @@ export function zoneAt(place: Pick<StopLocation, 'lat' | 'lon'>): Zone {
   return point ? lookUpZone(point.lat, point.lon) : 'UTC';
 }
 
+// Looking a zone up by name costs more than reading its offset.
+const rulesByZone = new Map<Zone, moment.MomentZone>();
+
 /** Minutes behind UTC. */
 function lagMin(ms: number, zone: Zone): number {
-  const rules = moment.tz.zone(zone);
+  const rules = rulesByZone.get(zone) ?? moment.tz.zone(zone);
   if (!rules) throw new Error(`Unknown time zone ${zone}`);
+  rulesByZone.set(zone, rules);
   return rules.utcOffset(ms);
 }
 

@@ -106,13 +106,20 @@ export function settle(
   return { kind: 'planned', plan: timed };
 }
 
-/** Fetches the road data that Optimize will need, so that it can be done in the background. */
+/** Fetches in the background what Optimize will need, for the stops that are located so far. */
 export function fetchRoads(
   job: Job,
   ports: PlanningPorts
 ): Promise<Outcome<{ kind: 'ready' }>> {
   return runJob(job, ports, async function (survey) {
-    const trip = checkedTrip(job);
+    const { visits, end } = job.plan;
+    const isLocated = (stop: Stop): boolean => stop.geocodeStatus === 'ok';
+    const plan = {
+      ...job.plan,
+      visits: visits.filter(isLocated),
+      end: end && isLocated(end) ? end : null,
+    };
+    const trip = checkedTrip({ ...job, plan });
     refuseHopeless(trip);
     await surveyRoads(job, trip, survey);
     return { kind: 'ready' as const };

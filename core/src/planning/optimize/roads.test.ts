@@ -81,6 +81,15 @@ test('200 stops are fetched in blocks with real progress, and one more needs onl
   expect(takePairs(ports)).toBe(201 + 200);
 });
 
+test('roads are fetched for the located stops while others wait for a pick', async () => {
+  const ports = fakePorts();
+  const plan = draftPlan({
+    visits: [{}, { lat: null, lon: null, geocodeStatus: 'ambiguous' }, {}],
+  });
+  expect((await fetchRoads(jobFor(plan), ports)).kind).toBe('ready');
+  expect(takePairs(ports)).toBe(9);
+});
+
 test('a table survives packing, and damaged bytes give none', async () => {
   const { table } = await optimized(
     line(3),

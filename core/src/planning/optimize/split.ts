@@ -9,8 +9,9 @@ import {
 import { Refusal } from '../failure';
 import { withDatedWindow } from '../itinerary';
 import { exceedsRouteLimit, MAX_LENGTH, MAX_ROUTE_KM } from '../limits';
-import type { Plan, Route, Stop } from '../model';
+import type { DriverHours, Plan, Route, Stop } from '../model';
 import type { PlanningPorts } from '../roads/ports';
+import { dailyRestOf } from '../schedule/drivingLimits';
 import { refuseIfBlocked } from '../schedule/reorder';
 import { schedule } from '../schedule/schedule';
 import { tripOf } from '../schedule/trip';
@@ -95,14 +96,18 @@ function partSizes(legsKm: readonly number[]): number[] {
   return fill(legsKm, enough);
 }
 
-/** An empty route that leaves from the end of `previous` when that is done. */
-function sequelOf(previous: Plan, context: EditContext): Plan {
+/** An empty route that leaves from the end of `previous` when that is done, with a rested driver. */
+function sequelOf(
+  previous: Plan,
+  hours: DriverHours,
+  context: EditContext
+): Plan {
   const place = previous.end ?? previous.start;
-  const finishMs = Date.parse(
-    previous.route.finishAt ?? previous.route.departAt
-  );
+  const readyMs =
+    Date.parse(previous.route.finishAt ?? previous.route.departAt) +
+    dailyRestOf(hours) * 1000;
   const departAt = localInstant(
-    Math.ceil(finishMs / MINUTE_MS) * MINUTE_MS,
+    Math.ceil(readyMs / MINUTE_MS) * MINUTE_MS,
     zoneAt(place)
   );
   const fields = {
@@ -157,7 +162,11 @@ export function splitPlan(
         route: { ...plan.route, enteredIds: [] },
       };
       if (first > 0) {
-        const sequel = sequelOf(plans[plans.length - 1], context);
+        const sequel = sequelOf(
+          plans[plans.length - 1],
+          vehicle.hours,
+          context
+        );
         const moved = visits.map((stop) =>
           sequel.route.date === plan.route.date
             ? stop

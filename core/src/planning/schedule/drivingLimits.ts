@@ -1,3 +1,4 @@
+import type { DriverHours } from '../model';
 import { type DutyRule, FIRST_DUTY_SLOT } from './duty';
 import { DAY, HOUR } from './windows';
 
@@ -36,6 +37,11 @@ const LIMITS = {
     weeklyRest: 34 * HOUR,
   },
 };
+
+/** The night's rest that the law asks for, in seconds. */
+export function dailyRestOf({ kind }: DriverHours): number {
+  return kind === 'eu' || kind === 'us' ? LIMITS[kind].dailyRest : 0;
+}
 
 const DRIVE_SINCE_BREAK = FIRST_DUTY_SLOT;
 const DAY_DRIVE = FIRST_DUTY_SLOT + 1;
