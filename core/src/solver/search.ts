@@ -1,13 +1,22 @@
-import { evaluateOrder, findBrokenRule } from './checker';
+import { findBrokenRule } from './checker';
+import { timetableOf } from './clock/fixedTimetable';
+import { priceOrder } from './clock/price';
+import type { Context, Steps } from './context';
 import { groupByDoor, placementOf } from './doors';
-import type { Problem, Solution } from './problem';
+import { InvalidProblemError } from './errors';
+import { searchExactly } from './exact';
+import { prepareTour } from './prepare';
+import { countVisits, type Problem, type Solution } from './problem';
+import { createRandom } from './random';
+import { searchFixedTimes } from './strategy';
+import { TUNING } from './tuning';
 import { validateDriveRow, validateProblem } from './validate';
 
 export interface SearchOptions {
   seed: number;
   /** Milliseconds on any steady clock. */
   now: () => number;
-  /** Time spent inside `runSlice`. */
+  /** Time spent inside `runSlice`: 3 s unless a budget is given. */
   budgetMs?: number;
   /** A budget that ignores the clock, so that a seed always gives the same order. A unit is about a millisecond under Hermes. */
   budgetWork?: number;
@@ -20,79 +29,110 @@ export interface SearchOptions {
 export interface Search {
   /** Works for at most `ms`, and returns true once the search is over. */
   runSlice(ms: number): boolean;
+  /** The best order so far. It obeys the hard rules at any time. */
   best(): Solution;
   /** From 0 to 1. */
   progress(): number;
 }
 
+const DEFAULT_BUDGET_MS = 3000;
+const WORK_PER_UNIT = 1e6;
+
+/** Bad problems throw an `InvalidProblemError`, here or, for a drive time, from the first slices. */
 export function createSearch(problem: Problem, options: SearchOptions): Search {
   validateProblem(problem);
-  for (let from = 0; from < problem.drive.length - 1; from++)
-    validateDriveRow(problem, from);
-  const left = groupByDoor(problem);
-  let groups: number[][] = [];
-  for (
-    let at = 0;
-    left.length > 0;
-    at = groups.flat()[groups.flat().length - 1]
-  ) {
-    const from = problem.drive[at];
-    left.sort(
-      (a, b) =>
-        placementOf(problem, a[0]) - placementOf(problem, b[0]) ||
-        from[a[0]] - from[b[0]]
-    );
-    groups.push(...left.splice(0, 1));
+  const { now, budgetWork = Infinity } = options;
+  const budgetMs =
+    options.budgetMs ?? (budgetWork < Infinity ? Infinity : DEFAULT_BUDGET_MS);
+  if (!(budgetMs >= 0 && budgetWork >= 0)) {
+    throw new InvalidProblemError('bad_value', 'A budget must be 0 or more');
   }
-  const [current, entered] = [options.current, options.entered].map((order) =>
-    order && !findBrokenRule(problem, order)
-      ? evaluateOrder(problem, order)
-      : null
+  const visits = countVisits(problem);
+  const workLimit = Math.min(
+    budgetWork * WORK_PER_UNIT,
+    TUNING.enoughWork * (visits + 2) ** 2.5
   );
-  let best = evaluateOrder(problem, groups.flat());
-  const budget = options.budgetMs ?? options.budgetWork ?? 3000;
-  let spent = 0;
-  let first = 0;
-  let idle = 0;
+  const timetable = timetableOf(problem);
+  const random = createRandom(options.seed);
+  let context: Context | undefined;
+  let current: Solution | undefined;
+  let spentMs = 0;
+  let done = false;
+
+  function priceIfAllowed(
+    order: readonly number[] | undefined
+  ): Solution | undefined {
+    return order && !findBrokenRule(problem, order)
+      ? priceOrder(problem, timetable, [...order])
+      : undefined;
+  }
+
+  function* begin(): Steps<Context> {
+    const tour = yield* prepareTour(problem, random);
+    const shared: Context = {
+      problem,
+      timetable,
+      tour,
+      random,
+      best: priceOrder(
+        problem,
+        timetable,
+        [...tour.visits]
+          .sort((a, b) => a.rank - b.rank)
+          .flatMap((site) => site.members)
+      ),
+      spent: 0,
+      offer(order) {
+        const solution = priceOrder(problem, timetable, order);
+        tour.work += 400 * order.length;
+        if (solution.cost < shared.best.cost) shared.best = solution;
+        return solution;
+      },
+    };
+    yield;
+    current = priceIfAllowed(options.current);
+    yield;
+    for (const given of [priceIfAllowed(options.entered), current]) {
+      if (given && given.cost <= shared.best.cost) shared.best = given;
+    }
+    return shared;
+  }
+
+  function* run(): Steps {
+    context = yield* begin();
+    if (visits < 2) return;
+    yield* searchFixedTimes(context, current?.order, 1);
+    if (visits <= TUNING.exactVisits) yield* searchExactly(context);
+  }
+
+  const steps = run();
+
   return {
     runSlice(ms) {
-      const began = options.now();
-      while (idle < groups.length && options.now() - began < ms) {
-        idle++;
-        for (let last = first + 1; last < groups.length; last++) {
-          if (
-            placementOf(problem, groups[first][0]) !==
-            placementOf(problem, groups[last][0])
-          )
-            break;
-          const [head, run, tail] = [
-            groups.slice(0, first),
-            groups.slice(first, last + 1),
-            groups.slice(last + 1),
-          ];
-          for (const middle of [
-            [...run].reverse(),
-            [...run.slice(1), run[0]],
-            [...run.slice(-1), ...run.slice(0, -1)],
-          ]) {
-            const tried = evaluateOrder(problem, [head, middle, tail].flat(2));
-            if (tried.cost < best.cost - 1e-6)
-              [best, groups, idle] = [tried, [...head, ...middle, ...tail], 0];
-          }
-        }
-        first = (first + 1) % groups.length;
+      const began = now();
+      let elapsed = 0;
+      while (!done) {
+        done = steps.next().done === true;
+        elapsed = now() - began;
+        if (context)
+          context.spent = Math.max(
+            (spentMs + elapsed) / budgetMs,
+            context.tour.work / workLimit
+          );
+        if (elapsed >= ms * TUNING.sliceShare) break;
       }
-      spent += options.now() - began;
-      return idle >= groups.length || spent >= budget;
+      spentMs += elapsed;
+      return done;
     },
     best() {
-      const found = entered && entered.cost < best.cost ? entered : best;
-      return current &&
-        found.cost > 0.99 * current.cost &&
-        found.lateStops >= current.lateStops
-        ? current
-        : found;
+      while (!context) steps.next();
+      const { best } = context;
+      const isWorthChanging =
+        !current ||
+        best.cost <= (1 - TUNING.worthChanging) * current.cost ||
+        best.lateStops < current.lateStops;
+      return isWorthChanging ? best : (current as Solution);
     },
-    progress: () => (idle >= groups.length ? 1 : Math.min(1, spent / budget)),
+    progress: () => (done ? 1 : Math.min(1, context?.spent ?? 0)),
   };
 }

@@ -1,0 +1,73 @@
+import { TUNING } from '../tuning';
+import type { Arc, Site } from './site';
+
+/** How badly each site follows `from`: the drive, and the wait or lateness that the windows force. */
+export function measureRemoteness(from: Site, sites: Site[]): Float64Array {
+  const { forcedWaitWeight, forcedLateWeight } = TUNING;
+  const { row, open, close, rank } = from;
+  const remoteness = new Float64Array(sites.length);
+  for (let id = sites.length - 1; id > 0; id--) {
+    const to = sites[id];
+    let measure = row[id];
+    const step = measure + to.service;
+    if (open + step > to.close)
+      measure += forcedLateWeight * (open + step - to.close);
+    else if (close + step < to.open)
+      measure += forcedWaitWeight * (to.open - close - step);
+    remoteness[id] = to.rank < rank ? Infinity : measure;
+  }
+  remoteness[0] = remoteness[from.id] = Infinity;
+  return remoteness;
+}
+
+export function findNeighbours(
+  site: Site,
+  sites: Site[],
+  remoteness: Float64Array[]
+): void {
+  const column = new Float64Array(sites.length);
+  const id = site.id;
+  for (let from = sites.length - 1; from >= 0; from--)
+    column[from] = remoteness[from][id];
+  const successors = leastRemote(remoteness[id], sites);
+  const predecessors = leastRemote(column, sites);
+  site.successors = chain(
+    successors.slice(0, TUNING.descentNeighbours),
+    (to) => site.row[to.id]
+  );
+  site.predecessors = chain(
+    predecessors.slice(0, TUNING.descentNeighbours),
+    (from) => from.row[id]
+  );
+  site.nearby = [...new Set([...successors, ...predecessors])].filter(
+    (other) => other.id > 0 && other.id < sites.length - 1
+  );
+}
+
+function leastRemote(measures: Float64Array, sites: Site[]): Site[] {
+  const count = TUNING.neighbours;
+  const ids: number[] = [];
+  let worst = Infinity;
+  for (let id = measures.length - 1; id >= 0; id--) {
+    const measure = measures[id];
+    if (measure >= worst) continue;
+    let slot = ids.length < count ? ids.length : count - 1;
+    for (; slot > 0 && measures[ids[slot - 1]] > measure; slot--)
+      ids[slot] = ids[slot - 1];
+    ids[slot] = id;
+    if (ids.length === count) worst = measures[ids[count - 1]];
+  }
+  return ids.map((id) => sites[id]);
+}
+
+function chain(sites: Site[], driveOf: (site: Site) => number): Arc | null {
+  const arcs = sites.map((site): Arc => ({
+    site,
+    drive: driveOf(site),
+    further: null,
+  }));
+  arcs.sort((a, b) => a.drive - b.drive || a.site.id - b.site.id);
+  for (let index = 1; index < arcs.length; index++)
+    arcs[index - 1].further = arcs[index];
+  return arcs[0] ?? null;
+}
