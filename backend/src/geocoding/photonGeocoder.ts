@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import { ApiError } from '../common';
 import type { Bounds, GeocodeRequest, Suggestion } from '../generated';
+import { formatAddress } from './formatAddress';
 import { type Locality, type NameRow, SOURCE, type Spot } from './indexFormat';
 import type { Geocoder } from './ports';
 import type { Gazetteer } from './search/gazetteer';
@@ -13,6 +14,7 @@ import type { NameKind } from './text/names';
 
 const TIMEOUT_MS = 10_000;
 const RESULTS = 20;
+const GUESSES = 5;
 const CONCURRENCY = 8;
 
 const text = z.string().default('');
@@ -32,7 +34,10 @@ const reply = z.object({
         city: text,
         county: text,
         state: text,
-        countrycode: text,
+        countrycode: z
+          .string()
+          .regex(/^[a-z]{2}$/i)
+          .catch(''),
       }),
     })
   ),
@@ -117,6 +122,17 @@ function gazetteerOf(features: Feature[]): Gazetteer {
   };
 }
 
+function guessOf({ geometry, properties: found }: Feature): Suggestion {
+  const [lon, lat] = geometry.coordinates;
+  const parts = { ...found, number: found.housenumber, town: found.city };
+  return {
+    address: formatAddress(parts, countryOf(found.countrycode.toUpperCase())),
+    lat,
+    lon,
+    exact: false,
+  };
+}
+
 export function createPhotonGeocoder(url: string, bounds?: Bounds): Geocoder {
   const client = axios.create({
     baseURL: url,
@@ -154,7 +170,11 @@ export function createPhotonGeocoder(url: string, bounds?: Bounds): Geocoder {
     source: 'photon',
     concurrency: CONCURRENCY,
     async search(request, signal): Promise<Suggestion[]> {
-      return search(gazetteerOf(await ask(request, signal)), request);
+      const features = await ask(request, signal);
+      const judged = search(gazetteerOf(features), request);
+      return judged.length > 0
+        ? judged
+        : features.slice(0, GUESSES).map(guessOf);
     },
     close: () => undefined,
   };

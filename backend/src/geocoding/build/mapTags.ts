@@ -134,7 +134,7 @@ export function isStreet(tags: OsmTags): boolean {
 /** The names under which an element can be a stop: a museum, a shop, a named house. */
 export function placeNamesOf(tags: OsmTags): string[] {
   const houseName = tags['addr:housename'];
-  if (!tags.name) return houseName ? [houseName] : [];
+  if (!tags.name && !houseName) return [];
   const isPlace =
     tags.information === undefined || tags.information === 'office'
       ? PLACE_KEYS.some((key) => key in tags) ||
@@ -143,11 +143,8 @@ export function placeNamesOf(tags: OsmTags): string[] {
         )
       : false;
   return [
-    ...new Set([
-      ...(isPlace ? namesOf(tags) : []),
-      ...(houseName ? [houseName] : []),
-    ]),
-  ];
+    ...new Set([...(isPlace ? namesOf(tags) : []), houseName ?? '']),
+  ].filter((name) => /\p{L}.*\p{L}/u.test(name));
 }
 
 export function isSettlement({ place = '', name }: OsmTags): boolean {

@@ -38,5 +38,6 @@ export const SCRATCH_SCHEMA = `
     cell INTEGER, patch TEXT, street TEXT, town TEXT, postcode TEXT, state TEXT, lat REAL, lon REAL,
     PRIMARY KEY (cell, patch, street, town, postcode)
   ) WITHOUT ROWID;
-  CREATE TABLE scratch.name_terms (term TEXT, name INTEGER, telling INTEGER);
+  CREATE TABLE scratch.name_terms (term TEXT, name INTEGER, mayAnchor INTEGER);
+  CREATE TABLE scratch.spellings (spelling TEXT, term TEXT, PRIMARY KEY (spelling, term)) WITHOUT ROWID;
 `;

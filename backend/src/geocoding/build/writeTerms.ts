@@ -5,34 +5,42 @@ import type { Database } from 'better-sqlite3';
 import type { NameRow } from '../indexFormat';
 import { nameOf } from '../text/names';
 import { withOneLetterLess } from '../text/spelling';
+import { hasRole } from '../text/tokens';
 
 const PAGE = 2000;
 const SHORTEST_SLIPPED = 4;
 const LONGEST_SLIPPED = 40;
 
-/** 2 for a term that may be the name's anchor, 1 for one that may be mistyped, 0 for the rest. */
-function termsOf({ kind, text }: NameRow): Map<string, number> {
+interface Terms {
+  all: Set<string>;
+  /** The rarest of these becomes the name's anchor. */
+  anchors: Set<string>;
+  /** Spellings that may be mistyped, each with the term that it leads to. */
+  spellings: Map<string, string>;
+}
+
+function termsOf({ kind, text }: NameRow): Terms {
   const { words, telling } = nameOf(kind, text);
-  const terms = new Map<string, number>();
-  const add = (term: string, rank: number): void => {
-    terms.set(term, Math.max(rank, terms.get(term) ?? 0));
-  };
-  for (const word of words) {
-    for (const run of word.runs) add(run.key, 0);
+  const all = new Set<string>();
+  const spellings = new Map<string, string>();
+  for (const { key, text: plainText, native, forms, runs } of words) {
+    for (const run of runs) all.add(run.key);
     // Only a long word is surely short for something: Landstr, but not W.
-    if (
-      word.key.length > 4 ||
-      (word.kind === 'letters' && /\d/.test(word.forms.join()))
-    )
-      for (const form of word.forms) add(form, 0);
-    add(word.text, 1);
-    add(word.key, 1);
-    if (word.runs.length > 1 && word.kind === 'letters')
-      add(word.runs[1].key, 1);
+    for (const form of forms)
+      if (key.length > 4 || /\d/.test(form)) all.add(form);
+    for (const spelling of [key, plainText]) spellings.set(spelling, key);
+    if (native.length !== plainText.length) spellings.set(native, key);
+    if (runs.length > 1 && kind !== 'place')
+      spellings.set(runs[1].key, runs[1].key);
   }
-  // Forenames are often left out, so the anchor of a long name is among its last words.
-  for (const word of telling.slice(-2)) add(word.key, 2);
-  return terms;
+  // Forenames and titles are often cut short or left out.
+  const surnames = telling.filter(
+    (word) => word.key.length > 2 && !hasRole(word, 'givenName', 'title')
+  );
+  const anchors = (surnames.length > 0 ? surnames : telling).slice(
+    kind === 'street' && words[0]?.kind !== 'glyph' ? -1 : 0
+  );
+  return { all, anchors: new Set(anchors.map(({ key }) => key)), spellings };
 }
 
 /** Makes names findable by their words, and words by their spellings with a letter missing. */
@@ -44,14 +52,26 @@ export async function writeTerms(
     `SELECT id, kind, text FROM names WHERE id > ? ORDER BY id LIMIT ${PAGE}`
   );
   const addTerm = db.prepare('INSERT INTO name_terms VALUES (?, ?, ?)');
+  const addSpelling = db.prepare(
+    'INSERT OR IGNORE INTO spellings VALUES (?, ?)'
+  );
   for (
     let names = page.all(0);
     names.length > 0;
     names = page.all(names[names.length - 1].id)
   ) {
-    for (const name of names)
-      for (const [term, rank] of termsOf(name))
-        addTerm.run(term, name.id, rank);
+    for (const name of names) {
+      const { all, anchors, spellings } = termsOf(name);
+      for (const term of all)
+        addTerm.run(term, name.id, Number(anchors.has(term)));
+      for (const [spelling, term] of spellings)
+        if (
+          spelling.length >= SHORTEST_SLIPPED &&
+          spelling.length <= LONGEST_SLIPPED &&
+          !/\d/.test(spelling)
+        )
+          addSpelling.run(spelling, term);
+    }
     await setImmediate();
     signal.throwIfAborted();
   }
@@ -65,12 +85,9 @@ export async function writeTerms(
   db.exec(`
     INSERT INTO terms SELECT term, count(*) FROM name_terms GROUP BY term;
     INSERT INTO postings
-      SELECT term, telling = 2 AND uses = min(iif(telling = 2, uses, NULL)) OVER (PARTITION BY name), name
+      SELECT term, mayAnchor AND uses = min(iif(mayAnchor, uses, NULL)) OVER (PARTITION BY name), name
       FROM name_terms JOIN terms USING (term) ORDER BY 1, 2, 3;
     INSERT OR IGNORE INTO slips
-      SELECT slip, term FROM (
-        SELECT DISTINCT term FROM name_terms
-        WHERE telling > 0 AND length(term) BETWEEN ${SHORTEST_SLIPPED} AND ${LONGEST_SLIPPED} AND term NOT GLOB '*[^a-z]*'
-      ), one_letter_less(term) ORDER BY 1, 2;
+      SELECT slip, term FROM spellings, one_letter_less(spelling) ORDER BY 1, 2;
   `);
 }

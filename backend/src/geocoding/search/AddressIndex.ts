@@ -28,6 +28,7 @@ export class AddressIndex implements Gazetteer {
   private readonly db: Database.Database;
   private readonly sql;
   private readonly namesByTerm: (term: string) => NameRow[];
+  private readonly namesByPrefix: (prefixAndPoint: string) => NameRow[];
   private readonly termsLike: (word: string) => string[];
 
   constructor(dir: string) {
@@ -78,6 +79,15 @@ export class AddressIndex implements Gazetteer {
     this.namesByTerm = remembered(5000, (term: string) =>
       this.sql.names.all({ term })
     );
+    this.namesByPrefix = remembered(500, (prefixAndPoint: string) => {
+      const [from, lat = null, lon = null] = prefixAndPoint.split(' ');
+      return this.sql.namesByPrefix.all({
+        from,
+        to: `${from}\u{10ffff}`,
+        lat,
+        lon,
+      });
+    });
     this.termsLike = remembered(5000, (word: string) =>
       this.sql.slips.all(JSON.stringify(withOneLetterLess(word)))
     );
@@ -91,6 +101,7 @@ export class AddressIndex implements Gazetteer {
       if (token.kind !== 'letters' || token.text.length < 3) continue;
       const spellings = [
         token.text,
+        token.native,
         ...token.forms.filter(
           (form) => form === token.key || token.key.length > 6
         ),
@@ -103,10 +114,10 @@ export class AddressIndex implements Gazetteer {
   }
 
   namesStarting(prefixes: string[], near: Point | undefined): NameRow[] {
-    const { lat = null, lon = null } = near ?? {};
+    const around = near ? `${near.lat.toFixed(1)} ${near.lon.toFixed(1)}` : '';
     return distinct(
-      prefixes.flatMap((from) =>
-        this.sql.namesByPrefix.all({ from, to: `${from}\u{10ffff}`, lat, lon })
+      prefixes.flatMap((prefix) =>
+        this.namesByPrefix(`${prefix} ${around}`.trim())
       )
     );
   }

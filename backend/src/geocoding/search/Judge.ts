@@ -235,7 +235,11 @@ export class Judge {
           (!tally.free[end] || tokens[end].gap === ',') &&
           (tokens[start].gap === ',' || !tally.free[start - 1]) &&
           key.length > 1 &&
-          !hasRole(tokens[start], 'unit');
+          !(
+            hasRole(tokens[start], 'unit') &&
+            end < tokens.length &&
+            tokens[end].gap !== ','
+          );
         const isCode = key.length <= 3 && !state && !/^(usa|uk)$/.test(key);
         if (isOwn) tally.take({ start, end });
         else if (standsAsOne && !isCode) abroad = true;
@@ -287,8 +291,11 @@ export class Judge {
       : startsSegment && endsSegment;
   }
 
-  /** "West Springfield" does not confirm Springfield. */
-  private isPartOfLongerName({ start, end }: Match, strays: number[]): boolean {
+  /** "West Springfield" does not confirm Springfield, nor "Frankfurt (Oder)" Frankfurt am Main. */
+  private isPartOfLongerName(
+    { start, end, cost }: Match,
+    strays: number[]
+  ): boolean {
     const { tokens } = this.query;
     const hasCommas = tokens[tokens.length - 1].segment > 0;
     const joins = (at: number, gapAt: number): boolean =>
@@ -304,6 +311,12 @@ export class Judge {
           'particle',
           'trailingType'
         ));
-    return joins(start - 1, start) || joins(end, end);
+    return (
+      joins(start - 1, start) ||
+      joins(end, end) ||
+      (cost === COST.slight &&
+        strays.includes(end) &&
+        tokens[end].kind !== 'glyph')
+    );
   }
 }

@@ -154,13 +154,14 @@ export function placesOf(
       : [];
     const explained = street ? [street, ...numbers] : [];
     const verdict = judge.verdict(reading, null, spot, explained);
+    const postcodeParts: string[] = spot.postcode.match(/\d+/g) ?? [];
     const hasOtherNumber = tokens.some(
       (token, at) =>
         isNumeric(token) &&
         ![reading, ...explained].some(
           ({ start, end }) => at >= start && at < end
         ) &&
-        !spot.postcode.includes(token.text) &&
+        !postcodeParts.includes(token.text) &&
         (token.text.length < 4 || at === reading.start - 1)
     );
     return {
@@ -177,13 +178,11 @@ export function areasOf(
   { index, judge }: Inquiry,
   reading: Reading
 ): Candidate[] {
-  return index
-    .spots(reading.row)
-    .map((spot) => ({
-      reading,
-      spot,
-      number: null,
-      level: 'area',
-      verdict: judge.verdict(reading, null, spot),
-    }));
+  return index.spots(reading.row).map((spot) => ({
+    reading,
+    spot,
+    number: null,
+    level: 'area',
+    verdict: judge.verdict(reading, null, spot),
+  }));
 }

@@ -106,6 +106,13 @@ export function clearMatch(
   );
   const match = asOne(best);
   if (!match) return null;
+  // A shop that was mapped without the postcode does not excuse one that its building contradicts.
+  const isGainsaid = (other: Candidate): boolean =>
+    other.reading === match.reading &&
+    other.verdict.otherPostcode &&
+    other.spot.postcodeIsOwn === 1 &&
+    greatCircleKm(other.spot, match.spot) < ONE_HOUSE_KM;
+  if (!match.spot.postcodeIsOwn && candidates.some(isGainsaid)) return null;
   const isRival = (other: Candidate): boolean =>
     match.level === 'place'
       ? !other.verdict.elsewhere &&

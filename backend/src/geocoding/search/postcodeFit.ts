@@ -18,6 +18,10 @@ const AREA_DIGITS = 2;
 const SAME_AREA_KM = 1.5;
 const OUTWARD_CODE = /^[a-z]{1,2}\d[a-z\d]?$/;
 
+function shapeOf(code: string): string {
+  return code.replace(/[a-z]/g, 'a').replace(/\d/g, '0');
+}
+
 /** Stretches of the free tokens that may be a postcode here, the longest first. */
 export function typedPostcodes(
   tokens: Token[],
@@ -41,17 +45,22 @@ export function typedPostcodes(
     ) {
       if (end > start + 1 && tokens[end - 1].gap === ',') break;
       code += tokens[end - 1].text;
-      if (!/\d/.test(code)) continue;
+      if (!/\d/.test(code) && code !== mapped) continue;
       const whole =
         tokens[end]?.gap !== '' ||
         tokens[end].kind === 'glyph' ||
         code.length >= 4;
       const looksRight =
         (country.postcode?.test(code) ?? false) ||
+        (/[a-z]/.test(code) &&
+          code.length > 4 &&
+          shapeOf(code) === shapeOf(mapped) &&
+          tokens[start].gap !== '') ||
         (end === start + 1 && /^\d{4,6}$/.test(code)) ||
         (country.code === 'GB' &&
           OUTWARD_CODE.test(code) &&
-          tokens[start].gap !== '');
+          tokens[start].gap !== '' &&
+          tokens[start + 1].gap === '');
       if (whole && (code === mapped || (looksRight && !isFlat)))
         found.push({ start, end, code });
     }

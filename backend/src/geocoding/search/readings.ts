@@ -62,7 +62,12 @@ function numberBehind(tokens: Token[], { end }: Match): TypedNumber | null {
     hasRole(tokens[end], 'numberSign') ||
     /^(haus|house)$/.test(tokens[end]?.key ?? '');
   const number = numberAt(tokens, signed ? end + 1 : end);
-  return number && { ...number, start: end };
+  if (!number) return null;
+  // In 테헤란로7길 the number names a lane off the street.
+  const next = tokens.at(number.end);
+  return next?.kind === 'glyph' && '길로번巷弄段街路'.includes(next.text)
+    ? null
+    : { ...number, start: end };
 }
 
 /** The house numbers that touch the street's name: one, or one on each side. */

@@ -4,6 +4,7 @@ import type { GeocodeRequest, Point, Suggestion } from '../../generated';
 import { formatAddress } from '../formatAddress';
 import { remembered } from '../remembered';
 import { countryOf } from '../text/countries';
+import type { Query } from '../text/nameMatch';
 import { COST } from '../text/names';
 import { hasRole, tokenize } from '../text/tokens';
 import { type Gazetteer, distinct } from './gazetteer';
@@ -20,7 +21,7 @@ import { agrees, clearMatch } from './clearMatch';
 import { Judge } from './Judge';
 import { looseReadingsOf, type Reading, readingsOf } from './readings';
 
-export const MOST_SUGGESTIONS = 6;
+const MOST_SUGGESTIONS = 6;
 const MOST_TOKENS = 48;
 const MOST_LOOSE_WORDS = 4;
 const MOST_LOOSE_READINGS = 40;
@@ -30,17 +31,22 @@ const SAME_LABEL_KM = 0.15;
 const PHONE_NUMBER =
   /(?:\+|\b(?:tel|phone|mob|cell)[a-z]*[.:]* ?\+?)\(?\d[\d ()./-]{6,}\d|\(?\b\d{3}\)?[ .-]\d{3}[.-]\d{4}\b/gi;
 
+const LATIN = /\p{sc=Latin}/u;
 const LEVEL_PENALTY = { house: 0, place: 2, area: 1, street: 8, near: 9 };
 
 function penaltyOf(
   { reading, verdict, level, number }: Candidate,
+  { tokens }: Query,
   hasNumbers: boolean
 ): number {
+  const isInOtherScript =
+    LATIN.test(tokens[reading.start].native) !== LATIN.test(reading.row.text);
   return (
     reading.cost +
     (level === 'street' && !number ? 1 : LEVEL_PENALTY[level]) +
     (hasNumbers && !number ? 8 : 0) +
     (reading.unfinished ? 1 : 0) +
+    (isInOtherScript ? 1 : 0) +
     (verdict.elsewhere ? 10 : 0) +
     (verdict.otherPostcode ? 4 : 0) +
     5 * verdict.strays -
@@ -82,7 +88,7 @@ function ranked(
   const scored = candidates
     .map((candidate) => ({
       candidate,
-      penalty: penaltyOf(candidate, hasNumbers),
+      penalty: penaltyOf(candidate, query, hasNumbers),
       km: near ? greatCircleKm(near, candidate.spot) : 0,
     }))
     .sort(
@@ -103,8 +109,12 @@ function ranked(
     );
     const repeats = suggestions.some(
       (other) =>
-        other.address === suggestion.address &&
-        greatCircleKm(other, suggestion) < SAME_LABEL_KM
+        greatCircleKm(other, suggestion) <=
+        (other.address === suggestion.address
+          ? SAME_LABEL_KM
+          : candidate.level === 'street' || candidate.level === 'place'
+            ? 0
+            : -1)
     );
     if (!repeats) suggestions.push(suggestion);
   };
@@ -151,7 +161,7 @@ function isInsideTown(
     areas.some(
       (area) =>
         area.cost < COST.typo &&
-        area.start <= reading.start + 0 &&
+        area.start <= reading.start &&
         area.end >= reading.end &&
         query.tokens
           .slice(0, area.start)

@@ -1,6 +1,6 @@
 import type { Country } from '../text/countries';
 import type { TypedNumber } from '../text/houseNumbers';
-import { COST } from '../text/names';
+import { COST, endsTownName } from '../text/names';
 import { hasRole, isNumeric, type Token } from '../text/tokens';
 import type { Reading } from './readings';
 
@@ -64,7 +64,8 @@ function extendsNameAhead({ tokens, free, reading }: Leftovers): boolean {
   const before = tokens[start - 1];
   if (!free[start - 1] || tokens[start].gap === ',' || isNumeric(before))
     return false;
-  if (before.kind === 'glyph' || tokens[start].gap !== ' ') return true;
+  if (before.kind === 'glyph') return !endsTownName(before);
+  if (tokens[start].gap !== ' ') return true;
   if (before.gap === '' && before.text.length <= 2) return false;
   const opensWithType =
     name.words.length > 1 &&

@@ -15,6 +15,12 @@ const BUILDING_PARTS = new Map([
   ...['k', 'korp', 'korpus'].map((word) => [word, 'k'] as const),
   ...['s', 'str', 'stroenie'].map((word) => [word, 's'] as const),
 ]);
+const REPEATS = new Map([
+  ['b', 'bis'],
+  ['t', 'ter'],
+  ['bis', 'b'],
+  ['ter', 't'],
+]);
 const LONGEST_RANGE = 40;
 
 /** "12 A" and "12a" give "12a", "4510 1/2" gives "4510-1-2", and "5 корпус 2" gives "5k2". */
@@ -51,8 +57,11 @@ function continues(tokens: Token[], at: number): boolean {
     return token.text.length <= 2 || SUFFIXES.has(token.text);
   if (before.kind !== 'number')
     return token.gap === '/' && token.text.length === 1;
-  // In "12 m. 3" the letter names a flat.
-  const namesFlat = token.gap === ' ' && token.text === 'm' && numberFollows;
+  // In "12 m. 3" and "12 r/c" the letter names a flat.
+  const namesFlat =
+    token.gap === ' ' &&
+    ((token.text === 'm' && numberFollows) ||
+      (next?.gap === '/' && next.kind === 'letters'));
   return (token.text.length === 1 && !namesFlat) || SUFFIXES.has(token.text);
 }
 
@@ -125,7 +134,15 @@ export function mappedKeys(
   const listed = isList ? splitAt(parts, ',') : [parts];
   const covered = listed.flatMap((house) => {
     const [first, second, ...more] = splitAt(house, '/');
-    if (!second || more.length > 0) return housesInRange(house, country);
+    if (!second || more.length > 0) {
+      const range = housesInRange(house, country);
+      // In Queens, 82-11 is also written 8211.
+      const joined =
+        country.code === 'US' && /^\d+-\d\d$/.test(number)
+          ? [number.replace('-', '')]
+          : [];
+      return range.length > 0 ? range : joined;
+    }
     // Czech and Slovak houses have two numbers, and go by either.
     if (country.code === 'CZ' || country.code === 'SK')
       return [numberKey(first), numberKey(second)];
@@ -150,6 +167,16 @@ export function fallbackKeys(
 ): string[][] {
   const range = housesInRange(parts, country);
   if (range.length > 0) return [[range[0], range[range.length - 1]]];
+  const repeat = REPEATS.get(parts[1].text);
+  if (repeat && parts.length === 2 && country.code === 'FR')
+    return [[parts[0].text + repeat]];
+  // In Finland a letter that stands apart is a staircase.
+  if (
+    country.code === 'FI' &&
+    parts[1].kind === 'letters' &&
+    parts[1].gap === ' '
+  )
+    return [[numberKey([parts[0]])]];
   const groups = splitAt(
     parts,
     country.code === 'NL' || country.code === 'CA' ? '/-' : '/'

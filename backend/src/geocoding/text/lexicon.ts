@@ -25,7 +25,7 @@ export interface Lexicon {
 const words = (text: string): string[] => text.split(' ');
 
 const TYPE_LEADS = words(
-  'fr es pt it ca gl ro pl cs sk sl hr bs sr bg ru uk be el id ms vi ar he'
+  'fr es pt it ca gl ro pl cs sk sl hr bs sr bg ru uk be el mt id ms vi ar he'
 );
 const TYPE_TRAILS = words('en de nl sv da nb fi et lv lt hu tr is af ru uk be');
 const COMPOUNDING = words('de nl sv da nb fi et is');
@@ -51,6 +51,7 @@ const OWN_ROLES: [Role, string][] = [
     'modifier',
     'old new upper lower great little back alt alte alter altes neu neue neuer neues obere oberer untere unterer hintere hinterer vordere vorderer kleine kleiner grosse grosser innere aussere am im an auf bei beim zum zur hinter unter ober vor bad oude nieuwe korte lange gamla lilla stora nedre ovre gamle vieux vieille petit petite grand grande nuevo nueva viejo nova novo stara nowa mala saint sankt st san extension ext',
   ],
+  ['unit', 'kv of pom int interno esc lgh bus bte etage'],
   [
     'numberSign',
     'no n nr num nro numero number nummer hausnummer hausnr dom d bud cp c',

@@ -21,6 +21,7 @@ const SHORTEST_MISTYPED = 4;
 
 function isSame(typed: Word, mapped: Word): boolean {
   if (typed.key === mapped.key) return true;
+  if (typed.forms.length === 1 && mapped.forms.length === 1) return false;
   // "N" and "No" may both be short for one word, yet as names they differ.
   if (
     typed.text.length <= 2 &&
@@ -32,7 +33,12 @@ function isSame(typed: Word, mapped: Word): boolean {
 }
 
 export function isMistyped(typed: Word, mapped: Word): boolean {
-  if (mapped.text.length < SHORTEST_MISTYPED) return false;
+  if (
+    mapped.text.length < SHORTEST_MISTYPED ||
+    (typed.forms.length === 1 &&
+      Math.abs(typed.key.length - mapped.key.length) > 2)
+  )
+    return false;
   const close =
     isOneEditApart(typed.text, mapped.text) ||
     isOneEditApart(typed.key, mapped.key) ||
@@ -42,7 +48,7 @@ export function isMistyped(typed: Word, mapped: Word): boolean {
     close &&
     /^[a-z]+$/.test(typed.key + mapped.key) &&
     !/^[ivx]+$/.test(mapped.key) &&
-    // "Upper" for "Lower" or "Place" for "Plaza" is another street, not a slip.
+    // "West" for "Est" is another street, not a slip.
     !(hasRole(typed, 'direction') && hasRole(mapped, 'direction'))
   );
 }
@@ -63,105 +69,105 @@ function isCutShort(short: Token, full: Token): boolean {
   return short.dotted && full.key.startsWith(short.key);
 }
 
-interface Step {
-  /** Positions in the query and in the name. */
-  typedAt: number;
-  nameAt: number;
-  cost: number;
-  mistyped: boolean;
-  /** Words of the name that were typed in full, or with one slip. */
-  solid: number;
+function isMistypedAsWritten(typed: Token, mapped: Token): boolean {
+  return (
+    mapped.kind === 'letters' &&
+    mapped.native.length >= SHORTEST_MISTYPED &&
+    mapped.native.length !== mapped.text.length &&
+    isOneEditApart(typed.native, mapped.native)
+  );
 }
 
-function follow(
-  query: Query,
-  words: Token[],
-  start: number,
-  step: Step,
-  found: Match[]
-): void {
-  const { tokens, open } = query;
-  const { typedAt, nameAt, cost, mistyped, solid } = step;
-  const typed = tokens[typedAt] as Token | undefined;
-  const mapped = words[nameAt] as Token | undefined;
-  const advance = (
-    typedBy: number,
-    nameBy: number,
-    extra: number,
-    isSolid = false
-  ): void =>
-    follow(
-      query,
-      words,
-      start,
-      {
-        typedAt: typedAt + typedBy,
-        nameAt: nameAt + nameBy,
-        cost: cost + extra,
-        mistyped: mistyped || extra === COST.typo,
-        solid: solid + (isSolid ? 1 : 0),
-      },
-      found
-    );
+/** Follows one wording of a name through the query from `start`, by every way that they agree. */
+class Alignment {
+  start = 0;
 
-  if (!mapped || (!typed && open)) {
-    if (solid > 0)
-      found.push({
-        start,
-        end: typedAt,
-        cost,
-        unfinished: mapped !== undefined,
-      });
-    return;
-  }
-  if (!typed || (typedAt > start && typed.gap === ',' && mapped.gap !== ','))
-    return;
+  constructor(
+    private readonly query: Query,
+    private readonly words: Token[],
+    private readonly found: Match[]
+  ) {}
 
-  let same = false;
-  for (let t = 0; t < typed.runs.length; t += 1)
-    for (let n = 0; n < mapped.runs.length; n += 1) {
-      if (same && t > 0 && n > 0) break;
-      if (!isSame(typed.runs[t], mapped.runs[n])) continue;
-      same = true;
-      advance(t + 1, n + 1, 0, true);
+  /** `solid` once a word of the name has been typed in full, and `slipped` once one had a typo. */
+  follow(
+    typedAt: number,
+    nameAt: number,
+    cost: number,
+    solid: boolean,
+    slipped: boolean
+  ): void {
+    const { words, start, found } = this;
+    const { tokens, open } = this.query;
+    const typed = tokens.at(typedAt);
+    const mapped = words.at(nameAt);
+    if (!mapped || (!typed && open)) {
+      if (solid)
+        found.push({
+          start,
+          end: typedAt,
+          cost,
+          unfinished: mapped !== undefined,
+        });
+      return;
     }
-  if (same) return;
+    if (!typed || (typedAt > start && typed.gap === ',' && mapped.gap !== ','))
+      return;
 
-  if (
-    open &&
-    typedAt === tokens.length - 1 &&
-    mapped.runs.some((run) => run.key.startsWith(typed.key))
-  )
-    found.push({ start, end: tokens.length, cost, unfinished: true });
-  if (!mistyped) {
+    let same = false;
+    for (let t = 0; t < typed.runs.length; t += 1)
+      for (let n = 0; n < mapped.runs.length; n += 1) {
+        if (same && t > 0 && n > 0) break;
+        if (!isSame(typed.runs[t], mapped.runs[n])) continue;
+        same = true;
+        this.follow(typedAt + t + 1, nameAt + n + 1, cost, true, slipped);
+      }
+    if (same) return;
+
+    if (
+      open &&
+      typedAt === tokens.length - 1 &&
+      mapped.runs.some((run) => run.key.startsWith(typed.key))
+    )
+      found.push({ start, end: tokens.length, cost, unfinished: true });
+    if (!slipped) this.followTypos(typedAt, nameAt, cost + COST.typo);
+
+    const eased = cost + COST.slight;
+    if (nameAt < words.length - 1) {
+      if (isCutShort(typed, mapped) || isCutShort(mapped, typed))
+        this.follow(typedAt + 1, nameAt + 1, eased, solid, slipped);
+      if (mapped.roles.has('particle') && (nameAt > 0 || mapped.key.length > 1))
+        this.follow(typedAt, nameAt + 1, eased, solid, slipped);
+    }
+    if (
+      nameAt === words.length - 1 &&
+      typed.dotted &&
+      mapped.roles.has('trailingType') &&
+      !typed.roles.has('unit') &&
+      isCutShort(typed, mapped)
+    )
+      this.follow(typedAt + 1, nameAt + 1, eased, solid, slipped);
+    if (typedAt > start && typed.roles.has('particle') && typed.key !== 'e')
+      this.follow(typedAt + 1, nameAt, eased, solid, slipped);
+  }
+
+  private followTypos(typedAt: number, nameAt: number, cost: number): void {
+    const { tokens } = this.query;
+    const typed = tokens[typedAt];
+    const mapped = this.words[nameAt];
     for (let n = 0; n < mapped.runs.length; n += 1)
       if (
-        isMistyped(typed, mapped.runs[n]) &&
-        isEveryWordTyped(words, nameAt, n)
+        (isMistyped(typed, mapped.runs[n]) ||
+          (n === 0 && isMistypedAsWritten(typed, mapped))) &&
+        isEveryWordTyped(this.words, nameAt, n)
       )
-        advance(1, n + 1, COST.typo, true);
+        this.follow(typedAt + 1, nameAt + n + 1, cost, true, true);
     if (
       typed.runs.length > 1 &&
-      isEveryWordTyped(tokens, typedAt, 1) &&
-      isMistyped(typed.runs[1], mapped)
+      isMistyped(typed.runs[1], mapped) &&
+      isEveryWordTyped(tokens, typedAt, 1)
     )
-      advance(2, 1, COST.typo, true);
+      this.follow(typedAt + 2, nameAt + 1, cost, true, true);
   }
-  const isLast = nameAt === words.length - 1;
-  if (!isLast && (isCutShort(typed, mapped) || isCutShort(mapped, typed)))
-    advance(1, 1, COST.slight);
-  if (
-    !isLast &&
-    hasRole(mapped, 'particle') &&
-    !(nameAt === 0 && mapped.key.length === 1)
-  )
-    advance(0, 1, COST.slight);
-  if (
-    typedAt > start &&
-    hasRole(typed, 'particle') &&
-    !hasRole(typed, 'direction')
-  )
-    advance(1, 0, COST.slight);
 }
 
 /** The one edit between joined words must not be a whole word, such as the N of "N Main". */
@@ -178,7 +184,8 @@ function withSilentType(match: Match, tokens: Token[], name: Name): Match {
   const silent =
     hasRole(before, 'silentType') &&
     tokens[match.start].gap !== ',' &&
-    (before.key === 'ul' || !hasRole(name.words[0], 'leadingType'));
+    (!hasRole(name.words[0], 'leadingType') ||
+      (before.key === 'ul' && match.cost < COST.omitted));
   return silent ? { ...match, start: match.start - 1 } : match;
 }
 
@@ -188,20 +195,16 @@ function matchWording(
   found: Match[]
 ): void {
   if (words.length === 0) return;
-  for (let start = 0; start < query.tokens.length; start += 1)
-    follow(
-      query,
-      words,
-      start,
-      { typedAt: start, nameAt: 0, cost, mistyped: false, solid: 0 },
-      found
-    );
+  const alignment = new Alignment(query, words, found);
+  for (; alignment.start < query.tokens.length; alignment.start += 1)
+    alignment.follow(alignment.start, 0, cost, false, false);
 }
 
 /** Every place where the whole name stands in the query, less those that a better one covers. */
 export function findName(query: Query, name: Name): Match[] {
   const found: Match[] = [];
   for (const wording of name.wordings) matchWording(query, wording, found);
+  if (found.length === 0) return found;
   const matches =
     name.kind === 'street'
       ? found.map((match) => withSilentType(match, query.tokens, name))

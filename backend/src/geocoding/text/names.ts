@@ -25,6 +25,11 @@ const TOWN_CONNECTORS = new Set(
 );
 const GLYPH_TOWN_ENDINGS = '市区區町村县縣시구군';
 
+/** The sign for city, ward or county that ends such a name in Chinese, Japanese and Korean. */
+export function endsTownName({ kind, key }: Token): boolean {
+  return kind === 'glyph' && GLYPH_TOWN_ENDINGS.includes(key);
+}
+
 function isGeneric(word: Token): boolean {
   return hasRole(word, 'leadingType', 'trailingType', 'particle', 'direction');
 }
@@ -140,16 +145,19 @@ function areaWordings(words: Token[]): Wording[] {
     (word, at) =>
       at > from && (word.gap === ',' || TOWN_CONNECTORS.has(word.key))
   );
-  const glyphEnding =
-    words.length > 2 &&
-    GLYPH_TOWN_ENDINGS.includes(words[words.length - 1].key);
+  const glyphEnding = words.length > 2 && endsTownName(words[words.length - 1]);
   const short = words.slice(from, cut > 0 ? cut : glyphEnding ? -1 : undefined);
-  return short.length < words.length
-    ? [
-        { words, cost: 0 },
-        { words: short, cost: COST.slight },
-      ]
-    : [{ words, cost: 0 }];
+  const unconnected = words.filter(
+    (word, at) => at === 0 || !TOWN_CONNECTORS.has(word.key)
+  );
+  const shorter = [
+    { words: unconnected, cost: 0 },
+    { words: short, cost: COST.slight },
+  ];
+  return [
+    { words, cost: 0 },
+    ...shorter.filter((wording) => wording.words.length < words.length),
+  ];
 }
 
 function readName(kind: NameKind, text: string): Name {

@@ -22,6 +22,8 @@ export interface Token extends Word {
   dotted: boolean;
   /** This token alone, then joined with the next one, two and three. */
   runs: Word[];
+  /** As written, in lower case: ß and ж are one letter here and two in plain spelling. */
+  native: string;
 }
 
 const GLYPH =
@@ -43,8 +45,10 @@ function kanjiNumber(text: string): number {
 }
 
 function tidy(text: string): string {
+  if (/^[ -&(-_a-~]*$/.test(text)) return text;
   return text
     .replace(/(\d)\.?[ºª]/g, '$1°')
+    .replace(/\bn\.? ?[º°]/gi, 'no ')
     .replace(/[½¼¾]/g, ' $&')
     .normalize('NFKC')
     .replace(/\p{Cf}/gu, '')
@@ -82,7 +86,19 @@ export function relinked(tokens: Token[]): Token[] {
       text += next.text;
       runs.push(wordOf(text));
     }
-    return { ...token, runs };
+    const { key, forms, roles, kind, gap, segment, dotted, native } = token;
+    return {
+      text: token.text,
+      key,
+      forms,
+      roles,
+      kind,
+      gap,
+      segment,
+      dotted,
+      native,
+      runs,
+    };
   });
 }
 
@@ -100,12 +116,17 @@ export function tokenize(source: string): Token[] {
     if (gap === ',') segment += 1;
     end = match.index + whole.length;
     const numeric = ordinal ? 'ordinal' : 'number';
+    const { key, forms, roles } = wordOf(spelling);
     tokens.push({
-      ...wordOf(spelling),
+      text: spelling,
+      key,
+      forms,
+      roles,
       kind: digits ? numeric : glyph ? 'glyph' : 'letters',
       gap,
       segment,
       dotted: text[end] === '.',
+      native: whole.toLowerCase(),
       runs: [],
     });
   }
