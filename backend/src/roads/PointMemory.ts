@@ -1,0 +1,36 @@
+import { LRUCache } from 'lru-cache';
+import type { Point } from '../generated';
+
+const MAX_POINTS = 20_000;
+const KEEP_MS = 5 * 60_000;
+
+/** Answers about points, kept for a few minutes: a route's blocks ask about the same stops. */
+export class PointMemory<T extends object> {
+  private readonly known = new LRUCache<string, T>({
+    max: MAX_POINTS,
+    ttl: KEEP_MS,
+    ttlAutopurge: true,
+  });
+
+  async recall(
+    scope: string,
+    points: Point[],
+    find: (unknown: Point[]) => Promise<T[]>
+  ): Promise<T[]> {
+    const keys = points.map(({ lat, lon }) => `${scope} ${lat} ${lon}`);
+    const answers = keys.map((key) => this.known.get(key));
+    const missing = [...answers.keys()].filter((index) => !answers[index]);
+    if (missing.length > 0) {
+      const found = await find(missing.map((index) => points[index]));
+      missing.forEach((index, position) => {
+        answers[index] = found[position];
+        this.known.set(keys[index], found[position]);
+      });
+    }
+    return answers as T[];
+  }
+
+  clear(): void {
+    this.known.clear();
+  }
+}

@@ -1,0 +1,2 @@
+export { roadsBuildStep } from './buildRoads';
+export { openRoads, type Roads, type RoadsOptions } from './openRoads';

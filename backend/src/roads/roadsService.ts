@@ -1,0 +1,220 @@
+import { setMaxListeners } from 'node:events';
+import { ApiError } from '../common';
+import type {
+  Bounds,
+  LegsRequest,
+  Matrix,
+  MatrixRequest,
+  Point,
+  RoutedLeg,
+  Table,
+  Traffic,
+  Vehicle,
+} from '../generated';
+import type { WeatherService } from '../weather';
+import { findCutOff, type Problem, type Stop } from './cutOff';
+import {
+  emptyTable,
+  MAX_WALK_METRES,
+  type Hop,
+  type Job,
+  type RoadEngine,
+  type RoadReport,
+} from './ports';
+import {
+  hourlyFactors,
+  isFlat,
+  typicalFactor,
+  type TrafficProfile,
+} from './traffic/typicalTraffic';
+
+const MAX_OPEN_REQUESTS = 64;
+const NO_ROAD: RoutedLeg = { minutes: null, km: null, line: null };
+
+export interface RoadsParts {
+  bounds: Bounds;
+  engineFor: (vehicle: Vehicle) => RoadEngine;
+  profile: TrafficProfile;
+  /** Empty without a fresh feed. */
+  reportsAt: (departMs: number) => readonly RoadReport[];
+  weather: WeatherService;
+}
+
+export interface RoadsService {
+  matrix: (
+    request: MatrixRequest,
+    signal: AbortSignal,
+    client?: string
+  ) => Promise<Matrix>;
+  legs: (
+    request: LegsRequest,
+    signal: AbortSignal,
+    client?: string
+  ) => Promise<RoutedLeg[]>;
+  traffic: (departMs: number) => Traffic;
+}
+
+function contains(
+  { south, west, north, east }: Bounds,
+  { lat, lon }: Point
+): boolean {
+  return lat >= south && lat <= north && lon >= west && lon <= east;
+}
+
+function isNearRoad({ kerb }: Pick<Stop, 'kerb'>): boolean {
+  return kerb.metres <= MAX_WALK_METRES;
+}
+
+export function createRoadsService({
+  bounds,
+  engineFor,
+  profile,
+  reportsAt,
+  weather,
+}: RoadsParts): RoadsService {
+  let openRequests = 0;
+
+  async function admit<T>(
+    signal: AbortSignal,
+    work: () => Promise<T>
+  ): Promise<T> {
+    if (openRequests >= MAX_OPEN_REQUESTS)
+      throw new ApiError('busy', 'The server is busy with other routes.', {
+        retryAfterSeconds: 2,
+      });
+    // Every waiting part of a request listens for its caller leaving.
+    setMaxListeners(0, signal);
+    openRequests++;
+    try {
+      return await work();
+    } finally {
+      openRequests--;
+    }
+  }
+
+  function traffic(departMs: number): Traffic {
+    if (reportsAt(departMs).length > 0) return 'live';
+    return isFlat(profile) ? 'none' : 'typical';
+  }
+
+  async function matrix(
+    request: MatrixRequest,
+    signal: AbortSignal,
+    client: string
+  ): Promise<Matrix> {
+    const { coordinates, vehicle } = request;
+    const {
+      sources = [...coordinates.keys()],
+      targets = [...coordinates.keys()],
+    } = request;
+    const departMs = Date.parse(request.departAt);
+    const engine = engineFor(vehicle);
+    const job: Job = { vehicle, client, signal, reports: reportsAt(departMs) };
+    const conditions = {
+      traffic: traffic(departMs),
+      hourlyFactors: hourlyFactors(profile, coordinates[0], departMs),
+    };
+    const outlook = weather(coordinates, departMs);
+
+    const kerbs = await engine.locate(coordinates, job);
+    const stops = coordinates.map((point, index) => ({
+      index,
+      point,
+      kerb: kerbs[index],
+    }));
+    const [rows, columns] = [sources, targets].map((indexes) =>
+      indexes.filter((index) => isNearRoad(stops[index]))
+    );
+    const [from, to] = [rows, columns].map((indexes) =>
+      indexes.map((index) => coordinates[index])
+    );
+    const table =
+      from.length > 0 && to.length > 0
+        ? await engine.table(from, to, job)
+        : emptyTable(0, 0);
+
+    const problems = stops
+      .filter((stop) => !isNearRoad(stop))
+      .map(({ index, point }): Problem => ({
+        index,
+        reason: contains(bounds, point) ? 'far_from_road' : 'off_map',
+      }));
+    if (table.seconds.includes(Infinity))
+      problems.push(
+        ...(await findCutOff(stops.filter(isNearRoad), engine, job))
+      );
+
+    const columnOfTarget = targets.map((target) => columns.indexOf(target));
+    function spread(cells: Float64Array, scale: number): Table {
+      return sources.map((source) => {
+        const row = rows.indexOf(source);
+        return columnOfTarget.map((column) => {
+          const value =
+            row < 0 || column < 0
+              ? Infinity
+              : cells[row * columns.length + column];
+          return value === Infinity ? null : value * scale;
+        });
+      });
+    }
+    return {
+      minutes: spread(
+        table.seconds,
+        typicalFactor(profile, coordinates[0], departMs) / 60
+      ),
+      km: spread(table.metres, 1 / 1000),
+      ...(await outlook),
+      ...conditions,
+      problems: problems.sort((a, b) => a.index - b.index),
+    };
+  }
+
+  async function legs(
+    { vehicle, legs: wanted }: LegsRequest,
+    signal: AbortSignal,
+    client: string
+  ): Promise<RoutedLeg[]> {
+    const engine = engineFor(vehicle);
+    const answers = wanted.map(() => NO_ROAD);
+    const timed = wanted.map(({ from, to, departAt }, index) => {
+      const departMs = Date.parse(departAt);
+      return {
+        index,
+        hop: [from, to] as Hop,
+        departMs,
+        reports: reportsAt(departMs),
+      };
+    });
+    for (const reports of new Set(timed.map((leg) => leg.reports))) {
+      const job: Job = { vehicle, client, signal, reports };
+      const group = timed.filter((leg) => leg.reports === reports);
+      const kerbs = await engine.locate(
+        group.flatMap(({ hop }) => hop),
+        job
+      );
+      const routable = group.filter((_, at) =>
+        kerbs.slice(2 * at, 2 * at + 2).every((kerb) => isNearRoad({ kerb }))
+      );
+      const paths = await engine.paths(
+        routable.map(({ hop }) => hop),
+        job
+      );
+      routable.forEach(({ index, hop, departMs }, at) => {
+        const path = paths[at];
+        if (!path) return;
+        const minutes =
+          (path.seconds / 60) * typicalFactor(profile, hop[0], departMs);
+        answers[index] = { minutes, km: path.metres / 1000, line: path.line };
+      });
+    }
+    return answers;
+  }
+
+  return {
+    matrix: (request, signal, client = '') =>
+      admit(signal, () => matrix(request, signal, client)),
+    legs: (request, signal, client = '') =>
+      admit(signal, () => legs(request, signal, client)),
+    traffic,
+  };
+}

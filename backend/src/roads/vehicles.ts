@@ -1,0 +1,36 @@
+import type { Vehicle } from '../generated';
+
+export interface VehicleSize {
+  heightM: number;
+  weightT: number;
+  widthM: number;
+  lengthM: number;
+}
+
+/** What a vehicle is taken to be where its profile is silent. Car and truck are Valhalla's. */
+const USUAL_SIZE: Record<Vehicle['type'], VehicleSize> = {
+  car: { heightM: 1.6, weightT: 0.8, widthM: 1.9, lengthM: 2.7 },
+  van: { heightM: 2.5, weightT: 3.5, widthM: 2, lengthM: 5.9 },
+  truck: { heightM: 4.11, weightT: 21.77, widthM: 2.6, lengthM: 21.64 },
+};
+
+export function sizeOf({ type, heightM, weightT }: Vehicle): VehicleSize {
+  const usual = USUAL_SIZE[type];
+  return {
+    ...usual,
+    heightM: heightM ?? usual.heightM,
+    weightT: weightT ?? usual.weightT,
+  };
+}
+
+/** Equal for vehicles that drive the same roads at the same speeds. */
+export function vehicleKey(vehicle: Vehicle): string {
+  const { heightM, weightT } = sizeOf(vehicle);
+  return [
+    vehicle.type,
+    heightM,
+    weightT,
+    vehicle.maxSpeedKmh,
+    vehicle.avoidTolls ?? false,
+  ].join();
+}

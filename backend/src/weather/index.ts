@@ -1,0 +1,6 @@
+export { openMeteo } from './openMeteo';
+export {
+  createWeatherService,
+  NO_WEATHER,
+  type WeatherService,
+} from './weatherService';
