@@ -15,6 +15,8 @@ export const ADDRESS_PARTS: AddressPart[] = [
   'houseNumber',
   'line2',
   'line3',
+  'line4',
+  'line5',
   ...LOCALITY,
 ];
 
@@ -76,13 +78,16 @@ export interface AddressText {
 
 export function addressLine(cell: string | undefined): string {
   return cellText(cell)
-    .replace(/(?:\s*(?:,|\n|<br ?\/?>))+\s*/gi, (gap) =>
+    .replace(/[^\S\n]+/g, ' ')
+    .replace(/ ?(?:(?:,|\n|<br ?\/?>) ?)+/gi, (gap) =>
       gap === ',' ? gap : ', '
     )
-    .replace(/\s+/g, ' ')
     .replace(/^, ?|, ?$/g, '');
 }
 
+/** A formula that looks up an empty cell gives 0. */
+const NOT_A_PLACE =
+  /^(?:|0|tbd|tba|tbc|none|unknown|unbekannt|folgt|[^\s@]+@\S+)$/i;
 const POSTCODE_AFTER_CITY =
   /^(?:us|usa|united states.*|ca|canada|gb|uk|united kingdom|au|australia|nz|new zealand|ie|ireland)$/i;
 const FIVE_DIGIT_POSTCODES =
@@ -98,7 +103,7 @@ export function joinAddress(
   const parts: Partial<Record<AddressPart, string>> = {};
   for (const { column, part } of columns) {
     const text = addressLine(row[column]);
-    if (!text || /^[^\s@]+@\S+$/.test(text)) continue;
+    if (NOT_A_PLACE.test(text)) continue;
     if (part && (part === 'houseNumber' || LOCALITY.includes(part)))
       parts[part] = text;
     else if (!lines.some((line) => `, ${line},`.includes(`, ${text},`)))

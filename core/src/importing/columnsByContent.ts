@@ -81,7 +81,7 @@ export function columnsByContent(
   ): number[] {
     if (known.length > 0) return known;
     const found = among.find(
-      (column) => free.has(column) && share(column, test) > 0.5
+      (column) => free.has(column) && share(column, test) >= 0.5
     );
     if (found === undefined) return [];
     free.delete(found);
@@ -165,4 +165,26 @@ export function columnsByContent(
     before
   );
   return columns;
+}
+
+/** Where the headers name a town but no street, the street is under a header that the table lacks. */
+export function withUnnamedStreet(
+  address: number[],
+  sample: string[][],
+  headers: Header[]
+): number[] {
+  const meanings = address.map((column) => headers[column].meaning);
+  if (
+    address.length === 0 ||
+    meanings.includes('line1') ||
+    meanings.includes('fullAddress')
+  )
+    return address;
+  const street = headers.findIndex(
+    ({ meaning }, column) =>
+      !meaning &&
+      sample.filter((row) => hasStreet(cellLine(row[column]))).length >=
+        sample.length / 2
+  );
+  return street < 0 ? address : [street, ...address];
 }

@@ -291,6 +291,31 @@ const EXPORTS: Record<string, [string[], object[]]> = {
       },
     ],
   ],
+  'no header, in German': [
+    [
+      'Mürbel;Drosselweg 12a;01067;Dresden;8-12 Uhr',
+      'Öhrlein;Am Anger 3;01445;Radebeul;',
+    ],
+    [
+      {
+        address: 'Drosselweg 12a, 01067, Dresden',
+        label: 'Mürbel',
+        windowEnd: '12:00',
+      },
+      { address: 'Am Anger 3, 01445, Radebeul' },
+    ],
+  ],
+  'a street under an unknown header': [
+    ['Kunde;Wohin;PLZ;Ort', 'Mürbel;Drosselweg 12a;01067;Dresden'],
+    [{ address: DE }],
+  ],
+  'five address lines': [
+    [
+      'Address 1,Address 2,Address 3,Address 4,Address 5,Postcode',
+      'Flat 2,5 Oak Street,Clifton,Bristol,Avon,BS3 4QX',
+    ],
+    [{ address: 'Flat 2, 5 Oak Street, Clifton, Bristol, Avon, BS3 4QX' }],
+  ],
   'bare coordinates': [
     ['42.37,-72.51', '42.3812,-72.5233'],
     [{ lat: 42.37, lon: -72.51 }, { lat: 42.3812 }],
@@ -326,10 +351,14 @@ test('takes neither an email nor a country for an address', async () => {
   await expect(
     readLines('Name,Email Address,Country', 'Orla,a@example.com,US')
   ).rejects.toThrow('No column holds an address');
-  expect(await readLines('Name,Street,Country', 'Orla,,US')).toMatchObject({
-    stops: [],
-    skippedRows: [2],
-  });
+  expect(
+    await readLines(
+      'Name,Street,Country',
+      'Orla,,US',
+      'Tom,TBD,US',
+      'Ines,0,US'
+    )
+  ).toMatchObject({ stops: [], skippedRows: [2, 3, 4] });
 });
 
 test('says so when there is only a billing address', async () => {

@@ -39,7 +39,7 @@ const UNITS: [RegExp, number][] = [
 const FILLER =
   /^(?:in|of|the|des|der|s|secs?|seconds?|sek|sekunden|mins?|minutes?|minuten|h|hrs?|hours?|std|stunden|optional|required|hh|mm|hhmm|24h|deg|degrees)$/;
 const OWNER =
-  /^(?:customer|client|contact|stop|task|job|order|location|address|adresse|kunde|kunden)$/;
+  /^(?:customer|client|contact|stop|task|job|order|location|address|mailing|adresse|kunde|kunden)$/;
 const GERMAN_PARTY_PREFIX =
   /^(liefer|versand|rechnungs|empfanger|empfaenger|absender|kunden)(?=adresse|anschrift|str|ort|plz|postleitzahl|land|name|zeit|hinweis|fenster)/;
 
@@ -97,7 +97,7 @@ function describe(
     lookUp(words.join('')) ??
     lookUp(bare.join('')) ??
     (OWNER.test(bare[0] ?? '')
-      ? ownedMatch(lookUp(bare.slice(1).join('')))
+      ? ownedMatch(lookUp(bare.slice(1).join('')), party)
       : undefined) ??
     loneWordMatch(all, bare, party);
   if (match) return { ...match, party, nth: 1, unitMin };
@@ -138,7 +138,7 @@ function splitParty(all: string[]): { party: Party; words: string[] } {
 }
 
 /** `Customer City` is a city, but `Order Time` is no window and `Address Type` no depot mark. */
-function ownedMatch(match: Match | undefined): Match | undefined {
+function ownedMatch(match: Match | undefined, party: Party): Match | undefined {
   const standsAlone: (Meaning | null)[] = [
     'window',
     'depot',
@@ -146,7 +146,8 @@ function ownedMatch(match: Match | undefined): Match | undefined {
     'externalId',
     'service',
   ];
-  return match && !standsAlone.includes(match.meaning)
+  const isRecipient = party === 'recipient' && match?.meaning === 'name';
+  return match && (isRecipient || !standsAlone.includes(match.meaning))
     ? { ...match, rank: match.rank + 0.5 }
     : undefined;
 }
@@ -164,7 +165,7 @@ function loneWordMatch(
     return { meaning: 'name', key, rank: 1 };
   }
   const isPlace =
-    /^(?:destination|shipto|billto|deliverto|dropoff|location|place|where|ziel|standort)$/.test(
+    /^(?:destinations?|shipto|billto|deliverto|dropoff|locations?|places?|stops|where|ziel|standort)$/.test(
       key
     ) ||
     (party === 'recipient' && bare.join('') === 'location');

@@ -3,6 +3,8 @@ export type AddressPart =
   | 'houseNumber'
   | 'line2'
   | 'line3'
+  | 'line4'
+  | 'line5'
   | 'district'
   | 'city'
   | 'state'
@@ -40,16 +42,18 @@ export type Meaning =
 export const KNOWN_HEADERS: Record<Meaning, string> = {
   line1: `address1 addressline1 street1 streetaddress1 streetline1 addr1 line1 address12 address1and2
     streetaddress street streetname streetandnumber addressstreet addressstreet1 addressline road
-    strasse str strassehausnummer strasseundhausnummer strassehausnr strassenr strasseundnr strasse1
+    strasse str strassehausnummer strasseundhausnummer strassehausnr strassenr strnr strhausnr strasseundnr strasse1
     adresse1 adresszeile1 anschrift1 rue straat calle via rua`,
   fullAddress: `fulladdress completeaddress formattedaddress formatted address addresses addr stopaddress
     postaladdress mailingaddress siteaddress jobaddress serviceaddress locationaddress propertyaddress
     adresse adressen anschrift adres direccion indirizzo endereco morada`,
   houseNumber: `housenumber houseno housenr streetnumber streetno buildingnumber hausnummer hausnr hnr huisnummer`,
   line2: `address2 addressline2 street2 streetaddress2 streetline2 addr2 line2 addressstreet2 apartment apt
-    aptsuite aptunit aptnumber apartmentnumber apartmentsuite suite flat unitnumber unit extendedaddress adresszusatz zusatz
+    aptsuite aptunit aptnumber apartmentnumber apartmentsuite suite flat unitnumber unit extendedaddress adresszusatz zusatz toevoeging
     adresse2 adresszeile2 strasse2 anschrift2`,
   line3: `address3 addressline3 street3 addr3 line3 adresse3 adresszeile3`,
+  line4: `address4 addressline4 addr4`,
+  line5: `address5 addressline5 addr5`,
   district: `district neighborhood neighbourhood ortsteil stadtteil`,
   city: `city town towncity citytown posttown suburb citysuburb locality municipality citystatezip citystate
     ort stadt wohnort plzort postleitzahlort ville plaats woonplaats ciudad citta cidade`,
@@ -83,12 +87,12 @@ export const KNOWN_HEADERS: Record<Meaning, string> = {
   window: `timewindow timewindows window timeslot slot timeframe timerange openinghours hours time zeitfenster
     zeitraum offnungszeiten oeffnungszeiten uhrzeit zeit`,
   service: `servicetime serviceduration timeatstop stopduration stoptime duration visitduration jobduration
-    dwelltime unloadtime unloadingtime timeonsite onsitetime service dauer servicezeit standzeit
+    atstop stay dwelltime unloadtime unloadingtime timeonsite onsitetime service dauer servicezeit standzeit
     aufenthalt aufenthaltsdauer entladezeit`,
   priority: `priority prio prioritylevel urgency importance urgent prioritat prioritaet dringlichkeit`,
   tags: `tags tag ordertags labels types categories category skills groupmembership schlagworte schlagworter
     stichworte kategorie kategorien`,
-  note: `instructions instruction specialinstructions drivernotes driverinstructions notesfordriver customernote
+  note: `instructions instruction specialinstructions specialrequests drivernotes driverinstructions notesfordriver customernote
     customernotes notefromcustomer notesfromcustomer notefrom notesfrom messagefrom checkoutnote notes note
     ordernotes ordernote taskdetails tasknotes comments comment customercomment remarks remark message
     hinweis hinweise bemerkung bemerkungen anmerkung anmerkungen notiz notizen kommentar kundenkommentar`,
@@ -109,7 +113,7 @@ export const KNOWN_HEADERS: Record<Meaning, string> = {
 /** Words that say whose address or name a column holds. */
 export const PARTY_WORDS = {
   recipient: `shipping ship shipto shipment delivery deliver deliverto recipient destination dest dst dropoff
-    consignee receiver post postto liefer lieferung lieferadresse lieferanschrift versand versandadresse
+    consignee receiver post postto liefer lieferung anlieferung lieferadresse lieferanschrift versand versandadresse
     empfanger empfaenger`,
   payer: `billing bill billto buyer payment payer invoice sold rechnung rechnungs rechnungsadresse
     rechnungsanschrift kaufer kaeufer`,

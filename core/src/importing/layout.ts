@@ -1,5 +1,5 @@
 import { isAddressPart, looksLikeAddress } from './address';
-import { columnsByContent } from './columnsByContent';
+import { columnsByContent, withUnnamedStreet } from './columnsByContent';
 import { columnsByHeader } from './columnsByHeader';
 import { knownHeader, likelyHeader, type Header } from './headers';
 import { cellLine, filledCells, widthOf, type Sheet } from './sheet';
@@ -42,11 +42,11 @@ export function suggestLayout(
   headerRow: number | null = findHeaderRow(sheet.rows)
 ): Layout {
   const sample = sampleRows(sheet, headerRow);
-  const named = columnsByHeader(headersOf(sheet, headerRow), sample);
+  const headers = headersOf(sheet, headerRow);
+  const named = columnsByHeader(headers, sample);
+  named.address = withUnnamedStreet(named.address, sample, headers);
   const isUsable = named.address.length > 0 || named.lat.length > 0;
-  const columns = isUsable
-    ? named
-    : columnsByContent(sample, named, headersOf(sheet, headerRow));
+  const columns = isUsable ? named : columnsByContent(sample, named, headers);
   return { headerRow, columns, dateOrder: null, priorityOrder: null };
 }
 

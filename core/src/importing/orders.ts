@@ -1,3 +1,4 @@
+import { MAX_LENGTH, MAX_TAGS } from '../planning';
 import {
   fitToLimits,
   type Candidate,
@@ -94,6 +95,16 @@ function warn(
   warnings.push({ row: candidate.row, code, message });
 }
 
+/** An order of many items would repeat a warning for each. */
+function warnOnce(
+  order: OrderRow,
+  code: Warning['code'],
+  message: string
+): void {
+  if (!order.warnings.some((known) => known.code === code))
+    warn(order, code, message);
+}
+
 function addressIdentity({ address }: Candidate): string {
   return address.toLowerCase().replace(/[\s,]+/g, ' ');
 }
@@ -136,7 +147,7 @@ function mergeItemRow(
     stop.serviceMin !== null &&
     item.serviceMin !== stop.serviceMin
   ) {
-    warn(
+    warnOnce(
       order,
       'item_row_differs',
       `Row ${item.row} gives this order another service time, ${item.serviceMin} minutes, which was not used.`
@@ -146,11 +157,11 @@ function mergeItemRow(
   stop.label ||= item.label;
   if (stop.priority === 'normal' || item.priority === 'high')
     stop.priority = item.priority;
-  if (item.tags.length > 0) stop.tags = readTags([...stop.tags, ...item.tags]);
-  if (!stop.note.includes(item.note))
+  if (item.tags.length > 0 && stop.tags.length <= MAX_TAGS)
+    stop.tags = readTags([...stop.tags, ...item.tags]);
+  if (stop.note.length <= MAX_LENGTH.note && !stop.note.includes(item.note))
     stop.note = stop.note ? `${stop.note}\n${item.note}` : item.note;
   for (const { code, message } of warnings) {
-    if (!order.warnings.some((known) => known.message === message))
-      warn(order, code, message);
+    warnOnce(order, code, message);
   }
 }

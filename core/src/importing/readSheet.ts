@@ -110,7 +110,9 @@ function isRemark(
   }
   if (
     !address &&
-    /^\d+ (?:record|row)/.test(folded(filledCells(cells).join(' ')))
+    /^\d+ (?:record|row|\w+ in total)/.test(
+      folded(filledCells(cells).join(' '))
+    )
   )
     return true;
   if (

@@ -1,3 +1,5 @@
+import { MAX_LENGTH } from '../planning';
+
 /** A table as text. Time and date cells are written as `09:30` and `2027-03-10 09:30`. */
 export interface Sheet {
   name: string;
@@ -7,6 +9,8 @@ export interface Sheet {
   hiddenRows?: Set<number>;
 }
 
+/** More than any field keeps, so that cutting still gets its warning, and little enough for any pattern. */
+const LONGEST_CELL = MAX_LENGTH.note + 100;
 const SPREADSHEET_ERROR =
   /^#(?:N\/A|NV|REF!|BEZUG!|VALUE!|WERT!|NAME\?|DIV\/0!|NUM!|NULL!|ERROR!|SPILL!)$/i;
 const NO_VALUE = /^(?:n\/a|null|nan|undefined|\\N|[-–—_=*?:]+|```\w*)$/i;
@@ -20,7 +24,8 @@ const PLAIN = /^[A-Za-z\d][ -~]*$/;
 /** A cell's text with its line breaks, or '' where it only stands for "nothing". */
 export function cellText(cell: string | undefined): string {
   if (!cell) return '';
-  const text = PLAIN.test(cell) ? cell.trim() : withoutExportMarks(cell);
+  const kept = cell.slice(0, LONGEST_CELL);
+  const text = PLAIN.test(kept) ? kept.trim() : withoutExportMarks(kept);
   return NO_VALUE.test(text) ? '' : text;
 }
 
