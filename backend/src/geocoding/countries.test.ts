@@ -79,9 +79,9 @@ const STYLES: Record<string, Style> = {
     refused: ['Piotrkowska 12/104, Łódź', 'Piotrkowska 104, 00-950 Łódź', 'ul. 1 Maja 6, Łódź', 'Vodičkova 705/36, Praha', 'Vodičkova 36, Brno', 'ul. Wolności 2/4, Łódź'],
   },
   'Nordic countries': {
-    towns: [[59.33, 18.06, 'Stockholm', '111 51', 'Drottninggatan|53', 'Sankt Eriksgatan|12B', 'Södra Vägen|4'], [55.68, 12.57, 'København', '1620', 'Nørrebrogade|20', 'H.C. Andersens Boulevard|27', 'Åboulevard|3'], [59.91, 10.75, 'Oslo', '0154', 'Karl Johans gate|22', 'Kirkeveien|5'], [60.17, 24.94, 'Helsinki', '00100', 'Mannerheimintie|12']],
+    towns: [[59.33, 18.06, 'Stockholm', '111 51', 'Drottninggatan|53', 'Sankt Eriksgatan|12B', 'Södra Vägen|4'], [55.68, 12.57, 'København', '1620', 'Nørrebrogade|20', 'H.C. Andersens Boulevard|27', 'Åboulevard|3'], [59.91, 10.75, 'Oslo', '0154', 'Karl Johans gate|22', 'Kirkeveien|5'], [60.17, 24.94, 'Helsinki', '00100', 'Mannerheimintie|12', 'Hakaniemenkatu|3']],
     accepted: ['Drottningg. 53, lgh 1102, 11151 Stockholm => Drott', 'S:t Eriksgatan 12 B, 3 tr, SE-111 51 Stockholm => Sankt', 'Sodra v. 4, Stockholm, Sverige => Södra', 'Noerrebrogade 20, 3. th., 1620 København V => Nørre', 'HC Andersens Blvd. 27, st. tv, Kobenhavn => H.C.', 'Aaboulevard 3, 1620 København => Åb', 'Karl Johans gt. 22, 0154 Oslo => Karl', 'Kirkevn. 5, Oslo, Norge => Kirke', 'Mannerheimintie 12 B 34, 00100 Helsinki => Manner'],
-    refused: ['Norra Vägen 4, Stockholm', 'Drottninggatan 53, Göteborg', 'Kirkegata 5, Oslo'],
+    refused: ['Norra Vägen 4, Stockholm', 'Drottninggatan 53, Göteborg', 'Kirkegata 5, Oslo', 'Haapaniemenkatu 3, Helsinki'],
   },
   'Cyrillic and Greek': {
     towns: [[55.75, 37.61, 'Москва', '125009', 'Тверская улица|7', 'улица Ленина|5 к2', 'улица Ленина|5', 'проспект Мира|10/1', '1-я Тверская-Ямская улица|3', 'Тверской бульвар|9'], [50.45, 30.52, 'Київ', '01001', 'вулиця Хрещатик|22', 'вулиця Тараса Шевченка|4'], [37.98, 23.73, 'Αθήνα', '105 63', 'Ερμού|15', 'Λεωφόρος Βασιλίσσης Σοφίας|2']],

@@ -21,3 +21,4 @@ export {
   pendingStops,
   stopsNeedingAttention,
 } from './pendingStops';
+export { textAfterPick } from './pickedText';

@@ -10,18 +10,12 @@ import {
   SETTLEMENT_REACH_KM,
 } from './mapTags';
 import { Outline } from './Outline';
-import { cellOf, type Finding } from './scratch';
+import { cellOf, type Finding, KM_PER_DEGREE } from './scratch';
+import type { Settlement } from './settlements';
 import { boundsOf } from './shapes';
 
-const KM_PER_DEGREE = 111;
 /** One tagged address speaks for all of its street within this many degrees. */
 const PATCH_DECIMALS = 3;
-
-export interface Settlement extends Point {
-  names: string[];
-  place: string;
-  reachKm: number;
-}
 
 export interface StoredArea extends AreaTags, Bounds {}
 

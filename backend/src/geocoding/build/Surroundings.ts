@@ -1,5 +1,5 @@
 import { iso1A2Code } from '@rapideditor/country-coder';
-import { greatCircleKm } from '@route-optimizer/core/planning';
+
 import type { Database } from 'better-sqlite3';
 
 import type { LonLat } from '../../common';
@@ -7,10 +7,22 @@ import type { Point } from '../../generated';
 import type { Locality } from '../indexFormat';
 import { remembered } from '../remembered';
 import { signatureOf } from '../text/tokens';
-import { MUNICIPAL_LEVEL, SETTLEMENT_REACH_KM, withHalves } from './mapTags';
+import { MUNICIPAL_LEVEL, withHalves } from './mapTags';
 import { Outline } from './Outline';
-import { CELL_DEGREES, cellOf, CELLS_PER_ROW, type Finding } from './scratch';
-import type { Settlement, StoredArea } from './ScratchWriter';
+import {
+  CELL_DEGREES,
+  cellOf,
+  CELLS_PER_ROW,
+  type Finding,
+  KM_PER_DEGREE,
+} from './scratch';
+import type { StoredArea } from './ScratchWriter';
+import {
+  isTown,
+  type PlacedSettlement,
+  type Settlement,
+  settlementsOf,
+} from './settlements';
 
 const NEIGHBOUR_REACH_KM = 0.7;
 /** A neighbour on the same street counts as this much closer. */
@@ -31,10 +43,6 @@ interface Neighbour extends Point {
   state: string;
 }
 
-interface PlacedSettlement extends Settlement {
-  municipality: Area | undefined;
-}
-
 export interface Setting {
   locality: Locality;
   postcode: string;
@@ -48,14 +56,8 @@ function municipalityIn(areas: Area[]): Area | undefined {
   );
 }
 
-function least<T>(items: T[], measure: (item: T) => number): T | undefined {
-  let best: T | undefined;
-  let lowest = 1;
-  for (const item of items) {
-    const value = measure(item);
-    if (value < lowest) [best, lowest] = [item, value];
-  }
-  return best;
+function distinct(names: string[]): string[] {
+  return [...new Set(names)].filter(Boolean).sort();
 }
 
 function cellsAround(
@@ -179,16 +181,21 @@ export class Surroundings {
       ? undefined
       : this.neighbourWith('town', finding, municipality);
     const postalTown = ownTown ?? neighbourTown?.town;
-    const settlements = this.settlementsAround(
+    // Where the map has a town for the address, another town's node does not overrule it.
+    const isOverruled = (settlement: Settlement): boolean =>
+      postalTown !== undefined &&
+      isTown(settlement) &&
+      !settlement.names.includes(postalTown) &&
+      this.postalTowns(settlement.names[0]);
+    const settlements = settlementsOf(
       finding,
       municipality,
-      postalTown
-    );
+      this.settlementsIn(cellOf(finding))
+    ).filter((settlement) => !isOverruled(settlement));
     const isLocal = (area: Area): boolean =>
       area.level >= LOCAL_LEVEL || area.isTown;
     const local = [
-      ...address.towns,
-      ...(postalTown ? [postalTown] : []),
+      ...[...address.towns, postalTown ?? ''].flatMap(withHalves),
       ...[...areas.filter(isLocal), ...settlements].flatMap(
         ({ names }) => names
       ),
@@ -200,8 +207,6 @@ export class Surroundings {
     ];
     const ownPostcode =
       address.postcode || areas.find((area) => area.postcode)?.postcode;
-    const distinct = (names: string[]): string[] =>
-      [...new Set(names.flatMap(withHalves))].filter(Boolean).sort();
     return {
       locality: {
         country:
@@ -236,89 +241,28 @@ export class Surroundings {
   ): Neighbour | undefined {
     const street =
       finding.kind === 'street' ? finding.names[0] : finding.address.street;
-    const kmPerLat = greatCircleKm(finding, {
-      lat: finding.lat - 1,
-      lon: finding.lon,
-    });
-    const kmPerLon = kmPerLat * Math.cos((finding.lat * Math.PI) / 180);
-    let nearest = 1;
-    return least(this.neighboursOf(cellOf(finding)), (neighbour) => {
+    const kmPerLon = KM_PER_DEGREE * Math.cos((finding.lat * Math.PI) / 180);
+    let nearest: Neighbour | undefined;
+    let nearestKm = NEIGHBOUR_REACH_KM;
+    for (const neighbour of this.neighboursOf(cellOf(finding))) {
+      const north = (neighbour.lat - finding.lat) * KM_PER_DEGREE;
+      const east = (neighbour.lon - finding.lon) * kmPerLon;
+      const plainKm = Math.sqrt(north * north + east * east);
+      if (plainKm * SAME_STREET_WEIGHT >= nearestKm || !neighbour[part])
+        continue;
+      const km =
+        street && neighbour.street === street
+          ? plainKm * SAME_STREET_WEIGHT
+          : plainKm;
       if (
-        !neighbour[part] ||
+        km >= nearestKm ||
         (town && neighbour.town && neighbour.town !== town)
       )
-        return Infinity;
-      const north = (neighbour.lat - finding.lat) * kmPerLat;
-      const east = (neighbour.lon - finding.lon) * kmPerLon;
-      const weight =
-        street && neighbour.street === street ? SAME_STREET_WEIGHT : 1;
-      const distance =
-        (Math.sqrt(north * north + east * east) * weight) / NEIGHBOUR_REACH_KM;
-      if (
-        distance >= nearest ||
-        (municipality && !municipality.outline.contains(neighbour))
-      )
-        return Infinity;
-      return (nearest = distance);
-    });
-  }
-
-  /** The nearest settlement of each size, the one with the best claim first. */
-  private settlementsAround(
-    point: Point,
-    municipality: Area | undefined,
-    postalTown: string | undefined
-  ): Settlement[] {
-    const claim = (settlement: Settlement): number =>
-      greatCircleKm(point, settlement) / settlement.reachKm;
-    const eligible = this.settlementsIn(cellOf(point)).filter(
-      (settlement) =>
-        settlement.municipality?.id === municipality?.id ||
-        // The boroughs of a large city are often municipalities.
-        (settlement.place === 'city' &&
-          settlement.municipality !== undefined &&
-          !settlement.municipality.names.some((name) =>
-            name.includes(settlement.names[0])
-          ))
-    );
-    const isTown = ({ place }: Settlement): boolean =>
-      place in SETTLEMENT_REACH_KM;
-    const town = least(eligible.filter(isTown), claim);
-    const nearestTown = least(eligible.filter(isTown), (settlement) =>
-      claim(settlement) < 1 ? greatCircleKm(point, settlement) / 100 : 1
-    );
-    const sizes = new Set(
-      eligible
-        .filter(
-          (settlement) => !isTown(settlement) || settlement.place === 'city'
-        )
-        .map(({ place }) => place)
-    );
-    const others = [...sizes].map((size) =>
-      least(
-        eligible.filter(({ place }) => place === size),
-        claim
-      )
-    );
-    return (
-      [town, nearestTown, ...others]
-        .filter((settlement) => settlement !== undefined)
-        .filter(
-          (settlement) =>
-            settlement === town ||
-            settlement.place !== 'city' ||
-            !town ||
-            (town.municipality !== undefined &&
-              town.municipality.id === settlement.municipality?.id)
-        )
-        // Where the map has a town for the address, another town's node does not overrule it.
-        .filter(
-          (settlement) =>
-            !postalTown ||
-            settlement.names.includes(postalTown) ||
-            !isTown(settlement) ||
-            !this.postalTowns(settlement.names[0])
-        )
-    );
+        continue;
+      if (municipality && !municipality.outline.contains(neighbour)) continue;
+      nearest = neighbour;
+      nearestKm = km;
+    }
+    return nearest;
   }
 }

@@ -118,9 +118,11 @@ export function namesOf(tags: OsmTags): string[] {
   const others = Object.keys(tags)
     .filter((key) => NAME_KEY.test(key))
     .flatMap((key) => tags[key]?.split(';') ?? []);
-  return [...new Set([tags.name, ...others].map((name) => name.trim()))].filter(
-    (name) => name !== '' && name.length <= LONGEST_NAME
-  );
+  return [
+    ...new Set(
+      [...withHalves(tags.name), ...others].map((name) => name.trim())
+    ),
+  ].filter((name) => name !== '' && name.length <= LONGEST_NAME);
 }
 
 export function isStreet(tags: OsmTags): boolean {

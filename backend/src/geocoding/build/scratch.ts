@@ -3,6 +3,7 @@ import type { Address } from './mapTags';
 
 /** The side of the squares in which spots are given their surroundings: about a kilometre. */
 export const CELL_DEGREES = 0.01;
+export const KM_PER_DEGREE = 111;
 export const CELLS_PER_ROW = 36_002;
 
 export function cellOf({ lat, lon }: Point): number {

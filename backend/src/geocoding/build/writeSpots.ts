@@ -8,7 +8,7 @@ import { remembered } from '../remembered';
 import { countryOf } from '../text/countries';
 import { mappedKeys } from '../text/houseNumbers';
 import type { NameKind } from '../text/names';
-import { withHalves } from './mapTags';
+
 import type { Finding } from './scratch';
 import { Surroundings } from './Surroundings';
 
@@ -38,6 +38,7 @@ function spotWriter(db: Database): (finding: Finding) => void {
   const keysOf = remembered(10, (country: string) =>
     remembered(5000, (number: string) => mappedKeys(number, countryOf(country)))
   );
+  const filed = remembered<number, Map<string, number>>(200, () => new Map());
   let count = 0;
 
   return (finding) => {
@@ -70,11 +71,19 @@ function spotWriter(db: Database): (finding: Finding) => void {
       );
     };
     // A street or a town has one spot in each locality, since all of them get sequence 0.
-    const addOnce = (nameKind: NameKind, text: string): void =>
-      add(nameId(nameKind, text), '', 0, source);
+    const addOnce = (nameKind: NameKind, text: string): number => {
+      const known = filed(where);
+      let name = known.get(nameKind + text);
+      if (name === undefined) {
+        name = nameId(nameKind, text);
+        add(name, '', 0, SOURCE.mapped);
+        known.set(nameKind + text, name);
+      }
+      return name;
+    };
 
     if (kind !== 'address') {
-      for (const name of names.flatMap(withHalves)) addOnce(kind, name);
+      for (const name of names) addOnce(kind, name);
       return;
     }
     count += 1;
@@ -98,8 +107,7 @@ function spotWriter(db: Database): (finding: Finding) => void {
     if (!address.street || !address.number) return;
     const { own, covered } = keysOf(locality.country)(address.number);
     for (const street of surroundings.streetNames(address.street, finding)) {
-      const name = nameId('street', street);
-      add(name, '', 0, SOURCE.mapped);
+      const name = addOnce('street', street);
       for (const key of own) add(name, key, count, source, address.number);
       for (const key of covered)
         add(name, key, count, SOURCE.covered, address.number);

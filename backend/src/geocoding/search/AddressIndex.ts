@@ -25,10 +25,12 @@ const SPOT =
 /** Reads the index that `buildIndex` wrote. */
 export class AddressIndex implements Gazetteer {
   readonly locality: (id: number) => Locality;
+  readonly postcodeUses: (prefix: string) => PostcodeUse[];
   private readonly db: Database.Database;
   private readonly sql;
   private readonly namesByTerm: (term: string) => NameRow[];
   private readonly namesByPrefix: (prefixAndPoint: string) => NameRow[];
+  private readonly ownSpots: (name: number) => Spot[];
   private readonly termsLike: (word: string) => string[];
 
   constructor(dir: string) {
@@ -64,8 +66,8 @@ export class AddressIndex implements Gazetteer {
         locality: db
           .prepare<[number], string>('SELECT json FROM localities WHERE id = ?')
           .pluck(),
-        postcode: db.prepare<[string], PostcodeUse>(
-          'SELECT town, south, west, north, east FROM postcodes WHERE code = ?'
+        postcode: db.prepare<string[], PostcodeUse>(
+          'SELECT town, south, west, north, east FROM postcodes WHERE code BETWEEN ? AND ? LIMIT 2000'
         ),
       };
     } catch (error) {
@@ -88,6 +90,12 @@ export class AddressIndex implements Gazetteer {
         lon,
       });
     });
+    this.ownSpots = remembered(1000, (name: number) =>
+      this.sql.spots.all(name, '')
+    );
+    this.postcodeUses = remembered(200, (prefix: string) =>
+      this.sql.postcode.all(prefix, `${prefix}~`)
+    );
     this.termsLike = remembered(5000, (word: string) =>
       this.sql.slips.all(JSON.stringify(withOneLetterLess(word)))
     );
@@ -123,7 +131,9 @@ export class AddressIndex implements Gazetteer {
   }
 
   spots(name: NameRow, key = ''): Spot[] {
-    return this.sql.spots.all(name.id, key);
+    return key === ''
+      ? this.ownSpots(name.id)
+      : this.sql.spots.all(name.id, key);
   }
 
   housesNearNumber(
@@ -138,10 +148,6 @@ export class AddressIndex implements Gazetteer {
       number,
       limit,
     });
-  }
-
-  postcodeUses(code: string): PostcodeUse[] {
-    return this.sql.postcode.all(code);
   }
 
   close(): void {

@@ -141,6 +141,22 @@ export class Judge {
     };
   }
 
+  /** Whether the query has the spot's town or postcode anywhere: a quick sieve ahead of `verdict`. */
+  mentions(spot: Spot): boolean {
+    return (
+      (spot.postcode !== '' &&
+        this.query.tokens.some(({ runs }) =>
+          runs.some(
+            ({ text }) =>
+              text.length > 3 && postcodeKey(spot.postcode).startsWith(text)
+          )
+        )) ||
+      this.index
+        .locality(spot.locality)
+        .local.some((name) => this.areaMatches(name).length > 0)
+    );
+  }
+
   /** A match is passed over where the same words are, or are part of, another town's exact name. */
   private townsIn(names: string[], tally: Tally): Match[] {
     const matches = names.flatMap(this.areaMatches).sort(longestFirst);

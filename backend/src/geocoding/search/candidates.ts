@@ -1,3 +1,6 @@
+import { greatCircleKm } from '@route-optimizer/core/planning';
+
+import type { Point } from '../../generated';
 import type { Spot } from '../indexFormat';
 import { type Country, countryOf } from '../text/countries';
 import {
@@ -6,7 +9,7 @@ import {
   type TypedNumber,
 } from '../text/houseNumbers';
 import { findName, type Query } from '../text/nameMatch';
-import { nameOf } from '../text/names';
+import { COST, nameOf } from '../text/names';
 import { isNumeric, tokenize } from '../text/tokens';
 import type { Gazetteer } from './gazetteer';
 import type { Judge, Verdict } from './Judge';
@@ -26,9 +29,23 @@ export interface Inquiry {
   index: Gazetteer;
   query: Query;
   judge: Judge;
+  near: Point | undefined;
 }
 
 const NEAR_NUMBERS = 2;
+const MOST_STREETS = 8;
+
+/** A country has thousands of High Streets. Those in a town that was typed are kept, and the nearest. */
+function likeliest({ judge, near }: Inquiry, spots: Spot[]): Spot[] {
+  if (spots.length <= MOST_STREETS) return spots;
+  const mentioned = spots.filter((spot) => judge.mentions(spot));
+  if (mentioned.length > 0) return mentioned;
+  return spots
+    .map((spot) => ({ spot, km: near ? greatCircleKm(near, spot) : 0 }))
+    .sort((a, b) => a.km - b.km)
+    .slice(0, MOST_STREETS)
+    .map(({ spot }) => spot);
+}
 
 function countryAt({ index }: Inquiry, spot: Spot): Country {
   return countryOf(index.locality(spot.locality).country);
@@ -42,7 +59,7 @@ function fallbackHouses(
   whole: Spot[]
 ): Spot[] {
   const { index } = inquiry;
-  const streets = index.spots(reading.row);
+  const streets = likeliest(inquiry, index.spots(reading.row));
   const countries = new Set(streets.map((spot) => countryAt(inquiry, spot)));
   const town = (spot: Spot): string => index.locality(spot.locality).town;
   return [...countries].flatMap((country) =>
@@ -94,7 +111,7 @@ export function housesOn(inquiry: Inquiry, reading: Reading): Candidate[] {
 export function streetsOf(inquiry: Inquiry, reading: Reading): Candidate[] {
   const { index, query, judge } = inquiry;
   const numbers = numbersBeside(query.tokens, reading);
-  return index.spots(reading.row).map((spot) => {
+  return likeliest(inquiry, index.spots(reading.row)).map((spot) => {
     const typed = houseNumberAmong(
       numbers,
       query.tokens,
@@ -134,12 +151,14 @@ export function neighboursIn(
 }
 
 /** A named place may come with its own street and number, but with no other. */
-export function placesOf(
-  { index, query, judge }: Inquiry,
-  reading: Reading
-): Candidate[] {
+export function placesOf(inquiry: Inquiry, reading: Reading): Candidate[] {
+  const { index, query, judge } = inquiry;
   const { tokens } = query;
-  return index.spots(reading.row).map((spot) => {
+  const spots = index.spots(reading.row);
+  // Only a search that may accept a place has to see every branch of a chain.
+  return (
+    query.open || reading.cost >= COST.loose ? likeliest(inquiry, spots) : spots
+  ).map((spot) => {
     const streets = spot.street
       ? findName(query, nameOf('street', spot.street))
       : [];

@@ -21,7 +21,8 @@ export interface Gazetteer {
     limit: number
   ): Spot[];
   locality(id: number): Locality;
-  postcodeUses(code: string): PostcodeUse[];
+  /** Where the codes that begin like this are in use. */
+  postcodeUses(prefix: string): PostcodeUse[];
 }
 
 export function distinct(names: NameRow[]): NameRow[] {

@@ -1,5 +1,6 @@
 import { greatCircleKm } from '@route-optimizer/core/planning';
 
+import type { Bounds } from '../../generated';
 import { type Locality, postcodeKey, type Spot } from '../indexFormat';
 import type { Country } from '../text/countries';
 import { hasRole, type Token } from '../text/tokens';
@@ -15,6 +16,8 @@ export type PostcodeFit = 'same' | 'possible' | 'other';
 
 const MOST_TOKENS = 6;
 const AREA_DIGITS = 2;
+/** The end of a long postcode that tells one street from the next. */
+const LOCAL_PART = 3;
 const SAME_AREA_KM = 1.5;
 const OUTWARD_CODE = /^[a-z]{1,2}\d[a-z\d]?$/;
 
@@ -93,20 +96,23 @@ export function postcodeFit(
   if (mapped && isSameCode(typed, mapped, spot.postcode)) return 'same';
   if (spot.postcodeIsOwn) return 'other';
   // The spot's postcode is a neighbour's or unknown, so judge by where the typed one is in use.
+  const isNear = ({ south, west, north, east }: Bounds): boolean => {
+    const lat = Math.min(north, Math.max(south, spot.lat));
+    const lon = Math.min(east, Math.max(west, spot.lon));
+    return greatCircleKm(spot, { lat, lon }) < SAME_AREA_KM;
+  };
   const uses = index.postcodeUses(typed);
-  if (uses.length === 0) {
-    const plausible = mapped
-      ? typed.startsWith(mapped.slice(0, AREA_DIGITS))
-      : (country.postcode?.test(typed) ?? true) ||
-        /^\d{4}$/.test(typed) ||
-        OUTWARD_CODE.test(typed);
-    return plausible ? 'possible' : 'other';
-  }
-  const fits = uses.some((use) => {
-    const lat = Math.min(use.north, Math.max(use.south, spot.lat));
-    const lon = Math.min(use.east, Math.max(use.west, spot.lon));
-    const isNear = greatCircleKm(spot, { lat, lon }) < SAME_AREA_KM;
-    return use.town === town ? isNear || !mapped : isNear && !mapped;
-  });
+  const fits =
+    uses.length > 0
+      ? uses.some((use) =>
+          use.town === town ? !mapped || isNear(use) : !mapped && isNear(use)
+        )
+      : mapped
+        ? typed.startsWith(mapped.slice(0, AREA_DIGITS)) ||
+          (typed.length > LOCAL_PART + 1 &&
+            index.postcodeUses(typed.slice(0, -LOCAL_PART)).some(isNear))
+        : (country.postcode?.test(typed) ?? true) ||
+          /^\d{4}$/.test(typed) ||
+          OUTWARD_CODE.test(typed);
   return fits ? 'possible' : 'other';
 }

@@ -206,7 +206,7 @@ export function search(
   const rows = index.namesIn(query);
   const whole = readingsOf(query, rows);
   const areas = whole.filter(({ row }) => row.kind === 'area');
-  const inquiry = { index, query, judge: new Judge(index, query, areas) };
+  const inquiry = { index, query, near, judge: new Judge(index, query, areas) };
 
   const stopsOf = remembered(Infinity, (reading: Reading) =>
     reading.row.kind === 'street'

@@ -41,9 +41,10 @@ export function isMistyped(typed: Word, mapped: Word): boolean {
     return false;
   const close =
     isOneEditApart(typed.text, mapped.text) ||
-    isOneEditApart(typed.key, mapped.key) ||
     (typed.key.length > 6 &&
-      typed.forms.some((form) => isOneEditApart(form, mapped.key)));
+      typed.forms.some(
+        (form) => form !== typed.key && isOneEditApart(form, mapped.key)
+      ));
   return (
     close &&
     /^[a-z]+$/.test(typed.key + mapped.key) &&
@@ -69,12 +70,14 @@ function isCutShort(short: Token, full: Token): boolean {
   return short.dotted && full.key.startsWith(short.key);
 }
 
+/** A word with accents or in another script may be mistyped in its own letters, or spelled out. */
 function isMistypedAsWritten(typed: Token, mapped: Token): boolean {
   return (
     mapped.kind === 'letters' &&
+    mapped.native !== mapped.text &&
     mapped.native.length >= SHORTEST_MISTYPED &&
-    mapped.native.length !== mapped.text.length &&
-    isOneEditApart(typed.native, mapped.native)
+    (isOneEditApart(typed.native, mapped.native) ||
+      isOneEditApart(typed.key, mapped.key))
   );
 }
 
