@@ -1,0 +1,7 @@
+export {
+  prepareRegion,
+  type PrepareOptions,
+  type Region,
+} from './prepareRegion';
+export { removeFolder } from './RegionCache';
+export { sourceOf, type RegionSource } from './regionSource';

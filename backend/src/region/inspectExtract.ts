@@ -1,0 +1,61 @@
+import {
+  scanExtract,
+  SetupError,
+  UNITS_PER_DEGREE,
+  type BuildInput,
+} from '../common';
+import type { Bounds } from '../generated';
+
+const KINDS = ['node', 'way', 'relation'] as const;
+
+/** Reads an extract through, refuses one that no region can be built from, and gives its bounds. */
+export async function inspectExtract(
+  input: Pick<BuildInput, 'extractPath' | 'onProgress' | 'signal'>,
+  label: string
+): Promise<Bounds> {
+  let [south, west, north, east] = [Infinity, Infinity, -Infinity, -Infinity];
+  let lastKind = 0;
+  let lastId = -Infinity;
+  let hasRoads = false;
+
+  function checkOrder(kind: number, id: number): void {
+    if (kind < lastKind || (kind === lastKind && id <= lastId)) {
+      throw new SetupError(
+        `${label} is not sorted: ${KINDS[kind]} ${id} follows ${KINDS[lastKind]} ${lastId}. ` +
+          'Sort it first, with: osmium sort IN.osm.pbf -o OUT.osm.pbf'
+      );
+    }
+    lastKind = kind;
+    lastId = id;
+  }
+
+  try {
+    await scanExtract(input, {
+      position(id, lat, lon) {
+        checkOrder(0, id);
+        south = Math.min(south, lat);
+        north = Math.max(north, lat);
+        west = Math.min(west, lon);
+        east = Math.max(east, lon);
+      },
+      way({ id, tags }) {
+        checkOrder(1, id);
+        hasRoads ||= tags.highway !== undefined;
+      },
+      relation: ({ id }) => checkOrder(2, id),
+    });
+  } catch (error) {
+    if (error instanceof SetupError || input.signal.aborted) throw error;
+    throw new SetupError(
+      `${label} is damaged or not a .osm.pbf file: ${(error as Error).message}.`
+    );
+  }
+  if (!hasRoads || south > north)
+    throw new SetupError(`${label} holds no roads.`);
+  return {
+    south: south / UNITS_PER_DEGREE,
+    west: west / UNITS_PER_DEGREE,
+    north: north / UNITS_PER_DEGREE,
+    east: east / UNITS_PER_DEGREE,
+  };
+}

@@ -1,0 +1,30 @@
+import { randomBytes } from 'node:crypto';
+import { mkdir, readFile, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { SetupError } from '../common';
+
+const TOKEN = /^[\w-]{22,200}$/;
+
+export interface LanToken {
+  token: string;
+  tokenPath: string;
+}
+
+/** The token in `configDir`, made on first use and kept so that phones stay paired. */
+export async function lanToken(configDir: string): Promise<LanToken> {
+  const path = join(configDir, 'token');
+  await mkdir(configDir, { recursive: true, mode: 0o700 });
+  const fresh = randomBytes(24).toString('base64url');
+  await writeFile(path, `${fresh}\n`, { flag: 'wx', mode: 0o600 }).catch(
+    (error: NodeJS.ErrnoException) => {
+      if (error.code !== 'EEXIST') throw error;
+    }
+  );
+  const token = (await readFile(path, 'utf8')).trim();
+  if (!TOKEN.test(token)) {
+    throw new SetupError(
+      `${path} must hold 22 to 200 letters, digits, "-" or "_". Delete it to get a new token.`
+    );
+  }
+  return { token, tokenPath: path };
+}

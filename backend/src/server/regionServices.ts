@@ -1,0 +1,83 @@
+import type { Services } from '../app';
+import { SetupError } from '../common';
+import { DEMO_SOURCE } from '../demo';
+import { openGeocoding, openPhotonGeocoding } from '../geocoding';
+import { createRecognitionService } from '../recognition';
+import {
+  prepareRegion,
+  removeFolder,
+  sourceOf,
+  type PrepareOptions,
+} from '../region';
+import { openRoads, roadsBuildStep, type RoadsOptions } from '../roads';
+import { openTiles } from '../tiles';
+import { stepInThread } from './stepInThread';
+
+export interface RegionOptions
+  extends PrepareOptions, Omit<RoadsOptions, 'bounds' | 'logger'> {
+  /** A .osm.pbf file or its URL. Without one, the demo town. */
+  region?: string;
+  photonUrl?: string;
+}
+
+/** Prepares the region and opens each module on it, or on the outside source that replaces it. */
+export async function openRegionServices(
+  options: RegionOptions
+): Promise<Services> {
+  const { photonUrl, valhallaUrl, log } = options;
+  const source =
+    options.region === undefined ? DEMO_SOURCE : await sourceOf(options.region);
+  const steps = {
+    roads: valhallaUrl ? undefined : roadsBuildStep,
+    addresses: photonUrl ? undefined : stepInThread('addresses'),
+    tiles: stepInThread('tiles'),
+  };
+  const { id, name, bounds, dirs } = await prepareRegion(
+    source,
+    steps,
+    options
+  );
+
+  // The cache notices changed files. A module may notice more, and then gets one new build.
+  async function openPart<Module>(
+    part: keyof typeof steps,
+    open: (dir: string) => Module | Promise<Module>
+  ): Promise<Module> {
+    const dir = dirs[part] ?? '';
+    try {
+      return await open(dir);
+    } catch (error) {
+      if (error instanceof SetupError || !dir) throw error;
+      log.warn(`The cache does not open (${part}). Building that part again.`);
+      await removeFolder(dir);
+      await prepareRegion(source, steps, { ...options, refresh: false });
+      return open(dir);
+    }
+  }
+
+  const tiles = await openPart('tiles', openTiles);
+  const geocoding = photonUrl
+    ? openPhotonGeocoding(photonUrl, bounds)
+    : await openPart('addresses', openGeocoding);
+  const roads = await openPart('roads', (dir) =>
+    openRoads(dir, { ...options, bounds, logger: log })
+  );
+  const recognition = createRecognitionService();
+  return {
+    status: () => ({
+      region: { id, name, bounds, demo: source === DEMO_SOURCE },
+      sources: { geocoding: geocoding.source, ...roads.sources() },
+    }),
+    tile: tiles.tile,
+    geocode: geocoding.geocode,
+    geocodeBatch: geocoding.geocodeBatch,
+    matrix: roads.matrix,
+    legs: roads.legs,
+    recognize: recognition.recognize,
+    async close() {
+      await Promise.all(
+        [tiles, geocoding, roads, recognition].map((each) => each.close())
+      );
+    },
+  };
+}

@@ -1,0 +1,21 @@
+import { Command } from 'commander';
+import { description, version } from '../../package.json';
+
+const COMMANDS: Record<string, () => Promise<Command>> = {
+  serve: async () => (await import('./serve')).serveCommand(),
+  read: async () => (await import('./read')).readCommand(),
+  plan: async () => (await import('./plan')).planCommand(),
+};
+
+const program = new Command('route-optimizer')
+  .description(description)
+  .version(version);
+
+// Only the command that was asked for is loaded, so that it starts fast.
+const [asked] = process.argv.slice(2);
+const loaders = Object.hasOwn(COMMANDS, asked)
+  ? [COMMANDS[asked]]
+  : Object.values(COMMANDS);
+for (const load of loaders) program.addCommand(await load());
+
+await program.parseAsync();
