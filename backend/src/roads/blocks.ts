@@ -1,9 +1,8 @@
-import type { Point } from '../generated';
 import { emptyTable, type RoadTable } from './ports';
 
-export interface Block {
-  sources: Point[];
-  targets: Point[];
+export interface Block<Stop> {
+  sources: Stop[];
+  targets: Stop[];
   row: number;
   column: number;
 }
@@ -14,12 +13,12 @@ export function chunks<T>(items: readonly T[], size: number): T[][] {
   );
 }
 
-export function blocksOf(
-  sources: Point[],
-  targets: Point[],
+export function blocksOf<Stop>(
+  sources: Stop[],
+  targets: Stop[],
   rows: number,
   columns: number
-): Block[] {
+): Block<Stop>[] {
   return chunks(sources, rows).flatMap((someSources, down) =>
     chunks(targets, columns).map((someTargets, across) => ({
       sources: someSources,
@@ -31,7 +30,7 @@ export function blocksOf(
 }
 
 export function joinBlocks(
-  blocks: Block[],
+  blocks: Block<unknown>[],
   parts: RoadTable[],
   rows: number,
   columns: number

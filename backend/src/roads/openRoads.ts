@@ -1,9 +1,11 @@
 import { access } from 'node:fs/promises';
-import type { Logger } from '../common';
+import { SetupError, type Logger } from '../common';
 import type { Bounds, Status, Vehicle } from '../generated';
 import { createWeatherService, NO_WEATHER, openMeteo } from '../weather';
+import { readGraph } from './graph/format';
+import { createGraphEngine } from './graph/graphEngine';
 import { createOsrmEngine } from './osrm/osrmEngine';
-import type { RoadReport } from './ports';
+import type { RoadEngine, RoadReport } from './ports';
 import { createRoadsService, type RoadsService } from './roadsService';
 import {
   ESTIMATED_PROFILE,
@@ -12,6 +14,7 @@ import {
 import { tileDirOf } from './valhalla/config';
 import { embeddedValhalla, remoteValhalla } from './valhalla/transports';
 import { createValhallaEngine } from './valhalla/valhallaEngine';
+import { SpeedFeed } from './traffic/SpeedFeed';
 import { vehicleKey } from './vehicles';
 
 export interface RoadsOptions {
@@ -36,28 +39,62 @@ export interface Roads extends Pick<RoadsService, 'matrix' | 'legs'> {
 
 const NO_REPORTS: readonly RoadReport[] = [];
 
+async function openEngine(
+  dir: string,
+  { valhallaUrl, speedFeed }: RoadsOptions
+): Promise<RoadEngine> {
+  const graph = valhallaUrl ? null : readGraph(dir);
+  if (graph) return createGraphEngine(graph);
+  if (speedFeed) {
+    throw new SetupError(
+      valhallaUrl
+        ? 'A speed feed applies to the region’s own roads, so it cannot be used with a remote Valhalla.'
+        : 'This region is too large to index, so it cannot take a speed feed.'
+    );
+  }
+  if (valhallaUrl) return createValhallaEngine(remoteValhalla(valhallaUrl));
+  await access(tileDirOf(dir));
+  return createValhallaEngine(await embeddedValhalla(dir));
+}
+
 export async function openRoads(
   dir: string,
   options: RoadsOptions
 ): Promise<Roads> {
-  const { bounds, logger, valhallaUrl, osrm, trafficProfile, weatherUrl } =
-    options;
+  const {
+    bounds,
+    logger,
+    valhallaUrl,
+    osrm,
+    trafficProfile,
+    speedFeed,
+    weatherUrl,
+  } = options;
   const profile = trafficProfile
     ? await readTrafficProfile(trafficProfile)
     : ESTIMATED_PROFILE;
-  if (!valhallaUrl) await access(tileDirOf(dir));
-  const engine = createValhallaEngine(
-    valhallaUrl ? remoteValhalla(valhallaUrl) : await embeddedValhalla(dir)
-  );
+  const engine = await openEngine(dir, options);
   const osrmEngine = osrm && createOsrmEngine(osrm.url);
+  const feed = speedFeed ? new SpeedFeed(speedFeed, profile, logger) : null;
+  await feed?.poll();
+
+  function engineFor(
+    vehicle: Vehicle,
+    reports: readonly RoadReport[]
+  ): RoadEngine {
+    // OSRM knows neither another vehicle's limits nor the feed's closures.
+    const suitsOsrm =
+      osrmEngine &&
+      vehicleKey(vehicle) === vehicleKey(osrm.vehicle) &&
+      reports.length === 0;
+    return suitsOsrm ? osrmEngine : engine;
+  }
+
   const { matrix, legs, traffic } = createRoadsService({
     bounds,
     profile,
-    engineFor: (vehicle) =>
-      osrmEngine && vehicleKey(vehicle) === vehicleKey(osrm.vehicle)
-        ? osrmEngine
-        : engine,
-    reportsAt: () => NO_REPORTS,
+    engineFor,
+    reportsAt: (departMs) => feed?.reportsAt(departMs) ?? NO_REPORTS,
     weather: weatherUrl
       ? createWeatherService(openMeteo(weatherUrl), logger)
       : async () => NO_WEATHER,
@@ -74,6 +111,7 @@ export async function openRoads(
       weather: Boolean(weatherUrl),
     }),
     async close() {
+      feed?.close();
       await Promise.all([engine.close(), osrmEngine?.close()]);
     },
   };

@@ -33,7 +33,7 @@ const NO_ROAD: RoutedLeg = { minutes: null, km: null, line: null };
 
 export interface RoadsParts {
   bounds: Bounds;
-  engineFor: (vehicle: Vehicle) => RoadEngine;
+  engineFor: (vehicle: Vehicle, reports: readonly RoadReport[]) => RoadEngine;
   profile: TrafficProfile;
   /** Empty without a fresh feed. */
   reportsAt: (departMs: number) => readonly RoadReport[];
@@ -108,8 +108,8 @@ export function createRoadsService({
       targets = [...coordinates.keys()],
     } = request;
     const departMs = Date.parse(request.departAt);
-    const engine = engineFor(vehicle);
     const job: Job = { vehicle, client, signal, reports: reportsAt(departMs) };
+    const engine = engineFor(vehicle, job.reports);
     const conditions = {
       traffic: traffic(departMs),
       hourlyFactors: hourlyFactors(profile, coordinates[0], departMs),
@@ -174,7 +174,6 @@ export function createRoadsService({
     signal: AbortSignal,
     client: string
   ): Promise<RoutedLeg[]> {
-    const engine = engineFor(vehicle);
     const answers = wanted.map(() => NO_ROAD);
     const timed = wanted.map(({ from, to, departAt }, index) => {
       const departMs = Date.parse(departAt);
@@ -187,6 +186,7 @@ export function createRoadsService({
     });
     for (const reports of new Set(timed.map((leg) => leg.reports))) {
       const job: Job = { vehicle, client, signal, reports };
+      const engine = engineFor(vehicle, reports);
       const group = timed.filter((leg) => leg.reports === reports);
       const kerbs = await engine.locate(
         group.flatMap(({ hop }) => hop),

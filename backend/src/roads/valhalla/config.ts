@@ -49,7 +49,7 @@ export function valhallaConfig(
         mvt_max_age: '1800',
       },
     },
-    thor: { source_to_target_algorithm: 'timedistancematrix' },
+    thor: { source_to_target_algorithm: 'select_optimal' },
     meili: {
       mode: 'auto',
       customizable: [],

@@ -1,0 +1,115 @@
+import { ApiError } from '../../common';
+import { chunks } from '../blocks';
+import type { FairQueue } from '../FairQueue';
+import type { Job, RoadReport } from '../ports';
+import { vehicleKey } from '../vehicles';
+import type { Graph } from './format';
+import {
+  allocateWeights,
+  weightBytes,
+  type Slowdowns,
+  type Weights,
+} from './search/weights';
+import type { SearchThread } from './SearchThread';
+
+const BUDGET_BYTES = 1.2e9;
+const MIN_SLOTS = 2;
+const MAX_SLOTS = 12;
+
+interface Slot {
+  weights: Weights;
+  ready: Promise<void>;
+  users: number;
+}
+
+/**
+ * Weights for the vehicles last asked about. Slots are overwritten, never dropped, since shared
+ * memory is freed only once every thread has happened to collect its garbage.
+ */
+export class WeightStore {
+  /** Least recently used first. */
+  private readonly slots = new Map<string, Slot>();
+  private readonly feeds = new WeakMap<
+    readonly RoadReport[],
+    { id: number; slowdowns?: Slowdowns }
+  >();
+  private readonly capacity: number;
+  private nextId = 0;
+
+  constructor(
+    private readonly graph: Graph,
+    private readonly threads: FairQueue<SearchThread>
+  ) {
+    this.capacity = Math.max(
+      MIN_SLOTS,
+      Math.min(MAX_SLOTS, Math.floor(BUDGET_BYTES / weightBytes(graph)))
+    );
+  }
+
+  /** Equal for jobs that have the same weights. */
+  keyOf({ vehicle, reports }: Job): string {
+    if (!this.feeds.has(reports))
+      this.feeds.set(reports, { id: this.nextId++ });
+    return `${vehicleKey(vehicle)} ${reports.length === 0 ? 'clear' : this.feeds.get(reports)!.id}`;
+  }
+
+  async use<T>(job: Job, work: (weights: Weights) => Promise<T>): Promise<T> {
+    job.signal.throwIfAborted();
+    const key = this.keyOf(job);
+    const slot = this.slots.get(key) ?? this.fill(key, job);
+    this.slots.delete(key);
+    this.slots.set(key, slot);
+    slot.users++;
+    try {
+      await slot.ready;
+      return await work(slot.weights);
+    } finally {
+      slot.users--;
+    }
+  }
+
+  private vacate(): Weights {
+    if (this.slots.size < this.capacity) return allocateWeights(this.graph);
+    const idle = [...this.slots].find(([, { users }]) => users === 0);
+    if (!idle)
+      throw new ApiError('busy', 'The server is busy with other vehicles.', {
+        retryAfterSeconds: 2,
+      });
+    this.slots.delete(idle[0]);
+    return idle[1].weights;
+  }
+
+  private fill(key: string, job: Job): Slot {
+    const weights = this.vacate();
+    const ready = this.weigh(weights, job).catch((error) => {
+      this.slots.set(`failed ${this.nextId++}`, slot).delete(key);
+      throw error;
+    });
+    const slot = { weights, ready, users: 0 };
+    return slot;
+  }
+
+  private async weigh(
+    weights: Weights,
+    { vehicle, reports, client }: Job
+  ): Promise<void> {
+    // Others may be waiting for the same weights, so this goes on when its caller leaves.
+    const caller = { client, signal: new AbortController().signal };
+    const feed = this.feeds.get(reports)!;
+    await this.threads.run(caller, async (thread) => {
+      feed.slowdowns ??= await thread.run('match', reports);
+      await thread.run('weighRoads', weights, vehicle, feed.slowdowns);
+    });
+    const { cells, rankOf } = this.graph.order;
+    const largestFirst = chunks([...cells], 2).sort(
+      (a, b) => b[1] - b[0] - (a[1] - a[0])
+    );
+    await this.threads.map(caller, largestFirst, (cell, thread) =>
+      thread.run('weighShortcuts', weights, [cell])
+    );
+    const between = chunks([0, ...cells, rankOf.length], 2);
+    await this.threads.run(caller, (thread) =>
+      thread.run('weighShortcuts', weights, between)
+    );
+  }
+}

@@ -1,0 +1,102 @@
+import { availableParallelism } from 'node:os';
+import type { Point } from '../../generated';
+import { blocksOf, chunks, joinBlocks } from '../blocks';
+import { FairQueue } from '../FairQueue';
+import { PointMemory } from '../PointMemory';
+import type { Job, RoadEngine } from '../ports';
+import { UNITS_PER_DEGREE, type Graph } from './format';
+import type { SnappedStop } from './search/snap';
+import type { Weights } from './search/weights';
+import { SearchThread } from './SearchThread';
+import { WeightStore } from './WeightStore';
+
+const MAX_THREADS = 8;
+const POINTS_PER_TASK = 64;
+const HOPS_PER_TASK = 16;
+/** Each block searches from all the targets again, which fewer rows would not repay. */
+const MIN_BLOCK_ROWS = 32;
+const WARM_UP_POINTS = 128;
+
+/** Starts the threads, weighs a car and has the searches compiled, all ahead of the first request. */
+async function warmUp(
+  engine: RoadEngine,
+  { edges: { points } }: Graph
+): Promise<void> {
+  const job: Job = {
+    vehicle: { type: 'car' },
+    client: '',
+    signal: new AbortController().signal,
+    reports: [],
+  };
+  const sample = Array.from({ length: WARM_UP_POINTS }, (_, index) => {
+    const at = 2 * Math.floor((index * points.length) / 2 / WARM_UP_POINTS);
+    return {
+      lat: points[at] / UNITS_PER_DEGREE,
+      lon: points[at + 1] / UNITS_PER_DEGREE,
+    };
+  });
+  await engine.table(sample, sample, job);
+}
+
+/** Searches the region's own index, in threads that share its memory. */
+export function createGraphEngine(graph: Graph): RoadEngine {
+  const threads = Array.from(
+    { length: Math.min(availableParallelism(), MAX_THREADS) },
+    () => new SearchThread(graph)
+  );
+  const queue = new FairQueue(threads);
+  const store = new WeightStore(graph, queue);
+  const snapped = new PointMemory<SnappedStop>();
+
+  function snapAll(
+    points: Point[],
+    weights: Weights,
+    job: Job
+  ): Promise<SnappedStop[]> {
+    return snapped.recall(store.keyOf(job), points, async (unknown) =>
+      (
+        await queue.map(
+          job,
+          chunks(unknown, POINTS_PER_TASK),
+          (batch, thread) => thread.run('snap', weights, batch)
+        )
+      ).flat()
+    );
+  }
+
+  const engine: RoadEngine = {
+    locate: (points, job) =>
+      store.use(job, (weights) => snapAll(points, weights, job)),
+    table: (sources, targets, job) =>
+      store.use(job, async (weights) => {
+        const [from, to] = await Promise.all(
+          [sources, targets].map((points) => snapAll(points, weights, job))
+        );
+        const rows =
+          to.length < MIN_BLOCK_ROWS
+            ? from.length
+            : Math.max(MIN_BLOCK_ROWS, Math.ceil(from.length / threads.length));
+        const blocks = blocksOf(from, to, rows, to.length);
+        const parts = await queue.map(job, blocks, (block, thread) =>
+          thread.run('table', weights, block.sources, block.targets)
+        );
+        return joinBlocks(blocks, parts, from.length, to.length);
+      }),
+    paths: (hops, job) =>
+      store.use(job, async (weights) => {
+        const pairs = chunks(await snapAll(hops.flat(), weights, job), 2);
+        return (
+          await queue.map(job, chunks(pairs, HOPS_PER_TASK), (batch, thread) =>
+            thread.run('paths', weights, batch)
+          )
+        ).flat();
+      }),
+    async close() {
+      snapped.clear();
+      await Promise.all(threads.map((thread) => thread.close()));
+    },
+  };
+  // A fault here is met again, and reported, by the first request.
+  warmUp(engine, graph).catch(() => {});
+  return engine;
+}

@@ -1,0 +1,62 @@
+import type { Point, Vehicle } from '../../../generated';
+import type { RoadPath, RoadReport, RoadTable } from '../../ports';
+import type { Graph } from '../format';
+import { Climber } from './Climber';
+import { findPath } from './findPath';
+import { matchReports } from './matchReports';
+import { RoadShapes } from './RoadShapes';
+import { snap, type SnappedStop } from './snap';
+import { TableSearch } from './TableSearch';
+import {
+  weighRoads,
+  weighShortcuts,
+  type Slowdowns,
+  type Weights,
+} from './weights';
+
+/** All that a search thread does. It keeps nothing of a request. */
+export class Searcher {
+  private readonly shapes: RoadShapes;
+  private readonly climber: Climber;
+  private readonly tables: TableSearch;
+  private readonly scratch: Int32Array;
+
+  constructor(private readonly graph: Graph) {
+    const stateCount = graph.order.rankOf.length;
+    this.shapes = new RoadShapes(graph.edges);
+    this.climber = new Climber(stateCount);
+    this.tables = new TableSearch(graph, this.climber);
+    this.scratch = new Int32Array(stateCount);
+  }
+
+  match(reports: readonly RoadReport[]): Slowdowns {
+    return matchReports(this.graph, this.shapes, reports);
+  }
+
+  weighRoads(weights: Weights, vehicle: Vehicle, slowdowns: Slowdowns): void {
+    weighRoads(this.graph, weights, vehicle, slowdowns);
+  }
+
+  weighShortcuts(weights: Weights, ranges: number[][]): void {
+    for (const [start, end] of ranges)
+      weighShortcuts(this.graph, weights, start, end, this.scratch);
+  }
+
+  snap(weights: Weights, points: Point[]): SnappedStop[] {
+    return points.map((point) => snap(this.graph, this.shapes, weights, point));
+  }
+
+  table(
+    weights: Weights,
+    sources: SnappedStop[],
+    targets: SnappedStop[]
+  ): RoadTable {
+    return this.tables.table(weights, sources, targets);
+  }
+
+  paths(weights: Weights, hops: SnappedStop[][]): (RoadPath | null)[] {
+    return hops.map(([from, to]) =>
+      findPath(this.graph, this.shapes, this.climber, weights, from, to)
+    );
+  }
+}
