@@ -1,7 +1,8 @@
 import axios, { type AxiosRequestConfig, isAxiosError } from 'axios';
 
 const TIMEOUT_MS = 15_000;
-const BUSY_STATUSES = [429, 503];
+// A source that is down answers 503 too, but waiting does not help there.
+const BUSY_CODES = ['busy', 'rate_limited'];
 
 const http = axios.create({ timeout: TIMEOUT_MS });
 
@@ -23,7 +24,7 @@ function toServerError(error: unknown, server: string | undefined): unknown {
       `${server} did not answer (${error.message || error.code}).`
     );
   const { status, data, headers } = error.response;
-  const seconds = BUSY_STATUSES.includes(status)
+  const seconds = BUSY_CODES.includes(data?.code)
     ? Number(headers['retry-after'])
     : NaN;
   return new ServerError(

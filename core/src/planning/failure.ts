@@ -41,7 +41,7 @@ const NAMED_STOPS = 5;
 export const ROAD_PROBLEM_TEXT: Record<RoadProblem, string> = {
   off_map: 'Outside the map that the server has',
   far_from_road: 'Too far from any road',
-  cut_off: 'No road leads here for this vehicle',
+  cut_off: 'No road for this vehicle joins it to the other stops',
   toll_only: 'Only a toll road leads here',
 };
 

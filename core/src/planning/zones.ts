@@ -21,7 +21,7 @@ export function zoneAt(place: Pick<StopLocation, 'lat' | 'lon'>): Zone {
 const rulesByZone = new Map<Zone, moment.MomentZone>();
 
 /** Minutes behind UTC. */
-function lagMin(ms: number, zone: Zone): number {
+export function lagMin(ms: number, zone: Zone): number {
   const rules = rulesByZone.get(zone) ?? moment.tz.zone(zone);
   if (!rules) throw new Error(`Unknown time zone ${zone}`);
   rulesByZone.set(zone, rules);

@@ -74,7 +74,10 @@ export function problemOf(
   minutes = table.minutes
 ): Problem {
   const rules = rulesOf(trip, table);
-  const { windows, pace } = rules;
+  const {
+    windows,
+    paces: [pace],
+  } = rules;
   const drive = driveRows(trip, table, minutes);
   const duration = roughDuration(drive, rules);
   const meanFactor = pace ? pace.duration(0, duration) / duration : 1;

@@ -51,7 +51,7 @@ export interface PlanningPorts {
   /** Each call rejects when it fails or its signal aborts. */
   getMatrix(request: MatrixRequest, signal?: AbortSignal): Promise<Matrix>;
   getLegs(request: LegsRequest, signal?: AbortSignal): Promise<RoutedLeg[]>;
-  /** How long a busy server (429 or 503) asked us to wait, or null for any other failure. */
+  /** How long a busy server asked us to wait, or null for any other failure. */
   retryAfterMs(error: unknown): number | null;
   /** Milliseconds since 1970. */
   now(): number;

@@ -1,6 +1,6 @@
 import { Refusal } from '../failure';
 import { greatCircleKm } from '../geography';
-import type { RoadProblem, VehicleLimits } from '../model';
+import type { IsoInstant, Point, RoadProblem, VehicleLimits } from '../model';
 import { limitsOf } from '../vehicles';
 import {
   clockOf,
@@ -30,6 +30,19 @@ export interface Block {
 // A call of either size ends well inside the 15 s timeout.
 const LEGS_PER_CALL = 50;
 const LEG_KM_PER_CALL = 2000;
+
+/** The table's departure by the clock at `point`, so that every cell has the traffic of one local hour. */
+function departureAt(
+  { departAt }: RoadTable,
+  point: Point,
+  daysLater = 0
+): IsoInstant {
+  const zone = zoneAt(point);
+  return localInstant(
+    instantAt(shiftDate(dateOf(departAt), daysLater), clockOf(departAt), zone),
+    zone
+  );
+}
 
 function refuseMisfit(fits: boolean): void {
   if (!fits)
@@ -69,7 +82,7 @@ export async function fetchBlock(
   const request = {
     coordinates: involved.map((point) => table.points[point]),
     vehicle: table.vehicle,
-    departAt: table.departAt,
+    departAt: departureAt(table, table.points[involved[0]]),
     sources: sources.map(positionOf),
     targets: targets.map(positionOf),
   };
@@ -131,23 +144,21 @@ export async function fetchLegs(
   await runTasks(() => (taken < legs.length ? fetchFrom(taken) : null));
 }
 
-/** Routes single cells, at the table's own hour of the week so that its hourly factors apply. */
+/** Routes single cells. A week later is the same hour of the week, without today's live traffic. */
 export async function routeCells(
   { link, table }: Survey,
   cells: readonly { cell: number; withoutLiveTraffic: boolean }[],
   onProgress?: (fraction: number) => void
 ): Promise<void> {
-  const { points, departAt } = table;
-  const zone = zoneAt(points[0]);
-  const weekLater = localInstant(
-    instantAt(shiftDate(dateOf(departAt), 7), clockOf(departAt), zone),
-    zone
-  );
-  const legs = cells.map(({ cell, withoutLiveTraffic }) => ({
-    from: points[Math.floor(cell / points.length)],
-    to: points[cell % points.length],
-    departAt: withoutLiveTraffic ? weekLater : departAt,
-  }));
+  const { points } = table;
+  const legs = cells.map(({ cell, withoutLiveTraffic }) => {
+    const from = points[Math.floor(cell / points.length)];
+    return {
+      from,
+      to: points[cell % points.length],
+      departAt: departureAt(table, from, withoutLiveTraffic ? 7 : 0),
+    };
+  });
   let done = 0;
   await fetchLegs(link, table.vehicle, legs, ({ minutes, km }, index) => {
     const { cell, withoutLiveTraffic } = cells[index];

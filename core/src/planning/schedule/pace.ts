@@ -1,5 +1,4 @@
 import type { RoadTable } from '../roads/table';
-import { clockOf, minutesFromClock } from '../zones';
 import { HOUR } from './windows';
 
 /** How traffic and weather stretch a table's drive times. Times are seconds from the origin. */
@@ -25,16 +24,20 @@ export function weatherSpan(
   return { from: departure - EARLY_START, until: departure + hours * HOUR };
 }
 
-/** Null when the table's times hold at every hour. */
-export function createPace(table: RoadTable, originMs: number): Pace | null {
+/** For drives in a zone `lagMin` behind UTC. Null when the table's times hold at every hour. */
+export function createPace(
+  table: RoadTable,
+  originMs: number,
+  lagMin: number
+): Pace | null {
   const { hourlyFactors, weatherFactor } = table.conditions;
   if (weatherFactor === 1 && hourlyFactors.every((factor) => factor === 1))
     return null;
   const factors = hourlyFactors.length > 0 ? hourlyFactors : [1];
   const period = factors.length;
-  const intoHour = (minutesFromClock(clockOf(table.departAt)) % 60) * 60;
-  const firstHour =
-    Math.round((Date.parse(table.departAt) - originMs) / 1000) - intoHour;
+  // The factors go by the local clock, so a rush hour comes later further west.
+  const hourByClock = Date.parse(`${table.departAt.slice(0, 13)}:00:00Z`);
+  const firstHour = (hourByClock - originMs) / 1000 + lagMin * 60;
   const { from: weatherFrom, until: weatherUntil } = weatherSpan(
     table,
     originMs

@@ -86,6 +86,20 @@ describe('traffic and weather', () => {
     expect(driveMinutes(plan)).toEqual([20, 30, 50]);
   });
 
+  test('a rush hour goes by the local clock', async () => {
+    const detroit = { lat: 42.33, lon: -83.05 };
+    const visits = [
+      { ...detroit, placement: 'first' as const },
+      { ...detroit, lat: 42.4 },
+    ];
+    const ports = fakePorts({ ...rush, road: () => ({ minutes: 10, km: 10 }) });
+    const { plan } = await optimized(
+      draftPlan({ start: { lat: 41.88, lon: -87.63 }, visits }),
+      ports
+    );
+    expect(clocks(plan)).toEqual(['09:10', '09:30']);
+  });
+
   test('the search avoids the lateness that a later rush brings', async () => {
     const draft = draftPlan({
       visits: [north(-10), { ...north(55), windowEnd: '09:20' }],

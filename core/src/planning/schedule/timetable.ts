@@ -7,7 +7,7 @@ import {
 import type { Rest, RouteGoal } from '../model';
 import type { RoadTable } from '../roads/table';
 import { defaultStopDetails } from '../stops';
-import { instantAt, type Zone, zoneAt } from '../zones';
+import { instantAt, lagMin, type Zone, zoneAt } from '../zones';
 import { createDrivingLimits } from './drivingLimits';
 import { type DutyRule, FIRST_DUTY_SLOT } from './duty';
 import { createPace, type Pace } from './pace';
@@ -26,7 +26,8 @@ export interface Rules {
   zones: Zone[];
   service: number[];
   windows: Window[];
-  pace: Pace | null;
+  /** Of the drive that leaves each node. */
+  paces: (Pace | null)[];
   duty: DutyRule | null;
   waitWeight: number;
 }
@@ -63,6 +64,13 @@ export function rulesOf(trip: Trip, table: RoadTable): Rules {
     destination?.kind === 'end' ? destination : anytime,
   ];
   const service = [0, ...visits.map((stop) => stop.serviceMin * 60), 0];
+  const lags = zones.map((zone) => lagMin(trip.startMs, zone));
+  const paceByLag = new Map(
+    Array.from(new Set(lags), (lag) => [
+      lag,
+      createPace(table, trip.startMs, lag),
+    ])
+  );
   let duty: DutyRule | null = null;
   if (hours.kind === 'workday')
     duty = createWorkday(hours, service, zones, calendar);
@@ -77,7 +85,7 @@ export function rulesOf(trip: Trip, table: RoadTable): Rules {
     zones,
     service,
     windows: stops.map((stop, node) => calendar.windowOf(stop, zones[node])),
-    pace: createPace(table, trip.startMs),
+    paces: lags.map((lag) => paceByLag.get(lag) ?? null),
     duty,
     waitWeight: WAIT_WEIGHTS[trip.goal],
   };
@@ -89,7 +97,7 @@ export function rulesOf(trip: Trip, table: RoadTable): Rules {
  * driver's rests. A rest costs what waiting does. With `onLeg`, it tells what happened on each leg.
  */
 export function createTimetable(
-  { service, windows, pace, duty, waitWeight }: Rules,
+  { service, windows, paces, duty, waitWeight }: Rules,
   drive: readonly ArrayLike<number>[],
   onLeg?: (log: LegLog) => void
 ): Timetable {
@@ -105,6 +113,7 @@ export function createTimetable(
     base: number,
     from: number
   ): number {
+    const pace = paces[from];
     let time = leftAt;
     driven = 0;
     for (let left = base; left > 0;) {
@@ -140,6 +149,7 @@ export function createTimetable(
     let arrival: number;
     if (duty) arrival = driveOnDuty(duty, state, leftAt, base, from);
     else {
+      const pace = paces[from];
       driven = pace ? pace.duration(leftAt, base) : base;
       arrival = leftAt + driven;
     }
