@@ -48,7 +48,7 @@ export function edgeBias(edge: TileEdge, mode: number): number {
   const rough = ROUGHNESS[edge.surface];
   const factor = dislikeOf(edge, mode)?.factor ?? 1;
   if (mode !== TRUCK) return (urban + rough / 2) * factor;
-  const narrow = edge.roadClass >= RESIDENTIAL ? 1.5 : 0;
+  const narrow = edge.roadClass >= RESIDENTIAL ? 0.5 : 0;
   return (urban + rough + narrow) * (edge.isTruckRoute ? 0.85 : 1) * factor;
 }
 
