@@ -30,7 +30,11 @@ function termsOf({ kind, text }: NameRow): Terms {
       if (key.length > 4 || /\d/.test(form)) all.add(form);
     for (const spelling of [key, plainText]) spellings.set(spelling, key);
     if (native.length !== plainText.length) spellings.set(native, key);
-    if (runs.length > 1 && kind !== 'place')
+    if (
+      kind !== 'place' &&
+      runs.length > 1 &&
+      runs[1].text.length > plainText.length + 2
+    )
       spellings.set(runs[1].key, runs[1].key);
   }
   // Forenames and titles are often cut short or left out.

@@ -67,7 +67,7 @@ export class AddressIndex implements Gazetteer {
           .prepare<[number], string>('SELECT json FROM localities WHERE id = ?')
           .pluck(),
         postcode: db.prepare<string[], PostcodeUse>(
-          'SELECT town, south, west, north, east FROM postcodes WHERE code BETWEEN ? AND ? LIMIT 2000'
+          'SELECT code, town, south, west, north, east FROM postcodes WHERE code BETWEEN ? AND ? LIMIT 2000'
         ),
       };
     } catch (error) {
@@ -113,7 +113,13 @@ export class AddressIndex implements Gazetteer {
         ...token.forms.filter(
           (form) => form === token.key || token.key.length > 6
         ),
-        ...token.runs.slice(1, 2).map((run) => run.key),
+        ...token.runs
+          .slice(1, 2)
+          .filter(
+            ({ text }) =>
+              text.length > token.text.length + 1 && !/\d/.test(text)
+          )
+          .map((run) => run.key),
       ];
       for (const spelling of new Set(spellings))
         for (const term of this.termsLike(spelling)) terms.add(term);

@@ -20,6 +20,8 @@ export interface Verdict {
   /** How many of the town and the postcode were typed and agree. */
   agreements: number;
   strays: number;
+  /** Numbers that are not the house's, the postcode or part of a name. */
+  strayNumbers: number;
 }
 
 const NEARBY_DISTRICT_KM = 2.5;
@@ -75,8 +77,8 @@ export class Judge {
     for (const span of [reading, ...(number ? [number] : []), ...alsoExplained])
       tally.take(span);
 
-    const towns = this.townsIn(locality.local, tally);
     const postcode = this.takePostcode(tally, spot, locality, country);
+    const towns = this.townsIn(locality.local, tally);
     const confirmed = towns.length > 0 || postcode === 'same';
     // A province may share its name with its capital, and then the capital is meant.
     const namesOtherTown = (): boolean =>
@@ -138,6 +140,9 @@ export class Judge {
           locality.local.length === 0),
       agreements: Number(townConfirmed) + Number(postcode === 'same'),
       strays: strays.length,
+      strayNumbers: tokens.filter(
+        (token, at) => tally.free[at] && token.kind === 'number'
+      ).length,
     };
   }
 

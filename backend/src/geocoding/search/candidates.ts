@@ -10,7 +10,7 @@ import {
 } from '../text/houseNumbers';
 import { findName, type Query } from '../text/nameMatch';
 import { COST, nameOf } from '../text/names';
-import { isNumeric, tokenize } from '../text/tokens';
+import { tokenize } from '../text/tokens';
 import type { Gazetteer } from './gazetteer';
 import type { Judge, Verdict } from './Judge';
 import { houseNumberAmong, numbersBeside, type Reading } from './readings';
@@ -173,22 +173,20 @@ export function placesOf(inquiry: Inquiry, reading: Reading): Candidate[] {
       : [];
     const explained = street ? [street, ...numbers] : [];
     const verdict = judge.verdict(reading, null, spot, explained);
-    const postcodeParts: string[] = spot.postcode.match(/\d+/g) ?? [];
-    const hasOtherNumber = tokens.some(
-      (token, at) =>
-        isNumeric(token) &&
-        ![reading, ...explained].some(
-          ({ start, end }) => at >= start && at < end
-        ) &&
-        !postcodeParts.includes(token.text) &&
-        (token.text.length < 4 || at === reading.start - 1)
-    );
+    // In "1200 Park Plaza" the number is a house's, however much it looks like a postcode.
+    const followsNumber =
+      tokens[reading.start - 1]?.kind === 'number' &&
+      tokens[reading.start].gap !== ',';
     return {
       reading,
       spot,
       number: null,
       level: 'place',
-      verdict: { ...verdict, elsewhere: verdict.elsewhere || hasOtherNumber },
+      verdict: {
+        ...verdict,
+        elsewhere:
+          verdict.elsewhere || verdict.strayNumbers > 0 || followsNumber,
+      },
     };
   });
 }

@@ -13,7 +13,9 @@ export function agrees({ verdict, reading }: Candidate): boolean {
     !verdict.elsewhere &&
     !verdict.otherPostcode &&
     !reading.unfinished &&
-    reading.cost < COST.loose
+    // A name that is both cut short and mistyped needs the town or postcode behind it.
+    reading.cost <
+      (verdict.agreements > 0 ? COST.loose : COST.omitted + COST.typo)
   );
 }
 

@@ -3,6 +3,7 @@ import type { Locality, NameRow, Spot } from '../indexFormat';
 import type { Query } from '../text/nameMatch';
 
 export interface PostcodeUse extends Bounds {
+  code: string;
   town: string;
 }
 

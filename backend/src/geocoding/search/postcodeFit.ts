@@ -101,7 +101,7 @@ export function postcodeFit(
     const lon = Math.min(east, Math.max(west, spot.lon));
     return greatCircleKm(spot, { lat, lon }) < SAME_AREA_KM;
   };
-  const uses = index.postcodeUses(typed);
+  const uses = index.postcodeUses(typed).filter(({ code }) => code === typed);
   const fits =
     uses.length > 0
       ? uses.some((use) =>

@@ -6,7 +6,7 @@ import { remembered } from '../remembered';
 import { countryOf } from '../text/countries';
 import type { Query } from '../text/nameMatch';
 import { COST } from '../text/names';
-import { hasRole, tokenize } from '../text/tokens';
+import { hasRole, isLatin, tokenize } from '../text/tokens';
 import { type Gazetteer, distinct } from './gazetteer';
 import {
   areasOf,
@@ -31,7 +31,6 @@ const SAME_LABEL_KM = 0.15;
 const PHONE_NUMBER =
   /(?:\+|\b(?:tel|phone|mob|cell)[a-z]*[.:]* ?\+?)\(?\d[\d ()./-]{6,}\d|\(?\b\d{3}\)?[ .-]\d{3}[.-]\d{4}\b/gi;
 
-const LATIN = /\p{sc=Latin}/u;
 const LEVEL_PENALTY = { house: 0, place: 2, area: 1, street: 8, near: 9 };
 
 function penaltyOf(
@@ -40,7 +39,7 @@ function penaltyOf(
   hasNumbers: boolean
 ): number {
   const isInOtherScript =
-    LATIN.test(tokens[reading.start].native) !== LATIN.test(reading.row.text);
+    isLatin(tokens[reading.start]) !== isLatin(reading.name.words[0]);
   return (
     reading.cost +
     (level === 'street' && !number ? 1 : LEVEL_PENALTY[level]) +

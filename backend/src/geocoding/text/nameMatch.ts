@@ -1,6 +1,6 @@
 import { COST, type Name, type Wording } from './names';
 import { isOneEditApart } from './spelling';
-import { hasRole, type Token, type Word } from './tokens';
+import { hasRole, isLatin, type Token, type Word } from './tokens';
 
 export interface Query {
   tokens: Token[];
@@ -157,6 +157,13 @@ class Alignment {
     const { tokens } = this.query;
     const typed = tokens[typedAt];
     const mapped = this.words[nameAt];
+    // Transliteration is loose enough without a typo on top.
+    if (
+      typed.kind !== 'letters' ||
+      mapped.kind !== 'letters' ||
+      isLatin(typed) !== isLatin(mapped)
+    )
+      return;
     for (let n = 0; n < mapped.runs.length; n += 1)
       if (
         (isMistyped(typed, mapped.runs[n]) ||

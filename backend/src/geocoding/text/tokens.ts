@@ -76,6 +76,15 @@ export function isNumeric({ kind }: Token): boolean {
   return kind === 'number' || kind === 'ordinal';
 }
 
+const LAST_LATIN_LETTER = '\u02af';
+
+export function isLatin({ native }: Token): boolean {
+  return (
+    native[0] <= LAST_LATIN_LETTER ||
+    (native[0] >= '\u1e00' && native[0] <= '\u1eff')
+  );
+}
+
 /** The same tokens in a new order or with some left out, with their runs worked out anew. */
 export function relinked(tokens: Token[]): Token[] {
   return tokens.map((token, start) => {
