@@ -1,16 +1,16 @@
 import type { Point } from '../../../generated';
 import { MAX_WALK_METRES, type Kerb } from '../../ports';
 import type { Graph } from '../format';
-import type { NearSpot, RoadShapes, Spot } from './RoadShapes';
+import type { RoadShapes, Spot } from './RoadShapes';
 import type { Weights } from './weights';
 
 const RADII_METRES = [30, 200, MAX_WALK_METRES];
-/** How much farther than the nearest road a stop may be served from, when that one is of no use. */
+/** How much farther than the nearest road a stop may be served from, when the vehicle cannot use that one. */
 const DETOUR_METRES = 100;
 /** Both directions of a road, and all roads at a junction, are equally near. */
 const TIE_METRES = 0.05;
 /** A road that leads to fewer edges than this, or from fewer, is isolated. */
-const REACH = 50;
+const REACH = 100;
 
 export interface SnappedStop extends Kerb {
   /** Where the vehicle may halt. Empty when it may not use the nearest road. */
@@ -25,9 +25,10 @@ export function statesOf({ edges, turns }: Graph, edge: number): number[] {
   return states;
 }
 
+/** Without weights, for any vehicle. */
 function leadsFar(
   { turns }: Graph,
-  weights: Weights,
+  weights: Weights | null,
   states: number[],
   forward: boolean
 ): boolean {
@@ -38,8 +39,9 @@ function leadsFar(
       const turn = forward ? at : turns.incoming[at];
       const next = forward ? turns.to[turn] : turns.from[turn];
       if (
+        !weights ||
         weights.turnCost[turn] + weights.edges.cost[turns.edgeOf[next]] <
-        Infinity
+          Infinity
       )
         seen.add(next);
     }
@@ -48,51 +50,55 @@ function leadsFar(
   return false;
 }
 
-function stopAt(
+function isJoined(
   graph: Graph,
-  weights: Weights,
-  nearby: NearSpot[],
-  metres: number
-): SnappedStop {
-  const spots = nearby
-    .filter(
-      (spot) =>
-        Math.abs(spot.metres - metres) <= TIE_METRES &&
-        weights.edges.cost[spot.edge] < Infinity
-    )
-    .map(({ edge, along }) => ({ edge, along }));
-  const isJoined =
+  weights: Weights | null,
+  spots: Spot[]
+): boolean {
+  const edges = spots.map(({ edge }) => edge);
+  return (
+    leadsFar(graph, weights, edges, true) &&
     leadsFar(
       graph,
       weights,
-      spots.map(({ edge }) => edge),
-      true
-    ) &&
-    leadsFar(
-      graph,
-      weights,
-      spots.flatMap(({ edge }) => statesOf(graph, edge)),
+      edges.flatMap((edge) => statesOf(graph, edge)),
       false
-    );
-  return { metres, isolated: !isJoined, spots };
+    )
+  );
 }
 
+/**
+ * Maps have gaps, so a scrap of road that leads nowhere for any vehicle is passed over for a real
+ * road within walking distance. A real road that only this vehicle cannot reach is not.
+ */
 export function snap(
   graph: Graph,
   shapes: RoadShapes,
   weights: Weights,
   point: Point
 ): SnappedStop {
-  let nearest: SnappedStop = { metres: Infinity, isolated: true, spots: [] };
+  let nearest: SnappedStop | undefined;
+  let limit = MAX_WALK_METRES;
+  let searched = -1;
   for (const radius of RADII_METRES) {
-    const nearby = shapes.near(point, radius);
+    const nearby = shapes.near(point, radius + TIE_METRES);
     for (const { metres } of nearby) {
-      if (metres > nearest.metres + DETOUR_METRES) break;
-      const stop = stopAt(graph, weights, nearby, metres);
-      if (!stop.isolated) return stop;
-      if (metres < nearest.metres) nearest = stop;
+      if (metres <= searched) continue;
+      if (metres > Math.min(radius, limit)) break;
+      searched = metres + TIE_METRES;
+      const equallyNear = nearby.filter(
+        (spot) => spot.metres >= metres && spot.metres <= searched
+      );
+      const spots = equallyNear
+        .filter(({ edge }) => weights.edges.cost[edge] < Infinity)
+        .map(({ edge, along }) => ({ edge, along }));
+      if (isJoined(graph, weights, spots))
+        return { metres, isolated: false, spots };
+      nearest ??= { metres, isolated: true, spots };
+      if (isJoined(graph, null, equallyNear))
+        limit = Math.min(limit, metres + DETOUR_METRES);
     }
-    if (radius >= nearest.metres + DETOUR_METRES) break;
+    if (radius >= limit) break;
   }
-  return nearest;
+  return nearest ?? { metres: Infinity, isolated: true, spots: [] };
 }
