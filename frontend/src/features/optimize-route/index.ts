@@ -1,0 +1,5 @@
+export { loadRoadTable } from './api/roadTable';
+export { useOptimizer, type Optimizer } from './model/useOptimizer';
+export { useRoadPrefetch } from './model/useRoadPrefetch';
+export { useRouteLines } from './model/useRouteLines';
+export { OptimizeStatus } from './ui/OptimizeStatus';

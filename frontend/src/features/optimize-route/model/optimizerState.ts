@@ -1,0 +1,57 @@
+import type {
+  Failure,
+  Origin,
+  Plan,
+  Progress,
+} from '@route-optimizer/core/planning';
+import { create } from 'zustand';
+
+export type PlanRequest = {
+  /** For an active route: only its pending stops are planned, from where this says. */
+  origin?: (plan: Plan) => Origin;
+} & (
+  | {
+      kind: 'optimize';
+      /** An edit that is kept only if the route can be optimized with it. */
+      edit?: (plan: Plan) => Plan;
+    }
+  | { kind: 'insert'; stopIds: string[] }
+  | { kind: 'retime' | 'split' }
+);
+
+/** `outdated`: the route changed while it was being planned, so the result was dropped. */
+export type Setback =
+  Exclude<Failure, { kind: 'cancelled' }> | { kind: 'outdated' };
+
+export type OptimizerState =
+  | { kind: 'idle' }
+  | { kind: 'working'; cancel: () => void }
+  /** `basis` is the route as it was when it failed. */
+  | { kind: 'failed'; setback: Setback; request: PlanRequest; basis: Plan };
+
+export const IDLE: OptimizerState = { kind: 'idle' };
+
+/** By route, so that work begun on one screen shows on the next. */
+export const useOptimizerStates = create<
+  Record<string, OptimizerState | undefined>
+>(() => ({}));
+
+/** Apart from the state, so that its many changes redraw only the bar. */
+export const useOptimizerProgress = create<
+  Record<string, Progress | undefined>
+>(() => ({}));
+
+const PROGRESS_STEPS = 25;
+
+export function reportProgress(
+  routeId: string,
+  { step, fraction }: Progress
+): void {
+  const next = {
+    step,
+    fraction: Math.floor(fraction * PROGRESS_STEPS) / PROGRESS_STEPS,
+  };
+  const shown = useOptimizerProgress.getState()[routeId];
+  if (shown?.step !== next.step || shown.fraction !== next.fraction)
+    useOptimizerProgress.setState({ [routeId]: next });
+}

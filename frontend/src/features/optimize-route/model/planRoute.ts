@@ -1,0 +1,169 @@
+import {
+  fetchRoads,
+  insertStops,
+  markRoadProblems,
+  optimizePlan,
+  retimePlan,
+  splitPlan,
+  type Job,
+  type Outcome,
+  type Plan,
+  type Planned,
+  type RoadTable,
+} from '@route-optimizer/core/planning';
+import { randomUUID } from 'expo-crypto';
+import { changePlan, loadPlan, writePlan } from '@/entities/route';
+import { loadVehicle } from '@/entities/vehicle';
+import { planningPorts } from '../api/planningPorts';
+import { loadRoadTable, writeRoadTable } from '../api/roadTable';
+import { isSameBasis } from './basis';
+import {
+  reportProgress,
+  type PlanRequest,
+  type Setback,
+} from './optimizerState';
+import { inTurn } from './routeQueue';
+
+type PlanResult =
+  | { kind: 'planned'; routeCount: number }
+  | { kind: 'cancelled' }
+  | { kind: 'failed'; setback: Setback; basis: Plan };
+
+function perform(
+  request: PlanRequest,
+  job: Job
+): Promise<Outcome<Planned | { kind: 'split'; plans: Plan[] }>> {
+  switch (request.kind) {
+    case 'optimize':
+      return optimizePlan(
+        { ...job, plan: request.edit?.(job.plan) ?? job.plan },
+        planningPorts
+      );
+    case 'insert':
+      return insertStops({ ...job, stopIds: request.stopIds }, planningPorts);
+    case 'retime':
+      return retimePlan(job, planningPorts);
+    case 'split':
+      return splitPlan({ ...job, newId: randomUUID }, planningPorts);
+  }
+}
+
+async function loadJob(
+  routeId: string,
+  signal: AbortSignal
+): Promise<Job | null> {
+  const plan = await loadPlan(routeId);
+  if (!plan || signal.aborted) return null;
+  const [vehicle, table] = await Promise.all([
+    loadVehicle(plan.route.vehicleProfileId),
+    loadRoadTable(routeId),
+  ]);
+  return {
+    plan,
+    vehicle,
+    table,
+    signal,
+    onProgress: (progress) => reportProgress(routeId, progress),
+  };
+}
+
+/** Keeps the road data that a draft has fetched, and marks the stops that no road serves. Nothing else changes. */
+async function keepFindings(
+  { plan }: Job,
+  outcome: Outcome<{ kind: 'ready' }>
+): Promise<void> {
+  const problems =
+    outcome.kind === 'road-problems'
+      ? outcome.problems
+      : outcome.kind === 'ready'
+        ? []
+        : null;
+  await changePlan(
+    plan.route.id,
+    (current) =>
+      problems && isSameBasis(plan, current)
+        ? markRoadProblems(current, problems)
+        : current,
+    async (connection) => {
+      if (plan.route.status === 'draft')
+        await writeRoadTable(connection, plan.route.id, outcome.table);
+    }
+  );
+}
+
+/** False, with nothing stored, when the route or its vehicle has changed since the job began. */
+async function keepResult(
+  job: Job,
+  [first, ...sequels]: Plan[],
+  table: RoadTable | null
+): Promise<boolean> {
+  const { id, name } = job.plan.route;
+  let holds =
+    JSON.stringify(await loadVehicle(job.vehicle.id)) ===
+    JSON.stringify(job.vehicle);
+  await changePlan(
+    id,
+    (current) => {
+      holds &&= isSameBasis(job.plan, current);
+      if (!holds) return current;
+      const renamed =
+        current.route.name === name
+          ? first
+          : { ...first, route: { ...first.route, name: current.route.name } };
+      return markRoadProblems(renamed, []);
+    },
+    async (connection) => {
+      if (!holds) return;
+      for (const sequel of sequels) await writePlan(connection, sequel);
+      for (const { route } of [first, ...sequels])
+        await writeRoadTable(connection, route.id, table);
+    }
+  );
+  return holds;
+}
+
+/** Plans a stored route. A failed, cancelled or outdated attempt leaves its order as it was. */
+export function planRoute(
+  routeId: string,
+  request: PlanRequest,
+  signal: AbortSignal
+): Promise<PlanResult> {
+  return inTurn(routeId, async () => {
+    const job = await loadJob(routeId, signal);
+    if (!job) return { kind: 'cancelled' };
+    reportProgress(routeId, { step: 'roads', fraction: 0 });
+    const outcome = await perform(request, {
+      ...job,
+      origin: request.origin?.(job.plan),
+    });
+    if (outcome.kind !== 'planned' && outcome.kind !== 'split') {
+      await keepFindings(job, outcome);
+      return outcome.kind === 'cancelled'
+        ? outcome
+        : { kind: 'failed', setback: outcome, basis: job.plan };
+    }
+    if (signal.aborted) return { kind: 'cancelled' };
+    const plans = outcome.kind === 'split' ? outcome.plans : [outcome.plan];
+    if (await keepResult(job, plans, outcome.table))
+      return { kind: 'planned', routeCount: plans.length };
+    // The screen that asked for new times asks again for the changed route.
+    if (request.kind === 'retime') return { kind: 'cancelled' };
+    return {
+      kind: 'failed',
+      setback: { kind: 'outdated' },
+      basis: (await loadPlan(routeId)) ?? job.plan,
+    };
+  });
+}
+
+/** Fetches a draft's road data ahead of Optimize. A failure is left for Optimize to report. */
+export function prefetchRoads(
+  routeId: string,
+  signal: AbortSignal
+): Promise<void> {
+  return inTurn(routeId, async () => {
+    const job = await loadJob(routeId, signal);
+    if (job?.plan.route.status === 'draft')
+      await keepFindings(job, await fetchRoads(job, planningPorts));
+  });
+}

@@ -1,0 +1,64 @@
+import type { Plan } from '@route-optimizer/core/planning';
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, useWindowDimensions } from 'react-native';
+import { useSettings } from '@/entities/settings';
+import { useAppNavigation } from '@/shared/navigation';
+import { Banner } from '@/shared/ui/Banner';
+import { isSameBasis } from '../model/basis';
+import { describeSetback } from '../model/setbackNotice';
+import type { Optimizer } from '../model/useOptimizer';
+import { OptimizeProgress } from './OptimizeProgress';
+
+interface OptimizeStatusProps {
+  plan: Plan;
+  optimizer: Optimizer;
+  /** The screen's own buttons, which give way to the progress bar. */
+  children?: ReactNode;
+}
+
+/** A list of road problems must leave room for the stops that it names. */
+const MAX_HEIGHT_SHARE = 0.3;
+
+/** For an action bar: the step, its progress and Cancel while a route is planned, and the way out when that fails. */
+export function OptimizeStatus({
+  plan,
+  optimizer,
+  children,
+}: OptimizeStatusProps): ReactElement {
+  const { units } = useSettings();
+  const navigation = useAppNavigation();
+  const { height } = useWindowDimensions();
+  const { state, run } = optimizer;
+  const routeId = plan.route.id;
+  if (state.kind === 'working')
+    return <OptimizeProgress routeId={routeId} onCancel={state.cancel} />;
+  // A refusal is about the route as it was, and goes when the route changes.
+  if (state.kind === 'idle' || !isSameBasis(state.basis, plan))
+    return <>{children}</>;
+
+  const { remedy, ...words } = describeSetback(state.setback, plan, units);
+  function applyRemedy(): void {
+    if (remedy?.kind === 'fix')
+      navigation.navigate('StopEditor', { routeId, stopId: remedy.stopId });
+    else if (state.kind === 'failed')
+      run(remedy?.kind === 'split' ? { kind: 'split' } : state.request);
+  }
+  return (
+    <>
+      <ScrollView style={{ maxHeight: height * MAX_HEIGHT_SHARE, flexGrow: 0 }}>
+        <Banner
+          {...words}
+          action={
+            remedy && {
+              label: remedy.label,
+              onPress: applyRemedy,
+              testID: `optimize-${remedy.kind}`,
+            }
+          }
+          testID="optimize-failure"
+        />
+      </ScrollView>
+      {children}
+    </>
+  );
+}

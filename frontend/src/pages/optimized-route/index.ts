@@ -1,0 +1,1 @@
+export { OptimizedRoutePage } from './ui/OptimizedRoutePage';

@@ -1,0 +1,164 @@
+import {
+  clockOf,
+  dateOf,
+  destinationOf,
+  formatDay,
+  formatDistance,
+  formatDuration,
+  formatWindow,
+  interludesOf,
+  stopName,
+  type Interlude,
+  type IsoDate,
+  type IsoInstant,
+  type Leg,
+  type Plan,
+  type Rest,
+  type Stop,
+  type Units,
+} from '@route-optimizer/core/planning';
+import type { Tone } from '@/shared/ui/tones';
+
+export interface InterludeLine {
+  kind: 'day' | Rest['kind'];
+  text: string;
+}
+
+/** What lies between one stop and the next. */
+export interface Approach {
+  interludes: InterludeLine[];
+  /** Null when the two share a door. */
+  drive: string | null;
+}
+
+export interface Arrival {
+  clock: string;
+  /** The day when it is not the route's, and "about" after a leg that is not routed yet. */
+  note: string;
+}
+
+export interface StopRow extends Approach, Arrival {
+  id: string;
+  position: number;
+  name: string;
+  detail: string;
+  isLate: boolean;
+  badges: { label: string; tone: Tone }[];
+}
+
+export interface Itinerary {
+  start: Arrival & { name: string };
+  stops: StopRow[];
+  finish: Approach & Arrival & { name: string };
+}
+
+const REST_NAMES = {
+  break: 'Break',
+  daily: 'Night’s rest',
+  weekly: 'Weekly rest',
+} as const;
+
+function lineOf(interlude: Interlude): InterludeLine {
+  if (interlude.kind === 'day')
+    return { kind: 'day', text: formatDay(interlude.date) };
+  const { kind, startAt, endAt } = interlude.rest;
+  const minutes = (Date.parse(endAt) - Date.parse(startAt)) / 60_000;
+  return {
+    kind,
+    text: `${REST_NAMES[kind]} ${clockOf(startAt)}–${clockOf(endAt)} · ${formatDuration(minutes)}`,
+  };
+}
+
+function driveOf(leg: Leg | null, units: Units): string | null {
+  if (!leg || leg.km === 0) return null;
+  const time =
+    leg.driveMin < 0.5 ? 'under 1 min' : formatDuration(leg.driveMin);
+  return `${leg.estimated ? 'about ' : ''}${formatDistance(leg.km, units)} · ${time}`;
+}
+
+function arrivalOf(
+  eta: IsoInstant | null,
+  routeDate: IsoDate,
+  isRough: boolean
+): Arrival {
+  if (!eta) return { clock: '–', note: '' };
+  const day = dateOf(eta) === routeDate ? '' : formatDay(dateOf(eta));
+  return {
+    clock: clockOf(eta),
+    note: `${isRough ? 'about' : ''} ${day}`.trim(),
+  };
+}
+
+function badgesOf(stop: Stop, isOutOfReach: boolean): StopRow['badges'] {
+  const badges: StopRow['badges'] = [];
+  if (stop.late)
+    badges.push({
+      label: `${formatDuration(stop.lateMin)} late${isOutOfReach ? ', even if first' : ''}`,
+      tone: 'late',
+    });
+  if (stop.waitMin >= 0.5)
+    badges.push({
+      label: `Wait ${formatDuration(stop.waitMin)}`,
+      tone: 'info',
+    });
+  if (stop.placement !== 'any')
+    badges.push({ label: `Go ${stop.placement}`, tone: 'neutral' });
+  if (stop.priority === 'high')
+    badges.push({ label: 'High priority', tone: 'danger' });
+  return badges;
+}
+
+function detailOf(stop: Stop): string {
+  const facts = [
+    formatWindow(stop),
+    stop.label && stop.address,
+    stop.externalId,
+    ...stop.tags,
+  ].filter(Boolean);
+  return facts.length > 0
+    ? facts.join(' · ')
+    : `${formatDuration(stop.serviceMin)} at the stop`;
+}
+
+/** The words of every row of a timed route. */
+export function itineraryOf(plan: Plan, units: Units): Itinerary {
+  const { route, start, visits } = plan;
+  const interludes = interludesOf(plan).map((list) => list.map(lineOf));
+  const firstRough = [
+    ...visits.map((stop) => stop.leg),
+    route.finalLeg,
+  ].findIndex((leg) => leg?.estimated);
+  const destination = destinationOf(plan);
+  return {
+    start: {
+      name: `Leave ${stopName(start)}`,
+      ...arrivalOf(route.departAt, route.date, false),
+    },
+    stops: visits.map((stop, index) => ({
+      id: stop.id,
+      position: index + 1,
+      name: stopName(stop),
+      detail: detailOf(stop),
+      isLate: stop.late,
+      badges: badgesOf(
+        stop,
+        route.report?.outOfReachIds.includes(stop.id) ?? false
+      ),
+      interludes: interludes[index],
+      drive: driveOf(stop.leg, units),
+      ...arrivalOf(
+        stop.eta,
+        route.date,
+        firstRough >= 0 && index >= firstRough
+      ),
+    })),
+    finish: {
+      name: destination
+        ? `${route.returnToStart ? 'Back at' : 'End at'} ${stopName(destination)}`
+        : 'Finish at the last stop',
+      interludes: interludes[visits.length],
+      drive: driveOf(route.finalLeg, units),
+      ...arrivalOf(route.finishAt, route.date, firstRough >= 0),
+    },
+  };
+}

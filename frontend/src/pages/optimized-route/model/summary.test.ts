@@ -1,0 +1,98 @@
+import { BUILT_IN_VEHICLES } from '@route-optimizer/core/planning';
+import {
+  draftPlan,
+  fakePorts,
+  north,
+  optimized,
+} from '@route-optimizer/core/planningFixtures';
+import { describeChange, summaryOf } from './summary';
+
+async function summarize(visits, roads = {}) {
+  const { plan } = await optimized(draftPlan({ visits }), fakePorts(roads));
+  return summaryOf(plan, BUILT_IN_VEHICLES.car, 'km');
+}
+
+test('gives the totals, the saving and the conditions used', async () => {
+  const snow = {
+    traffic: 'typical',
+    weatherFactor: 1.25,
+    weather: { kind: 'snow', hours: 8 },
+  };
+  const summary = await summarize(
+    [{ ...north(40), serviceMin: 10 }, north(20)],
+    snow
+  );
+  expect(summary.figures.map(({ value }) => value)).toEqual([
+    '40.0 km',
+    '50 min',
+    '10 min',
+    '09:00',
+  ]);
+  expect(summary).toMatchObject({
+    subtitle: '2 stops · Tue 2 Mar · Car',
+    savings: {
+      text: 'Saves 20.0 km and 25 min on the order entered',
+      isGain: true,
+    },
+    conditions: 'Typical traffic · Snow, +25%',
+    punctuality: null,
+    advice: [],
+  });
+});
+
+test('admits a longer drive that a window forces', async () => {
+  const summary = await summarize([
+    { ...north(10), serviceMin: 60 },
+    { ...north(30), windowEnd: '08:35' },
+  ]);
+  expect(summary.savings).toEqual({
+    text: '20.0 km and 20 min more than the order entered',
+    isGain: false,
+  });
+  expect(summary.punctuality.label).toBe('All on time');
+});
+
+test('warns of a stop that no order reaches in time', async () => {
+  const summary = await summarize([{ ...north(45), windowEnd: '08:30' }]);
+  expect(summary.punctuality.label).toBe('1 late');
+  expect(summary.advice).toMatchObject([
+    {
+      title: '1 stop late, by 15 min',
+      message: expect.stringContaining('even going first'),
+    },
+  ]);
+});
+
+test('offers a later departure, opening hours and rests', async () => {
+  const waiting = await summarize([{ ...north(10), windowStart: '10:00' }]);
+  expect(waiting.advice).toMatchObject([
+    { kind: 'leave-later', actionLabel: 'Leave at 09:50' },
+  ]);
+  const long = await summarize([{ ...north(1200), windowEnd: '17:00' }]);
+  expect(long.advice.map(({ kind }) => kind)).toEqual([
+    'late',
+    'opening-hours',
+    'rests',
+  ]);
+});
+
+test.each([
+  [
+    { km: 2.44, driveMin: 6, finishMin: 6, lateStops: 1 },
+    '+2.4 km · +6 min driving · 1 more stop late',
+  ],
+  [
+    { km: -1, driveMin: -2, finishMin: 30, lateStops: -2 },
+    '−1.0 km · −2 min driving · finish 30 min later · 2 fewer stops late',
+  ],
+  [
+    { km: 3, driveMin: 4, finishMin: 0, lateStops: 0 },
+    '+3.0 km · +4 min driving · same finish',
+  ],
+  [
+    { km: 0.01, driveMin: 0.1, finishMin: 0.1, lateStops: 0 },
+    'No change in distance or time',
+  ],
+])('words the cost of a move: %j', (change, words) => {
+  expect(describeChange(change, 'km')).toBe(words);
+});

@@ -1,0 +1,65 @@
+import Coffee from 'lucide-react-native/icons/coffee';
+import Moon from 'lucide-react-native/icons/moon';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Icon } from '@/shared/ui/Icon';
+import { Text } from '@/shared/ui/Text';
+import type { RowMetrics } from '../lib/rowLayout';
+import type { Approach } from '../model/itinerary';
+
+const REST_ICONS = { break: Coffee, daily: Moon, weekly: Moon };
+
+/** The drive to a stop, with the rests taken and the days begun on the way. */
+export function ApproachLines({
+  approach,
+  metrics,
+}: {
+  approach: Approach;
+  metrics: RowMetrics;
+}): ReactElement {
+  return (
+    <>
+      <View
+        className="ml-[26px] justify-center border-l-2 border-outline pl-6"
+        style={{ height: approach.drive ? metrics.drive : metrics.gap }}
+      >
+        {approach.drive && (
+          <Text variant="caption" numberOfLines={1}>
+            {approach.drive}
+          </Text>
+        )}
+      </View>
+      {approach.interludes.map(({ kind, text }, index) => (
+        <View
+          key={index}
+          className="flex-row items-center gap-4"
+          style={{ height: metrics.interlude }}
+          testID={`optimized-route-${kind}`}
+        >
+          {kind === 'day' ? (
+            <>
+              <Text variant="strong" role="heading">
+                {text}
+              </Text>
+              <View className="h-px flex-1 bg-outline" />
+            </>
+          ) : (
+            <>
+              <View className="pl-[18px]">
+                <Icon glyph={REST_ICONS[kind]} size={18} color="done" />
+              </View>
+              <Text
+                variant="label"
+                color="done"
+                numberOfLines={1}
+                className="flex-1"
+              >
+                {text}
+              </Text>
+            </>
+          )}
+        </View>
+      ))}
+    </>
+  );
+}
