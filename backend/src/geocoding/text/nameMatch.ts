@@ -18,6 +18,7 @@ export interface Match {
 }
 
 const SHORTEST_MISTYPED = 4;
+const GREEK_OR_CYRILLIC = /^[\u0370-\u052f]/;
 
 function isSame(typed: Word, mapped: Word): boolean {
   if (typed.key === mapped.key) return true;
@@ -157,11 +158,12 @@ class Alignment {
     const { tokens } = this.query;
     const typed = tokens[typedAt];
     const mapped = this.words[nameAt];
-    // Transliteration is loose enough without a typo on top.
+    // Greek and Cyrillic are romanized in several ways. Other scripts lose too much to allow a slip.
     if (
       typed.kind !== 'letters' ||
       mapped.kind !== 'letters' ||
-      isLatin(typed) !== isLatin(mapped)
+      (isLatin(typed) !== isLatin(mapped) &&
+        !GREEK_OR_CYRILLIC.test(mapped.native))
     )
       return;
     for (let n = 0; n < mapped.runs.length; n += 1)
