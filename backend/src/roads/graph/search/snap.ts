@@ -10,7 +10,7 @@ const DETOUR_METRES = 100;
 /** Both directions of a road, and all roads at a junction, are equally near. */
 const TIE_METRES = 0.05;
 /** A road that leads to fewer edges than this, or from fewer, is isolated. */
-const REACH = 100;
+const REACH = 300;
 
 export interface SnappedStop extends Kerb {
   /** Where the vehicle may halt. Empty when it may not use the nearest road. */
