@@ -10,6 +10,7 @@ import type {
 } from '../generated';
 import { MAX_IMAGE_BYTES } from '../recognition';
 import { OPERATIONS, validatorFor, type Operation } from './contract';
+import { withinMatrixLimits } from './matrixLimits';
 import type { Services } from './services';
 
 /** Uploads are held whole in memory, so their number is capped before they are read. */
@@ -81,7 +82,11 @@ function createHandlers(services: Services): Record<Operation['id'], Handler> {
         whileCallerWaits(reply)
       ),
     getMatrix: ({ body, ip }, reply) =>
-      services.matrix(body as MatrixRequest, whileCallerWaits(reply), ip),
+      services.matrix(
+        withinMatrixLimits(body as MatrixRequest),
+        whileCallerWaits(reply),
+        ip
+      ),
     getLegs: ({ body, ip }, reply) =>
       services.legs(body as LegsRequest, whileCallerWaits(reply), ip),
     async recognizeText(request) {

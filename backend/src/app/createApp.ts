@@ -36,12 +36,6 @@ export async function createApp(options: AppOptions): Promise<FastifyInstance> {
     if (webDir && asksForPage(request)) return reply.sendFile('index.html');
     throw new ApiError('not_found', 'There is no such call or file.');
   });
-  app.addHook('onRequest', async (_, reply) => {
-    // Tiles left in an HTTP cache would tell where a deleted route went.
-    reply
-      .header('cache-control', 'no-store')
-      .header('x-content-type-options', 'nosniff');
-  });
 
   await guardServer(app, access);
   if (access.kind === 'lan') {
@@ -54,6 +48,10 @@ export async function createApp(options: AppOptions): Promise<FastifyInstance> {
   }
   if (webDir) await serveBrowserBuild(app, webDir);
   await app.register(async (api) => {
+    api.addHook('onRequest', async (_, reply) => {
+      // Tiles left in an HTTP cache would tell where a deleted route went.
+      reply.header('cache-control', 'no-store');
+    });
     await guardCalls(api, access);
     await serveOperations(api, services);
     extraRoutes?.(api);

@@ -1,0 +1,71 @@
+import {
+  spawn,
+  type ChildProcess,
+  type StdioOptions,
+} from 'node:child_process';
+import { once } from 'node:events';
+import { existsSync, readdirSync, statSync } from 'node:fs';
+import { createRequire } from 'node:module';
+import { join } from 'node:path';
+import { fileURLToPath } from 'node:url';
+
+export const ROOT = fileURLToPath(new URL('..', import.meta.url));
+export const WEB_DIR = join(ROOT, 'frontend/dist');
+
+/** Runs Expo's command with only the given public settings, since those end up in the bundle. */
+export function runExpo(
+  args: string[],
+  options: { stdio: StdioOptions; env?: NodeJS.ProcessEnv }
+): ChildProcess {
+  const frontend = join(ROOT, 'frontend');
+  const expo = createRequire(join(frontend, 'package.json')).resolve(
+    'expo/bin/cli'
+  );
+  const inherited = Object.entries(process.env).filter(
+    ([name]) => !name.startsWith('EXPO_PUBLIC_')
+  );
+  const env = {
+    ...Object.fromEntries(inherited),
+    EXPO_OFFLINE: '1',
+    EXPO_NO_TELEMETRY: '1',
+    EXPO_NO_DOTENV: '1',
+    ...options.env,
+  };
+  return spawn(process.execPath, [expo, ...args], {
+    ...options,
+    cwd: frontend,
+    env,
+  });
+}
+
+function pathsIn(folder: string, recursive: boolean): string[] {
+  return readdirSync(join(ROOT, folder), { recursive, encoding: 'utf8' }).map(
+    (path) => join(ROOT, folder, path)
+  );
+}
+
+function isBrowserBuildCurrent(): boolean {
+  const page = join(WEB_DIR, 'index.html');
+  if (!existsSync(page)) return false;
+  const builtAt = statSync(page).mtimeMs;
+  return [
+    join(ROOT, 'pnpm-lock.yaml'),
+    ...pathsIn('frontend', false).filter((path) => statSync(path).isFile()),
+    ...pathsIn('frontend/src', true),
+    ...pathsIn('core/src', true),
+  ].every((path) => statSync(path).mtimeMs <= builtAt);
+}
+
+/** Exports the app to WEB_DIR if a source file is newer than what is there. */
+export async function updateBrowserBuild(): Promise<void> {
+  if (isBrowserBuildCurrent()) return;
+  process.stderr.write(
+    'Building the app for the browser. The first time takes a minute or two.\n'
+  );
+  // All on stderr, since npm pack's own answer is on stdout.
+  const expo = runExpo(['export', '--platform', 'web'], {
+    stdio: ['ignore', 2, 2],
+  });
+  const [code] = await once(expo, 'exit');
+  if (code !== 0) throw new Error('The browser build failed.');
+}
