@@ -4,17 +4,19 @@ import { fetchNearPairs } from './nearPairs';
 import { type Block, fetchBlock, type Survey } from './requests';
 import type { RoadTable } from './table';
 
-/** Short enough for smooth progress, and for the 15 s timeout if the server turns 8 times slower. */
+/** Calls grow towards this, which keeps progress smooth. */
 const CALL_TARGET_MS = 1200;
+/** They shrink only past this, as much of a call's time may not depend on its size. */
+const CALL_CEILING_MS = 5000;
+const MAX_GROWTH = 3;
 /** In a city, 44 points fit in the first call. */
 const FIRST_CALL_PAIRS = 2000;
-const MAX_GROWTH = 3;
 /** Within this of the start every pair is routed, however long that takes. */
 const LOCAL_KM = 150;
-/** Beyond it too, while the server's pace says that the rest takes no longer than this. */
-const AFFORDABLE_MS = 15_000;
-/** Not counted in that pace: the connection, and finding every point on the map. */
-const SET_UP_MS = 1000;
+/** Beyond it too, if there are only this many rows, or if the server's pace promises this time. */
+const FEW_ROWS = 10;
+const AFFORDABLE_MS = 40_000;
+const PROBE_TARGETS = 16;
 
 /** The missing cells, as blocks of rows that lack the same columns. */
 function missingBlocks({ points, minutes }: RoadTable): Block[] {
@@ -33,23 +35,19 @@ function missingBlocks({ points, minutes }: RoadTable): Block[] {
   return Array.from(blocks.values());
 }
 
-/**
- * Routes the missing pairs, sizing each call by how long the last one took, and gives the share
- * done. It stops short when the route is not local and the rest would take too long.
- */
+/** Routes the missing pairs, sizing each call by how long the last one took. */
 async function fetchAllPairs(
   survey: Survey,
-  isLocal: boolean
-): Promise<number> {
+  firstCallPairs: number
+): Promise<void> {
   const { link } = survey;
   const blocks = missingBlocks(survey.table);
   const total = blocks.reduce(
     (sum, { sources, targets }) => sum + sources.length * targets.length,
     0
   );
-  const began = link.ports.now();
-  let [asked, done] = [0, 0];
-  let callPairs = isLocal ? FIRST_CALL_PAIRS : 1;
+  let done = 0;
+  let callPairs = firstCallPairs;
 
   async function fetchNext(): Promise<void> {
     const { sources, targets } = blocks[0];
@@ -59,51 +57,92 @@ async function fetchAllPairs(
     );
     if (sources.length === 0) blocks.shift();
     const pairs = rows.length * targets.length;
-    const calledAt = link.ports.now();
-    asked += pairs;
-    await fetchBlock(survey, { sources: rows, targets });
-    callPairs =
-      pairs *
-      Math.min(
-        MAX_GROWTH,
-        CALL_TARGET_MS / Math.max(1, link.ports.now() - calledAt)
+    const ms = await timeBlock(survey, { sources: rows, targets });
+    if (ms > CALL_CEILING_MS) callPairs = pairs / 2;
+    else
+      callPairs = Math.max(
+        callPairs,
+        pairs * Math.min(MAX_GROWTH, CALL_TARGET_MS / ms)
       );
     done += pairs;
     link.report('roads', done / total);
   }
 
-  function isAffordable(): boolean {
-    const msPerPair = Math.max(0, link.ports.now() - began - SET_UP_MS) / asked;
-    return (
-      isLocal || asked === 0 || msPerPair * (total - asked) <= AFFORDABLE_MS
-    );
-  }
+  await runTasks(() => (blocks.length > 0 ? fetchNext() : null));
+}
 
-  await runTasks(() =>
-    blocks.length > 0 && isAffordable() ? fetchNext() : null
-  );
-  return done === total ? 1 : done / total;
+async function timeBlock(survey: Survey, block: Block): Promise<number> {
+  const began = survey.link.ports.now();
+  await fetchBlock(survey, block);
+  return Math.max(1, survey.link.ports.now() - began);
+}
+
+/** What a search across the whole route costs the server, without the trip there and back. */
+async function measureRowMs(
+  survey: Survey,
+  affordableMs: number
+): Promise<number> {
+  const { points } = survey.table;
+  const km = points.map((point) => greatCircleKm(points[0], point));
+  const farthestFirst = points
+    .map((_, index) => index)
+    .sort((a, b) => km[b] - km[a]);
+  const stride = Math.ceil(points.length / PROBE_TARGETS);
+  const targets = farthestFirst.filter((_, rank) => rank % stride === 0);
+  const idleMs = await timeBlock(survey, { sources: [0], targets: [0] });
+  let rowMs = Infinity;
+  // One slow answer may be the network's fault, so it gets a second chance.
+  for (const source of [0, farthestFirst[0]]) {
+    if (rowMs > affordableMs)
+      rowMs = Math.min(
+        rowMs,
+        (await timeBlock(survey, {
+          sources: [source],
+          targets,
+          isSample: true,
+        })) - idleMs
+      );
+  }
+  return Math.max(1, rowMs);
 }
 
 /**
  * Fetches every missing pair where that is affordable, and makes the table wide where it is not.
- * `check` may refuse on what is known so far, before the longer work of a wide table.
+ * `check` refuses on what is known so far, and is called before the longer work too.
  */
 export async function fillTable(
   survey: Survey,
   check: () => void
 ): Promise<void> {
-  const { table, link } = survey;
-  const isLocal = table.points.every(
-    (point) => greatCircleKm(table.points[0], point) <= LOCAL_KM
+  const { table } = survey;
+  const { points, minutes } = table;
+  const isLocal = points.every(
+    (point) => greatCircleKm(points[0], point) <= LOCAL_KM
   );
-  const done =
-    table.wide && !isLocal ? 0 : await fetchAllPairs(survey, isLocal);
-  table.wide = done < 1;
-  check();
-  if (!table.wide) return;
-  await fetchNearPairs(survey, (fraction) =>
-    link.report('roads', done + (1 - done) * fraction)
-  );
+  const newRows = points.filter((_, index) =>
+    Number.isNaN(minutes[index * points.length + index])
+  ).length;
+  let firstCallPairs = isLocal ? FIRST_CALL_PAIRS : points.length;
+  if (isLocal) table.wide = false;
+  else if (newRows > (table.wide ? 0 : FEW_ROWS)) {
+    // Finds every point on the map, and lets the server prepare for the vehicle before it is timed.
+    await fetchBlock(survey, {
+      sources: [0],
+      targets: [0],
+      others: points.map((_, index) => index),
+    });
+    check();
+    if (!table.wide) {
+      const rowMs = await measureRowMs(survey, AFFORDABLE_MS / newRows);
+      table.wide = rowMs > AFFORDABLE_MS / newRows;
+      firstCallPairs = Math.min(
+        FIRST_CALL_PAIRS,
+        (points.length * CALL_TARGET_MS) / rowMs
+      );
+    }
+  }
+  await (table.wide
+    ? fetchNearPairs(survey)
+    : fetchAllPairs(survey, firstCallPairs));
   check();
 }

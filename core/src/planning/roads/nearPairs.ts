@@ -1,4 +1,5 @@
 import { greatCircleKm } from '../geography';
+import { createEstimator } from './estimates';
 import { runTasks } from './link';
 import { type Block, fetchBlock, routeCells, type Survey } from './requests';
 import type { RoadTable } from './table';
@@ -37,7 +38,7 @@ function layoutOf({ points }: RoadTable): Layout {
   return { km, ranked };
 }
 
-/** Every point is in a block, if only with itself, so that its road problem is found. */
+/** Every point is paired with itself too, which marks it as surveyed. */
 function nearBlocks(
   { points, minutes }: RoadTable,
   { km, ranked }: Layout
@@ -60,6 +61,7 @@ function nearBlocks(
       ),
     ].slice(0, SOURCES_PER_CALL);
     blocks.push({
+      isSample: true,
       sources,
       targets: Array.from(new Set(sources.flatMap((source) => wanted[source]))),
     });
@@ -102,29 +104,43 @@ function missingLinks(
   return cells;
 }
 
-/** Routes the pairs that a good order is likely to use, and enough others to estimate the rest. */
-export async function fetchNearPairs(
+async function fetchBlocks(
   survey: Survey,
-  onProgress: (fraction: number) => void
+  blocks: readonly Block[],
+  onProgress?: (fraction: number) => void
 ): Promise<void> {
-  const layout = layoutOf(survey.table);
-  await survey.link.breathe();
-  const blocks = nearBlocks(survey.table, layout);
-  const total = blocks.length;
-  let done = 0;
-  await runTasks(() => {
-    const block = blocks.shift();
-    return block
-      ? fetchBlock(survey, block).then(() =>
-          onProgress((BLOCKS_SHARE * ++done) / total)
+  let [taken, done] = [0, 0];
+  await runTasks(() =>
+    taken < blocks.length
+      ? fetchBlock(survey, blocks[taken++]).then(() =>
+          onProgress?.(++done / blocks.length)
         )
-      : null;
-  });
+      : null
+  );
+}
+
+/** Routes the pairs that a good order is likely to use, and enough others to estimate the rest. */
+export async function fetchNearPairs(survey: Survey): Promise<void> {
+  const { table, link } = survey;
+  const layout = layoutOf(table);
+  await link.breathe();
+  await fetchBlocks(survey, nearBlocks(table, layout), (fraction) =>
+    link.report('roads', BLOCKS_SHARE * fraction)
+  );
   const links = missingLinks(survey, layout).map((cell) => ({
     cell,
     withoutLiveTraffic: false,
   }));
   await routeCells(survey, links, (fraction) =>
-    onProgress(BLOCKS_SHARE + (1 - BLOCKS_SHARE) * fraction)
+    link.report('roads', BLOCKS_SHARE + (1 - BLOCKS_SHARE) * fraction)
+  );
+  // A point that no chain reaches is put to the server beside the origin, to find a road or the reason.
+  const estimate = createEstimator(table);
+  const strays = layout.ranked[0].filter(
+    (point) => estimate(0, point).minutes === Infinity
+  );
+  await fetchBlocks(
+    survey,
+    strays.map((point) => ({ sources: [0], targets: [point] }))
   );
 }

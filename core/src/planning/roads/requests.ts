@@ -25,6 +25,10 @@ export interface Survey {
 export interface Block {
   sources: number[];
   targets: number[];
+  /** Sent only to be found on the map. */
+  others?: number[];
+  /** Too few of the route's points to tell which of them are the ones cut off. */
+  isSample?: boolean;
 }
 
 // A call of either size ends well inside the 15 s timeout.
@@ -70,11 +74,11 @@ function writeCell(
 
 export async function fetchBlock(
   { link, table, problems }: Survey,
-  { sources, targets }: Block
+  { sources, targets, others = [], isSample }: Block
 ): Promise<void> {
-  const involved = Array.from(new Set([...sources, ...targets])).sort(
-    (a, b) => a - b
-  );
+  const involved = Array.from(
+    new Set([...sources, ...targets, ...others])
+  ).sort((a, b) => a - b);
   const positions = new Map(
     involved.map((point, position) => [point, position])
   );
@@ -95,7 +99,7 @@ export async function fetchBlock(
   );
   const { traffic, hourlyFactors, weatherFactor, weather } = matrix;
   refuseMisfit([weatherFactor, ...hourlyFactors].every((factor) => factor > 0));
-  for (const { index, reason } of matrix.problems)
+  for (const { index, reason } of isSample ? [] : matrix.problems)
     problems.set(involved[index], reason);
   const usable = targets.map((to) => !problems.has(to));
   sources.forEach((from, row) => {
