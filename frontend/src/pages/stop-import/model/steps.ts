@@ -28,7 +28,7 @@ export interface PreviewStep {
   reading: Reading;
 }
 
-/** What follows the list of sources. Each step holds the user's work in it, so that Back loses nothing. */
+/** What follows the list of sources. Each step holds the user's work in it, so that coming back to it loses nothing. */
 export type Step =
   | { kind: 'text'; source: TextSource; text: string }
   | { kind: 'checklist'; entries: ChecklistEntry[] }

@@ -9,10 +9,12 @@ import {
   type ListEntry,
 } from '@route-optimizer/core/importing';
 import type { ImportSource } from '@route-optimizer/core/planning';
+import { getStringAsync } from 'expo-clipboard';
 import { useEffect, useState } from 'react';
 import { recognizeText } from '@/shared/api';
 import { discardTemporary } from '@/shared/lib/temporaryFile';
 import { useCameraAccess } from '@/shared/lib/useCameraAccess';
+import { confirm } from '@/shared/ui/prompts';
 import { openAddressBook } from '../lib/addressBook';
 import { uploadOf } from '../lib/pickedContent';
 import { pickFile } from '../lib/pickFile';
@@ -31,9 +33,25 @@ export interface ImportFlow {
   contactsProblem: 'refused' | 'unavailable' | null;
   open: (source: Source) => void;
   change: (step: Step) => void;
+  pasteClipboard: () => void;
   advance: () => void;
-  back: () => void;
+  /** Undoes the last thing: a running read, the column picker or the step. */
+  back: () => Promise<void>;
   cancel: () => void;
+}
+
+const DISCARD = {
+  title: 'Discard these addresses?',
+  message: 'They have not been added to the route.',
+  confirmLabel: 'Discard',
+  cancelLabel: 'Keep',
+};
+
+function holdsWork(step: Step | undefined): boolean {
+  return (
+    step?.kind === 'checklist' ||
+    (step?.kind === 'text' && step.text.trim() !== '')
+  );
 }
 
 function previewOf(source: ImportSource, entries: ListEntry[]): Step {
@@ -48,11 +66,12 @@ export function useImportFlow(): ImportFlow {
   const [photo, setPhoto] = useState<string | null>(null);
   const { activity, failure, run, cancel } = useTask();
   const camera = useCameraAccess();
+  const step: Step | undefined = steps[steps.length - 1];
   // The copy is kept for Retry, until there is another or the page closes.
   useEffect(() => (photo ? () => discardTemporary(photo) : undefined), [photo]);
 
-  function push(step: Step | null): void {
-    if (step) setSteps([...steps, step]);
+  function push(next: Step | null): void {
+    if (next) setSteps([...steps, next]);
   }
 
   function recognize(uri: string | null): void {
@@ -109,7 +128,7 @@ export function useImportFlow(): ImportFlow {
   }
 
   function advance(): void {
-    const step = steps[steps.length - 1];
+    if (!step) return;
     if (step.kind === 'checklist')
       push(
         previewOf(
@@ -153,17 +172,33 @@ export function useImportFlow(): ImportFlow {
     }
   }
 
-  function change(step: Step): void {
+  function change(next: Step): void {
     setSteps((current) =>
-      current[current.length - 1]?.kind === step.kind
-        ? [...current.slice(0, -1), step]
+      current[current.length - 1]?.kind === next.kind
+        ? [...current.slice(0, -1), next]
         : current
     );
   }
 
-  function back(): void {
+  function pasteClipboard(): void {
+    if (step?.kind !== 'text') return;
+    run(
+      () => getStringAsync(),
+      (copied) =>
+        change({
+          ...step,
+          text: [step.text.trimEnd(), copied].filter(Boolean).join('\n'),
+        })
+    );
+  }
+
+  async function back(): Promise<void> {
     cancel();
-    setSteps(steps.slice(0, -1));
+    if (activity) return;
+    if (step?.kind === 'mapping' && step.pickingFor)
+      change({ ...step, pickingFor: null });
+    else if (!holdsWork(step) || (await confirm(DISCARD)))
+      setSteps(steps.slice(0, -1));
   }
 
   return {
@@ -174,6 +209,7 @@ export function useImportFlow(): ImportFlow {
     contactsProblem,
     open,
     change,
+    pasteClipboard,
     advance,
     back,
     cancel,
