@@ -97,6 +97,7 @@ test.skipIf(!process.env.SHARED_DIR)(
       },
       {
         node: count,
+        relation: count,
         way(way, points) {
           count(way);
           missingNodes += way.refs.length - points().length;
