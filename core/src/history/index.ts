@@ -5,3 +5,4 @@ export { completedRoutes, findTags, tagsInUse } from './filter';
 export type { HistoryFilter } from './filter';
 export { tallyOf } from './tally';
 export type { RouteTally, TalliedRoute } from './tally';
+export { type Figure, figuresOf, routeFiguresOf } from './figures';

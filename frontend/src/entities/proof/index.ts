@@ -1,0 +1,14 @@
+export {
+  commitProof,
+  locateProof,
+  readDraft,
+  readProofs,
+  reopenProof,
+  saveDraft,
+  type ProofDraft,
+} from './api/proofStore';
+export { keepPhoto, photoThumbnail } from './api/photos';
+export { outcomesOf, type Outcome } from './model/outcome';
+export { FigureGrid } from './ui/FigureGrid';
+export { ProofPhoto } from './ui/ProofPhoto';
+export { Signature } from './ui/Signature';

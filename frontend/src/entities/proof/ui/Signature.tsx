@@ -1,0 +1,17 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { SvgXml } from 'react-native-svg';
+
+/** Fills its parent. */
+export function Signature({ svg }: { svg: string }): ReactElement {
+  return (
+    <View
+      role="img"
+      aria-label="Signature"
+      testID="proof-signature"
+      className="flex-1"
+    >
+      <SvgXml xml={svg} width="100%" height="100%" />
+    </View>
+  );
+}

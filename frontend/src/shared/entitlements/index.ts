@@ -1,0 +1,1 @@
+export { assertUnlocked } from './entitlements';
