@@ -10,8 +10,8 @@ import { writeGraph } from './graph/format';
 import { buildTiles } from './valhalla/buildTiles';
 import { tileDirOf } from './valhalla/config';
 
-/** About five million edges. Beyond that the index takes gigabytes, and Valhalla searches its tiles itself. */
-const MAX_INDEXED_TILE_BYTES = 700e6;
+/** About four million edges. Beyond that the index outgrows 4 GB, and Valhalla searches its tiles itself. */
+const MAX_INDEXED_TILE_BYTES = 450e6;
 const TILES_SHARE = 0.6;
 
 async function indexTiles({

@@ -1,2 +1,3 @@
 export { roadsBuildStep } from './buildRoads';
 export { openRoads, type Roads, type RoadsOptions } from './openRoads';
+export { valhallaConfig } from './valhalla/config';

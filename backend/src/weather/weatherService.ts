@@ -24,7 +24,7 @@ const SLOWDOWNS: {
   { kind: 'fog', codes: [45, 48], speedLoss: 0.11 },
   { kind: 'snow', codes: [71, 77, 85], speedLoss: 0.1 },
   { kind: 'snow', codes: [73], speedLoss: 0.2 },
-  { kind: 'snow', codes: [75, 86], speedLoss: 0.35 },
+  { kind: 'snow', codes: [75, 86], speedLoss: 0.4 },
 ];
 
 export type WeatherOutlook = Pick<Matrix, 'weatherFactor' | 'weather'>;

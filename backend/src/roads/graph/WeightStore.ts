@@ -1,6 +1,5 @@
-import { ApiError } from '../../common';
 import { chunks } from '../blocks';
-import type { FairQueue } from '../FairQueue';
+import { FairQueue } from '../FairQueue';
 import type { Job, RoadReport } from '../ports';
 import { vehicleKey } from '../vehicles';
 import type { Graph } from './format';
@@ -13,7 +12,7 @@ import {
 import type { SearchThread } from './SearchThread';
 
 const BUDGET_BYTES = 1.2e9;
-const MIN_SLOTS = 2;
+const MIN_SLOTS = 3;
 const MAX_SLOTS = 12;
 
 interface Slot {
@@ -34,6 +33,8 @@ export class WeightStore {
     { id: number; slowdowns?: Slowdowns }
   >();
   private readonly capacity: number;
+  /** As many users at once as there are slots, so that one is always free for a new vehicle. */
+  private readonly users: FairQueue<null>;
   private nextId = 0;
 
   constructor(
@@ -44,6 +45,7 @@ export class WeightStore {
       MIN_SLOTS,
       Math.min(MAX_SLOTS, Math.floor(BUDGET_BYTES / weightBytes(graph)))
     );
+    this.users = new FairQueue(Array<null>(this.capacity).fill(null));
   }
 
   /** Equal for jobs that have the same weights. */
@@ -53,8 +55,14 @@ export class WeightStore {
     return `${vehicleKey(vehicle)} ${reports.length === 0 ? 'clear' : this.feeds.get(reports)!.id}`;
   }
 
-  async use<T>(job: Job, work: (weights: Weights) => Promise<T>): Promise<T> {
-    job.signal.throwIfAborted();
+  use<T>(job: Job, work: (weights: Weights) => Promise<T>): Promise<T> {
+    return this.users.run(job, () => this.hold(job, work));
+  }
+
+  private async hold<T>(
+    job: Job,
+    work: (weights: Weights) => Promise<T>
+  ): Promise<T> {
     const key = this.keyOf(job);
     const slot = this.slots.get(key) ?? this.fill(key, job);
     this.slots.delete(key);
@@ -70,13 +78,11 @@ export class WeightStore {
 
   private vacate(): Weights {
     if (this.slots.size < this.capacity) return allocateWeights(this.graph);
-    const idle = [...this.slots].find(([, { users }]) => users === 0);
-    if (!idle)
-      throw new ApiError('busy', 'The server is busy with other vehicles.', {
-        retryAfterSeconds: 2,
-      });
-    this.slots.delete(idle[0]);
-    return idle[1].weights;
+    const [key, { weights }] = [...this.slots].find(
+      ([, { users }]) => users === 0
+    )!;
+    this.slots.delete(key);
+    return weights;
   }
 
   private fill(key: string, job: Job): Slot {

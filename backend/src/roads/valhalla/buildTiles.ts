@@ -23,7 +23,7 @@ function explain(log: string): string {
     return `Valhalla needs the system library ${library}. On Debian and Ubuntu, libbsd.so.0 is in the package libbsd0.`;
   if (/unsorted/i.test(log))
     return 'The extract is not sorted. Sort it with "osmium sort".';
-  return `Valhalla could not build roads from the extract: ${log}`;
+  return `Valhalla could not build roads. The extract may be damaged, or hold no road to drive on: ${log}`;
 }
 
 async function runProgram(name: string, input: BuildInput): Promise<void> {

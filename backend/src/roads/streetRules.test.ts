@@ -1,0 +1,371 @@
+import { writeFile } from 'node:fs/promises';
+import {
+  afterAll,
+  afterEach,
+  beforeAll,
+  describe,
+  expect,
+  it,
+  vi,
+} from 'vitest';
+import {
+  writeExtract,
+  type OsmRelation,
+  type OsmTags,
+  type OsmWay,
+} from '../common';
+import { openRoads, type Roads } from './openRoads';
+import { mockServer } from './testing/mockServers';
+import {
+  buildTestRoads,
+  CAR,
+  DEMO_BOUNDS,
+  drive,
+  NIGHT,
+  STAYING,
+  type BuiltRoads,
+} from './testing/testRoads';
+import { SpeedFeed } from './traffic/SpeedFeed';
+import { programPath } from './valhalla/binaries';
+
+// A grid of 300 m blocks, with a way for each block and a few spurs off its east side.
+const SIDE = 14;
+const BLOCK_KM = 0.3;
+
+function at(column: number, row: number) {
+  return {
+    lat: 42.3 + (row * BLOCK_KM) / 111.195,
+    lon: -93.3 + (column * BLOCK_KM) / 82.23,
+  };
+}
+
+function nodeId(column: number, row: number) {
+  return 1 + row * 20 + column;
+}
+
+function wayId(column: number, row: number, heading: 'east' | 'north') {
+  return 2 * nodeId(column, row) + (heading === 'east' ? 0 : 1);
+}
+
+function restriction(
+  id: number,
+  kind: string,
+  from: number,
+  via: OsmRelation['members'],
+  to: number
+): OsmRelation {
+  return {
+    id,
+    tags: { type: 'restriction', restriction: kind },
+    members: [
+      { type: 'way', ref: from, role: 'from' },
+      ...via,
+      { type: 'way', ref: to, role: 'to' },
+    ],
+  };
+}
+
+function writeGrid(path: string) {
+  const special: Record<number, OsmTags> = {
+    [wayId(2, 9, 'east')]: { hgv: 'no' },
+    [wayId(5, 11, 'east')]: { maxwidth: '2.2' },
+    [wayId(SIDE - 1, 2, 'east')]: { maxheight: '3' },
+    [wayId(SIDE - 1, 6, 'east')]: {
+      maxweight: '3.5',
+      'maxweight:conditional': 'none @ destination',
+    },
+  };
+  const nodes = [];
+  const ways: OsmWay[] = [];
+  for (let row = 0; row < SIDE; row++) {
+    const columns = row === 2 || row === 6 ? SIDE + 3 : SIDE;
+    for (let column = 0; column < columns; column++) {
+      const id = nodeId(column, row);
+      nodes.push({
+        id,
+        ...at(column, row),
+        tags: id === nodeId(10, 10) ? { barrier: 'bollard' } : {},
+      });
+      const tags = { highway: 'tertiary', maxspeed: '50' };
+      const east = wayId(column, row, 'east');
+      if (column < columns - 1)
+        ways.push({
+          id: east,
+          refs: [id, id + 1],
+          tags: { ...tags, name: `Row ${row}`, ...special[east] },
+        });
+      if (row < SIDE - 1 && column < SIDE)
+        ways.push({
+          id: east + 1,
+          refs: [id, id + 20],
+          tags: { ...tags, name: `Column ${column}` },
+        });
+    }
+  }
+  const relations = [
+    restriction(
+      1,
+      'no_left_turn',
+      wayId(1, 2, 'east'),
+      [{ type: 'node', ref: nodeId(2, 2), role: 'via' }],
+      wayId(2, 2, 'north')
+    ),
+    restriction(
+      2,
+      'no_straight_on',
+      wayId(5, 5, 'east'),
+      [6, 7].map((column) => ({
+        type: 'way',
+        ref: wayId(column, 5, 'east'),
+        role: 'via',
+      })),
+      wayId(8, 5, 'east')
+    ),
+  ];
+  return writeExtract(path, { nodes, ways, relations });
+}
+
+const warn = vi.fn();
+const poll = vi.spyOn(SpeedFeed.prototype, 'poll');
+const options = { bounds: DEMO_BOUNDS, logger: { info() {}, warn } };
+let built: BuiltRoads;
+let roads: Roads;
+let feed: Awaited<ReturnType<typeof mockServer>>;
+let feedText = '';
+
+beforeAll(async () => {
+  built = await buildTestRoads(writeGrid);
+  feed = await mockServer(() => [200, feedText]);
+  vi.useFakeTimers({
+    toFake: ['setTimeout', 'clearTimeout', 'Date'],
+    now: Date.parse(NIGHT),
+  });
+  roads = await openRoads(built.dir, { ...options, speedFeed: feed.url });
+});
+
+afterAll(async () => {
+  vi.useRealTimers();
+  await roads.close();
+  feed.close();
+  await built.remove();
+});
+
+async function blocks(
+  from: [number, number],
+  to: [number, number],
+  vehicle = CAR,
+  departAt = NIGHT
+) {
+  const { km } = await drive(
+    roads,
+    { from: at(...from), to: at(...to) },
+    vehicle,
+    departAt
+  );
+  return Math.round((10 * km) / BLOCK_KM) / 10;
+}
+
+describe('street rules', () => {
+  it('drives either way within one block, and not at all to the same door', async () => {
+    expect(await blocks([3.2, 0], [3.7, 0])).toBe(0.5);
+    expect(await blocks([3.7, 0], [3.2, 0])).toBe(0.5);
+    expect(await drive(roads, { from: at(3.2, 0), to: at(3.2, 0) })).toEqual({
+      km: 0,
+      minutes: 0,
+    });
+  });
+
+  it('obeys a forbidden turn, in its own direction only', async () => {
+    expect(await blocks([1.5, 2], [2, 2.5])).toBe(3);
+    expect(await blocks([2, 2.5], [1.5, 2])).toBe(1);
+  });
+
+  it('obeys a restriction over several streets, and allows each part of it', async () => {
+    expect(await blocks([5.5, 5], [8.5, 5])).toBeGreaterThanOrEqual(5);
+    expect(await blocks([5.5, 5], [7.5, 5])).toBe(2);
+    expect(await blocks([6.5, 5], [8.5, 5])).toBe(2);
+  });
+
+  it('does not pass a bollard', async () => {
+    expect(await blocks([9.5, 10], [10.5, 10])).toBe(5);
+  });
+
+  it('keeps a truck off streets that ban it or are too narrow', async () => {
+    expect(await blocks([1.5, 9], [3.5, 9], { type: 'van' })).toBe(2);
+    expect(await blocks([1.5, 9], [3.5, 9], { type: 'truck' })).toBe(4);
+    expect(await blocks([4.5, 11], [6.5, 11], { type: 'truck' })).toBe(4);
+  });
+
+  it('names a stop behind a low bridge as cut off for a tall vehicle alone', async () => {
+    const request = {
+      coordinates: [at(0, 0), at(SIDE + 1, 2)],
+      departAt: NIGHT,
+    };
+    expect(
+      (await roads.matrix({ ...request, vehicle: CAR }, STAYING)).problems
+    ).toEqual([]);
+    expect(
+      (await roads.matrix({ ...request, vehicle: { type: 'truck' } }, STAYING))
+        .problems
+    ).toEqual([{ index: 1, reason: 'cut_off' }]);
+  });
+
+  it('delivers beyond a weight limit that exempts deliveries', async () => {
+    expect(
+      await blocks([SIDE - 1.5, 6], [SIDE + 1, 6], { type: 'truck' })
+    ).toBe(2.5);
+  });
+});
+
+describe('typical traffic', () => {
+  const trip = { from: at(0, 0.5), to: at(9, 3.5) };
+
+  it('makes Tuesday at 08:00 local over 10% slower than 03:00, as hourlyFactors foretells', async () => {
+    const night = await drive(roads, trip);
+    const rush = await drive(roads, trip, CAR, '2027-03-02T14:00:00Z');
+    const { hourlyFactors } = await roads.matrix(
+      { coordinates: [trip.from], vehicle: CAR, departAt: NIGHT },
+      STAYING
+    );
+    expect(rush.minutes).toBeGreaterThan(night.minutes * 1.1);
+    expect(hourlyFactors[0]).toBe(1);
+    expect(night.minutes * hourlyFactors[5]).toBeCloseTo(rush.minutes, 6);
+  });
+});
+
+describe('the speed feed', () => {
+  const trip = { from: at(3.5, 0), to: at(5.5, 0) };
+  const matrixRequest = {
+    coordinates: [trip.from, trip.to],
+    vehicle: CAR,
+    departAt: NIGHT,
+  };
+
+  function row(
+    from: [number, number],
+    to: [number, number],
+    kmh: number | string
+  ) {
+    return [
+      ...Object.values(at(...from)),
+      ...Object.values(at(...to)),
+      kmh,
+      new Date().toISOString(),
+    ].join();
+  }
+
+  /** Lets the next poll read this text. */
+  async function publish(text: string) {
+    feedText = text;
+    vi.advanceTimersByTime(20_000);
+    await poll.mock.results.at(-1)!.value;
+  }
+
+  function report(...rows: string[]) {
+    return publish(
+      ['from_lat,from_lon,to_lat,to_lon,speed_kmh,observed_at', ...rows].join(
+        '\n'
+      )
+    );
+  }
+
+  afterEach(async () => {
+    await report();
+    vi.setSystemTime(NIGHT);
+  });
+
+  it('slows the reported stretch to the reported speed, in that direction', async () => {
+    const before = await drive(roads, trip);
+    await report(row([4, 0], [5, 0], 25));
+    expect((await drive(roads, trip)).minutes - before.minutes).toBeCloseTo(
+      (60 * BLOCK_KM) / 25 - (60 * BLOCK_KM) / 50,
+      2
+    );
+    expect(
+      (await drive(roads, { from: trip.to, to: trip.from })).minutes
+    ).toBeCloseTo(before.minutes, 2);
+    expect((await roads.matrix(matrixRequest, STAYING)).traffic).toBe('live');
+  });
+
+  it('does not add rush hour to a speed that was measured in it', async () => {
+    const rush = '2027-03-02T08:00:00-06:00';
+    vi.setSystemTime(rush);
+    await report(row([4, 0], [5, 0], 18));
+    expect(
+      (await drive(roads, { from: at(4.1, 0), to: at(4.9, 0) }, CAR, rush))
+        .minutes
+    ).toBeCloseTo(0.8, 2);
+  });
+
+  it('goes round a jam for an hour, round a closure all day, and round neither next week', async () => {
+    const departures = [
+      NIGHT,
+      '2027-03-02T09:00:00-06:00',
+      '2027-03-09T03:00:00-06:00',
+    ];
+    await report(row([4, 0], [5, 0], 2));
+    expect(
+      await Promise.all(
+        departures.map((departAt) => blocks([3.5, 0], [5.5, 0], CAR, departAt))
+      )
+    ).toEqual([4, 2, 2]);
+    await report(row([4.4, 0], [4.6, 0], 0));
+    expect(
+      await Promise.all(
+        departures.map((departAt) => blocks([3.5, 0], [5.5, 0], CAR, departAt))
+      )
+    ).toEqual([4, 4, 2]);
+    expect(
+      (
+        await roads.matrix(
+          { ...matrixRequest, departAt: departures[2] },
+          STAYING
+        )
+      ).traffic
+    ).toBe('typical');
+  });
+
+  it('ignores reports older than 15 minutes', async () => {
+    await report(row([4, 0], [5, 0], 0));
+    vi.setSystemTime(Date.now() + 15 * 60_000);
+    expect(await blocks([3.5, 0], [5.5, 0])).toBe(2);
+    expect(roads.sources().traffic).toBe('typical');
+  });
+
+  it('skips bad rows, and keeps the last good feed when the next is broken', async () => {
+    warn.mockClear();
+    await report(
+      row([4, 0], [5, 0], 0),
+      row([4, 1], [5, 1], ''),
+      row([50, 50], [51, 50], 5)
+    );
+    await publish('<html>Bad gateway</html>');
+    expect(await blocks([3.5, 0], [5.5, 0])).toBe(4);
+    expect(warn.mock.calls.flat()).toEqual([
+      expect.stringContaining('row 3'),
+      expect.stringContaining('lacks the columns'),
+    ]);
+  });
+});
+
+describe('building', () => {
+  it('explains a damaged extract', async () => {
+    await expect(
+      buildTestRoads((path) => writeFile(path, 'not a map'))
+    ).rejects.toMatchObject({ name: 'SetupError' });
+  });
+
+  it('explains an extract without a road to drive on', async () => {
+    const nodes = [1, 2].map((id) => ({ id, ...at(id, 0), tags: {} }));
+    const ways = [{ id: 1, refs: [1, 2], tags: { highway: 'footway' } }];
+    await expect(
+      buildTestRoads((path) => writeExtract(path, { nodes, ways }))
+    ).rejects.toThrow('no road to drive on');
+  });
+
+  it('points to WSL on Windows', () => {
+    expect(() => programPath('valhalla_build_tiles', 'win32/x64')).toThrow(
+      'WSL'
+    );
+  });
+});
