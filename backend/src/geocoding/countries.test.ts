@@ -14,7 +14,7 @@ interface Style {
 const STYLES: Record<string, Style> = {
   'United States': {
     towns: [
-      [39.80, -89.65, 'Springfield', '62701', 'North Main Street|12', 'South Main Street|12', 'North Main Street|14', 'Oak Hill Road|7', 'Oak Mill Road|9', 'Elm Court|3', 'Elm Street|5', 'Saint Johns Avenue|40', 'West 5th Street|210', 'Mount Vernon Drive|4510 1/2', 'Mount Vernon Drive|4510', "O'Connell Boulevard|88 A", 'Martin Luther King Junior Drive|900', 'Avenue N|31', 'State Route 29|1200', 'Commerce Parkway|100-104', 'McArthur Lane|62701', 'Lyons Mill Road|20', 'Pennsylvania Avenue Northwest|1600', 'Broadway|55', 'Park Avenue|1'],
+      [39.80, -89.65, 'Springfield', '62701', 'North Main Street|12', 'South Main Street|12', 'North Main Street|14', 'Oak Hill Road|7', 'Oak Mill Road|9', 'Elm Court|3', 'Elm Street|5', 'Saint Johns Avenue|40', 'West 5th Street|210', 'Mount Vernon Drive|4510 1/2', 'Mount Vernon Drive|4510', "O'Connell Boulevard|88 A", 'Martin Luther King Junior Drive|900', 'Avenue N|31', 'State Route 29|1200', 'Commerce Parkway|100-104', 'McArthur Lane|62701', 'Lyons Mill Road|20', 'Pennsylvania Avenue Northwest|1600', 'Broadway|55', 'Park Avenue|1', 'Park Avenue|1C'],
       [39.90, -89.65, 'West Springfield', '62790', 'Elm Street|5', 'Cedar Lane|2'],
     ],
     accepted: [
@@ -25,7 +25,7 @@ const STYLES: Record<string, Style> = {
       '31 Ave N, Springfield => Avenue N', '1200 State Rte 29, Springfield, IL => State', '102 Commerce Pkwy, Springfield => Commerce', '62701 Mc Arthur Ln, Springfield 62701 => McArthur',
       'Apt 5, 3 Elm Ct, Springfield => Elm Court|3', 'Suite 5 3 Elm Ct Springfield => Elm Court|3', '3 Elm Ct 5, Springfield => Elm Court|3', 'Acme Tools Inc, Attn: Pat Doe, 3 Elm Ct, 2nd Floor, Springfield, IL 62701, United States => Elm Court|3',
       'John Smith 3 Elm Ct Springfield (217) 555-0134 => Elm Court|3', '3 Elm Ct, Springfield, IL 62701 - leave in porch => Elm Court|3', '3 Elm Court, Sprngfield => Elm Court|3', '3 Elm Cuort, Springfield => Elm Court|3', '3 Elm Court\nSpringfield IL => Elm Court|3',
-      '20 Lyonsmill Rd, Springfield => Lyons', '1600 Pennsylvania Ave NW => Penn', '1600 Pennsylvania Ave, Springfield => Penn', '55 Broadway Ste 1200, Springfield => Broadway', '1 Park Ave Springfield => Park', '7 Oak Hill, Springfield => Oak Hill', '3 Elm Ct Rear, Springfield => Elm Court|3', '3 Elm Ct., Bldg. C, Unit 2204, Springfield => Elm Court|3',
+      '20 Lyonsmill Rd, Springfield => Lyons', '1600 Pennsylvania Ave NW => Penn', '1600 Pennsylvania Ave, Springfield => Penn', '55 Broadway Ste 1200, Springfield => Broadway', '1 Park Ave Springfield => Park Avenue|1|', '1 C Park Ave => Park Avenue|1C', '7 Oak Hill, Springfield => Oak Hill', '3 Elm Ct Rear, Springfield => Elm Court|3', '3 Elm Ct., Bldg. C, Unit 2204, Springfield => Elm Court|3',
     ],
     refused: [
       '12 Main St, Springfield', '14 Main St, Springfield', '14 S Main St, Springfield', '14 E Main St, Springfield', '5 Elm St', '3 Elm St, Springfield', '3 Elm Lane, Springfield', '3 Elm Ct East, Springfield', '3 Old Elm Ct, Springfield', '3 W Elm Ct, Springfield',

@@ -19,8 +19,9 @@ export function boundsOf(points: LonLat[]): Bounds {
 }
 
 export function centreOf(points: LonLat[]): Point {
-  const { south, west, north, east } = boundsOf(points);
-  return { lat: (south + north) / 2, lon: (west + east) / 2 };
+  const mean = (axis: 0 | 1): number =>
+    points.reduce((sum, point) => sum + point[axis], 0) / points.length;
+  return { lat: mean(1), lon: mean(0) };
 }
 
 function stretchesKm(line: Point[]): number[] {

@@ -55,10 +55,10 @@ export function typedPostcodes(
         code.length >= 4;
       const looksRight =
         (country.postcode?.test(code) ?? false) ||
-        (/[a-z]/.test(code) &&
-          code.length > 4 &&
-          shapeOf(code) === shapeOf(mapped) &&
-          tokens[start].gap !== '') ||
+        (shapeOf(code) === shapeOf(mapped) &&
+          (code.length > 4
+            ? /[a-z]/.test(code) && tokens[start].gap !== ''
+            : code.length > 2 && tokens[start].gap === ',')) ||
         (end === start + 1 && /^\d{4,6}$/.test(code)) ||
         (country.code === 'GB' &&
           OUTWARD_CODE.test(code) &&

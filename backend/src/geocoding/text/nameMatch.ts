@@ -195,6 +195,10 @@ function withSilentType(match: Match, tokens: Token[], name: Name): Match {
   const before = tokens[match.start - 1];
   const silent =
     hasRole(before, 'silentType') &&
+    // In "12 C Main Street" the letter is the house's.
+    (before.key.length > 1 ||
+      tokens[match.start - 2]?.kind !== 'number' ||
+      before.gap === ',') &&
     tokens[match.start].gap !== ',' &&
     (!hasRole(name.words[0], 'leadingType') ||
       (before.key === 'ul' && match.cost < COST.omitted));
