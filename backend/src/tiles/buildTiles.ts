@@ -28,9 +28,16 @@ export async function buildTiles(input: BuildInput): Promise<void> {
       CREATE TABLE tile (z INTEGER, x INTEGER, y INTEGER, data BLOB, PRIMARY KEY (z, x, y));
       BEGIN`);
     const insert = db.prepare('INSERT INTO tile VALUES (?, ?, ?, ?)');
+    let last: { data: Uint8Array; packed?: Buffer } = {
+      data: new Uint8Array(),
+    };
     for (const [cell, done] of spool.cells()) {
-      for (const [[x, y, z], data] of cutTiles(cell))
-        insert.run(z, x, y, gzipSync(data));
+      for (const [[x, y, z], data] of cutTiles(cell)) {
+        // Inside a lake or a forest, tile after tile is the same.
+        if (Buffer.compare(data, last.data) !== 0)
+          last = { data, packed: gzipSync(data) };
+        insert.run(z, x, y, last.packed);
+      }
       input.onProgress(READING_SHARE + done * (1 - READING_SHARE));
       await nextTurn(undefined, { signal: input.signal });
     }

@@ -39,7 +39,7 @@ test('words each drive, wait and late arrival', async () => {
     [
       1,
       'Bakery',
-      'by 08:04 · Stop 1 · A-1',
+      'by 08:04 · A-1 · Stop 1',
       '10.0 km · 10 min',
       '08:10',
       ['6 min late, even if first', 'Go first'],
@@ -94,4 +94,17 @@ test('says "about" from the first leg that is not routed yet', async () => {
     'about',
     'about',
   ]);
+});
+
+test.each([
+  [
+    '8 Thistel Dell Court, Owings Mills, MD',
+    '8 Thistel Dell Court',
+    'Owings Mills, MD',
+  ],
+  ['Flat 2, 10 High Street, Leeds', 'Flat 2, 10 High Street', 'Leeds'],
+  ['52.5200001, 13.4050001', '52.5200001, 13.4050001', '0 min at the stop'],
+])('names %s by its street', async (address, name, detail) => {
+  const { plan } = await optimized(draftPlan({ visits: [{ address }] }));
+  expect(itineraryOf(plan, 'km').stops[0]).toMatchObject({ name, detail });
 });

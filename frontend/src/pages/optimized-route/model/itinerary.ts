@@ -52,6 +52,10 @@ export interface Itinerary {
   finish: Approach & Arrival & { name: string };
 }
 
+const NEXT_DOOR_KM = 0.08;
+/** A shorter part, such as a flat or a house number, does not name a place. */
+const STREET_AND_TOWN = /^(.{10,}?),\s*(.*[a-z].*)$/i;
+
 const REST_NAMES = {
   break: 'Break',
   daily: 'Night’s rest',
@@ -71,6 +75,7 @@ function lineOf(interlude: Interlude): InterludeLine {
 
 function driveOf(leg: Leg | null, units: Units): string | null {
   if (!leg || leg.km === 0) return null;
+  if (leg.km < NEXT_DOOR_KM && !leg.estimated) return 'Next door';
   const time =
     leg.driveMin < 0.5 ? 'under 1 min' : formatDuration(leg.driveMin);
   return `${leg.estimated ? 'about ' : ''}${formatDistance(leg.km, units)} · ${time}`;
@@ -108,16 +113,22 @@ function badgesOf(stop: Stop, isOutOfReach: boolean): StopRow['badges'] {
   return badges;
 }
 
-function detailOf(stop: Stop): string {
+/** Without a label the street is the name, and the town moves to the second line. */
+function wordsOf(stop: Stop): Pick<StopRow, 'name' | 'detail'> {
+  const [, street = stop.address, town] =
+    STREET_AND_TOWN.exec(stop.address) ?? [];
   const facts = [
     formatWindow(stop),
-    stop.label && stop.address,
     stop.externalId,
+    stop.label ? stop.address : town,
     ...stop.tags,
-  ].filter(Boolean);
-  return facts.length > 0
-    ? facts.join(' · ')
-    : `${formatDuration(stop.serviceMin)} at the stop`;
+  ];
+  return {
+    name: stop.label || street,
+    detail:
+      facts.filter(Boolean).join(' · ') ||
+      `${formatDuration(stop.serviceMin)} at the stop`,
+  };
 }
 
 /** The words of every row of a timed route. */
@@ -137,8 +148,7 @@ export function itineraryOf(plan: Plan, units: Units): Itinerary {
     stops: visits.map((stop, index) => ({
       id: stop.id,
       position: index + 1,
-      name: stopName(stop),
-      detail: detailOf(stop),
+      ...wordsOf(stop),
       isLate: stop.late,
       badges: badgesOf(
         stop,

@@ -44,6 +44,13 @@ const SCROLLER_STYLE = IS_WEB
   ? ({ position: 'static', transform: 'none' } as ViewStyle)
   : undefined;
 
+/** A browser reports a row's new size but not its new place, so rows that shift also change width, unseen. */
+function remeasureNudge(headerHeight: number, offsets: number[]): number {
+  return (
+    (offsets.reduce((sum, offset) => sum + offset, headerHeight) % 61) / 64
+  );
+}
+
 function keyOf(row: StopRow): string {
   return row.id;
 }
@@ -124,6 +131,9 @@ export function StopList({
       windowSize={3}
       containerStyle={{ flex: 1 }}
       style={SCROLLER_STYLE}
+      contentContainerStyle={
+        IS_WEB && { paddingRight: remeasureNudge(headerHeight, offsets) }
+      }
       testID="optimized-route-list"
       ListHeaderComponent={
         <View

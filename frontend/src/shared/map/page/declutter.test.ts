@@ -7,7 +7,7 @@ function pin(id, x, y, kind = 'stop') {
 
 function sizes(pins, selectedId = null) {
   return Object.fromEntries(
-    [...declutter(pins, selectedId)].map(([id, look]) => [id, look.size])
+    [...declutter(pins, selectedId, 16)].map(([id, look]) => [id, look.size])
   );
 }
 
@@ -39,7 +39,8 @@ test('keeps the number of the selected, the current and a late stop', () => {
 test('counts the other stops at one door', () => {
   const looks = declutter(
     [pin('7', 0, 0), pin('8', 0, 0), pin('9', 0, 0)],
-    null
+    null,
+    16
   );
   expect([...looks.values()]).toEqual([
     { size: 'full', others: 2 },

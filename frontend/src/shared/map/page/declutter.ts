@@ -10,9 +10,12 @@ export interface PlacedPin extends MapPin {
 export type PinLook =
   { size: 'full'; others: number } | { size: 'dot' } | { size: 'hidden' };
 
-const PIN_WIDTH = 28;
-/** Less than the pin's height: a head may cover the tail of another, but never its number. */
+/** A pin's head may cover the tail of another, but never its number. */
 const PIN_HEAD = 28;
+/** Past this many pins, numbers stand further apart until the streets show, or they would bury the road. */
+const CROWD = 40;
+const CROWDED_SPACING = 48;
+const STREET_ZOOM = 15;
 
 const RANKS: Record<PinKind, number> = {
   current: 1,
@@ -32,19 +35,22 @@ function isVisit({ kind }: MapPin): boolean {
 /** Gives a number to as many pins as can be read, the most urgent and then the earliest first. */
 export function declutter(
   pins: PlacedPin[],
-  selectedId: string | null
+  selectedId: string | null,
+  zoom: number
 ): Map<string, PinLook> {
   function rank(pin: MapPin): number {
     return pin.id === selectedId ? 0 : RANKS[pin.kind];
   }
+  const spacing =
+    pins.length > CROWD && zoom < STREET_ZOOM ? CROWDED_SPACING : PIN_HEAD;
   const looks = new Map<string, PinLook>();
   const shown: { pin: PlacedPin; look: { size: 'full'; others: number } }[] =
     [];
   for (const pin of [...pins].sort((a, b) => rank(a) - rank(b))) {
     const cover = shown.find(
       (other) =>
-        Math.abs(other.pin.x - pin.x) < PIN_WIDTH &&
-        Math.abs(other.pin.y - pin.y) < PIN_HEAD
+        Math.abs(other.pin.x - pin.x) < spacing &&
+        Math.abs(other.pin.y - pin.y) < spacing
     );
     if (!cover) {
       const look = { size: 'full' as const, others: 0 };

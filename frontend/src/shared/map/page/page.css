@@ -130,12 +130,12 @@ body {
 .pin[data-size='dot']::before {
   content: '';
   position: absolute;
-  top: 9px;
-  left: 9px;
+  top: 10px;
+  left: 10px;
   box-sizing: border-box;
-  width: 10px;
-  height: 10px;
-  border: 1.5px solid var(--edge);
+  width: 8px;
+  height: 8px;
+  border: 1px solid var(--edge);
   border-radius: 50%;
   background: var(--fill);
 }

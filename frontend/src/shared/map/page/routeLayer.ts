@@ -62,7 +62,7 @@ export function addRouteLayer(map: LeafletMap): RouteLayer {
       ...pin,
       ...map.project(place(pin)),
     }));
-    for (const [id, look] of declutter(placed, selectedId)) {
+    for (const [id, look] of declutter(placed, selectedId, map.getZoom())) {
       const { element, marker: shown } = drawn.get(id)!;
       const isSelected = id === selectedId;
       element.dataset.size = look.size;

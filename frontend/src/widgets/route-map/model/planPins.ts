@@ -32,9 +32,12 @@ export function planPins(
   currentId: string | null = null
 ): MapPin[] {
   const isDriven = plan.route.startedAt !== null;
+  const last = plan.visits.at(-1);
   return stopsOf(plan).flatMap((stop) => {
     const point = pointOf(stop);
-    if (!point) return [];
+    const hidesLastStop =
+      stop.kind === 'end' && stop.lat === last?.lat && stop.lon === last.lon;
+    if (!point || hidesLastStop) return [];
     const label = String(stop.sequence ?? '');
     const role = { start: 'Start', end: 'End', visit: `Stop ${label}` }[
       stop.kind
