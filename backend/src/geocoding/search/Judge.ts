@@ -2,15 +2,17 @@ import { greatCircleKm } from '@route-optimizer/core/planning';
 
 import { type Locality, postcodeKey, type Spot } from '../indexFormat';
 import { remembered } from '../remembered';
-import { countriesNamed, type Country, countryOf } from '../text/countries';
+import { type Country, countryOf } from '../text/countries';
 import type { TypedNumber } from '../text/houseNumbers';
 import { findName, type Match, type Query } from '../text/nameMatch';
 import { COST, nameOf } from '../text/names';
-import { hasRole, signatureOf } from '../text/tokens';
+import { hasRole } from '../text/tokens';
 import type { Gazetteer } from './gazetteer';
 import { postcodeFit, typedPostcodes } from './postcodeFit';
 import type { Reading } from './readings';
+import { takeStateAndCountry } from './stateAndCountry';
 import { strayPositions, straysCastDoubt } from './strayWords';
+import { Tally } from './Tally';
 
 /** How the rest of a query agrees with a spot. */
 export interface Verdict {
@@ -25,27 +27,6 @@ export interface Verdict {
 }
 
 const NEARBY_DISTRICT_KM = 2.5;
-const signature = remembered(5000, signatureOf);
-
-/** Crosses off the parts of a query as they are explained. */
-class Tally {
-  readonly free: boolean[];
-
-  constructor(length: number) {
-    this.free = new Array<boolean>(length).fill(true);
-  }
-
-  isFree({ start, end }: Pick<Match, 'start' | 'end'>): boolean {
-    for (let at = start; at < end; at += 1) if (!this.free[at]) return false;
-    return true;
-  }
-
-  take(span: Pick<Match, 'start' | 'end'>): boolean {
-    if (!this.isFree(span)) return false;
-    this.free.fill(false, span.start, span.end);
-    return true;
-  }
-}
 
 function longestFirst(a: Match, b: Match): number {
   return b.end - b.start - (a.end - a.start) || a.cost - b.cost;
@@ -93,7 +74,8 @@ export class Judge {
       .flatMap(this.areaMatches)
       .sort(longestFirst))
       tally.take(match);
-    const abroad = this.takeStateAndCountry(
+    const abroad = takeStateAndCountry(
+      tokens,
       tally,
       spot,
       locality,
@@ -219,53 +201,6 @@ export class Judge {
     );
     if (fit) tally.take(whole[fits.indexOf(fit)]);
     return fit ?? 'none';
-  }
-
-  /** Gives whether the query names a state or a country that the spot is not in. */
-  private takeStateAndCountry(
-    tally: Tally,
-    spot: Spot,
-    locality: Locality,
-    country: Country,
-    reading: Reading
-  ): boolean {
-    const { tokens } = this.query;
-    const mappedNames = [...locality.wider, ...locality.local].map(signature);
-    const ownStates = (): Country['states'] =>
-      country.states.filter(
-        (state) =>
-          state.names.some((name) => mappedNames.includes(name)) ||
-          (spot.postcode !== '' && state.postcodes?.test(spot.postcode))
-      );
-    let abroad = false;
-    for (let start = 0; start < tokens.length; start += 1)
-      for (let end = start + tokens[start].runs.length; end > start; end -= 1) {
-        if (!tally.isFree({ start, end })) continue;
-        const { key } = tokens[start].runs[end - start - 1];
-        const state = country.states.find(({ names }) => names.includes(key));
-        const countries = countriesNamed(key);
-        if (!state && countries.length === 0) continue;
-        const isOwn =
-          countries.includes(country.code) ||
-          (country.code === '' && key.length > 3) ||
-          (state !== undefined &&
-            (ownStates().includes(state) || ownStates().length === 0));
-        // "In", "or" and "Georgia" are also plain words, so only their place makes them a state.
-        const standsAsOne =
-          start >= reading.end &&
-          (!tally.free[end] || tokens[end].gap === ',') &&
-          (tokens[start].gap === ',' || !tally.free[start - 1]) &&
-          key.length > 1 &&
-          !(
-            hasRole(tokens[start], 'unit') &&
-            end < tokens.length &&
-            tokens[end].gap !== ','
-          );
-        const isCode = key.length <= 3 && !state && !/^(usa|uk)$/.test(key);
-        if (isOwn) tally.take({ start, end });
-        else if (standsAsOne && !isCode) abroad = true;
-      }
-    return abroad;
   }
 
   /** District borders are vague, so one close by is no contradiction once the town agrees. */

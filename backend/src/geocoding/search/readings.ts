@@ -6,12 +6,7 @@ import {
   numberBefore,
   type TypedNumber,
 } from '../text/houseNumbers';
-import {
-  findName,
-  findNameLoosely,
-  type Match,
-  type Query,
-} from '../text/nameMatch';
+import { findName, type Match, type Query } from '../text/nameMatch';
 import { type Name, nameOf } from '../text/names';
 import { hasRole, type Token } from '../text/tokens';
 
@@ -25,14 +20,6 @@ export function readingsOf(query: Query, rows: NameRow[]): Reading[] {
   return rows.flatMap((row) => {
     const name = nameOf(row.kind, row.text);
     return findName(query, name).map((match) => ({ ...match, row, name }));
-  });
-}
-
-export function looseReadingsOf(query: Query, rows: NameRow[]): Reading[] {
-  return rows.flatMap((row) => {
-    const name = nameOf(row.kind, row.text);
-    const match = row.kind === 'area' ? null : findNameLoosely(query, name);
-    return match ? [{ ...match, row, name }] : [];
   });
 }
 

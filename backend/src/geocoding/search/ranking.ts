@@ -1,0 +1,132 @@
+import { greatCircleKm } from '@route-optimizer/core/planning';
+
+import type { Suggestion } from '../../generated';
+import { formatAddress } from '../formatAddress';
+import { countryOf } from '../text/countries';
+import type { Query } from '../text/nameMatch';
+import { isLatin } from '../text/tokens';
+import { type Candidate, type Inquiry, neighboursIn } from './candidates';
+import { agrees } from './clearMatch';
+import type { Gazetteer } from './gazetteer';
+
+const MOST_SUGGESTIONS = 6;
+/** Suggestions much worse than the best one are noise. */
+const WORST_GAP = 24;
+const SAME_LABEL_KM = 0.15;
+const LEVEL_PENALTY = { house: 0, place: 2, area: 1, street: 8, near: 9 };
+
+function penaltyOf(
+  { reading, verdict, level, number }: Candidate,
+  { tokens }: Query,
+  hasNumbers: boolean
+): number {
+  const isInOtherScript =
+    isLatin(tokens[reading.start]) !== isLatin(reading.name.words[0]);
+  return (
+    reading.cost +
+    (level === 'street' && !number ? 1 : LEVEL_PENALTY[level]) +
+    (hasNumbers && !number ? 8 : 0) +
+    (reading.unfinished ? 1 : 0) +
+    (isInOtherScript ? 1 : 0) +
+    (verdict.elsewhere ? 10 : 0) +
+    (verdict.otherPostcode ? 4 : 0) +
+    5 * verdict.strays -
+    2 * verdict.agreements
+  );
+}
+
+export function suggestionOf(
+  index: Gazetteer,
+  { reading, spot, level }: Candidate,
+  exact: boolean
+): Suggestion {
+  const { country, town, state } = index.locality(spot.locality);
+  const { text } = reading.row;
+  const { number, postcode, lat, lon } = spot;
+  const parts =
+    level === 'area'
+      ? { name: text }
+      : level === 'place'
+        ? { name: text, street: spot.street, number, postcode }
+        : { street: text, number, postcode };
+  return {
+    address: formatAddress({ ...parts, town, state }, countryOf(country)),
+    lat,
+    lon,
+    exact,
+  };
+}
+
+/** The likeliest few. `near` only breaks ties. */
+export function ranked(
+  inquiry: Inquiry,
+  candidates: Candidate[]
+): Suggestion[] {
+  const { index, query, near } = inquiry;
+  const hasNumbers = candidates.some(
+    ({ number, level }) => number !== null && level !== 'area'
+  );
+  const scored = candidates
+    .map((candidate) => ({
+      candidate,
+      penalty: penaltyOf(candidate, query, hasNumbers),
+      km: near ? greatCircleKm(near, candidate.spot) : 0,
+    }))
+    .sort(
+      (a, b) =>
+        a.penalty - b.penalty ||
+        a.km - b.km ||
+        a.candidate.reading.row.text.length -
+          b.candidate.reading.row.text.length
+    );
+  const suggestions: Suggestion[] = [];
+  const streetsShown = new Set<string>();
+  const add = (candidate: Candidate): void => {
+    const suggestion = suggestionOf(
+      index,
+      candidate,
+      agrees(candidate) &&
+        (candidate.level === 'house' || candidate.level === 'place')
+    );
+    const repeats = suggestions.some(
+      (other) =>
+        greatCircleKm(other, suggestion) <=
+        (other.address === suggestion.address
+          ? SAME_LABEL_KM
+          : candidate.level === 'street' || candidate.level === 'place'
+            ? 0
+            : -1)
+    );
+    if (!repeats) suggestions.push(suggestion);
+  };
+  const streetOf = ({ reading, spot, level }: Candidate): string =>
+    `${reading.row.id} ${level === 'area' ? '' : index.locality(spot.locality).town}`;
+  for (const { candidate, penalty } of scored) {
+    if (
+      suggestions.length >= MOST_SUGGESTIONS ||
+      penalty > scored[0].penalty + WORST_GAP
+    )
+      break;
+    const street = streetOf(candidate);
+    const isFirst = streetsShown.size === 0;
+    if (
+      streetsShown.has(street) &&
+      (candidate.level === 'street' || candidate.level === 'area')
+    )
+      continue;
+    streetsShown.add(street);
+    add(candidate);
+    if (candidate.level !== 'street' || !isFirst) continue;
+    const localities = candidates
+      .filter((other) => streetOf(other) === street)
+      .map(({ spot }) => spot.locality);
+    neighboursIn(inquiry, candidate, localities).forEach(add);
+  }
+  // A lone exact suggestion is accepted without a look, which only a clear match may be.
+  const isLone = suggestions.length === 1 && !query.open;
+  return suggestions
+    .slice(0, MOST_SUGGESTIONS)
+    .map((suggestion) =>
+      isLone ? { ...suggestion, exact: false } : suggestion
+    );
+}
