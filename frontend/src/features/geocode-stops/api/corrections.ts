@@ -1,0 +1,50 @@
+import { addressKey, type Corrections } from '@route-optimizer/core/addressing';
+import type { Point } from '@route-optimizer/core/planning';
+import { queryOptions } from '@tanstack/react-query';
+import { queryClient } from '@/shared/lib/queryClient';
+import { userDatabase } from '@/shared/storage';
+
+export const correctionsQuery = queryOptions({
+  queryKey: ['address-corrections'],
+  queryFn: async (): Promise<Corrections> => {
+    const rows = await userDatabase.read((connection) =>
+      connection.getAllAsync<{ key: string; body: string }>(
+        'SELECT key, body FROM address_corrections'
+      )
+    );
+    return new Map(
+      rows.map(({ key, body }) => [key, JSON.parse(body) as Point])
+    );
+  },
+});
+
+export function readCorrections(): Promise<Corrections> {
+  return queryClient.fetchQuery(correctionsQuery);
+}
+
+async function write(sql: string, ...values: string[]): Promise<void> {
+  await userDatabase.write((connection) => connection.runAsync(sql, values));
+  await queryClient.invalidateQueries({ queryKey: correctionsQuery.queryKey });
+}
+
+export function rememberCorrection(
+  address: string,
+  { lat, lon }: Point
+): Promise<void> {
+  return write(
+    'INSERT OR REPLACE INTO address_corrections (key, body) VALUES (?, ?)',
+    addressKey(address),
+    JSON.stringify({ lat, lon })
+  );
+}
+
+export function forgetCorrection(address: string): Promise<void> {
+  return write(
+    'DELETE FROM address_corrections WHERE key = ?',
+    addressKey(address)
+  );
+}
+
+export function forgetAllCorrections(): Promise<void> {
+  return write('DELETE FROM address_corrections');
+}

@@ -1,0 +1,89 @@
+import { textAfterPick } from '@route-optimizer/core/addressing';
+import { MAX_LENGTH, type Point } from '@route-optimizer/core/planning';
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+import { useServerStatus } from '@/shared/api';
+import { Text } from '@/shared/ui/Text';
+import { TextField, type TextFieldProps } from '@/shared/ui/TextField';
+import { useSuggestions } from '../model/useSuggestions';
+import { SuggestionRow } from './SuggestionRow';
+
+interface PickedAddress extends Point {
+  address: string;
+}
+
+type AddressFieldProps = TextFieldProps & {
+  value: string;
+  onChangeText: (text: string) => void;
+  onPick: (picked: PickedAddress) => void;
+  near?: Point | null;
+};
+
+function NoMatch({ testID }: { testID: string }): ReactElement {
+  const region = useServerStatus().data?.region.name;
+  return (
+    <Text variant="label" className="pt-2" testID={testID}>
+      {region
+        ? `No match in ${region}, the region that this server covers.`
+        : 'No match yet.'}
+    </Text>
+  );
+}
+
+/** Suggests while the user types. The list stays until a pick, since a tap on it blurs the field. */
+export function AddressField({
+  value,
+  onChangeText,
+  onPick,
+  near = null,
+  className,
+  testID = 'address',
+  ...field
+}: AddressFieldProps): ReactElement {
+  const [typed, setTyped] = useState<string | null>(null);
+  const state = useSuggestions(typed === value ? value : '', near);
+  return (
+    <View className={className}>
+      <TextField
+        autoCorrect={false}
+        autoCapitalize="words"
+        autoComplete="off"
+        maxLength={MAX_LENGTH.address}
+        placeholder="Street and number, a place, or lat, lon"
+        {...field}
+        value={value}
+        testID={testID}
+        onChangeText={(text) => {
+          setTyped(text);
+          onChangeText(text);
+        }}
+      />
+      {state.kind === 'offline' && (
+        <Text variant="label" className="pt-2" testID={`${testID}-offline`}>
+          Suggestions need a connection. The address is kept and looked up
+          later.
+        </Text>
+      )}
+      {state.kind === 'found' && state.suggestions.length === 0 && (
+        <NoMatch testID={`${testID}-no-match`} />
+      )}
+      {state.kind === 'found' &&
+        state.suggestions.map((suggestion, index) => (
+          <SuggestionRow
+            key={`${suggestion.address} ${suggestion.lat} ${suggestion.lon}`}
+            suggestion={suggestion}
+            note={suggestion.exact ? undefined : 'Approximate'}
+            testID={`${testID}-suggestion-${index}`}
+            onPress={() => {
+              setTyped(null);
+              onPick({
+                address: textAfterPick(value, suggestion.address),
+                lat: suggestion.lat,
+                lon: suggestion.lon,
+              });
+            }}
+          />
+        ))}
+    </View>
+  );
+}

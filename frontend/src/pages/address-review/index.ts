@@ -1,0 +1,1 @@
+export { AddressReviewPage } from './ui/AddressReviewPage';

@@ -1,0 +1,64 @@
+import type { RoadProblem, Stop } from '@route-optimizer/core/planning';
+
+/** What is wrong with a stop, and the way out. */
+export interface Trouble {
+  title: string;
+  message: string;
+  /** Another vehicle, or allowing tolls, may settle it. */
+  vehicleMatters: boolean;
+}
+
+const ROAD_TROUBLES: Record<RoadProblem, (region: string) => Trouble> = {
+  off_map: (region) => ({
+    title: `Outside ${region}`,
+    message:
+      'This server has no roads there. Correct the address, or connect to a server that covers it.',
+    vehicleMatters: false,
+  }),
+  far_from_road: () => ({
+    title: 'Far from any road',
+    message: 'Move the pin to where the vehicle can stop.',
+    vehicleMatters: false,
+  }),
+  cut_off: () => ({
+    title: 'No road for this vehicle',
+    message:
+      'Every way in is too low, too weak or closed to it. Move the pin to the nearest open road, or change the vehicle.',
+    vehicleMatters: true,
+  }),
+  toll_only: () => ({
+    title: 'Only reached by a toll road',
+    message: 'Allow tolls for this vehicle, or move the pin.',
+    vehicleMatters: true,
+  }),
+};
+
+/** Null while the stop is being looked up. `regionName` is unknown until the server has answered. */
+export function troubleOf(
+  stop: Stop,
+  regionName: string | undefined
+): Trouble | null {
+  const region = regionName ?? "the server's region";
+  if (stop.geocodeStatus === 'pending') return null;
+  if (stop.geocodeStatus === 'ok')
+    return stop.roadProblem && ROAD_TROUBLES[stop.roadProblem](region);
+  if (stop.geocodeStatus === 'failed')
+    return {
+      title: `Not found in ${region}`,
+      message:
+        'It is misspelt, not on the map yet, or outside the region that this server covers.',
+      vehicleMatters: false,
+    };
+  return stop.suggestions.filter(({ exact }) => exact).length > 1
+    ? {
+        title: 'Several places match',
+        message: 'Pick the one that you mean.',
+        vehicleMatters: false,
+      }
+    : {
+        title: `No exact match in ${region}`,
+        message:
+          'Pick one if it is right. If not, the address may be outside the region that this server covers.',
+        vehicleMatters: false,
+      };
+}

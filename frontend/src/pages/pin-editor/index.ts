@@ -1,0 +1,1 @@
+export { PinEditorPage } from './ui/PinEditorPage';

@@ -1,0 +1,78 @@
+import { findStop, type Plan, type Stop } from '@route-optimizer/core/planning';
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import { type ReactElement, useState } from 'react';
+import { WithPlan } from '@/entities/route';
+import {
+  correctStop,
+  lookUpAgain,
+  useIsCorrected,
+} from '@/features/geocode-stops';
+import { useServerStatus } from '@/shared/api';
+import { useOneAtATime } from '@/shared/lib/useOneAtATime';
+import { type ScreenParams, useAppNavigation } from '@/shared/navigation';
+import { Notice } from '@/shared/ui/Notice';
+import { attempt } from '@/shared/ui/prompts';
+import { Screen } from '@/shared/ui/Screen';
+import { firstView } from '../model/firstView';
+import { PinEditorScreen } from './PinEditorScreen';
+
+function StopPin({ plan, stop }: { plan: Plan; stop: Stop }): ReactElement {
+  const navigation = useAppNavigation();
+  const [busy, exclusively] = useOneAtATime();
+  const bounds = useServerStatus().data?.region.bounds;
+  // The map must not jump when another stop is located meanwhile.
+  const [opened] = useState({ plan, stop });
+  const canReset =
+    useIsCorrected(stop.address) && plan.route.status !== 'active';
+
+  function saveAndLeave(save: () => Promise<void>): void {
+    void exclusively(async () => {
+      if (await attempt(save)) navigation.goBack();
+    });
+  }
+
+  return (
+    <PinEditorScreen
+      address={stop.address}
+      isLocated={opened.stop.geocodeStatus === 'ok'}
+      firstView={firstView(opened.plan, opened.stop, bounds)}
+      busy={busy}
+      onSave={(point) => saveAndLeave(() => correctStop(stop, point))}
+      onPressReset={
+        canReset
+          ? () => saveAndLeave(() => lookUpAgain(stop.routeId, [stop]))
+          : undefined
+      }
+      onPressBack={navigation.goBack}
+    />
+  );
+}
+
+function RemovedStop(): ReactElement {
+  const navigation = useAppNavigation();
+  return (
+    <Screen title="Move the pin" onPressBack={navigation.goBack}>
+      <Notice
+        kind="error"
+        icon={MapPinOff}
+        title="This stop is gone"
+        message="It has been removed from the route."
+        actions={[{ label: 'Back', onPress: navigation.goBack }]}
+      />
+    </Screen>
+  );
+}
+
+export function PinEditorPage({
+  routeId,
+  stopId,
+}: ScreenParams['PinEditor']): ReactElement {
+  return (
+    <WithPlan routeId={routeId}>
+      {(plan) => {
+        const stop = findStop(plan, stopId);
+        return stop ? <StopPin plan={plan} stop={stop} /> : <RemovedStop />;
+      }}
+    </WithPlan>
+  );
+}

@@ -1,0 +1,90 @@
+import { formatCoordinates, type Point } from '@route-optimizer/core/planning';
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+import { MapCanvas } from '@/shared/map';
+import { ActionBar } from '@/shared/ui/ActionBar';
+import { Button } from '@/shared/ui/Button';
+import { Screen } from '@/shared/ui/Screen';
+import { Text } from '@/shared/ui/Text';
+
+interface PinEditorScreenProps {
+  address: string;
+  /** The stop has a place already. */
+  isLocated: boolean;
+  firstView: Point[];
+  busy: boolean;
+  onSave: (point: Point) => void;
+  /** Drops a remembered correction and looks the address up afresh. */
+  onPressReset?: () => void;
+  onPressBack: () => void;
+}
+
+export function PinEditorScreen({
+  address,
+  isLocated,
+  firstView,
+  busy,
+  onSave,
+  onPressReset,
+  onPressBack,
+}: PinEditorScreenProps): ReactElement {
+  const [picks, setPicks] = useState<{ first: Point; last: Point } | null>(
+    null
+  );
+  // The first pick is only where the map happened to open.
+  const moved =
+    picks !== null &&
+    formatCoordinates(picks.first) !== formatCoordinates(picks.last)
+      ? picks.last
+      : null;
+  return (
+    <Screen
+      title={isLocated ? 'Move the pin' : 'Drop a pin'}
+      onPressBack={onPressBack}
+      testID="pin-editor"
+    >
+      <View className="flex-1">
+        <MapCanvas
+          focus={firstView}
+          onPick={(point) =>
+            setPicks((earlier) => ({
+              first: earlier?.first ?? point,
+              last: point,
+            }))
+          }
+        />
+      </View>
+      <ActionBar>
+        <View className="gap-0.5 pb-1">
+          <Text variant="title" numberOfLines={2} testID="pin-editor-address">
+            {address}
+          </Text>
+          <Text variant="label" testID="pin-editor-point">
+            {moved
+              ? formatCoordinates(moved)
+              : 'Drag or tap the map to put the pin at the door.'}
+          </Text>
+        </View>
+        <View className="flex-row gap-2">
+          {onPressReset && (
+            <Button
+              variant="outline"
+              label="Reset"
+              onPress={onPressReset}
+              className="w-[140px]"
+              testID="pin-editor-reset"
+            />
+          )}
+          <Button
+            label="Save pin"
+            disabled={!moved}
+            busy={busy}
+            onPress={() => moved && onSave(moved)}
+            className="flex-1"
+            testID="pin-editor-save"
+          />
+        </View>
+      </ActionBar>
+    </Screen>
+  );
+}
