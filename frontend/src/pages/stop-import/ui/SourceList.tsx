@@ -61,7 +61,7 @@ interface SourceListProps extends Pick<
   'cameraRefused' | 'contactsProblem'
 > {
   onPressSource: (source: Source) => void;
-  onPressSettings: () => void;
+  onPressSettings?: () => void;
 }
 
 export function SourceList({
@@ -74,7 +74,10 @@ export function SourceList({
     ({ source }) =>
       !cameraRefused || (source !== 'camera' && source !== 'library')
   );
-  const settings = { label: 'Open settings', onPress: onPressSettings };
+  const settings = onPressSettings && {
+    label: 'Open settings',
+    onPress: onPressSettings,
+  };
   return (
     <ScreenScroll>
       {contactsProblem === 'refused' && (

@@ -25,7 +25,8 @@ interface StopImportScreenProps {
   flow: ImportFlow;
   renderPreview: (step: PreviewStep) => ReactElement;
   onPressBack: () => void;
-  onPressSettings: () => void;
+  /** A browser has no settings page to open. */
+  onPressSettings?: () => void;
 }
 
 export function StopImportScreen({

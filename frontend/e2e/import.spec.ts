@@ -1,0 +1,212 @@
+import { expect, test, type Page } from '@playwright/test';
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+test.use({ permissions: ['clipboard-read', 'clipboard-write', 'camera'] });
+
+function part(page: Page, id: string) {
+  return page.getByTestId(`stop-import-${id}`);
+}
+
+async function openImport(page: Page) {
+  await page.getByRole('button', { name: 'Import', exact: true }).click();
+}
+
+async function choose(
+  page: Page,
+  source: string,
+  name: string,
+  content: string | Buffer
+) {
+  const chooser = page.waitForEvent('filechooser');
+  await part(page, `source-${source}`).click();
+  const mimeType = source === 'file' ? 'application/octet-stream' : 'image/png';
+  await (
+    await chooser
+  ).setFiles({ name, mimeType, buffer: Buffer.from(content) });
+}
+
+async function enter(page: Page, source: string, text: string) {
+  await part(page, `source-${source}`).click();
+  await part(page, 'text').fill(text);
+  await part(page, 'continue').click();
+}
+
+async function add(page: Page, label: string, confirmation: string) {
+  await expect(part(page, 'add')).toHaveText(label);
+  await part(page, 'add').click();
+  await expect(page.getByText(confirmation, { exact: true })).toBeVisible();
+  await expect(page.getByTestId('stop-import')).toHaveCount(0);
+}
+
+function addresses(count: number, street: string) {
+  return Array.from({ length: count }, (_, index) => `${index + 1} ${street}`);
+}
+
+test.beforeEach(async ({ page }) => {
+  await page.goto('/');
+  await page
+    .getByRole('button', { name: /new route|first route/i })
+    .first()
+    .click();
+  await openImport(page);
+});
+
+test('2. CSV import', { tag: '@acceptance' }, async ({ page }) => {
+  const rows = [
+    ...addresses(5, 'Oak Street'),
+    '',
+    ...addresses(6, 'Elm Road'),
+  ].map((address, index) => `Customer ${index},${address}`);
+  await choose(
+    page,
+    'file',
+    'orders.csv',
+    ['Name,Address', ...rows].join('\n')
+  );
+  await expect(part(page, 'field-address')).toContainText('1 Oak Street');
+  await part(page, 'continue').click();
+  await expect(part(page, 'count')).toHaveText('11 rows');
+  await expect(part(page, 'skipped')).toHaveText('1 row skipped');
+  await add(page, 'Add 11 stops', '11 stops added');
+  await expect(page.getByText('1 Oak Street', { exact: true })).toBeAttached();
+});
+
+test('3. Stop limit', { tag: '@acceptance' }, async ({ page }) => {
+  await enter(page, 'paste', addresses(195, 'Oak Street').join('\n'));
+  await add(page, 'Add 195 stops', '195 stops added');
+  await openImport(page);
+  await enter(page, 'paste', addresses(10, 'Elm Road').join('\n'));
+  await expect(part(page, 'dropped')).toContainText('5 rows dropped');
+  await expect(part(page, 'dropped')).toContainText('rows 6–10');
+  await add(page, 'Add 5 stops', '5 stops added, 5 rows dropped');
+});
+
+test('rows past the 200th can become a second route', async ({ page }) => {
+  await enter(page, 'paste', addresses(203, 'Oak Street').join('\n'));
+  await part(page, 'overflow').click();
+  await expect(part(page, 'add')).toHaveText('Add 203 stops');
+  await part(page, 'add').click();
+  await expect(
+    page.getByText(/^200 stops added, 3 in ".* \(2\)"$/)
+  ).toBeVisible();
+});
+
+test('dictated addresses show their status, and can be left out', async ({
+  page,
+}) => {
+  await enter(
+    page,
+    'voice',
+    '5 Oak Street next stop nowhere at all. Next stop ambiguous lane'
+  );
+  await expect(page.getByTestId(/^stop-import-status-/)).toHaveText([
+    'Found',
+    'Not found',
+    'Needs a pick',
+  ]);
+  await part(page, 'row-2').click();
+  await add(page, 'Add 2 stops', '2 stops added');
+});
+
+test('cells from the clipboard go to the mapping step, where columns and doubts are settled', async ({
+  page,
+}) => {
+  await page.evaluate(() =>
+    navigator.clipboard.writeText(
+      'Who\tAddress\tPriority\tFrom\nOrla\t5 Oak Street\t1\t03/04/2027 9:00'
+    )
+  );
+  await part(page, 'source-paste').click();
+  await part(page, 'clipboard').click();
+  await part(page, 'continue').click();
+  await part(page, 'field-label').click();
+  await part(page, 'column-0').click();
+  await part(page, 'columns-done').click();
+  await part(page, 'priority-order-smallest-first').click();
+  await part(page, 'date-order-day-first').click();
+  await part(page, 'continue').click();
+  await expect(part(page, 'row-2')).toContainText(
+    /Orla.*5 Oak Street.*Apr.*09:00.*high priority/
+  );
+  await expect(part(page, 'warning-2')).toHaveCount(0);
+});
+
+test('a photo of a label becomes one address that can be edited, also after a lost connection', async ({
+  page,
+  context,
+}) => {
+  const paper = await context.newPage();
+  await paper.setContent(
+    '<p style="font: 24px/1.3 sans-serif; padding: 20px">Orla Penwick<br>14 Heron Road<br>Salem, OR 97301<br><br><br>Handle with care</p>'
+  );
+  const photo = await paper.locator('p').screenshot();
+  await paper.close();
+
+  await page.route('**/recognize', (route) => route.abort(), { times: 1 });
+  await choose(page, 'library', 'label.png', photo);
+  await expect(part(page, 'failure')).toContainText('Needs connection');
+  await part(page, 'retry').click();
+  await expect(part(page, 'line-0')).toHaveValue(
+    '14 Heron Road, Salem, OR 97301',
+    { timeout: 15_000 }
+  );
+  await expect(part(page, 'line-tick-1')).not.toBeChecked();
+  await part(page, 'line-0').fill('16 Heron Road, Salem, OR 97301');
+  await part(page, 'continue').click();
+  await expect(part(page, 'row-1')).toContainText('Orla Penwick16 Heron Road');
+  await add(page, 'Add 1 stop', '1 stop added');
+});
+
+test('a wrong file names its cause, and a large one shows progress and can be cancelled', async ({
+  page,
+}) => {
+  await choose(page, 'file', 'orders.csv', '%PDF-1.7');
+  await expect(part(page, 'failure')).toContainText('This is a PDF');
+  await choose(
+    page,
+    'file',
+    'orders.csv',
+    ['Address', ...addresses(270_000, 'Oak Street')].join('\n')
+  );
+  await part(page, 'continue').click();
+  await expect(part(page, 'progress')).toBeVisible();
+  await part(page, 'cancel').click();
+  await expect(part(page, 'field-address')).toBeVisible();
+});
+
+test('reads every sample order file', async ({ page }) => {
+  const folder = join(process.env.SHARED_DIR ?? '', 'imports');
+  test.skip(!process.env.SHARED_DIR || !existsSync(folder));
+  // Tall enough for the list to draw every row.
+  await page.setViewportSize({ width: 390, height: 2000 });
+  for (const name of readdirSync(folder).filter((each) =>
+    /\.(csv|xlsx)$/.test(each)
+  )) {
+    const expected = JSON.parse(
+      readFileSync(join(folder, name.replace(/\w+$/, 'expected.json')), 'utf8')
+    );
+    await choose(page, 'file', name, readFileSync(join(folder, name)));
+    await part(page, 'continue').click();
+    await expect(part(page, 'add'), name).toHaveText(
+      `Add ${expected.stops.length} stops`
+    );
+    await expect(part(page, 'skipped')).toHaveText(
+      expected.skipped ? [new RegExp(`^${expected.skipped} rows? skipped`)] : []
+    );
+    await expect(page.getByTestId(/^stop-import-warning-/)).toHaveCount(
+      expected.warnings.length
+    );
+    for (const { row, label, addressParts } of expected.stops) {
+      await expect(part(page, `row-${row}`)).toContainText(
+        new RegExp(
+          [label, ...addressParts]
+            .map((text) => text.replace(/\W/g, '\\$&'))
+            .join('.*')
+        )
+      );
+    }
+    await page.getByTestId('stop-import').getByTestId('back').click();
+    await page.getByTestId('stop-import').getByTestId('back').click();
+  }
+});

@@ -1,0 +1,1 @@
+export { StopImportPage } from './ui/StopImportPage';

@@ -1,0 +1,82 @@
+import { usePreventRemove } from '@react-navigation/native';
+import type { Plan } from '@route-optimizer/core/planning';
+import { openSettings } from 'expo-linking';
+import { useRef, type ReactElement } from 'react';
+import { Platform } from 'react-native';
+import { WithPlan } from '@/entities/route';
+import { useSettings } from '@/entities/settings';
+import { useAppNavigation, type ScreenParams } from '@/shared/navigation';
+import { attempt } from '@/shared/ui/prompts';
+import { toast } from '@/shared/ui/toast';
+import { saveImport } from '../api/saveImport';
+import { counted } from '../lib/counted';
+import type { ImportChoice, Imported } from '../model/selection';
+import { useImportFlow } from '../model/useImportFlow';
+import { ImportPreview } from './ImportPreview';
+import { StopImportScreen } from './StopImportScreen';
+
+export function StopImportPage({
+  routeId,
+}: ScreenParams['StopImport']): ReactElement {
+  return (
+    <WithPlan routeId={routeId}>
+      {(plan) => <StopImport plan={plan} />}
+    </WithPlan>
+  );
+}
+
+function confirmation({ added, dropped, plans }: Imported): string {
+  const further = plans
+    .slice(1)
+    .map(({ route, visits }) => `${visits.length} in "${route.name}"`);
+  return [
+    `${counted(added, 'stop')} added`,
+    ...further,
+    dropped > 0 && `${counted(dropped, 'row')} dropped`,
+  ]
+    .filter(Boolean)
+    .join(', ');
+}
+
+function StopImport({ plan }: { plan: Plan }): ReactElement {
+  const navigation = useAppNavigation();
+  const { defaultServiceMin } = useSettings();
+  const flow = useImportFlow();
+  const isSaved = useRef(false);
+
+  // The system's back gesture goes back one step, as the header's button does.
+  usePreventRemove(flow.steps.length > 0, ({ data }) => {
+    if (isSaved.current) navigation.dispatch(data.action);
+    else void flow.back();
+  });
+
+  async function add(
+    choice: Omit<ImportChoice, 'defaultServiceMin'>
+  ): Promise<void> {
+    if (isSaved.current) return;
+    await attempt(async () => {
+      toast(
+        confirmation(
+          await saveImport(plan.route.id, { ...choice, defaultServiceMin })
+        )
+      );
+      isSaved.current = true;
+      navigation.goBack();
+    }, 'Could not add the stops');
+  }
+
+  return (
+    <StopImportScreen
+      flow={flow}
+      renderPreview={(step) => (
+        <ImportPreview plan={plan} step={step} onAdd={add} />
+      )}
+      onPressBack={() => navigation.goBack()}
+      onPressSettings={
+        Platform.OS === 'web'
+          ? undefined
+          : () => void attempt(openSettings, 'Could not open settings')
+      }
+    />
+  );
+}
