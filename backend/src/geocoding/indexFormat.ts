@@ -2,7 +2,7 @@ import type { Point } from '../generated';
 import type { NameKind } from './text/names';
 
 export const INDEX_FILE = 'addresses.sqlite';
-export const INDEX_VERSION = 5;
+export const INDEX_VERSION = 6;
 
 export const INDEX_SCHEMA = `
   CREATE TABLE names (id INTEGER PRIMARY KEY, kind TEXT, text TEXT, lat REAL, lon REAL, UNIQUE (kind, text));

@@ -98,6 +98,7 @@ function drawTwoVillages() {
 }
 
 function drawElsewhere() {
+  map.node(39.4, -76.7, house('Tower Road', '5'));
   map.node(47, 15, { place: 'village', name: 'Oberau' });
   map.node(47, 15.04, { place: 'village', name: 'Unterau' });
   map.labelled('oberau', 47.001, 15.001, house('Kirchweg', '2'));
@@ -231,6 +232,7 @@ describe('suggestions', () => {
       'Leerweg, 87001 Gemeinde Westheim',
     ]);
     expect(await offered('Zwirnweg 3, Westheim')).toEqual([]);
+    expect(await offered('5 Gorsebank Road')).toEqual([]);
   });
 
   it('ranks by near without hiding the other house', async () => {

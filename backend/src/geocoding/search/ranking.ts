@@ -57,6 +57,15 @@ export function suggestionOf(
   };
 }
 
+/** While the user types, a house is exact though its street's name is not all there yet. */
+function isExact(candidate: Candidate, { open }: Query): boolean {
+  const { level, verdict } = candidate;
+  if (level !== 'house' && level !== 'place') return false;
+  return open
+    ? !verdict.elsewhere && !verdict.otherPostcode
+    : agrees(candidate);
+}
+
 /** The likeliest few. `near` only breaks ties. */
 export function ranked(
   inquiry: Inquiry,
@@ -85,8 +94,7 @@ export function ranked(
     const suggestion = suggestionOf(
       index,
       candidate,
-      agrees(candidate) &&
-        (candidate.level === 'house' || candidate.level === 'place')
+      isExact(candidate, query)
     );
     const repeats = suggestions.some(
       (other) =>

@@ -162,7 +162,17 @@ function areaWordings(words: Token[]): Wording[] {
 
 function readName(kind: NameKind, text: string): Name {
   const words = tokenize(text);
-  const telling = words.filter((word) => !isGeneric(word));
+  // Every word of "Tower Road" may be a street type, but only the last is one here.
+  const untyped = words.filter(
+    (word, at) =>
+      !(at === words.length - 1
+        ? hasRole(word, 'trailingType')
+        : at === 0 && hasRole(word, 'leadingType'))
+  );
+  const telling =
+    [words.filter((word) => !isGeneric(word)), untyped].find(
+      ({ length }) => length > 0
+    ) ?? words;
   const wordings =
     kind === 'street'
       ? streetWordings(words)
@@ -172,7 +182,7 @@ function readName(kind: NameKind, text: string): Name {
   return {
     kind,
     words,
-    telling: telling.length > 0 ? telling : words,
+    telling,
     wordings: wordings.map((wording) =>
       wording.words === words
         ? wording

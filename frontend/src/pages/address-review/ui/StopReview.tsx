@@ -111,7 +111,7 @@ export function StopReview({
             className="overflow-hidden rounded-card border border-hairline"
             style={{ height: height * MAP_SHARE_OF_WINDOW }}
           >
-            <MapCanvas pins={pins} />
+            <MapCanvas pins={pins} focus={pins} />
           </View>
         )}
         <View>
