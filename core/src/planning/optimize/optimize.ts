@@ -9,7 +9,7 @@ import { inOrder, type Trip, tripOf } from '../schedule/trip';
 import { type Job, type Outcome, runJob, surveyRoads } from './job';
 import { refuseHopeless } from './lowerBound';
 import { routeEstimates } from './routeLegs';
-import { insertNodes, searchOrder } from './search';
+import { insertNodes, SEARCH_MS, searchOrder } from './search';
 import { problemWithEstimates, searchWide } from './wideSearch';
 
 export interface Planned {
@@ -17,8 +17,6 @@ export interface Planned {
   plan: Plan;
 }
 
-/** With set-up and timing, a route is on screen within the 3 s of the search's allowance. */
-const SEARCH_MS = 2850;
 /** More new stops than this are no small edit, so the search starts afresh. */
 const WARM_START_ADDITIONS = 10;
 

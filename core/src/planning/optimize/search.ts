@@ -8,6 +8,8 @@ import {
 } from '../../solver';
 import type { Link } from '../roads/link';
 
+/** With set-up and timing, a route is on screen within the 3 s of the search's allowance. */
+export const SEARCH_MS = 2850;
 /** Leaves room in a 16 ms frame for the screen. */
 const SLICE_MS = 12;
 const SEED = 1;

@@ -9,17 +9,15 @@ import type { Survey } from '../roads/requests';
 import { inOrder, type Trip } from '../schedule/trip';
 import { problemOf } from './problem';
 import { routeEstimates } from './routeLegs';
-import { searchOrder } from './search';
+import { SEARCH_MS, searchOrder } from './search';
 
 /**
- * Each round searches, then routes the estimated legs of its result. Early rounds believe the
- * estimates, to find the long legs worth having. Later ones mark them up, to settle on routed legs.
+ * Each round searches, then routes the estimated legs of its result. The first believes the
+ * estimates, to find the long legs worth having. The last marks them up, to settle on routed legs.
  */
 const ROUNDS = [
-  { markUp: 1, ms: 1000 },
-  { markUp: 1, ms: 1000 },
-  { markUp: 1, ms: 1500 },
-  { markUp: 1.3, ms: 3000 },
+  { markUp: 1, ms: 700 },
+  { markUp: 1.15, ms: 2150 },
 ];
 const ROWS_PER_BREATH = 8;
 
@@ -60,7 +58,7 @@ export async function searchWide(
     const { order } = await searchOrder(
       problem,
       starts,
-      { ms, work },
+      { ms, work: work && (work * ms) / SEARCH_MS },
       link,
       (fraction) => link.report('ordering', (spentMs + fraction * ms) / totalMs)
     );

@@ -13,8 +13,18 @@ interface Hop extends Figures {
   to: number;
 }
 
-/** A chain leaves the main road for every stop on it, so the direct drive is shorter by about this much. */
-const DIRECT_SHARE = 0.85;
+/** By the point reached. */
+interface Chains {
+  minutes: number[];
+  km: number[];
+  longestHopMinutes: number[];
+}
+
+/**
+ * A chain leaves the main road for every stop on it, so only this share of it counts. Its longest
+ * hop counts in full: other stops in the same two towns are no nearer.
+ */
+const DIRECT_SHARE = 0.8;
 
 /** A pair routed one way stands for the other way too. */
 function hopsOf({ points, minutes, km }: RoadTable): Hop[][] {
@@ -32,12 +42,10 @@ function hopsOf({ points, minutes, km }: RoadTable): Hop[][] {
 }
 
 /** Dijkstra's method. The frontier is small enough to scan. */
-function chainsFrom(
-  hops: readonly Hop[][],
-  from: number
-): { minutes: number[]; km: number[] } {
+function chainsFrom(hops: readonly Hop[][], from: number): Chains {
   const minutes = hops.map(() => Infinity);
   const km = minutes.slice();
+  const longestHopMinutes = hops.map(() => 0);
   minutes[from] = km[from] = 0;
   for (const frontier = [from]; frontier.length > 0;) {
     let nearest = 0;
@@ -50,28 +58,33 @@ function chainsFrom(
       if (minutes[hop.to] === Infinity) frontier.push(hop.to);
       minutes[hop.to] = minutes[at] + hop.minutes;
       km[hop.to] = km[at] + hop.km;
+      longestHopMinutes[hop.to] = Math.max(longestHopMinutes[at], hop.minutes);
     }
   }
-  return { minutes, km };
+  return { minutes, km, longestHopMinutes };
 }
 
-/** Gives Infinity for points that no chain of roads joins. */
+/** Gives Infinity for points that no chain of roads joins. It is quickest when asked row by row. */
 export function createEstimator(
   table: RoadTable
 ): (from: number, to: number) => Figures {
   const { points } = table;
   const hops = hopsOf(table);
-  let source = -1;
-  let chains = { minutes: [0], km: [0] };
+  let source = 0;
+  let chains = chainsFrom(hops, source);
   return (from, to) => {
     const back = to * points.length + from;
     if (table.minutes[back] < Infinity)
       return { minutes: table.minutes[back], km: table.km[back] };
     if (from !== source) [source, chains] = [from, chainsFrom(hops, from)];
+    const share =
+      DIRECT_SHARE +
+      ((1 - DIRECT_SHARE) * chains.longestHopMinutes[to]) /
+        (chains.minutes[to] || 1);
     return {
-      minutes: chains.minutes[to] * DIRECT_SHARE,
+      minutes: chains.minutes[to] * share,
       km: Math.max(
-        chains.km[to] * DIRECT_SHARE,
+        chains.km[to] * share,
         greatCircleKm(points[from], points[to])
       ),
     };

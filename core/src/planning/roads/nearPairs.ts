@@ -4,13 +4,12 @@ import { runTasks } from './link';
 import { type Block, fetchBlock, routeCells, type Survey } from './requests';
 import type { RoadTable } from './table';
 
-/** A good order mostly goes to one of a stop's nearest few. */
-const NEIGHBOURS = 10;
+/** Along a motorway, a good order passes over nearer stops. With 12, some routes came out 1% worse. */
+const NEIGHBOURS = 16;
 /** A matrix search covers a disc, so past this a single leg is cheaper. */
-const MATRIX_REACH_KM = 120;
-/** Sources share a call when they are this close, as a share of the distance to their targets. */
-const SHARING = 0.25;
-const SOURCES_PER_CALL = 8;
+const MATRIX_REACH_KM = 300;
+/** Neighbours share a call, and so most of their targets. */
+const SOURCES_PER_CALL = 16;
 /** Of the progress shown; links take the rest. */
 const BLOCKS_SHARE = 0.8;
 
@@ -53,7 +52,7 @@ function nearBlocks(
   const blocks: Block[] = [];
   wanted.forEach((targets, from) => {
     if (targets.length === 0) return;
-    const reach = SHARING * km[from][targets[targets.length - 1]];
+    const reach = km[from][targets[targets.length - 1]];
     const sources = [
       from,
       ...ranked[from].filter(
