@@ -1,3 +1,4 @@
+import { posix } from 'node:path';
 import { Worker, type WorkerOptions } from 'node:worker_threads';
 
 const RUNS_FROM_SOURCE = import.meta.url.endsWith('.ts');
@@ -8,7 +9,8 @@ const RUNS_FROM_SOURCE = import.meta.url.endsWith('.ts');
  */
 export function startWorker(entry: URL, options: WorkerOptions = {}): Worker {
   if (!RUNS_FROM_SOURCE) {
-    return new Worker(new URL(entry.href.replace(/\.ts$/, '.js')), options);
+    const emitted = `./${posix.basename(entry.pathname, '.ts')}.js`;
+    return new Worker(new URL(emitted, import.meta.url), options);
   }
   const loader = new URL('./loadTypeScriptWorker.mjs', import.meta.url);
   return new Worker(loader, { ...options, argv: [entry.href], execArgv: [] });
