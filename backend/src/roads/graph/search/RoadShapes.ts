@@ -48,16 +48,15 @@ export class RoadShapes {
     const { points, firstPoint, lastPoint } = this.edges;
     const [first, last] = [firstPoint[edge], lastPoint[edge]];
     const step = Math.sign(last - first);
+    function degrees(at: number, share: number): number {
+      const onward =
+        share === 0 ? 0 : share * (points[at + 2 * step] - points[at]);
+      return Math.round(points[at] + onward) / UNITS_PER_DEGREE;
+    }
     function append(point: number, share: number): void {
-      const [lat, lon] = [2 * point, 2 * point + 1].map(
-        (at) =>
-          Math.round(
-            share === 0
-              ? points[at]
-              : points[at] + share * (points[at + 2 * step] - points[at])
-          ) / UNITS_PER_DEGREE
-      );
-      const previous = line.at(-1);
+      const lat = degrees(2 * point, share);
+      const lon = degrees(2 * point + 1, share);
+      const previous = line[line.length - 1];
       if (previous?.[0] !== lat || previous[1] !== lon) line.push([lat, lon]);
     }
     if (from === 0 && to === 1) {
