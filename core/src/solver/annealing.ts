@@ -1,113 +1,111 @@
 import type { Context, Steps } from './context';
-import { bridge } from './moves/bridge';
-import { descend } from './moves/descent';
-import { recreate } from './moves/recreate';
-import { ruin } from './moves/ruin';
+import { descend, finishDescent } from './moves/descent';
+import { kick } from './moves/kick';
 import { splice } from './moves/splice';
-import type { Random } from './random';
 import { nodesOf, type Draft } from './tour/draft';
+import type { Site } from './tour/site';
 import { costOf, keep, orderOf, revert, type Tour } from './tour/tour';
-import { TUNING } from './tuning';
+import { TUNING, type Heat } from './tuning';
 
-/** Simulated annealing from the loaded tour until `until` of the budget is spent. Gives the best tour met. */
+interface Round {
+  /** By the problem's own late weight. */
+  best: Draft;
+  trueWeight: number;
+  acceptedSinceSplice: number;
+  lateStreak: number;
+}
+
+/** Simulated annealing from the loaded tour until `until` of the budget is spent. Gives the best order met. */
 export function* anneal(
   context: Context,
   until: number,
-  hot: number,
-  cold: number
-): Steps<Draft> {
+  heat: Heat
+): Steps<Site[]> {
   const { tour, random } = context;
-  const { lateWeight } = context.problem;
-  const began = context.spent;
-  const unit = meanDetour(tour);
+  const trueWeight = context.problem.lateWeight;
+  const temperatureNow = coolFrom(context, until, heat);
+  const best = { order: orderOf(tour), cost: costOf(tour, trueWeight) };
   const round: Round = {
-    best: { order: orderOf(tour), cost: costOf(tour, lateWeight) },
-    sinceSplice: 0,
+    best,
+    trueWeight,
+    acceptedSinceSplice: 0,
+    lateStreak: 0,
   };
-  tour.lateWeight = Math.min(lateWeight, TUNING.firstLateWeight);
+  const publish = createPublisher(context);
+  tour.lateWeight = Math.min(trueWeight, TUNING.firstLateWeight);
   while (context.spent < until) {
-    const cooling = (cold / hot) ** ((context.spent - began) / (until - began));
+    // Where lateness dwarfs the driving, so do the differences between tours.
     const temperature =
-      unit *
-      hot *
-      cooling *
-      (1 + (TUNING.pt * tour.lateWeight * tour.late) / (tour.drive + 1));
-    const pauseAt = tour.work + TUNING.stepWork;
-    do {
-      const before = costOf(tour, tour.lateWeight);
+      temperatureNow() *
+      (1 +
+        (TUNING.latenessHeat * tour.lateWeight * tour.late) / (tour.drive + 1));
+    for (const pauseAt = tour.work + TUNING.stepWork; tour.work < pauseAt;) {
+      const limit =
+        costOf(tour, tour.lateWeight) - temperature * Math.log(1 - random());
       kick(tour, random);
-      while (
-        !descend(
-          tour,
-          pauseAt + TUNING.stepWork > tour.work
-            ? pauseAt + TUNING.stepWork
-            : tour.work + TUNING.stepWork
-        )
-      )
-        yield;
-      judge(tour, round, before, -temperature * Math.log(random()), lateWeight);
-      adaptLateWeight(tour, lateWeight);
-    } while (tour.work < pauseAt);
-    if (
-      round.best !== round.offered &&
-      context.spent > (round.offeredAt ?? began) + TUNING.offerGap
-    ) {
-      context.offer(nodesOf(round.best.order));
-      round.offered = round.best;
-      round.offeredAt = context.spent;
+      if (!descend(tour)) yield* finishDescent(tour);
+      judge(tour, round, limit);
+      adaptLateWeight(tour, round);
     }
+    publish(round.best.order);
     yield;
   }
-  tour.lateWeight = lateWeight;
-  return round.best;
+  tour.lateWeight = trueWeight;
+  return round.best.order;
 }
 
-interface Round {
-  best: Draft;
-  sinceSplice: number;
-  offered?: Draft;
-  offeredAt?: number;
+/** Gives the temperature at any moment from now to `until`. */
+export function coolFrom(
+  context: Context,
+  until: number,
+  { hot, cold }: Heat
+): () => number {
+  const { sites } = context.tour;
+  const began = context.spent;
+  // How much longer the tour's drives are than the shortest from each site: the scale of its choices.
+  const detour =
+    sites.reduce(
+      (sum, site) =>
+        sum + Math.max(0, site.drive - (site.successors?.drive ?? 0)),
+      0
+    ) / sites.length;
+  return () =>
+    detour * hot * (cold / hot) ** ((context.spent - began) / (until - began));
 }
 
-/** How much longer the tour's drives are than the shortest from each site: the scale of its choices. */
-export function meanDetour(tour: Tour): number {
-  let sum = 0;
-  for (const site of tour.sites)
-    sum += Math.max(0, site.drive - (site.successors?.drive ?? 0));
-  return sum / tour.sites.length;
+/** Offers a round's best order now and then, for a caller that stops early. */
+export function createPublisher(context: Context): (order: Site[]) => void {
+  let published: Site[] | undefined;
+  let publishedAt = context.spent;
+  return function publish(order) {
+    if (order === published || context.spent < publishedAt + TUNING.publishGap)
+      return;
+    context.offer(nodesOf(order));
+    [published, publishedAt] = [order, context.spent];
+  };
 }
 
-export function kick(tour: Tour, random: Random): void {
-  tour.work += 1500;
-  const share = tour.timed ? TUNING.timedBridgeShare : TUNING.bridgeShare;
-  if (random() < share && bridge(tour, random)) return;
-  recreate(tour, ruin(tour, random), random);
-}
-
-function judge(
-  tour: Tour,
-  round: Round,
-  before: number,
-  tolerance: number,
-  trueWeight: number
-): void {
-  const change = costOf(tour, tour.lateWeight) - before;
-  const cost = costOf(tour, trueWeight);
+function judge(tour: Tour, round: Round, limit: number): void {
+  const cost = costOf(tour, round.trueWeight);
   if (cost < round.best.cost - tour.epsilon)
     round.best = { order: orderOf(tour), cost };
-  if (change > tolerance) return revert(tour);
+  if (costOf(tour, tour.lateWeight) > limit) return revert(tour);
   keep(tour);
-  if (change !== 0 && ++round.sinceSplice >= TUNING.spliceGap) {
-    round.sinceSplice = 0;
-    round.best = splice(tour, round.best, orderOf(tour), trueWeight);
+  if (++round.acceptedSinceSplice >= TUNING.spliceGap) {
+    round.acceptedSinceSplice = 0;
+    round.best = splice(tour, round.best, orderOf(tour), round.trueWeight);
   }
 }
 
 /** Late tours are the bridges between punctual ones, so the weight moves until a share of the tours are late. */
-function adaptLateWeight(tour: Tour, trueWeight: number): void {
-  const factor =
-    tour.late > tour.epsilon ? TUNING.lateWeightRise : TUNING.lateWeightFall;
-  const weight = tour.lateWeight * factor;
+function adaptLateWeight(tour: Tour, round: Round): void {
+  round.lateStreak = tour.late > tour.epsilon ? round.lateStreak + 1 : 0;
+  const rise =
+    round.lateStreak > TUNING.longLateStreak
+      ? TUNING.urgentLateWeightRise
+      : TUNING.lateWeightRise;
+  const weight =
+    tour.lateWeight * (round.lateStreak > 0 ? rise : TUNING.lateWeightFall);
   if (weight >= TUNING.leastLateWeight)
-    tour.lateWeight = weight < trueWeight ? weight : trueWeight;
+    tour.lateWeight = weight < round.trueWeight ? weight : round.trueWeight;
 }

@@ -10,11 +10,13 @@ export interface Context {
   problem: Problem;
   /** The true clock. */
   timetable: Timetable;
+  /** The tour being worked on, which also counts the work. */
   tour: Tour;
   random: Random;
   best: Solution;
   /** Prices an order of the problem's nodes on the true clock, and keeps it if it is the best yet. */
-  offer(order: number[]): Solution;
-  /** The share of the budget that is spent. */
+  offer(order: number[]): void;
+  /** The share that is spent of the budget, or of what a problem of this size needs if that is less. */
   spent: number;
+  isOutOfTime: boolean;
 }

@@ -42,6 +42,7 @@ export function* searchExactly(context: Context): Steps {
     left: number,
     known: number
   ): Steps {
+    if (context.isOutOfTime) return;
     const state = states[place + 1];
     const choices = left & doors[from] || left;
     for (let to = 1; to < end; to++) {

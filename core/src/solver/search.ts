@@ -1,16 +1,12 @@
 import { findBrokenRule } from './checker';
-import { timetableOf } from './clock/fixedTimetable';
 import { priceOrder } from './clock/price';
 import type { Context, Steps } from './context';
-import { groupByDoor, placementOf } from './doors';
 import { InvalidProblemError } from './errors';
-import { searchExactly } from './exact';
-import { prepareTour } from './prepare';
+import { prepare } from './prepare';
 import { countVisits, type Problem, type Solution } from './problem';
-import { createRandom } from './random';
-import { searchFixedTimes } from './strategy';
+import { optimize } from './strategy';
 import { TUNING } from './tuning';
-import { validateDriveRow, validateProblem } from './validate';
+import { validateProblem } from './validate';
 
 export interface SearchOptions {
   seed: number;
@@ -36,9 +32,9 @@ export interface Search {
 }
 
 const DEFAULT_BUDGET_MS = 3000;
-const WORK_PER_UNIT = 1e6;
+const WORK_PER_UNIT = 600_000;
 
-/** Bad problems throw an `InvalidProblemError`, here or, for a drive time, from the first slices. */
+/** Bad problems throw an `InvalidProblemError`, here or, for a drive time, from the first slice. */
 export function createSearch(problem: Problem, options: SearchOptions): Search {
   validateProblem(problem);
   const { now, budgetWork = Infinity } = options;
@@ -47,92 +43,78 @@ export function createSearch(problem: Problem, options: SearchOptions): Search {
   if (!(budgetMs >= 0 && budgetWork >= 0)) {
     throw new InvalidProblemError('bad_value', 'A budget must be 0 or more');
   }
-  const visits = countVisits(problem);
-  const workLimit = Math.min(
-    budgetWork * WORK_PER_UNIT,
-    TUNING.enoughWork * (visits + 2) ** 2.5
-  );
-  const timetable = timetableOf(problem);
-  const random = createRandom(options.seed);
+  const enoughWork =
+    TUNING.enoughWork * problem.service.length ** TUNING.enoughWorkGrowth;
+  const workLimit = Math.min(budgetWork * WORK_PER_UNIT, enoughWork);
   let context: Context | undefined;
   let current: Solution | undefined;
+  let failure: unknown;
   let spentMs = 0;
   let done = false;
 
-  function priceIfAllowed(
-    order: readonly number[] | undefined
-  ): Solution | undefined {
-    return order && !findBrokenRule(problem, order)
-      ? priceOrder(problem, timetable, [...order])
-      : undefined;
-  }
-
-  function* begin(): Steps<Context> {
-    const tour = yield* prepareTour(problem, random);
-    const shared: Context = {
-      problem,
-      timetable,
-      tour,
-      random,
-      best: priceOrder(
-        problem,
-        timetable,
-        [...tour.visits]
-          .sort((a, b) => a.rank - b.rank)
-          .flatMap((site) => site.members)
-      ),
-      spent: 0,
-      offer(order) {
-        const solution = priceOrder(problem, timetable, order);
-        tour.work += 400 * order.length;
-        if (solution.cost < shared.best.cost) shared.best = solution;
-        return solution;
-      },
-    };
-    yield;
-    current = priceIfAllowed(options.current);
-    yield;
-    for (const given of [priceIfAllowed(options.entered), current]) {
-      if (given && given.cost <= shared.best.cost) shared.best = given;
-    }
-    return shared;
-  }
-
   function* run(): Steps {
-    context = yield* begin();
-    if (visits < 2) return;
-    yield* searchFixedTimes(context, current?.order, 1);
-    if (visits <= TUNING.exactVisits) yield* searchExactly(context);
+    const ready = yield* prepare(problem, options.seed);
+    yield;
+    current = priceIfAllowed(ready, options.current);
+    yield;
+    for (const given of [priceIfAllowed(ready, options.entered), current]) {
+      if (given && given.cost <= ready.best.cost) ready.best = given;
+    }
+    context = ready;
+    yield;
+    if (countVisits(problem) > 1) yield* optimize(ready, current?.order);
   }
-
   const steps = run();
+
+  function step(): void {
+    if (failure) throw failure;
+    try {
+      done = steps.next().done === true;
+    } catch (error) {
+      failure = error;
+      throw error;
+    }
+  }
 
   return {
     runSlice(ms) {
       const began = now();
-      let elapsed = 0;
+      const before = spentMs;
       while (!done) {
-        done = steps.next().done === true;
-        elapsed = now() - began;
-        if (context)
-          context.spent = Math.max(
-            (spentMs + elapsed) / budgetMs,
-            context.tour.work / workLimit
-          );
-        if (elapsed >= ms * TUNING.sliceShare) break;
+        step();
+        spentMs = before + now() - began;
+        if (context) {
+          context.isOutOfTime = spentMs >= budgetMs;
+          context.spent = context.isOutOfTime
+            ? 1
+            : Math.max(spentMs / budgetMs, context.tour.work / workLimit);
+        }
+        if (spentMs - before >= ms * TUNING.sliceShare) break;
       }
-      spentMs += elapsed;
       return done;
     },
     best() {
-      while (!context) steps.next();
-      const { best } = context;
-      const isWorthChanging =
-        !current ||
-        best.cost <= (1 - TUNING.worthChanging) * current.cost ||
-        best.lateStops < current.lateStops;
-      return isWorthChanging ? best : (current as Solution);
+      while (!context) step();
+      return current && !isWorthChanging(current, context.best)
+        ? current
+        : context.best;
     },
     progress: () => (done ? 1 : Math.min(1, context?.spent ?? 0)),
   };
+}
+
+function priceIfAllowed(
+  { problem, timetable }: Context,
+  order: readonly number[] | undefined
+): Solution | undefined {
+  return order && !findBrokenRule(problem, order)
+    ? priceOrder(problem, timetable, [...order])
+    : undefined;
+}
+
+function isWorthChanging(current: Solution, best: Solution): boolean {
+  return (
+    best.cost <= (1 - TUNING.worthChanging) * current.cost ||
+    best.lateStops < current.lateStops
+  );
 }

@@ -1,11 +1,11 @@
 import type { Context, Steps } from './context';
-import { descend } from './moves/descent';
-import { insert } from './moves/recreate';
+import { finishDescent } from './moves/descent';
+import { insert } from './moves/insert';
 import { shuffle } from './random';
 import type { Site } from './tour/site';
 import { renumber } from './tour/sums';
 import { enqueue, keep, load, orderOf, type Tour } from './tour/tour';
-import { TUNING } from './tuning';
+import { retime } from './tour/timing';
 
 /** The plain start: always on to the site that costs least to serve next. */
 export function* nearestNeighbour({ tour, problem }: Context): Steps<Site[]> {
@@ -58,15 +58,19 @@ function cheapestNext(
   return chosen;
 }
 
-/** Cheapest insertion in deadline order, and in random order among equals. */
-export function* insertByDeadline({ tour, random }: Context): Steps<Site[]> {
-  const sites = [...tour.visits];
+/** Completes `frame` by cheapest insertion in deadline order, and in random order among equals. */
+export function* insertByDeadline(
+  { tour, random }: Context,
+  frame: Site[]
+): Steps<Site[]> {
+  load(tour, frame);
+  const sites = tour.visits.filter((site) => site.removed);
   shuffle(sites, random);
   if (tour.timed)
     sites.sort((a, b) => (a.close === b.close ? 0 : a.close - b.close));
-  load(tour, []);
   for (const site of sites) {
-    insert(tour, site, random, true);
+    insert(tour, site, random);
+    if (tour.timed) retime(tour, site.prev, site.next);
     if (tour.prioritised) renumber(tour, site.prev, tour.end);
     yield;
   }
@@ -77,6 +81,6 @@ export function* insertByDeadline({ tour, random }: Context): Steps<Site[]> {
 export function* settle(tour: Tour, order: Site[]): Steps {
   load(tour, order);
   for (const site of tour.sites) enqueue(tour, site);
-  while (!descend(tour, tour.work + TUNING.stepWork)) yield;
+  yield* finishDescent(tour);
   keep(tour);
 }

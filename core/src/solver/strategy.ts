@@ -1,66 +1,134 @@
 import { anneal } from './annealing';
+import { searchBeam } from './beam';
+import { createAligner } from './clock/align';
+import { polish } from './clock/polish';
+import { coarsen } from './coarsen';
 import type { Context, Steps } from './context';
-import { splice } from './moves/splice';
+import { admit, type Elite } from './elite';
+import { searchExactly } from './exact';
+import { countVisits } from './problem';
 import { insertByDeadline, nearestNeighbour, settle } from './starts';
-import { nodesOf, sitesOf, type Draft } from './tour/draft';
+import { nodesOf, sitesOf } from './tour/draft';
+import type { Site } from './tour/site';
 import { load, orderOf } from './tour/tour';
-import { TUNING } from './tuning';
+import { HEAT, TUNING } from './tuning';
 
-export function* searchFixedTimes(
+/** The whole search, from the plain method's route on. `current` is the order of a warm start. */
+export function* optimize(
+  context: Context,
+  current: readonly number[] | undefined
+): Steps {
+  const { tour, problem } = context;
+  yield* settle(tour, yield* nearestNeighbour(context));
+  context.offer(nodesOf(orderOf(tour)));
+
+  // The less the fixed times know of the true clock, the more of the budget goes to it.
+  if (problem.openings?.some((openings) => openings && openings.length > 1)) {
+    const share = TUNING.openingsPolishShare;
+    yield* searchFixedTimes(context, current, 1 - share);
+    yield* polish(context, 1 - share / 2, HEAT.openings);
+    yield* polish(context, 1, HEAT.openings);
+  } else if (problem.timetable || tour.visits.length < countVisits(problem)) {
+    const share = problem.timetable
+      ? TUNING.timetablePolishShare
+      : TUNING.doorsPolishShare;
+    yield* searchFixedTimes(context, current, 1 - share);
+    yield* polish(context, Math.min(1, context.spent + share), HEAT.polish);
+  } else yield* searchFixedTimes(context, current, 1);
+
+  if (countVisits(problem) <= TUNING.exactVisits) yield* searchExactly(context);
+}
+
+/** Rounds from fresh starts find the shape of the day, and the best of them are annealed again. */
+function* searchFixedTimes(
   context: Context,
   current: readonly number[] | undefined,
   until: number
 ): Steps {
   const { tour, problem } = context;
-  const T = TUNING;
-  yield* settle(tour, yield* nearestNeighbour(context));
-  context.offer(nodesOf(orderOf(tour)));
-  let pool: Draft[] = [];
+  const align =
+    problem.timetable && tour.timed ? createAligner(context) : undefined;
+  const elite: Elite = { drafts: [], agreeing: 0 };
   const began = context.spent;
-  const span = until - began;
-  const add = (draft: Draft): void => {
-    for (const other of pool)
-      draft = splice(tour, draft, other.order, problem.lateWeight);
-    pool = pool.map((other) =>
-      other.cost < draft.cost && other === pool[0]
-        ? splice(tour, other, draft.order, problem.lateWeight)
-        : other
+  const at = (share: number): number => began + share * (until - began);
+
+  let isOverloaded = false;
+  let rounds = TUNING.rounds;
+  for (let round = 0; round < rounds; round++) {
+    if (context.spent >= until) return;
+    align?.();
+    yield;
+    const roundsShare = isOverloaded
+      ? TUNING.overloadedRoundsShare
+      : TUNING.roundsShare;
+    const end = at((roundsShare * (round + 1)) / rounds);
+    let start: Site[] | null;
+    if (round === 0 && current) start = sitesOf(tour, current);
+    else if (isOverloaded) start = yield* startByBeam(context, elite, end);
+    else start = yield* startCoarse(context, round, end);
+    yield* settle(tour, start ?? (yield* insertByDeadline(context, [])));
+    yield* admit(
+      context,
+      elite,
+      yield* anneal(context, end, start ? HEAT.shaped : HEAT.fresh)
     );
-    pool = [
-      draft,
-      ...pool.filter((o) => Math.abs(o.cost - draft.cost) > tour.epsilon),
-    ].sort((a, b) => a.cost - b.cost);
-    context.offer(nodesOf(pool[0].order));
-  };
-  for (let r = 1; r <= T.rounds; r++) {
-    yield* settle(
-      tour,
-      r === 1 && current
-        ? sitesOf(tour, current)
-        : yield* insertByDeadline(context)
-    );
-    add(
-      yield* anneal(
-        context,
-        began + (span * T.s1 * r) / T.rounds,
-        T.hot,
-        T.cold
-      )
+    if (elite.agreeing >= TUNING.agreeingRounds) return;
+    load(tour, elite.drafts[0].order);
+    isOverloaded = tour.late > TUNING.overloadedLateness * tour.drive;
+    if (isOverloaded) rounds = TUNING.overloadedRounds;
+  }
+
+  const finalists = elite.drafts.slice(0, TUNING.finalists);
+  for (
+    let left = finalists.length;
+    left >= 0 && context.spent < until;
+    left--
+  ) {
+    align?.();
+    load(tour, (left > 0 ? finalists[left - 1] : elite.drafts[0]).order);
+    const end = context.spent + (until - context.spent) / (left + 1);
+    yield* admit(
+      context,
+      elite,
+      yield* anneal(context, end, left > 0 ? HEAT.finalist : HEAT.winner)
     );
   }
-  if (T.s1 >= 1) return;
-  const semi = pool.slice(0, T.semis);
-  for (let r = 1; r <= semi.length; r++) {
-    load(tour, semi[r - 1].order);
-    add(
-      yield* anneal(
-        context,
-        began + span * (T.s1 + (T.s2 * r) / semi.length),
-        T.hot2,
-        T.cold2
-      )
-    );
-  }
-  load(tour, pool[0].order);
-  add(yield* anneal(context, until, T.hot3, T.cold3));
+}
+
+/** Solves a coarse copy of the problem. Some rounds overstate priority, to find laps made for it. */
+function* startCoarse(
+  context: Context,
+  round: number,
+  end: number
+): Steps<Site[] | null> {
+  const { tour } = context;
+  const coarse = yield* coarsen(
+    context,
+    TUNING.priorityBoosts[round % TUNING.priorityBoosts.length]
+  );
+  if (!coarse) return null;
+  context.tour = coarse;
+  yield* settle(coarse, yield* insertByDeadline(context, []));
+  const order = yield* anneal(
+    context,
+    context.spent + TUNING.coarseRoundShare * (end - context.spent),
+    HEAT.coarse
+  );
+  tour.work = coarse.work;
+  context.tour = tour;
+  return sitesOf(tour, nodesOf(order));
+}
+
+function* startByBeam(
+  context: Context,
+  elite: Elite,
+  end: number
+): Steps<Site[]> {
+  const { tour, spent } = context;
+  load(tour, elite.drafts[0].order);
+  const work = TUNING.beamRoundShare * (end - spent) * (tour.work / spent);
+  return yield* insertByDeadline(
+    context,
+    yield* searchBeam(context, tour.end.leave / tour.sites.length, work)
+  );
 }

@@ -1,39 +1,130 @@
+/** The first and last temperature of an annealing, in mean detours of the tour's drives. */
+export interface Heat {
+  hot: number;
+  cold: number;
+}
+
+export const HEAT = {
+  coarse: { hot: 3.8, cold: 0.28 },
+  /** From cheapest insertion. */
+  fresh: { hot: 1.5, cold: 0.4 },
+  /** From a coarse tour, a beam or the current order. */
+  shaped: { hot: 0.8, cold: 0.4 },
+  finalist: { hot: 2.6, cold: 0.5 },
+  winner: { hot: 0.6, cold: 0.05 },
+  polish: { hot: 0.25, cold: 0.05 },
+  openings: { hot: 1.5, cold: 0.2 },
+} satisfies Record<string, Heat>;
+
+/**
+ * A share is from 0 to 1. Work is counted in the loops that do it, in about the nanoseconds that
+ * each takes under Hermes.
+ */
 export const TUNING = {
-  neighbours: 10,
-  descentNeighbours: 8,
-  forcedWaitWeight: 0.2,
-  forcedLateWeight: 1,
-  maxStrings: 3,
-  maxStringLength: 12,
-  lateSeedShare: 0.3,
-  blinkGap: 100,
-  bridgeShare: 0.5,
-  timedBridgeShare: 0.1,
-  bridgeHops: 3,
-  hot: 3,
-  cold: 0.3,
-  rounds: 4,
-  s1: 0.5,
-  s2: 0.25,
-  semis: 2,
-  hot2: 2,
-  cold2: 0.3,
-  hot3: 1,
-  cold3: 0.1,
-  pt: 0.5,
-  firstLateWeight: 3,
-  lateWeightRise: 1.01,
-  lateWeightFall: 0.99,
-  leastLateWeight: 0.05,
-  spliceGap: 10,
-  offerGap: 0.05,
-  stepWork: 300_000,
-  enoughWork: 20_000,
+  // The contract
+  /** Up to this many stops, the optimum is proven. */
   exactVisits: 9,
-  sliceShare: 0.75,
+  /** A warm start's order is kept unless another saves this share of its cost. */
   worthChanging: 0.01,
-  scanOver: 0.5,
-  x: 0,
-  y: 0,
-  z: 0,
+
+  // The budget
+  /** Work between two chances to pause. */
+  stepWork: 250_000,
+  /** No step begins after this share of a slice. */
+  sliceShare: 0.7,
+  /** More than enoughWork × nodes ^ enoughWorkGrowth gains next to nothing. */
+  enoughWork: 20_000,
+  enoughWorkGrowth: 2.5,
+  /** The search ends once this many rounds come to the same cost. */
+  agreeingRounds: 3,
+  rounds: 3,
+  roundsShare: 0.5,
+  overloadedRounds: 4,
+  overloadedRoundsShare: 0.85,
+  finalists: 1,
+  coarseRoundShare: 0.53,
+  beamRoundShare: 0.75,
+  openingsPolishShare: 0.85,
+  timetablePolishShare: 0.15,
+  doorsPolishShare: 0.05,
+  /** The share of the budget between two updates of the best order within a round. */
+  publishGap: 0.03,
+
+  // Neighbours
+  neighbours: 13,
+  /** What a unit of forced waiting or lateness adds to the drive when neighbours are chosen. */
+  forcedWaitWeight: 0.6,
+  forcedLateWeight: 1,
+
+  // Descent
+  /** In steps. */
+  longestDescent: 400,
+  relativeRounding: 1e-11,
+
+  // Kicks
+  maxStrings: 3.2,
+  maxStringLength: 13,
+  /** The share of ruins around a high or low stop that take others of its priority instead of its neighbours. */
+  samePriorityShare: 0.7,
+  samePriorityStrings: 2,
+  samePriorityNeighbours: 6,
+  lateSeedShare: 0.05,
+  /** An insertion passes over one in this many places. */
+  blinkGap: 60,
+  /** An insertion scans the tour when lateness is more than this share of its best cost. */
+  scanAboveLateShare: 0.28,
+  /** Against the width of a narrow window. */
+  harmlessDelayShare: 0.08,
+  bridgeShare: 0.3,
+  /** Steps from neighbour to neighbour between two cuts of a bridge. */
+  bridgeHops: 3,
+
+  // Acceptance
+  firstLateWeight: 0.15,
+  leastLateWeight: 0.025,
+  lateWeightFall: 0.975,
+  lateWeightRise: 1.027,
+  /** After this many late tours in a row, the weight rises faster. */
+  longLateStreak: 40,
+  urgentLateWeightRise: 1.06,
+  /** Added to the temperature's factor for each multiple of the driving that lateness costs. */
+  latenessHeat: 0.8,
+  /** Accepted tours between two splices into the round's best. */
+  spliceGap: 20,
+
+  // Coarse problems
+  coarseShare: 0.6,
+  mostCoarseShare: 0.75,
+  leastCoarseSites: 30,
+  /** The share of the drive to a merged neighbour and back that counts as service. */
+  mergedDetourShare: 0.44,
+  mergeNoise: 0.15,
+  /** By round. */
+  priorityBoosts: [1, 1.7, 2.4],
+
+  // Overloaded days
+  /** A day is overloaded when its lateness is more than this multiple of its driving. */
+  overloadedLateness: 0.3,
+  /** In stops. */
+  beamHorizon: 18,
+  /** The beam waits for a stop to open for at most this share of the horizon. */
+  beamWaitShare: 0.17,
+  /** The share of the unserved stops that a delay is taken to reach. */
+  beamTimePrice: 0.2,
+  /** The same for time saved by having served the remote stops, on top of that. */
+  beamCreditPrice: 0.1,
+  beamNoise: 0.8,
+  leastBeamWidth: 10,
+  mostBeamWidth: 300,
+
+  // The true clock
+  polishKickShare: 0.35,
+  polishDescentShare: 0.5,
+  /** The driving that a nudge may add on average, in mean detours. */
+  nudgeAllowance: 4,
+  nudgeReverseShare: 0.3,
+  /** The share of nudges that swap two long runs. */
+  nudgeLongShare: 0.2,
+  /** The chance that a moved run takes in one more site. */
+  nudgeLongerShare: 0.4,
 };

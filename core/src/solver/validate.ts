@@ -1,7 +1,8 @@
+import { openingsOf } from './doors';
 import { InvalidProblemError } from './errors';
 import { countVisits, type Opening, type Problem } from './problem';
 
-export const MAX_VISITS = 200;
+const MAX_VISITS = 200;
 
 /** Checks all but the drive times, which `validateDriveRow` takes a row at a time. */
 export function validateProblem(problem: Problem): void {
@@ -14,14 +15,13 @@ export function validateProblem(problem: Problem): void {
       );
     }
   }
+  // Stops with the same opening hours often share one long list.
+  const checked = new Set<readonly Opening[]>();
   problem.service.forEach((service, node) => {
     validateTime(service, `The service time of node ${node}`);
-    validateOpenings(
-      problem.openings?.[node] ?? [
-        { open: problem.open[node], close: problem.close[node] ?? Infinity },
-      ],
-      node
-    );
+    const openings = openingsOf(problem, node);
+    if (!checked.has(openings)) validateOpenings(openings, node);
+    checked.add(openings);
     for (const rank of [
       problem.priority[node],
       problem.placement?.[node] ?? 0,
@@ -44,9 +44,19 @@ export function validateDriveRow(problem: Problem, from: number): void {
       !(typeof time === 'number' && time >= 0 && time < Infinity) &&
       to !== from
     ) {
-      validateTime(time, `The drive from node ${from} to node ${to}`);
+      validateDrive(problem, from, to);
     }
   }
+}
+
+export function validateDrive(
+  problem: Problem,
+  from: number,
+  to: number
+): void {
+  const time = problem.drive[from][to];
+  if (!(Number.isFinite(time) && time >= 0))
+    validateTime(time, `The drive from node ${from} to node ${to}`);
 }
 
 export function holdsEveryVisitOnce(
@@ -70,11 +80,11 @@ export function holdsDistinctVisits(
 }
 
 function validateSizes(problem: Problem): void {
-  const nodes = problem.service.length;
+  const nodes = problem.service?.length ?? 0;
   if (nodes < 2) {
     throw new InvalidProblemError(
       'wrong_size',
-      'A problem needs a start and an end'
+      'A problem needs service times for a start and an end'
     );
   }
   if (nodes - 2 > MAX_VISITS) {
@@ -84,12 +94,20 @@ function validateSizes(problem: Problem): void {
     );
   }
   const { drive, open, close, priority, placement, door, openings } = problem;
-  const lists = { drive, open, close, priority, placement, door, openings };
+  const lists = {
+    drive,
+    open,
+    close,
+    priority,
+    placement: placement ?? open,
+    door: door ?? open,
+    openings: openings ?? open,
+  };
   for (const [name, list] of Object.entries(lists)) {
-    if (list && list.length !== nodes) {
+    if (list?.length !== nodes) {
       throw new InvalidProblemError(
         'wrong_size',
-        `${name} has ${list.length} entries for ${nodes} nodes`
+        `${name} has ${list?.length ?? 0} entries for ${nodes} nodes`
       );
     }
   }

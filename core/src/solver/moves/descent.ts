@@ -1,20 +1,27 @@
+import type { Steps } from '../context';
 import type { Tour } from '../tour/tour';
+import { TUNING } from '../tuning';
 import { tryReverseRun } from './reverseRun';
 import { trySwapRuns } from './swapRuns';
 
-/** Improves the tour around the queued sites. Returns false if it paused at `workLimit`. */
-export function descend(tour: Tour, workLimit: number): boolean {
+/** Improves the tour around the queued sites for one step of work. Returns false if there is more to do. */
+export function descend(tour: Tour): boolean {
+  const pauseAt = tour.work + TUNING.stepWork;
   for (let site = tour.queue; site !== null; site = tour.queue) {
+    if (tour.work > pauseAt) return false;
     tour.queue = site.nextQueued;
     site.queued = false;
     tour.work += 120;
-    if (
-      (trySwapRuns(tour, site) || tryReverseRun(tour, site)) &&
-      tour.work > workLimit
-    )
-      return false;
+    if (!trySwapRuns(tour, site)) tryReverseRun(tour, site);
   }
   return true;
+}
+
+/** The limit is there for extreme times, whose rounding could make two moves undo each other for ever. */
+export function* finishDescent(tour: Tour): Steps {
+  for (let steps = 0; steps < TUNING.longestDescent && !descend(tour); steps++)
+    yield;
+  skipDescent(tour);
 }
 
 export function skipDescent(tour: Tour): void {

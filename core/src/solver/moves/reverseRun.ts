@@ -39,17 +39,23 @@ export function tryReverseRun(tour: Tour, site: Site): boolean {
   return false;
 }
 
-export function reverseIfBetter(tour: Tour, first: Site, last: Site): boolean {
+export function driveChangeOfReversal(first: Site, last: Site): number {
   const before = first.prev;
-  const after = last.next;
-  tour.work += 150;
-  const driveChange =
+  return (
     before.row[last.id] +
-    first.row[after.id] -
+    first.row[last.next.id] -
     before.drive -
     last.drive +
     last.skewSum -
-    first.skewSum;
+    first.skewSum
+  );
+}
+
+function reverseIfBetter(tour: Tour, first: Site, last: Site): boolean {
+  const before = first.prev;
+  const after = last.next;
+  tour.work += 150;
+  const driveChange = driveChangeOfReversal(first, last);
   if (driveChange >= 0 || first.rank !== last.rank) return false;
   const priorityChange =
     (last.slopeSum - before.slopeSum) * (before.place + last.place) -

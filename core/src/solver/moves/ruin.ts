@@ -3,27 +3,40 @@ import type { Site } from '../tour/site';
 import { link, noteChange, type Tour } from '../tour/tour';
 import { TUNING } from '../tuning';
 
-/** Takes out a few strings of consecutive sites that pass close to one another. */
+/** Takes out a few strings of consecutive sites that have something in common. */
 export function ruin(tour: Tour, random: Random): Site[] {
   const removed: Site[] = [];
-  const seed =
-    tour.late > tour.epsilon && random() < TUNING.lateSeedShare
-      ? pickLate(tour, random)
-      : pick(tour.visits, random);
-  const strings = 1 + ((random() * TUNING.maxStrings) | 0);
+  const isLate = tour.late > tour.epsilon && random() < TUNING.lateSeedShare;
+  const seed = isLate ? pickLate(tour, random) : pick(tour.visits, random);
+  let strings = 1 + ((random() * TUNING.maxStrings) | 0);
+  let related = seed.nearby;
+  if (seed.slope !== 0 && random() < TUNING.samePriorityShare) {
+    related = nearestOfSamePriority(tour, seed);
+    strings += TUNING.samePriorityStrings;
+  }
+  tour.work += 600 * strings;
   removeString(tour, seed, random, removed);
   for (
-    let string = 1, tries = 0;
-    string < strings && tries < 6 && seed.nearby.length > 0;
-    tries++
+    let tries = 2 * strings;
+    strings > 1 && tries > 0 && related.length > 0;
+    tries--
   ) {
-    const site = pick(seed.nearby, random);
+    const site = pick(related, random);
     if (site.removed) continue;
     removeString(tour, site, random, removed);
-    string++;
+    strings--;
   }
-  tour.work += 600 * strings + 150 * removed.length;
+  tour.work += 150 * removed.length;
   return removed;
+}
+
+/** Such stops are worth a lap of their own only if several move at once. */
+function nearestOfSamePriority(tour: Tour, { row, slope }: Site): Site[] {
+  tour.work += 60 * tour.visits.length;
+  return tour.visits
+    .filter((site) => site.slope * slope > 0)
+    .sort((a, b) => row[a.id] - row[b.id] || a.id - b.id)
+    .slice(0, TUNING.samePriorityNeighbours);
 }
 
 function pickLate(tour: Tour, random: Random): Site {

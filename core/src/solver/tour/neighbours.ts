@@ -1,8 +1,22 @@
+import type { Steps } from '../context';
 import { TUNING } from '../tuning';
 import type { Arc, Site } from './site';
 
+/** Gives every site its best successors and predecessors. */
+export function* connect(sites: Site[]): Steps {
+  const remoteness: Float64Array[] = [];
+  for (const site of sites) {
+    remoteness.push(measureRemoteness(site, sites));
+    yield;
+  }
+  for (const site of sites) {
+    findNeighbours(site, sites, remoteness);
+    yield;
+  }
+}
+
 /** How badly each site follows `from`: the drive, and the wait or lateness that the windows force. */
-export function measureRemoteness(from: Site, sites: Site[]): Float64Array {
+function measureRemoteness(from: Site, sites: Site[]): Float64Array {
   const { forcedWaitWeight, forcedLateWeight } = TUNING;
   const { row, open, close, rank } = from;
   const remoteness = new Float64Array(sites.length);
@@ -20,7 +34,7 @@ export function measureRemoteness(from: Site, sites: Site[]): Float64Array {
   return remoteness;
 }
 
-export function findNeighbours(
+function findNeighbours(
   site: Site,
   sites: Site[],
   remoteness: Float64Array[]
@@ -31,14 +45,8 @@ export function findNeighbours(
     column[from] = remoteness[from][id];
   const successors = leastRemote(remoteness[id], sites);
   const predecessors = leastRemote(column, sites);
-  site.successors = chain(
-    successors.slice(0, TUNING.descentNeighbours),
-    (to) => site.row[to.id]
-  );
-  site.predecessors = chain(
-    predecessors.slice(0, TUNING.descentNeighbours),
-    (from) => from.row[id]
-  );
+  site.successors = chain(successors, (to) => site.row[to.id]);
+  site.predecessors = chain(predecessors, (from) => from.row[id]);
   site.nearby = [...new Set([...successors, ...predecessors])].filter(
     (other) => other.id > 0 && other.id < sites.length - 1
   );

@@ -1,4 +1,5 @@
 import type { Problem } from '../problem';
+import { TUNING } from '../tuning';
 import type { Site } from './site';
 import { renumber } from './sums';
 import { retime } from './timing';
@@ -25,6 +26,8 @@ export interface Tour {
   queue: Site | null;
   /** Roughly the nanoseconds that Hermes has spent, counted without a clock. */
   work: number;
+  /** How much delay insertions may add before the times must be brought up to date. */
+  harmlessDelay: number;
 }
 
 export function createTour(problem: Problem, sites: Site[]): Tour {
@@ -44,11 +47,14 @@ export function createTour(problem: Problem, sites: Site[]): Tour {
     late: 0,
     waitWeight: timed ? problem.waitWeight : 0,
     lateWeight: problem.lateWeight,
-    epsilon: 1e-6,
+    epsilon:
+      TUNING.relativeRounding *
+      sites.reduce((sum, site) => sum + start.row[site.id] + site.service, 1),
     changedFrom: start,
     changedTo: end,
     queue: null,
-    work: 0,
+    work: 300 * sites.length ** 2,
+    harmlessDelay: TUNING.harmlessDelayShare * narrowWidth(sites),
   };
   start.prev = start;
   end.next = end;
@@ -147,4 +153,13 @@ export function revert(tour: Tour): void {
   refresh(tour, changedFrom, changedTo);
   tour.changedFrom = tour.end;
   tour.changedTo = tour.start;
+}
+
+/** The lower quartile of the windows' widths. */
+function narrowWidth(sites: Site[]): number {
+  const widths = sites
+    .map((site) => site.close - site.open)
+    .filter(Number.isFinite)
+    .sort((a, b) => a - b);
+  return widths[widths.length >> 2] ?? Number.MAX_SAFE_INTEGER;
 }
