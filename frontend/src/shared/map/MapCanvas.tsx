@@ -96,8 +96,11 @@ function LivePage({
   async function sendTile({
     request,
     set,
-    ...tile
+    z,
+    x,
+    y,
   }: Extract<PageMessage, { type: 'tile' }>): Promise<void> {
+    const tile = { z, x, y };
     let data: string | null =
       (world as Record<string, string>)[tileKey(tile)] ?? '';
     if (set === 'streets') {
@@ -142,6 +145,13 @@ function LivePage({
 export function MapCanvas(props: MapCanvasProps): ReactElement {
   const [hasFailed, setFailed] = useState(false);
   const fail = useCallback(() => setFailed(true), []);
+  // Starting a WebView is slow, so the rest of the screen is drawn first.
+  const [isDue, setDue] = useState(false);
+  useEffect(() => {
+    const frame = requestAnimationFrame(() => setTimeout(setDue, 0, true));
+    return () => cancelAnimationFrame(frame);
+  }, []);
+  if (!isDue) return <View className="flex-1 bg-map-land" />;
   if (!hasFailed) return <LivePage {...props} onFail={fail} />;
   return (
     <View

@@ -66,6 +66,7 @@ export const StopCard = memo(function StopCard({
       <View
         className={`rounded-card border bg-surface ${edge}`}
         style={isLifted ? shadows.card : undefined}
+        testID={isLifted ? 'stop-lifted' : undefined}
       >
         <View
           className="flex-row"

@@ -13,7 +13,11 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import {
+  useWindowDimensions,
+  View,
+  type LayoutChangeEvent,
+} from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -51,6 +55,14 @@ const HandleContent = createContext<ReactNode>(null);
 
 function Handle(): ReactNode {
   return use(HandleContent);
+}
+
+/** In a browser, a screen that another covers measures nothing. */
+function noteHeight(
+  { nativeEvent: { layout } }: LayoutChangeEvent,
+  setHeight: (height: number) => void
+): void {
+  if (layout.height > 0) setHeight(layout.height);
 }
 
 /** A map that fills the screen, under a sheet that rests low, midway or high. */
@@ -99,7 +111,7 @@ export function MapSheet({
 
   const handle = (
     <View
-      onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}
+      onLayout={(event) => noteHeight(event, setHeaderHeight)}
       testID="map-sheet-handle"
     >
       <View className="my-2 h-1 w-10 self-center rounded-full bg-outline" />
@@ -124,9 +136,7 @@ export function MapSheet({
     <View className="flex-1 bg-canvas" testID={testID}>
       <View
         className="flex-1 overflow-hidden"
-        onLayout={({ nativeEvent: { layout } }) =>
-          layout.height > 0 && setHeight(layout.height)
-        }
+        onLayout={(event) => noteHeight(event, setHeight)}
       >
         <MapCanvas
           {...map}
