@@ -5,8 +5,8 @@ import { onAppMessage } from './bridge';
 import type { RouteLayer } from './routeLayer';
 
 const STREET_ZOOM = 16;
-/** Pins stand above their points, and the credit lies along the bottom. */
-const MARGIN = { side: 28, top: 44, bottom: 28 };
+/** Room for a pin above its point. The same below, so that a lone point is in the middle, under the picker. */
+const MARGIN = { side: 28, end: 38 };
 const SMALLEST_STRIP = 160;
 
 /** Keeps the chosen points in the strip that nothing covers, until the user moves the map. */
@@ -26,8 +26,8 @@ export function addCamera(map: LeafletMap, route: RouteLayer): void {
       Math.max(0, height - insets.top - SMALLEST_STRIP)
     );
     map.fitBounds(latLngBounds(places), {
-      paddingTopLeft: [MARGIN.side, insets.top + MARGIN.top],
-      paddingBottomRight: [MARGIN.side, bottom + MARGIN.bottom],
+      paddingTopLeft: [MARGIN.side, insets.top + MARGIN.end],
+      paddingBottomRight: [MARGIN.side, bottom + MARGIN.end],
       maxZoom: STREET_ZOOM,
       animate: hasFitted,
     });

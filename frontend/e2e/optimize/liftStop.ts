@@ -1,0 +1,40 @@
+import type { Locator, Page } from '@playwright/test';
+
+const STEPS = 12;
+
+function handleOf(page: Page, position: number): Locator {
+  const number = page
+    .getByTestId('stop-number')
+    .getByText(String(position), { exact: true });
+  return page
+    .getByTestId(/^optimized-route-stop-/)
+    .filter({ has: number })
+    .getByTestId('stop-handle');
+}
+
+/** Takes a stop by its handle and holds it over another. Lifting the mouse button drops it. */
+export async function liftStop(
+  page: Page,
+  from: number,
+  to: number
+): Promise<void> {
+  // Waits for the sheet to come to rest.
+  await handleOf(page, from).hover();
+  const [source, target] = [
+    (await handleOf(page, from).boundingBox())!,
+    (await handleOf(page, to).boundingBox())!,
+  ];
+  await page.mouse.down();
+  await page.getByTestId('stop-lifted').waitFor();
+  await page.mouse.move(
+    source.x + source.width / 2,
+    target.y + target.height / 2,
+    { steps: STEPS }
+  );
+  await page.evaluate(
+    () =>
+      new Promise((resolve) =>
+        requestAnimationFrame(() => requestAnimationFrame(resolve))
+      )
+  );
+}
