@@ -151,6 +151,12 @@ export function splitPlan(
       newId: job.newId,
     };
     const sizes = partSizes(legsKm);
+    // Near the limit, this search may have found an order that fits.
+    if (sizes.length === 1)
+      return {
+        kind: 'split' as const,
+        plans: [settle(plan, ordered, survey).plan],
+      };
     const plans: Plan[] = [];
     let first = 0;
     for (const size of sizes) {
