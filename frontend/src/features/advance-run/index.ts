@@ -1,0 +1,2 @@
+export { useUndoRecord } from './api/undoRecord';
+export { dropUndo, recordAction, undoAction } from './model/runActions';

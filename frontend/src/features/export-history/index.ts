@@ -1,0 +1,1 @@
+export { ExportHistoryButton } from './ui/ExportHistoryButton';

@@ -1,0 +1,1 @@
+export { useNavigationHandOff } from './ui/useNavigationHandOff';

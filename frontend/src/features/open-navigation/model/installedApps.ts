@@ -1,0 +1,17 @@
+import type { Point } from '@route-optimizer/core/planning';
+import {
+  navigationLinks,
+  type DeviceKind,
+  type NavigationLink,
+} from '@route-optimizer/core/running';
+import { canOpenURL } from 'expo-linking';
+import { Platform } from 'react-native';
+
+export async function installedApps(point: Point): Promise<NavigationLink[]> {
+  const links = navigationLinks(point, Platform.OS as DeviceKind);
+  // iOS rejects a scheme that the plist does not list, as it does in Expo Go.
+  const opens = await Promise.all(
+    links.map(({ url }) => canOpenURL(url).catch(() => false))
+  );
+  return links.filter((_, index) => opens[index]);
+}

@@ -1,0 +1,44 @@
+import { draftPlan, optimized } from '@route-optimizer/core/planningFixtures';
+import { routeHtml } from './routeHtml';
+
+jest.mock('@/entities/proof', () =>
+  jest.requireActual('@/entities/proof/model/outcome')
+);
+
+const MARKUP = '<img src=x onerror="alert(1)">';
+
+test('users’ text stays text', async () => {
+  const visit = {
+    address: MARKUP,
+    label: MARKUP,
+    externalId: MARKUP,
+    note: MARKUP,
+    tags: [MARKUP],
+  };
+  const { plan } = await optimized(
+    draftPlan({ name: `</title>${MARKUP}`, visits: [visit] })
+  );
+  const proof = {
+    stopId: plan.visits[0].id,
+    recipientName: MARKUP,
+    comment: MARKUP,
+    signatureSvg: '<svg onload="x"/>',
+    photos: [],
+    lat: null,
+    lon: null,
+  };
+  const html = routeHtml(plan, [proof], 'km');
+  expect(html).not.toMatch(/<img src=x|<svg/);
+  expect(html.match(/&lt;img src=x/g)).toHaveLength(9);
+});
+
+test('gives ETAs and distances in the user’s units, and names a lost photo', async () => {
+  const { plan } = await optimized(draftPlan({ visits: [{}] }));
+  const html = routeHtml(
+    plan,
+    [{ stopId: plan.visits[0].id, photos: [null], lat: null, lon: null }],
+    'mi'
+  );
+  expect(html).toMatch(/<td>08:05<\/td>\s*<td>3.1 mi<\/td>/);
+  expect(html).toContain('A photo could not be read.');
+});

@@ -1,0 +1,66 @@
+import { tagsInUse } from '@route-optimizer/core/history';
+import { format } from 'date-fns/format';
+import { useMemo, useState, type ReactElement } from 'react';
+import { useRouteList } from '@/entities/route';
+import { useSettings } from '@/entities/settings';
+import { useAppNavigation } from '@/shared/navigation';
+import { Banner } from '@/shared/ui/Banner';
+import { describeFailure } from '@/shared/ui/prompts';
+import { Screen, ScreenScroll } from '@/shared/ui/Screen';
+import { Skeleton } from '@/shared/ui/Skeleton';
+import { historyViewOf, type HistoryChoice } from '../model/historyView';
+import { EmptyHistoryScreen, HistoryScreen } from './HistoryScreen';
+
+export function HistoryPage(): ReactElement {
+  const navigation = useAppNavigation();
+  const { units } = useSettings();
+  const { data: rows, error, refetch } = useRouteList();
+  const [choice, setChoice] = useState<HistoryChoice>({
+    period: { kind: 'month' },
+    tag: null,
+  });
+  const today = format(new Date(), 'yyyy-MM-dd');
+  const completed = useMemo(
+    () => rows?.filter(({ route }) => route.status === 'completed') ?? [],
+    [rows]
+  );
+  const tags = useMemo(() => tagsInUse(completed), [completed]);
+  const view = useMemo(
+    () => historyViewOf(completed, choice, today, units),
+    [completed, choice, today, units]
+  );
+
+  if (!rows) {
+    return (
+      <Screen title="History">
+        <ScreenScroll inTab>
+          {error ? (
+            <Banner
+              title="Could not read the routes"
+              message={describeFailure(error)}
+              action={{ label: 'Retry', onPress: () => void refetch() }}
+            />
+          ) : (
+            <Skeleton />
+          )}
+        </ScreenScroll>
+      </Screen>
+    );
+  }
+  if (completed.length === 0)
+    return (
+      <EmptyHistoryScreen
+        onPressRoutes={() => navigation.navigate('Tabs', { screen: 'Routes' })}
+      />
+    );
+  return (
+    <HistoryScreen
+      view={view}
+      filters={{ choice, tags, today, onChoose: setChoice }}
+      units={units}
+      onPressRoute={(routeId) =>
+        navigation.navigate('RouteDetail', { routeId })
+      }
+    />
+  );
+}

@@ -1,0 +1,1 @@
+export { ProofCapturePage } from './ui/ProofCapturePage';

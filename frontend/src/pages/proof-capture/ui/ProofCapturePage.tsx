@@ -1,0 +1,198 @@
+import { usePreventRemove } from '@react-navigation/native';
+import {
+  findStop,
+  stopName,
+  type Plan,
+  type Point,
+  type Proof,
+  type Stop,
+} from '@route-optimizer/core/planning';
+import { isOpen, provesDelivery } from '@route-optimizer/core/running';
+import { useQuery } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+import { openSettings } from 'expo-linking';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { Platform } from 'react-native';
+import { locateProof, readDraft, type ProofDraft } from '@/entities/proof';
+import { WithPlan } from '@/entities/route';
+import { useVehicle } from '@/entities/vehicle';
+import { recordAction } from '@/features/advance-run';
+import { loadRoadTable } from '@/features/optimize-route';
+import { freshPosition } from '@/shared/lib/freshPosition';
+import { useCameraAccess } from '@/shared/lib/useCameraAccess';
+import { useOneAtATime } from '@/shared/lib/useOneAtATime';
+import { useAppNavigation, type ScreenParams } from '@/shared/navigation';
+import { Banner } from '@/shared/ui/Banner';
+import { attempt, describeFailure } from '@/shared/ui/prompts';
+import { Screen, ScreenScroll } from '@/shared/ui/Screen';
+
+import { useProofDraft } from '../model/useProofDraft';
+import { CameraStep } from './CameraStep';
+import { ProofCaptureScreen } from './ProofCaptureScreen';
+import { SignatureStep } from './SignatureStep';
+
+/** A later fix would be taken down the road. */
+const POSITION_WAIT_MS = 30_000;
+const NO_PROOF = {
+  title: 'Add a photo, a signature or a comment',
+  message: 'A name alone is not proof of delivery.',
+};
+
+export function ProofCapturePage({
+  routeId,
+  stopId,
+}: ScreenParams['ProofCapture']): ReactElement {
+  const navigation = useAppNavigation();
+  const stored = useQuery({
+    queryKey: ['proof-draft', stopId],
+    queryFn: () => readDraft(routeId, stopId),
+    gcTime: 0,
+  });
+  const waiting = (
+    <Screen
+      title="Proof of delivery"
+      onPressBack={() => navigation.popTo('RouteRun', { routeId })}
+    >
+      <ScreenScroll>
+        {stored.isError && (
+          <Banner
+            title="Could not open the proof"
+            message={describeFailure(stored.error)}
+            action={{ label: 'Retry', onPress: () => void stored.refetch() }}
+          />
+        )}
+      </ScreenScroll>
+    </Screen>
+  );
+  return (
+    <WithPlan routeId={routeId}>
+      {(plan) => {
+        const stop = findStop(plan, stopId);
+        return stop && stored.data ? (
+          <Capture plan={plan} stop={stop} stored={stored.data} />
+        ) : (
+          waiting
+        );
+      }}
+    </WithPlan>
+  );
+}
+
+function Capture({
+  plan,
+  stop,
+  stored,
+}: {
+  plan: Plan;
+  stop: Stop;
+  stored: ProofDraft;
+}): ReactElement {
+  const routeId = plan.route.id;
+  const navigation = useAppNavigation();
+  const vehicle = useVehicle(plan.route.vehicleProfileId);
+  const camera = useCameraAccess();
+  const { draft, failure, change, addPhoto, removePhoto } = useProofDraft(
+    routeId,
+    stop.id,
+    stored
+  );
+  const [step, setStep] = useState<'form' | 'camera' | 'signature'>('form');
+  const [triedEmpty, setTriedEmpty] = useState(false);
+  const [saving, exclusively] = useOneAtATime();
+  const showForm = (): void => setStep('form');
+  usePreventRemove(step !== 'form', showForm);
+
+  const position = useRef<Point | null>(null);
+  useEffect(
+    () =>
+      void freshPosition(POSITION_WAIT_MS).then(
+        (fix) => (position.current = fix)
+      ),
+    []
+  );
+
+  // This also leaves a screen that was restored after a kill in the moment of saving.
+  const isSettled = !isOpen(stop);
+  useEffect(() => {
+    if (isSettled) navigation.popTo('RouteRun', { routeId });
+  }, [isSettled, navigation, routeId]);
+
+  async function save(): Promise<void> {
+    if (!provesDelivery(draft)) return setTriedEmpty(true);
+    const proof: Proof = {
+      id: randomUUID(),
+      stopId: stop.id,
+      photoUris: draft.photoUris,
+      signatureSvg: draft.signatureSvg,
+      recipientName: draft.recipientName.trim(),
+      comment: draft.comment.trim(),
+      capturedAt: new Date().toISOString(),
+      lat: position.current?.lat ?? null,
+      lon: position.current?.lon ?? null,
+    };
+    const roads = { vehicle, table: await loadRoadTable(routeId) };
+    if (
+      !(await recordAction(
+        routeId,
+        { kind: 'deliver', stopId: stop.id },
+        roads,
+        { proof, draft }
+      ))
+    )
+      return;
+
+    if (proof.lat === null)
+      void attempt(() => locateLater(proof), 'Could not save the position');
+  }
+
+  async function openCamera(): Promise<void> {
+    if (await camera.request()) setStep('camera');
+  }
+
+  if (step === 'camera')
+    return <CameraStep onCapture={addPhoto} onClose={showForm} />;
+  if (step === 'signature')
+    return (
+      <SignatureStep signed={draft} onChange={change} onClose={showForm} />
+    );
+  const unsaved = failure
+    ? { title: 'Not saved yet', message: describeFailure(failure) }
+    : null;
+  return (
+    <ProofCaptureScreen
+      routeId={routeId}
+      stop={{
+        title: [stop.sequence, stopName(stop)].filter(Boolean).join(' · '),
+        detail: [stop.label && stop.address, stop.externalId]
+          .filter(Boolean)
+          .join(' · '),
+      }}
+      draft={draft}
+      cameraRefused={camera.refused}
+      problem={triedEmpty && !provesDelivery(draft) ? NO_PROOF : unsaved}
+      saving={saving}
+      onChange={change}
+      onPressAddPhoto={() =>
+        void attempt(openCamera, 'Could not open the camera')
+      }
+      onPressRemovePhoto={(name) =>
+        void attempt(() => removePhoto(name), 'Could not remove the photo')
+      }
+      onPressSign={() => setStep('signature')}
+      onPressSettings={
+        Platform.OS === 'web'
+          ? undefined
+          : () => void attempt(openSettings, 'Could not open settings')
+      }
+      onPressSave={() =>
+        void exclusively(() => attempt(save, 'The stop is not delivered yet'))
+      }
+      onPressBack={() => navigation.popTo('RouteRun', { routeId })}
+    />
+  );
+}
+
+async function locateLater(proof: Proof): Promise<void> {
+  const fix = await freshPosition(POSITION_WAIT_MS);
+  if (fix) await locateProof(proof, fix);
+}

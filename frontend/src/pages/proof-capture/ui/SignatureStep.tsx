@@ -1,0 +1,103 @@
+import { hasInk } from '@route-optimizer/core/running';
+import { useRef, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import SignatureCanvas, {
+  type SignatureViewRef,
+} from 'react-native-signature-canvas';
+import type { ProofDraft } from '@/entities/proof';
+import { colors } from '@/shared/config';
+import { ActionBar } from '@/shared/ui/ActionBar';
+import { Button } from '@/shared/ui/Button';
+import { Screen } from '@/shared/ui/Screen';
+import { Text } from '@/shared/ui/Text';
+
+type Signed = Pick<ProofDraft, 'signatureSvg' | 'signatureStrokes'>;
+
+interface SignatureStepProps {
+  signed: Signed;
+  /** Called after every stroke, so that a half-written name survives a kill. */
+  onChange: (change: Partial<Signed>) => void;
+  onClose: () => void;
+}
+
+const BARE_PAD = `.m-signature-pad, .m-signature-pad--body, .m-signature-pad--body canvas { border: 0; box-shadow: none; bottom: 0 }
+.m-signature-pad--footer, img { display: none }`;
+
+export function SignatureStep({
+  signed,
+  onChange,
+  onClose,
+}: SignatureStepProps): ReactElement {
+  const pad = useRef<SignatureViewRef>(null);
+  const [loaded, setLoaded] = useState(false);
+
+  function redraw(): void {
+    if (signed.signatureStrokes)
+      pad.current?.fromData(JSON.parse(signed.signatureStrokes));
+    setLoaded(true);
+  }
+
+  function readPad(): void {
+    pad.current?.getData();
+    pad.current?.readSignature();
+  }
+
+  function takeImage(dataUri: string): void {
+    const svg = atob(dataUri.slice(dataUri.indexOf(',') + 1));
+    onChange({ signatureSvg: hasInk(svg) ? svg : null });
+  }
+
+  return (
+    <Screen title="Signature" onPressBack={onClose} testID="signature">
+      <View className="flex-1 justify-center gap-3 p-4">
+        <View
+          aria-busy={!loaded}
+          testID="signature-pad"
+          className="max-h-[320px] flex-1 overflow-hidden rounded-card border border-field"
+        >
+          <SignatureCanvas
+            ref={pad}
+            imageType="image/svg+xml"
+            penColor={colors.ink}
+            minWidth={1}
+            maxWidth={2}
+            webStyle={BARE_PAD}
+            webviewProps={{ accessibilityLabel: 'Signature pad' }}
+            onLoadEnd={redraw}
+            onEnd={readPad}
+            onGetData={(signatureStrokes) => onChange({ signatureStrokes })}
+            onOK={takeImage}
+            onClear={() =>
+              onChange({ signatureSvg: null, signatureStrokes: null })
+            }
+          />
+          <View
+            pointerEvents="none"
+            className="absolute inset-x-6 bottom-14 h-px bg-outline"
+          />
+        </View>
+        <Text variant="label" className="text-center">
+          Sign above the line with a finger.
+        </Text>
+      </View>
+      <ActionBar>
+        <View className="flex-row gap-2">
+          <Button
+            variant="outline"
+            label="Clear"
+            onPress={() => pad.current?.clearSignature()}
+            className="w-[140px]"
+            testID="signature-clear"
+          />
+          <Button
+            label="Accept"
+            disabled={signed.signatureSvg === null}
+            onPress={onClose}
+            className="flex-1"
+            testID="signature-accept"
+          />
+        </View>
+      </ActionBar>
+    </Screen>
+  );
+}

@@ -1,0 +1,1 @@
+export { RouteDetailPage } from './ui/RouteDetailPage';

@@ -1,0 +1,43 @@
+import { useQuery } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { readProofs } from '@/entities/proof';
+import { WithPlan } from '@/entities/route';
+import { useSettings } from '@/entities/settings';
+import { PrintButton } from '@/features/print-route';
+import { useAppNavigation, type ScreenParams } from '@/shared/navigation';
+import { Banner } from '@/shared/ui/Banner';
+import { describeFailure } from '@/shared/ui/prompts';
+import { RouteDetailScreen } from './RouteDetailScreen';
+
+export function RouteDetailPage({
+  routeId,
+}: ScreenParams['RouteDetail']): ReactElement {
+  const navigation = useAppNavigation();
+  const { units } = useSettings();
+  const proofs = useQuery({
+    queryKey: ['proofs', routeId],
+    queryFn: () => readProofs(routeId),
+    gcTime: 0,
+  });
+  const banner = proofs.isError && (
+    <Banner
+      title="Could not read the proofs"
+      message={describeFailure(proofs.error)}
+      action={{ label: 'Retry', onPress: () => void proofs.refetch() }}
+    />
+  );
+  return (
+    <WithPlan routeId={routeId}>
+      {(plan) => (
+        <RouteDetailScreen
+          plan={plan}
+          proofs={proofs.data ?? []}
+          units={units}
+          banner={banner}
+          headerAction={<PrintButton plan={plan} />}
+          onPressBack={navigation.goBack}
+        />
+      )}
+    </WithPlan>
+  );
+}

@@ -1,0 +1,1 @@
+export { RouteRunPage } from './ui/RouteRunPage';

@@ -1,0 +1,171 @@
+import {
+  routeFiguresOf,
+  tallyOf,
+  type Figure,
+} from '@route-optimizer/core/history';
+import {
+  destinationOf,
+  formatDistance,
+  formatDuration,
+  formatEta,
+  formatWindow,
+  stopName,
+  type IsoInstant,
+  type Plan,
+  type Stop,
+  type Units,
+} from '@route-optimizer/core/planning';
+import {
+  currentStop,
+  isOpen,
+  type UndoStep,
+} from '@route-optimizer/core/running';
+import { outcomesOf, type Outcome } from '@/entities/proof';
+
+export interface StopRow {
+  id: string;
+  number: string;
+  status: Stop['status'];
+  name: string;
+  detail: string;
+  /** The ETA, or the real time once there is one. */
+  time: string;
+  badges: Outcome[];
+}
+
+export interface CurrentStop extends StopRow {
+  timeLabel: string;
+  drive: string;
+  externalId: string;
+  window: string | null;
+  note: string;
+}
+
+export type RunPhase =
+  | { kind: 'driving'; stop: CurrentStop }
+  /** The last open stop was removed in the editor. */
+  | { kind: 'emptied' }
+  | { kind: 'completed'; figures: Figure[] };
+
+export interface RunView {
+  title: string;
+  summary: string;
+  done: number;
+  total: number;
+  phase: RunPhase;
+  upcoming: StopRow[];
+  /** Latest first. */
+  handled: StopRow[];
+  destination: { name: string; time: string; action: string } | null;
+}
+
+const UNDO_NAMES = {
+  arrive: 'arrival at',
+  deliver: 'delivery of',
+  fail: 'failure of',
+  skip: 'skipping of',
+  'do-next': 'move of',
+};
+
+export function runViewOf(plan: Plan, units: Units): RunView {
+  const { route, visits } = plan;
+  const { done, visits: total } = tallyOf(plan);
+  const current = currentStop(plan);
+  const destination = destinationOf(plan);
+  const timeOf = (instant: IsoInstant | null): string =>
+    instant ? formatEta(instant, route.date) : '–';
+
+  function rowOf(stop: Stop): StopRow {
+    const time = timeOf(stop.completedAt ?? stop.arrivedAt ?? stop.eta);
+    return {
+      id: stop.id,
+      number: String(stop.sequence ?? '+'),
+      status: stop.status,
+      name: stopName(stop),
+      detail: [
+        stop.failReason,
+        isOpen(stop) && formatWindow(stop),
+        stop.label && stop.address,
+        stop.externalId,
+      ]
+        .filter(Boolean)
+        .join(' · '),
+      time:
+        stop.status === 'pending' && stop.leg?.estimated
+          ? `about ${time}`
+          : time,
+      badges: outcomesOf(stop),
+    };
+  }
+
+  function cardOf(stop: Stop): CurrentStop {
+    const { leg, status } = stop;
+    const priority: Outcome[] =
+      stop.priority === 'high'
+        ? [{ label: 'High priority', tone: 'danger' }]
+        : [];
+    return {
+      ...rowOf(stop),
+      detail: stop.label ? stop.address : '',
+      badges: [
+        ...outcomesOf(stop),
+        ...priority,
+        ...stop.tags.map((label): Outcome => ({ label, tone: 'neutral' })),
+      ],
+      timeLabel: status === 'arrived' ? 'Here since' : 'ETA',
+      drive:
+        leg && status === 'pending'
+          ? `${formatDistance(leg.km, units)} · ${formatDuration(leg.driveMin)}`
+          : '',
+      externalId: stop.externalId,
+      window: formatWindow(stop),
+      note: stop.note,
+    };
+  }
+
+  function phase(): RunPhase {
+    if (current) return { kind: 'driving', stop: cardOf(current) };
+    return route.status === 'completed'
+      ? { kind: 'completed', figures: routeFiguresOf(plan, units) }
+      : { kind: 'emptied' };
+  }
+
+  const legsLeft = [
+    ...visits
+      .filter((stop) => stop.status === 'pending')
+      .map((stop) => stop.leg),
+    route.finalLeg,
+  ];
+  const kmLeft = legsLeft.reduce((km, leg) => km + (leg?.km ?? 0), 0);
+  const ending = route.finishedEarly ? 'Finished early' : 'Route completed';
+  return {
+    title: route.name,
+    summary:
+      route.status === 'completed'
+        ? ending
+        : `${formatDistance(kmLeft, units)} left · finish ${timeOf(route.finishAt)}`,
+    done,
+    total,
+    phase: phase(),
+    upcoming: visits
+      .filter((stop) => isOpen(stop) && stop !== current)
+      .map(rowOf),
+    handled: visits
+      .filter((stop) => !isOpen(stop))
+      .reverse()
+      .map(rowOf),
+    destination: destination && {
+      name: `${route.returnToStart ? 'Back at' : 'End at'} ${stopName(destination)}`,
+      time: route.finalLeg ? timeOf(route.finishAt) : '',
+      action: route.returnToStart ? 'Navigate back' : 'Navigate to the end',
+    },
+  };
+}
+
+/** `delivery of stop 3` */
+export function undoNameOf({ action, before }: UndoStep): string {
+  if (!('stopId' in action))
+    return action.kind === 'finish-early' ? 'early finish' : 'start';
+  const stop = before.visits.find(({ id }) => id === action.stopId);
+  return `${UNDO_NAMES[action.kind]} ${stop?.sequence ? `stop ${stop.sequence}` : 'the new stop'}`;
+}

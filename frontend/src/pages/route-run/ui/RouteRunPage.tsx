@@ -1,0 +1,196 @@
+import {
+  destinationOf,
+  findStop,
+  MAX_VISITS,
+  pointOf,
+  type Plan,
+  type Stop,
+} from '@route-optimizer/core/planning';
+import {
+  canUndo,
+  currentStop,
+  isOpen,
+  lastReached,
+  type RunAction,
+} from '@route-optimizer/core/running';
+import { useMemo, useState, type ReactElement } from 'react';
+import { WithPlan } from '@/entities/route';
+import { useSettings } from '@/entities/settings';
+import { useVehicle } from '@/entities/vehicle';
+import {
+  dropUndo,
+  recordAction,
+  undoAction,
+  useUndoRecord,
+} from '@/features/advance-run';
+import { LookupBanner, useGeocodePending } from '@/features/geocode-stops';
+import { useNavigationHandOff } from '@/features/open-navigation';
+import {
+  loadRoadTable,
+  OptimizeStatus,
+  useRouteLines,
+} from '@/features/optimize-route';
+import { useAppNavigation, type ScreenParams } from '@/shared/navigation';
+import { Banner } from '@/shared/ui/Banner';
+import { attempt, confirm } from '@/shared/ui/prompts';
+import { toast } from '@/shared/ui/toast';
+import { planPins } from '@/widgets/route-map';
+import { runViewOf, undoNameOf } from '../model/runView';
+import { useReplanning } from '../model/useReplanning';
+import { FailDialog } from './FailDialog';
+import { RouteRunScreen, type RunActions } from './RouteRunScreen';
+import { StopSheet } from './StopSheet';
+
+type Overlay = { kind: 'fail' | 'stop'; stopId: string } | null;
+
+export function RouteRunPage({
+  routeId,
+}: ScreenParams['RouteRun']): ReactElement {
+  return <WithPlan routeId={routeId}>{(plan) => <Run plan={plan} />}</WithPlan>;
+}
+
+function Run({ plan }: { plan: Plan }): ReactElement {
+  const routeId = plan.route.id;
+  const navigation = useAppNavigation();
+  const { units } = useSettings();
+  const vehicle = useVehicle(plan.route.vehicleProfileId);
+  const lines = useRouteLines(plan, vehicle);
+  const lookup = useGeocodePending(plan);
+  const { optimizer, isLocating, reoptimize } = useReplanning(plan);
+  const { navigateTo, chooser } = useNavigationHandOff(vehicle.type);
+  const record = useUndoRecord(routeId);
+  const [overlay, setOverlay] = useState<Overlay>(null);
+  const view = useMemo(() => runViewOf(plan, units), [plan, units]);
+  const current = currentStop(plan);
+  const pins = useMemo(() => planPins(plan, current?.id), [plan, current]);
+  const undoable = record && canUndo(plan, record) ? record : null;
+  const edit = (stopId?: string): void =>
+    navigation.navigate('StopEditor', { routeId, stopId });
+
+  async function save(action: RunAction): Promise<void> {
+    await recordAction(routeId, action, {
+      vehicle,
+      table: await loadRoadTable(routeId),
+    });
+    setOverlay(null);
+  }
+  const act = (action: RunAction): void => void attempt(() => save(action));
+
+  function navigate(stop: Stop | null, choose = false): void {
+    const point = stop && pointOf(stop);
+    if (point) navigateTo(point, { choose });
+    else if (stop)
+      navigation.navigate('AddressReview', { routeId, stopId: stop.id });
+  }
+
+  async function finish(): Promise<void> {
+    const left = plan.visits.filter(isOpen).length;
+    const message = `${left === 1 ? 'The stop that is left' : `The ${left} stops that are left`} will be marked as skipped.`;
+    if (
+      left === 0 ||
+      (await confirm({
+        title: 'Finish early?',
+        message,
+        confirmLabel: 'Finish early',
+      }))
+    )
+      act({ kind: 'finish-early' });
+  }
+
+  async function takeBack(): Promise<void> {
+    if (undoable && (await undoAction(routeId, undoable)))
+      toast(`Undid the ${undoNameOf(undoable)}`);
+  }
+
+  const actions: RunActions = {
+    onPressNavigate: (stopId) => navigate(findStop(plan, stopId)),
+    onPressNavigateToEnd: () => navigate(destinationOf(plan)),
+    onPressArrived: (stopId) => act({ kind: 'arrive', stopId }),
+    onPressSkip: (stopId) => act({ kind: 'skip', stopId }),
+    onPressFail: (stopId) => setOverlay({ kind: 'fail', stopId }),
+    onPressDeliver: (stopId) =>
+      navigation.navigate('ProofCapture', { routeId, stopId }),
+    onPressStop: (stopId) => setOverlay({ kind: 'stop', stopId }),
+    onPressFinish: () => void finish(),
+    onPressUndo: () => void attempt(takeBack, 'Could not undo'),
+    onPressAddStop: () =>
+      plan.visits.length < MAX_VISITS
+        ? edit()
+        : toast(`A route holds at most ${MAX_VISITS} stops`),
+    onPressReoptimize: reoptimize,
+    onPressReport: () => navigation.navigate('RouteDetail', { routeId }),
+    onPressBack: () => navigation.popTo('Tabs'),
+    onPressDone() {
+      navigation.popTo('Tabs');
+      void attempt(() => dropUndo(routeId));
+    },
+  };
+
+  const unresolved = plan.visits.find(
+    (stop) =>
+      isOpen(stop) && ['ambiguous', 'failed'].includes(stop.geocodeStatus)
+  );
+  const banner = (
+    <>
+      <LookupBanner lookup={lookup} testID="route-run-lookup" />
+      {unresolved && (
+        <Banner
+          title="An address needs a look"
+          message={unresolved.address}
+          action={{
+            label: 'Review',
+            onPress: () =>
+              navigation.navigate('AddressReview', {
+                routeId,
+                stopId: unresolved.id,
+              }),
+          }}
+        />
+      )}
+      <OptimizeStatus plan={plan} optimizer={optimizer} />
+    </>
+  );
+  const focus = [lastReached(plan), current ?? destinationOf(plan)].flatMap(
+    (stop) => (stop && pointOf(stop)) ?? []
+  );
+  const chosen =
+    overlay &&
+    plan.visits.find((stop) => stop.id === overlay.stopId && isOpen(stop));
+  const nextPending = plan.visits.find((stop) => stop.status === 'pending');
+  const close = (): void => setOverlay(null);
+
+  return (
+    <>
+      <RouteRunScreen
+        view={view}
+        map={{ pins, lines, focus, onPressPin: actions.onPressStop }}
+        undoName={undoable && undoNameOf(undoable)}
+        banner={banner}
+        isLocating={isLocating}
+        actions={actions}
+      />
+      {chosen && overlay.kind === 'fail' && (
+        <FailDialog
+          onDismiss={close}
+          onConfirm={(reason) =>
+            act({ kind: 'fail', stopId: chosen.id, reason })
+          }
+        />
+      )}
+      {chosen && overlay.kind === 'stop' && (
+        <StopSheet
+          stop={chosen}
+          onPressDoNext={
+            chosen === current || chosen === nextPending
+              ? undefined
+              : () => act({ kind: 'do-next', stopId: chosen.id })
+          }
+          onPressNavigate={() => navigate(chosen, true)}
+          onPressEdit={() => edit(chosen.id)}
+          onClose={close}
+        />
+      )}
+      {chooser}
+    </>
+  );
+}

@@ -1,0 +1,75 @@
+import Check from 'lucide-react-native/icons/check';
+import Minus from 'lucide-react-native/icons/minus';
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Badge } from '@/shared/ui/Badge';
+import { Card } from '@/shared/ui/Card';
+import { Icon } from '@/shared/ui/Icon';
+import { Text } from '@/shared/ui/Text';
+import type { StopRow } from '../model/runView';
+
+const MARKS = {
+  delivered: { glyph: Check, fill: 'bg-done-mark' },
+  failed: { glyph: X, fill: 'bg-danger' },
+  skipped: { glyph: Minus, fill: 'bg-secondary' },
+};
+
+/** A stop on the rail. Only one that is still to do can be pressed. */
+export function TimelineRow({
+  row,
+  onPress,
+}: {
+  row: StopRow;
+  onPress?: () => void;
+}): ReactElement {
+  const mark =
+    row.status === 'pending' || row.status === 'arrived'
+      ? null
+      : MARKS[row.status];
+  return (
+    <View className="flex-row gap-2">
+      <View className="w-7 items-center justify-center">
+        <View className="absolute inset-y-0 w-0.5 bg-outline" />
+        {mark ? (
+          <View
+            className={`size-[26px] items-center justify-center rounded-full ${mark.fill}`}
+          >
+            <Icon glyph={mark.glyph} size={16} color="surface" />
+          </View>
+        ) : (
+          <View className="size-3 rounded-full border-2 border-field bg-surface" />
+        )}
+      </View>
+      <View className="flex-1 py-1">
+        <Card
+          onPress={onPress}
+          className="gap-1 !rounded-control !p-3"
+          testID={`route-run-stop-${row.number}`}
+        >
+          <View className="flex-row gap-2">
+            <Text variant="title" color="secondary">
+              {row.number}
+            </Text>
+            <Text variant="title" numberOfLines={1} className="flex-1">
+              {row.name}
+            </Text>
+            <Text variant="strong" color="body">
+              {row.time}
+            </Text>
+          </View>
+          {(row.detail !== '' || row.badges.length > 0) && (
+            <View className="flex-row items-center gap-1">
+              {row.badges.map((badge) => (
+                <Badge key={badge.label} {...badge} />
+              ))}
+              <Text variant="label" numberOfLines={1} className="flex-1">
+                {row.detail}
+              </Text>
+            </View>
+          )}
+        </Card>
+      </View>
+    </View>
+  );
+}
