@@ -31,6 +31,7 @@ export function* coarsen(
     slope: host.slope,
     close: host.close,
   }));
+  yield;
   const pairs = mergeablePairs(tour, random);
   yield;
   let count = tour.visits.length;
@@ -89,10 +90,21 @@ function mergeablePairs(
 ): { host: Site; guest: Site; detour: number; rank: number }[] {
   const pairs = [];
   for (const guest of tour.visits) {
-    for (let arc = guest.successors; arc !== null; arc = arc.further) {
+    let choices = TUNING.mergeChoices;
+    for (
+      let arc = guest.successors;
+      arc !== null && choices > 0;
+      arc = arc.further
+    ) {
       const host = arc.site;
       if (host.rank !== guest.rank || !fitsWithin(host, guest)) continue;
       const detour = arc.drive + host.row[guest.id];
+      if (
+        detour + guest.service >
+        TUNING.mergedWindowShare * (host.close - host.open)
+      )
+        continue;
+      choices--;
       pairs.push({
         host,
         guest,

@@ -23,6 +23,7 @@ export function* admit(context: Context, elite: Elite, order: Site[]): Steps {
   const lead = drafts.length > 0 ? drafts[0].cost - draft.cost : Infinity;
   if (lead > -tour.epsilon)
     elite.agreeing = lead > tour.epsilon ? 1 : elite.agreeing + 1;
+  yield;
   context.offer(nodesOf(order));
   for (const other of drafts) {
     yield;
@@ -35,7 +36,9 @@ export function* admit(context: Context, elite: Elite, order: Site[]): Steps {
     draft,
     ...drafts.filter(({ cost }) => Math.abs(cost - draft.cost) > tour.epsilon),
   ].sort(byCost);
+  yield;
   context.offer(nodesOf(elite.drafts[0].order));
+  yield;
 }
 
 function byCost(a: Draft, b: Draft): number {

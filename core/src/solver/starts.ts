@@ -63,6 +63,7 @@ export function* insertByDeadline(
   { tour, random }: Context,
   frame: Site[]
 ): Steps<Site[]> {
+  yield;
   load(tour, frame);
   const sites = tour.visits.filter((site) => site.removed);
   shuffle(sites, random);
@@ -79,6 +80,7 @@ export function* insertByDeadline(
 
 /** Loads an order and improves it until no move pays. */
 export function* settle(tour: Tour, order: Site[]): Steps {
+  yield;
   load(tour, order);
   for (const site of tour.sites) enqueue(tour, site);
   yield* finishDescent(tour);

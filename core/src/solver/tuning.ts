@@ -31,7 +31,7 @@ export const TUNING = {
   /** Work between two chances to pause. */
   stepWork: 250_000,
   /** No step begins after this share of a slice. */
-  sliceShare: 0.7,
+  sliceShare: 0.6,
   /** More than enoughWork × nodes ^ enoughWorkGrowth gains next to nothing. */
   enoughWork: 20_000,
   enoughWorkGrowth: 2.5,
@@ -68,6 +68,10 @@ export const TUNING = {
   samePriorityShare: 0.7,
   samePriorityStrings: 2,
   samePriorityNeighbours: 6,
+  /** The share of ruins that begin at a late stop, and the same once a little lateness has proved hard to lose. */
+  stubbornLateSeedShare: 0.5,
+  /** The late weight that shows it. */
+  stubbornLateWeight: 3,
   lateSeedShare: 0.05,
   /** An insertion passes over one in this many places. */
   blinkGap: 60,
@@ -80,15 +84,15 @@ export const TUNING = {
   bridgeHops: 3,
 
   // Acceptance
-  firstLateWeight: 0.15,
+  firstLateWeight: 0.4,
   leastLateWeight: 0.025,
   lateWeightFall: 0.975,
   lateWeightRise: 1.027,
   /** After this many late tours in a row, the weight rises faster. */
-  longLateStreak: 40,
+  longLateStreak: 20,
   urgentLateWeightRise: 1.06,
   /** Added to the temperature's factor for each multiple of the driving that lateness costs. */
-  latenessHeat: 0.8,
+  latenessHeat: 0.5,
   /** Accepted tours between two splices into the round's best. */
   spliceGap: 20,
 
@@ -98,21 +102,25 @@ export const TUNING = {
   leastCoarseSites: 30,
   /** The share of the drive to a merged neighbour and back that counts as service. */
   mergedDetourShare: 0.44,
+  /** A site takes in a neighbour only if that costs at most this share of its window. */
+  mergedWindowShare: 0.04,
+  /** The nearest sites that each may be merged into. */
+  mergeChoices: 4,
   mergeNoise: 0.15,
   /** By round. */
   priorityBoosts: [1, 1.7, 2.4],
 
   // Overloaded days
   /** A day is overloaded when its lateness is more than this multiple of its driving. */
-  overloadedLateness: 0.3,
+  overloadedLateness: 0.6,
   /** In stops. */
   beamHorizon: 18,
   /** The beam waits for a stop to open for at most this share of the horizon. */
   beamWaitShare: 0.17,
   /** The share of the unserved stops that a delay is taken to reach. */
-  beamTimePrice: 0.2,
+  beamTimePrice: 0.25,
   /** The same for time saved by having served the remote stops, on top of that. */
-  beamCreditPrice: 0.1,
+  beamCreditPrice: 0.2,
   beamNoise: 0.8,
   leastBeamWidth: 10,
   mostBeamWidth: 300,

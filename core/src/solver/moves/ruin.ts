@@ -6,7 +6,7 @@ import { TUNING } from '../tuning';
 /** Takes out a few strings of consecutive sites that have something in common. */
 export function ruin(tour: Tour, random: Random): Site[] {
   const removed: Site[] = [];
-  const isLate = tour.late > tour.epsilon && random() < TUNING.lateSeedShare;
+  const isLate = tour.late > tour.epsilon && random() < lateSeedShare(tour);
   const seed = isLate ? pickLate(tour, random) : pick(tour.visits, random);
   let strings = 1 + ((random() * TUNING.maxStrings) | 0);
   let related = seed.nearby;
@@ -37,6 +37,13 @@ function nearestOfSamePriority(tour: Tour, { row, slope }: Site): Site[] {
     .filter((site) => site.slope * slope > 0)
     .sort((a, b) => row[a.id] - row[b.id] || a.id - b.id)
     .slice(0, TUNING.samePriorityNeighbours);
+}
+
+function lateSeedShare({ late, lateWeight, drive }: Tour): number {
+  const isStubborn =
+    lateWeight >= TUNING.stubbornLateWeight &&
+    late < TUNING.overloadedLateness * drive;
+  return isStubborn ? TUNING.stubbornLateSeedShare : TUNING.lateSeedShare;
 }
 
 function pickLate(tour: Tour, random: Random): Site {
