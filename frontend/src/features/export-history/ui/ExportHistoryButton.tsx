@@ -1,7 +1,7 @@
 import { completedRoutes } from '@route-optimizer/core/history';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
-import { useRouteList } from '@/entities/route';
+import { useRoutes } from '@/entities/route';
 import { useSettings } from '@/entities/settings';
 import { useOneAtATime } from '@/shared/lib/useOneAtATime';
 import { Button } from '@/shared/ui/Button';
@@ -11,7 +11,7 @@ import { exportHistory } from '../model/exportHistory';
 
 export function ExportHistoryButton(): ReactElement {
   const { units } = useSettings();
-  const { data: rows } = useRouteList();
+  const { data: rows } = useRoutes();
   const [busy, exclusively] = useOneAtATime();
 
   async function exportAll(): Promise<void> {

@@ -10,7 +10,7 @@ import {
 } from '@route-optimizer/core/planning';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { type ReactElement, useState } from 'react';
-import { changePlan, WithPlan } from '@/entities/route';
+import { changePlan, PlanGate } from '@/entities/route';
 import {
   correctStop,
   LookupBanner,
@@ -169,8 +169,8 @@ export function AddressReviewPage({
   stopId,
 }: ScreenParams['AddressReview']): ReactElement {
   return (
-    <WithPlan routeId={routeId}>
+    <PlanGate routeId={routeId}>
       {(plan) => <Review plan={plan} firstId={stopId} />}
-    </WithPlan>
+    </PlanGate>
   );
 }

@@ -1,7 +1,7 @@
 import { tagsInUse } from '@route-optimizer/core/history';
 import { format } from 'date-fns/format';
 import { useMemo, useState, type ReactElement } from 'react';
-import { useRouteList } from '@/entities/route';
+import { useRoutes } from '@/entities/route';
 import { useSettings } from '@/entities/settings';
 import { useAppNavigation } from '@/shared/navigation';
 import { Banner } from '@/shared/ui/Banner';
@@ -14,7 +14,7 @@ import { EmptyHistoryScreen, HistoryScreen } from './HistoryScreen';
 export function HistoryPage(): ReactElement {
   const navigation = useAppNavigation();
   const { units } = useSettings();
-  const { data: rows, error, refetch } = useRouteList();
+  const { data: rows, error, refetch } = useRoutes();
   const [choice, setChoice] = useState<HistoryChoice>({
     period: { kind: 'month' },
     tag: null,

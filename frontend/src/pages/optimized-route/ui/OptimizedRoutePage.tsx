@@ -8,7 +8,7 @@ import { advance } from '@route-optimizer/core/running';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { changePlan, WithPlan } from '@/entities/route';
+import { changePlan, PlanGate } from '@/entities/route';
 import { useSettings } from '@/entities/settings';
 import { useVehicle } from '@/entities/vehicle';
 import {
@@ -28,7 +28,7 @@ export function OptimizedRoutePage({
   routeId,
 }: ScreenParams['OptimizedRoute']): ReactElement {
   return (
-    <WithPlan routeId={routeId}>
+    <PlanGate routeId={routeId}>
       {(plan) =>
         plan.route.status === 'optimized' ? (
           <TimedRoute stored={plan} />
@@ -36,7 +36,7 @@ export function OptimizedRoutePage({
           <MoveOn route={plan.route} />
         )
       }
-    </WithPlan>
+    </PlanGate>
   );
 }
 

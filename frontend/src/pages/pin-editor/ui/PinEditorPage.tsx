@@ -1,7 +1,7 @@
 import { findStop, type Plan, type Stop } from '@route-optimizer/core/planning';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { type ReactElement, useState } from 'react';
-import { WithPlan } from '@/entities/route';
+import { PlanGate } from '@/entities/route';
 import {
   correctStop,
   lookUpAgain,
@@ -68,11 +68,11 @@ export function PinEditorPage({
   stopId,
 }: ScreenParams['PinEditor']): ReactElement {
   return (
-    <WithPlan routeId={routeId}>
+    <PlanGate routeId={routeId}>
       {(plan) => {
         const stop = findStop(plan, stopId);
         return stop ? <StopPin plan={plan} stop={stop} /> : <RemovedStop />;
       }}
-    </WithPlan>
+    </PlanGate>
   );
 }

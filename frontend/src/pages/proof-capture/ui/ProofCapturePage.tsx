@@ -14,7 +14,7 @@ import { openSettings } from 'expo-linking';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { locateProof, readDraft, type ProofDraft } from '@/entities/proof';
-import { WithPlan } from '@/entities/route';
+import { PlanGate } from '@/entities/route';
 import { useVehicle } from '@/entities/vehicle';
 import { recordAction } from '@/features/advance-run';
 import { loadRoadTable } from '@/features/optimize-route';
@@ -65,7 +65,7 @@ export function ProofCapturePage({
     </Screen>
   );
   return (
-    <WithPlan routeId={routeId}>
+    <PlanGate routeId={routeId}>
       {(plan) => {
         const stop = findStop(plan, stopId);
         return stop && stored.data ? (
@@ -74,7 +74,7 @@ export function ProofCapturePage({
           waiting
         );
       }}
-    </WithPlan>
+    </PlanGate>
   );
 }
 

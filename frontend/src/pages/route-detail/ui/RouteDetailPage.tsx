@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { readProofs } from '@/entities/proof';
-import { WithPlan } from '@/entities/route';
+import { PlanGate } from '@/entities/route';
 import { useSettings } from '@/entities/settings';
 import { PrintButton } from '@/features/print-route';
 import { useAppNavigation, type ScreenParams } from '@/shared/navigation';
@@ -27,7 +27,7 @@ export function RouteDetailPage({
     />
   );
   return (
-    <WithPlan routeId={routeId}>
+    <PlanGate routeId={routeId}>
       {(plan) => (
         <RouteDetailScreen
           plan={plan}
@@ -38,6 +38,6 @@ export function RouteDetailPage({
           onPressBack={navigation.goBack}
         />
       )}
-    </WithPlan>
+    </PlanGate>
   );
 }

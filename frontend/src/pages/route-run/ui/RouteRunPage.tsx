@@ -14,7 +14,7 @@ import {
   type RunAction,
 } from '@route-optimizer/core/running';
 import { useMemo, useState, type ReactElement } from 'react';
-import { WithPlan } from '@/entities/route';
+import { PlanGate } from '@/entities/route';
 import { useSettings } from '@/entities/settings';
 import { useVehicle } from '@/entities/vehicle';
 import {
@@ -46,7 +46,7 @@ type Overlay = { kind: 'fail' | 'stop'; stopId: string } | null;
 export function RouteRunPage({
   routeId,
 }: ScreenParams['RouteRun']): ReactElement {
-  return <WithPlan routeId={routeId}>{(plan) => <Run plan={plan} />}</WithPlan>;
+  return <PlanGate routeId={routeId}>{(plan) => <Run plan={plan} />}</PlanGate>;
 }
 
 function Run({ plan }: { plan: Plan }): ReactElement {

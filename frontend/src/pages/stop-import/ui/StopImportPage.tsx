@@ -3,7 +3,7 @@ import type { Plan } from '@route-optimizer/core/planning';
 import { openSettings } from 'expo-linking';
 import { useRef, type ReactElement } from 'react';
 import { Platform } from 'react-native';
-import { WithPlan } from '@/entities/route';
+import { PlanGate } from '@/entities/route';
 import { useSettings } from '@/entities/settings';
 import { useAppNavigation, type ScreenParams } from '@/shared/navigation';
 import { attempt } from '@/shared/ui/prompts';
@@ -19,9 +19,9 @@ export function StopImportPage({
   routeId,
 }: ScreenParams['StopImport']): ReactElement {
   return (
-    <WithPlan routeId={routeId}>
+    <PlanGate routeId={routeId}>
       {(plan) => <StopImport plan={plan} />}
-    </WithPlan>
+    </PlanGate>
   );
 }
 

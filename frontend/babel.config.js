@@ -1,0 +1,10 @@
+module.exports = function babelConfig(api) {
+  api.cache(true);
+  return {
+    presets: [
+      ['babel-preset-expo', { jsxImportSource: 'nativewind' }],
+      'nativewind/babel',
+    ],
+    env: { production: { plugins: ['react-native-paper/babel'] } },
+  };
+};

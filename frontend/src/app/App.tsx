@@ -1,0 +1,73 @@
+import './theme/global.css';
+import { NavigationContainer } from '@react-navigation/native';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { hide, preventAutoHideAsync } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState, type ReactElement } from 'react';
+import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { PaperProvider } from 'react-native-paper';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { queryClient } from '@/shared/lib/queryClient';
+import { describeFailure, PromptHost } from '@/shared/ui/prompts';
+import { ToastHost } from '@/shared/ui/toast';
+import { linking } from './navigation/linking';
+import { rememberDrive } from './navigation/resume';
+import { RootNavigator } from './navigation/RootNavigator';
+import { Blocked } from './startup/Blocked';
+import { startUp, type Startup } from './startup/startUp';
+import { navigationTheme, paperTheme } from './theme/themes';
+
+void preventAutoHideAsync();
+const starting = startUp();
+
+function Crashed({ error }: FallbackProps): ReactElement {
+  // Otherwise a fault on a driving screen would come back with every start.
+  useEffect(() => rememberDrive(undefined), []);
+  return (
+    <Blocked
+      title="Something went wrong"
+      message={`Your saved routes are safe. ${describeFailure(error)}`}
+    />
+  );
+}
+
+function Shell(): ReactElement | null {
+  const [startup, setStartup] = useState<Startup | null>(null);
+  useEffect(() => void starting.then(setStartup).then(hide), []);
+  if (!startup) return null;
+  if (startup.kind === 'blocked')
+    return (
+      <Blocked title="Cannot open your routes" message={startup.message} />
+    );
+  return (
+    <NavigationContainer
+      theme={navigationTheme}
+      linking={linking}
+      initialState={startup.firstScreens}
+      onStateChange={rememberDrive}
+      documentTitle={{ enabled: false }}
+    >
+      <RootNavigator />
+    </NavigationContainer>
+  );
+}
+
+export function App(): ReactElement {
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <QueryClientProvider client={queryClient}>
+          <ErrorBoundary FallbackComponent={Crashed}>
+            <PaperProvider theme={paperTheme}>
+              <StatusBar style="dark" />
+              <Shell />
+              <PromptHost />
+              <ToastHost />
+            </PaperProvider>
+          </ErrorBoundary>
+        </QueryClientProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,134 @@
+import { tallyOf, type TalliedRoute } from '@route-optimizer/core/history';
+import type { EditContext, Plan } from '@route-optimizer/core/planning';
+import { queryOptions } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+import { queryClient } from '@/shared/lib/queryClient';
+import { routeFiles, userDatabase, type Connection } from '@/shared/storage';
+import { selectPlan, selectRoutes, storePlan } from './planRows';
+
+export const routesQuery = queryOptions({
+  queryKey: ['routes'],
+  queryFn: () => userDatabase.read(selectRoutes),
+  gcTime: Infinity,
+});
+
+export function planKey(routeId: string): string[] {
+  return ['plan', routeId];
+}
+
+async function currentPlan(
+  connection: Connection,
+  routeId: string
+): Promise<Plan | null> {
+  return (
+    queryClient.getQueryData<Plan | null>(planKey(routeId)) ??
+    selectPlan(connection, routeId)
+  );
+}
+
+/** The plan once every earlier save has finished, or null if it was deleted. */
+export function loadPlan(routeId: string): Promise<Plan | null> {
+  return userDatabase.read((connection) => currentPlan(connection, routeId));
+}
+
+export function editContext(): EditContext {
+  return { now: new Date().toISOString(), newId: randomUUID };
+}
+
+export interface PlanWriter {
+  /** For other statements that must land with the plans. */
+  connection: Connection;
+  context: EditContext;
+  load(routeId: string): Promise<Plan | null>;
+  /** Adds or replaces a plan. */
+  put(plan: Plan): Promise<void>;
+}
+
+function publish(routeId: string, plan: Plan | null): void {
+  queryClient.setQueryData(planKey(routeId), plan);
+  queryClient.setQueryData(
+    routesQuery.queryKey,
+    (routes): TalliedRoute[] | undefined => {
+      const others = routes?.filter(({ route }) => route.id !== routeId);
+      return others && plan
+        ? [...others, { route: plan.route, tally: tallyOf(plan) }]
+        : others;
+    }
+  );
+}
+
+/** One transaction over any number of plans. Screens see them only after it commits. */
+export function savePlans<Result>(
+  task: (writer: PlanWriter) => Promise<Result>
+): Promise<Result> {
+  const written = new Map<string, Plan>();
+  return userDatabase.write(
+    (connection) => {
+      const loaded = new Map<string, Plan | null>();
+      async function load(routeId: string): Promise<Plan | null> {
+        if (!loaded.has(routeId))
+          loaded.set(routeId, await currentPlan(connection, routeId));
+        return loaded.get(routeId) ?? null;
+      }
+      async function put(plan: Plan): Promise<void> {
+        const before = await load(plan.route.id);
+        if (plan === before) return;
+        await storePlan(connection, before, plan);
+        loaded.set(plan.route.id, plan);
+        written.set(plan.route.id, plan);
+      }
+      return task({ connection, context: editContext(), load, put });
+    },
+    () => written.forEach((plan, routeId) => publish(routeId, plan))
+  );
+}
+
+/**
+ * Applies a rule to the newest plan and saves the result. Null if the route was deleted.
+ * `alsoWrite` runs after the rule, in the same transaction.
+ */
+export function changePlan(
+  routeId: string,
+  change: (plan: Plan, context: EditContext) => Plan,
+  alsoWrite?: (writer: PlanWriter) => Promise<unknown>
+): Promise<Plan | null> {
+  return savePlans(async (writer) => {
+    const before = await writer.load(routeId);
+    if (!before) return null;
+    const plan = change(before, writer.context);
+    await writer.put(plan);
+    await alsoWrite?.(writer);
+    return plan;
+  });
+}
+
+export async function deleteRoute(routeId: string): Promise<void> {
+  await userDatabase.write(
+    async (connection) => {
+      await connection.runAsync('DELETE FROM routes WHERE id = ?', [routeId]);
+      await connection.runAsync(
+        'INSERT OR IGNORE INTO doomed_folders VALUES (?)',
+        [routeId]
+      );
+    },
+    () => publish(routeId, null)
+  );
+  await finishDeletions();
+}
+
+/** Removes the photos of deleted routes. It runs at start-up too, for a deletion that was cut short. */
+export async function finishDeletions(): Promise<void> {
+  const doomed = await userDatabase.read((connection) =>
+    connection.getAllAsync<{ route_id: string }>(
+      'SELECT route_id FROM doomed_folders'
+    )
+  );
+  for (const { route_id: routeId } of doomed) {
+    await routeFiles.removeFolder(routeId);
+    await userDatabase.write((connection) =>
+      connection.runAsync('DELETE FROM doomed_folders WHERE route_id = ?', [
+        routeId,
+      ])
+    );
+  }
+}

@@ -1,0 +1,12 @@
+export {
+  changePlan,
+  deleteRoute,
+  editContext,
+  finishDeletions,
+  loadPlan,
+  routesQuery,
+  savePlans,
+  type PlanWriter,
+} from './api/planStore';
+export { useRoutes } from './model/useRoutes';
+export { PlanGate } from './ui/PlanGate';

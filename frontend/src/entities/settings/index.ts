@@ -1,0 +1,8 @@
+export {
+  getSettings,
+  loadSettings,
+  saveSettings,
+  serverAccessOf,
+  useSettings,
+  type Settings,
+} from './model/settings';

@@ -1,0 +1,7 @@
+export {
+  getVehicle,
+  loadVehicles,
+  storeVehicle,
+  useVehicle,
+  useVehicles,
+} from './model/vehicles';

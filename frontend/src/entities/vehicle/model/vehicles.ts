@@ -1,0 +1,46 @@
+import {
+  BUILT_IN_VEHICLES,
+  type VehicleProfile,
+} from '@route-optimizer/core/planning';
+import { create } from 'zustand';
+import { userDatabase, type Connection } from '@/shared/storage';
+
+type VehiclesById = Record<string, VehicleProfile>;
+
+const useStore = create<VehiclesById>(() => BUILT_IN_VEHICLES);
+
+/** A stored profile replaces the built-in one with its id. */
+export async function loadVehicles(): Promise<void> {
+  const rows = await userDatabase.read((connection) =>
+    connection.getAllAsync<{ id: string; body: string }>(
+      'SELECT id, body FROM vehicles ORDER BY rowid'
+    )
+  );
+  const stored = Object.fromEntries(
+    rows.map(({ id, body }) => [id, JSON.parse(body)])
+  );
+  useStore.setState({ ...BUILT_IN_VEHICLES, ...stored }, true);
+}
+
+/** Call `loadVehicles` once the transaction has committed. */
+export async function storeVehicle(
+  connection: Connection,
+  vehicle: VehicleProfile
+): Promise<void> {
+  await connection.runAsync(
+    'INSERT INTO vehicles VALUES (?, ?) ON CONFLICT (id) DO UPDATE SET body = excluded.body',
+    [vehicle.id, JSON.stringify(vehicle)]
+  );
+}
+
+export function useVehicles(): VehicleProfile[] {
+  return Object.values(useStore());
+}
+
+export function useVehicle(id: string): VehicleProfile {
+  return useStore((vehicles) => vehicles[id]);
+}
+
+export function getVehicle(id: string): VehicleProfile {
+  return useStore.getState()[id];
+}

@@ -1,0 +1,1 @@
+export { RouteEditorPage } from './ui/RouteEditorPage';

@@ -1,0 +1,1 @@
+export { RoutesListPage } from './ui/RoutesListPage';

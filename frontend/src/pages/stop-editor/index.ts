@@ -1,0 +1,1 @@
+export { StopEditorPage } from './ui/StopEditorPage';

@@ -1,0 +1,1 @@
+export { VehicleEditorPage } from './ui/VehicleEditorPage';

@@ -1,0 +1,9 @@
+export {
+  colors,
+  fonts,
+  radii,
+  shadows,
+  sizes,
+  typeScale,
+  type Color,
+} from './tokens';

@@ -1,0 +1,14 @@
+import { QueryClient } from '@tanstack/react-query';
+
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    // Most queries read the device, and a server on the local network needs no internet.
+    queries: {
+      networkMode: 'always',
+      retry: false,
+      staleTime: Infinity,
+      structuralSharing: false,
+    },
+    mutations: { networkMode: 'always' },
+  },
+});

@@ -1,0 +1,3 @@
+export function showSystemToast(): boolean {
+  return false;
+}

@@ -1,0 +1,6 @@
+export {
+  useAppNavigation,
+  type AppNavigation,
+  type ScreenParams,
+  type TabParams,
+} from './screens';

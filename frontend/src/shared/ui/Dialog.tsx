@@ -1,0 +1,60 @@
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { Modal, Portal } from 'react-native-paper';
+import { Text } from './Text';
+
+interface DialogProps {
+  title: string;
+  message?: string;
+  onDismiss: () => void;
+  /** Fields and buttons. */
+  children: ReactNode;
+  testID?: string;
+}
+
+/** Open while it is mounted. */
+export function Dialog({
+  title,
+  message,
+  onDismiss,
+  children,
+  testID,
+}: DialogProps): ReactElement {
+  return (
+    <Portal>
+      <Modal
+        visible
+        onDismiss={onDismiss}
+        overlayAccessibilityLabel="Close"
+        contentContainerStyle={{
+          alignSelf: 'center',
+          width: 330,
+          maxWidth: '92%',
+          maxHeight: '90%',
+          boxShadow: 'none',
+        }}
+      >
+        <KeyboardAvoidingView behavior="padding" className="shrink">
+          <View
+            role="dialog"
+            aria-label={title}
+            aria-modal
+            testID={testID}
+            className="shrink rounded-dialog bg-surface"
+          >
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={{ gap: 12, padding: 24 }}
+            >
+              <Text variant="section" role="heading">
+                {title}
+              </Text>
+              {message ? <Text>{message}</Text> : null}
+              {children}
+            </ScrollView>
+          </View>
+        </KeyboardAvoidingView>
+      </Modal>
+    </Portal>
+  );
+}

@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { shadows, type Color } from '../config';
+import { Icon, type Glyph } from './Icon';
+import { Touchable } from './Touchable';
+
+interface IconButtonProps {
+  icon: Glyph;
+  /** What a screen reader says. */
+  label: string;
+  onPress: () => void;
+  color?: Color;
+  /** A white disc, for use over the map. */
+  floating?: boolean;
+  testID?: string;
+}
+
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  color,
+  floating = false,
+  testID,
+}: IconButtonProps): ReactElement {
+  return (
+    <Touchable
+      aria-label={label}
+      onPress={() => onPress()}
+      testID={testID}
+      className={`size-touch items-center justify-center rounded-full ${floating ? 'bg-surface' : ''}`}
+      style={floating ? shadows.floating : undefined}
+    >
+      <Icon glyph={icon} size={22} color={color} />
+    </Touchable>
+  );
+}

@@ -1,0 +1,48 @@
+import fc from 'fast-check';
+import { queryClient } from '@/shared/lib/queryClient';
+import { databases } from './sqlite';
+
+jest.mock('react-native-reanimated', () =>
+  require('react-native-reanimated/mock')
+);
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...require('@gorhom/bottom-sheet/mock'),
+}));
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default
+);
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock')
+);
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock')
+);
+jest.mock('react-native-simple-toast', () => ({
+  __esModule: true,
+  default: { show: jest.fn() },
+}));
+jest.mock('expo-crypto', () => ({
+  randomUUID: () => require('node:crypto').randomUUID(),
+}));
+
+fc.configureGlobal({ seed: Number(process.env.PROPERTY_SEED ?? 2027) });
+
+// Timers that collect unused queries would keep Jest from ending.
+const { queries, mutations } = queryClient.getDefaultOptions();
+queryClient.setDefaultOptions({
+  queries: { ...queries, gcTime: Infinity },
+  mutations: { ...mutations, gcTime: Infinity },
+});
+
+beforeEach(() => {
+  queryClient.clear();
+  for (const database of databases.values()) {
+    const tables = database
+      .prepare("SELECT name FROM sqlite_master WHERE type = 'table'")
+      .pluck()
+      .all();
+    tables.forEach((table) => database.exec(`DELETE FROM ${table}`));
+  }
+});
