@@ -1,5 +1,5 @@
 import { create, type AxiosRequestConfig } from 'axios';
-import { toApiError } from './ApiError';
+import { ApiError, toApiError } from './ApiError';
 
 const TIMEOUT_MS = 15_000;
 
@@ -32,10 +32,18 @@ export async function request<Body>(
   call: AxiosRequestConfig,
   options?: AxiosRequestConfig
 ): Promise<Body> {
-  try {
-    const headers = { ...call.headers, ...options?.headers };
-    return (await http.request<Body>({ ...call, ...options, headers })).data;
-  } catch (error) {
-    throw toApiError(error);
+  const headers = { ...call.headers, ...options?.headers };
+  const reply = await http
+    .request<Body>({ ...call, ...options, headers })
+    .catch((error: unknown) => {
+      throw toApiError(error);
+    });
+  // No call answers with text, so this is a Wi-Fi sign-in page or a wrong address.
+  if (typeof reply.data === 'string' && reply.status !== 204) {
+    throw new ApiError(
+      'refused',
+      'That address is not a Route Optimizer server.'
+    );
   }
+  return reply.data;
 }

@@ -31,7 +31,7 @@ export async function recordAction(
         record = { ...undoStepOf(plan, action, next), draft: delivery?.draft };
       return next;
     },
-    async (connection) => {
+    async ({ connection }) => {
       if (!record) return;
       if (delivery) await commitProof(connection, routeId, delivery.proof);
       await writeUndo(connection, routeId, record);
@@ -54,7 +54,7 @@ export async function undoAction(
       isUndone = earlier !== plan;
       return earlier;
     },
-    async (connection) => {
+    async ({ connection }) => {
       if (!isUndone) return;
       if (draft && action.kind === 'deliver')
         await reopenProof(connection, routeId, action.stopId, draft);

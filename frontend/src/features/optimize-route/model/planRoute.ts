@@ -12,8 +12,8 @@ import {
   type RoadTable,
 } from '@route-optimizer/core/planning';
 import { randomUUID } from 'expo-crypto';
-import { changePlan, loadPlan, writePlan } from '@/entities/route';
-import { loadVehicle } from '@/entities/vehicle';
+import { changePlan, loadPlan } from '@/entities/route';
+import { getVehicle } from '@/entities/vehicle';
 import { planningPorts } from '../api/planningPorts';
 import { loadRoadTable, writeRoadTable } from '../api/roadTable';
 import { isSameBasis } from './basis';
@@ -55,7 +55,7 @@ async function loadJob(
   const plan = await loadPlan(routeId);
   if (!plan || signal.aborted) return null;
   const [vehicle, table] = await Promise.all([
-    loadVehicle(plan.route.vehicleProfileId),
+    getVehicle(plan.route.vehicleProfileId),
     loadRoadTable(routeId),
   ]);
   return {
@@ -84,7 +84,7 @@ async function keepFindings(
       problems && isSameBasis(plan, current)
         ? markRoadProblems(current, problems)
         : current,
-    async (connection) => {
+    async ({ connection }) => {
       if (plan.route.status === 'draft')
         await writeRoadTable(connection, plan.route.id, outcome.table);
     }
@@ -99,8 +99,7 @@ async function keepResult(
 ): Promise<boolean> {
   const { id, name } = job.plan.route;
   let holds =
-    JSON.stringify(await loadVehicle(job.vehicle.id)) ===
-    JSON.stringify(job.vehicle);
+    JSON.stringify(getVehicle(job.vehicle.id)) === JSON.stringify(job.vehicle);
   await changePlan(
     id,
     (current) => {
@@ -112,9 +111,9 @@ async function keepResult(
           : { ...first, route: { ...first.route, name: current.route.name } };
       return markRoadProblems(renamed, []);
     },
-    async (connection) => {
+    async ({ connection, put }) => {
       if (!holds) return;
-      for (const sequel of sequels) await writePlan(connection, sequel);
+      for (const sequel of sequels) await put(sequel);
       for (const { route } of [first, ...sequels])
         await writeRoadTable(connection, route.id, table);
     }

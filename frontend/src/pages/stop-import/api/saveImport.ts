@@ -1,4 +1,4 @@
-import { changePlan, writePlan } from '@/entities/route';
+import { changePlan } from '@/entities/route';
 import {
   applyImport,
   type ImportChoice,
@@ -17,9 +17,8 @@ export async function saveImport(
       imported = applyImport(plan, choice, context);
       return imported.plans[0];
     },
-    async (connection) => {
-      for (const plan of imported.plans.slice(1))
-        await writePlan(connection, plan);
+    async ({ connection, put }) => {
+      for (const plan of imported.plans.slice(1)) await put(plan);
       for (const batch of imported.batches) {
         await connection.runAsync(
           'INSERT INTO import_batches (id, route_id, body) VALUES (?, ?, ?)',
