@@ -13,7 +13,7 @@ export const HEAT = {
   finalist: { hot: 2.6, cold: 0.5 },
   winner: { hot: 0.6, cold: 0.05 },
   polish: { hot: 0.25, cold: 0.05 },
-  openings: { hot: 1.5, cold: 0.2 },
+  openings: { hot: 3, cold: 0.3 },
 } satisfies Record<string, Heat>;
 
 /**
@@ -44,7 +44,7 @@ export const TUNING = {
   finalists: 1,
   coarseRoundShare: 0.53,
   beamRoundShare: 0.75,
-  openingsPolishShare: 0.85,
+  openingsPolishShare: 0.95,
   timetablePolishShare: 0.15,
   doorsPolishShare: 0.05,
   /** The share of the budget between two updates of the best order within a round. */
