@@ -4,8 +4,6 @@ export interface FileStore {
   keep(routeId: string, name: string, sourceUri: string): Promise<void>;
   /** For an image view. It holds only until the app restarts. */
   uriOf(routeId: string, name: string): Promise<string>;
-  /** For a page that cannot read files, such as a printout. */
-  jpegDataUriOf(routeId: string, name: string): Promise<string>;
   remove(routeId: string, name: string): Promise<void>;
   removeFolder(routeId: string): Promise<void>;
 }

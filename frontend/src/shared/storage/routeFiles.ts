@@ -20,8 +20,6 @@ export const routeFiles: FileStore = {
     await new File(sourceUri).move(fileOf(routeId, name));
   },
   uriOf: async (routeId, name) => fileOf(routeId, name).uri,
-  jpegDataUriOf: async (routeId, name) =>
-    `data:image/jpeg;base64,${await fileOf(routeId, name).base64()}`,
   remove: (routeId, name) => removeIfPresent(fileOf(routeId, name)),
   removeFolder: (routeId) => removeIfPresent(folderOf(routeId)),
 };

@@ -40,7 +40,6 @@ export const routeFiles: FileStore = {
     await content.stream().pipeTo(await handle.createWritable());
   },
   uriOf: dataUriOf,
-  jpegDataUriOf: dataUriOf,
   remove: (routeId, name) =>
     folderOf(routeId)
       .then((folder) => folder.removeEntry(name))

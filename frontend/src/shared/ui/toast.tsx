@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Portal, Snackbar } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 import { sizes } from '../config';
 import { showSystemToast } from '../lib/systemToast';
@@ -16,6 +17,7 @@ export function toast(message: string): void {
 /** Draws toasts where the system's are not to be had. */
 export function ToastHost(): ReactElement | null {
   const message = useToast((state) => state.message);
+  const { top } = useSafeAreaInsets();
   if (message === null) return null;
   return (
     <Portal>
@@ -27,7 +29,10 @@ export function ToastHost(): ReactElement | null {
         duration={SHOWN_MS}
         onDismiss={() => useToast.setState({ message: null })}
         wrapperStyle={{
-          bottom: sizes.tabBand,
+          // Above the content, since the main buttons are at the bottom.
+          top: top + sizes.touch,
+          bottom: 'auto',
+          pointerEvents: 'none',
           maxWidth: sizes.column,
           alignSelf: 'center',
         }}
