@@ -1,0 +1,87 @@
+// Zones for import/no-restricted-paths. They come from listing folders, so a new one is covered at once.
+import { existsSync, readdirSync } from 'node:fs';
+import { join } from 'node:path';
+
+const ROOT = join(import.meta.dirname, '..');
+const APP = join(ROOT, 'frontend/src');
+const SLICED_LAYERS = ['pages', 'widgets', 'features', 'entities'];
+const LAYERS = ['app', ...SLICED_LAYERS, 'shared'];
+
+/** Which other packages each package may import. */
+const PACKAGE_USES = {
+  core: [],
+  backend: ['core'],
+  frontend: ['core'],
+  cli: ['core', 'backend'],
+  bench: ['core', 'backend'],
+};
+
+function foldersIn(parent) {
+  return readdirSync(parent, { withFileTypes: true })
+    .filter((entry) => entry.isDirectory())
+    .map((entry) => join(parent, entry.name));
+}
+
+const allBut = (folders, one) => folders.filter((folder) => folder !== one);
+
+function packageZones() {
+  const names = Object.keys(PACKAGE_USES);
+  return Object.entries(PACKAGE_USES).map(([name, uses]) => ({
+    target: join(ROOT, name, 'src'),
+    from: allBut(names, name)
+      .filter((other) => !uses.includes(other))
+      .map((other) => join(ROOT, other)),
+    message: `${name} may import ${uses.join(' and ') || 'no other package'}.`,
+  }));
+}
+
+function layerZones() {
+  return LAYERS.slice(1).map((layer, above) => ({
+    target: join(APP, layer),
+    from: LAYERS.slice(0, above + 1).map((higher) => join(APP, higher)),
+    message: `Imports point down: ${LAYERS.join(', ')}.`,
+  }));
+}
+
+function siblingZones() {
+  return SLICED_LAYERS.flatMap((layer) =>
+    foldersIn(join(APP, layer)).map((slice) => ({
+      target: slice,
+      from: join(APP, layer),
+      except: [slice],
+      message:
+        'Slices of one layer stay apart: move the common part down, or join them in the page.',
+    }))
+  );
+}
+
+/** Within `folders`, each one that has an index.ts is reached only through it. */
+function indexZones(folders) {
+  return folders
+    .filter((folder) => existsSync(join(folder, 'index.ts')))
+    .map((folder) => ({
+      target: allBut(folders, folder),
+      from: folder,
+      except: ['index.ts'],
+      message: 'Import another folder through its index.ts.',
+    }));
+}
+
+/** Who may depend on whom. These bind tests too. */
+export const directionZones = [
+  ...packageZones(),
+  ...layerZones(),
+  ...siblingZones(),
+];
+
+export const deepImportZones = [
+  ...indexZones([
+    join(APP, 'app'),
+    ...LAYERS.slice(1).flatMap((layer) => foldersIn(join(APP, layer))),
+  ]),
+  ...indexZones(
+    ['core', 'backend', 'cli'].flatMap((name) =>
+      foldersIn(join(ROOT, name, 'src'))
+    )
+  ),
+];
