@@ -15,7 +15,11 @@ paths:
       responses:
         '200':
           description: Ready
-          content: { application/json: { schema: { $ref: '#/components/schemas/Status' } } }
+          content:
+            {
+              application/json:
+                { schema: { $ref: '#/components/schemas/Status' } },
+            }
         default: { $ref: '#/components/responses/Failure' }
   /tiles/{z}/{x}/{y}:
     get:
@@ -23,13 +27,32 @@ paths:
       tags: [region]
       summary: One street tile
       parameters:
-        - { name: z, in: path, required: true, schema: { type: integer, minimum: 0, maximum: 14 } }
-        - { name: x, in: path, required: true, schema: { type: integer, minimum: 0, maximum: 16383 } }
-        - { name: y, in: path, required: true, schema: { type: integer, minimum: 0, maximum: 16383 } }
+        - {
+            name: z,
+            in: path,
+            required: true,
+            schema: { type: integer, minimum: 0, maximum: 14 },
+          }
+        - {
+            name: x,
+            in: path,
+            required: true,
+            schema: { type: integer, minimum: 0, maximum: 16383 },
+          }
+        - {
+            name: y,
+            in: path,
+            required: true,
+            schema: { type: integer, minimum: 0, maximum: 16383 },
+          }
       responses:
         '200':
           description: A Mapbox vector tile
-          content: { application/x-protobuf: { schema: { type: string, format: binary } } }
+          content:
+            {
+              application/x-protobuf:
+                { schema: { type: string, format: binary } },
+            }
         '204':
           description: Nothing is mapped there
         default: { $ref: '#/components/responses/Failure' }
@@ -40,11 +63,19 @@ paths:
       summary: Suggestions for one address
       requestBody:
         required: true
-        content: { application/json: { schema: { $ref: '#/components/schemas/GeocodeRequest' } } }
+        content:
+          {
+            application/json:
+              { schema: { $ref: '#/components/schemas/GeocodeRequest' } },
+          }
       responses:
         '200':
           description: Best first. A lone exact suggestion needs no pick.
-          content: { application/json: { schema: { $ref: '#/components/schemas/Suggestions' } } }
+          content:
+            {
+              application/json:
+                { schema: { $ref: '#/components/schemas/Suggestions' } },
+            }
         default: { $ref: '#/components/responses/Failure' }
   /geocode/batch:
     post:
@@ -53,13 +84,21 @@ paths:
       summary: Suggestions for many addresses
       requestBody:
         required: true
-        content: { application/json: { schema: { $ref: '#/components/schemas/GeocodeBatchRequest' } } }
+        content:
+          {
+            application/json:
+              { schema: { $ref: '#/components/schemas/GeocodeBatchRequest' } },
+          }
       responses:
         '200':
           description: One list for each query
           content:
             application/json:
-              schema: { type: array, items: { $ref: '#/components/schemas/Suggestions' } }
+              schema:
+                {
+                  type: array,
+                  items: { $ref: '#/components/schemas/Suggestions' },
+                }
         default: { $ref: '#/components/responses/Failure' }
   /matrix:
     post:
@@ -68,11 +107,19 @@ paths:
       summary: Drive minutes and kilometres between points, at most 202 × 202 pairs
       requestBody:
         required: true
-        content: { application/json: { schema: { $ref: '#/components/schemas/MatrixRequest' } } }
+        content:
+          {
+            application/json:
+              { schema: { $ref: '#/components/schemas/MatrixRequest' } },
+          }
       responses:
         '200':
           description: Tables from real routing
-          content: { application/json: { schema: { $ref: '#/components/schemas/Matrix' } } }
+          content:
+            {
+              application/json:
+                { schema: { $ref: '#/components/schemas/Matrix' } },
+            }
         default: { $ref: '#/components/responses/Failure' }
   /legs:
     post:
@@ -81,13 +128,21 @@ paths:
       summary: The road of each leg, in the traffic of its own hour
       requestBody:
         required: true
-        content: { application/json: { schema: { $ref: '#/components/schemas/LegsRequest' } } }
+        content:
+          {
+            application/json:
+              { schema: { $ref: '#/components/schemas/LegsRequest' } },
+          }
       responses:
         '200':
           description: One answer for each leg
           content:
             application/json:
-              schema: { type: array, items: { $ref: '#/components/schemas/RoutedLeg' } }
+              schema:
+                {
+                  type: array,
+                  items: { $ref: '#/components/schemas/RoutedLeg' },
+                }
         default: { $ref: '#/components/responses/Failure' }
   /recognize:
     post:
@@ -102,21 +157,39 @@ paths:
               type: object
               required: [image]
               properties:
-                image: { type: string, format: binary, description: 'JPEG, PNG or WebP, at most 20 MB and 110 megapixels' }
+                image:
+                  {
+                    type: string,
+                    format: binary,
+                    description: 'JPEG, PNG or WebP, at most 20 MB and 110 megapixels',
+                  }
       responses:
         '200':
           description: In reading order
           content:
             application/json:
-              schema: { type: array, items: { $ref: '#/components/schemas/TextLine' } }
+              schema:
+                {
+                  type: array,
+                  items: { $ref: '#/components/schemas/TextLine' },
+                }
         default: { $ref: '#/components/responses/Failure' }
 components:
   securitySchemes:
-    token: { type: http, scheme: bearer, description: Demanded when the server listens beyond loopback }
+    token:
+      {
+        type: http,
+        scheme: bearer,
+        description: Demanded when the server listens beyond loopback,
+      }
   responses:
     Failure:
       description: A refusal or a fault. 429 and 503 carry Retry-After.
-      content: { application/json: { schema: { $ref: '#/components/schemas/Failure' } } }
+      content:
+        {
+          application/json:
+            { schema: { $ref: '#/components/schemas/Failure' } },
+        }
   schemas:
     Failure:
       type: object
@@ -124,7 +197,19 @@ components:
       properties:
         code:
           type: string
-          enum: [invalid_request, too_large, unreadable_image, unauthorized, forbidden_origin, not_found, rate_limited, busy, upstream_down, internal]
+          enum:
+            [
+              invalid_request,
+              too_large,
+              unreadable_image,
+              unauthorized,
+              forbidden_origin,
+              not_found,
+              rate_limited,
+              busy,
+              upstream_down,
+              internal,
+            ]
         message: { type: string }
         traceId: { type: string }
         fields:
@@ -142,7 +227,13 @@ components:
     Bounds:
       type: object
       required: [south, west, north, east]
-      properties: { south: { type: number }, west: { type: number }, north: { type: number }, east: { type: number } }
+      properties:
+        {
+          south: { type: number },
+          west: { type: number },
+          north: { type: number },
+          east: { type: number },
+        }
     Status:
       type: object
       required: [region, sources]
@@ -151,7 +242,8 @@ components:
           type: object
           required: [id, name, demo, bounds]
           properties:
-            id: { type: string, description: Changes whenever the map data does }
+            id:
+              { type: string, description: Changes whenever the map data does }
             name: { type: string }
             demo: { type: boolean }
             bounds: { $ref: '#/components/schemas/Bounds' }
@@ -160,7 +252,12 @@ components:
           required: [geocoding, roads, traffic, weather]
           properties:
             geocoding: { type: string, enum: [embedded, photon, stand-in] }
-            roads: { type: array, items: { type: string, enum: [embedded, valhalla, osrm, stand-in] } }
+            roads:
+              {
+                type: array,
+                items:
+                  { type: string, enum: [embedded, valhalla, osrm, stand-in] },
+              }
             traffic: { $ref: '#/components/schemas/Traffic' }
             weather: { type: boolean }
     Query: { type: string, minLength: 1, maxLength: 500 }
@@ -170,12 +267,21 @@ components:
       properties:
         query: { $ref: '#/components/schemas/Query' }
         near: { $ref: '#/components/schemas/Point' }
-        partial: { type: boolean, description: 'The user is still typing, so the last word may be unfinished' }
+        partial:
+          {
+            type: boolean,
+            description: 'The user is still typing, so the last word may be unfinished',
+          }
     GeocodeBatchRequest:
       type: object
       required: [queries]
       properties:
-        queries: { type: array, maxItems: 500, items: { $ref: '#/components/schemas/Query' } }
+        queries:
+          {
+            type: array,
+            maxItems: 500,
+            items: { $ref: '#/components/schemas/Query' },
+          }
         near: { $ref: '#/components/schemas/Point' }
     Suggestions:
       type: array
@@ -187,17 +293,28 @@ components:
         address: { type: string }
         lat: { type: number }
         lon: { type: number }
-        exact: { type: boolean, description: A clear match of a house or a named place }
+        exact:
+          {
+            type: boolean,
+            description: A clear match of a house or a named place,
+          }
     Vehicle:
       type: object
       required: [type]
       properties:
         type: { type: string, enum: [car, van, truck] }
-        maxSpeedKmh: { type: integer, nullable: true, minimum: 10, maximum: 250 }
+        maxSpeedKmh:
+          { type: integer, nullable: true, minimum: 10, maximum: 250 }
         heightM: { type: number, nullable: true, minimum: 0.5, maximum: 10 }
         weightT: { type: number, nullable: true, minimum: 0.1, maximum: 100 }
         avoidTolls: { type: boolean }
-    Instant: { type: string, format: date-time, maxLength: 40, description: With Z or an offset }
+    Instant:
+      {
+        type: string,
+        format: date-time,
+        maxLength: 40,
+        description: With Z or an offset,
+      }
     Indexes:
       type: array
       minItems: 1
@@ -208,7 +325,13 @@ components:
       type: object
       required: [coordinates, vehicle, departAt]
       properties:
-        coordinates: { type: array, minItems: 1, maxItems: 500, items: { $ref: '#/components/schemas/Point' } }
+        coordinates:
+          {
+            type: array,
+            minItems: 1,
+            maxItems: 500,
+            items: { $ref: '#/components/schemas/Point' },
+          }
         vehicle: { $ref: '#/components/schemas/Vehicle' }
         departAt: { $ref: '#/components/schemas/Instant' }
         sources: { $ref: '#/components/schemas/Indexes' }
@@ -223,14 +346,22 @@ components:
       required: [kind, hours]
       properties:
         kind: { type: string, enum: [rain, fog, snow] }
-        hours: { type: integer, description: How many hours from departure weatherFactor holds for }
+        hours:
+          {
+            type: integer,
+            description: How many hours from departure weatherFactor holds for,
+          }
     Matrix:
       type: object
       required: [minutes, km, weatherFactor, traffic, hourlyFactors, problems]
       properties:
         minutes: { $ref: '#/components/schemas/Table' }
         km: { $ref: '#/components/schemas/Table' }
-        weatherFactor: { type: number, description: 'Not included in minutes, and 1 without a forecast' }
+        weatherFactor:
+          {
+            type: number,
+            description: 'Not included in minutes, and 1 without a forecast',
+          }
         weather: { $ref: '#/components/schemas/Weather' }
         traffic: { $ref: '#/components/schemas/Traffic' }
         hourlyFactors:
@@ -244,7 +375,11 @@ components:
             required: [index, reason]
             properties:
               index: { type: integer, description: A position in coordinates }
-              reason: { type: string, enum: [off_map, far_from_road, cut_off, toll_only] }
+              reason:
+                {
+                  type: string,
+                  enum: [off_map, far_from_road, cut_off, toll_only],
+                }
     LegsRequest:
       type: object
       required: [vehicle, legs]
@@ -266,9 +401,19 @@ components:
       description: Every field is null where no road leads.
       required: [minutes, km, line]
       properties:
-        minutes: { type: number, nullable: true, description: 'With traffic, without weather' }
+        minutes:
+          {
+            type: number,
+            nullable: true,
+            description: 'With traffic, without weather',
+          }
         km: { type: number, nullable: true }
-        line: { type: string, nullable: true, description: An encoded polyline with six decimals }
+        line:
+          {
+            type: string,
+            nullable: true,
+            description: An encoded polyline with six decimals,
+          }
     TextLine:
       type: object
       required: [text, confidence, left, top, width, height]

@@ -12,8 +12,13 @@ if (
 ) {
   const { packageManager } = JSON.parse(read('package.json'));
   // Progress goes to stderr, since callers pipe stdout.
-  const { status } = spawnSync(`npx --yes ${packageManager} install --frozen-lockfile`, {
-    cwd: root, shell: true, stdio: ['ignore', 2, 2],
-  });
+  const { status } = spawnSync(
+    `npx --yes ${packageManager} install --frozen-lockfile`,
+    {
+      cwd: root,
+      shell: true,
+      stdio: ['ignore', 2, 2],
+    }
+  );
   process.exit(status ?? 1);
 }

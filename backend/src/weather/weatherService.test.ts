@@ -22,14 +22,12 @@ async function weatherWith(
     if (codes === 'silent') return;
     if (codes === 'broken') return void response.end('<html>');
     if (codes === 'out of range') {
-      return void response
-        .writeHead(400)
-        .end(
-          JSON.stringify({
-            error: true,
-            reason: "Parameter 'start_hour' is out of allowed range",
-          })
-        );
+      return void response.writeHead(400).end(
+        JSON.stringify({
+          error: true,
+          reason: "Parameter 'start_hour' is out of allowed range",
+        })
+      );
     }
     const start = Date.parse(`${searchParams.get('start_hour')}Z`) / 1000;
     response.end(
