@@ -1,4 +1,5 @@
 import {
+  execFileSync,
   spawn,
   type ChildProcess,
   type StdioOptions,
@@ -61,6 +62,11 @@ export async function updateBrowserBuild(): Promise<void> {
   if (isBrowserBuildCurrent()) return;
   process.stderr.write(
     'Building the app for the browser. The first time takes a minute or two.\n'
+  );
+  execFileSync(
+    process.execPath,
+    ['--import', 'tsx', 'frontend/scripts/buildMap.ts'],
+    { cwd: ROOT }
   );
   // All on stderr, since npm pack's own answer is on stdout.
   const expo = runExpo(['export', '--platform', 'web'], {

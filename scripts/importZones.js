@@ -18,7 +18,7 @@ const PACKAGE_USES = {
 
 function foldersIn(parent) {
   return readdirSync(parent, { withFileTypes: true })
-    .filter((entry) => entry.isDirectory())
+    .filter((entry) => entry.isDirectory() && entry.name !== 'generated')
     .map((entry) => join(parent, entry.name));
 }
 

@@ -1,6 +1,6 @@
 // Bundles the map's page and the world base into JSON that the app imports.
 import { buildSync } from 'esbuild';
-import { readFileSync, writeFileSync } from 'node:fs';
+import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { worldTiles } from './worldTiles';
 
@@ -25,11 +25,13 @@ function pageHtml(): string {
     .replace('<!-- script -->', () => `<script>${script}</script>`);
 }
 
-writeFileSync(
-  path.join(MAP_FOLDER, 'generated/page.json'),
-  JSON.stringify({ html: pageHtml() })
-);
-writeFileSync(
-  path.join(MAP_FOLDER, 'generated/world.json'),
-  JSON.stringify(worldTiles())
-);
+// An unchanged file keeps its date, so that the browser build stays current.
+function writeIfChanged(name: string, value: unknown): void {
+  const file = path.join(MAP_FOLDER, 'generated', name);
+  const json = JSON.stringify(value);
+  if (!existsSync(file) || readFileSync(file, 'utf8') !== json)
+    writeFileSync(file, json);
+}
+
+writeIfChanged('page.json', { html: pageHtml() });
+writeIfChanged('world.json', worldTiles());
