@@ -1,0 +1,120 @@
+import {
+  ROAD_PROBLEM_TEXT,
+  type Point,
+  type Stop,
+  type StopDetails,
+  type StopKind,
+} from '@route-optimizer/core/planning';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import type { ReactElement } from 'react';
+import { AddressField } from '@/features/geocode-stops';
+import { Banner } from '@/shared/ui/Banner';
+import { Button } from '@/shared/ui/Button';
+import { SaveBar } from '@/shared/ui/SaveBar';
+import { Screen, ScreenScroll } from '@/shared/ui/Screen';
+import { VisitFields, type VisitFieldsProps } from './VisitFields';
+
+const TITLES: Record<StopKind, string> = {
+  start: 'Edit the start',
+  visit: 'Edit stop',
+  end: 'Edit the end',
+};
+
+const FIELD_NAMES: Partial<Record<keyof StopDetails, string>> = {
+  externalId: 'ID',
+  windowStart: 'window start',
+  windowEnd: 'window end',
+  windowDate: 'window date',
+  serviceMin: 'service minutes',
+};
+
+type SavedStop = Pick<
+  Stop,
+  'kind' | 'address' | 'geocodeStatus' | 'roadProblem'
+>;
+
+interface StopEditorScreenProps extends VisitFieldsProps {
+  /** Null while a stop is being added. */
+  stop: SavedStop | null;
+  near: Point | null;
+  busy: boolean;
+  onPressSave: () => void;
+  onPressBack: () => void;
+  onPressMovePin?: () => void;
+  onPressRemove?: () => void;
+}
+
+function problemOf({ geocodeStatus, roadProblem }: SavedStop): string | null {
+  if (geocodeStatus === 'failed') return 'This address was not found';
+  if (geocodeStatus === 'ambiguous') return 'This address is not certain';
+  return roadProblem && ROAD_PROBLEM_TEXT[roadProblem];
+}
+
+export function StopEditorScreen({
+  stop,
+  near,
+  busy,
+  onPressSave,
+  onPressBack,
+  onPressMovePin,
+  onPressRemove,
+  ...fields
+}: StopEditorScreenProps): ReactElement {
+  const { form, errors, onChange } = fields;
+  const problem = stop && problemOf(stop);
+  const faulty = Object.keys(errors) as (keyof StopDetails)[];
+  return (
+    <Screen
+      title={stop ? TITLES[stop.kind] : 'Add stop'}
+      onPressBack={onPressBack}
+      testID="stop-editor"
+    >
+      <ScreenScroll>
+        {problem && (
+          <Banner
+            title={problem}
+            message="Change the address, or put the pin in the right place."
+            testID="stop-editor-problem"
+          />
+        )}
+        <AddressField
+          label="Address"
+          autoFocus={!stop}
+          near={near}
+          value={form.address}
+          error={errors.address}
+          onChangeText={(address) => onChange({ address, picked: null })}
+          onPick={({ address, ...picked }) => onChange({ address, picked })}
+          testID="stop-editor-address"
+        />
+        {onPressMovePin && (
+          <Button
+            compact
+            variant="outline"
+            icon={MapPin}
+            label="Move pin"
+            className="self-start"
+            onPress={onPressMovePin}
+            testID="stop-editor-move-pin"
+          />
+        )}
+        {(!stop || stop.kind === 'visit') && <VisitFields {...fields} />}
+        {onPressRemove && (
+          <Button
+            variant="danger"
+            label="Remove stop"
+            onPress={onPressRemove}
+            testID="stop-editor-remove"
+          />
+        )}
+      </ScreenScroll>
+      <SaveBar
+        label="Save"
+        faults={faulty.map((field) => FIELD_NAMES[field] ?? field)}
+        busy={busy}
+        onPress={onPressSave}
+        testID="stop-editor-save"
+      />
+    </Screen>
+  );
+}

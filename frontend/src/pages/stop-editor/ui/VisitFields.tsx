@@ -1,0 +1,98 @@
+import {
+  MAX_SERVICE_MIN,
+  type FieldErrors,
+  type IsoDate,
+  type StopDetails,
+} from '@route-optimizer/core/planning';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { ChoiceField } from '@/shared/ui/ChoiceField';
+import { TextField } from '@/shared/ui/TextField';
+import type { StopForm } from '../model/stopForm';
+import { TagField } from './TagField';
+import { WindowFields } from './WindowFields';
+
+const PRIORITIES = [
+  { value: 'low', label: 'Low' },
+  { value: 'normal', label: 'Normal' },
+  { value: 'high', label: 'High' },
+] as const;
+
+const PLACEMENTS = [
+  { value: 'first', label: 'Go first' },
+  { value: 'any', label: 'Best place' },
+  { value: 'last', label: 'Go last' },
+] as const;
+
+export interface VisitFieldsProps {
+  form: StopForm;
+  errors: FieldErrors<keyof StopDetails>;
+  routeDate: IsoDate;
+  onChange: (changes: Partial<StopForm>) => void;
+}
+
+/** What a visit has beyond its address. */
+export function VisitFields(props: VisitFieldsProps): ReactElement {
+  const { form, errors, onChange } = props;
+  return (
+    <>
+      <View className="flex-row gap-3">
+        <TextField
+          label="Label"
+          placeholder="Customer or place"
+          className="flex-[3]"
+          value={form.label}
+          error={errors.label}
+          onChangeText={(label) => onChange({ label })}
+          testID="stop-editor-label"
+        />
+        <TextField
+          label="ID"
+          placeholder="Order no."
+          className="flex-[2]"
+          autoCapitalize="none"
+          autoCorrect={false}
+          value={form.externalId}
+          error={errors.externalId}
+          onChangeText={(externalId) => onChange({ externalId })}
+          testID="stop-editor-id"
+        />
+      </View>
+      <WindowFields {...props} />
+      <TextField
+        label="Service minutes"
+        hint={`Time spent at the stop, 0 to ${MAX_SERVICE_MIN}.`}
+        inputMode="numeric"
+        selectTextOnFocus
+        value={form.serviceMin}
+        error={errors.serviceMin}
+        onChangeText={(serviceMin) => onChange({ serviceMin })}
+        testID="stop-editor-service"
+      />
+      <ChoiceField
+        label="Priority"
+        choices={PRIORITIES}
+        value={form.priority}
+        onChange={(priority) => onChange({ priority })}
+        testID="stop-editor-priority"
+      />
+      <ChoiceField
+        label="Place in the route"
+        choices={PLACEMENTS}
+        value={form.placement}
+        onChange={(placement) => onChange({ placement })}
+        testID="stop-editor-placement"
+      />
+      <TagField form={form} error={errors.tags} onChange={onChange} />
+      <TextField
+        label="Note"
+        placeholder="Door code, who to ask for"
+        multiline
+        value={form.note}
+        error={errors.note}
+        onChangeText={(note) => onChange({ note })}
+        testID="stop-editor-note"
+      />
+    </>
+  );
+}
