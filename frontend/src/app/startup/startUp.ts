@@ -1,5 +1,4 @@
 import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
-import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import type { InitialState } from '@react-navigation/native';
 import { loadAsync } from 'expo-font';
@@ -47,9 +46,7 @@ export async function startUp(): Promise<Startup> {
   const [startup] = await Promise.all([
     openStoredData(),
     // The system's typeface will do if these fail.
-    loadAsync({ Inter_400Regular, Inter_500Medium, Inter_700Bold }).catch(
-      () => undefined
-    ),
+    loadAsync({ Inter_400Regular, Inter_700Bold }).catch(() => undefined),
   ]);
   return startup;
 }

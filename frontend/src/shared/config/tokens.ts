@@ -38,7 +38,6 @@ export type Color = keyof typeof colors;
 
 export const fonts = {
   regular: 'Inter_400Regular',
-  medium: 'Inter_500Medium',
   bold: 'Inter_700Bold',
 } as const;
 
