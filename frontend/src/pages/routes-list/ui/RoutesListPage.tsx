@@ -1,7 +1,57 @@
-import type { ReactElement } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import type { Route } from '@route-optimizer/core/planning';
+import { useCallback, type ReactElement } from 'react';
+import { useRoutes } from '@/entities/route';
+import { useSettings } from '@/entities/settings';
+import { askToDelete } from '@/features/delete-route';
+import { useServerStatus } from '@/shared/api';
+import { useOneAtATime } from '@/shared/lib/useOneAtATime';
+import { useAppNavigation } from '@/shared/navigation';
+import { attempt, describeFailure } from '@/shared/ui/prompts';
+import { createDraft, discardUntouchedDrafts } from '../model/drafts';
+import { RoutesListScreen } from './RoutesListScreen';
 
-import { Screen } from '@/shared/ui/Screen';
+const SCREEN_BY_STATUS = {
+  draft: 'RouteEditor',
+  optimized: 'OptimizedRoute',
+  active: 'RouteRun',
+  completed: 'RouteDetail',
+} as const;
 
 export function RoutesListPage(): ReactElement {
-  return <Screen title="RoutesList">{null}</Screen>;
+  const navigation = useAppNavigation();
+  const { data, error, refetch } = useRoutes();
+  const { units } = useSettings();
+  const isDemo = useServerStatus().data?.region.demo ?? false;
+  const [, exclusively] = useOneAtATime();
+
+  useFocusEffect(
+    // They are not listed, so one that cannot be removed now can wait.
+    useCallback(() => void discardUntouchedDrafts().catch(() => undefined), [])
+  );
+
+  const open = useCallback(
+    ({ id, status }: Route) =>
+      navigation.navigate(SCREEN_BY_STATUS[status], { routeId: id }),
+    [navigation]
+  );
+
+  async function create(): Promise<void> {
+    navigation.navigate('RouteEditor', { routeId: await createDraft() });
+  }
+
+  return (
+    <RoutesListScreen
+      routes={data}
+      failure={error ? describeFailure(error) : undefined}
+      units={units}
+      isDemo={isDemo}
+      onPressRoute={open}
+      onPressDelete={askToDelete}
+      onPressNew={() =>
+        void exclusively(() => attempt(create, 'Could not create a route'))
+      }
+      onPressRetry={() => void refetch()}
+    />
+  );
 }

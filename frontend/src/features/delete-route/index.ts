@@ -1,0 +1,2 @@
+export { askToDelete } from './model/askToDelete';
+export { SwipeToDelete } from './ui/SwipeToDelete';

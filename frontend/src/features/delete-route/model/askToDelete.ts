@@ -1,0 +1,18 @@
+import type { Route } from '@route-optimizer/core/planning';
+import { deleteRoute } from '@/entities/route';
+import { attempt, confirm } from '@/shared/ui/prompts';
+import { toast } from '@/shared/ui/toast';
+
+export async function askToDelete(route: Route): Promise<void> {
+  const contents = route.startedAt ? 'stops, proofs and photos' : 'stops';
+  const agreed = await confirm({
+    title: 'Delete this route?',
+    message: `“${route.name}” and its ${contents} will be removed from this device. This cannot be undone.`,
+    confirmLabel: 'Delete',
+  });
+  if (
+    agreed &&
+    (await attempt(() => deleteRoute(route.id), 'Could not delete'))
+  )
+    toast('Route deleted');
+}

@@ -1,0 +1,52 @@
+import {
+  formatWindow,
+  type GeocodeStatus,
+  type RoadProblem,
+  type Stop,
+} from '@route-optimizer/core/planning';
+import type { Tone } from '@/shared/ui/tones';
+
+export interface StopBadge {
+  label: string;
+  tone: Tone;
+}
+
+const UNRESOLVED: Record<GeocodeStatus, StopBadge | null> = {
+  ok: null,
+  pending: { label: 'Not located yet', tone: 'neutral' },
+  ambiguous: { label: 'Pick a match', tone: 'late' },
+  failed: { label: 'Not found', tone: 'danger' },
+};
+
+const ROAD_PROBLEMS: Record<RoadProblem, string> = {
+  off_map: 'Outside the map',
+  far_from_road: 'Far from any road',
+  cut_off: 'No road for this vehicle',
+  toll_only: 'Toll road only',
+};
+
+export function problemBadge(stop: Stop): StopBadge | null {
+  if (stop.roadProblem)
+    return { label: ROAD_PROBLEMS[stop.roadProblem], tone: 'danger' };
+  return stop.address === '' ? null : UNRESOLVED[stop.geocodeStatus];
+}
+
+/** Whether the stop waits for the user, and not just for the server. */
+export function needsReview(stop: Stop): boolean {
+  return (problemBadge(stop)?.tone ?? 'neutral') !== 'neutral';
+}
+
+/** What binds the optimizer at this stop, in one line. */
+export function describeTerms(stop: Stop): string {
+  return [
+    formatWindow(stop),
+    stop.priority === 'high' && 'High priority',
+    stop.priority === 'low' && 'Low priority',
+    stop.placement !== 'any' && `Goes ${stop.placement}`,
+    `${stop.serviceMin} min`,
+    stop.externalId,
+    ...stop.tags,
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}

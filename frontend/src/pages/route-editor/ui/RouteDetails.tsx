@@ -1,0 +1,171 @@
+import { anchorOf } from '@route-optimizer/core/addressing';
+import {
+  MAX_LENGTH,
+  type Plan,
+  type RouteGoal,
+  type Stop,
+  type VehicleProfile,
+} from '@route-optimizer/core/planning';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { AddressField } from '@/features/geocode-stops';
+import { Badge } from '@/shared/ui/Badge';
+import { CheckRow } from '@/shared/ui/CheckRow';
+import { ChoiceField, type Choice } from '@/shared/ui/ChoiceField';
+import { DateField } from '@/shared/ui/DateField';
+import { Icon } from '@/shared/ui/Icon';
+import { Text } from '@/shared/ui/Text';
+import { TextField } from '@/shared/ui/TextField';
+import { TimeField } from '@/shared/ui/TimeField';
+import { Touchable } from '@/shared/ui/Touchable';
+import { needsReview, problemBadge } from '../model/stopBadges';
+import type { PlaceName, RouteForm } from '../model/useRouteForm';
+
+interface RouteDetailsProps {
+  plan: Plan;
+  form: RouteForm;
+  vehicles: VehicleProfile[];
+  /** Optimize was tapped with no start. */
+  asksForStart: boolean;
+  onPressStop: (stop: Stop) => void;
+}
+
+const GOALS: Choice<RouteGoal>[] = [
+  { value: 'finish-sooner', label: 'Finish sooner' },
+  { value: 'drive-less', label: 'Drive less' },
+];
+
+export function RouteDetails({
+  plan,
+  form,
+  vehicles,
+  asksForStart,
+  onPressStop,
+}: RouteDetailsProps): ReactElement {
+  const { route } = plan;
+  const { texts, errors, location } = form;
+  const saving = {
+    onBlur: () => void form.save(),
+    returnKeyType: 'done',
+  } as const;
+  const startError =
+    location === 'unknown'
+      ? 'Your location is not available. Type the start address.'
+      : asksForStart
+        ? 'Enter a start address.'
+        : undefined;
+
+  function placeField(
+    name: PlaceName,
+    words: { label: string; placeholder?: string; error?: string }
+  ): ReactElement {
+    const stop = plan[name];
+    const problem = stop && needsReview(stop) ? problemBadge(stop) : null;
+    return (
+      <View>
+        <AddressField
+          {...words}
+          {...saving}
+          value={texts[name]}
+          near={anchorOf(plan)}
+          onChangeText={(text) => form.type(name, text)}
+          onPick={(place) => form.pick(name, place)}
+          testID={`route-editor-${name}`}
+        />
+        {stop && problem && (
+          <Touchable
+            className="min-h-touch flex-row items-center gap-2"
+            onPress={() => onPressStop(stop)}
+            testID={`route-editor-${name}-problem`}
+          >
+            <Badge {...problem} />
+            <Text variant="strong" color="link">
+              Fix this address
+            </Text>
+          </Touchable>
+        )}
+      </View>
+    );
+  }
+
+  return (
+    <View className="gap-3">
+      <TextField
+        {...saving}
+        label="Name"
+        value={texts.name}
+        error={errors.name}
+        maxLength={MAX_LENGTH.name}
+        selectTextOnFocus
+        onChangeText={(text) => form.type('name', text)}
+        testID="route-editor-name"
+      />
+      <View className="flex-row gap-3">
+        <DateField
+          label="Date"
+          className="flex-[3]"
+          value={route.date}
+          onChange={(date) => form.change({ date })}
+          testID="route-editor-date"
+        />
+        <TimeField
+          {...saving}
+          label="Departure"
+          className="flex-[2]"
+          value={texts.departTime}
+          error={errors.departTime}
+          onChangeText={(text) => form.type('departTime', text)}
+          testID="route-editor-depart"
+        />
+      </View>
+      <View>
+        {placeField('start', { label: 'Start address', error: startError })}
+        <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+          <View className="grow basis-36">
+            <CheckRow
+              label="Return to start"
+              checked={route.returnToStart}
+              onChange={(returnToStart) => form.change({ returnToStart })}
+              testID="route-editor-return"
+            />
+          </View>
+          <Touchable
+            className="min-h-touch flex-row items-center gap-1.5"
+            disabled={location === 'asking'}
+            onPress={form.locate}
+            testID="route-editor-locate"
+          >
+            <Icon glyph={LocateFixed} size={16} color="link" />
+            <Text variant="strong" color="link">
+              {location === 'asking' ? 'Locating…' : 'Use my location'}
+            </Text>
+          </Touchable>
+        </View>
+        {!route.returnToStart &&
+          placeField('end', {
+            label: 'End address (optional)',
+            placeholder: 'Ends at the last stop',
+          })}
+      </View>
+      <View className="flex-row flex-wrap gap-x-6 gap-y-2">
+        <ChoiceField
+          label="Vehicle"
+          className="max-w-full"
+          choices={vehicles.map(({ id, name }) => ({ value: id, label: name }))}
+          value={route.vehicleProfileId}
+          onChange={(vehicleProfileId) => form.change({ vehicleProfileId })}
+          testID="route-editor-vehicle"
+        />
+        <ChoiceField
+          label="Goal"
+          className="max-w-full"
+          choices={GOALS}
+          value={route.goal}
+          onChange={(goal) => form.change({ goal })}
+          testID="route-editor-goal"
+        />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,185 @@
+import {
+  MAX_VISITS,
+  optimizeBlocker,
+  type Plan,
+  type Stop,
+  type VehicleProfile,
+} from '@route-optimizer/core/planning';
+import MapIcon from 'lucide-react-native/icons/map';
+import {
+  useCallback,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
+import type { RenderItemParams } from 'react-native-draggable-flatlist';
+import { ActionBar } from '@/shared/ui/ActionBar';
+import { Button } from '@/shared/ui/Button';
+import { DragList, type DragListHandle } from '@/shared/ui/DragList';
+import { Screen } from '@/shared/ui/Screen';
+import { MAX_FONT_SCALE, Text } from '@/shared/ui/Text';
+import type { RouteForm } from '../model/useRouteForm';
+import { EditorActions } from './EditorActions';
+import { RouteDetails } from './RouteDetails';
+import { VisitRow, visitRowHeight, type VisitActions } from './VisitRow';
+
+interface RouteEditorScreenProps extends VisitActions {
+  plan: Plan;
+  form: RouteForm;
+  vehicles: VehicleProfile[];
+  notices?: ReactNode;
+  /** Draws the buttons, or what takes their place while the route is planned. */
+  withStatus?: (buttons: ReactElement) => ReactElement;
+  onPressAdd: () => void;
+  onPressImport: () => void;
+  onPressOptimize: () => void;
+  onPressResult: () => void;
+  onPressBack: () => void;
+}
+
+const REVEAL_MARGIN = 8;
+
+export function RouteEditorScreen({
+  plan,
+  form,
+  vehicles,
+  notices,
+  withStatus = (buttons) => buttons,
+  onPressStop,
+  onMove,
+  onPressAdd,
+  onPressImport,
+  onPressOptimize,
+  onPressResult,
+  onPressBack,
+}: RouteEditorScreenProps): ReactElement {
+  const { visits } = plan;
+  const list = useRef<DragListHandle>(null);
+  const [hasAskedWhy, setHasAskedWhy] = useState(false);
+  const { fontScale } = useWindowDimensions();
+  const rowHeight = visitRowHeight(Math.min(fontScale, MAX_FONT_SCALE));
+  const offsets = useMemo(
+    () =>
+      Array.from({ length: visits.length + 1 }, (_, row) => row * rowHeight),
+    [visits.length, rowHeight]
+  );
+  const blocker = optimizeBlocker(form.edited);
+  const highlightedId = blocker?.reason === 'pending' ? null : blocker?.stopId;
+
+  const renderItem = useCallback(
+    ({ item, drag, isActive }: RenderItemParams<Stop>) => (
+      <VisitRow
+        stop={item}
+        index={visits.indexOf(item)}
+        height={rowHeight}
+        isHighlighted={item.id === highlightedId}
+        isLifted={isActive}
+        onLift={drag}
+        onPressStop={onPressStop}
+        onMove={onMove}
+      />
+    ),
+    [visits, rowHeight, highlightedId, onPressStop, onMove]
+  );
+
+  function showBlocker(): void {
+    Keyboard.dismiss();
+    void form.save();
+    setHasAskedWhy(true);
+    const index = visits.findIndex(({ id }) => id === blocker?.stopId);
+    if (index < 0 && blocker?.stopId) list.current?.scrollToTop();
+    else
+      list.current?.scrollToRows(
+        Math.max(0, index) * rowHeight - REVEAL_MARGIN
+      );
+  }
+
+  async function saveThen(next: () => void): Promise<void> {
+    Keyboard.dismiss();
+    if (await form.save()) next();
+    else list.current?.scrollToTop();
+  }
+
+  return (
+    <Screen
+      title="Plan route"
+      onPressBack={onPressBack}
+      headerAction={
+        plan.route.status === 'optimized' && (
+          <Button
+            compact
+            variant="outline"
+            icon={MapIcon}
+            label="View result"
+            className="mr-2"
+            onPress={() => void saveThen(onPressResult)}
+            testID="route-editor-result"
+          />
+        )
+      }
+      testID="route-editor"
+    >
+      <DragList
+        ref={list}
+        rows={visits}
+        offsets={offsets}
+        renderItem={renderItem}
+        onMove={onMove}
+        initialNumToRender={6}
+        testID="route-editor-list"
+        header={
+          <View className="gap-3 px-4 pb-3 pt-1">
+            <RouteDetails
+              plan={plan}
+              form={form}
+              vehicles={vehicles}
+              asksForStart={hasAskedWhy && blocker?.reason === 'no-start'}
+              onPressStop={onPressStop}
+            />
+            <View className="mt-2 flex-row items-baseline justify-between">
+              <Text
+                variant="section"
+                role="heading"
+                testID="route-editor-count"
+              >
+                {visits.length === 1 ? '1 stop' : `${visits.length} stops`}
+              </Text>
+              <Text variant="caption">Up to {MAX_VISITS}</Text>
+            </View>
+            {notices}
+          </View>
+        }
+        footer={
+          <View className="px-4 pb-4">
+            {visits.length === 0 ? (
+              <View className="rounded-card border-[1.5px] border-dashed border-outline p-4">
+                <Text variant="label" className="text-center">
+                  Add stops one by one, or import a spreadsheet, a photo or a
+                  pasted list.
+                </Text>
+              </View>
+            ) : (
+              <Text variant="caption" className="pt-1 text-center">
+                Any order will do. Optimize finds the best one.
+              </Text>
+            )}
+          </View>
+        }
+      />
+      <ActionBar>
+        {withStatus(
+          <EditorActions
+            blocker={blocker}
+            onPressBlocker={showBlocker}
+            onPressAdd={onPressAdd}
+            onPressImport={onPressImport}
+            onPressOptimize={() => void saveThen(onPressOptimize)}
+          />
+        )}
+      </ActionBar>
+    </Screen>
+  );
+}

@@ -1,0 +1,108 @@
+import { stopName, type Stop } from '@route-optimizer/core/planning';
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { shadows } from '@/shared/config';
+import { Badge } from '@/shared/ui/Badge';
+import { DragHandle, MOVE_ACTIONS } from '@/shared/ui/DragList';
+import { Text } from '@/shared/ui/Text';
+import { Touchable } from '@/shared/ui/Touchable';
+import { describeTerms, problemBadge } from '../model/stopBadges';
+
+export interface VisitActions {
+  onPressStop: (stop: Stop) => void;
+  /** False when the move could not be saved. */
+  onMove: (stopId: string, toIndex: number) => Promise<boolean>;
+}
+
+interface VisitRowProps extends VisitActions {
+  stop: Stop;
+  index: number;
+  height: number;
+  isHighlighted: boolean;
+  isLifted: boolean;
+  onLift: () => void;
+}
+
+/** Three lines of text, the card's padding and the gap below it. */
+export function visitRowHeight(fontScale: number): number {
+  return Math.ceil(56 * fontScale) + 26;
+}
+
+export const VisitRow = memo(function VisitRow({
+  stop,
+  index,
+  height,
+  isHighlighted,
+  isLifted,
+  onLift,
+  onPressStop,
+  onMove,
+}: VisitRowProps): ReactElement {
+  const problem = problemBadge(stop);
+  const edge = isHighlighted
+    ? 'border-2 border-danger'
+    : `border p-px ${isLifted ? 'border-accent' : 'border-hairline'}`;
+  return (
+    <View
+      className="flex-row items-center gap-[10px] px-4 pb-2"
+      style={{ height }}
+      testID={`route-editor-stop-${stop.id}`}
+    >
+      <View
+        className={`min-h-7 min-w-7 items-center justify-center rounded-full ${isHighlighted ? 'bg-danger' : 'bg-neutral'}`}
+      >
+        <Text
+          variant="badge"
+          color={isHighlighted ? 'surface' : 'ink'}
+          testID="visit-number"
+        >
+          {index + 1}
+        </Text>
+      </View>
+      <View
+        className={`flex-1 flex-row self-stretch rounded-card bg-surface ${edge}`}
+        style={isLifted ? shadows.card : undefined}
+        testID={
+          isLifted
+            ? 'stop-lifted'
+            : isHighlighted
+              ? 'visit-highlighted'
+              : undefined
+        }
+      >
+        <Touchable
+          className="flex-1 justify-center pl-3"
+          accessibilityActions={MOVE_ACTIONS}
+          onAccessibilityAction={({ nativeEvent }) =>
+            void onMove(
+              stop.id,
+              index + (nativeEvent.actionName === 'up' ? -1 : 1)
+            )
+          }
+          onPress={() => onPressStop(stop)}
+        >
+          <Text
+            variant="title"
+            numberOfLines={stop.label ? 1 : 2}
+            className="shrink"
+            testID="visit-name"
+          >
+            {stopName(stop)}
+          </Text>
+          {stop.label ? (
+            <Text variant="label" color="body" numberOfLines={1}>
+              {stop.address}
+            </Text>
+          ) : null}
+          <View className="flex-row items-center gap-2">
+            {problem && <Badge {...problem} testID="visit-problem" />}
+            <Text variant="caption" numberOfLines={1} className="flex-1">
+              {describeTerms(stop)}
+            </Text>
+          </View>
+        </Touchable>
+        <DragHandle onLift={onLift} />
+      </View>
+    </View>
+  );
+});
