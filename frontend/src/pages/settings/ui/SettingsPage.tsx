@@ -1,7 +1,27 @@
 import type { ReactElement } from 'react';
-
-import { Screen } from '@/shared/ui/Screen';
+import { saveSettings, useSettings } from '@/entities/settings';
+import { useVehicles } from '@/entities/vehicle';
+import { ExportHistoryButton } from '@/features/export-history';
+import { RememberedPins } from '@/features/geocode-stops';
+import { useAppNavigation } from '@/shared/navigation';
+import { attempt } from '@/shared/ui/prompts';
+import { useServerForm } from '../model/useServerForm';
+import { SettingsScreen } from './SettingsScreen';
 
 export function SettingsPage(): ReactElement {
-  return <Screen title="Settings">{null}</Screen>;
+  const navigation = useAppNavigation();
+  return (
+    <SettingsScreen
+      settings={useSettings()}
+      vehicles={useVehicles()}
+      server={useServerForm()}
+      onChange={(changes) => void attempt(() => saveSettings(changes))}
+      onPressVehicle={(vehicleId) =>
+        navigation.navigate('VehicleEditor', { vehicleId })
+      }
+    >
+      <ExportHistoryButton />
+      <RememberedPins />
+    </SettingsScreen>
+  );
 }

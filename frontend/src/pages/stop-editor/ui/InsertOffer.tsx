@@ -38,7 +38,7 @@ export function InsertOffer({
               : 'Fit it in at its best place, and the other stops keep their order. Or optimize the whole route later.'
           }
         />
-        <LookupBanner lookup={lookup} />
+        <LookupBanner lookup={lookup} testID="stop-editor-lookup" />
       </ScreenScroll>
       <ActionBar>
         <OptimizeStatus plan={plan} optimizer={optimizer}>

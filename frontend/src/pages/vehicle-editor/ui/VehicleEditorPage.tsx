@@ -1,9 +1,60 @@
-import type { ReactElement } from 'react';
-import type { ScreenParams } from '@/shared/navigation';
-import { Screen } from '@/shared/ui/Screen';
+import {
+  BUILT_IN_VEHICLES,
+  validateVehicle,
+} from '@route-optimizer/core/planning';
+import { randomUUID } from 'expo-crypto';
+import { useState, type ReactElement } from 'react';
+import { useRoutes } from '@/entities/route';
+import { useSettings } from '@/entities/settings';
+import { useVehicles } from '@/entities/vehicle';
+import { useFormExit } from '@/shared/lib/useFormExit';
+import { useAppNavigation, type ScreenParams } from '@/shared/navigation';
+import { saveVehicle } from '../api/saveVehicle';
+import {
+  changesRouting,
+  formOfVehicle,
+  vehicleOfForm,
+} from '../model/vehicleForm';
+import { VehicleEditorScreen } from './VehicleEditorScreen';
 
-export function VehicleEditorPage(
-  _props: ScreenParams['VehicleEditor']
-): ReactElement {
-  return <Screen title="VehicleEditor">{null}</Screen>;
+export function VehicleEditorPage({
+  vehicleId,
+}: ScreenParams['VehicleEditor']): ReactElement {
+  const navigation = useAppNavigation();
+  const { units } = useSettings();
+  const stored = useVehicles().find(({ id }) => id === vehicleId);
+  const [before] = useState(
+    () => stored ?? { ...BUILT_IN_VEHICLES.car, id: randomUUID(), name: '' }
+  );
+  const [form, setForm] = useState(() => formOfVehicle(before, units));
+  const [showsErrors, setShowsErrors] = useState(false);
+  const vehicle = vehicleOfForm(form, before, units);
+  const errors = validateVehicle(vehicle, units);
+  const reroutes = changesRouting(before, vehicle);
+  const { busy, finish } = useFormExit(
+    reroutes || vehicle.name !== before.name
+  );
+  const optimized = (useRoutes().data ?? []).filter(
+    ({ route }) =>
+      route.status === 'optimized' && route.vehicleProfileId === before.id
+  );
+
+  function save(): void {
+    if (Object.keys(errors).length > 0) setShowsErrors(true);
+    else finish(() => saveVehicle(before, vehicle));
+  }
+
+  return (
+    <VehicleEditorScreen
+      isNew={!stored}
+      units={units}
+      form={form}
+      errors={showsErrors ? errors : {}}
+      undoneCount={reroutes ? optimized.length : 0}
+      busy={busy}
+      onChange={(changes) => setForm((current) => ({ ...current, ...changes }))}
+      onPressSave={save}
+      onPressBack={navigation.goBack}
+    />
+  );
 }

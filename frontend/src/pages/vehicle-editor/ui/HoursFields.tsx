@@ -1,0 +1,91 @@
+import type { FieldErrors, VehicleField } from '@route-optimizer/core/planning';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { ChoiceField } from '@/shared/ui/ChoiceField';
+import { TextField } from '@/shared/ui/TextField';
+import { TimeField } from '@/shared/ui/TimeField';
+import type { VehicleForm } from '../model/vehicleForm';
+
+const RULES = [
+  { value: 'none', label: 'None' },
+  { value: 'eu', label: 'EU rules' },
+  { value: 'us', label: 'US rules' },
+  { value: 'workday', label: 'Own working day' },
+] as const;
+
+const AID = 'This is a planning aid, not a record of compliance.';
+
+const HINTS: Record<VehicleForm['hours'], string> = {
+  none: 'No breaks or nights are planned.',
+  eu: `A 45-minute break after 4.5 hours of driving, and 11 hours of rest after 9. ${AID}`,
+  us: `A 30-minute break after 8 hours of driving, and 10 hours of rest after 11. ${AID}`,
+  workday: `Work stays inside these hours. ${AID}`,
+};
+
+export interface VehicleFieldsProps {
+  form: VehicleForm;
+  errors: FieldErrors<VehicleField>;
+  onChange: (changes: Partial<VehicleForm>) => void;
+}
+
+export function HoursFields({
+  form,
+  errors,
+  onChange,
+}: VehicleFieldsProps): ReactElement {
+  return (
+    <>
+      <ChoiceField
+        label="Driver’s hours"
+        hint={HINTS[form.hours]}
+        choices={RULES}
+        value={form.hours}
+        onChange={(hours) => onChange({ hours })}
+        testID="vehicle-editor-hours"
+      />
+      {form.hours === 'workday' && (
+        <>
+          <View className="flex-row gap-3">
+            <TimeField
+              label="Day starts"
+              className="flex-1"
+              value={form.dayStart}
+              error={errors.dayStart}
+              onChangeText={(dayStart) => onChange({ dayStart })}
+              testID="vehicle-editor-day-start"
+            />
+            <TimeField
+              label="Day ends"
+              className="flex-1"
+              value={form.dayEnd}
+              error={errors.dayEnd}
+              onChangeText={(dayEnd) => onChange({ dayEnd })}
+              testID="vehicle-editor-day-end"
+            />
+          </View>
+          <View className="flex-row gap-3">
+            <TimeField
+              label="Lunch at"
+              className="flex-1"
+              value={form.lunchAt}
+              error={errors.lunchAt}
+              onChangeText={(lunchAt) => onChange({ lunchAt })}
+              testID="vehicle-editor-lunch-at"
+            />
+            <TextField
+              label="Lunch minutes"
+              hint="0 for no lunch break."
+              className="flex-1"
+              inputMode="numeric"
+              selectTextOnFocus
+              value={form.lunchMin}
+              error={errors.lunchMin}
+              onChangeText={(lunchMin) => onChange({ lunchMin })}
+              testID="vehicle-editor-lunch-minutes"
+            />
+          </View>
+        </>
+      )}
+    </>
+  );
+}
