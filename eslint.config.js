@@ -11,7 +11,9 @@ const TESTS = [
   '**/*[fF]ixtures{.ts,.tsx,/**}',
   '**/testing/**',
 ];
-const HEX_COLOUR = '/#([0-9a-f]{3,4}|[0-9a-f]{6}|[0-9a-f]{8})\\b/i';
+// After other words, "#101" is a house number.
+const HEX_COLOUR =
+  '/(^|[:=("\\[] ?)#([0-9a-f]{3,4}|[0-9a-f]{6}|[0-9a-f]{8})\\b/i';
 
 const TEST_ONLY_IMPORTS = {
   regex:
@@ -20,8 +22,9 @@ const TEST_ONLY_IMPORTS = {
 };
 const PLATFORM_IMPORTS = {
   // "buffer" is the npm package of that name.
-  regex: `^(node:|@?react|@?expo|axios$|(${builtinModules.filter((name) => name !== 'buffer').join('|')})$)`,
-  message: 'core is pure: no Node, React or network.',
+  regex: `^(node:|@route-optimizer/|@?react|@?expo|axios$|(${builtinModules.filter((name) => name !== 'buffer').join('|')})$)`,
+  message:
+    'core is pure: no other package of ours, and no Node, React or network.',
 };
 
 // A later block replaces a rule's options instead of adding to them, so each block repeats what it keeps.
@@ -71,6 +74,7 @@ export default defineConfig([
     ignores: TESTS,
     rules: {
       'no-console': 'error',
+      'import/no-relative-packages': 'error',
       'no-restricted-imports': ['error', { patterns: [TEST_ONLY_IMPORTS] }],
       'import/no-restricted-paths': [
         'error',

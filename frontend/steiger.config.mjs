@@ -5,7 +5,7 @@ export default defineConfig([
   ...fsd.configs.recommended,
   {
     // Entities are singular, and this rule takes "settings" for a plural.
-    files: ['./src/entities'],
+    files: ['./src/entities/**'],
     rules: { 'fsd/inconsistent-naming': 'off' },
   },
 ]);

@@ -55,12 +55,12 @@ function siblingZones() {
   );
 }
 
-/** Within `folders`, each one that has an index.ts is reached only through it. */
-function indexZones(folders) {
+/** A folder with an index.ts is reached only through it, by the other folders and by `outsiders`. */
+function indexZones(folders, outsiders) {
   return folders
     .filter((folder) => existsSync(join(folder, 'index.ts')))
     .map((folder) => ({
-      target: allBut(folders, folder),
+      target: [...allBut(folders, folder), ...outsiders],
       from: folder,
       except: ['index.ts'],
       message: 'Import another folder through its index.ts.',
@@ -75,13 +75,14 @@ export const directionZones = [
 ];
 
 export const deepImportZones = [
-  ...indexZones([
-    join(APP, 'app'),
-    ...LAYERS.slice(1).flatMap((layer) => foldersIn(join(APP, layer))),
-  ]),
+  ...indexZones(
+    LAYERS.slice(1).flatMap((layer) => foldersIn(join(APP, layer))),
+    [join(APP, 'app')]
+  ),
   ...indexZones(
     ['core', 'backend', 'cli'].flatMap((name) =>
       foldersIn(join(ROOT, name, 'src'))
-    )
+    ),
+    [join(ROOT, 'backend/src/index.ts'), join(ROOT, 'cli/src/main.ts')]
   ),
 ];

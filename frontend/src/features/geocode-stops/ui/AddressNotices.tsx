@@ -50,26 +50,24 @@ function FarBanners({ plan }: NoticeProps): ReactElement[] {
   const navigation = useAppNavigation();
   const { units } = useSettings();
   const far = useMemo(() => farStops(plan).sort((a, b) => b.km - a.km), [plan]);
-  return far
-    .slice(0, MOST_FAR_SHOWN)
-    .map(({ stop, km }) => (
-      <Banner
-        key={stop.id}
-        tone="late"
-        title={`${formatDistance(km, units)} from any other stop`}
-        message={stopName(stop)}
-        action={{
-          label: 'Check pin',
-          onPress: () =>
-            navigation.navigate('PinEditor', {
-              routeId: plan.route.id,
-              stopId: stop.id,
-            }),
-          testID: 'address-notices-check-pin',
-        }}
-        testID="address-notices-far"
-      />
-    ));
+  return far.slice(0, MOST_FAR_SHOWN).map(({ stop, km }) => (
+    <Banner
+      key={stop.id}
+      tone="late"
+      title={`${formatDistance(km, units)} from any other stop`}
+      message={stopName(stop)}
+      action={{
+        label: 'Check pin',
+        onPress: () =>
+          navigation.navigate('PinEditor', {
+            routeId: plan.route.id,
+            stopId: stop.id,
+          }),
+        testID: 'address-notices-check-pin',
+      }}
+      testID="address-notices-far"
+    />
+  ));
 }
 
 function RepeatBanner({ plan }: NoticeProps): ReactElement | null {
