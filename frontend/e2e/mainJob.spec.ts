@@ -1,6 +1,8 @@
-import { expect, test, type FrameLocator } from '@playwright/test';
+import type { FrameLocator } from '@playwright/test';
 import { baltimoreDay, serveBaltimore } from './optimize/baltimore';
-import { draftRoute, optimizeButton, reopenRoute } from './optimize/draftRoute';
+import { importOrders, reopenRoute } from './optimize/orders';
+import { expect, test } from './support/app';
+import { optimize } from './support/routes';
 
 /** Streets are white, which the bare land is not. */
 function streetPixels(map: FrameLocator) {
@@ -29,9 +31,8 @@ test('200 real addresses become a round trip that outlives a reload and the conn
   test.setTimeout(180_000);
   const server = await serveBaltimore();
   try {
-    await page.goto(server.url);
-    await draftRoute(page, baltimoreDay(200));
-    await optimizeButton(page).click();
+    await importOrders(page, { ...baltimoreDay(200), url: server.url });
+    await optimize(page);
     await expect(page.getByTestId('optimized-route-punctuality')).toHaveText(
       'All on time',
       { timeout: 60_000 }
@@ -58,6 +59,9 @@ test('200 real addresses become a round trip that outlives a reload and the conn
         .waitForResponse(/\/tiles\//, { timeout: 2000 })
         .catch(() => null)
     );
+
+    if (process.env.SCREENSHOT)
+      await page.screenshot({ path: process.env.SCREENSHOT });
 
     await page.route(/\/(status|matrix|legs|tiles\/.*)$/, (route) =>
       route.abort()

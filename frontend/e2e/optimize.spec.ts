@@ -1,28 +1,26 @@
-import { expect, test, type Page } from '@playwright/test';
-import { draftRoute, optimizeButton, reopenRoute } from './optimize/draftRoute';
+import type { Page } from '@playwright/test';
 import { liftStop } from './optimize/liftStop';
+import { importOrders, orderFile, reopenRoute } from './optimize/orders';
+import { expect, test } from './support/app';
+import { fillIn, optimize } from './support/routes';
 
 // The stand-in drives straight at 50 km/h, so 0.075° of latitude takes ten minutes.
 const START = '42, -93';
+const RAISED_SHEET_TOP = 60;
 const ROAD_CALLS = /\/(matrix|legs)$/;
 
-function orders(...stops: [name: string, place: string, window?: string][]) {
-  const rows = stops.map(
-    ([name, place, window = ',']) => `${name},"${place}",${window},5`
-  );
-  return ['Name,Address,Window start,Window end,Service minutes', ...rows].join(
-    '\n'
-  );
-}
-
-const THREE = orders(
+const THREE = orderFile(
   ['Far', '42.225, -93'],
   ['Near', '42.075, -93'],
   ['Middle', '42.15, -93']
 );
 
-async function optimize(page: Page) {
-  await optimizeButton(page).click();
+function optimizeButton(page: Page) {
+  return page.getByTestId('route-editor-optimize');
+}
+
+async function optimizeAndList(page: Page) {
+  await optimize(page);
   await page.getByTestId('map-sheet-toggle').click();
 }
 
@@ -31,18 +29,16 @@ async function expectStops(page: Page, stops: Record<string, string>) {
   await expect(page.getByTestId('stop-eta')).toHaveText(Object.values(stops));
 }
 
-test.beforeEach(({ page }) => page.goto('/'));
-
 test('5. Priority and windows', { tag: '@acceptance' }, async ({ page }) => {
-  const csv = orders(
+  const csv = orderFile(
     ['A', '42.075, -93'],
     ['B', '42.15, -93'],
     ['C', '42.225, -93'],
     ['D', '42.3, -93'],
     ['Window', '42.375, -93', '09:00,09:30']
   );
-  await draftRoute(page, { start: START, departure: '08:30', csv });
-  await optimize(page);
+  await importOrders(page, { start: START, depart: '08:30', csv });
+  await optimizeAndList(page);
   // In the order entered it would be reached at 09:40.
   const row = page
     .getByTestId(/^optimized-route-stop-/)
@@ -54,9 +50,9 @@ test('5. Priority and windows', { tag: '@acceptance' }, async ({ page }) => {
 });
 
 test('6. Long route', { tag: '@acceptance' }, async ({ page }) => {
-  await draftRoute(page, {
+  await importOrders(page, {
     start: '55, 100',
-    csv: orders(
+    csv: orderFile(
       ['Anadyr', '64, 178'],
       ['Fairbanks', '64, -148'],
       ['Mexico City', '19, -99']
@@ -74,8 +70,8 @@ test('6. Long route', { tag: '@acceptance' }, async ({ page }) => {
 });
 
 test('7. Manual reorder', { tag: '@acceptance' }, async ({ page }) => {
-  await draftRoute(page, { start: START, csv: THREE });
-  await optimize(page);
+  await importOrders(page, { start: START, csv: THREE });
+  await optimizeAndList(page);
   await expectStops(page, { Near: '08:10', Middle: '08:25', Far: '08:40' });
 
   await page.route(ROAD_CALLS, (route) => route.abort());
@@ -98,7 +94,7 @@ test('Optimize can be cancelled, and retried after a lost connection', async ({
   page,
 }) => {
   await page.route(ROAD_CALLS, () => undefined);
-  await draftRoute(page, { start: START, csv: THREE });
+  await importOrders(page, { start: START, csv: THREE });
   await optimizeButton(page).click();
   await expect(page.getByTestId('optimize-step')).toHaveText(
     'Measuring the roads'
@@ -116,4 +112,47 @@ test('Optimize can be cancelled, and retried after a lost connection', async ({
   await page.unroute(ROAD_CALLS);
   await page.getByTestId('optimize-retry').click();
   await expect(page.getByTestId('stop-name').first()).toHaveText('Near');
+});
+
+test('The sheet is where it was after another screen, and the route starts', async ({
+  page,
+}) => {
+  await importOrders(page, { start: START, csv: THREE });
+  await optimize(page);
+  await page.getByTestId('stop-open').first().click();
+  await page.getByTestId('map-sheet-toggle').click();
+  const sheetTop = async () =>
+    Math.round(
+      (await page.getByTestId('map-sheet-handle').boundingBox())?.y ?? -1
+    );
+  await expect.poll(sheetTop).toBe(RAISED_SHEET_TOP);
+
+  await page.getByTestId('stop-edit').click();
+  await expect(page.getByTestId('stop-editor-save')).toBeVisible();
+  await page.getByTestId('back').filter({ visible: true }).click();
+  await page.getByTestId('map-sheet-toggle').hover();
+  await expect.poll(sheetTop).toBe(RAISED_SHEET_TOP);
+
+  await page.getByTestId('optimized-route-start').click();
+  await expect(page).toHaveURL(/\/run$/);
+});
+
+test('A result is dropped when the route changed meanwhile', async ({
+  page,
+}) => {
+  let answer;
+  const isAnswered = new Promise((resolve) => (answer = resolve));
+  await page.route(ROAD_CALLS, (route) =>
+    isAnswered.then(() => route.continue())
+  );
+  await importOrders(page, { start: START, csv: THREE });
+  await optimizeButton(page).click();
+  await expect(page.getByTestId('optimize-step')).toBeVisible();
+  await fillIn(page, 'route-editor-depart', '09:00');
+  answer();
+  await expect(page.getByTestId('optimize-failure')).toContainText(
+    'The route changed meanwhile'
+  );
+  await page.getByTestId('optimize-retry').click();
+  await expect(page.getByTestId('stop-eta').first()).toHaveText('09:10');
 });

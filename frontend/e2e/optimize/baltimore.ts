@@ -2,7 +2,7 @@ import { spawn } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
-import type { RouteSketch } from './draftRoute';
+import type { OrderDay } from './orders';
 
 const ROOT = path.join(__dirname, '../../..');
 
@@ -11,12 +11,13 @@ function sample(name: string): string {
 }
 
 /** A round trip through the first orders of a real day. */
-export function baltimoreDay(stopCount: number): RouteSketch {
+export function baltimoreDay(stopCount: number): OrderDay {
   const rows = readFileSync(sample('baltimore-200.csv'), 'utf8').split('\n');
   const start = readFileSync(sample('baltimore-200.start.txt'), 'utf8').trim();
   return {
+    name: 'Baltimore County',
     start,
-    returnToStart: true,
+    isRoundTrip: true,
     csv: rows.slice(0, stopCount + 1).join('\n'),
   };
 }

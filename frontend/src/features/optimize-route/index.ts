@@ -1,4 +1,5 @@
 export { loadRoadTable } from './api/roadTable';
+export { onSetback } from './model/optimizerState';
 export { useOptimizer, type Optimizer } from './model/useOptimizer';
 export { useRoadPrefetch } from './model/useRoadPrefetch';
 export { useRouteLines } from './model/useRouteLines';

@@ -36,6 +36,16 @@ export const useOptimizerStates = create<
   Record<string, OptimizerState | undefined>
 >(() => ({}));
 
+/** Hears each failure to plan a route, until the returned function is called. */
+export function onSetback(
+  routeId: string,
+  listener: (failure: Extract<OptimizerState, { kind: 'failed' }>) => void
+): () => void {
+  return useOptimizerStates.subscribe(({ [routeId]: state }, before) => {
+    if (state?.kind === 'failed' && state !== before[routeId]) listener(state);
+  });
+}
+
 /** Apart from the state, so that its many changes redraw only the bar. */
 export const useOptimizerProgress = create<
   Record<string, Progress | undefined>

@@ -35,7 +35,10 @@ export function approachHeight(
   );
 }
 
-export function cardHeight(row: StopRow, metrics: RowMetrics): number {
+export function cardHeight(
+  row: Pick<StopRow, 'badges'>,
+  metrics: RowMetrics
+): number {
   return metrics.card + (row.badges.length > 0 ? metrics.badges : 0);
 }
 

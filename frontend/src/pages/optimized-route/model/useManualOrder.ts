@@ -10,7 +10,7 @@ import {
 } from '@route-optimizer/core/planning';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { changePlan } from '@/entities/route';
-import type { Optimizer } from '@/features/optimize-route';
+import { onSetback, type Optimizer } from '@/features/optimize-route';
 import { attempt } from '@/shared/ui/prompts';
 import type { MoveBarProps } from '../ui/MoveBar';
 import { describeChange } from './summary';
@@ -120,11 +120,15 @@ export function useManualOrder(
     undo();
     refuse(failure);
   });
-  useEffect(() => {
-    if (state.kind !== 'failed' || state.request.kind !== 'retime') return;
-    if (state.setback.kind === 'too-long' || state.setback.kind === 'no-road')
-      takeBack(state.setback);
-  }, [state]);
+  useEffect(
+    () =>
+      onSetback(stored.route.id, ({ request, setback }) => {
+        if (request.kind !== 'retime') return;
+        if (setback.kind === 'too-long' || setback.kind === 'no-road')
+          takeBack(setback);
+      }),
+    [stored.route.id]
+  );
 
   let lastMove: MoveBarProps | null = null;
   if (refusal) {

@@ -6,6 +6,7 @@ import {
   type VehicleProfile,
 } from '@route-optimizer/core/planning';
 import {
+  useLayoutEffect,
   useMemo,
   useRef,
   useState,
@@ -72,19 +73,26 @@ export function OptimizedRouteScreen({
   const focus = focused && pointOf(focused);
   const moving = itinerary.stops.find((row) => row.id === movingId);
 
+  function toggle(stopId: string): void {
+    const next = stopId === selectedId ? null : stopId;
+    setSelectedId(next);
+    setFocusId(next);
+    if (next) list.current?.reveal(next);
+  }
+
+  // The rows get the same functions for good, or each change of the screen would redraw them all.
+  const latest = useRef({ onMove, onPressEditStop, toggle });
+  useLayoutEffect(() => {
+    latest.current = { onMove, onPressEditStop, toggle };
+  });
   const actions = useMemo<StopActions>(
     () => ({
-      onMove,
-      onPressEditStop,
+      onMove: (stopId, toIndex) => latest.current.onMove(stopId, toIndex),
+      onPressEditStop: (stopId) => latest.current.onPressEditStop(stopId),
       onPressMove: setMovingId,
-      onPressStop(stopId) {
-        const next = stopId === selectedId ? null : stopId;
-        setSelectedId(next);
-        setFocusId(next);
-        if (next) list.current?.reveal(next);
-      },
+      onPressStop: (stopId) => latest.current.toggle(stopId),
     }),
-    [onMove, onPressEditStop, selectedId]
+    []
   );
 
   function select(stopId: string): void {

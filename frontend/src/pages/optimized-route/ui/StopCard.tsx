@@ -1,14 +1,14 @@
-import GripVertical from 'lucide-react-native/icons/grip-vertical';
-import { memo, type ReactElement } from 'react';
-import { Platform, Pressable, View, type ViewStyle } from 'react-native';
+import { createContext, memo, use, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { shallow } from 'zustand/shallow';
 import { shadows } from '@/shared/config';
 import { Badge } from '@/shared/ui/Badge';
 import { Button } from '@/shared/ui/Button';
-import { Icon } from '@/shared/ui/Icon';
+import { DragHandle, MOVE_ACTIONS } from '@/shared/ui/DragList';
 import { Text } from '@/shared/ui/Text';
 import { Touchable } from '@/shared/ui/Touchable';
 import { cardHeight, type RowMetrics } from '../lib/rowLayout';
-import type { StopRow } from '../model/itinerary';
+import type { Arrival, StopRow } from '../model/itinerary';
 import { ApproachLines } from './ApproachLines';
 import { ArrivalTime } from './ArrivalTime';
 
@@ -29,24 +29,45 @@ interface StopCardProps {
   actions: StopActions;
 }
 
-const NUDGES = [
-  { name: 'up', label: 'Move up' },
-  { name: 'down', label: 'Move down' },
-];
-// A browser would take a drag on the handle for a scroll.
-const HANDLE_STYLE =
-  Platform.OS === 'web'
-    ? ({ touchAction: 'none', cursor: 'grab' } as unknown as ViewStyle)
-    : undefined;
+type CardProps = Omit<StopCardProps, 'row'> & {
+  row: Omit<StopRow, keyof Arrival>;
+};
 
-export const StopCard = memo(function StopCard({
+// A move changes every later time, and little else. The time comes by context, so that it alone is redrawn.
+const RowArrival = createContext<Arrival>({ clock: '', note: '' });
+
+export function StopCard({
+  row: { clock, note, ...row },
+  ...rest
+}: StopCardProps): ReactElement {
+  return (
+    <RowArrival value={{ clock, note }}>
+      <Card row={row} {...rest} />
+    </RowArrival>
+  );
+}
+
+function Eta({ isLate }: { isLate: boolean }): ReactElement {
+  return (
+    <ArrivalTime arrival={use(RowArrival)} isLate={isLate} testID="stop-eta" />
+  );
+}
+
+function looksSame(
+  { row: a, ...before }: CardProps,
+  { row: b, ...after }: CardProps
+): boolean {
+  return shallow(before, after) && JSON.stringify(a) === JSON.stringify(b);
+}
+
+const Card = memo(function Card({
   row,
   metrics,
   isSelected,
   isLifted,
   onLift,
   actions,
-}: StopCardProps): ReactElement {
+}: CardProps): ReactElement {
   const { id, position } = row;
   const edge = isLifted
     ? 'border-accent'
@@ -75,7 +96,7 @@ export const StopCard = memo(function StopCard({
           <Touchable
             className="flex-1 flex-row items-start gap-[10px] pl-3 pt-[11px]"
             aria-expanded={isSelected}
-            accessibilityActions={NUDGES}
+            accessibilityActions={MOVE_ACTIONS}
             onAccessibilityAction={({ nativeEvent }) =>
               actions.onMove(
                 id,
@@ -106,11 +127,7 @@ export const StopCard = memo(function StopCard({
                     {row.detail}
                   </Text>
                 </View>
-                <ArrivalTime
-                  arrival={row}
-                  isLate={row.isLate}
-                  testID="stop-eta"
-                />
+                <Eta isLate={row.isLate} />
               </View>
               {row.badges.length > 0 && (
                 <View className="flex-row gap-1">
@@ -121,16 +138,7 @@ export const StopCard = memo(function StopCard({
               )}
             </View>
           </Touchable>
-          <Pressable
-            aria-hidden
-            tabIndex={-1}
-            className="w-touch items-center justify-center"
-            style={HANDLE_STYLE}
-            onPressIn={onLift}
-            testID="stop-handle"
-          >
-            <Icon glyph={GripVertical} size={18} color="field" />
-          </Pressable>
+          <DragHandle onLift={onLift} />
         </View>
         {isSelected && (
           <View
@@ -158,4 +166,4 @@ export const StopCard = memo(function StopCard({
       </View>
     </View>
   );
-});
+}, looksSame);

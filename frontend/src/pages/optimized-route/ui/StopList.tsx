@@ -3,20 +3,12 @@ import {
   useImperativeHandle,
   useMemo,
   useRef,
-  useState,
   type ReactElement,
   type Ref,
 } from 'react';
-import {
-  Platform,
-  useWindowDimensions,
-  View,
-  type ViewStyle,
-} from 'react-native';
-import DraggableFlatList, {
-  type RenderItemParams,
-} from 'react-native-draggable-flatlist';
-import type { FlatList } from 'react-native-gesture-handler';
+import { useWindowDimensions, View } from 'react-native';
+import type { RenderItemParams } from 'react-native-draggable-flatlist';
+import { DragList, type DragListHandle } from '@/shared/ui/DragList';
 import { MAX_FONT_SCALE } from '@/shared/ui/Text';
 import { approachHeight, metricsFor, rowOffsets } from '../lib/rowLayout';
 import type { Itinerary, StopRow } from '../model/itinerary';
@@ -37,23 +29,7 @@ interface StopListProps {
   ref: Ref<StopListHandle>;
 }
 
-const IS_WEB = Platform.OS === 'web';
 const REVEAL_MARGIN = 8;
-// In a browser the library measures rows against the scrolled view unless that is no offset parent.
-const SCROLLER_STYLE = IS_WEB
-  ? ({ position: 'static', transform: 'none' } as ViewStyle)
-  : undefined;
-
-/** A browser reports a row's new size but not its new place, so rows that shift also change width, unseen. */
-function remeasureNudge(headerHeight: number, offsets: number[]): number {
-  return (
-    (offsets.reduce((sum, offset) => sum + offset, headerHeight) % 61) / 64
-  );
-}
-
-function keyOf(row: StopRow): string {
-  return row.id;
-}
 
 export function StopList({
   itinerary,
@@ -63,10 +39,7 @@ export function StopList({
   ref,
 }: StopListProps): ReactElement {
   const { start, stops, finish } = itinerary;
-  const list = useRef<FlatList<StopRow>>(null);
-  const dropIndex = useRef(-1);
-  const [headerHeight, setHeaderHeight] = useState(0);
-  const [refusals, setRefusals] = useState(0);
+  const list = useRef<DragListHandle>(null);
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   const metrics = useMemo(() => metricsFor(fontScale), [fontScale]);
   const offsets = useMemo(
@@ -81,10 +54,7 @@ export function StopList({
       const top =
         rowOffsets(stops, stopId, metrics)[index] +
         approachHeight(stops[index], metrics);
-      list.current?.scrollToOffset({
-        offset: headerHeight + top - REVEAL_MARGIN,
-        animated: false,
-      });
+      list.current?.scrollToRows(top - REVEAL_MARGIN);
     },
   }));
 
@@ -102,51 +72,22 @@ export function StopList({
     [metrics, selectedId, actions]
   );
 
-  // On release, and not when the row has settled, so that the new times show at once.
-  function drop(from: number): void {
-    if (from === dropIndex.current) return;
-    // The library leaves a row where it was dropped unless the data changes, so a refusal starts it afresh.
-    if (!actions.onMove(stops[from].id, dropIndex.current))
-      setRefusals(refusals + 1);
-  }
-
   return (
-    <DraggableFlatList
-      key={refusals}
+    <DragList
       ref={list}
-      data={stops}
-      keyExtractor={keyOf}
+      rows={stops}
+      offsets={offsets}
       renderItem={renderItem}
-      getItemLayout={(_, index) => ({
-        index,
-        offset: headerHeight + offsets[index],
-        length: offsets[index + 1] - offsets[index],
-      })}
-      onDragBegin={(index) => (dropIndex.current = index)}
-      onPlaceholderIndexChange={(index) => (dropIndex.current = index)}
-      onRelease={drop}
-      activationDistance={IS_WEB ? 5 : 0}
-      initialNumToRender={4}
-      maxToRenderPerBatch={3}
-      windowSize={3}
-      containerStyle={{ flex: 1 }}
-      style={SCROLLER_STYLE}
-      contentContainerStyle={
-        IS_WEB && { paddingRight: remeasureNudge(headerHeight, offsets) }
-      }
+      onMove={actions.onMove}
+      initialNumToRender={3}
       testID="optimized-route-list"
-      ListHeaderComponent={
-        <View
-          className="gap-2 px-4"
-          onLayout={({ nativeEvent: { layout } }) =>
-            layout.height > 0 && setHeaderHeight(layout.height)
-          }
-        >
+      header={
+        <View className="gap-2 px-4">
           {summary}
           <TerminusRow kind="start" terminus={start} />
         </View>
       }
-      ListFooterComponent={
+      footer={
         <View className="px-4 pb-20">
           <ApproachLines approach={finish} metrics={metrics} />
           <TerminusRow kind="finish" terminus={finish} />

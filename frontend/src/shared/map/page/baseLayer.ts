@@ -8,7 +8,7 @@ import {
   type PreparedTile,
   type Zxy,
 } from 'protomaps-leaflet';
-import { colors } from '../../config/tokens';
+import { colors } from '../../config';
 import { TILE_ZOOMS, type TileSet } from '../messages';
 import { labelRules, paintRules } from './baseStyle';
 import { onAppMessage, send } from './bridge';

@@ -10,7 +10,7 @@ import {
   type LabelRule,
   type PaintRule,
 } from 'protomaps-leaflet';
-import { colors } from '../../config/tokens';
+import { colors } from '../../config';
 
 type Widths = [zoom: number, width: number][];
 

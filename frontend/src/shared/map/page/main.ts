@@ -1,7 +1,7 @@
 import 'leaflet/dist/leaflet.css';
 import './page.css';
 import { map as createMap } from 'leaflet';
-import { colors } from '../../config/tokens';
+import { colors } from '../../config';
 import { addBaseLayer } from './baseLayer';
 import { onAppMessage, send } from './bridge';
 import { addCamera } from './camera';

@@ -8,7 +8,7 @@ import {
   type Map as LeafletMap,
   type Marker,
 } from 'leaflet';
-import { colors } from '../../config/tokens';
+import { colors } from '../../config';
 import { decodeLine, middleLongitude, nearestTurn } from '../geometry';
 import type { MapPin } from '../messages';
 import { onAppMessage, send } from './bridge';

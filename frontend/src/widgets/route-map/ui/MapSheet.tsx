@@ -20,6 +20,7 @@ import {
 } from 'react-native';
 import Animated, {
   useAnimatedStyle,
+  useDerivedValue,
   useSharedValue,
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -47,6 +48,7 @@ interface MapSheetProps {
 
 const [LOW, MIDDLE, HIGH] = [0, 1, 2];
 const CONTROLS_GAP = 8;
+const NO_OFFSET = { top: 0, bottom: 0, left: 0, right: 0 };
 /** Until the first layout has measured them. */
 const GUESSED = { header: 76, footer: 81 };
 
@@ -93,6 +95,10 @@ export function MapSheet({
   const high = Math.max(height - controlsBottom, middle + 1);
   const snapPoints = useMemo(() => [low, middle, high], [low, middle, high]);
 
+  const container = useDerivedValue(
+    () => ({ height, offset: NO_OFFSET }),
+    [height]
+  );
   const sheetTop = useSharedValue(window.height);
   const bodySize = useAnimatedStyle(() => ({
     height: Math.max(middle, height - sheetTop.get()) - headerHeight,
@@ -176,6 +182,9 @@ export function MapSheet({
             ref={sheet}
             index={MIDDLE}
             snapPoints={snapPoints}
+            // Left to measure itself, a covered sheet would find no room and sink. `$modal` makes it take our height.
+            $modal
+            containerLayoutState={container}
             animatedPosition={sheetTop}
             onChange={setRest}
             animateOnMount={false}
