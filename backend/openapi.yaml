@@ -378,7 +378,7 @@ components:
               reason:
                 {
                   type: string,
-                  enum: [off_map, far_from_road, cut_off, toll_only],
+                  enum: [off_map, far_from_road, no_road, cut_off, toll_only],
                 }
     LegsRequest:
       type: object

@@ -102,9 +102,17 @@ test('the toll road saves time, and is the only way to the lodge', async () => {
 });
 
 test('no road leads to the island', async () => {
-  expect((await matrix([depot, houses[0], island])).problems).toEqual([
-    { index: 2, reason: 'cut_off' },
-  ]);
+  for (const vehicle of [
+    { type: 'car' },
+    { type: 'truck', avoidTolls: true },
+  ]) {
+    expect(
+      (await matrix([depot, houses[0], island], vehicle)).problems
+    ).toEqual([{ index: 2, reason: 'no_road' }]);
+    expect((await matrix([island, depot], vehicle)).problems).toEqual([
+      { index: 0, reason: 'no_road' },
+    ]);
+  }
 });
 
 test('has street tiles', async () => {

@@ -201,7 +201,7 @@ describe.each(['index', 'embedded Valhalla', 'remote Valhalla', 'OSRM'])(
         lodge,
       ]);
       expect(problems).toEqual([
-        { index: 0, reason: 'cut_off' },
+        { index: 0, reason: 'no_road' },
         { index: 2, reason: 'off_map' },
         { index: 4, reason: 'far_from_road' },
       ]);
@@ -233,7 +233,7 @@ describe.each(['index', 'embedded Valhalla', 'remote Valhalla', 'OSRM'])(
       );
       expect(problems).toEqual([
         { index: 1, reason: 'toll_only' },
-        { index: 2, reason: 'cut_off' },
+        { index: 2, reason: 'no_road' },
       ]);
       expect(minutes[0][1]).toBeNull();
     });

@@ -1,5 +1,5 @@
-import type { Matrix, Point } from '../generated';
-import type { Job, Kerb, RoadEngine } from './ports';
+import type { Matrix, Point, Vehicle } from '../generated';
+import type { EngineChoice, Job, Kerb, RoadEngine } from './ports';
 
 export type Problem = Matrix['problems'][number];
 
@@ -47,18 +47,31 @@ async function mainGroup(
 /** Names the stops that are to blame for the gaps in a table. */
 export async function findCutOff(
   stops: Stop[],
-  engine: RoadEngine,
+  engineFor: EngineChoice,
   job: Job
 ): Promise<Problem[]> {
-  const main = await mainGroup(stops, engine, job);
+  const main = await mainGroup(stops, engineFor(job.vehicle, job.reports), job);
   const others = stops.filter((stop) => !main.includes(stop));
   if (others.length === 0) return [];
-  const withTolls = { ...job, vehicle: { ...job.vehicle, avoidTolls: false } };
+
+  function reachedBy(
+    vehicle: Vehicle,
+    reports: Job['reports']
+  ): Promise<Stop[]> {
+    const eased = { ...job, vehicle, reports };
+    return joinedTo(main[0], others, engineFor(vehicle, reports), eased);
+  }
   const byToll = job.vehicle.avoidTolls
-    ? await joinedTo(main[0], others, engine, withTolls)
+    ? await reachedBy({ ...job.vehicle, avoidTolls: false }, job.reports)
     : [];
-  return others.map((stop) => ({
-    index: stop.index,
-    reason: byToll.includes(stop) ? 'toll_only' : 'cut_off',
-  }));
+  // Where not even a car gets through with every road open, another vehicle is no way out.
+  const byCar = await reachedBy({ type: 'car' }, []);
+  return others.map((stop): Problem => {
+    if (byToll.includes(stop))
+      return { index: stop.index, reason: 'toll_only' };
+    return {
+      index: stop.index,
+      reason: byCar.includes(stop) ? 'cut_off' : 'no_road',
+    };
+  });
 }

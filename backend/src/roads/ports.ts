@@ -48,6 +48,11 @@ export interface RoadEngine {
   close: () => Promise<void>;
 }
 
+export type EngineChoice = (
+  vehicle: Vehicle,
+  reports: readonly RoadReport[]
+) => RoadEngine;
+
 /** A stop farther than this from every road is not served from one. */
 export const MAX_WALK_METRES = 1000;
 

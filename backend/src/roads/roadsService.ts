@@ -9,16 +9,15 @@ import type {
   RoutedLeg,
   Table,
   Traffic,
-  Vehicle,
 } from '../generated';
 import type { WeatherService } from '../weather';
 import { findCutOff, type Problem, type Stop } from './cutOff';
 import {
   emptyTable,
   MAX_WALK_METRES,
+  type EngineChoice,
   type Hop,
   type Job,
-  type RoadEngine,
   type RoadReport,
 } from './ports';
 import {
@@ -33,7 +32,7 @@ const NO_ROAD: RoutedLeg = { minutes: null, km: null, line: null };
 
 export interface RoadsParts {
   bounds: Bounds;
-  engineFor: (vehicle: Vehicle, reports: readonly RoadReport[]) => RoadEngine;
+  engineFor: EngineChoice;
   profile: TrafficProfile;
   /** Empty without a fresh feed. */
   reportsAt: (departMs: number) => readonly RoadReport[];
@@ -141,7 +140,7 @@ export function createRoadsService({
       }));
     if (table.seconds.includes(Infinity))
       problems.push(
-        ...(await findCutOff(stops.filter(isNearRoad), engine, job))
+        ...(await findCutOff(stops.filter(isNearRoad), engineFor, job))
       );
 
     const columnOfTarget = targets.map((target) => columns.indexOf(target));

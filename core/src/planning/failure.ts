@@ -41,6 +41,8 @@ const NAMED_STOPS = 5;
 export const ROAD_PROBLEM_TEXT: Record<RoadProblem, string> = {
   off_map: 'Outside the map that the server has',
   far_from_road: 'Too far from any road',
+  no_road:
+    'No road joins it to the other stops. There may be a sea between them',
   cut_off: 'No road for this vehicle joins it to the other stops',
   toll_only: 'Only a toll road leads here',
 };
@@ -96,7 +98,10 @@ export function describeFailure(
         ({ stopId, reason }) =>
           `${nameOf(plan, stopId)}: ${ROAD_PROBLEM_TEXT[reason]}.`
       );
-      return `${listed(lines, '\n')}\nFix the address, move the pin or remove the stop.`;
+      const isOverseas = failure.problems.some(
+        ({ reason }) => reason === 'no_road'
+      );
+      return `${listed(lines, '\n')}\nFix the address, move the pin or remove the stop${isOverseas ? ', or plan each side as its own route' : ''}.`;
     }
     case 'no-road': {
       const names = failure.stopIds.map((stopId) => nameOf(plan, stopId));

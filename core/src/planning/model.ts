@@ -67,7 +67,8 @@ export type Priority = 'low' | 'normal' | 'high';
 export type Placement = 'first' | 'any' | 'last';
 export type StopStatus =
   'pending' | 'arrived' | 'delivered' | 'failed' | 'skipped';
-export type RoadProblem = 'off_map' | 'far_from_road' | 'cut_off' | 'toll_only';
+export type RoadProblem =
+  'off_map' | 'far_from_road' | 'no_road' | 'cut_off' | 'toll_only';
 
 export interface Suggestion extends Point {
   address: string;

@@ -20,6 +20,12 @@ const ROAD_TROUBLES: Record<RoadProblem, (region: string) => Trouble> = {
     message: 'Move the pin to where the vehicle can stop.',
     vehicleMatters: false,
   }),
+  no_road: () => ({
+    title: 'No road leads here',
+    message:
+      'There may be a sea between it and the other stops. Move the pin, or plan it in a route of its own.',
+    vehicleMatters: false,
+  }),
   cut_off: () => ({
     title: 'No road for this vehicle',
     message:

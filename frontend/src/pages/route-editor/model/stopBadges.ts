@@ -21,6 +21,7 @@ const UNRESOLVED: Record<GeocodeStatus, StopBadge | null> = {
 const ROAD_PROBLEMS: Record<RoadProblem, string> = {
   off_map: 'Outside the map',
   far_from_road: 'Far from any road',
+  no_road: 'No road leads here',
   cut_off: 'No road for this vehicle',
   toll_only: 'Toll road only',
 };
