@@ -1,0 +1,164 @@
+import { BUILT_IN_VEHICLES } from '@route-optimizer/core/planning';
+import { draftPlan, optimized } from '@route-optimizer/core/planningFixtures';
+import { advance } from '@route-optimizer/core/running';
+import { renderInApp } from '@test/render';
+import { databases } from '@test/sqlite';
+import {
+  act,
+  configure,
+  fireEvent,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
+import { useCameraPermissions } from 'expo-camera';
+import { Paths } from 'expo-file-system';
+import { openSettings } from 'expo-linking';
+import { readDraft, readProofs, saveDraft } from '@/entities/proof';
+import { savePlans } from '@/entities/route';
+import { ProofCapturePage } from './ProofCapturePage';
+
+jest.mock('expo-camera', () => ({ useCameraPermissions: jest.fn() }));
+jest.mock('expo-linking', () => ({ openSettings: jest.fn() }));
+jest.mock('expo-image', () => ({ Image: require('react-native').Image }));
+jest.mock('expo-file-system', () => {
+  class Entry {
+    constructor(...parts) {
+      this.uri = parts.map((part) => part.uri ?? part).join('/');
+    }
+  }
+  return {
+    Directory: Entry,
+    File: Entry,
+    Paths: { document: 'file:///first' },
+  };
+});
+jest.mock('react-native-webview', () => ({}));
+jest.mock('@/shared/lib/freshPosition', () => ({
+  freshPosition: () => new Promise(() => undefined),
+}));
+
+configure({ asyncUtilTimeout: 20_000 });
+
+let routeId;
+let stopId;
+
+function setCamera(status) {
+  useCameraPermissions.mockReturnValue([{ status }, jest.fn(), jest.fn()]);
+}
+
+async function openProof() {
+  const view = renderInApp(
+    <ProofCapturePage routeId={routeId} stopId={stopId} />
+  );
+  await screen.findByTestId('proof-save');
+  return view;
+}
+
+const type = (comment) =>
+  act(async () =>
+    fireEvent.changeText(screen.getByTestId('proof-comment'), comment)
+  );
+const save = () =>
+  act(async () => fireEvent.press(screen.getByTestId('proof-save')));
+
+function storedStatuses() {
+  return databases
+    .get('routes.db')
+    .prepare(
+      "SELECT body ->> 'status' FROM stops WHERE body ->> 'kind' = 'visit' ORDER BY body ->> 'sequence'"
+    )
+    .pluck()
+    .all();
+}
+
+beforeEach(async () => {
+  setCamera('granted');
+  const { plan, table } = await optimized(draftPlan({ visits: [{}, {}] }));
+  const active = advance(
+    plan,
+    { kind: 'start' },
+    { vehicle: BUILT_IN_VEHICLES.car, table, now: plan.route.departAt }
+  );
+  await savePlans(({ put }) => put(active));
+  routeId = active.route.id;
+  stopId = active.visits[0].id;
+});
+
+test('a refused camera hides photos and links to settings, and a comment still delivers', async () => {
+  setCamera('denied');
+  const { currentScreen } = await openProof();
+  expect(screen.queryByTestId('proof-add-photo')).toBeNull();
+  await act(async () => fireEvent.press(screen.getByText('Open settings')));
+  expect(openSettings).toHaveBeenCalled();
+  await type('In the porch');
+  await save();
+  await waitFor(() => expect(currentScreen().name).toBe('RouteRun'));
+  expect(await readProofs(routeId)).toMatchObject([
+    { stopId, comment: 'In the porch', lat: null },
+  ]);
+});
+
+test('a name and a comment of spaces are no proof', async () => {
+  await openProof();
+  await act(async () =>
+    fireEvent.changeText(screen.getByTestId('proof-recipient'), 'Ada')
+  );
+  await type('   ');
+  await save();
+  expect(
+    screen.getByText('Add a photo, a signature or a comment')
+  ).toBeTruthy();
+  expect(storedStatuses()).toEqual(['pending', 'pending']);
+});
+
+test('a double tap saves once', async () => {
+  const { currentScreen } = await openProof();
+  await type('In the porch');
+  const button = screen.getByTestId('proof-save');
+  await act(async () => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
+  await waitFor(() => expect(currentScreen().name).toBe('RouteRun'));
+  expect(screen.queryByTestId('prompt')).toBeNull();
+  expect(await readProofs(routeId)).toHaveLength(1);
+  expect(storedStatuses()).toEqual(['delivered', 'pending']);
+});
+
+test('a full disk leaves the stop undelivered, and the proof ready for another try', async () => {
+  const { currentScreen } = await openProof();
+  await type('In the porch');
+  // The undo step is the transaction's last write, so the stop and the proof must be rolled back.
+  const database = databases.get('routes.db');
+  database.exec(`CREATE TRIGGER full_disk BEFORE INSERT ON route_records WHEN NEW.name = 'undo'
+    BEGIN SELECT RAISE(ROLLBACK, 'database or disk is full'); END`);
+  await save();
+  database.exec('DROP TRIGGER full_disk');
+  expect(await screen.findByText('The stop is not delivered yet')).toBeTruthy();
+  expect(screen.getByText(/no space left/)).toBeTruthy();
+  expect(storedStatuses()).toEqual(['pending', 'pending']);
+  expect(await readProofs(routeId)).toEqual([]);
+  expect((await readDraft(routeId, stopId)).comment).toBe('In the porch');
+
+  await act(async () => fireEvent.press(screen.getByTestId('prompt-confirm')));
+  await save();
+  await waitFor(() => expect(currentScreen().name).toBe('RouteRun'));
+  expect(storedStatuses()).toEqual(['delivered', 'pending']);
+});
+
+test('a photo still shows after the app’s folder has moved', async () => {
+  await saveDraft(routeId, stopId, {
+    ...(await readDraft(routeId, stopId)),
+    photoUris: ['door.jpg'],
+  });
+  for (const folder of ['file:///first', 'file:///second']) {
+    Paths.document = folder;
+    const { unmount } = await openProof();
+    expect((await screen.findByTestId('proof-photo')).props.source).toEqual({
+      uri: `${folder}/photos/${routeId}/door.jpg`,
+    });
+    unmount();
+    // Queries that nothing shows are dropped on the next tick.
+    await new Promise((resolve) => setTimeout(resolve));
+  }
+});
