@@ -28,7 +28,7 @@ export function ExportHistoryButton(): ReactElement {
     <Button
       variant="outline"
       icon={Share}
-      label="Export history to CSV"
+      label="Export all history to CSV"
       disabled={!rows}
       busy={busy}
       onPress={() =>

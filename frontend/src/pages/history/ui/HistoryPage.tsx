@@ -3,6 +3,7 @@ import { format } from 'date-fns/format';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useRoutes } from '@/entities/route';
 import { useSettings } from '@/entities/settings';
+import { ExportHistoryButton } from '@/features/export-history';
 import { useAppNavigation } from '@/shared/navigation';
 import { Banner } from '@/shared/ui/Banner';
 import { describeFailure } from '@/shared/ui/prompts';
@@ -58,6 +59,7 @@ export function HistoryPage(): ReactElement {
       view={view}
       filters={{ choice, tags, today, onChoose: setChoice }}
       units={units}
+      exportButton={<ExportHistoryButton />}
       onPressRoute={(routeId) =>
         navigation.navigate('RouteDetail', { routeId })
       }

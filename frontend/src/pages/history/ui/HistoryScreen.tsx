@@ -8,7 +8,7 @@ import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import CalendarSearch from 'lucide-react-native/icons/calendar-search';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { FlatList, View } from 'react-native';
 import { Badge } from '@/shared/ui/Badge';
 import { Card } from '@/shared/ui/Card';
@@ -24,6 +24,7 @@ interface HistoryScreenProps {
   view: HistoryView | null;
   filters: HistoryFiltersProps;
   units: Units;
+  exportButton: ReactNode;
   onPressRoute: (routeId: string) => void;
 }
 
@@ -52,6 +53,7 @@ export function HistoryScreen({
   view,
   filters,
   units,
+  exportButton,
   onPressRoute,
 }: HistoryScreenProps): ReactElement {
   const clearance = useTabBarClearance();
@@ -84,6 +86,7 @@ export function HistoryScreen({
             {view ? (
               <>
                 <AnalyticsPanel view={view} />
+                {exportButton}
                 <Text variant="section" role="heading" className="pt-4">
                   Completed routes
                 </Text>

@@ -24,7 +24,6 @@ import {
   useUndoRecord,
 } from '@/features/advance-run';
 import { LookupBanner, useGeocodePending } from '@/features/geocode-stops';
-import { useNavigationHandOff } from '@/features/open-navigation';
 import {
   loadRoadTable,
   OptimizeStatus,
@@ -40,6 +39,7 @@ import { useReplanning } from '../model/useReplanning';
 import { FailDialog } from './FailDialog';
 import { RouteRunScreen, type RunActions } from './RouteRunScreen';
 import { StopSheet } from './StopSheet';
+import { useNavigationHandOff } from './useNavigationHandOff';
 
 type Overlay = { kind: 'fail' | 'stop'; stopId: string } | null;
 

@@ -1,1 +1,0 @@
-export { useNavigationHandOff } from './ui/useNavigationHandOff';
