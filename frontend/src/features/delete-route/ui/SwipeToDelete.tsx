@@ -10,7 +10,8 @@ import { Touchable } from '@/shared/ui/Touchable';
 
 interface SwipeToDeleteProps {
   onPressDelete: () => void;
-  children: ReactNode;
+  /** A swiped row must ignore presses, since letting go of a mouse counts as one. */
+  children: (isSwiped: boolean) => ReactNode;
   /** Of the button that the swipe reveals. */
   testID: string;
 }
@@ -48,9 +49,7 @@ export function SwipeToDelete({
         </View>
       )}
     >
-      {children}
-      {/* Letting go of a mouse would otherwise count as a click on the row. */}
-      {isSwiped && <View className="absolute inset-0" />}
+      {children(isSwiped)}
     </Swipeable>
   );
 }

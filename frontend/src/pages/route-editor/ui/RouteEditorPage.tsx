@@ -4,6 +4,7 @@ import { useCallback, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { changePlan, PlanGate } from '@/entities/route';
 import { useVehicles } from '@/entities/vehicle';
+import { askToDelete } from '@/features/delete-route';
 import { AddressNotices } from '@/features/geocode-stops';
 import {
   OptimizeStatus,
@@ -99,6 +100,9 @@ function Editor({ plan }: { plan: Plan }): ReactElement {
       onPressImport={() => navigation.navigate('StopImport', { routeId })}
       onPressOptimize={() => optimizer.run()}
       onPressResult={showResult}
+      onPressDelete={() =>
+        void askToDelete(form.edited.route, () => navigation.popToTop())
+      }
       onPressBack={() => navigation.goBack()}
     />
   );

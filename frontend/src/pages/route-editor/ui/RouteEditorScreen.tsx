@@ -6,8 +6,10 @@ import {
   type VehicleProfile,
 } from '@route-optimizer/core/planning';
 import MapIcon from 'lucide-react-native/icons/map';
+import Trash from 'lucide-react-native/icons/trash';
 import {
   useCallback,
+  useEffect,
   useMemo,
   useRef,
   useState,
@@ -19,6 +21,7 @@ import type { RenderItemParams } from 'react-native-draggable-flatlist';
 import { ActionBar } from '@/shared/ui/ActionBar';
 import { Button } from '@/shared/ui/Button';
 import { DragList, type DragListHandle } from '@/shared/ui/DragList';
+import { IconButton } from '@/shared/ui/IconButton';
 import { Screen } from '@/shared/ui/Screen';
 import { MAX_FONT_SCALE, Text } from '@/shared/ui/Text';
 import type { RouteForm } from '../model/useRouteForm';
@@ -37,10 +40,14 @@ interface RouteEditorScreenProps extends VisitActions {
   onPressImport: () => void;
   onPressOptimize: () => void;
   onPressResult: () => void;
+  onPressDelete: () => void;
   onPressBack: () => void;
 }
 
-const REVEAL_MARGIN = 8;
+/** Left above a row that is scrolled to: enough for the heading and a notice. */
+const ROOM_ABOVE = 140;
+/** A list cannot scroll to rows that it has not laid out. */
+const LAYOUT_MS = 100;
 
 export function RouteEditorScreen({
   plan,
@@ -54,6 +61,7 @@ export function RouteEditorScreen({
   onPressImport,
   onPressOptimize,
   onPressResult,
+  onPressDelete,
   onPressBack,
 }: RouteEditorScreenProps): ReactElement {
   const { visits } = plan;
@@ -85,6 +93,19 @@ export function RouteEditorScreen({
     [visits, rowHeight, highlightedId, onPressStop, onMove]
   );
 
+  // The form fills a phone's screen, so stops that were just added are brought into view.
+  const shownCount = useRef(visits.length);
+  useEffect(() => {
+    const firstNew = shownCount.current;
+    shownCount.current = visits.length;
+    if (visits.length <= firstNew) return undefined;
+    const timer = setTimeout(
+      () => list.current?.scrollToRows(firstNew * rowHeight - ROOM_ABOVE),
+      LAYOUT_MS
+    );
+    return () => clearTimeout(timer);
+  }, [visits.length, rowHeight]);
+
   function showBlocker(): void {
     Keyboard.dismiss();
     void form.save();
@@ -92,9 +113,7 @@ export function RouteEditorScreen({
     const index = visits.findIndex(({ id }) => id === blocker?.stopId);
     if (index < 0 && blocker?.stopId) list.current?.scrollToTop();
     else
-      list.current?.scrollToRows(
-        Math.max(0, index) * rowHeight - REVEAL_MARGIN
-      );
+      list.current?.scrollToRows(Math.max(0, index) * rowHeight - ROOM_ABOVE);
   }
 
   async function saveThen(next: () => void): Promise<void> {
@@ -108,17 +127,25 @@ export function RouteEditorScreen({
       title="Plan route"
       onPressBack={onPressBack}
       headerAction={
-        plan.route.status === 'optimized' && (
-          <Button
-            compact
-            variant="outline"
-            icon={MapIcon}
-            label="View result"
-            className="mr-2"
-            onPress={() => void saveThen(onPressResult)}
-            testID="route-editor-result"
+        <>
+          {plan.route.status === 'optimized' && (
+            <Button
+              compact
+              variant="outline"
+              icon={MapIcon}
+              label="View result"
+              onPress={() => void saveThen(onPressResult)}
+              testID="route-editor-result"
+            />
+          )}
+          <IconButton
+            icon={Trash}
+            color="secondary"
+            label="Delete route"
+            onPress={onPressDelete}
+            testID="route-editor-delete"
           />
-        )
+        </>
       }
       testID="route-editor"
     >

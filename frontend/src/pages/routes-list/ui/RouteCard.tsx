@@ -87,43 +87,46 @@ export const RouteCard = memo(function RouteCard({
         onPressDelete={() => onPressDelete(route)}
         testID={`routes-list-delete-${route.id}`}
       >
-        <View
-          className={`flex-row items-center rounded-card border bg-surface ${route.status === 'active' ? 'border-accent' : 'border-hairline'}`}
-        >
-          <Touchable
-            className="flex-1 flex-row items-center gap-3 p-3"
-            accessibilityActions={DELETE_ACTION}
-            onAccessibilityAction={() => onPressDelete(route)}
-            onPress={() => onPressRoute(route)}
-            testID={`routes-list-route-${route.id}`}
+        {(isSwiped) => (
+          <View
+            className={`flex-row items-center rounded-card border bg-surface ${route.status === 'active' ? 'border-accent' : 'border-hairline'}`}
           >
-            <View
-              className="size-12 items-center justify-center rounded-control"
-              style={{ backgroundColor: colors[fill] }}
+            <Touchable
+              className="flex-1 flex-row items-center gap-3 p-3"
+              disabled={isSwiped}
+              accessibilityActions={DELETE_ACTION}
+              onAccessibilityAction={() => onPressDelete(route)}
+              onPress={() => onPressRoute(route)}
+              testID={`routes-list-route-${route.id}`}
             >
-              <Icon glyph={glyph} size={22} color={ink} />
-            </View>
-            <View className="flex-1 gap-0.5">
-              <Text variant="title" numberOfLines={2}>
-                {route.name}
-              </Text>
-              <Text variant="label">{facts.filter(Boolean).join(' · ')}</Text>
-              <Outcome route={route} tally={tally} />
-            </View>
-          </Touchable>
-          {/* A browser has no custom actions for a screen reader, and a mouse does not think to swipe. */}
-          {Platform.OS === 'web' && (
-            <View className="-ml-3">
-              <IconButton
-                icon={Trash}
-                color="field"
-                label={`Delete ${route.name}`}
-                onPress={() => onPressDelete(route)}
-                testID={`routes-list-trash-${route.id}`}
-              />
-            </View>
-          )}
-        </View>
+              <View
+                className="size-12 items-center justify-center rounded-control"
+                style={{ backgroundColor: colors[fill] }}
+              >
+                <Icon glyph={glyph} size={22} color={ink} />
+              </View>
+              <View className="flex-1 gap-0.5">
+                <Text variant="title" numberOfLines={2}>
+                  {route.name}
+                </Text>
+                <Text variant="label">{facts.filter(Boolean).join(' · ')}</Text>
+                <Outcome route={route} tally={tally} />
+              </View>
+            </Touchable>
+            {/* A browser has no custom actions for a screen reader, and a mouse does not think to swipe. */}
+            {Platform.OS === 'web' && (
+              <View className="-ml-3">
+                <IconButton
+                  icon={Trash}
+                  color="field"
+                  label={`Delete ${route.name}`}
+                  onPress={() => !isSwiped && onPressDelete(route)}
+                  testID={`routes-list-trash-${route.id}`}
+                />
+              </View>
+            )}
+          </View>
+        )}{' '}
       </SwipeToDelete>
     </View>
   );
