@@ -9,6 +9,7 @@ import type { Reading } from './candidate';
 import { parseDelimited } from './delimited';
 import { checkFileSize } from './importFile';
 import { headerScore } from './layout';
+import { isListTitle } from './listTitle';
 import { createOrderBook } from './orders';
 import { ignoreProgress, type Progress } from './progress';
 import { cellLine, filledCells, type Sheet } from './sheet';
@@ -73,7 +74,9 @@ function entriesOf(text: string): ListEntry[] {
       .split(/\r\n|[\r\n\u2028]/)
       .map((line) => addressLine(line.replace(/\*\*/g, '')))
   );
+  const top = lines.findIndex(Boolean);
   const blocks = lines
+    .filter((line, index) => index !== top || !isListTitle(line))
     .join('\n')
     .split(/\n{2,}/)
     .map((block) => block.split('\n').filter(Boolean));

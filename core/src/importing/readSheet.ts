@@ -8,6 +8,7 @@ import {
   summarizeColumns,
   type Layout,
 } from './layout';
+import { isListTitle } from './listTitle';
 import { createOrderBook } from './orders';
 import { ignoreProgress, type Progress } from './progress';
 import { createRowReader } from './rowReader';
@@ -39,12 +40,18 @@ export async function readSheet(
   );
   const isTable = header ? filledCells(header).length > 2 : false;
   const [firstBody, lastBody] = bodyOf(rows, firstDataRow(headerRow));
+  const titleRow = header ? -1 : titleRowOf(rows);
   const book = createOrderBook();
 
   for (let index = firstDataRow(headerRow); index < rows.length; index++) {
     if (index % ROWS_PER_STEP === 0) await progress(index / rows.length);
     const opening = cellLine(rows[index].find(cellLine));
-    if (!opening || (header && repeatsHeader(rows[index], header))) continue;
+    if (
+      !opening ||
+      index === titleRow ||
+      (header && repeatsHeader(rows[index], header))
+    )
+      continue;
 
     const warnings: Warning[] = [];
     const warn: Warn = (code, message) =>
@@ -87,6 +94,13 @@ function bodyOf(rows: string[][], from: number): [number, number] {
   return last < from
     ? [from, rows.length]
     : [rows.findIndex((row) => row.length > 1 && isWide(row)), last];
+}
+
+/** In a list of one column, a title has the shape of the rows below it. */
+function titleRowOf(rows: string[][]): number {
+  const top = rows.findIndex((row) => row.some(cellLine));
+  const cells = filledCells(rows[top] ?? []);
+  return cells.length === 1 && isListTitle(cells[0]) ? top : -1;
 }
 
 function repeatsHeader(cells: string[], header: string[]): boolean {
