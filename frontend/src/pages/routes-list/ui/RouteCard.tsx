@@ -126,7 +126,7 @@ export const RouteCard = memo(function RouteCard({
               </View>
             )}
           </View>
-        )}{' '}
+        )}
       </SwipeToDelete>
     </View>
   );
