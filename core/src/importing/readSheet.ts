@@ -18,7 +18,7 @@ const ROWS_PER_STEP = 100;
 const TOTAL =
   /^(?:(?:sub|grand) ?)?(?:totals?|sum|summe|gesamt|gesamtsumme|zwischensumme|insgesamt|count|anzahl)(?: (?:stops|orders|rows))?:?(?: \(?[\d.,]+(?: [a-z]+)?\)?)?$/;
 const REPORT_LINE =
-  /^(?:(?:printed|generated|exported|created|downloaded|erstellt|gedruckt|exportiert)\b|(?:source|note|quelle|stand|seller id) ?:|(?:page|seite) \d|end of |\d+ (?:records?|rows?|orders?|stops?)\b(?!.*,)|# |\/\/)/;
+  /^(?:(?:printed|generated|exported|created|downloaded|erstellt|gedruckt|exportiert)(?: ?[:,]| (?:on|at|by|from|with|using|am|von|mit)\b| .*\d|$)|(?:source|note|quelle|stand|seller id) ?:|(?:page|seite) \d+(?! [a-z]{4})|end of (?:the )?(?:report|list|file|data|export|manifest|route|orders|records)\b|\d+ (?:records?|rows?|orders?|stops?)\b(?!.*,)|# |\/\/)/;
 
 /** Turns a sheet's rows into stops. A bad cell costs a warning, never the stop. */
 export async function readSheet(
@@ -39,6 +39,7 @@ export async function readSheet(
     ({ meaning }) => meaning === 'item'
   );
   const isTable = header ? filledCells(header).length > 2 : false;
+  const firstColumn = header?.findIndex(cellLine) ?? 0;
   const [firstBody, lastBody] = bodyOf(rows, firstDataRow(headerRow));
   const titleRow = header ? -1 : titleRowOf(rows);
   const book = createOrderBook();
@@ -67,6 +68,8 @@ export async function readSheet(
       (index < firstBody && !header) ||
       (index > lastBody &&
         isTable &&
+        // A footer starts at the table's edge. Further in, a lone cell is a named place.
+        !(candidate.address && rows[index].findIndex(cellLine) > firstColumn) &&
         filledCells(rows[index - 1]).length === 0);
     if (
       isRemark(cells, opening, candidate, isOutsideBody) ||
