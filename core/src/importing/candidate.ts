@@ -20,6 +20,7 @@ const TEXT_FIELDS = {
 export type WarningCode =
   | 'bad_time'
   | 'unclear_date'
+  | 'unclear_hour'
   | 'time_zone'
   | 'window_ends_next_day'
   | 'zero_length_window'

@@ -94,6 +94,9 @@ test.each([
 });
 
 test.each([
+  [{ Window: '1-3' }, 'unclear_hour'],
+  [{ Window: 'after 2' }, 'unclear_hour'],
+  [{ Window: 'by 4:30' }, 'unclear_hour'],
   [{ Window: '9-5' }, 'window_ends_next_day'],
   [{ Window: '10:00' }, 'bad_time'],
   [{ Window: '8-10, 14-16' }, 'bad_time'],

@@ -1,4 +1,9 @@
-import { daysBetween, minutesFromClock, type TimeWindow } from '../planning';
+import {
+  type ClockTime,
+  daysBetween,
+  minutesFromClock,
+  type TimeWindow,
+} from '../planning';
 import type { Warn } from './candidate';
 import {
   meansAnyTime,
@@ -49,7 +54,28 @@ export function readWindow(
       'time_zone',
       `The time zone (${zone}) was left out: the window is read as the stop's local time.`
     );
-  return joinEnds(start, end, warn);
+  const window = joinEnds(start, end, warn);
+  const first = window.windowStart ?? window.windowEnd;
+  const written =
+    cells.start || cells.end ? `${cells.start} ${cells.end}` : cells.range;
+  const endsByNoon =
+    !window.windowEndsNextDay && (window.windowEnd ?? '') <= '12:00';
+  if (first && endsByNoon && mayMeanAfternoon(first, written))
+    warn(
+      'unclear_hour',
+      `The time ${first} is read as early morning. For the afternoon, write it with pm or on the 24-hour clock.`
+    );
+  return window;
+}
+
+/** `1-3` and `after 2` are seldom meant as the small hours, unlike `01:00` and `2am`. */
+function mayMeanAfternoon(time: ClockTime, written: string): boolean {
+  const hour = /^\D*([1-5])(?!\d)/.exec(written)?.[1];
+  return (
+    hour !== undefined &&
+    time.startsWith(`0${hour}`) &&
+    !/\d ?(?:a\.?m?|uhr)\b/i.test(written)
+  );
 }
 
 function readEnds(
