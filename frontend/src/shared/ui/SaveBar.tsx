@@ -17,7 +17,7 @@ export function SaveBar({ faults, ...button }: SaveBarProps): ReactElement {
     <ActionBar>
       {faults.length > 0 && (
         <Text variant="label" color="danger" testID={`${button.testID}-faults`}>
-          {`Not saved. Check the ${faults.join(', ')}.`}
+          {`Not saved. Check: ${faults.join(', ')}.`}
         </Text>
       )}
       <Button {...button} />

@@ -24,8 +24,8 @@ export function ServerFields({
     <>
       <Text variant="label" testID="settings-privacy">
         The server gets addresses, coordinates, departure times, the vehicle’s
-        limits and photos you import from. Routes, notes and proofs stay on this
-        device.
+        limits and photos you import from. Labels, notes, proofs and history
+        stay on this device.
       </Text>
       <TextField
         {...input}

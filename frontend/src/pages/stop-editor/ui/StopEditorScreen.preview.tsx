@@ -1,0 +1,68 @@
+import {
+  defaultStopDetails,
+  validateStop,
+} from '@route-optimizer/core/planning';
+import type { ComponentProps, ReactElement } from 'react';
+import type { PreviewStates } from '@/shared/lib/previewState';
+import { formOfStop, stopOfForm } from '../model/stopForm';
+import { StopEditorScreen } from './StopEditorScreen';
+
+const EMPTY = formOfStop(defaultStopDetails(5));
+const FAULTY = {
+  ...EMPTY,
+  windowStart: '10:00',
+  windowEnd: '09:30',
+  serviceMin: '300',
+};
+const ADDRESS = '1200 North Industrial Park Boulevard, Building C, Unit 14';
+
+function ignore(): void {}
+
+function screen(
+  props: Partial<ComponentProps<typeof StopEditorScreen>>
+): ReactElement {
+  return (
+    <StopEditorScreen
+      stop={null}
+      form={EMPTY}
+      errors={{}}
+      routeDate="2027-03-02"
+      near={null}
+      busy={false}
+      onChange={ignore}
+      onPressSave={ignore}
+      onPressBack={ignore}
+      {...props}
+    />
+  );
+}
+
+export const states: PreviewStates = {
+  empty: () => screen({}),
+  faulty: () =>
+    screen({ form: FAULTY, errors: validateStop(stopOfForm(FAULTY)) }),
+  'not-found': () =>
+    screen({
+      stop: {
+        kind: 'visit',
+        address: ADDRESS,
+        geocodeStatus: 'failed',
+        roadProblem: null,
+      },
+      form: {
+        ...EMPTY,
+        address: ADDRESS,
+        label: 'Wholesale bakery, goods entrance',
+        externalId: 'A-20417',
+        windowStart: '22:00',
+        windowEnd: '02:00',
+        windowEndsNextDay: true,
+        windowDate: '2027-03-03',
+        priority: 'high',
+        tags: ['chilled', 'tail lift', 'signature of the manager on duty'],
+        note: 'Ring at the second gate.',
+      },
+      onPressMovePin: ignore,
+      onPressRemove: ignore,
+    }),
+};
