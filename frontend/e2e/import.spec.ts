@@ -1,6 +1,7 @@
-import { expect, test, type Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { expect, test } from './support/app';
 
 test.use({ permissions: ['clipboard-read', 'clipboard-write', 'camera'] });
 
@@ -9,7 +10,7 @@ function part(page: Page, id: string) {
 }
 
 async function openImport(page: Page) {
-  await page.getByRole('button', { name: 'Import', exact: true }).click();
+  await page.getByTestId('route-editor-import').click();
 }
 
 async function choose(
@@ -45,10 +46,7 @@ function addresses(count: number, street: string) {
 
 test.beforeEach(async ({ page }) => {
   await page.goto('/');
-  await page
-    .getByRole('button', { name: /new route|first route/i })
-    .first()
-    .click();
+  await page.getByTestId('routes-list-new').click();
   await openImport(page);
 });
 
@@ -69,6 +67,7 @@ test('2. CSV import', { tag: '@acceptance' }, async ({ page }) => {
   await expect(part(page, 'count')).toHaveText('11 rows');
   await expect(part(page, 'skipped')).toHaveText('1 row skipped');
   await add(page, 'Add 11 stops', '11 stops added');
+  await expect(page.getByTestId('route-editor-count')).toContainText('11');
   await expect(page.getByText('1 Oak Street', { exact: true })).toBeAttached();
 });
 

@@ -36,7 +36,7 @@ export interface MapCanvasProps {
   recenterCount?: number;
   insets?: MapInsets;
   onPressPin?: (id: string) => void;
-  /** Puts a pin in the middle, and reports the place under it after every move. */
+  /** Puts a pin in the middle, and reports the place under it after every move by the user. */
   onPick?: (point: Point) => void;
 }
 

@@ -26,7 +26,6 @@ export function SuggestionRow({
   const [first, ...rest] = suggestion.address.split(', ');
   return (
     <Touchable
-      aria-label={suggestion.address}
       onPress={() => onPress()}
       testID={testID}
       className="min-h-14 flex-row items-center gap-3 py-2"

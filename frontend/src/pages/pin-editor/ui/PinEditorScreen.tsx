@@ -28,15 +28,7 @@ export function PinEditorScreen({
   onPressReset,
   onPressBack,
 }: PinEditorScreenProps): ReactElement {
-  const [picks, setPicks] = useState<{ first: Point; last: Point } | null>(
-    null
-  );
-  // The first pick is only where the map happened to open.
-  const moved =
-    picks !== null &&
-    formatCoordinates(picks.first) !== formatCoordinates(picks.last)
-      ? picks.last
-      : null;
+  const [moved, setMoved] = useState<Point | null>(null);
   return (
     <Screen
       title={isLocated ? 'Move the pin' : 'Drop a pin'}
@@ -44,15 +36,7 @@ export function PinEditorScreen({
       testID="pin-editor"
     >
       <View className="flex-1">
-        <MapCanvas
-          focus={firstView}
-          onPick={(point) =>
-            setPicks((earlier) => ({
-              first: earlier?.first ?? point,
-              last: point,
-            }))
-          }
-        />
+        <MapCanvas focus={firstView} onPick={setMoved} />
       </View>
       <ActionBar>
         <View className="gap-0.5 pb-1">

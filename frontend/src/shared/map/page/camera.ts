@@ -9,6 +9,11 @@ const STREET_ZOOM = 16;
 const MARGIN = { side: 28, end: 38 };
 const SMALLEST_STRIP = 160;
 
+export function onGesture(map: LeafletMap, listener: () => void): void {
+  for (const gesture of ['pointerdown', 'wheel', 'keydown'])
+    map.getContainer().addEventListener(gesture, listener, true);
+}
+
 /** Keeps the chosen points in the strip that nothing covers, until the user moves the map. */
 export function addCamera(map: LeafletMap, route: RouteLayer): void {
   let framed: Point[] = [];
@@ -43,11 +48,9 @@ export function addCamera(map: LeafletMap, route: RouteLayer): void {
     else fit();
   }
 
-  for (const gesture of ['pointerdown', 'wheel', 'keydown']) {
-    map
-      .getContainer()
-      .addEventListener(gesture, () => (isFollowing = false), true);
-  }
+  onGesture(map, () => (isFollowing = false));
+  // The page can start before its view has a size, and the first size brings no resize event.
+  new ResizeObserver(() => map.invalidateSize()).observe(map.getContainer());
   map.on('resize', fitSoon);
   onAppMessage('frame', ({ points }) => {
     framed = points;

@@ -1,5 +1,6 @@
 import type { Map as LeafletMap } from 'leaflet';
 import { send } from './bridge';
+import { onGesture } from './camera';
 import { pinElement } from './pinElement';
 
 /** A pin stays in the middle and the map moves under it, so that no finger hides the spot. */
@@ -14,7 +15,11 @@ export function startPicking(map: LeafletMap): void {
     map.options.doubleClickZoom =
       'center';
   map.on('click', ({ latlng }) => map.panTo(latlng));
+  // Where the map opens is nobody's choice.
+  let isTouched = false;
+  onGesture(map, () => (isTouched = true));
   map.on('moveend', () => {
+    if (!isTouched) return;
     const { lat, lng } = map.getCenter().wrap();
     send({ type: 'picked', lat, lon: lng });
   });
