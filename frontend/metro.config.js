@@ -2,10 +2,7 @@ const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 const { withNativeWind } = require('nativewind/metro');
 
-const WEB_VIEW_TWIN = path.join(
-  __dirname,
-  'src/shared/web-view/WebView.web.tsx'
-);
+const WEB_VIEW_TWIN = path.join(__dirname, 'src/shared/web-view/index.ts');
 
 const config = getDefaultConfig(__dirname);
 config.resolver.assetExts.push('wasm');
