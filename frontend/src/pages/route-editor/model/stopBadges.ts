@@ -44,7 +44,7 @@ export function describeTerms(stop: Stop): string {
     stop.priority === 'high' && 'High priority',
     stop.priority === 'low' && 'Low priority',
     stop.placement !== 'any' && `Goes ${stop.placement}`,
-    `${stop.serviceMin} min`,
+    stop.serviceMin > 0 && `${stop.serviceMin} min`,
     stop.externalId,
     ...stop.tags,
   ]

@@ -14,6 +14,7 @@ import {
 import { useCallback, useMemo, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 import { changePlan, editContext } from '@/entities/route';
+import { defaultRouteName } from '@/shared/lib/defaultRouteName';
 import { freshPosition } from '@/shared/lib/freshPosition';
 import { attempt } from '@/shared/ui/prompts';
 
@@ -64,6 +65,19 @@ function withTyped(
       next = SET_PLACE[name](next, { address }, context);
   }
   return next;
+}
+
+/** A name that the user has not chosen follows the date. */
+function withFields(
+  plan: Plan,
+  fields: Partial<RouteFields>,
+  context: EditContext
+): Plan {
+  const { name, date } = plan.route;
+  const renamed = name === defaultRouteName(date) && {
+    name: defaultRouteName(fields.date ?? date),
+  };
+  return editRoute(plan, { ...renamed, ...fields }, context);
 }
 
 /** Holds text while it is typed, and saves it when the field, the screen or the app is left. */
@@ -151,7 +165,7 @@ export function useRouteForm(plan: Plan): RouteForm {
     type,
     save: () => save(),
     change: (fields) =>
-      void save((current, context) => editRoute(current, fields, context)),
+      void save((current, context) => withFields(current, fields, context)),
     pick,
     locate: () => void locate(),
   };

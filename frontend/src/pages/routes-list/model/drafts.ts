@@ -12,19 +12,21 @@ import {
   savePlans,
 } from '@/entities/route';
 import { getSettings } from '@/entities/settings';
+import { defaultRouteName } from '@/shared/lib/defaultRouteName';
 import { queryClient } from '@/shared/lib/queryClient';
 
 /** A new route leaves at the next quarter of an hour. */
-export function draftFields(
+function draftFields(
   now: Date
 ): Pick<RouteFields, 'name' | 'date' | 'departTime'> {
   const departure = roundToNearestMinutes(now, {
     nearestTo: 15,
     roundingMethod: 'ceil',
   });
+  const date = format(departure, 'yyyy-MM-dd');
   return {
-    name: format(departure, "EEEE 'route'"),
-    date: format(departure, 'yyyy-MM-dd'),
+    name: defaultRouteName(date),
+    date,
     departTime: format(departure, 'HH:mm'),
   };
 }

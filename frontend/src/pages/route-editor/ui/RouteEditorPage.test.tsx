@@ -1,0 +1,80 @@
+import { markRoadProblems } from '@route-optimizer/core/planning';
+import { draftPlan } from '@route-optimizer/core/planningFixtures';
+import { renderInApp } from '@test/render';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { loadPlan, savePlans } from '@/entities/route';
+import { RouteEditorPage } from './RouteEditorPage';
+
+jest.mock('react-native-webview', () => ({}));
+jest.mock('@/features/optimize-route/model/useRoadPrefetch');
+jest.mock('@/features/geocode-stops/model/useSuggestions', () => ({
+  useSuggestions: () => ({ kind: 'idle' }),
+}));
+
+async function open(plan) {
+  await savePlans(({ put }) => put(plan));
+  const view = renderInApp(<RouteEditorPage routeId={plan.route.id} />);
+  await screen.findByTestId('route-editor');
+  return { ...view, saved: () => loadPlan(plan.route.id) };
+}
+
+const field = (name) => screen.getByTestId(`route-editor-${name}`);
+
+test('badges every stop with a problem, and says why Optimize is off', async () => {
+  const unplaced = { lat: null, lon: null };
+  const plan = draftPlan({
+    visits: [
+      { ...unplaced, geocodeStatus: 'ambiguous' },
+      { ...unplaced, geocodeStatus: 'failed' },
+      {},
+      {},
+    ],
+  });
+  await open(
+    markRoadProblems(plan, [{ stopId: plan.visits[2].id, reason: 'toll_only' }])
+  );
+  expect(
+    screen.getAllByTestId('visit-problem').map(({ props }) => props.children)
+  ).toEqual(['Pick a match', 'Not found', 'Toll road only']);
+  expect(field('optimize')).toBeDisabled();
+  expect(field('blocker')).toHaveTextContent(/1 address was not found/);
+  expect(screen.getByTestId('visit-highlighted')).toHaveTextContent(/Stop 2/);
+});
+
+test('saves what is typed when it closes, except a time that does not exist', async () => {
+  const { saved, unmount } = await open(draftPlan());
+  fireEvent.changeText(field('name'), ' Harbour ');
+  fireEvent.changeText(field('depart'), '2599');
+  fireEvent.changeText(field('end'), '5 Garage Street');
+  unmount();
+  expect(await saved()).toMatchObject({
+    route: { name: 'Harbour', departTime: '08:00' },
+    end: { address: '5 Garage Street' },
+  });
+});
+
+test.each([
+  ['Tuesday route', 'Friday route'],
+  ['Harbour', 'Harbour'],
+])('moved to a Friday, %s is called %s', async (name, renamed) => {
+  const { saved } = await open(draftPlan({ name }));
+  fireEvent(
+    screen.UNSAFE_getByProps({ label: 'Date' }),
+    'change',
+    '2027-03-05'
+  );
+  await waitFor(() => screen.UNSAFE_getByProps({ value: '2027-03-05' }));
+  expect((await saved()).route.name).toBe(renamed);
+});
+
+test('lets a screen reader move a stop', async () => {
+  await open(draftPlan({ visits: [{}, {}, {}] }));
+  fireEvent(screen.getByText('Stop 3'), 'accessibilityAction', {
+    nativeEvent: { actionName: 'up' },
+  });
+  await waitFor(() =>
+    expect(
+      screen.getAllByTestId('visit-name').map(({ props }) => props.children)
+    ).toEqual(['Stop 1', 'Stop 3', 'Stop 2'])
+  );
+});
