@@ -1,5 +1,6 @@
 #!/usr/bin/env node
 import { Command } from 'commander';
+// eslint-disable-next-line import/no-relative-packages -- the command's version is the published package's
 import { description, version } from '../../package.json';
 
 const COMMANDS: Record<string, () => Promise<Command>> = {
