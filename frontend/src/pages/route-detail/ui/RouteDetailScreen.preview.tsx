@@ -1,0 +1,34 @@
+import { draftPlan, optimized } from '@route-optimizer/core/planningFixtures';
+import {
+  driven,
+  parcelRound,
+  proofsOf,
+} from '@route-optimizer/core/runningFixtures';
+import { useQuery } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import type { PreviewStates } from '@/shared/lib/previewState';
+import { Skeleton } from '@/shared/ui/Skeleton';
+import { RouteDetailScreen } from './RouteDetailScreen';
+
+function Sample({ stops }: { stops: number }): ReactElement {
+  const { data: plan } = useQuery({
+    queryKey: ['preview-detail', stops],
+    queryFn: async () => driven(await optimized(draftPlan(parcelRound(stops)))),
+  });
+  if (!plan) return <Skeleton />;
+  return (
+    <RouteDetailScreen
+      plan={plan}
+      proofs={proofsOf(plan)}
+      units="km"
+      banner={null}
+      headerAction={null}
+      onPressBack={() => undefined}
+    />
+  );
+}
+
+export const states: PreviewStates = {
+  short: () => <Sample stops={3} />,
+  full: () => <Sample stops={200} />,
+};
