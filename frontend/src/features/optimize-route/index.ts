@@ -1,6 +1,10 @@
 export { loadRoadTable } from './api/roadTable';
-export { onSetback } from './model/optimizerState';
+export {
+  onSetback,
+  useOptimizerState,
+  type OptimizerState,
+} from './model/optimizerState';
 export { useOptimizer, type Optimizer } from './model/useOptimizer';
 export { useRoadPrefetch } from './model/useRoadPrefetch';
 export { useRouteLines } from './model/useRouteLines';
-export { OptimizeStatus } from './ui/OptimizeStatus';
+export { OptimizeStatus, OptimizeStatusView } from './ui/OptimizeStatus';

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import {
+  StyleSheet,
   Text as NativeText,
   type TextProps as NativeTextProps,
 } from 'react-native';
@@ -18,6 +19,14 @@ const DEFAULT_COLORS: Partial<Record<TextVariant, Color>> = {
   caption: 'secondary',
 };
 
+// A browser turns these into classes once, and would convert an inline style on every render.
+const VARIANTS = StyleSheet.create({ ...typeScale });
+const INKS = StyleSheet.create(
+  Object.fromEntries(
+    Object.entries(colors).map(([name, color]) => [name, { color }])
+  )
+);
+
 /** Text follows the system's size up to this, which fixed-height rows allow for. */
 export const MAX_FONT_SCALE = 2;
 
@@ -30,7 +39,7 @@ export function Text({
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
-      style={[typeScale[variant], { color: colors[color] }, style]}
+      style={[VARIANTS[variant], INKS[color], style]}
       {...rest}
     />
   );

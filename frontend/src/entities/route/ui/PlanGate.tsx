@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import type { Plan } from '@route-optimizer/core/planning';
 import { useQuery } from '@tanstack/react-query';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useAppNavigation } from '@/shared/navigation';
 import { Notice } from '@/shared/ui/Notice';
 import { describeFailure } from '@/shared/ui/prompts';
@@ -15,17 +15,34 @@ interface PlanGateProps {
   children: (plan: Plan) => ReactElement;
 }
 
+// A screen that is being covered would otherwise redraw just as the next one opens.
+const Content = memo(
+  function Content({
+    plan,
+    draw,
+  }: {
+    plan: Plan;
+    draw: PlanGateProps['children'];
+    isFocused: boolean;
+  }): ReactElement {
+    return draw(plan);
+  },
+  (_, next) => !next.isFocused
+);
+
 /** Draws its child with the live plan, or else says why there is none. */
 export function PlanGate({ routeId, children }: PlanGateProps): ReactElement {
   const navigation = useAppNavigation();
+  const isFocused = useIsFocused();
   const { data, error, refetch } = useQuery({
     queryKey: planKey(routeId),
     queryFn: () => loadPlan(routeId),
     // A covered screen would otherwise redraw 200 rows for every change made above it.
-    subscribed: useIsFocused(),
+    subscribed: isFocused,
     gcTime: Infinity,
   });
-  if (data) return children(data);
+  if (data)
+    return <Content plan={data} draw={children} isFocused={isFocused} />;
   return (
     <Screen title="Route" onPressBack={navigation.goBack}>
       <ScreenScroll>

@@ -36,6 +36,10 @@ export const useOptimizerStates = create<
   Record<string, OptimizerState | undefined>
 >(() => ({}));
 
+export function useOptimizerState(routeId: string): OptimizerState {
+  return useOptimizerStates((byRoute) => byRoute[routeId]) ?? IDLE;
+}
+
 /** Hears each failure to plan a route, until the returned function is called. */
 export function onSetback(
   routeId: string,

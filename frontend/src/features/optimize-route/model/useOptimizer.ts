@@ -1,16 +1,11 @@
 import { useCallback, useEffect, useRef } from 'react';
 import { attempt } from '@/shared/ui/prompts';
 import { toast } from '@/shared/ui/toast';
-import {
-  IDLE,
-  useOptimizerStates,
-  type OptimizerState,
-  type PlanRequest,
-} from './optimizerState';
+import { IDLE, useOptimizerStates, type PlanRequest } from './optimizerState';
 import { planRoute } from './planRoute';
 
+/** It holds no state, so that starting it redraws `OptimizeStatus` and not the whole screen. */
 export interface Optimizer {
-  state: OptimizerState;
   /** Does nothing while the route is already being planned. */
   run: (request?: PlanRequest) => void;
 }
@@ -20,7 +15,6 @@ export function useOptimizer(
   routeId: string,
   onPlanned?: () => void
 ): Optimizer {
-  const state = useOptimizerStates((byRoute) => byRoute[routeId]) ?? IDLE;
   const listener = useRef(onPlanned);
   useEffect(() => {
     listener.current = onPlanned;
@@ -51,5 +45,5 @@ export function useOptimizer(
     [routeId]
   );
 
-  return { state, run };
+  return { run };
 }

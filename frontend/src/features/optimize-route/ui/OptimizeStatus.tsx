@@ -5,6 +5,10 @@ import { useSettings } from '@/entities/settings';
 import { useAppNavigation } from '@/shared/navigation';
 import { Banner } from '@/shared/ui/Banner';
 import { isSameBasis } from '../model/basis';
+import {
+  useOptimizerState,
+  type OptimizerState,
+} from '../model/optimizerState';
 import { describeSetback } from '../model/setbackNotice';
 import type { Optimizer } from '../model/useOptimizer';
 import { OptimizeProgress } from './OptimizeProgress';
@@ -20,15 +24,20 @@ interface OptimizeStatusProps {
 const MAX_HEIGHT_SHARE = 0.3;
 
 /** For an action bar: the step, its progress and Cancel while a route is planned, and the way out when that fails. */
-export function OptimizeStatus({
+export function OptimizeStatus(props: OptimizeStatusProps): ReactElement {
+  const state = useOptimizerState(props.plan.route.id);
+  return <OptimizeStatusView {...props} state={state} />;
+}
+
+export function OptimizeStatusView({
   plan,
-  optimizer,
+  state,
+  optimizer: { run },
   children,
-}: OptimizeStatusProps): ReactElement {
+}: OptimizeStatusProps & { state: OptimizerState }): ReactElement {
   const { units } = useSettings();
   const navigation = useAppNavigation();
   const { height } = useWindowDimensions();
-  const { state, run } = optimizer;
   const routeId = plan.route.id;
   if (state.kind === 'working')
     return <OptimizeProgress routeId={routeId} onCancel={state.cancel} />;

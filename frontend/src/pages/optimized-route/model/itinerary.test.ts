@@ -66,9 +66,12 @@ test('lists a truck’s break, night and second day on a 12-hour leg', async () 
     fakePorts(),
     { vehicle }
   );
-  const [row] = itineraryOf(plan, 'km').stops;
+  const {
+    firstDay,
+    stops: [row],
+  } = itineraryOf(plan, 'km');
+  expect(firstDay).toBe('Mon 1 Mar');
   expect(row.interludes.map(({ text }) => text)).toEqual([
-    'Mon 1 Mar',
     'Break 10:30–11:15 · 45 min',
     'Night’s rest 15:45–02:45 · 11 h',
     'Tue 2 Mar',

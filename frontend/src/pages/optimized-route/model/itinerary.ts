@@ -47,6 +47,8 @@ export interface StopRow extends Approach, Arrival {
 }
 
 export interface Itinerary {
+  /** The heading over the start, on a route of several days. */
+  firstDay: string | null;
   start: Arrival & { name: string };
   stops: StopRow[];
   finish: Approach & Arrival & { name: string };
@@ -134,13 +136,20 @@ function wordsOf(stop: Stop): Pick<StopRow, 'name' | 'detail'> {
 /** The words of every row of a timed route. */
 export function itineraryOf(plan: Plan, units: Units): Itinerary {
   const { route, start, visits } = plan;
-  const interludes = interludesOf(plan).map((list) => list.map(lineOf));
+  const allLines = interludesOf(plan).map((list) => list.map(lineOf));
+  const firstDay = allLines.flat().some(({ kind }) => kind === 'day')
+    ? formatDay(route.date)
+    : null;
+  const interludes = allLines.map((list, index) =>
+    list.filter(({ text }) => index > 0 || text !== firstDay)
+  );
   const firstRough = [
     ...visits.map((stop) => stop.leg),
     route.finalLeg,
   ].findIndex((leg) => leg?.estimated);
   const destination = destinationOf(plan);
   return {
+    firstDay,
     start: {
       name: `Leave ${stopName(start)}`,
       ...arrivalOf(route.departAt, route.date, false),

@@ -10,7 +10,11 @@ import {
 } from '@route-optimizer/core/planning';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { changePlan } from '@/entities/route';
-import { onSetback, type Optimizer } from '@/features/optimize-route';
+import {
+  onSetback,
+  useOptimizerState,
+  type Optimizer,
+} from '@/features/optimize-route';
 import { attempt } from '@/shared/ui/prompts';
 import type { MoveBarProps } from '../ui/MoveBar';
 import { describeChange } from './summary';
@@ -102,7 +106,8 @@ export function useManualOrder(
   }
 
   // On a route too wide for a full table, a move can make legs that still have to be routed.
-  const { state, run } = optimizer;
+  const { run } = optimizer;
+  const state = useOptimizerState(stored.route.id);
   const routed = useRef<Plan | null>(null);
   useEffect(() => {
     if (

@@ -9,6 +9,27 @@ import type { Approach } from '../model/itinerary';
 
 const REST_ICONS = { break: Coffee, daily: Moon, weekly: Moon };
 
+export function DayHeading({
+  text,
+  metrics,
+}: {
+  text: string;
+  metrics: RowMetrics;
+}): ReactElement {
+  return (
+    <View
+      className="flex-row items-center gap-4"
+      style={{ height: metrics.interlude }}
+      testID="optimized-route-day"
+    >
+      <Text variant="strong" role="heading">
+        {text}
+      </Text>
+      <View className="h-px flex-1 bg-outline" />
+    </View>
+  );
+}
+
 /** The drive to a stop, with the rests taken and the days begun on the way. */
 export function ApproachLines({
   approach,
@@ -29,37 +50,30 @@ export function ApproachLines({
           </Text>
         )}
       </View>
-      {approach.interludes.map(({ kind, text }, index) => (
-        <View
-          key={index}
-          className="flex-row items-center gap-4"
-          style={{ height: metrics.interlude }}
-          testID={`optimized-route-${kind}`}
-        >
-          {kind === 'day' ? (
-            <>
-              <Text variant="strong" role="heading">
-                {text}
-              </Text>
-              <View className="h-px flex-1 bg-outline" />
-            </>
-          ) : (
-            <>
-              <View className="pl-[18px]">
-                <Icon glyph={REST_ICONS[kind]} size={18} color="done" />
-              </View>
-              <Text
-                variant="label"
-                color="done"
-                numberOfLines={1}
-                className="flex-1"
-              >
-                {text}
-              </Text>
-            </>
-          )}
-        </View>
-      ))}
+      {approach.interludes.map(({ kind, text }, index) =>
+        kind === 'day' ? (
+          <DayHeading key={index} text={text} metrics={metrics} />
+        ) : (
+          <View
+            key={index}
+            className="flex-row items-center gap-4"
+            style={{ height: metrics.interlude }}
+            testID={`optimized-route-${kind}`}
+          >
+            <View className="pl-[18px]">
+              <Icon glyph={REST_ICONS[kind]} size={18} color="done" />
+            </View>
+            <Text
+              variant="label"
+              color="done"
+              numberOfLines={1}
+              className="flex-1"
+            >
+              {text}
+            </Text>
+          </View>
+        )
+      )}
     </>
   );
 }

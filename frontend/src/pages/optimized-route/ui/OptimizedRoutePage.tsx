@@ -6,7 +6,7 @@ import {
 } from '@route-optimizer/core/planning';
 import { advance } from '@route-optimizer/core/running';
 import { useQuery } from '@tanstack/react-query';
-import { useEffect, type ReactElement } from 'react';
+import { useDeferredValue, useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { changePlan, PlanGate } from '@/entities/route';
 import { useSettings } from '@/entities/settings';
@@ -80,7 +80,7 @@ function TimedRoute({ stored }: { stored: Plan }): ReactElement {
     units,
     optimizer
   );
-  const lines = useRouteLines(plan, vehicle);
+  const lines = useRouteLines(useDeferredValue(plan), vehicle);
 
   function accept(offer: Offer): void {
     if (offer === 'rests')

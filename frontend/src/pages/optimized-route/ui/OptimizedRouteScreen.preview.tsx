@@ -12,7 +12,10 @@ import {
 } from '@route-optimizer/core/planningFixtures';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { OptimizeStatus, type Optimizer } from '@/features/optimize-route';
+import {
+  OptimizeStatusView,
+  type OptimizerState,
+} from '@/features/optimize-route';
 import type { PreviewStates } from '@/shared/lib/previewState';
 import { Button } from '@/shared/ui/Button';
 import { Skeleton } from '@/shared/ui/Skeleton';
@@ -42,7 +45,7 @@ function Sample({
       (await optimized(draftPlan(sketch), fakePorts(), { vehicle })).plan,
   });
   if (!plan) return <Skeleton />;
-  const state: Optimizer['state'] = {
+  const state: OptimizerState = {
     kind: work,
     cancel: ignore,
     setback: { kind: 'no-connection', cause: 'The server did not answer.' },
@@ -61,9 +64,9 @@ function Sample({
       onPressEditStop={ignore}
       onPressBack={ignore}
     >
-      <OptimizeStatus plan={plan} optimizer={{ state, run: ignore }}>
+      <OptimizeStatusView plan={plan} state={state} optimizer={{ run: ignore }}>
         <Button label="Start route" onPress={ignore} />
-      </OptimizeStatus>
+      </OptimizeStatusView>
     </OptimizedRouteScreen>
   );
 }

@@ -6,6 +6,7 @@ import {
   type VehicleProfile,
 } from '@route-optimizer/core/planning';
 import {
+  useDeferredValue,
   useLayoutEffect,
   useMemo,
   useRef,
@@ -63,7 +64,9 @@ export function OptimizedRouteScreen({
   // A tap on a pin leaves the map where it is, and a tap on a row takes it to the stop.
   const [focusId, setFocusId] = useState<string | null>(null);
   const [movingId, setMovingId] = useState<string | null>(null);
-  const pins = useMemo(() => planPins(plan), [plan]);
+  // After a move, the times are drawn before the map.
+  const mapped = useDeferredValue(plan);
+  const pins = useMemo(() => planPins(mapped), [mapped]);
   const itinerary = useMemo(() => itineraryOf(plan, units), [plan, units]);
   const summary = useMemo(
     () => summaryOf(plan, vehicle, units),

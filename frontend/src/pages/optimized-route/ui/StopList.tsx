@@ -12,7 +12,7 @@ import { DragList, type DragListHandle } from '@/shared/ui/DragList';
 import { MAX_FONT_SCALE } from '@/shared/ui/Text';
 import { approachHeight, metricsFor, rowOffsets } from '../lib/rowLayout';
 import type { Itinerary, StopRow } from '../model/itinerary';
-import { ApproachLines } from './ApproachLines';
+import { ApproachLines, DayHeading } from './ApproachLines';
 import { StopCard, type StopActions } from './StopCard';
 import { TerminusRow } from './TerminusRow';
 
@@ -38,7 +38,7 @@ export function StopList({
   actions,
   ref,
 }: StopListProps): ReactElement {
-  const { start, stops, finish } = itinerary;
+  const { firstDay, start, stops, finish } = itinerary;
   const list = useRef<DragListHandle>(null);
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   const metrics = useMemo(() => metricsFor(fontScale), [fontScale]);
@@ -84,6 +84,7 @@ export function StopList({
       header={
         <View className="gap-2 px-4">
           {summary}
+          {firstDay && <DayHeading text={firstDay} metrics={metrics} />}
           <TerminusRow kind="start" terminus={start} />
         </View>
       }
