@@ -6,6 +6,7 @@ import {
   defaultStopDetails,
   editRoute,
   editStop,
+  hasEstimatedLegs,
   locatedAt,
   markRoadProblems,
   moveStop,
@@ -182,6 +183,18 @@ describe('an optimized route', () => {
       totalKm: 15,
     });
   });
+});
+
+test.each([
+  [{ windowEnd: '08:01' }, true],
+  [{ serviceMin: 40 }, true],
+  [{ lat: 52.6, lon: 13.5 }, true],
+  [{ note: 'Ring twice' }, false],
+])('on a started route, %o needs new times: %s', async (changes, isStale) => {
+  const { plan } = await optimized(three());
+  const started = { ...plan, route: { ...plan.route, status: 'active' } };
+  const edited = editStop(started, plan.visits[1].id, changes, context);
+  expect(hasEstimatedLegs(edited)).toBe(isStale);
 });
 
 test('a road problem goes with a new pin or vehicle', () => {

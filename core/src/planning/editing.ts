@@ -124,6 +124,28 @@ export function editRoute(
     : noteVehicleChange(next, context);
 }
 
+const TIMING_FIELDS = [
+  'lat',
+  'lon',
+  'serviceMin',
+  'windowStart',
+  'windowEnd',
+  'windowDate',
+  'windowEndsNextDay',
+  'windowDaily',
+] as const;
+
+/** A started route keeps showing its times, so an edit that spoils them marks the leg to be timed again. */
+function markedIfStale({ route }: Plan, before: Stop, stop: Stop): Stop {
+  const isStale =
+    route.status === 'active' &&
+    stop.status === 'pending' &&
+    TIMING_FIELDS.some((field) => stop[field] !== before[field]);
+  return isStale && stop.leg
+    ? { ...stop, leg: { ...stop.leg, estimated: true } }
+    : stop;
+}
+
 function changeStop(
   plan: Plan,
   stopId: string,
@@ -131,7 +153,7 @@ function changeStop(
   context: Now
 ): Plan {
   const next = mapStops(plan, (stop) =>
-    stop.id === stopId ? change(stop) : stop
+    stop.id === stopId ? markedIfStale(plan, stop, change(stop)) : stop
   );
   return next === plan ? plan : returnToDraft(next, context);
 }
