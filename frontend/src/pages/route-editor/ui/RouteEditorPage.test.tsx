@@ -78,3 +78,11 @@ test('lets a screen reader move a stop', async () => {
     ).toEqual(['Stop 1', 'Stop 3', 'Stop 2'])
   );
 });
+
+test('deletes the route and returns to the list', async () => {
+  const { saved, currentScreen } = await open(draftPlan({ visits: [{}] }));
+  fireEvent.press(field('delete'));
+  fireEvent.press(await screen.findByTestId('prompt-confirm'));
+  await waitFor(async () => expect(await saved()).toBeNull());
+  expect(currentScreen().name).toBe('Tabs');
+});

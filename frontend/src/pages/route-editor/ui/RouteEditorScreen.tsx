@@ -95,18 +95,20 @@ export function RouteEditorScreen({
 
   // The form fills a phone's screen, so stops that were just added are brought into view.
   const shownCount = useRef(visits.length);
+  const plannedScroll = useRef<ReturnType<typeof setTimeout>>(undefined);
   useEffect(() => {
     const firstNew = shownCount.current;
     shownCount.current = visits.length;
     if (visits.length <= firstNew) return undefined;
-    const timer = setTimeout(
+    plannedScroll.current = setTimeout(
       () => list.current?.scrollToRows(firstNew * rowHeight - ROOM_ABOVE),
       LAYOUT_MS
     );
-    return () => clearTimeout(timer);
+    return () => clearTimeout(plannedScroll.current);
   }, [visits.length, rowHeight]);
 
   function showBlocker(): void {
+    clearTimeout(plannedScroll.current);
     Keyboard.dismiss();
     void form.save();
     setHasAskedWhy(true);
@@ -117,6 +119,7 @@ export function RouteEditorScreen({
   }
 
   async function saveThen(next: () => void): Promise<void> {
+    clearTimeout(plannedScroll.current);
     Keyboard.dismiss();
     if (await form.save()) next();
     else list.current?.scrollToTop();
