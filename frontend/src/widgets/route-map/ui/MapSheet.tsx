@@ -19,11 +19,13 @@ import {
   type LayoutChangeEvent,
 } from 'react-native';
 import Animated, {
+  useAnimatedReaction,
   useAnimatedStyle,
   useDerivedValue,
   useSharedValue,
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { scheduleOnRN } from 'react-native-worklets';
 import { colors, radii, shadows, sizes } from '@/shared/config';
 import { MapCanvas, type MapCanvasProps } from '@/shared/map';
 import { IconButton } from '@/shared/ui/IconButton';
@@ -48,6 +50,8 @@ interface MapSheetProps {
 
 const [LOW, MIDDLE, HIGH] = [0, 1, 2];
 const CONTROLS_GAP = 8;
+/** The default spring lays the list out anew for half a second after it opens. */
+const SLIDE = { duration: 220 };
 const NO_OFFSET = { top: 0, bottom: 0, left: 0, right: 0 };
 /** Until the first layout has measured them. */
 const GUESSED = { header: 76, footer: 81 };
@@ -104,6 +108,16 @@ export function MapSheet({
     height: Math.max(middle, height - sheetTop.get()) - headerHeight,
   }));
 
+  // The sheet takes a few frames to find its place, and starting the map would hold up each of them.
+  const [isPlaced, setPlaced] = useState(false);
+  useAnimatedReaction(
+    () => sheetTop.get() < height,
+    (isUp, wasUp) => {
+      if (isUp && !wasUp) scheduleOnRN(setPlaced, true);
+    },
+    [height]
+  );
+
   // A selected stop should show both on the map and in the list.
   useEffect(() => {
     if (map.selectedId) sheet.current?.snapToIndex(MIDDLE);
@@ -141,17 +155,19 @@ export function MapSheet({
   return (
     <View className="flex-1 bg-canvas" testID={testID}>
       <View
-        className="flex-1 overflow-hidden"
+        className="flex-1 overflow-hidden bg-map-land"
         onLayout={(event) => noteHeight(event, setHeight)}
       >
-        <MapCanvas
-          {...map}
-          recenterCount={recenterCount}
-          insets={{
-            top: controlsBottom - CONTROLS_GAP,
-            bottom: rest === LOW ? low : middle,
-          }}
-        />
+        {isPlaced && (
+          <MapCanvas
+            {...map}
+            recenterCount={recenterCount}
+            insets={{
+              top: controlsBottom - CONTROLS_GAP,
+              bottom: rest === LOW ? low : middle,
+            }}
+          />
+        )}
         <View
           className="absolute left-3"
           style={{ top: safeArea.top + CONTROLS_GAP }}
@@ -188,6 +204,7 @@ export function MapSheet({
             animatedPosition={sheetTop}
             onChange={setRest}
             animateOnMount={false}
+            animationConfigs={SLIDE}
             enableDynamicSizing={false}
             enableContentPanningGesture={false}
             enableOverDrag={false}
