@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { colors, type Color } from '../config';
 
 export type Glyph = LucideIcon;
@@ -10,10 +10,10 @@ interface IconProps {
   color?: Color;
 }
 
-export function Icon({
+export const Icon = memo(function Icon({
   glyph: Shape,
   size = 20,
   color = 'ink',
 }: IconProps): ReactElement {
   return <Shape size={size} color={colors[color]} aria-hidden />;
-}
+});
