@@ -17,7 +17,7 @@ const HEX_COLOUR =
 
 const TEST_ONLY_IMPORTS = {
   regex:
-    '\\.(test|preview)$|/preview/|[fF]ixtures$|/test[A-Z]\\w*$|/testing(/|$)|^@test/|^(msw|vitest|fast-check)(/|$)',
+    '\\.(test|preview)$|/preview/|[fF]ixtures$|/test[A-Z]\\w*$|/testing(/|$)|^@test/|^(vitest|fast-check)(/|$)',
   message: 'Previews, fixtures and mocks stay out of the product.',
 };
 const PLATFORM_IMPORTS = {

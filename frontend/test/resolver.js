@@ -1,5 +1,5 @@
 // These packages offer phones only ES modules or browser code, so tests take their Node builds.
-const NODE_BUILDS = /^(msw|@mswjs|axios|lucide-react-native)/;
+const NODE_BUILDS = /^(axios|lucide-react-native)/;
 
 module.exports = function resolve(request, options) {
   if (NODE_BUILDS.test(request)) {
