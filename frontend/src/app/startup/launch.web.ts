@@ -1,7 +1,7 @@
 import type { Launch } from './launchDetails';
 
-/** Long enough for the page before a reload to let go. */
-const LOCK_WAIT_MS = 2000;
+/** Long enough for the page before a reload to let go, on a slow and busy device too. */
+const LOCK_WAIT_MS = 8000;
 
 // The browser's SQLite file can be open in one tab only. The lock lasts as long as the page.
 function claimStorage(): Promise<boolean> {
