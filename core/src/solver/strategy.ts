@@ -1,11 +1,11 @@
 import { anneal } from './annealing';
-import { searchBeam } from './beam';
 import { createAligner } from './clock/align';
 import { polish } from './clock/polish';
 import { coarsen } from './coarsen';
 import type { Context, Steps } from './context';
 import { admit, type Elite } from './elite';
 import { searchExactly } from './exact';
+import { startOverloaded } from './overload/start';
 import { countVisits } from './problem';
 import { insertByDeadline, nearestNeighbour, settle } from './starts';
 import { nodesOf, sitesOf } from './tour/draft';
@@ -64,7 +64,8 @@ function* searchFixedTimes(
     const end = at((roundsShare * (round + 1)) / rounds);
     let start: Site[] | null;
     if (round === 0 && current) start = sitesOf(tour, current);
-    else if (isOverloaded) start = yield* startByBeam(context, elite, end);
+    else if (isOverloaded)
+      start = yield* startOverloaded(context, elite.drafts[0].order, end);
     else start = yield* startCoarse(context, round, end);
     yield* settle(tour, start ?? (yield* insertByDeadline(context, [])));
     yield* admit(
@@ -117,18 +118,4 @@ function* startCoarse(
   tour.work = coarse.work;
   context.tour = tour;
   return sitesOf(tour, nodesOf(order));
-}
-
-function* startByBeam(
-  context: Context,
-  elite: Elite,
-  end: number
-): Steps<Site[]> {
-  const { tour, spent } = context;
-  load(tour, elite.drafts[0].order);
-  const work = TUNING.beamRoundShare * (end - spent) * (tour.work / spent);
-  return yield* insertByDeadline(
-    context,
-    yield* searchBeam(context, tour.end.leave / tour.sites.length, work)
-  );
 }

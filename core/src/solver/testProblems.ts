@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
 import { timetableOf } from './clock/fixedTimetable';
+import type { Steps } from './context';
 import {
   STATE_COST,
   STATE_ETA,
@@ -25,6 +26,18 @@ export function solve(
   });
   while (!search.runSlice(16));
   return search.best();
+}
+
+/** Runs steps to their end, calling `onPause` between them. */
+export function finish<Result>(
+  steps: Steps<Result>,
+  onPause?: () => void
+): Result {
+  for (;;) {
+    const step = steps.next();
+    if (step.done) return step.value;
+    onPause?.();
+  }
 }
 
 export function visitsOf(problem: Problem): number[] {

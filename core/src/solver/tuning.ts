@@ -14,6 +14,8 @@ export const HEAT = {
   winner: { hot: 0.6, cold: 0.05 },
   polish: { hot: 0.25, cold: 0.05 },
   openings: { hot: 3, cold: 0.3 },
+  /** In drives between neighbours, times the number of sites. */
+  chain: { hot: 0.035, cold: 0.01 },
 } satisfies Record<string, Heat>;
 
 /**
@@ -40,10 +42,12 @@ export const TUNING = {
   rounds: 3,
   roundsShare: 0.5,
   overloadedRounds: 4,
-  overloadedRoundsShare: 0.85,
+  overloadedRoundsShare: 0.93,
   finalists: 1,
   coarseRoundShare: 0.53,
-  beamRoundShare: 0.75,
+  beamRoundShare: 0.5,
+  /** Of what the beam leaves. */
+  chainRoundShare: 0.9,
   openingsPolishShare: 0.95,
   timetablePolishShare: 0.15,
   doorsPolishShare: 0.05,
@@ -114,16 +118,31 @@ export const TUNING = {
   /** A day is overloaded when its lateness is more than this multiple of its driving. */
   overloadedLateness: 0.6,
   /** In stops. */
-  beamHorizon: 18,
+  beamHorizon: 25,
+  /** A site's horizon grows by this power of its mean drive to the others. */
+  beamHorizonGrowth: 0.55,
   /** The beam waits for a stop to open for at most this share of the horizon. */
   beamWaitShare: 0.17,
   /** The share of the unserved stops that a delay is taken to reach. */
-  beamTimePrice: 0.25,
-  /** The same for time saved by having served the remote stops, on top of that. */
-  beamCreditPrice: 0.2,
-  beamNoise: 0.8,
+  beamTimePrice: 0.42,
+  /** That share falls by this power of the share still unserved. */
+  beamPriceGrowth: 0.4,
+  /** What a unit of credit earns, against the price of time. */
+  beamCreditPrice: 0.9,
+  /** The share of the drive to its neighbours that serving a site earns as credit. */
+  beamCreditDriveShare: 0.8,
+  /** The share of the beam that may end at one site. */
+  beamSiteShare: 0.08,
+  beamNoise: 0.4,
   leastBeamWidth: 10,
-  mostBeamWidth: 300,
+  mostBeamWidth: 600,
+  chainNeighbours: 10,
+  /** What a unit between two deadlines adds to the drive when a chain's neighbours are chosen. */
+  chainDeadlineWeight: 0.08,
+  /** The chance that a moved run takes in one more site. */
+  chainLongerShare: 0.75,
+  /** A move is priced exactly if its estimate is within this multiple of what is allowed. */
+  chainDoubt: 2,
 
   // The true clock
   polishKickShare: 0.35,

@@ -43,17 +43,21 @@ function findNeighbours(
   const id = site.id;
   for (let from = sites.length - 1; from >= 0; from--)
     column[from] = remoteness[from][id];
-  const successors = leastRemote(remoteness[id], sites);
-  const predecessors = leastRemote(column, sites);
-  site.successors = chain(successors, (to) => site.row[to.id]);
-  site.predecessors = chain(predecessors, (from) => from.row[id]);
+  const successors = leastRemote(remoteness[id], sites, TUNING.neighbours);
+  const predecessors = leastRemote(column, sites, TUNING.neighbours);
+  site.successors = linkArcs(successors, (to) => site.row[to.id]);
+  site.predecessors = linkArcs(predecessors, (from) => from.row[id]);
   site.nearby = [...new Set([...successors, ...predecessors])].filter(
     (other) => other.id > 0 && other.id < sites.length - 1
   );
 }
 
-function leastRemote(measures: Float64Array, sites: Site[]): Site[] {
-  const count = TUNING.neighbours;
+/** The `count` sites of least measure, least first. */
+export function leastRemote(
+  measures: Float64Array,
+  sites: Site[],
+  count: number
+): Site[] {
   const ids: number[] = [];
   let worst = Infinity;
   for (let id = measures.length - 1; id >= 0; id--) {
@@ -68,7 +72,10 @@ function leastRemote(measures: Float64Array, sites: Site[]): Site[] {
   return ids.map((id) => sites[id]);
 }
 
-function chain(sites: Site[], driveOf: (site: Site) => number): Arc | null {
+export function linkArcs(
+  sites: Site[],
+  driveOf: (site: Site) => number
+): Arc | null {
   const arcs = sites.map((site): Arc => ({
     site,
     drive: driveOf(site),

@@ -45,6 +45,9 @@ export interface Site {
   slopeSum: number;
   prioritySum: number;
   skewSum: number;
+  /** The same for lateness and late stops, kept only in a `Chain`. */
+  lateSum: number;
+  lateCount: number;
   successors: Arc | null;
   predecessors: Arc | null;
   nearby: Site[];
@@ -110,6 +113,8 @@ export function createSite(
     slopeSum: 0,
     prioritySum: 0,
     skewSum: 0,
+    lateSum: 0,
+    lateCount: 0,
     successors: null,
     predecessors: null,
     nearby: [],

@@ -6,16 +6,9 @@ import { descend } from '../moves/descent';
 import { kick } from '../moves/kick';
 import { nudge } from '../moves/nudge';
 import { prepare } from '../prepare';
-import { anyProblem } from '../testProblems';
+import { anyProblem, finish } from '../testProblems';
 import { nodesOf, sitesOf } from './draft';
 import { costOf, keep, load, orderOf, revert } from './tour';
-
-function finish(steps) {
-  for (;;) {
-    const { done, value } = steps.next();
-    if (done) return value;
-  }
-}
 
 it("keeps the checker's cost through every move, and a descent never loses", () => {
   fc.assert(

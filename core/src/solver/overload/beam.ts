@@ -1,6 +1,6 @@
-import type { Context, Steps } from './context';
-import type { Site } from './tour/site';
-import { TUNING } from './tuning';
+import type { Context, Steps } from '../context';
+import type { Site } from '../tour/site';
+import { TUNING } from '../tuning';
 
 /** The beginning of a day. Indexes point into the list of sites by opening time. */
 interface Path {
@@ -21,25 +21,30 @@ interface Path {
 interface Beam {
   sites: Site[];
   credits: number[];
+  /** How long each site may still go unserved once it is open, at most. Remote sites are passed less often. */
+  horizons: number[];
   lateWeight: number;
-  /** How long an open stop may still go unserved, at most. */
+  /** That of a typical site. */
   horizon: number;
   /** What a unit of time costs the stops beyond the horizon, and what a unit of credit earns. */
   timePrice: number;
   creditPrice: number;
   width: number;
   children: Path[];
-  cutoff: number;
+  /** By index: the score that a path to that site must beat. */
+  cutoffs: Float64Array;
   work: number;
 }
 
 /**
  * Orders the sites that have deadlines from the start of the day on, keeping the most promising
  * paths. On a day that cannot be served on time, any change shifts all later stops, and this finds
- * the laps of town that moves on a whole tour do not. `pace` is the typical time from stop to stop.
+ * the laps of town that moves on a whole tour do not. It goes on from `start`, a site of the loaded
+ * tour. `pace` is the typical time from stop to stop.
  */
 export function* searchBeam(
   { tour, problem, random }: Context,
+  start: Site,
   pace: number,
   work: number
 ): Steps<Site[]> {
@@ -50,29 +55,34 @@ export function* searchBeam(
     .sort((a, b) => a.open - b.open);
   const horizon = vary(TUNING.beamHorizon) * pace;
   const credits: number[] = [];
+  const distances: number[] = [];
+  const driveShare = vary(TUNING.beamCreditDriveShare);
   for (const site of sites) {
-    credits.push(creditOf(site, sites, horizon));
-    tour.work += 100 * sites.length;
+    credits.push(site.service + driveShare * nearDriveOf(site, sites, horizon));
+    distances.push(meanOf(sites.map((other) => site.row[other.id])) + 1);
+    tour.work += 200 * sites.length;
     yield;
   }
+  const typical = meanOf(distances);
+  const growth = vary(TUNING.beamHorizonGrowth);
+  const horizons = distances.map(
+    (distance) => horizon * (distance / typical) ** growth
+  );
   const { lateWeight } = problem;
-  const [timeShare, creditShare] = [
-    vary(TUNING.beamTimePrice),
-    vary(TUNING.beamCreditPrice),
-  ];
+  const timeShare = vary(TUNING.beamTimePrice);
   const beam: Beam = {
     sites,
     credits,
+    horizons,
     lateWeight,
     horizon,
     timePrice: 0,
     creditPrice: 0,
     width: TUNING.leastBeamWidth,
     children: [],
-    cutoff: Infinity,
+    cutoffs: new Float64Array(sites.length).fill(Infinity),
     work: 0,
   };
-  const { start } = tour;
   let paths: Path[] = [
     {
       parent: null,
@@ -89,8 +99,12 @@ export function* searchBeam(
   ];
   const workLimit = tour.work + work;
   for (let left = sites.length; left > 0; left--) {
-    beam.timePrice = lateWeight * left * timeShare;
-    beam.creditPrice = lateWeight * left * (timeShare + creditShare);
+    beam.timePrice =
+      lateWeight *
+      timeShare *
+      left *
+      (left / sites.length) ** TUNING.beamPriceGrowth;
+    beam.creditPrice = beam.timePrice * TUNING.beamCreditPrice;
     const began = tour.work;
     for (const path of paths) {
       extend(beam, path);
@@ -113,7 +127,7 @@ export function* searchBeam(
       )
     );
     beam.children = [];
-    beam.cutoff = Infinity;
+    beam.cutoffs.fill(Infinity);
   }
   const order: Site[] = [];
   for (let path = paths[0]; path.parent; path = path.parent)
@@ -121,8 +135,12 @@ export function* searchBeam(
   return order.reverse();
 }
 
-/** A site's service, and the mean drive to the three nearest sites that are open at about its time. */
-function creditOf(site: Site, sites: Site[], horizon: number): number {
+function meanOf(values: number[]): number {
+  return values.reduce((sum, value) => sum + value / values.length, 0);
+}
+
+/** The mean drive to the three nearest sites that are open at about a site's time. */
+function nearDriveOf(site: Site, sites: Site[], horizon: number): number {
   const nearest: number[] = [];
   for (const other of sites) {
     if (
@@ -135,14 +153,12 @@ function creditOf(site: Site, sites: Site[], horizon: number): number {
     nearest[Math.min(nearest.length, 2)] = drive;
     nearest.sort((a, b) => a - b);
   }
-  return nearest.reduce(
-    (sum, drive) => sum + drive / nearest.length,
-    site.service
-  );
+  return meanOf(nearest);
 }
 
 function extend(beam: Beam, path: Path): void {
-  const { sites, credits, horizon, lateWeight, timePrice, creditPrice } = beam;
+  const { sites, credits, horizons, cutoffs, horizon } = beam;
+  const { lateWeight, timePrice, creditPrice } = beam;
   const { served, leave, firstUnserved } = path;
   const row = path.site.row;
 
@@ -155,13 +171,11 @@ function extend(beam: Beam, path: Path): void {
     if (served[last] === 1) continue;
     const site = sites[last];
     if (++seen > 3 && site.open > leave + horizon) break;
-    const overdue = leave + horizon - site.close;
+    const own = horizons[last];
+    const overdue = leave + own - site.close;
     if (overdue <= 0) continue;
-    debt +=
-      overdue < horizon
-        ? (overdue * overdue) / (2 * horizon)
-        : overdue - horizon / 2;
-    debtRate += overdue < horizon ? overdue / horizon : 1;
+    debt += overdue < own ? (overdue * overdue) / (2 * own) : overdue - own / 2;
+    debtRate += overdue < own ? overdue / own : 1;
   }
   beam.work += 200 * (last - firstUnserved) + 1000;
 
@@ -181,14 +195,15 @@ function extend(beam: Beam, path: Path): void {
         ? lateWeight * (time - site.close) * site.deadlines
         : 0);
     const elapsed = time - leave;
-    const overdue = leave + horizon - site.close;
+    const own = horizons[index];
+    const overdue = leave + own - site.close;
     let owed = debt + debtRate * elapsed;
-    if (overdue >= horizon) owed -= overdue - horizon / 2 + elapsed;
-    else if (overdue > 0) owed -= (overdue * (overdue / 2 + elapsed)) / horizon;
+    if (overdue >= own) owed -= overdue - own / 2 + elapsed;
+    else if (overdue > 0) owed -= (overdue * (overdue / 2 + elapsed)) / own;
     const credit = path.credit + credits[index];
     const score =
       cost + lateWeight * owed + timePrice * time - creditPrice * credit;
-    if (score < beam.cutoff) {
+    if (score < cutoffs[index]) {
       beam.children.push({
         parent: path,
         site,
@@ -205,16 +220,28 @@ function extend(beam: Beam, path: Path): void {
   }
 }
 
-/** Keeps the best children, and only one for each set of sites and last site. */
+/**
+ * Keeps the best children, and only one for each set of sites and last site. Few may end at one
+ * site, or variants of a single lap would crowd out the other ways round town.
+ */
 function trim(beam: Beam): void {
+  const { children, cutoffs, width } = beam;
+  const most = Math.ceil(TUNING.beamSiteShare * width);
+  const counts = new Uint16Array(cutoffs.length);
   const seen = new Set<number>();
-  beam.work += 800 * beam.children.length;
-  beam.children = beam.children
-    .sort((a, b) => a.score - b.score)
-    .filter(({ key, index }) => !seen.has(key + index) && seen.add(key + index))
-    .slice(0, beam.width);
-  if (beam.children.length === beam.width)
-    beam.cutoff = beam.children[beam.width - 1].score;
+  const kept: Path[] = [];
+  beam.work += 800 * children.length + 30 * cutoffs.length;
+  for (const child of children.sort((a, b) => a.score - b.score)) {
+    const { key, index, score } = child;
+    if (counts[index] === most || seen.has(key + index)) continue;
+    seen.add(key + index);
+    if (++counts[index] === most) cutoffs[index] = score;
+    if (kept.push(child) < width) continue;
+    for (let at = cutoffs.length - 1; at >= 0; at--)
+      if (cutoffs[at] > score) cutoffs[at] = score;
+    break;
+  }
+  beam.children = kept;
 }
 
 function markServed(path: Path): void {
