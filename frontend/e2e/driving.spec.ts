@@ -100,7 +100,12 @@ test('reopens on the same stop with its half-made proof', async ({ page }) => {
   await expect(page.getByTestId('proof-recipient')).toHaveValue('Ada');
   await expect(page.getByTestId('proof-comment')).toHaveValue('Side door');
   await expect(page.getByTestId('proof-photo')).toBeVisible();
-  await expect(page.getByLabel('Change the signature')).toBeVisible();
+  await page.getByLabel('Change the signature').click();
+  await expect(page.getByTestId('signature-pad')).toHaveAttribute(
+    'aria-busy',
+    'false'
+  );
+  await page.getByTestId('signature-accept').click();
   await page.getByTestId('proof-save').click();
   await expect(page.getByTestId('route-run-progress')).toHaveText('2/2');
 });

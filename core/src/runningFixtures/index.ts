@@ -25,7 +25,7 @@ export function parcelRound(stopCount: number): PlanSketch {
   return { returnToStart: true, visits };
 }
 
-/** Starts on time and handles `stopCount` stops, each at its ETA. Stops 2, 27, 52 and so on fail. */
+/** Starts on time and handles `stopCount` stops, each as planned. Stops 2, 27, 52 and so on fail. */
 export function driven(
   { plan, table }: { plan: Plan; table: RoadTable },
   stopCount = Infinity
@@ -40,7 +40,11 @@ export function driven(
       done % 25 === 1
         ? { kind: 'fail', stopId: stop.id, reason: 'Closed' }
         : { kind: 'deliver', stopId: stop.id };
-    current = advance(current, action, { ...roads, now: stop.eta ?? departAt });
+    const leftAt = Date.parse(stop.eta ?? departAt) + stop.serviceMin * 60_000;
+    current = advance(current, action, {
+      ...roads,
+      now: new Date(leftAt).toISOString(),
+    });
   }
   return current;
 }

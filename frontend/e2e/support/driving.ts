@@ -37,6 +37,7 @@ export async function sign(page) {
   await page.getByTestId('proof-sign').click();
   await drawStroke(page);
   await page.getByTestId('signature-accept').click();
+  await expect(page.getByLabel('Change the signature')).toBeVisible();
 }
 
 export async function takePhoto(page) {

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { UndoStep } from '@route-optimizer/core/running';
 import { useQuery } from '@tanstack/react-query';
 import type { ProofDraft } from '@/entities/proof';
@@ -50,5 +51,10 @@ export function showUndo(routeId: string, record: UndoRecord | null): void {
 export function useUndoRecord(routeId: string): UndoRecord | null {
   const queryFn = (): Promise<UndoRecord | null> =>
     userDatabase.read((connection) => readUndo(connection, routeId));
-  return useQuery({ queryKey: undoKey(routeId), queryFn }).data ?? null;
+  const { data } = useQuery({
+    queryKey: undoKey(routeId),
+    queryFn,
+    subscribed: useIsFocused(),
+  });
+  return data ?? null;
 }

@@ -7,6 +7,8 @@ interface DraftEditor {
   /** Why the last change could not be stored, or null. */
   failure: unknown;
   change: (changes: Partial<ProofDraft>) => void;
+  /** Resolves once every `change` so far has been stored or refused. */
+  settled: () => Promise<unknown>;
   addPhoto: (picture: { uri: string; width: number }) => Promise<void>;
   removePhoto: (name: string) => Promise<void>;
 }
@@ -21,6 +23,7 @@ export function useProofDraft(
   const [failure, setFailure] = useState<unknown>(null);
   // The pad reports twice for each stroke, with no render in between.
   const latest = useRef(stored);
+  const lastChange = useRef<Promise<unknown>>(Promise.resolve());
 
   async function store(changes: Partial<ProofDraft>): Promise<boolean> {
     latest.current = { ...latest.current, ...changes };
@@ -38,7 +41,10 @@ export function useProofDraft(
   return {
     draft,
     failure,
-    change: (changes) => void store(changes),
+    change(changes) {
+      lastChange.current = store(changes);
+    },
+    settled: () => lastChange.current,
     // A file is there before the draft names it and after the draft drops it, so a kill breaks no photo.
     async addPhoto(picture) {
       const name = await keepPhoto(routeId, picture);

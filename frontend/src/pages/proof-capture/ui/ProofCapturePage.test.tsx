@@ -19,7 +19,9 @@ import { ProofCapturePage } from './ProofCapturePage';
 
 jest.mock('expo-camera', () => ({ useCameraPermissions: jest.fn() }));
 jest.mock('expo-linking', () => ({ openSettings: jest.fn() }));
-jest.mock('expo-image', () => ({ Image: require('react-native').Image }));
+jest.mock('expo-image', () => ({
+  Image: jest.requireActual('react-native').Image,
+}));
 jest.mock('expo-file-system', () => {
   class Entry {
     constructor(...parts) {

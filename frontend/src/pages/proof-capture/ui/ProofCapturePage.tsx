@@ -20,7 +20,6 @@ import { recordAction } from '@/features/advance-run';
 import { loadRoadTable } from '@/features/optimize-route';
 import { freshPosition } from '@/shared/lib/freshPosition';
 import { useCameraAccess } from '@/shared/lib/useCameraAccess';
-import { useOneAtATime } from '@/shared/lib/useOneAtATime';
 import { useAppNavigation, type ScreenParams } from '@/shared/navigation';
 import { Banner } from '@/shared/ui/Banner';
 import { attempt, describeFailure } from '@/shared/ui/prompts';
@@ -91,14 +90,16 @@ function Capture({
   const navigation = useAppNavigation();
   const vehicle = useVehicle(plan.route.vehicleProfileId);
   const camera = useCameraAccess();
-  const { draft, failure, change, addPhoto, removePhoto } = useProofDraft(
-    routeId,
-    stop.id,
-    stored
-  );
+  const { draft, failure, change, settled, addPhoto, removePhoto } =
+    useProofDraft(routeId, stop.id, stored);
   const [step, setStep] = useState<'form' | 'camera' | 'signature'>('form');
   const [triedEmpty, setTriedEmpty] = useState(false);
-  const [saving, exclusively] = useOneAtATime();
+  // Read while the proof is being made, so that Save does not wait for it.
+  const table = useQuery({
+    queryKey: ['proof-roads', routeId, plan.route.updatedAt],
+    queryFn: () => loadRoadTable(routeId),
+    gcTime: 0,
+  });
   const showForm = (): void => setStep('form');
   usePreventRemove(step !== 'form', showForm);
 
@@ -111,7 +112,7 @@ function Capture({
     []
   );
 
-  // This also leaves a screen that was restored after a kill in the moment of saving.
+  // Leaves a screen that was restored after a kill in the moment of saving.
   const isSettled = !isOpen(stop);
   useEffect(() => {
     if (isSettled) navigation.popTo('RouteRun', { routeId });
@@ -130,7 +131,11 @@ function Capture({
       lat: position.current?.lat ?? null,
       lon: position.current?.lon ?? null,
     };
-    const roads = { vehicle, table: await loadRoadTable(routeId) };
+    const roads = {
+      vehicle,
+      table: table.data ?? (await loadRoadTable(routeId)),
+    };
+    // The rules refuse the second of a double tap.
     if (
       !(await recordAction(
         routeId,
@@ -140,7 +145,7 @@ function Capture({
       ))
     )
       return;
-
+    navigation.popTo('RouteRun', { routeId });
     if (proof.lat === null)
       void attempt(() => locateLater(proof), 'Could not save the position');
   }
@@ -153,7 +158,11 @@ function Capture({
     return <CameraStep onCapture={addPhoto} onClose={showForm} />;
   if (step === 'signature')
     return (
-      <SignatureStep signed={draft} onChange={change} onClose={showForm} />
+      <SignatureStep
+        signed={draft}
+        onChange={change}
+        onClose={() => void settled().then(showForm)}
+      />
     );
   const unsaved = failure
     ? { title: 'Not saved yet', message: describeFailure(failure) }
@@ -170,7 +179,6 @@ function Capture({
       draft={draft}
       cameraRefused={camera.refused}
       problem={triedEmpty && !provesDelivery(draft) ? NO_PROOF : unsaved}
-      saving={saving}
       onChange={change}
       onPressAddPhoto={() =>
         void attempt(openCamera, 'Could not open the camera')
@@ -184,9 +192,7 @@ function Capture({
           ? undefined
           : () => void attempt(openSettings, 'Could not open settings')
       }
-      onPressSave={() =>
-        void exclusively(() => attempt(save, 'The stop is not delivered yet'))
-      }
+      onPressSave={() => void attempt(save, 'The stop is not delivered yet')}
       onPressBack={() => navigation.popTo('RouteRun', { routeId })}
     />
   );

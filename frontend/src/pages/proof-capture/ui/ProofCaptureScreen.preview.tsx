@@ -28,7 +28,6 @@ function Sample(props: Partial<ProofCaptureScreenProps>): ReactElement {
       draft={EMPTY}
       cameraRefused={false}
       problem={null}
-      saving={false}
       onChange={ignore}
       onPressAddPhoto={ignore}
       onPressRemovePhoto={ignore}

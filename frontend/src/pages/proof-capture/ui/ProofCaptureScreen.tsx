@@ -22,7 +22,6 @@ export interface ProofCaptureScreenProps {
   draft: ProofDraft;
   cameraRefused: boolean;
   problem: { title: string; message: string } | null;
-  saving: boolean;
   onChange: (change: Partial<ProofDraft>) => void;
   onPressAddPhoto: () => void;
   onPressRemovePhoto: (name: string) => void;
@@ -115,12 +114,7 @@ export function ProofCaptureScreen(
       </ScreenScroll>
       <ActionBar>
         {problem && <Banner {...problem} testID="proof-problem" />}
-        <Button
-          label="Save"
-          busy={props.saving}
-          onPress={props.onPressSave}
-          testID="proof-save"
-        />
+        <Button label="Save" onPress={props.onPressSave} testID="proof-save" />
       </ActionBar>
     </Screen>
   );

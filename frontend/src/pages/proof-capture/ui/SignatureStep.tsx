@@ -32,8 +32,11 @@ export function SignatureStep({
   const [loaded, setLoaded] = useState(false);
 
   function redraw(): void {
-    if (signed.signatureStrokes)
+    if (signed.signatureStrokes) {
       pad.current?.fromData(JSON.parse(signed.signatureStrokes));
+      // A kill can fall between storing the strokes and storing their picture.
+      pad.current?.readSignature();
+    }
     setLoaded(true);
   }
 

@@ -4,6 +4,7 @@ import {
   type Figure,
 } from '@route-optimizer/core/history';
 import {
+  dateOf,
   destinationOf,
   formatDistance,
   formatDuration,
@@ -72,8 +73,10 @@ export function runViewOf(plan: Plan, units: Units): RunView {
   const { done, visits: total } = tallyOf(plan);
   const current = currentStop(plan);
   const destination = destinationOf(plan);
+  // A route may be driven on another day than it was planned for.
+  const day = dateOf(route.startedAt ?? route.departAt);
   const timeOf = (instant: IsoInstant | null): string =>
-    instant ? formatEta(instant, route.date) : '–';
+    instant ? formatEta(instant, day) : '–';
 
   function rowOf(stop: Stop): StopRow {
     const time = timeOf(stop.completedAt ?? stop.arrivedAt ?? stop.eta);

@@ -13,7 +13,7 @@ import {
   lastReached,
   type RunAction,
 } from '@route-optimizer/core/running';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { PlanGate } from '@/entities/route';
 import { useSettings } from '@/entities/settings';
 import { useVehicle } from '@/entities/vehicle';
@@ -62,7 +62,21 @@ function Run({ plan }: { plan: Plan }): ReactElement {
   const [overlay, setOverlay] = useState<Overlay>(null);
   const view = useMemo(() => runViewOf(plan, units), [plan, units]);
   const current = currentStop(plan);
-  const pins = useMemo(() => planPins(plan, current?.id), [plan, current]);
+  const showStop = useCallback(
+    (stopId: string) => setOverlay({ kind: 'stop', stopId }),
+    []
+  );
+  const map = useMemo(
+    () => ({
+      pins: planPins(plan, current?.id),
+      lines,
+      focus: [lastReached(plan), current ?? destinationOf(plan)].flatMap(
+        (stop) => (stop && pointOf(stop)) ?? []
+      ),
+      onPressPin: showStop,
+    }),
+    [plan, current, lines, showStop]
+  );
   const undoable = record && canUndo(plan, record) ? record : null;
   const edit = (stopId?: string): void =>
     navigation.navigate('StopEditor', { routeId, stopId });
@@ -110,7 +124,7 @@ function Run({ plan }: { plan: Plan }): ReactElement {
     onPressFail: (stopId) => setOverlay({ kind: 'fail', stopId }),
     onPressDeliver: (stopId) =>
       navigation.navigate('ProofCapture', { routeId, stopId }),
-    onPressStop: (stopId) => setOverlay({ kind: 'stop', stopId }),
+    onPressStop: showStop,
     onPressFinish: () => void finish(),
     onPressUndo: () => void attempt(takeBack, 'Could not undo'),
     onPressAddStop: () =>
@@ -150,9 +164,6 @@ function Run({ plan }: { plan: Plan }): ReactElement {
       <OptimizeStatus plan={plan} optimizer={optimizer} />
     </>
   );
-  const focus = [lastReached(plan), current ?? destinationOf(plan)].flatMap(
-    (stop) => (stop && pointOf(stop)) ?? []
-  );
   const chosen =
     overlay &&
     plan.visits.find((stop) => stop.id === overlay.stopId && isOpen(stop));
@@ -163,7 +174,7 @@ function Run({ plan }: { plan: Plan }): ReactElement {
     <>
       <RouteRunScreen
         view={view}
-        map={{ pins, lines, focus, onPressPin: actions.onPressStop }}
+        map={map}
         undoName={undoable && undoNameOf(undoable)}
         banner={banner}
         isLocating={isLocating}

@@ -1,6 +1,8 @@
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import {
+  useDeferredValue,
   useEffect,
+  useMemo,
   useRef,
   type ComponentProps,
   type ReactElement,
@@ -73,6 +75,10 @@ export function RouteRunScreen({
   actions,
 }: RouteRunScreenProps): ReactElement {
   const { phase, done, total } = view;
+  // The next stop's card is drawn first, and the list and the map follow.
+  const listed = useDeferredValue(view);
+  const mapped = useDeferredValue(map);
+  const items = useMemo(() => itemsOf(listed), [listed]);
   const list = useRef<FlatList<Item>>(null);
   const currentId = phase.kind === 'driving' ? phase.stop.id : null;
 
@@ -89,16 +95,7 @@ export function RouteRunScreen({
         </Text>
       );
     if (item.kind === 'stop')
-      return (
-        <TimelineRow
-          row={item}
-          onPress={
-            item.status === 'pending'
-              ? () => actions.onPressStop(item.id)
-              : undefined
-          }
-        />
-      );
+      return <TimelineRow row={item} onPress={actions.onPressStop} />;
     return (
       <View className="flex-row items-center gap-2 py-3 pl-9 pr-3">
         <Text variant="label" numberOfLines={2} className="flex-1">
@@ -196,7 +193,7 @@ export function RouteRunScreen({
   return (
     <MapSheet
       restAt={0.68}
-      map={map}
+      map={mapped}
       header={header}
       footer={<RunControls view={view} actions={actions} />}
       actions={
@@ -207,7 +204,7 @@ export function RouteRunScreen({
     >
       <FlatList
         ref={list}
-        data={itemsOf(view)}
+        data={items}
         renderItem={renderItem}
         ListHeaderComponent={top}
         initialNumToRender={6}

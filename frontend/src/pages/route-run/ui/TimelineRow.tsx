@@ -1,7 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import Minus from 'lucide-react-native/icons/minus';
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Badge } from '@/shared/ui/Badge';
 import { Card } from '@/shared/ui/Card';
@@ -16,12 +16,12 @@ const MARKS = {
 };
 
 /** A stop on the rail. Only one that is still to do can be pressed. */
-export function TimelineRow({
+export const TimelineRow = memo(function TimelineRow({
   row,
   onPress,
 }: {
   row: StopRow;
-  onPress?: () => void;
+  onPress: (stopId: string) => void;
 }): ReactElement {
   const mark =
     row.status === 'pending' || row.status === 'arrived'
@@ -43,7 +43,7 @@ export function TimelineRow({
       </View>
       <View className="flex-1 py-1">
         <Card
-          onPress={onPress}
+          onPress={row.status === 'pending' ? () => onPress(row.id) : undefined}
           className="gap-1 !rounded-control !p-3"
           testID={`route-run-stop-${row.number}`}
         >
@@ -72,4 +72,4 @@ export function TimelineRow({
       </View>
     </View>
   );
-}
+});
