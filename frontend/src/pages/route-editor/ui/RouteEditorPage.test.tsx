@@ -6,7 +6,6 @@ import { loadPlan, savePlans } from '@/entities/route';
 import { RouteEditorPage } from './RouteEditorPage';
 
 jest.mock('react-native-webview', () => ({}));
-jest.mock('@react-native-community/datetimepicker', () => () => null);
 jest.mock('@/features/optimize-route/model/useRoadPrefetch');
 jest.mock('@/features/geocode-stops/model/useSuggestions', () => ({
   useSuggestions: () => ({ kind: 'idle' }),

@@ -8,7 +8,6 @@ import { renderInApp } from '@test/render';
 import { editContext, loadPlan, savePlans } from '@/entities/route';
 import { StopEditorPage } from './StopEditorPage';
 
-jest.mock('@react-native-community/datetimepicker', () => ({}));
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 jest.mock('@/features/geocode-stops/model/useSuggestions', () => ({
   useSuggestions: () => ({ kind: 'idle' }),
