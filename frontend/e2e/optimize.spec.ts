@@ -19,8 +19,14 @@ function optimizeButton(page: Page) {
   return page.getByTestId('route-editor-optimize');
 }
 
-async function optimizeAndList(page: Page) {
+/** The map starts once the sheet is in place. An earlier click would scroll the screen to reach the sheet. */
+async function optimizeAndWait(page: Page) {
   await optimize(page);
+  await page.getByTestId('map').waitFor();
+}
+
+async function optimizeAndList(page: Page) {
+  await optimizeAndWait(page);
   await page.getByTestId('map-sheet-toggle').click();
 }
 
@@ -118,7 +124,7 @@ test('The sheet is where it was after another screen, and the route starts', asy
   page,
 }) => {
   await importOrders(page, { start: START, csv: THREE });
-  await optimize(page);
+  await optimizeAndWait(page);
   await page.getByTestId('stop-open').first().click();
   await page.getByTestId('map-sheet-toggle').click();
   const sheetTop = async () =>
