@@ -55,3 +55,7 @@ export const PRIORITY_COST = 900;
 export function countVisits(problem: Problem): number {
   return problem.service.length - 2;
 }
+
+export function hasRepeatingOpenings({ openings }: Problem): boolean {
+  return openings?.some((spans) => spans && spans.length > 1) ?? false;
+}

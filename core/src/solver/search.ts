@@ -3,7 +3,12 @@ import { priceOrder } from './clock/price';
 import type { Context, Steps } from './context';
 import { InvalidProblemError } from './errors';
 import { prepare } from './prepare';
-import { countVisits, type Problem, type Solution } from './problem';
+import {
+  countVisits,
+  hasRepeatingOpenings,
+  type Problem,
+  type Solution,
+} from './problem';
 import { optimize } from './strategy';
 import { TUNING } from './tuning';
 import { validateProblem } from './validate';
@@ -44,7 +49,9 @@ export function createSearch(problem: Problem, options: SearchOptions): Search {
     throw new InvalidProblemError('bad_value', 'A budget must be 0 or more');
   }
   const enoughWork =
-    TUNING.enoughWork * problem.service.length ** TUNING.enoughWorkGrowth;
+    (hasRepeatingOpenings(problem) ? TUNING.openingsWork : 1) *
+    TUNING.enoughWork *
+    problem.service.length ** TUNING.enoughWorkGrowth;
   const workLimit = Math.min(budgetWork * WORK_PER_UNIT, enoughWork);
   let context: Context | undefined;
   let current: Solution | undefined;

@@ -6,7 +6,7 @@ import type { Context, Steps } from './context';
 import { admit, type Elite } from './elite';
 import { searchExactly } from './exact';
 import { startOverloaded } from './overload/start';
-import { countVisits } from './problem';
+import { countVisits, hasRepeatingOpenings } from './problem';
 import { insertByDeadline, nearestNeighbour, settle } from './starts';
 import { nodesOf, sitesOf } from './tour/draft';
 import type { Site } from './tour/site';
@@ -23,7 +23,7 @@ export function* optimize(
   context.offer(nodesOf(orderOf(tour)));
 
   // The less the fixed times know of the true clock, the more of the budget goes to it.
-  if (problem.openings?.some((openings) => openings && openings.length > 1)) {
+  if (hasRepeatingOpenings(problem)) {
     const share = TUNING.openingsPolishShare;
     yield* searchFixedTimes(context, current, 1 - share);
     yield* polish(context, 1 - share / 2, HEAT.openings);

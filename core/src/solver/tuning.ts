@@ -37,6 +37,8 @@ export const TUNING = {
   /** More than enoughWork × nodes ^ enoughWorkGrowth gains next to nothing. */
   enoughWork: 20_000,
   enoughWorkGrowth: 2.5,
+  /** Repeating openings need this multiple of it. */
+  openingsWork: 3,
   /** The search ends once this many rounds come to the same cost. */
   agreeingRounds: 3,
   rounds: 3,
@@ -149,6 +151,8 @@ export const TUNING = {
   polishDescentShare: 0.5,
   /** The driving that a nudge may add on average, in mean detours. */
   nudgeAllowance: 4,
+  /** Below this many sites there is time to try moves that add more. */
+  boldNudgeSites: 80,
   nudgeReverseShare: 0.3,
   /** The share of nudges that swap two long runs. */
   nudgeLongShare: 0.2,

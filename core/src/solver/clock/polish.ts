@@ -17,6 +17,10 @@ export function* polish(context: Context, until: number, heat: Heat): Steps {
   const replay = createReplay(tour, context.timetable, problem.waitWeight);
   const temperatureNow = coolFrom(context, until, heat);
   const detour = temperatureNow() / heat.hot;
+  const meanAllowance =
+    detour *
+    TUNING.nudgeAllowance *
+    Math.max(1, (TUNING.boldNudgeSites / tour.sites.length) ** 2);
   const publish = createPublisher(context);
   const trueCost = (): number =>
     replay.states[end.id][STATE_COST] + end.prioritySum;
@@ -29,8 +33,7 @@ export function* polish(context: Context, until: number, heat: Heat): Steps {
       kick(tour, random);
       if (random() < TUNING.polishDescentShare) descend(tour);
     } else {
-      const allowance =
-        tolerance - TUNING.nudgeAllowance * detour * Math.log(1 - random());
+      const allowance = tolerance - meanAllowance * Math.log(1 - random());
       if (!nudge(tour, random, allowance)) return;
     }
     skipDescent(tour);
