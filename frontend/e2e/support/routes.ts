@@ -37,4 +37,6 @@ export async function pasteStops(page, lines) {
 export async function optimize(page) {
   await page.getByTestId('route-editor-optimize').click();
   await page.waitForURL(/\/optimized$/);
+  // The map starts once the sheet is in place, and a click before that can scroll the screen.
+  await page.getByTestId('map').waitFor();
 }
