@@ -42,6 +42,8 @@ test('a stop is checked, saved once, kept whole and removed', async ({
   });
   await expect(page.getByTestId('route-editor-count')).toHaveText('1 stop');
 
+  // Going back changes the address a moment after the screen.
+  await page.waitForURL(/\/edit$/);
   await page.reload();
   await page.getByTestId(/^route-editor-stop-/).click();
   await expect(field('address')).toHaveValue(/Apt 4/);

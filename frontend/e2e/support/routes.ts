@@ -31,6 +31,7 @@ export async function pasteStops(page, lines) {
   await page.getByTestId('stop-import-text').fill(lines.join('\n'));
   await page.getByTestId('stop-import-continue').click();
   await page.getByTestId('stop-import-add').click();
+  await page.waitForURL(/\/edit$/);
   await expect(page.getByTestId('route-editor-import')).toBeVisible();
 }
 
