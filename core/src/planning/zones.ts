@@ -1,7 +1,7 @@
-import lookUpZone from '@photostructure/tz-lookup';
 import moment from 'moment-timezone';
 import { pointOf } from './geography';
 import type { ClockTime, IsoDate, IsoInstant, StopLocation } from './model';
+import { lookUpZone } from './zoneMap/lookUpZone';
 
 // Instants are milliseconds since 1970 here. Nothing reads the device's zone or uses Intl.
 
@@ -10,11 +10,12 @@ export type Zone = string;
 
 export const MINUTE_MS = 60_000;
 export const DAY_MS = 86_400_000;
+const DAY_MIN = 1440;
 
 /** UTC for a place that is not located yet. */
 export function zoneAt(place: Pick<StopLocation, 'lat' | 'lon'>): Zone {
   const point = pointOf(place);
-  return point ? lookUpZone(point.lat, point.lon) : 'UTC';
+  return point ? lookUpZone(point) : 'UTC';
 }
 
 // Looking a zone up by name costs more than reading its offset.
@@ -70,8 +71,13 @@ export function daysBetween(from: IsoDate, to: IsoDate): number {
   return (Date.parse(to) - Date.parse(from)) / DAY_MS;
 }
 
+function twoDigits(count: number): string {
+  return count < 10 ? `0${count}` : `${count}`;
+}
+
 export function clockFromMinutes(minutes: number): ClockTime {
-  return clockOf(new Date(minutes * MINUTE_MS).toISOString());
+  const ofDay = ((Math.floor(minutes) % DAY_MIN) + DAY_MIN) % DAY_MIN;
+  return `${twoDigits(Math.floor(ofDay / 60))}:${twoDigits(ofDay % 60)}`;
 }
 
 export function minutesFromClock(time: ClockTime): number {
