@@ -45,7 +45,7 @@ const UNTIMED = {
   report: null,
 } as const;
 
-function departureOf(
+export function departureOf(
   { date, departTime }: Pick<Route, 'date' | 'departTime'>,
   start: Stop
 ): IsoInstant {

@@ -9,7 +9,8 @@ import type {
   VehicleProfile,
 } from './model';
 import { hasWindow } from './schedule/windows';
-import { mapStops } from './stops';
+import { plainWindowDateOf } from './sequel';
+import { mapStops, stopsOf } from './stops';
 import { dateOf, MINUTE_MS } from './zones';
 
 const LONGEST_WITHOUT_REST_MIN = 12 * 60;
@@ -47,11 +48,20 @@ function hasUndatedWindow(stop: Stop): boolean {
   return hasWindow(stop) && stop.windowDate === null && !stop.windowDaily;
 }
 
+/** The stops whose window came without a date, also where a split has since given it one. */
+export function stopsWithPlainWindows(plan: Plan): Stop[] {
+  const splitDate = plan.route.follows?.windowDate;
+  return stopsOf(plan).filter(
+    (stop) => hasUndatedWindow(stop) || stop.windowDate === splitDate
+  );
+}
+
 /** What to offer for a timed route. */
 export function offersFor(
-  { route, visits }: Plan,
+  plan: Plan,
   vehicle: VehicleProfile
 ): { openingHours: boolean; rests: boolean } {
+  const { route } = plan;
   if (route.status !== 'optimized' || route.finishAt === null)
     return { openingHours: false, rests: false };
   const minutes =
@@ -60,8 +70,8 @@ export function offersFor(
     stop.windowEndsNextDay && !stop.late;
   return {
     openingHours:
-      dateOf(route.finishAt) > route.date &&
-      visits.some((stop) => hasUndatedWindow(stop) && !isMetOvernight(stop)),
+      dateOf(route.finishAt) > plainWindowDateOf(plan) &&
+      !stopsWithPlainWindows(plan).every(isMetOvernight),
     rests: vehicle.hours.kind === 'none' && minutes > LONGEST_WITHOUT_REST_MIN,
   };
 }
@@ -71,8 +81,11 @@ export function treatWindowsAsOpeningHours(
   plan: Plan,
   context: Pick<EditContext, 'now'>
 ): Plan {
+  const plain = stopsWithPlainWindows(plan);
   const next = mapStops(plan, (stop) =>
-    hasUndatedWindow(stop) ? { ...stop, windowDaily: true } : stop
+    plain.includes(stop)
+      ? { ...stop, windowDate: null, windowDaily: true }
+      : stop
   );
   return next === plan ? plan : returnToDraft(next, context);
 }

@@ -29,6 +29,24 @@ export interface RouteReport {
   laterDepartTime: ClockTime | null;
 }
 
+/** A leg and the work at its end. `drive` is in seconds, and the rest in seconds since 1970. */
+export interface Drive {
+  leftAt: number;
+  drive: number;
+  arrivedAt: number;
+  doneAt: number;
+}
+
+/** The part before this one of a split route, as it was when this one was planned. */
+export interface Predecessor {
+  routeId: string;
+  finishAt: IsoInstant;
+  /** The date that the split gave to windows without one. */
+  windowDate: IsoDate;
+  /** Of all the earlier parts. They count towards the driver's hours. */
+  drives: Drive[];
+}
+
 export interface Route {
   id: string;
   name: string;
@@ -43,6 +61,7 @@ export interface Route {
   startStopId: string;
   endStopId: string | null;
   returnToStart: boolean;
+  follows?: Predecessor;
   totalKm: number;
   driveMin: number;
   serviceMin: number;

@@ -9,14 +9,13 @@ import {
 import { Refusal } from '../failure';
 import { withDatedWindow } from '../itinerary';
 import { exceedsRouteLimit, MAX_LENGTH, MAX_ROUTE_KM } from '../limits';
-import type { DriverHours, Plan, Route, Stop } from '../model';
+import type { Plan, Route, Stop } from '../model';
 import type { PlanningPorts } from '../roads/ports';
-import { dailyRestOf } from '../schedule/drivingLimits';
 import { refuseIfBlocked } from '../schedule/reorder';
 import { schedule } from '../schedule/schedule';
 import { tripOf } from '../schedule/trip';
+import { followOn } from '../sequel';
 import { defaultStopDetails, destinationOf, type NewStop } from '../stops';
-import { clockOf, dateOf, localInstant, MINUTE_MS, zoneAt } from '../zones';
 import { type Job, type Outcome, runJob } from './job';
 import { findOrder, settle } from './optimize';
 import { routeEstimates } from './routeLegs';
@@ -96,26 +95,11 @@ function partSizes(legsKm: readonly number[]): number[] {
   return fill(legsKm, enough);
 }
 
-/** An empty route that leaves from the end of `previous` when that is done, with a rested driver. */
-function sequelOf(
-  previous: Plan,
-  hours: DriverHours,
-  context: EditContext
-): Plan {
-  const place = previous.end ?? previous.start;
-  const readyMs =
-    Date.parse(previous.route.finishAt ?? previous.route.departAt) +
-    dailyRestOf(hours) * 1000;
-  const departAt = localInstant(
-    Math.ceil(readyMs / MINUTE_MS) * MINUTE_MS,
-    zoneAt(place)
-  );
-  const fields = {
-    ...previous.route,
-    date: dateOf(departAt),
-    departTime: clockOf(departAt),
-  };
-  return setStart(createPlan(fields, context), placeOf(place), context);
+/** An empty route that leaves from the end of `previous` when that is done. */
+function sequelOf(previous: Plan, context: EditContext): Plan {
+  const place = placeOf(previous.end ?? previous.start);
+  const started = setStart(createPlan(previous.route, context), place, context);
+  return followOn(started, previous, context);
 }
 
 /**
@@ -168,11 +152,7 @@ export function splitPlan(
         route: { ...plan.route, enteredIds: [] },
       };
       if (first > 0) {
-        const sequel = sequelOf(
-          plans[plans.length - 1],
-          vehicle.hours,
-          context
-        );
+        const sequel = sequelOf(plans[plans.length - 1], context);
         const moved = visits.map((stop) =>
           sequel.route.date === plan.route.date
             ? stop

@@ -1,14 +1,9 @@
-import type { DriverHours } from '../model';
+import type { Drive } from '../model';
 import { type DutyRule, FIRST_DUTY_SLOT } from './duty';
 import { DAY, HOUR } from './windows';
 
-/** A leg already driven, in seconds from the origin. */
-export interface Stint {
-  leftAt: number;
-  drive: number;
-  arrivedAt: number;
-  doneAt: number;
-}
+/** A drive that is over, with its times in seconds from the origin. */
+export type Stint = Drive;
 
 const WEEK = 7 * DAY;
 
@@ -37,11 +32,6 @@ const LIMITS = {
     weeklyRest: 34 * HOUR,
   },
 };
-
-/** The night's rest that the law asks for, in seconds. */
-export function dailyRestOf({ kind }: DriverHours): number {
-  return kind === 'eu' || kind === 'us' ? LIMITS[kind].dailyRest : 0;
-}
 
 const DRIVE_SINCE_BREAK = FIRST_DUTY_SLOT;
 const DAY_DRIVE = FIRST_DUTY_SLOT + 1;
@@ -180,8 +170,10 @@ export function createDrivingLimits(
     ? monday + (Math.floor((began - monday) / WEEK) + 1) * WEEK
     : Infinity;
   initial[WEEKLY_REST_DUE] = began + weekSpan;
-  stints.forEach(replay);
-  stand(initial, stints[stints.length - 1]?.doneAt ?? 0, 0, 0);
+  stints.forEach((stint, index) => {
+    replay(stint);
+    stand(initial, stint.doneAt, stints[index + 1]?.leftAt ?? 0, 0);
+  });
 
   return {
     stateSize: STATE_SIZE,

@@ -1,3 +1,4 @@
+import { departureOf } from '../editing';
 import { Refusal } from '../failure';
 import { pointOf } from '../geography';
 import type { IsoInstant, Leg, Plan, Stop, VehicleProfile } from '../model';
@@ -84,6 +85,7 @@ function assemble(
     (leg): leg is Leg => leg !== null
   );
   const route = patched(plan.route, {
+    departAt: departureOf(plan.route, plan.start),
     totalKm: sumOf(legs, (leg) => leg.km),
     driveMin: sumOf(legs, (leg) => leg.driveMin),
     serviceMin: sumOf(visits, (stop) =>

@@ -1,3 +1,4 @@
+import { departureOf } from '../editing';
 import { pointOf } from '../geography';
 import type {
   DriverHours,
@@ -41,8 +42,17 @@ export function locate(place: Pick<StopLocation, 'lat' | 'lon'>): Point {
 function stintsBefore({ route, visits }: Plan, startMs: number): Stint[] {
   const secondsAt = (instant: IsoInstant): number =>
     Math.min(0, Math.round((Date.parse(instant) - startMs) / 1000));
-  const stints: Stint[] = [];
   let leftAt = secondsAt(route.startedAt ?? route.departAt);
+  const origin = startMs / 1000;
+  const stints = (route.follows?.drives ?? [])
+    .map((earlier) => ({
+      leftAt: earlier.leftAt - origin,
+      drive: earlier.drive,
+      arrivedAt: earlier.arrivedAt - origin,
+      doneAt: earlier.doneAt - origin,
+    }))
+    // A sequel that was moved to an earlier day has only what was driven by then behind it.
+    .filter(({ doneAt }) => doneAt <= leftAt);
   for (const { status, leg, arrivedAt, completedAt } of visits) {
     if (status === 'pending' || !leg || !arrivedAt) continue;
     const doneAt = completedAt ? secondsAt(completedAt) : 0;
@@ -59,8 +69,9 @@ function stintsBefore({ route, visits }: Plan, startMs: number): Stint[] {
 
 /** The pending visits, from `origin` or else from the start at the planned departure. */
 export function tripOf(plan: Plan, hours: DriverHours, origin?: Origin): Trip {
-  const startMs =
-    Math.floor(Date.parse(origin?.at ?? plan.route.departAt) / 1000) * 1000;
+  // Not the stored instant, which may be from before a zone's border or rules were updated.
+  const at = origin?.at ?? departureOf(plan.route, plan.start);
+  const startMs = Math.floor(Date.parse(at) / 1000) * 1000;
   return {
     origin: locate(origin?.from ?? plan.start),
     startMs,
