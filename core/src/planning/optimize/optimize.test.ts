@@ -21,6 +21,7 @@ import {
   type Plan,
   pointOf,
   reorderPlan,
+  savingsOf,
   splitPlan,
 } from '..';
 
@@ -219,6 +220,16 @@ describe('the limit', () => {
   });
 });
 
+test('an order that waits and fits beats one that finishes sooner over the limit', async () => {
+  // Near first is 9,900 km with a wait of a week. Far first is 10,200 km.
+  const visits = [
+    { ...north(-9600), windowStart: '12:00', windowDate: '2027-03-16' },
+    { ...north(-9900), serviceMin: 240 },
+  ];
+  const { plan } = await optimized(draftPlan({ visits }));
+  expect([order(plan), Math.round(plan.route.totalKm)]).toEqual(['1 2', 9900]);
+});
+
 describe('splitting', () => {
   async function split(plan: Plan) {
     const outcome = await splitPlan(
@@ -285,6 +296,17 @@ describe('splitting', () => {
     expect(first.route.returnToStart).toBe(false);
     expect(greatCircleKm(pointOf(second.end!)!, BERLIN)).toBe(0);
     expect(second.visits[0].windowDate).toBe('2027-03-02');
+  });
+
+  test('each part tells what it saves on the order entered', async () => {
+    const plans = await split(
+      draftPlan({
+        visits: [6, 3, 12, 9].map((thousands) => north(-1000 * thousands)),
+      })
+    );
+    expect(plans.map((plan) => Math.round(savingsOf(plan)!.km))).toEqual([
+      6000, 3000,
+    ]);
   });
 
   test('the way home alone can be a part', async () => {

@@ -1,11 +1,14 @@
 import type { Problem } from '../../solver';
+import { exceedsRouteLimit, MAX_ROUTE_KM } from '../limits';
 import type { Plan, Stop } from '../model';
 import type { Link } from '../roads/link';
 import type { PlanningPorts } from '../roads/ports';
 import type { Survey } from '../roads/requests';
+import { indexerOf, type RoadTable } from '../roads/table';
 import { refuseIfBlocked, refuseIfTooLong } from '../schedule/reorder';
 import { schedule } from '../schedule/schedule';
-import { inOrder, type Trip, tripOf } from '../schedule/trip';
+import { inOrder, placesOf, type Trip, tripOf } from '../schedule/trip';
+import { hasWindow } from '../schedule/windows';
 import { type Job, type Outcome, runJob, surveyRoads } from './job';
 import { refuseHopeless } from './lowerBound';
 import { routeEstimates } from './routeLegs';
@@ -19,6 +22,8 @@ export interface Planned {
 
 /** More new stops than this are no small edit, so the search starts afresh. */
 const WARM_START_ADDITIONS = 10;
+/** Detours that save waiting add up to less than this. */
+const NEAR_LIMIT_KM = 1.2 * MAX_ROUTE_KM;
 
 function nodesWhere({ visits }: Trip, test: (stop: Stop) => boolean): number[] {
   return visits.flatMap((stop, index) => (test(stop) ? [index + 1] : []));
@@ -46,14 +51,8 @@ async function warmOrder(
   return insertNodes(problem, kept, added, link);
 }
 
-/** The trip in its best order, with every leg routed. */
-export async function findOrder(
-  job: Job,
-  trip: Trip,
-  survey: Survey
-): Promise<Trip> {
+async function searchTrip(job: Job, trip: Trip, survey: Survey): Promise<Trip> {
   const { link } = survey;
-  await surveyRoads(job, trip, survey);
   link.report('ordering', 0);
   await link.breathe();
   const problem = await problemWithEstimates(trip, survey);
@@ -74,6 +73,42 @@ export async function findOrder(
   await routeEstimates(ordered, survey);
   link.report('ordering', 1);
   return ordered;
+}
+
+function kmOf(trip: Trip, table: RoadTable): number {
+  const indexes = placesOf(trip).map(indexerOf(table));
+  return indexes.reduce((km, to, place) => {
+    const from = indexes[Math.max(0, place - 1)];
+    return from === to ? km : km + table.km[from * table.points.length + to];
+  }, 0);
+}
+
+/**
+ * The trip in its best order, with every leg routed. The limit outranks the goal, so an order that
+ * goes just over it to save waiting gives way to one that waits and fits.
+ */
+export async function findOrder(
+  job: Job,
+  trip: Trip,
+  survey: Survey
+): Promise<Trip> {
+  await surveyRoads(job, trip, survey);
+  const best = await searchTrip(job, trip, survey);
+  const km = kmOf(best, survey.table);
+  const savesWaiting =
+    trip.goal === 'finish-sooner' &&
+    (trip.hours.kind !== 'none' || trip.visits.some(hasWindow));
+  if (!savesWaiting || !exceedsRouteLimit(km) || km > NEAR_LIMIT_KM)
+    return best;
+  const route = { ...job.plan.route, optimizedAt: null };
+  const short = await searchTrip(
+    { ...job, plan: { ...job.plan, route } },
+    { ...best, goal: 'drive-less' },
+    survey
+  );
+  return exceedsRouteLimit(kmOf(short, survey.table))
+    ? best
+    : { ...short, goal: trip.goal };
 }
 
 /** The plan with the trip's order and times, refused if it is over the limit. */

@@ -141,16 +141,16 @@ export function splitPlan(
         kind: 'split' as const,
         plans: [settle(plan, ordered, survey).plan],
       };
+    const entered = [
+      ...plan.route.enteredIds,
+      ...plan.visits.map(({ id }) => id),
+    ];
     const plans: Plan[] = [];
     let first = 0;
     for (const size of sizes) {
       const visits = whole.visits.slice(first, first + size);
       const isLast = plans.length === sizes.length - 1;
-      let part: Plan = {
-        ...plan,
-        visits,
-        route: { ...plan.route, enteredIds: [] },
-      };
+      let part: Plan = { ...plan, visits };
       if (first > 0) {
         const sequel = sequelOf(plans[plans.length - 1], context);
         const moved = visits.map((stop) =>
@@ -165,6 +165,14 @@ export function splitPlan(
           context
         ).plan;
       }
+      const enteredIds = visits
+        .map((stop, index) => ({
+          id: part.visits[index].id,
+          rank: entered.indexOf(stop.id),
+        }))
+        .sort((a, b) => a.rank - b.rank)
+        .map(({ id }) => id);
+      part = { ...part, route: { ...part.route, enteredIds } };
       const end = isLast
         ? destination &&
           (destination.kind === 'end' ? destination : placeOf(destination))
