@@ -32,9 +32,8 @@ test('keeps the streets at each of 200 stops over 10,000 km, and the road betwee
     lon: index * 0.62,
   }));
   const keys = await keysFor(stops);
-  expect(keys).toEqual(
-    expect.arrayContaining(stops.map((stop) => keyAt(stop, 14)))
-  );
+  // These come first, since the download may be cut short.
+  expect(keys.slice(0, 200)).toEqual(stops.map((stop) => keyAt(stop, 14)));
   expect(keys).toContain(keyAt({ lat: 45.05, lon: 0.31 }, 9));
   expect(keys).not.toContain(keyAt({ lat: 45.05, lon: 0.31 }, 14));
   expect(keys.length).toBeLessThan(2000);

@@ -9,8 +9,11 @@ const MAX_ROAD_TILES = 300;
 /** In tiles. Half of one fills a phone's width; the ring of neighbours is for zooms where it is cheap. */
 const STOP_REACH = 0.4;
 const MAX_RINGED_TILES = 16;
-/** Zooms at which every stop is kept, however far apart they lie. The map enlarges them for those between. */
-const STOP_ZOOMS = [MAX_ZOOM, 12, 10];
+/** The overview goes down to the closest zoom that takes no more tiles than this. */
+const MAX_OVERVIEW_TILES = 50;
+/** Every stop is also kept at these zooms, however far apart they lie. The map enlarges them for those between. */
+const TOWN_ZOOM = 12;
+const DISTRICT_ZOOM = 10;
 
 type Spot = [x: number, y: number];
 
@@ -80,16 +83,24 @@ export async function tilesForRoute(
     spots.push(...spotsAlong(line));
     await nextTurn();
   }
-  const tiles: TileAddress[] = [];
+  const overview: TileAddress[] = [];
+  const roads: TileAddress[] = [];
   for (let z = MIN_ZOOM; z <= MAX_ZOOM; z++) {
     const road = cover(spots, z, 0);
     if (road.length > MAX_ROAD_TILES) break;
-    tiles.push(
+    (road.length <= MAX_OVERVIEW_TILES ? overview : roads).push(
       ...(road.length <= MAX_RINGED_TILES ? cover(spots, z, 1) : road)
     );
     await nextTurn();
   }
-  for (const z of STOP_ZOOMS)
-    tiles.push(...cover(stopSpots, z, z === MAX_ZOOM ? STOP_REACH : 0));
+  // In dense country the route's share of the store runs out, and that must not cost a stop its streets.
+  const tiles = [
+    ...cover(stopSpots, MAX_ZOOM, 0),
+    ...overview,
+    ...cover(stopSpots, MAX_ZOOM, STOP_REACH),
+    ...cover(stopSpots, TOWN_ZOOM, 0),
+    ...roads,
+    ...cover(stopSpots, DISTRICT_ZOOM, 0),
+  ];
   return [...new Map(tiles.map((tile) => [tileKey(tile), tile])).values()];
 }
