@@ -4,6 +4,7 @@ import { ActivityIndicator, TouchableRipple } from 'react-native-paper';
 import { colors, radii, sizes, type Color } from '../config';
 import { Icon, type Glyph } from './Icon';
 import { Text } from './Text';
+import { isLargeText } from './textSize';
 
 const LOOKS = {
   primary: { fill: 'action', edge: 'action', ink: 'surface' },
@@ -67,7 +68,9 @@ export function Button({
             className="flex-row items-center justify-center gap-2 px-3 py-1"
             style={{ opacity: busy ? 0 : 1 }}
           >
-            {icon && <Icon glyph={icon} color={ink} size={compact ? 16 : 20} />}
+            {icon && !isLargeText() && (
+              <Icon glyph={icon} color={ink} size={compact ? 16 : 20} />
+            )}
             <Text
               variant={compact ? 'strong' : 'button'}
               color={ink}

@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
 import { ActionBar } from './ActionBar';
 import { Button } from './Button';
 import { Text } from './Text';
@@ -9,10 +10,16 @@ interface SaveBarProps {
   faults: string[];
   busy: boolean;
   onPress: () => void;
+  /** Another button, before the main one. */
+  children?: ReactNode;
   testID: string;
 }
 
-export function SaveBar({ faults, ...button }: SaveBarProps): ReactElement {
+export function SaveBar({
+  faults,
+  children,
+  ...button
+}: SaveBarProps): ReactElement {
   return (
     <ActionBar>
       {faults.length > 0 && (
@@ -20,7 +27,10 @@ export function SaveBar({ faults, ...button }: SaveBarProps): ReactElement {
           {`Not saved. Check: ${faults.join(', ')}.`}
         </Text>
       )}
-      <Button {...button} />
+      <View className="flex-row flex-wrap gap-2">
+        {children}
+        <Button {...button} className="grow-[3]" />
+      </View>
     </ActionBar>
   );
 }

@@ -5,8 +5,9 @@ import {
   type TextProps as NativeTextProps,
 } from 'react-native';
 import { colors, typeScale, type Color } from '../config';
+import { maxScaleOf } from './textSize';
 
-export type TextVariant = keyof typeof typeScale;
+type TextVariant = keyof typeof typeScale;
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -27,8 +28,7 @@ const INKS = StyleSheet.create(
   )
 );
 
-/** Text follows the system's size up to this, which fixed-height rows allow for. */
-export const MAX_FONT_SCALE = 2;
+export { MAX_FONT_SCALE } from './textSize';
 
 export function Text({
   variant = 'body',
@@ -38,7 +38,7 @@ export function Text({
 }: TextProps): ReactElement {
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={maxScaleOf(typeScale[variant].fontSize)}
       style={[VARIANTS[variant], INKS[color], style]}
       {...rest}
     />

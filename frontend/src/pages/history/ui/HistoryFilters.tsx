@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { Chip } from '@/shared/ui/Chip';
 import { DateField } from '@/shared/ui/DateField';
 import { Dialog } from '@/shared/ui/Dialog';
+import { FieldRow } from '@/shared/ui/FieldRow';
 import { Text } from '@/shared/ui/Text';
 import { TextField } from '@/shared/ui/TextField';
 import { rangeOf, type HistoryChoice, type Period } from '../model/historyView';
@@ -88,12 +89,11 @@ export function HistoryFilters({
         )}
       </View>
       {period.kind === 'dates' && (
-        <View className="flex-row gap-2">
+        <FieldRow>
           <DateField
             label="From"
             value={period.from}
             onChange={(from) => setPeriod({ ...period, from })}
-            className="flex-1"
             testID="history-from"
           />
           <DateField
@@ -105,10 +105,9 @@ export function HistoryFilters({
                 : undefined
             }
             onChange={(to) => setPeriod({ ...period, to })}
-            className="flex-1"
             testID="history-to"
           />
-        </View>
+        </FieldRow>
       )}
       {choosingTag && <TagDialog tags={tags} onPick={setTag} />}
     </View>

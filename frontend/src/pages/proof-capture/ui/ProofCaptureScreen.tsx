@@ -105,7 +105,7 @@ export function ProofCaptureScreen(
         <TextField
           multiline
           label="Comment"
-          placeholder="Left at the front desk"
+          placeholder="Where you left it, or any remark"
           value={draft.comment}
           maxLength={MAX_COMMENT_LENGTH}
           onChangeText={(comment) => onChange({ comment })}

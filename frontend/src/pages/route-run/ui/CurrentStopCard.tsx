@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { Badge } from '@/shared/ui/Badge';
 import { Icon, type Glyph } from '@/shared/ui/Icon';
 import { Text } from '@/shared/ui/Text';
+import { isLargeText } from '@/shared/ui/textSize';
 import { Touchable } from '@/shared/ui/Touchable';
 import type { CurrentStop } from '../model/runView';
 
@@ -16,6 +17,22 @@ export function CurrentStopCard({
   stop: CurrentStop;
   onPress: () => void;
 }): ReactElement {
+  const isStacked = isLargeText();
+  const place = (
+    <View className={isStacked ? '' : 'min-h-10 flex-1 justify-center'}>
+      <Text
+        variant="section"
+        role="heading"
+        aria-live="polite"
+        testID="route-run-name"
+      >
+        {stop.name}
+      </Text>
+      {stop.detail ? (
+        <Text testID="route-run-address">{stop.detail}</Text>
+      ) : null}
+    </View>
+  );
   return (
     <Touchable
       onPress={() => onPress()}
@@ -33,26 +50,15 @@ export function CurrentStopCard({
             {stop.number}
           </Text>
         </View>
-        <View className="min-h-10 flex-1 justify-center">
-          <Text
-            variant="section"
-            role="heading"
-            aria-live="polite"
-            testID="route-run-name"
-          >
-            {stop.name}
-          </Text>
-          {stop.detail ? (
-            <Text testID="route-run-address">{stop.detail}</Text>
-          ) : null}
-        </View>
-        <View className="max-w-[35%] items-end">
+        {isStacked ? <View className="flex-1" /> : place}
+        <View className={`items-end ${isStacked ? 'shrink' : 'max-w-[35%]'}`}>
           <Text variant="section" className="text-right" testID="route-run-eta">
             {stop.time}
           </Text>
           <Text variant="caption">{stop.timeLabel}</Text>
         </View>
       </View>
+      {isStacked && place}
       <View className="flex-row flex-wrap gap-x-4 gap-y-1">
         {stop.window ? <Fact icon={Clock} text={stop.window} /> : null}
         {stop.externalId ? <Fact icon={Hash} text={stop.externalId} /> : null}

@@ -93,7 +93,7 @@ function Buttons({
           label="Arrived"
           disabled={hasArrived}
           onPress={() => actions.onPressArrived(id)}
-          className="w-[49%]"
+          className="w-[49%] shrink"
           testID="route-run-arrived"
         />
       </View>

@@ -5,8 +5,8 @@ import {
   type StopDetails,
 } from '@route-optimizer/core/planning';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { ChoiceField } from '@/shared/ui/ChoiceField';
+import { FieldRow } from '@/shared/ui/FieldRow';
 import { TextField } from '@/shared/ui/TextField';
 import type { StopForm } from '../model/stopForm';
 import { TagField } from './TagField';
@@ -36,11 +36,10 @@ export function VisitFields(props: VisitFieldsProps): ReactElement {
   const { form, errors, onChange } = props;
   return (
     <>
-      <View className="flex-row gap-3">
+      <FieldRow wideFirst>
         <TextField
           label="Label"
           placeholder="Customer or place"
-          className="flex-[3]"
           value={form.label}
           error={errors.label}
           onChangeText={(label) => onChange({ label })}
@@ -49,7 +48,6 @@ export function VisitFields(props: VisitFieldsProps): ReactElement {
         <TextField
           label="ID"
           placeholder="Order no."
-          className="flex-[2]"
           autoCapitalize="none"
           autoCorrect={false}
           value={form.externalId}
@@ -57,7 +55,7 @@ export function VisitFields(props: VisitFieldsProps): ReactElement {
           onChangeText={(externalId) => onChange({ externalId })}
           testID="stop-editor-id"
         />
-      </View>
+      </FieldRow>
       <WindowFields {...props} />
       <TextField
         label="Service minutes"

@@ -8,6 +8,7 @@ import { View } from 'react-native';
 import { CheckRow } from '@/shared/ui/CheckRow';
 import { ChoiceField } from '@/shared/ui/ChoiceField';
 import { DateField } from '@/shared/ui/DateField';
+import { FieldRow } from '@/shared/ui/FieldRow';
 import { TimeField } from '@/shared/ui/TimeField';
 import type { StopForm } from '../model/stopForm';
 
@@ -33,10 +34,9 @@ export function WindowFields({
   const day = form.windowDaily ? 'daily' : form.windowDate ? 'date' : 'route';
   return (
     <View className="gap-2">
-      <View className="flex-row gap-3">
+      <FieldRow>
         <TimeField
           label="Window start"
-          className="flex-1"
           value={form.windowStart}
           error={errors.windowStart}
           onChangeText={(windowStart) => onChange({ windowStart })}
@@ -44,13 +44,12 @@ export function WindowFields({
         />
         <TimeField
           label="Window end"
-          className="flex-1"
           value={form.windowEnd}
           error={errors.windowEnd}
           onChangeText={(windowEnd) => onChange({ windowEnd })}
           testID="stop-editor-window-end"
         />
-      </View>
+      </FieldRow>
       {form.windowEnd !== '' && (
         <CheckRow
           label="Ends next day"

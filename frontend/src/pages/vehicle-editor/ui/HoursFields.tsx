@@ -1,7 +1,7 @@
 import type { FieldErrors, VehicleField } from '@route-optimizer/core/planning';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { ChoiceField } from '@/shared/ui/ChoiceField';
+import { FieldRow } from '@/shared/ui/FieldRow';
 import { TextField } from '@/shared/ui/TextField';
 import { TimeField } from '@/shared/ui/TimeField';
 import type { VehicleForm } from '../model/vehicleForm';
@@ -45,10 +45,9 @@ export function HoursFields({
       />
       {form.hours === 'workday' && (
         <>
-          <View className="flex-row gap-3">
+          <FieldRow>
             <TimeField
               label="Day starts"
-              className="flex-1"
               value={form.dayStart}
               error={errors.dayStart}
               onChangeText={(dayStart) => onChange({ dayStart })}
@@ -56,17 +55,15 @@ export function HoursFields({
             />
             <TimeField
               label="Day ends"
-              className="flex-1"
               value={form.dayEnd}
               error={errors.dayEnd}
               onChangeText={(dayEnd) => onChange({ dayEnd })}
               testID="vehicle-editor-day-end"
             />
-          </View>
-          <View className="flex-row gap-3">
+          </FieldRow>
+          <FieldRow>
             <TimeField
               label="Lunch at"
-              className="flex-1"
               value={form.lunchAt}
               error={errors.lunchAt}
               onChangeText={(lunchAt) => onChange({ lunchAt })}
@@ -75,7 +72,6 @@ export function HoursFields({
             <TextField
               label="Lunch minutes"
               hint="0 for no lunch break."
-              className="flex-1"
               inputMode="numeric"
               selectTextOnFocus
               value={form.lunchMin}
@@ -83,7 +79,7 @@ export function HoursFields({
               onChangeText={(lunchMin) => onChange({ lunchMin })}
               testID="vehicle-editor-lunch-minutes"
             />
-          </View>
+          </FieldRow>
         </>
       )}
     </>

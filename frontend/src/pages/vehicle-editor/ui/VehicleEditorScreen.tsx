@@ -8,6 +8,7 @@ import { View } from 'react-native';
 import { Banner } from '@/shared/ui/Banner';
 import { CheckRow } from '@/shared/ui/CheckRow';
 import { ChoiceField } from '@/shared/ui/ChoiceField';
+import { FieldRow } from '@/shared/ui/FieldRow';
 import { SaveBar } from '@/shared/ui/SaveBar';
 import { Screen, ScreenScroll } from '@/shared/ui/Screen';
 import { TextField } from '@/shared/ui/TextField';
@@ -90,14 +91,14 @@ export function VehicleEditorScreen({
           testID="vehicle-editor-type"
         />
         {limitField('maxSpeedKmh', 'Maximum speed')}
-        <View className="flex-row gap-3">
+        <FieldRow>
           {limitField(
             'heightM',
             'Height',
             units === 'mi' ? '13 ft 6 in is 13.5.' : undefined
           )}
           {limitField('weightT', 'Weight', 'With its load.')}
-        </View>
+        </FieldRow>
         <CheckRow
           label="Avoid tolls"
           checked={form.avoidTolls}
