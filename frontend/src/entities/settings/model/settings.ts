@@ -12,7 +12,10 @@ const settingsSchema = z.object({
   units: z.catch(z.enum(['km', 'mi']), 'km'),
   defaultVehicleId: z.catch(z.string(), 'car'),
   defaultServiceMin: z.catch(z.int(), DEFAULT_SERVICE_MIN),
-  navApp: z.catch(z.enum(['system', 'google', 'waze', 'other']), 'other'),
+  navApp: z.catch(
+    z.enum(['system', 'google', 'waze', 'sygic', 'osmand', 'other']),
+    'other'
+  ),
   /** Empty means the server that the app was built for, or that served it. */
   serverUrl: z.catch(z.string(), ''),
   serverToken: z.catch(z.string(), ''),

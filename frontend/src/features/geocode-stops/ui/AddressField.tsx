@@ -1,5 +1,9 @@
 import { textAfterPick } from '@route-optimizer/core/addressing';
-import { MAX_LENGTH, type Point } from '@route-optimizer/core/planning';
+import {
+  MAX_LENGTH,
+  type Point,
+  type Suggestion,
+} from '@route-optimizer/core/planning';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { useServerStatus } from '@/shared/api';
@@ -17,6 +21,8 @@ type AddressFieldProps = TextFieldProps & {
   onChangeText: (text: string) => void;
   onPick: (picked: PickedAddress) => void;
   near?: Point | null;
+  /** Offered while the field is empty. */
+  lastUsed?: Suggestion | null;
 };
 
 function NoMatch({ testID }: { testID: string }): ReactElement {
@@ -30,12 +36,13 @@ function NoMatch({ testID }: { testID: string }): ReactElement {
   );
 }
 
-/** Suggests while the user types. The list stays until a pick, since a tap on it blurs the field. */
+/** Suggests while the user types. The list stays until a pick or Enter, since a tap on it blurs the field. */
 export function AddressField({
   value,
   onChangeText,
   onPick,
   near = null,
+  lastUsed,
   className,
   testID = 'address',
   ...field
@@ -50,6 +57,7 @@ export function AddressField({
         autoComplete="off"
         maxLength={MAX_LENGTH.address}
         placeholder="Street and number, a place, or lat, lon"
+        onSubmitEditing={() => setTyped(null)}
         {...field}
         value={value}
         testID={testID}
@@ -58,6 +66,14 @@ export function AddressField({
           onChangeText(text);
         }}
       />
+      {lastUsed && value === '' && (
+        <SuggestionRow
+          suggestion={lastUsed}
+          note="Last used"
+          testID={`${testID}-last-used`}
+          onPress={() => onPick(lastUsed)}
+        />
+      )}
       {state.kind === 'offline' && (
         <Text variant="label" className="pt-2" testID={`${testID}-offline`}>
           Suggestions need a connection. The address is kept and looked up

@@ -10,6 +10,7 @@ import {
   type Place,
   type Plan,
   type RouteFields,
+  type Suggestion,
 } from '@route-optimizer/core/planning';
 import { useCallback, useMemo, useRef, useState } from 'react';
 import { AppState } from 'react-native';
@@ -17,6 +18,7 @@ import { changePlan, editContext } from '@/entities/route';
 import { defaultRouteName } from '@/shared/lib/defaultRouteName';
 import { freshPosition } from '@/shared/lib/freshPosition';
 import { attempt } from '@/shared/ui/prompts';
+import { useLastStart } from './useLastStart';
 
 export type PlaceName = 'start' | 'end';
 type TextName = 'name' | 'departTime' | PlaceName;
@@ -28,6 +30,7 @@ export interface RouteForm {
   edited: Plan;
   texts: Texts;
   errors: FieldErrors<TextName>;
+  lastStart: Suggestion | null;
   location: 'idle' | 'asking' | 'unknown';
   type: (name: TextName, text: string) => void;
   /** Saves what is typed. False when that failed, or a field is at fault. */
@@ -161,6 +164,7 @@ export function useRouteForm(plan: Plan): RouteForm {
       ...typed,
     },
     errors,
+    lastStart: useLastStart(plan),
     location,
     type,
     save: () => save(),

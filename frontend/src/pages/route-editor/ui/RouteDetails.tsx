@@ -14,6 +14,7 @@ import { Badge } from '@/shared/ui/Badge';
 import { CheckRow } from '@/shared/ui/CheckRow';
 import { ChoiceField, type Choice } from '@/shared/ui/ChoiceField';
 import { DateField } from '@/shared/ui/DateField';
+import { FieldRow } from '@/shared/ui/FieldRow';
 import { Icon } from '@/shared/ui/Icon';
 import { Text } from '@/shared/ui/Text';
 import { TextField } from '@/shared/ui/TextField';
@@ -69,6 +70,7 @@ export function RouteDetails({
           {...saving}
           value={texts[name]}
           near={anchorOf(plan)}
+          lastUsed={name === 'start' ? form.lastStart : null}
           onChangeText={(text) => form.type(name, text)}
           onPick={(place) => form.pick(name, place)}
           testID={`route-editor-${name}`}
@@ -101,10 +103,9 @@ export function RouteDetails({
         onChangeText={(text) => form.type('name', text)}
         testID="route-editor-name"
       />
-      <View className="flex-row gap-3">
+      <FieldRow wideFirst>
         <DateField
           label="Date"
-          className="flex-[3]"
           value={route.date}
           onChange={(date) => form.change({ date })}
           testID="route-editor-date"
@@ -112,13 +113,12 @@ export function RouteDetails({
         <TimeField
           {...saving}
           label="Departure"
-          className="flex-[2]"
           value={texts.departTime}
           error={errors.departTime}
           onChangeText={(text) => form.type('departTime', text)}
           testID="route-editor-depart"
         />
-      </View>
+      </FieldRow>
       <View>
         {placeField('start', { label: 'Start address', error: startError })}
         <View className="flex-row flex-wrap items-center justify-between gap-x-3">

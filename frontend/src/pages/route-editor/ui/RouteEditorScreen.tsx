@@ -136,7 +136,7 @@ export function RouteEditorScreen({
               compact
               variant="outline"
               icon={MapIcon}
-              label="View result"
+              label="Result"
               onPress={() => void saveThen(onPressResult)}
               testID="route-editor-result"
             />

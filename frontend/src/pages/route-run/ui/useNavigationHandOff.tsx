@@ -5,8 +5,9 @@ import {
 } from '@route-optimizer/core/running';
 import Navigation from 'lucide-react-native/icons/navigation';
 import { useState, type ReactElement } from 'react';
-import { useSettings } from '@/entities/settings';
+import { saveSettings, useSettings } from '@/entities/settings';
 import { assertUnlocked } from '@/shared/entitlements';
+import { CheckRow } from '@/shared/ui/CheckRow';
 import { ListRow } from '@/shared/ui/ListRow';
 import { attempt } from '@/shared/ui/prompts';
 import { Sheet } from '@/shared/ui/Sheet';
@@ -27,22 +28,24 @@ export function useNavigationHandOff(
 ): NavigationHandOff {
   const { navApp } = useSettings();
   const [choices, setChoices] = useState<NavigationLink[] | null>(null);
+  const [remembers, setRemembers] = useState(false);
 
   async function handOff(point: Point, choose: boolean): Promise<void> {
     await assertUnlocked('navigation');
     if (vehicleType === 'truck' && !(await acceptTruckNotice())) return;
-    const apps = await installedApps(point);
+    const installed = await installedApps(point);
+    const apps = installed.some(({ app }) => app === 'google')
+      ? installed
+      : [...installed, browserLink(point)];
     const preferred = apps.find(({ app }) => app === navApp);
     if (preferred && !choose) return openLink(preferred.url);
-    setChoices(
-      apps.some(({ app }) => app === 'google')
-        ? apps
-        : [...apps, browserLink(point)]
-    );
+    setRemembers(false);
+    setChoices(apps);
   }
 
-  function open({ url }: NavigationLink): void {
+  function open({ app, url }: NavigationLink): void {
     setChoices(null);
+    if (remembers) void attempt(() => saveSettings({ navApp: app }));
     void attempt(() => openLink(url), FAILURE_TITLE);
   }
 
@@ -55,10 +58,15 @@ export function useNavigationHandOff(
     chooser: choices && (
       <Sheet
         title="Navigate with"
-        subtitle="Choose a preferred app in Settings to skip this step."
         onClose={() => setChoices(null)}
         testID="navigation-chooser"
       >
+        <CheckRow
+          label="Always use the app I choose"
+          checked={remembers}
+          onChange={setRemembers}
+          testID="navigation-remember"
+        />
         {choices.map((link) => (
           <ListRow
             key={link.app}

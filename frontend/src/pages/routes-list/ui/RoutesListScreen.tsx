@@ -80,7 +80,7 @@ export function RoutesListScreen({
               <Banner
                 tone="info"
                 title="You are in the demo town"
-                message="This server knows only a made-up town. Start it with a map of your region to plan real addresses."
+                message="Try a made-up address such as 282 Main Street. For real ones, start the server with a map of your region."
                 testID="routes-list-demo"
               />
             </View>

@@ -1,4 +1,8 @@
 import type { VehicleProfile } from '@route-optimizer/core/planning';
+import {
+  navigationLinks,
+  type DeviceKind,
+} from '@route-optimizer/core/running';
 import Car from 'lucide-react-native/icons/car';
 import Plus from 'lucide-react-native/icons/plus';
 import Truck from 'lucide-react-native/icons/truck';
@@ -6,7 +10,7 @@ import Van from 'lucide-react-native/icons/van';
 import type { ReactElement, ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 import type { Settings } from '@/entities/settings';
-import { ChoiceField } from '@/shared/ui/ChoiceField';
+import { ChoiceField, type Choice } from '@/shared/ui/ChoiceField';
 import { ListRow } from '@/shared/ui/ListRow';
 import { Screen, ScreenScroll } from '@/shared/ui/Screen';
 import { Text } from '@/shared/ui/Text';
@@ -20,15 +24,13 @@ const UNITS = [
   { value: 'mi', label: 'Miles' },
 ] as const;
 
-const NAVIGATION_APPS = [
+const ANYWHERE = { lat: 0, lon: 0 };
+const NAVIGATION_APPS: Choice<Settings['navApp']>[] = [
   { value: 'other', label: 'Ask each time' },
-  {
-    value: 'system',
-    label: Platform.OS === 'ios' ? 'Apple Maps' : 'Default maps app',
-  },
-  { value: 'google', label: 'Google Maps' },
-  { value: 'waze', label: 'Waze' },
-] as const;
+  ...navigationLinks(ANYWHERE, Platform.OS as DeviceKind).map(
+    ({ app, name }) => ({ value: app, label: name })
+  ),
+];
 
 const VEHICLE_ICONS = { car: Car, van: Van, truck: Truck };
 

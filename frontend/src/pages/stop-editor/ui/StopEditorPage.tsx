@@ -26,11 +26,20 @@ import { StopEditorScreen } from './StopEditorScreen';
 interface EditorProps {
   plan: Plan;
   stop: Stop | null;
+  justAdded?: Stop;
   /** Takes the place of going back. */
   onSaved?: () => void;
+  /** Follows a save that asks for a fresh form. */
+  onAddAnother?: () => void;
 }
 
-function Editor({ plan, stop, onSaved }: EditorProps): ReactElement {
+function Editor({
+  plan,
+  stop,
+  justAdded,
+  onSaved,
+  onAddAnother,
+}: EditorProps): ReactElement {
   const { id: routeId, date, status } = plan.route;
   const navigation = useAppNavigation();
   const { defaultServiceMin } = useSettings();
@@ -42,10 +51,10 @@ function Editor({ plan, stop, onSaved }: EditorProps): ReactElement {
   const errors = validateStop(stopOfForm(form));
   const isValid = Object.keys(errors).length === 0;
 
-  function save(): void {
+  function save(next?: () => void): void {
     if (!isValid) setShowsErrors(true);
     else if (stop) finish(() => saveStop(stop, form));
-    else finish(() => saveNewStop(routeId, form), onSaved);
+    else finish(() => saveNewStop(routeId, form), next);
   }
 
   // Saved first, since an address saved afterwards would lose the pin.
@@ -77,13 +86,15 @@ function Editor({ plan, stop, onSaved }: EditorProps): ReactElement {
   return (
     <StopEditorScreen
       stop={stop}
+      justAdded={justAdded && stopName(justAdded)}
       form={form}
       errors={showsErrors ? errors : {}}
       routeDate={date}
       near={anchorOf(plan)}
       busy={busy}
       onChange={(changes) => setForm((current) => ({ ...current, ...changes }))}
-      onPressSave={save}
+      onPressSave={() => save(onSaved)}
+      onPressAddAnother={onAddAnother && (() => save(onAddAnother))}
       onPressBack={navigation.goBack}
       onPressMovePin={stop ? () => void movePin(stop) : undefined}
       onPressRemove={canRemove ? () => void remove(stop) : undefined}
@@ -116,6 +127,7 @@ function StopEditing({
   // The form's own save or removal must not change which screen this is.
   const [opened] = useState(plan);
   const [offersInsert, setOffersInsert] = useState(false);
+  const [addedCount, setAddedCount] = useState(0);
   if (opened.route.status === 'completed')
     return (
       <Refusal
@@ -139,10 +151,18 @@ function StopEditing({
   const added =
     offersInsert && plan.visits.find(({ id }) => !findStop(opened, id));
   if (added) return <InsertOffer plan={plan} stop={added} />;
+  const hasRoomForTwo = opened.visits.length + addedCount + 1 < MAX_VISITS;
   return (
     <Editor
+      key={addedCount}
+      justAdded={addedCount > 0 ? plan.visits.at(-1) : undefined}
       plan={plan}
       stop={null}
+      onAddAnother={
+        opened.route.status === 'draft' && hasRoomForTwo
+          ? () => setAddedCount(addedCount + 1)
+          : undefined
+      }
       onSaved={
         opened.route.status === 'optimized'
           ? () => setOffersInsert(true)

@@ -12,6 +12,7 @@ import { Banner } from '@/shared/ui/Banner';
 import { Button } from '@/shared/ui/Button';
 import { SaveBar } from '@/shared/ui/SaveBar';
 import { Screen, ScreenScroll } from '@/shared/ui/Screen';
+import { Text } from '@/shared/ui/Text';
 import { VisitFields, type VisitFieldsProps } from './VisitFields';
 
 const TITLES: Record<StopKind, string> = {
@@ -36,9 +37,12 @@ type SavedStop = Pick<
 interface StopEditorScreenProps extends VisitFieldsProps {
   /** Null while a stop is being added. */
   stop: SavedStop | null;
+  /** The name of the stop that the last save added. */
+  justAdded?: string;
   near: Point | null;
   busy: boolean;
   onPressSave: () => void;
+  onPressAddAnother?: () => void;
   onPressBack: () => void;
   onPressMovePin?: () => void;
   onPressRemove?: () => void;
@@ -52,9 +56,11 @@ function problemOf({ geocodeStatus, roadProblem }: SavedStop): string | null {
 
 export function StopEditorScreen({
   stop,
+  justAdded,
   near,
   busy,
   onPressSave,
+  onPressAddAnother,
   onPressBack,
   onPressMovePin,
   onPressRemove,
@@ -70,6 +76,11 @@ export function StopEditorScreen({
       testID="stop-editor"
     >
       <ScreenScroll>
+        {justAdded ? (
+          <Text variant="label" color="done" role="status" numberOfLines={1}>
+            {`Added: ${justAdded}`}
+          </Text>
+        ) : null}
         {problem && (
           <Banner
             title={problem}
@@ -114,7 +125,17 @@ export function StopEditorScreen({
         busy={busy}
         onPress={onPressSave}
         testID="stop-editor-save"
-      />
+      >
+        {onPressAddAnother && (
+          <Button
+            variant="outline"
+            label="Save and add another"
+            className="grow"
+            onPress={onPressAddAnother}
+            testID="stop-editor-another"
+          />
+        )}
+      </SaveBar>
     </Screen>
   );
 }
