@@ -1,3 +1,5 @@
+import { notifyManager } from '@tanstack/react-query';
+import { act } from '@testing-library/react-native';
 import fc from 'fast-check';
 import { queryClient } from '@/shared/lib/queryClient';
 import { databases } from './sqlite';
@@ -35,12 +37,10 @@ jest.mock('expo-crypto', () => ({
 
 fc.configureGlobal({ seed: Number(process.env.PROPERTY_SEED ?? 2027) });
 
+notifyManager.setNotifyFunction((notify) => act(notify));
+
 // Timers that collect unused queries would keep Jest from ending.
-const { queries, mutations } = queryClient.getDefaultOptions();
-queryClient.setDefaultOptions({
-  queries: { ...queries, gcTime: Infinity },
-  mutations: { ...mutations, gcTime: Infinity },
-});
+afterAll(() => queryClient.clear());
 
 beforeEach(() => {
   queryClient.clear();
