@@ -13,26 +13,41 @@ type Cell = string | number | null | undefined;
 
 /** Without it Excel reads the file in the computer's legacy encoding. */
 const BYTE_ORDER_MARK = '\uFEFF';
-/** Text that a spreadsheet would run as a formula, or whose digits it would drop. */
-const MISREAD_TEXT = /^\s*[=+\-@]|^[\t\r]|^0\d+$|^\d{12,}$/;
+const FORMULA = /^\s*[=+\-@]|^[\t\r]/;
+/** A spreadsheet shows these as they were typed. */
+const PLAIN_INTEGER = /^(0|[1-9]\d{0,10})$/;
+const MONTH =
+  'jan(uary)?|feb(ruary)?|mar(ch)?|apr(il)?|may|june?|july?|aug(ust)?|sep(t(ember)?)?|oct(ober)?|nov(ember)?|dec(ember)?';
+/** Digits with nothing but what may stand in a number, a date or a time: `007`, `3-4`, `12E3`, `MAR1`. */
+const NUMBER_OR_DATE = new RegExp(
+  `^(?=.*\\d)([\\d\\s.,:/()%$€£+-]|e(?=[\\d+-])|[ap]m|${MONTH})+$`,
+  'i'
+);
+
+/** An apostrophe keeps a user's text from being turned into a number or a date. */
+function asText(text: string | null | undefined): Cell {
+  return text && NUMBER_OR_DATE.test(text) && !PLAIN_INTEGER.test(text)
+    ? `'${text}`
+    : text;
+}
 
 function columns(units: Units): Record<string, (record: StopRecord) => Cell> {
   return {
-    Route: ({ route }) => route.name,
+    Route: ({ route }) => asText(route.name),
     'Route date': ({ route }) => route.date,
     Stop: ({ stop }) => stop.sequence,
-    'Stop ID': ({ stop }) => stop.externalId,
-    Label: ({ stop }) => stop.label,
-    Address: ({ stop }) => stop.address,
+    'Stop ID': ({ stop }) => asText(stop.externalId),
+    Label: ({ stop }) => asText(stop.label),
+    Address: ({ stop }) => asText(stop.address),
     Latitude: ({ stop }) => stop.lat,
     Longitude: ({ stop }) => stop.lon,
     Priority: ({ stop }) => stop.priority,
-    Tags: ({ stop }) => stop.tags.join(', '),
-    Note: ({ stop }) => stop.note,
+    Tags: ({ stop }) => asText(stop.tags.join(', ')),
+    Note: ({ stop }) => asText(stop.note),
     'Window start': ({ stop }) => stop.windowStart,
     'Window end': ({ stop }) => stop.windowEnd,
     Status: ({ stop }) => stop.status,
-    'Fail reason': ({ stop }) => stop.failReason,
+    'Fail reason': ({ stop }) => asText(stop.failReason),
     Arrived: ({ stop }) => localTimestamp(stop.arrivedAt),
     Completed: ({ stop }) => localTimestamp(stop.completedAt),
     'On time': ({ stop }) =>
@@ -40,8 +55,8 @@ function columns(units: Units): Record<string, (record: StopRecord) => Cell> {
     [`Leg (${units})`]: ({ stop }) =>
       stop.leg && rounded(toUserUnits(stop.leg.km, 'distance', units)),
     'Leg (min)': ({ stop }) => stop.leg && rounded(stop.leg.driveMin),
-    Recipient: ({ proof }) => proof?.recipientName,
-    Comment: ({ proof }) => proof?.comment,
+    Recipient: ({ proof }) => asText(proof?.recipientName),
+    Comment: ({ proof }) => asText(proof?.comment),
     Photos: ({ proof }) => proof?.photoUris.length,
     Signed: ({ proof }) => proof && yesOrNo(proof.signatureSvg !== null),
     'Proof latitude': ({ proof }) => proof?.lat,
@@ -73,7 +88,7 @@ export function csvRows(
 function csvText(rows: Cell[][]): string {
   return rows.length === 0
     ? ''
-    : `${Papa.unparse(rows, { escapeFormulae: MISREAD_TEXT })}\r\n`;
+    : `${Papa.unparse(rows, { escapeFormulae: FORMULA })}\r\n`;
 }
 
 /** Excel reads `2027-03-02 08:15:00` as a time, but not the ISO form with an offset. */

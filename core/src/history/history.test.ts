@@ -145,4 +145,18 @@ describe('the CSV file', () => {
   ])('keeps %j as text', (externalId) => {
     expect(exported({ externalId })['Stop ID']).toBe(`'${externalId}`);
   });
+
+  it.each(['3-4', '1/2', '12E3', '1.50', 'MAR1', '2 pm', '15%', '(12)'])(
+    'keeps %s from becoming a number or a date',
+    (externalId) => {
+      expect(exported({ externalId })['Stop ID']).toBe(`'${externalId}`);
+    }
+  );
+
+  it.each(['1042', 'A-12', '12 May Street', 'May', '39.4, north gate'])(
+    'leaves %s alone',
+    (externalId) => {
+      expect(exported({ externalId })['Stop ID']).toBe(externalId);
+    }
+  );
 });
