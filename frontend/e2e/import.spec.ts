@@ -131,6 +131,27 @@ test('cells from the clipboard go to the mapping step, where columns and doubts 
   await expect(part(page, 'warning-2')).toHaveCount(0);
 });
 
+test('a file in another code page is read again once its spelling is chosen, and its dates once they are confirmed', async ({
+  page,
+}) => {
+  const text =
+    'Van 2\nName,Address,Date,Window,Phone\nKami\xf1ski,5 Oak Street,2027-03-25,9-5,555';
+  await choose(page, 'file', 'orders.csv', Buffer.from(text, 'latin1'));
+  await expect(part(page, 'encoding')).toContainText('Kamiñski');
+  await part(page, 'encoding').click();
+  await part(page, 'encoding-windows-1250').click();
+  await expect(part(page, 'field-label')).toContainText('Kamiński');
+  await expect(part(page, 'unread')).toHaveText(
+    'Columns not read: Date, Phone'
+  );
+  await part(page, 'window-day-column').click();
+  await part(page, 'continue').click();
+  await expect(part(page, 'row-3')).toContainText(
+    /Kamiński.*25 Mar 09:00–17:00/
+  );
+  await expect(part(page, 'notice')).toContainText('"Van 2" (row 1)');
+});
+
 test('a photo of a label becomes one address that can be edited, also after a lost connection', async ({
   page,
   context,

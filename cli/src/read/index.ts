@@ -1,2 +1,3 @@
 export { readCommand } from './readCommand';
 export { readOrders } from './readOrders';
+export { encodingOption } from './encodingOption';

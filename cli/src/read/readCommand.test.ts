@@ -14,7 +14,7 @@ import { readCommand } from './readCommand';
 const folder = mkdtempSync(join(tmpdir(), 'read-'));
 afterAll(() => rmSync(folder, { recursive: true }));
 
-async function read(path: string) {
+async function read(...args: string[]) {
   let output = '';
   await readCommand()
     .exitOverride()
@@ -22,11 +22,11 @@ async function read(path: string) {
       writeOut: (text) => (output += text),
       writeErr: () => undefined,
     })
-    .parseAsync([path], { from: 'user' });
+    .parseAsync(args, { from: 'user' });
   return JSON.parse(output);
 }
 
-function saved(name: string, text: string) {
+function saved(name: string, text: string | Buffer) {
   writeFileSync(join(folder, name), text);
   return join(folder, name);
 }
@@ -59,6 +59,21 @@ test('prints the stops, the depot, the skipped count and the warnings', async ()
     warnings: [
       { row: 3, message: '"soon" is not a time, so the window has no end.' },
     ],
+  });
+});
+
+test('says how it read a file that is not Unicode, and takes another encoding', async () => {
+  const file = saved(
+    'polish.csv',
+    Buffer.from('Name,Address,Phone\nKami\xf1ski,5 Oak Street,555', 'latin1')
+  );
+  expect((await read(file)).notices).toEqual([
+    expect.stringContaining('read as Western European: Kamiñski.'),
+    'Columns not read: Phone.',
+  ]);
+  expect(await read(file, '--encoding', 'windows-1250')).toMatchObject({
+    stops: [{ label: 'Kamiński' }],
+    notices: ['Columns not read: Phone.'],
   });
 });
 

@@ -3,6 +3,7 @@ import {
   checkFileSize,
   ImportError,
   importFile,
+  type CodePage,
   type Reading,
 } from '@route-optimizer/core/importing';
 
@@ -13,7 +14,10 @@ const CAUSES: Record<string, string> = {
 };
 
 /** Throws an `ImportError` whose message names the cause. */
-export async function readOrders(path: string): Promise<Reading> {
+export async function readOrders(
+  path: string,
+  codePage?: CodePage
+): Promise<Reading> {
   let bytes: Uint8Array;
   try {
     checkFileSize((await stat(path)).size);
@@ -23,5 +27,5 @@ export async function readOrders(path: string): Promise<Reading> {
     if (!code) throw error;
     throw new ImportError(`Cannot read ${path}: ${CAUSES[code] ?? message}.`);
   }
-  return importFile(bytes);
+  return importFile(bytes, codePage);
 }

@@ -21,6 +21,9 @@ export type WarningCode =
   | 'bad_time'
   | 'unclear_date'
   | 'unclear_hour'
+  | 'date_without_time'
+  | 'maybe_no_stop'
+  | 'garbled_text'
   | 'time_zone'
   | 'window_ends_next_day'
   | 'zero_length_window'
@@ -70,6 +73,8 @@ export interface Reading {
   /** Orders without an address. Blank, title, total and further item rows are not among them. */
   skippedRows: number[];
   warnings: Warning[];
+  /** What concerns the source as a whole, such as the rows that were taken for titles. */
+  notices: string[];
 }
 
 /** The stop to add, which passes `validateStop`. */
@@ -103,8 +108,13 @@ function storedEnd({
   return { windowEnd: end, windowEndsNextDay: end <= windowStart };
 }
 
-/** Cuts texts that are longer than a stop can hold, and says so. */
-export function fitToLimits(candidate: Candidate, warn: Warn): void {
+/** Cuts texts that are longer than a stop can hold, and says so. Also names letters that an earlier program broke. */
+export function checkTexts(candidate: Candidate, warn: Warn): void {
+  if (/\ufffd|Ã[\x80-\xbfŸ–œ„]/.test(`${candidate.address} ${candidate.label}`))
+    warn(
+      'garbled_text',
+      'Some letters are garbled in the file itself. Correct them, or export it again.'
+    );
   for (const [field, name] of Object.entries(TEXT_FIELDS) as [
     keyof typeof TEXT_FIELDS,
     string,

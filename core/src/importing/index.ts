@@ -1,29 +1,29 @@
-export { findAmbiguities } from './ambiguities';
+export { toNewStop, type Candidate, type Reading } from './candidate';
+export { addressFromParts } from './cells/address';
+export { findAmbiguities } from './columns/ambiguities';
 export {
-  toNewStop,
-  type Candidate,
-  type Reading,
-  type Warning,
-} from './candidate';
-export { ImportError } from './importError';
-export { checkFileSize, importFile, openFile } from './importFile';
+  summarizeColumns,
+  unreadColumns,
+  type ColumnSummary,
+} from './columns/columnSummary';
+export { HEADER_SEARCH_ROWS } from './columns/headerRow';
 export {
-  HEADER_SEARCH_ROWS,
   likeliestSheet,
   suggestLayout,
-  summarizeColumns,
-  type ColumnSummary,
   type Field,
   type Layout,
-} from './layout';
-export type { Progress } from './progress';
-export { readSheet } from './readSheet';
-export { filledCells, folded, type Sheet } from './sheet';
+} from './columns/layout';
 export {
-  readDictation,
-  readEntries,
-  readPastedText,
-  type ListEntry,
-} from './lists';
-export { checklistOf, type ChecklistEntry } from './photoLines';
-export { addressFromParts } from './address';
+  CODE_PAGES,
+  DEFAULT_CODE_PAGE,
+  type CodePage,
+  type Spellings,
+} from './files/codePages';
+export { checkFileSize, importFile, openFile } from './files/importFile';
+export { ImportError } from './importError';
+export { readEntries, type ListEntry } from './lists/lists';
+export { checklistOf, type ChecklistEntry } from './lists/photoLines';
+export { readDictation, readPastedText } from './lists/typedText';
+export type { Progress } from './progress';
+export { readSheet } from './rows/readSheet';
+export { filledCells, folded, type Sheet } from './sheet';

@@ -4,6 +4,8 @@
  */
 export type Progress = (done: number) => void | Promise<void>;
 
+export const ROWS_PER_STEP = 100;
+
 export function ignoreProgress(): void {}
 
 /** Reports one stage's own 0 to 1 as the stretch `from` to `to` of the whole. */

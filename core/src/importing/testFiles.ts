@@ -1,7 +1,7 @@
 import { Buffer } from 'buffer';
 import { utils, write, type WorkBook } from 'xlsx';
 import type { Reading } from './candidate';
-import { importFile } from './importFile';
+import { importFile } from './files/importFile';
 
 export function readLines(...lines: string[]): Promise<Reading> {
   return importFile(Buffer.from(lines.join('\n')));

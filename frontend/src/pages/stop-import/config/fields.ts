@@ -19,6 +19,7 @@ export const FIELDS: Record<Field, FieldText> = {
   windowStart: { label: 'Window start' },
   windowEnd: { label: 'Window end' },
   window: { label: 'Window in one cell' },
+  date: { label: 'Window date' },
   serviceMin: { label: 'Service minutes' },
   priority: { label: 'Priority' },
   tags: {

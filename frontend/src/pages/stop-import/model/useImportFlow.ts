@@ -1,11 +1,12 @@
 import {
   checklistOf,
+  DEFAULT_CODE_PAGE,
   ImportError,
-  openFile,
   readDictation,
   readEntries,
   readPastedText,
   readSheet,
+  type CodePage,
   type ListEntry,
 } from '@route-optimizer/core/importing';
 import type { ImportSource } from '@route-optimizer/core/planning';
@@ -19,7 +20,7 @@ import { openAddressBook } from '../lib/addressBook';
 import { uploadOf } from '../lib/pickedContent';
 import { pickFile } from '../lib/pickFile';
 import { pickPhoto, type PhotoOrigin } from '../lib/pickPhoto';
-import { mappingStep, type Step, type TextSource } from './steps';
+import { fileStep, mappingStep, type Step, type TextSource } from './steps';
 import { useTask, type Activity, type Failure } from './useTask';
 
 export type Source = TextSource | PhotoOrigin | 'file' | 'contacts';
@@ -34,6 +35,7 @@ export interface ImportFlow {
   open: (source: Source) => void;
   change: (step: Step) => void;
   pasteClipboard: () => void;
+  chooseCodePage: (codePage: CodePage) => void;
   advance: () => void;
   /** Undoes the last thing: a running read, the column picker or the step. */
   back: () => Promise<void>;
@@ -98,9 +100,10 @@ export function useImportFlow(): ImportFlow {
     else if (source === 'file') {
       run(async ({ report }) => {
         const bytes = await pickFile();
-        const file =
-          bytes && (await openFile(bytes, report('Reading the file')));
-        return file && mappingStep(file.source, file.sheets);
+        return (
+          bytes &&
+          fileStep(bytes, DEFAULT_CODE_PAGE, report('Reading the file'))
+        );
       }, push);
     } else if (source === 'contacts') {
       run(
@@ -158,16 +161,27 @@ export function useImportFlow(): ImportFlow {
         push
       );
     } else if (step.kind === 'text' && step.source === 'voice')
-      push(previewOf('voice', readDictation(step.text)));
+      run<Step>(
+        async () => ({
+          kind: 'preview',
+          source: 'voice',
+          reading: await readDictation(step.text),
+        }),
+        push
+      );
     else if (step.kind === 'text') {
-      run(async ({ report }) => {
+      run<Step>(async ({ report }) => {
         const pasted = await readPastedText(
           step.text,
           report('Reading the text')
         );
         return pasted.kind === 'table'
-          ? mappingStep('paste', [pasted.sheet])
-          : previewOf('paste', pasted.entries);
+          ? mappingStep({
+              source: 'paste',
+              sheets: [pasted.sheet],
+              encoding: null,
+            })
+          : { kind: 'preview', source: 'paste', reading: pasted.reading };
       }, push);
     }
   }
@@ -192,6 +206,15 @@ export function useImportFlow(): ImportFlow {
     );
   }
 
+  function chooseCodePage(codePage: CodePage): void {
+    const bytes = step?.kind === 'mapping' && step.encoding?.bytes;
+    if (bytes)
+      run(
+        ({ report }) => fileStep(bytes, codePage, report('Reading the file')),
+        change
+      );
+  }
+
   async function back(): Promise<void> {
     cancel();
     if (activity) return;
@@ -210,6 +233,7 @@ export function useImportFlow(): ImportFlow {
     open,
     change,
     pasteClipboard,
+    chooseCodePage,
     advance,
     back,
     cancel,

@@ -1,5 +1,6 @@
 import {
   findAmbiguities,
+  type ColumnSummary,
   type Layout,
   type Sheet,
 } from '@route-optimizer/core/importing';
@@ -9,21 +10,46 @@ import { ChoiceField } from '@/shared/ui/ChoiceField';
 interface MappingQuestionsProps {
   sheet: Sheet;
   layout: Layout;
+  columns: ColumnSummary[];
   onChange: (layout: Layout) => void;
 }
 
-/** Asks about values that can be read two ways. Nothing is chosen for the user. */
+/** Asks about values that can be read two ways.   */
 export function MappingQuestions({
   sheet,
   layout,
+  columns,
   onChange,
 }: MappingQuestionsProps): ReactElement {
-  const { unclearDate, priorityNumbers } = useMemo(
+  const { vagueDateColumn, unclearDate, priorityNumbers } = useMemo(
     () => findAmbiguities(sheet, layout),
     [sheet, layout]
   );
   return (
     <>
+      {vagueDateColumn !== null && (
+        <ChoiceField
+          label="Which day are the time windows on?"
+          choices={[
+            { value: 'route', label: "The route's date" },
+            {
+              value: 'column',
+              label: `As in "${columns[vagueDateColumn].title}"`,
+            },
+          ]}
+          value={layout.columns.date.length > 0 ? 'column' : 'route'}
+          onChange={(day) =>
+            onChange({
+              ...layout,
+              columns: {
+                ...layout.columns,
+                date: day === 'column' ? [vagueDateColumn] : [],
+              },
+            })
+          }
+          testID="stop-import-window-day"
+        />
+      )}
       {unclearDate && (
         <ChoiceField
           label={`Which comes first in ${unclearDate}?`}

@@ -1,6 +1,8 @@
 import {
   suggestLayout,
   summarizeColumns,
+  unreadColumns,
+  type CodePage,
   type ColumnSummary,
   type Field,
   type Layout,
@@ -16,6 +18,7 @@ import { Text } from '@/shared/ui/Text';
 import { Touchable } from '@/shared/ui/Touchable';
 import { FIELDS } from '../config/fields';
 import { mappingStep, type MappingStep as Mapping } from '../model/steps';
+import { CodePageRow } from './CodePageRow';
 import { ColumnPicker } from './ColumnPicker';
 import { ContinueBar } from './ContinueBar';
 import { HeaderRowSheet } from './HeaderRowSheet';
@@ -24,21 +27,24 @@ import { MappingQuestions } from './MappingQuestions';
 interface MappingStepProps {
   step: Mapping;
   onChange: (step: Mapping) => void;
+  onChooseCodePage: (codePage: CodePage) => void;
   onPressContinue: () => void;
 }
 
 export function MappingStep({
   step,
   onChange,
+  onChooseCodePage,
   onPressContinue,
 }: MappingStepProps): ReactElement {
-  const { source, sheets, sheetIndex, layout, pickingFor } = step;
+  const { sheets, encoding, sheetIndex, layout, pickingFor } = step;
   const { columns, headerRow } = layout;
   const sheet = sheets[sheetIndex];
   const summaries = useMemo(
     () => summarizeColumns(sheet, headerRow),
     [sheet, headerRow]
   );
+  const unread = useMemo(() => unreadColumns(sheet, layout), [sheet, layout]);
   const [choosesHeader, setChoosesHeader] = useState(false);
   function changeLayout(next: Layout): void {
     onChange({ ...step, layout: next });
@@ -68,15 +74,19 @@ export function MappingStep({
             label="Sheet"
             choices={sheets.map(({ name }, value) => ({ value, label: name }))}
             value={sheetIndex}
-            onChange={(index) => onChange(mappingStep(source, sheets, index))}
+            onChange={(index) => onChange(mappingStep(step, index))}
             testID="stop-import-sheet"
           />
         )}
         <MappingQuestions
           sheet={sheet}
           layout={layout}
+          columns={summaries}
           onChange={changeLayout}
         />
+        {encoding && (
+          <CodePageRow encoding={encoding} onChoose={onChooseCodePage} />
+        )}
         <ListRow
           title={
             headerRow === null
@@ -97,6 +107,11 @@ export function MappingStep({
             />
           ))}
         </View>
+        {unread.length > 0 && (
+          <Text variant="label" testID="stop-import-unread">
+            Columns not read: {unread.map(({ title }) => title).join(', ')}
+          </Text>
+        )}
       </ScreenScroll>
       <ContinueBar
         missing={

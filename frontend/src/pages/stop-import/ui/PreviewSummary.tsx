@@ -36,7 +36,7 @@ export function PreviewSummary({
   onChangeOverflow,
   onPressRetry,
 }: PreviewSummaryProps): ReactElement {
-  const { stops, start, skippedRows, warnings } = reading;
+  const { stops, start, skippedRows, warnings, notices } = reading;
   const { dropped } = selection;
   const listed = new Set(
     warnings.length > 0 ? stops.map(({ row }) => row) : []
@@ -69,6 +69,11 @@ export function PreviewSummary({
         {otherWarnings.map(({ row, message }, index) => (
           <Text key={index} variant="label" color="late">
             Row {row}: {message}
+          </Text>
+        ))}
+        {notices.map((notice) => (
+          <Text key={notice} variant="label" testID="stop-import-notice">
+            {notice}
           </Text>
         ))}
       </View>

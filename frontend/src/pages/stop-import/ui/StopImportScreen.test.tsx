@@ -119,7 +119,7 @@ test('with contacts refused, it says so and the other sources work', async () =>
     '5 Oak Street next stop 9 Elm Road'
   );
   press('continue');
-  expect(screen.getByText('voice||9 Elm Road')).toBeTruthy();
+  expect(await screen.findByText('voice||9 Elm Road')).toBeTruthy();
 });
 
 test('with the camera refused, photo import gives way to a link to settings', () => {

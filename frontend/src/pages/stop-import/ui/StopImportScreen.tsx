@@ -85,6 +85,7 @@ export function StopImportScreen({
           <MappingStep
             step={step}
             onChange={change}
+            onChooseCodePage={flow.chooseCodePage}
             onPressContinue={advance}
           />
         );

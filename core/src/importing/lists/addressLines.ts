@@ -1,0 +1,54 @@
+import { hasPostcode, hasStreet } from '../cells/address';
+
+const BULLET = /^(?:[•◦▪▫‣●○■□☐☑✓✔·*>]+ ?|[-–—] |\[[ x]?\] ?)+/i;
+const ORDINAL =
+  /^(?:(?:stop )?\(?#?(\d{1,3})(?:\) ?|[.:] | [-–] |\.(?=[a-z]))|stop (\d{1,3}) )/i;
+const COUNTED = /^(\d{1,3}) (?=\d+[a-z]? )/i;
+const UNIT_LINE =
+  /^(?:apt|apartment|unit|suite|ste|flat|floor|fl|bldg|building|#)\.? ?#?\w{1,5}$/i;
+const COUNTRY_LINE =
+  /^(?:usa?|united states|uk|united kingdom|canada|australia|germany|deutschland|österreich|schweiz)$/i;
+
+/** The pattern of the numbers that count the lines, if any do. The 17 of `17. Juni Straße 4` alone in a list does not. */
+export function listMarkOf(lines: string[]): RegExp | undefined {
+  return [ORDINAL, COUNTED].find((pattern) => {
+    const numbers = lines
+      .map((line) => pattern.exec(line.replace(BULLET, '')))
+      .flatMap((match) => (match ? [Number(match[1] ?? match[2])] : []));
+    const counts = numbers.filter(
+      (number, index) => number === numbers[index - 1] + 1
+    ).length;
+    return pattern === ORDINAL
+      ? counts > 0 || numbers[0] === 1
+      : counts > 1 && counts >= numbers.length / 2;
+  });
+}
+
+export function withoutListMark(
+  line: string,
+  mark: RegExp | undefined
+): string {
+  const bare = line.replace(BULLET, '');
+  return mark ? bare.replace(mark, '') : bare;
+}
+
+export function isCountryLine(line: string): boolean {
+  return COUNTRY_LINE.test(line);
+}
+
+/** A line that only finishes the address above it: a unit, a town with its postcode, or a country. */
+export function continuesAddress(line: string): boolean {
+  const isTown =
+    hasPostcode(line) &&
+    !/^\d{1,3}[a-z]? /i.test(line) &&
+    line.split(',').length <= 2;
+  return (
+    UNIT_LINE.test(line) ||
+    COUNTRY_LINE.test(line) ||
+    (isTown && !hasStreet(line.replace(/^st\b/i, '')) && !/^\d+ .*,/.test(line))
+  );
+}
+
+export function isNameLine(line: string): boolean {
+  return /^[^\d:]{3,60}$/.test(line);
+}

@@ -1,0 +1,169 @@
+import {
+  addressLine,
+  hasPostcode,
+  hasStreet,
+  looksLikeAddress,
+} from '../cells/address';
+import {
+  continuesAddress,
+  isNameLine,
+  listMarkOf,
+  withoutListMark,
+} from './addressLines';
+import type { ListEntry } from './lists';
+
+/** A line of recognized text and where it stands in the image. */
+export interface PlacedLine {
+  text: string;
+  left: number;
+  top: number;
+  width: number;
+  height: number;
+}
+
+export interface ChecklistEntry extends ListEntry {
+  isAddress: boolean;
+}
+
+const MAX_LINES_BELOW = 4;
+
+function isBelow(line: PlacedLine, upper: PlacedLine): boolean {
+  const size = Math.max(line.height, upper.height);
+  const step = line.top - upper.top;
+  const overlaps =
+    line.left < upper.left + upper.width && upper.left < line.left + line.width;
+  return overlaps && step > size * 0.5 && step < size * 2.3;
+}
+
+function isBeside(line: PlacedLine, start: PlacedLine): boolean {
+  return (
+    Math.abs(line.top + line.height / 2 - (start.top + start.height / 2)) <
+    Math.max(line.height, start.height) * 0.7
+  );
+}
+
+function cleaned(text: string): string {
+  return (
+    addressLine(text.replace(/^[|_~=—\s]+|[|_~=—\s]+$/g, ''))
+      // The English model knows no ß.
+      .replace(/([Ss]tra)(?:B|f[3lB]?|[lI]3|[lI]B|R|3|p)e\b/g, '$1ße')
+      // In sans-serif print, the l of `Elm` is the I of `Inn`.
+      .replace(/\b([A-Z])l?I(?=[a-z])/g, '$1l')
+      .replace(/^(?:(?:ship|deliver) )?to ?: ?(?=.)/i, '')
+  );
+}
+
+/** Joins the lines of each label, or the cells of each table row, into one address. Other lines stay, unticked. */
+export function checklistOf(recognized: PlacedLine[]): ChecklistEntry[] {
+  const texts = recognized.map(({ text }) => cleaned(text));
+  const mark = listMarkOf(texts);
+  const lines = recognized
+    .map((line, index) => ({
+      ...line,
+      text: withoutListMark(texts[index], mark),
+    }))
+    .filter(({ text }) => text);
+  const free = new Set(lines);
+  const found = new Map<PlacedLine, ChecklistEntry>();
+
+  function below(upper: PlacedLine): PlacedLine | undefined {
+    return lines.find((line) => isBelow(line, upper));
+  }
+
+  function linesBelow(street: PlacedLine): PlacedLine[] {
+    const taken: PlacedLine[] = [];
+    for (
+      let line = below(street);
+      line && free.has(line) && taken.length < MAX_LINES_BELOW;
+      line = below(line)
+    ) {
+      const next = below(line);
+      const isFinished = [street, ...taken].some(({ text }) =>
+        hasPostcode(text)
+      );
+      // A bare name is the town, unless a street follows it: then it is the next recipient.
+      const isTown =
+        isNameLine(line.text) &&
+        !isFinished &&
+        !street.text.includes(',') &&
+        !(next && startsAddress(next));
+      if (
+        !isTown &&
+        !(
+          continuesAddress(line.text) && !(isFinished && hasPostcode(line.text))
+        )
+      )
+        break;
+      taken.push(line);
+    }
+    return taken;
+  }
+
+  function cellsAfter(street: PlacedLine): PlacedLine[] {
+    const cells = lines
+      .filter((line) => line.left > street.left && isBeside(line, street))
+      .sort((a, b) => a.left - b.left);
+    const end = cells.findIndex(
+      (line) =>
+        !free.has(line) ||
+        startsAddress(line) ||
+        !(
+          continuesAddress(line.text) ||
+          isNameLine(line.text) ||
+          /^\d{4,5}$/.test(line.text)
+        )
+    );
+    const row = end < 0 ? cells : cells.slice(0, end);
+    const postcode = row.findIndex(({ text }) => /\d/.test(text));
+    return row.slice(
+      0,
+      Math.max(1, postcode + 1, /^\d+$/.test(row[0]?.text ?? '') ? 2 : 0)
+    );
+  }
+
+  for (const street of lines.filter(startsAddress)) {
+    if (!free.delete(street)) continue;
+    const under = linesBelow(street);
+    const rest =
+      under.length > 0 || hasPostcode(street.text) ? under : cellsAfter(street);
+    const names = [...free].filter(
+      (line) =>
+        isNameLine(line.text) &&
+        (under.length > 0
+          ? isBelow(street, line)
+          : rest.length > 0 &&
+            line.left < street.left &&
+            isBeside(line, street))
+    );
+    const name = names[names.length - 1];
+    for (const line of [name, ...rest]) free.delete(line);
+    const isSender = [...free].some(
+      (line) =>
+        /^(?:from|sender|return to|absender)\b/i.test(line.text) &&
+        isBelow(name ?? street, line)
+    );
+    found.set(street, {
+      address: [street, ...rest].map(({ text }) => text).join(', '),
+      label: name?.text ?? '',
+      isAddress: !isSender,
+    });
+  }
+  return lines.flatMap(
+    (line) =>
+      found.get(line) ??
+      (free.has(line)
+        ? [{ address: line.text, label: '', isAddress: false }]
+        : [])
+  );
+
+  function startsAddress(line: PlacedLine): boolean {
+    if (continuesAddress(line.text)) return false;
+    if (hasStreet(line.text) || looksLikeAddress(line.text)) return true;
+    // `Am Anger 3` and `12 Broadway` have no word for "street", but a town with a postcode under them.
+    return (
+      /^\d+[a-z]? \D+$|^\D+ \d+ ?[a-z]?$/i.test(line.text) &&
+      hasPostcode(below(line)?.text ?? '') &&
+      continuesAddress(below(line)?.text ?? '')
+    );
+  }
+}

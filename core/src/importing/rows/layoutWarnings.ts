@@ -1,0 +1,55 @@
+import type { Warning } from '../candidate';
+import { unreadColumns } from '../columns/columnSummary';
+import { headersOf } from '../columns/headerRow';
+import type { Header } from '../columns/headers';
+import type { Layout } from '../columns/layout';
+import type { Sheet } from '../sheet';
+
+/** What is doubtful about the choice of columns. */
+export function layoutWarnings(sheet: Sheet, layout: Layout): Warning[] {
+  const { headerRow, columns } = layout;
+  const row = (headerRow ?? 0) + 1;
+  const headers = headersOf(sheet, headerRow);
+
+  const warnings: Warning[] = [];
+
+  const party = headers[columns.address[0]]?.party;
+  if (party === 'payer' || party === 'sender') {
+    const message = `The stops use the ${party === 'payer' ? 'billing' : "sender's"} address, not a delivery address.`;
+    warnings.push({ row, code: 'billing_address', message });
+  }
+
+  const usedHeaders = Object.values(columns)
+    .flat()
+    .flatMap((column) => headers[column] ?? []);
+  const unread = unreadColumns(sheet, layout).filter(
+    ({ column }) => headerRow === null || isRival(headers[column], usedHeaders)
+  );
+  if (unread.length > 0) {
+    const cause =
+      headerRow === null
+        ? 'With no header to say what they hold'
+        : 'As a row has one address and one window';
+    const message = `${cause}, these were not read: ${unread.map(({ title }) => title).join(', ')}.`;
+    warnings.push({ row, code: 'unread_column', message });
+  }
+  return warnings;
+}
+
+/** A second window, a second list beside the first, or a second address that no header ranks. */
+function isRival(unread: Header | undefined, used: Header[]): boolean {
+  const peers = used.filter(
+    ({ meaning, party }) =>
+      meaning === unread?.meaning && party === unread.party
+  );
+  switch (unread?.meaning) {
+    case 'windowStart':
+    case 'windowEnd':
+      return peers.length > 0;
+    case 'line1':
+    case 'fullAddress':
+      return peers.some(({ key }) => key === unread.key);
+    default:
+      return false;
+  }
+}
