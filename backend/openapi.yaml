@@ -380,6 +380,15 @@ components:
                   type: string,
                   enum: [off_map, far_from_road, no_road, cut_off, toll_only],
                 }
+        roadGaps:
+          type: array
+          description: The points that are served from a road more than 100 m away. That last stretch is in neither minutes nor km. Absent when there are none.
+          items:
+            type: object
+            required: [index, metres]
+            properties:
+              index: { type: integer, description: A position in coordinates }
+              metres: { type: integer, description: In a straight line }
     LegsRequest:
       type: object
       required: [vehicle, legs]

@@ -238,6 +238,12 @@ describe.each(['index', 'embedded Valhalla', 'remote Valhalla', 'OSRM'])(
       expect(minutes[0][1]).toBeNull();
     });
 
+    it('says nothing of stops at the kerb', async () => {
+      expect(
+        (await matrix([OCEAN, ...someHouses(12)])).roadGaps
+      ).toBeUndefined();
+    });
+
     it('answers when no stop is on the map', async () => {
       expect(await matrix([OCEAN])).toMatchObject({
         minutes: [[null]],

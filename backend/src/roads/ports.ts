@@ -21,7 +21,7 @@ export interface RoadReport {
 }
 
 export interface Kerb {
-  /** To the nearest road, and Infinity beyond MAX_WALK_METRES. */
+  /** To the road that the stop is served from, and Infinity beyond MAX_WALK_METRES. */
   metres: number;
   /** The road is known to lead to few others. */
   isolated: boolean;

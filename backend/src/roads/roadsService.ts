@@ -28,6 +28,8 @@ import {
 } from './traffic/typicalTraffic';
 
 const MAX_OPEN_REQUESTS = 64;
+/** Beyond this a stop is not at the kerb, and its caller is told. */
+const KERBSIDE_METRES = 100;
 const NO_ROAD: RoutedLeg = { minutes: null, km: null, line: null };
 
 export interface RoadsParts {
@@ -62,6 +64,17 @@ function contains(
 
 function isNearRoad({ kerb }: Pick<Stop, 'kerb'>): boolean {
   return kerb.metres <= MAX_WALK_METRES;
+}
+
+function roadGapsOf(
+  stops: Stop[],
+  problems: Problem[]
+): Pick<Matrix, 'roadGaps'> {
+  const roadGaps = stops
+    .filter(({ index }) => !problems.some((problem) => problem.index === index))
+    .map(({ index, kerb }) => ({ index, metres: Math.round(kerb.metres) }))
+    .filter(({ metres }) => metres > KERBSIDE_METRES);
+  return roadGaps.length > 0 ? { roadGaps } : {};
 }
 
 export function createRoadsService({
@@ -165,6 +178,7 @@ export function createRoadsService({
       ...(await outlook),
       ...conditions,
       problems: problems.sort((a, b) => a.index - b.index),
+      ...roadGapsOf(stops, problems),
     };
   }
 

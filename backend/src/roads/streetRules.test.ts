@@ -102,6 +102,15 @@ function writeGrid(path: string) {
         });
     }
   }
+  // A street south of the grid that joins nothing.
+  nodes.push(
+    ...[3, 4].map((column) => ({
+      id: 900 + column,
+      ...at(column, -1),
+      tags: {},
+    }))
+  );
+  ways.push({ id: 900, refs: [903, 904], tags: { highway: 'residential' } });
   const relations = [
     restriction(
       1,
@@ -208,6 +217,23 @@ describe('street rules', () => {
       (await roads.matrix({ ...request, vehicle: { type: 'truck' } }, STAYING))
         .problems
     ).toEqual([{ index: 1, reason: 'cut_off' }]);
+  });
+
+  it('tells how far off the road is that serves a stop in a field, or on a street that joins no other', async () => {
+    const { roadGaps, problems, km } = await roads.matrix(
+      {
+        coordinates: [at(0.5, -0.3), at(3.5, -1), at(6.5, -2), at(9.5, -4)],
+        vehicle: CAR,
+        departAt: NIGHT,
+      },
+      STAYING
+    );
+    expect(roadGaps).toEqual([
+      { index: 1, metres: 300 },
+      { index: 2, metres: 600 },
+    ]);
+    expect(problems).toEqual([{ index: 3, reason: 'far_from_road' }]);
+    expect(km[0][1]).toBeCloseTo(3 * BLOCK_KM, 2);
   });
 
   it('delivers beyond a weight limit that exempts deliveries', async () => {

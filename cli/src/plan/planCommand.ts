@@ -68,7 +68,7 @@ export function planCommand(): Command {
     .action(async (file: string, options: Options, command: Command) => {
       const { writeOut, writeErr } = command.configureOutput();
       try {
-        const plan = await planOrders(
+        const planned = await planOrders(
           {
             file,
             start: options.start,
@@ -79,7 +79,7 @@ export function planCommand(): Command {
           connect(options.server, options.token),
           (warning) => writeErr?.(`${printable(warning)}\n`)
         );
-        writeOut?.(`${options.json ? asJson(plan) : asTable(plan)}\n`);
+        writeOut?.(`${options.json ? asJson(planned) : asTable(planned)}\n`);
       } catch (error) {
         if (error instanceof ServerError)
           command.error(`Needs connection: ${printable(error.message)}`);

@@ -10,15 +10,19 @@ import {
   createPlan,
   DEFAULT_SERVICE_MIN,
   describeFailure,
+  describeRoadGap,
   type EditContext,
   MAX_LENGTH,
   MAX_VISITS,
   optimizePlan,
   type Plan,
   type PlanningPorts,
+  type RoadGaps,
+  roadGapsOf,
   type RouteFields,
   setStart,
   type Stop,
+  stopsOf,
   type VehicleProfile,
 } from '@route-optimizer/core/planning';
 import { readOrders } from '../read';
@@ -30,6 +34,11 @@ interface PlanRequest extends Departure {
   start?: string;
   returnToStart: boolean;
   vehicle: VehicleProfile;
+}
+
+export interface PlannedOrders {
+  plan: Plan;
+  roadGaps: RoadGaps;
 }
 
 export class PlanRefusal extends Error {}
@@ -67,15 +76,13 @@ function draftOf(
   return addStops(setStart(empty, start, context), visits, context).plan;
 }
 
-function describeUnresolved(stop: Stop, row: number | undefined): string {
+function describeUnresolved(stop: Stop): string {
   const matches = stop.suggestions
     .slice(0, SUGGESTIONS_SHOWN)
     .map(({ address }) => `"${address}"`);
-  const cause =
-    matches.length > 0
-      ? `is not a clear match. Did you mean ${matches.join(' or ')}?`
-      : 'was not found.';
-  return `${row === undefined ? 'The start' : `Row ${row}`}: "${stop.address}" ${cause}`;
+  return matches.length > 0
+    ? `is not a clear match. Did you mean ${matches.join(' or ')}?`
+    : 'was not found.';
 }
 
 /** The main job: reads, geocodes and optimizes. Whatever stops it is thrown with its cause. */
@@ -83,7 +90,7 @@ export async function planOrders(
   request: PlanRequest,
   server: PlanningPorts & AddressSources,
   warn: (warning: string) => void
-): Promise<Plan> {
+): Promise<PlannedOrders> {
   const context = { now: new Date().toISOString(), newId: randomUUID };
   const reading = await readOrders(request.file);
   const draft = draftOf(request, reading, context);
@@ -93,8 +100,12 @@ export async function planOrders(
     warn(`Row ${row}: ${message}`);
 
   const plan = await geocodePlan(draft, server, context);
-  const unresolved = stopsNeedingAttention(plan).map((stop) =>
-    describeUnresolved(stop, reading.stops[plan.visits.indexOf(stop)]?.row)
+  function cite(stop: Stop): string {
+    const row = reading.stops[plan.visits.indexOf(stop)]?.row;
+    return `${row === undefined ? 'The start' : `Row ${row}`}: "${stop.address}"`;
+  }
+  const unresolved = stopsNeedingAttention(plan).map(
+    (stop) => `${cite(stop)} ${describeUnresolved(stop)}`
   );
   if (unresolved.length > 0)
     throw new PlanRefusal(
@@ -109,5 +120,15 @@ export async function planOrders(
   );
   if (outcome.kind !== 'planned')
     throw new PlanRefusal(describeFailure(outcome, plan, 'km'));
-  return outcome.plan;
+
+  const roadGaps = roadGapsOf(plan, outcome.table);
+  for (const stop of stopsOf(plan)) {
+    const metres = roadGaps.get(stop.id);
+    if (metres) warn(`${cite(stop)} is ${describeRoadGap(metres, 'km')}.`);
+  }
+  if (roadGaps.size > 0)
+    warn(
+      'The map has no usable road that comes closer, and that last stretch is not in the times. Allow for it in the service time, or give a place to stop as "lat, lon".'
+    );
+  return { plan: outcome.plan, roadGaps };
 }

@@ -1,12 +1,13 @@
 import {
   describeConditions,
+  describeRoadGap,
   formatDistance,
   formatDuration,
   formatEta,
   formatWindow,
-  type Plan,
   type Stop,
 } from '@route-optimizer/core/planning';
+import type { PlannedOrders } from './planOrders';
 
 /** Text from a file must not move the terminal's cursor. */
 export function printable(text: string): string {
@@ -17,17 +18,21 @@ function rounded(value: number): number {
   return Number(value.toFixed(3));
 }
 
-export function asJson({ route, visits }: Plan): string {
+export function asJson({
+  plan: { route, visits },
+  roadGaps,
+}: PlannedOrders): string {
   const summary = {
     totalKm: rounded(route.totalKm),
     driveMin: rounded(route.driveMin),
     serviceMin: route.serviceMin,
     finishAt: route.finishAt,
-    stops: visits.map(({ externalId, address, eta, late }) => ({
+    stops: visits.map(({ id, externalId, address, eta, late }) => ({
       externalId,
       address,
       eta,
       late,
+      roadGapM: roadGaps.get(id),
     })),
   };
   return JSON.stringify(summary, null, 2);
@@ -38,9 +43,16 @@ function remarkOn({ late, lateMin, waitMin }: Stop): string {
   return waitMin > 0 ? `waits ${formatDuration(waitMin)}` : '';
 }
 
-export function asTable({ route, visits }: Plan): string {
+export function asTable({
+  plan: { route, visits },
+  roadGaps,
+}: PlannedOrders): string {
   const time = (instant: string | null): string =>
     instant ? formatEta(instant, route.date) : '';
+  function addressOf({ id, address }: Stop): string {
+    const metres = roadGaps.get(id);
+    return metres ? `${address} (${describeRoadGap(metres, 'km')})` : address;
+  }
   const rows = [
     ['#', 'ETA', 'Window', 'Timing', 'ID', 'Address'],
     ...visits.map((stop) =>
@@ -50,7 +62,7 @@ export function asTable({ route, visits }: Plan): string {
         formatWindow(stop) ?? '',
         remarkOn(stop),
         stop.externalId,
-        stop.address,
+        addressOf(stop),
       ].map(printable)
     ),
   ];

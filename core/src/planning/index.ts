@@ -110,6 +110,12 @@ export type {
   PlanningPorts,
   RoutedLeg,
 } from './roads/ports';
+export {
+  describeRoadGap,
+  formatRoadGap,
+  type RoadGaps,
+  roadGapsOf,
+} from './roads/roadGaps';
 export { packRoadTable, type RoadTable, unpackRoadTable } from './roads/table';
 export { comparePlans, type PlanChange, reorderPlan } from './schedule/reorder';
 export { rescheduleRest, type RoadData } from './schedule/schedule';

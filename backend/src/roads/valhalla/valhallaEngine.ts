@@ -83,6 +83,17 @@ function locationOf({ lat, lon }: Point): object {
   };
 }
 
+/** Valhalla lists the scraps of road that it passed over too, so the road in use is the farthest. */
+function metresToKerb(
+  point: Point,
+  edges: NonNullable<z.infer<typeof Located>[number]['edges']>
+): number {
+  const km = edges.map((edge) =>
+    greatCircleKm(point, { lat: edge.correlated_lat, lon: edge.correlated_lon })
+  );
+  return km.length > 0 ? 1000 * Math.max(...km) : Infinity;
+}
+
 class Refusal extends Error {
   constructor(
     readonly code: number,
@@ -147,16 +158,7 @@ export function createValhallaEngine(transport: ValhallaTransport): RoadEngine {
     );
     return readReply(NAME, Located.length(points.length), reply).map(
       ({ edges }, index) => ({
-        metres: Math.min(
-          ...(edges ?? []).map(
-            (edge) =>
-              1000 *
-              greatCircleKm(points[index], {
-                lat: edge.correlated_lat,
-                lon: edge.correlated_lon,
-              })
-          )
-        ),
+        metres: metresToKerb(points[index], edges ?? []),
         isolated: false,
       })
     );

@@ -28,6 +28,7 @@ export interface Matrix extends Conditions {
   minutes: (number | null)[][];
   km: (number | null)[][];
   problems: { index: number; reason: RoadProblem }[];
+  roadGaps?: { index: number; metres: number }[];
 }
 
 export interface LegRequest {

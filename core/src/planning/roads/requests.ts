@@ -12,7 +12,7 @@ import {
 } from '../zones';
 import { type Link, runTasks } from './link';
 import type { LegRequest, RoutedLeg } from './ports';
-import type { RoadTable } from './table';
+import { pointKey, type RoadTable } from './table';
 
 /** A table being filled. Problems are not stored with it, so a better map clears them. */
 export interface Survey {
@@ -101,6 +101,8 @@ export async function fetchBlock(
   refuseMisfit([weatherFactor, ...hourlyFactors].every((factor) => factor > 0));
   for (const { index, reason } of isSample ? [] : matrix.problems)
     problems.set(involved[index], reason);
+  for (const { index, metres } of matrix.roadGaps ?? [])
+    (table.roadGaps ??= {})[pointKey(request.coordinates[index])] = metres;
   const usable = targets.map((to) => !problems.has(to));
   sources.forEach((from, row) => {
     if (problems.has(from)) return;

@@ -22,6 +22,8 @@ export interface RoadTable {
   km: Float32Array;
   /** In a table of live traffic, the cells routed again without it, for legs on later days. */
   typicalCells: number[];
+  /** Metres by `pointKey`, for the points that are far from the road they are served from. */
+  roadGaps?: Record<string, number>;
 }
 
 const FORMAT = 1;
@@ -88,7 +90,10 @@ export function tableFor(
     const to = oldIndexes.indexOf(cell % oldSize);
     return from < 0 || to < 0 ? [] : [from * size + to];
   });
-  return { ...table, points, minutes, km, typicalCells };
+  const roadGaps = Object.fromEntries(
+    Object.entries(table.roadGaps ?? {}).filter(([key]) => distinct.has(key))
+  );
+  return { ...table, points, minutes, km, typicalCells, roadGaps };
 }
 
 export function suitsVehicle(

@@ -21,6 +21,10 @@ function lonScale(latUnits: number): number {
   return Math.cos((latUnits / UNITS_PER_DEGREE) * (Math.PI / 180));
 }
 
+function clamp(share: number): number {
+  return Math.min(1, Math.max(0, share));
+}
+
 export class RoadShapes {
   private readonly index: Flatbush;
 
@@ -78,12 +82,12 @@ export class RoadShapes {
     const total = lengths.reduce((sum, length) => sum + length, 0);
     let passed = 0;
     lengths.forEach((length, index) => {
-      const [enter, leave] = [from, to].map(
-        (share) => (share * total - passed) / (length || 1)
+      const [enter, leave] = [from, to].map((share) =>
+        clamp((share * total - passed) / (length || 1))
       );
-      if (enter <= 1 && leave >= 0) {
-        append(first + index * step, Math.max(enter, 0));
-        append(first + index * step, Math.min(leave, 1));
+      if (from * total <= passed + length && to * total >= passed) {
+        append(first + index * step, enter);
+        append(first + index * step, leave);
       }
       passed += length;
     });
@@ -104,10 +108,7 @@ export class RoadShapes {
       const dy = points[at + 2] - points[at];
       const dx = (points[at + 3] - points[at + 1]) * scale;
       const squared = dx * dx + dy * dy;
-      const share =
-        squared === 0
-          ? 0
-          : Math.min(1, Math.max(0, (x * dx + y * dy) / squared));
+      const share = squared === 0 ? 0 : clamp((x * dx + y * dy) / squared);
       const gap = (x - share * dx) ** 2 + (y - share * dy) ** 2;
       if (gap < nearest) {
         nearest = gap;
