@@ -11,7 +11,8 @@ import {
 } from '@route-optimizer/core/importing';
 import type { ImportSource } from '@route-optimizer/core/planning';
 import { getStringAsync } from 'expo-clipboard';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
+import { Platform } from 'react-native';
 import { recognizeText } from '@/shared/api';
 import { discardTemporary } from '@/shared/lib/temporaryFile';
 import { useCameraAccess } from '@/shared/lib/useCameraAccess';
@@ -42,6 +43,8 @@ export interface ImportFlow {
   cancel: () => void;
 }
 
+/** A photo of some megabytes goes up a mobile link, and may wait its turn at the server. */
+const PHOTO_TIMEOUT_MS = 60_000;
 const DISCARD = {
   title: 'Discard these addresses?',
   message: 'They have not been added to the route.',
@@ -68,6 +71,7 @@ export function useImportFlow(): ImportFlow {
   const [photo, setPhoto] = useState<string | null>(null);
   const { activity, failure, run, cancel } = useTask();
   const camera = useCameraAccess();
+  const isPicking = useRef(false);
   const step: Step | undefined = steps[steps.length - 1];
   // The copy is kept for Retry, until there is another or the page closes.
   useEffect(() => (photo ? () => discardTemporary(photo) : undefined), [photo]);
@@ -82,7 +86,10 @@ export function useImportFlow(): ImportFlow {
     run<Step>(async ({ report, signal }) => {
       report('Reading the photo');
       const entries = checklistOf(
-        await recognizeText({ image: await uploadOf(uri) }, { signal })
+        await recognizeText(
+          { image: await uploadOf(uri) },
+          { signal, timeout: PHOTO_TIMEOUT_MS }
+        )
       );
       if (entries.length === 0)
         throw new ImportError(
@@ -92,14 +99,25 @@ export function useImportFlow(): ImportFlow {
     }, push);
   }
 
+  /** A second tap before a phone's picker is up would fail, and lose what the first one picks. */
+  async function pick<Picked>(picker: () => Promise<Picked>): Promise<Picked> {
+    isPicking.current = Platform.OS !== 'web';
+    try {
+      return await picker();
+    } finally {
+      isPicking.current = false;
+    }
+  }
+
   function open(source: Source): void {
+    if (isPicking.current) return;
     cancel();
     setContactsProblem(null);
     if (source === 'paste' || source === 'voice')
       push({ kind: 'text', source, text: '' });
     else if (source === 'file') {
       run(async ({ report }) => {
-        const bytes = await pickFile();
+        const bytes = await pick(pickFile);
         return (
           bytes &&
           fileStep(bytes, DEFAULT_CODE_PAGE, report('Reading the file'))
@@ -122,10 +140,12 @@ export function useImportFlow(): ImportFlow {
       );
     } else
       run(
-        async () =>
-          source === 'library' || (await camera.request())
-            ? pickPhoto(source)
-            : null,
+        () =>
+          pick(async () =>
+            source === 'library' || (await camera.request())
+              ? pickPhoto(source)
+              : null
+          ),
         recognize
       );
   }

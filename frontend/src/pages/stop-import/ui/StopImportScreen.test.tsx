@@ -140,3 +140,12 @@ test.each([true, false])(
     expect(launchCameraAsync).toHaveBeenCalledTimes(allows ? 1 : 0);
   }
 );
+
+test('a double tap opens the camera once', async () => {
+  start();
+  await act(async () => {
+    press('source-camera');
+    press('source-camera');
+  });
+  expect(launchCameraAsync).toHaveBeenCalledTimes(1);
+});

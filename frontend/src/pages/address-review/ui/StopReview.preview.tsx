@@ -1,0 +1,56 @@
+import type { Stop } from '@route-optimizer/core/planning';
+import { draftPlan, north } from '@route-optimizer/core/planningFixtures';
+import type { ReactElement } from 'react';
+import type { PreviewStates } from '@/shared/lib/previewState';
+import { Screen } from '@/shared/ui/Screen';
+import { troubleOf } from '../model/trouble';
+import { RetypeForm } from './RetypeForm';
+import { StopReview } from './StopReview';
+
+const ADDRESS = '1200 North Industrial Park Boulevard, Building C, Unit 14';
+const SUGGESTIONS = ['Springfield', 'Chatham', 'Rochester'].map(
+  (town, index) => ({
+    ...north(index),
+    address: `1200 North Industrial Park Boulevard, ${town}`,
+    exact: true,
+  })
+);
+
+function ignore(): void {}
+
+function screen(changes: Partial<Stop>): ReactElement {
+  const [visit] = draftPlan({ visits: [{ address: ADDRESS }] }).visits;
+  const stop = { ...visit, ...changes };
+  return (
+    <Screen title="3 stops to check" onPressBack={ignore}>
+      <StopReview
+        stop={stop}
+        heading="Stop 4 · Wholesale bakery · A-20417"
+        trouble={troubleOf(stop, 'Illinois')}
+        onPick={ignore}
+        onPressRetype={ignore}
+        onPressPin={ignore}
+        onPressVehicle={ignore}
+        onPressRemove={ignore}
+        onPressLookUpAll={stop.geocodeStatus === 'failed' ? ignore : undefined}
+      />
+    </Screen>
+  );
+}
+
+export const states: PreviewStates = {
+  ambiguous: () =>
+    screen({ geocodeStatus: 'ambiguous', suggestions: SUGGESTIONS }),
+  'not-found': () => screen({ geocodeStatus: 'failed' }),
+  'cut-off': () => screen({ roadProblem: 'cut_off' }),
+  retyping: () => (
+    <Screen title="Stop 4" onPressBack={ignore}>
+      <RetypeForm
+        address=""
+        near={null}
+        onSubmit={ignore}
+        onPressCancel={ignore}
+      />
+    </Screen>
+  ),
+};
