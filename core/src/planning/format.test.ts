@@ -3,6 +3,7 @@ import {
   defaultStopDetails,
   formatDistance,
   formatDuration,
+  formatLeg,
   formatWindow,
   fromUserUnits,
   toUserUnits,
@@ -41,4 +42,19 @@ test.each([
   ],
 ])('the window %o', (window, text) => {
   expect(formatWindow({ ...defaultStopDetails(), ...window })).toBe(text);
+});
+
+test('a leg', () => {
+  const legs = [
+    { km: 0, driveMin: 0 },
+    { km: 0.03, driveMin: 0.1 },
+    { km: 0.2, driveMin: 0.4 },
+    { km: 12.4, driveMin: 14.6, estimated: true },
+  ];
+  expect(legs.map((leg) => formatLeg(leg, 'km'))).toEqual([
+    null,
+    'Next door',
+    '0.2 km · under 1 min',
+    'about 12.4 km · 15 min',
+  ]);
 });

@@ -3,6 +3,7 @@ import { parseISO } from 'date-fns/parseISO';
 import type {
   IsoDate,
   IsoInstant,
+  Leg,
   RouteReport,
   TimeWindow,
   Traffic,
@@ -31,6 +32,17 @@ export function formatDuration(minutes: number): string {
   if (whole < 60) return `${whole} min`;
   const hours = `${formatNumber(Math.floor(whole / 60))} h`;
   return whole % 60 === 0 ? hours : `${hours} ${whole % 60} min`;
+}
+
+const NEXT_DOOR_KM = 0.08;
+
+/** `1.6 km · 2 min`. Null where there is no drive. */
+export function formatLeg(leg: Leg | null, units: Units): string | null {
+  if (!leg || leg.km === 0) return null;
+  if (leg.km < NEXT_DOOR_KM && !leg.estimated) return 'Next door';
+  const time =
+    leg.driveMin < 0.5 ? 'under 1 min' : formatDuration(leg.driveMin);
+  return `${leg.estimated ? 'about ' : ''}${formatDistance(leg.km, units)} · ${time}`;
 }
 
 /** `Tue 2 Mar` */

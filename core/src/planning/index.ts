@@ -20,6 +20,7 @@ export {
   formatDistance,
   formatDuration,
   formatEta,
+  formatLeg,
   formatNumber,
   formatWindow,
 } from './format';
@@ -39,6 +40,7 @@ export {
   MAX_VISITS,
 } from './limits';
 export type * from './model';
+export { repeatPlan } from './repeat';
 export { optimizeBlocker, type OptimizeBlocker } from './readiness';
 export {
   defaultStopDetails,

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { readProofs } from '@/entities/proof';
 import { PlanGate } from '@/entities/route';
 import { useSettings } from '@/entities/settings';
+import { RepeatRoute } from '@/features/create-route';
 import { PrintButton } from '@/features/print-route';
 import { useAppNavigation, type ScreenParams } from '@/shared/navigation';
 import { Banner } from '@/shared/ui/Banner';
@@ -35,6 +36,7 @@ export function RouteDetailPage({
           units={units}
           banner={banner}
           headerAction={<PrintButton plan={plan} />}
+          actions={<RepeatRoute plan={plan} />}
           onPressBack={navigation.goBack}
         />
       )}

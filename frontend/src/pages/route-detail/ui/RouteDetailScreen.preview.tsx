@@ -6,6 +6,7 @@ import {
 } from '@route-optimizer/core/runningFixtures';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
+import { RepeatRoute } from '@/features/create-route';
 import type { PreviewStates } from '@/shared/lib/previewState';
 import { Skeleton } from '@/shared/ui/Skeleton';
 import { RouteDetailScreen } from './RouteDetailScreen';
@@ -23,6 +24,7 @@ function Sample({ stops }: { stops: number }): ReactElement {
       units="km"
       banner={null}
       headerAction={null}
+      actions={<RepeatRoute plan={plan} />}
       onPressBack={() => undefined}
     />
   );

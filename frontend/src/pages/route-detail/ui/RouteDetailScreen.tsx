@@ -23,6 +23,8 @@ interface RouteDetailScreenProps {
   units: Units;
   banner: ReactNode;
   headerAction: ReactNode;
+  /** Shown under the totals. */
+  actions: ReactNode;
   onPressBack: () => void;
 }
 
@@ -39,6 +41,7 @@ export function RouteDetailScreen({
   units,
   banner,
   headerAction,
+  actions,
   onPressBack,
 }: RouteDetailScreenProps): ReactElement {
   const { bottom } = useSafeAreaInsets();
@@ -72,6 +75,7 @@ export function RouteDetailScreen({
             {banner}
             <Text variant="label">{spanOf(plan)}</Text>
             <FigureGrid figures={routeFiguresOf(plan, units)} />
+            {actions}
           </View>
         }
       />

@@ -1,6 +1,6 @@
 import type { TalliedRoute } from '@route-optimizer/core/history';
 import type { RouteStatus } from '@route-optimizer/core/planning';
-import { isUntouched } from './drafts';
+import { isUntouched } from './untouchedDrafts';
 
 export interface RouteSection {
   key: string;

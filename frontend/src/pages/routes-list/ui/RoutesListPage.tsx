@@ -3,12 +3,13 @@ import type { Route } from '@route-optimizer/core/planning';
 import { useCallback, type ReactElement } from 'react';
 import { useRoutes } from '@/entities/route';
 import { useSettings } from '@/entities/settings';
+import { createDraft } from '@/features/create-route';
 import { askToDelete } from '@/features/delete-route';
 import { useServerStatus } from '@/shared/api';
 import { useOneAtATime } from '@/shared/lib/useOneAtATime';
 import { useAppNavigation } from '@/shared/navigation';
 import { attempt, describeFailure } from '@/shared/ui/prompts';
-import { createDraft, discardUntouchedDrafts } from '../model/drafts';
+import { discardUntouchedDrafts } from '../model/untouchedDrafts';
 import { RoutesListScreen } from './RoutesListScreen';
 
 const SCREEN_BY_STATUS = {

@@ -1,0 +1,2 @@
+export { createDraft } from './model/drafts';
+export { RepeatRoute } from './ui/RepeatRoute';
