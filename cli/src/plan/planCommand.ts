@@ -1,4 +1,4 @@
-import { ImportError } from '@route-optimizer/core/importing';
+import { ImportError, type CodePage } from '@route-optimizer/core/importing';
 import {
   BUILT_IN_VEHICLES,
   isClockTime,
@@ -7,6 +7,7 @@ import {
 } from '@route-optimizer/core/planning';
 import { Command, InvalidArgumentError, Option } from 'commander';
 import { connect, ServerError } from '../api';
+import { encodingOption } from '../read';
 import { type Departure, PlanRefusal, planOrders } from './planOrders';
 import { asJson, asTable, printable } from './printPlan';
 
@@ -17,6 +18,7 @@ interface Options {
   depart: Departure;
   return?: true;
   vehicle: VehicleType;
+  encoding?: CodePage;
   json?: true;
 }
 
@@ -64,6 +66,7 @@ export function planCommand(): Command {
         .choices(Object.keys(BUILT_IN_VEHICLES))
         .default('car')
     )
+    .addOption(encodingOption())
     .option('--json', 'print JSON in place of a table')
     .action(async (file: string, options: Options, command: Command) => {
       const { writeOut, writeErr } = command.configureOutput();
@@ -71,6 +74,7 @@ export function planCommand(): Command {
         const planned = await planOrders(
           {
             file,
+            encoding: options.encoding,
             start: options.start,
             ...options.depart,
             returnToStart: options.return ?? false,

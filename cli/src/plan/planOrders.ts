@@ -4,7 +4,11 @@ import {
   geocodePlan,
   stopsNeedingAttention,
 } from '@route-optimizer/core/addressing';
-import { type Reading, toNewStop } from '@route-optimizer/core/importing';
+import {
+  type Reading,
+  toNewStop,
+  type CodePage,
+} from '@route-optimizer/core/importing';
 import {
   addStops,
   createPlan,
@@ -31,6 +35,7 @@ export type Departure = Pick<RouteFields, 'date' | 'departTime'>;
 
 interface PlanRequest extends Departure {
   file: string;
+  encoding?: CodePage;
   start?: string;
   returnToStart: boolean;
   vehicle: VehicleProfile;
@@ -92,8 +97,9 @@ export async function planOrders(
   warn: (warning: string) => void
 ): Promise<PlannedOrders> {
   const context = { now: new Date().toISOString(), newId: randomUUID };
-  const reading = await readOrders(request.file);
+  const reading = await readOrders(request.file, request.encoding);
   const draft = draftOf(request, reading, context);
+  for (const notice of reading.notices) warn(notice);
   for (const row of reading.skippedRows)
     warn(`Row ${row}: skipped, as it has no address.`);
   for (const { row, message } of reading.warnings)
