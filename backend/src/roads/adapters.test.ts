@@ -1,7 +1,15 @@
 import { cp, truncate } from 'node:fs/promises';
 import { join } from 'node:path';
 import { greatCircleKm } from '@route-optimizer/core/planning';
-import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+import {
+  afterAll,
+  beforeAll,
+  describe,
+  expect,
+  it,
+  onTestFinished,
+  vi,
+} from 'vitest';
 import { drawDemoTown } from '../demo';
 import { writeGraph } from './graph/format';
 import { openRoads } from './openRoads';
@@ -349,6 +357,24 @@ describe('the index', () => {
     expect(answers.at(-1)).toMatchObject({
       reason: { code: 'busy', status: 503, retryAfterSeconds: 2 },
     });
+  });
+
+  it('sends a caller away while a slow weighing goes on, and answers its return', async () => {
+    vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] });
+    onTestFinished(() => void vi.useRealTimers());
+    const vehicle = { type: 'van', heightM: 9 } as const;
+    const first = adapters.index.matrix(
+      { coordinates: [depot], vehicle, departAt: NIGHT },
+      STAYING
+    );
+    vi.advanceTimersByTime(5000);
+    await expect(first).rejects.toMatchObject({
+      code: 'busy',
+      retryAfterSeconds: 1,
+    });
+    expect(
+      (await drive(adapters.index, lowBridge, vehicle)).km
+    ).toBeGreaterThan(1);
   });
 
   it('does not open a damaged folder', async () => {

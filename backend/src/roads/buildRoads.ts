@@ -52,4 +52,4 @@ async function build(input: BuildInput): Promise<void> {
   onProgress(1);
 }
 
-export const roadsBuildStep: BuildStep = { version: 3, build };
+export const roadsBuildStep: BuildStep = { version: 4, build };

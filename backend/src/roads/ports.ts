@@ -1,4 +1,5 @@
 import type { Point, Vehicle } from '../generated';
+import type { Shift } from './shift';
 
 /** One request's share of an engine. */
 export interface Job {
@@ -8,6 +9,7 @@ export interface Job {
   signal: AbortSignal;
   /** Current speeds and closures, for an engine that can take them. */
   reports: readonly RoadReport[];
+  shift: Shift;
 }
 
 export type Hop = readonly [from: Point, to: Point];

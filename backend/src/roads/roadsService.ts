@@ -20,6 +20,7 @@ import {
   type Job,
   type RoadReport,
 } from './ports';
+import { shiftOf } from './shift';
 import {
   hourlyFactors,
   isFlat,
@@ -120,7 +121,13 @@ export function createRoadsService({
       targets = [...coordinates.keys()],
     } = request;
     const departMs = Date.parse(request.departAt);
-    const job: Job = { vehicle, client, signal, reports: reportsAt(departMs) };
+    const job: Job = {
+      vehicle,
+      client,
+      signal,
+      reports: reportsAt(departMs),
+      shift: shiftOf(coordinates[0], departMs),
+    };
     const engine = engineFor(vehicle, job.reports);
     const conditions = {
       traffic: traffic(departMs),
@@ -195,12 +202,17 @@ export function createRoadsService({
         hop: [from, to] as Hop,
         departMs,
         reports: reportsAt(departMs),
+        shift: shiftOf(from, departMs),
       };
     });
-    for (const reports of new Set(timed.map((leg) => leg.reports))) {
-      const job: Job = { vehicle, client, signal, reports };
+    for (let left = timed; left.length > 0;) {
+      const [{ reports, shift }] = left;
+      const job: Job = { vehicle, client, signal, reports, shift };
       const engine = engineFor(vehicle, reports);
-      const group = timed.filter((leg) => leg.reports === reports);
+      const group = left.filter(
+        (leg) => leg.reports === reports && leg.shift.from === shift.from
+      );
+      left = left.filter((leg) => !group.includes(leg));
       const kerbs = await engine.locate(
         group.flatMap(({ hop }) => hop),
         job

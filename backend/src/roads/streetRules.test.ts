@@ -68,6 +68,18 @@ function restriction(
 function writeGrid(path: string) {
   const special: Record<number, OsmTags> = {
     [wayId(2, 9, 'east')]: { hgv: 'no' },
+    [wayId(2, 12, 'east')]: { 'hgv:conditional': 'no @ (22:00-06:00)' },
+    [wayId(8, 12, 'east')]: { 'hgv:conditional': 'no @ (Sa 08:00-18:00)' },
+    [wayId(11, 8, 'east')]: {
+      'motor_vehicle:conditional': 'no @ (Nov 15-Mar 10)',
+    },
+    [wayId(2, 7, 'east')]: {
+      'motor_vehicle:conditional': 'yes @ (06:00-11:00)',
+    },
+    [wayId(5, 8, 'east')]: {
+      maxweight: '3.5',
+      'maxweight:conditional': 'none @ destination',
+    },
     [wayId(5, 11, 'east')]: { maxwidth: '2.2' },
     [wayId(SIDE - 1, 2, 'east')]: { maxheight: '3' },
     [wayId(SIDE - 1, 6, 'east')]: {
@@ -131,6 +143,19 @@ function writeGrid(path: string) {
       wayId(8, 5, 'east')
     ),
   ];
+  relations.push({
+    ...restriction(
+      3,
+      '',
+      wayId(9, 7, 'east'),
+      [{ type: 'node', ref: nodeId(10, 7), role: 'via' }],
+      wayId(10, 7, 'north')
+    ),
+    tags: {
+      type: 'restriction',
+      'restriction:conditional': 'no_left_turn @ (Mo-Fr 07:00-09:00)',
+    },
+  });
   return writeExtract(path, { nodes, ways, relations });
 }
 
@@ -240,6 +265,61 @@ describe('street rules', () => {
     expect(
       await blocks([SIDE - 1.5, 6], [SIDE + 1, 6], { type: 'truck' })
     ).toBe(2.5);
+    expect(await blocks([4.5, 8], [6.5, 8], { type: 'truck' })).toBe(4);
+  });
+});
+
+describe('bans at certain hours', () => {
+  it.each([
+    ['a night ban', 2, 12, 'truck', '03-02T06:00', 2],
+    ['a night ban', 2, 12, 'truck', '03-02T19:59', 2],
+    ['a night ban', 2, 12, 'truck', '03-02T20:00', 4],
+    ['a night ban', 2, 12, 'truck', '03-02T05:59', 4],
+    ['a night ban on trucks', 2, 12, 'van', '03-02T23:00', 2],
+    ['a Saturday ban', 8, 12, 'truck', '03-05T12:00', 2],
+    ['a Saturday ban', 8, 12, 'truck', '03-05T23:00', 4],
+    ['a Saturday ban', 8, 12, 'truck', '03-06T07:00', 4],
+    ['a Saturday ban', 8, 12, 'truck', '03-07T12:00', 2],
+    ['a winter closure', 11, 8, 'car', '03-10T12:00', 4],
+    ['a winter closure', 11, 8, 'car', '03-11T12:00', 2],
+    ['a winter closure', 11, 8, 'car', '11-15T12:00', 4],
+    ['a street open in the morning', 2, 7, 'van', '03-02T12:00', 4],
+  ] as const)(
+    'past %s at %i,%i a %s leaving %s drives %i blocks',
+    async (_, column, row, type, time, expected) => {
+      expect(
+        await blocks(
+          [column - 0.5, row],
+          [column + 1.5, row],
+          { type },
+          `2027-${time}:00-06:00`
+        )
+      ).toBe(expected);
+    }
+  );
+
+  it('goes round a turn that is forbidden in the rush hour', async () => {
+    expect(await blocks([9.5, 7], [10, 7.5])).toBe(3);
+    expect(await blocks([10, 7.5], [9.5, 7])).toBe(1);
+  });
+
+  it('still serves a stop on such a street, by the shortest way in', async () => {
+    expect(await blocks([1.5, 12], [2.3, 12], { type: 'truck' })).toBe(0.8);
+  });
+
+  it('routes each leg of a call by its own shift', async () => {
+    const legs = await roads.legs(
+      {
+        vehicle: { type: 'truck' },
+        legs: ['12', '23', '13'].map((hour) => ({
+          from: at(1.5, 12),
+          to: at(3.5, 12),
+          departAt: `2027-03-02T${hour}:00:00-06:00`,
+        })),
+      },
+      STAYING
+    );
+    expect(legs.map(({ km }) => Math.round(km! / BLOCK_KM))).toEqual([2, 4, 2]);
   });
 });
 

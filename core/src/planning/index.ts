@@ -71,6 +71,7 @@ export {
   instantAt,
   isClockTime,
   isIsoDate,
+  lagMin,
   localInstant,
   minutesFromClock,
   shiftDate,

@@ -1,8 +1,10 @@
+import { ApiError } from '../../common';
 import { chunks } from '../blocks';
 import { FairQueue } from '../FairQueue';
 import type { Job, RoadReport } from '../ports';
 import { vehicleKey } from '../vehicles';
 import type { Graph } from './format';
+import { hoursInForce } from './hoursInForce';
 import {
   allocateWeights,
   weightBytes,
@@ -14,6 +16,8 @@ import type { SearchThread } from './SearchThread';
 const BUDGET_BYTES = 1.2e9;
 const MIN_SLOTS = 3;
 const MAX_SLOTS = 12;
+/** A caller waits this long for its weights, which leaves it time to search within the app's 15 s. */
+const MAX_WEIGHING_WAIT_MS = 5000;
 
 interface Slot {
   weights: Weights;
@@ -49,14 +53,42 @@ export class WeightStore {
   }
 
   /** Equal for jobs that have the same weights. */
-  keyOf({ vehicle, reports }: Job): string {
+  keyOf({ vehicle, reports, shift }: Job): string {
     if (!this.feeds.has(reports))
       this.feeds.set(reports, { id: this.nextId++ });
-    return `${vehicleKey(vehicle)} ${reports.length === 0 ? 'clear' : this.feeds.get(reports)!.id}`;
+    return `${vehicleKey(vehicle)} ${reports.length === 0 ? 'clear' : this.feeds.get(reports)!.id} ${hoursInForce(this.graph, shift).join()}`;
   }
 
   use<T>(job: Job, work: (weights: Weights) => Promise<T>): Promise<T> {
-    return this.users.run(job, () => this.hold(job, work));
+    return new Promise((resolve, reject) => {
+      let isSentAway = false;
+      const timer = setTimeout(() => {
+        // With every slot in use, its weights would be overwritten before the caller is back.
+        if (!this.hasFreeSlot()) return;
+        isSentAway = true;
+        reject(
+          new ApiError(
+            'busy',
+            'The server is preparing the roads for this vehicle.'
+          )
+        );
+      }, MAX_WEIGHING_WAIT_MS);
+      // The hold outlasts a caller that is sent away, so the weighing goes on for its return.
+      this.users
+        .run(job, () =>
+          this.hold(job, async (weights) => {
+            clearTimeout(timer);
+            if (!isSentAway) resolve(await work(weights));
+          })
+        )
+        .catch(reject)
+        .finally(() => clearTimeout(timer));
+    });
+  }
+
+  private hasFreeSlot(): boolean {
+    const held = [...this.slots.values()].filter(({ users }) => users > 0);
+    return held.length < this.capacity;
   }
 
   private async hold<T>(
@@ -97,14 +129,18 @@ export class WeightStore {
 
   private async weigh(
     weights: Weights,
-    { vehicle, reports, client }: Job
+    { vehicle, reports, shift, client }: Job
   ): Promise<void> {
     // Others may be waiting for the same weights, so this goes on when its caller leaves.
     const caller = { client, signal: new AbortController().signal };
     const feed = this.feeds.get(reports)!;
     await this.threads.run(caller, async (thread) => {
       feed.slowdowns ??= await thread.run('match', reports);
-      await thread.run('weighRoads', weights, vehicle, feed.slowdowns);
+      await thread.run('weighRoads', weights, {
+        vehicle,
+        slowdowns: feed.slowdowns,
+        hoursInForce: hoursInForce(this.graph, shift),
+      });
     });
     const { cells, rankOf } = this.graph.order;
     const largestFirst = chunks([...cells], 2).sort(

@@ -31,6 +31,10 @@ const EDGES = {
   boxes: Uint8Array,
   /** Records of LIMIT_FIELDS numbers. */
   limits: Int32Array,
+  /** Records of BAN_FIELDS numbers. */
+  bans: Int32Array,
+  /** Records of HOURS_FIELDS numbers. */
+  banHours: Int32Array,
 };
 
 /**
@@ -96,6 +100,15 @@ export interface Graph {
 
 /** Edge, kind, CAR and TRUCK where it applies, value in hundredths, and 1 if deliveries are exempt. */
 export const LIMIT_FIELDS = 5;
+
+/** Edge, CAR and TRUCK where it applies, and the number of its record in `banHours`. */
+export const BAN_FIELDS = 3;
+
+/** A mask of weekdays from Sunday, the first and last minute of the day, and the first and last date as MMDD. */
+export const HOURS_FIELDS = 5;
+
+/** More than any detour costs, so that such a road or turn is taken only where there is no other way. */
+export const LAST_RESORT_COST = 100_000;
 
 /** Byte lengths by file name, and null for a region too large to index. */
 type Manifest = Record<string, number> | null;

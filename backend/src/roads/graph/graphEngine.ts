@@ -4,6 +4,7 @@ import { blocksOf, chunks, joinBlocks } from '../blocks';
 import { FairQueue } from '../FairQueue';
 import { PointMemory } from '../PointMemory';
 import type { Job, RoadEngine } from '../ports';
+import { shiftOf } from '../shift';
 import { UNITS_PER_DEGREE, type Graph } from './format';
 import type { SnappedStop } from './search/snap';
 import type { Weights } from './search/weights';
@@ -22,12 +23,6 @@ async function warmUp(
   engine: RoadEngine,
   { edges: { points } }: Graph
 ): Promise<void> {
-  const job: Job = {
-    vehicle: { type: 'car' },
-    client: '',
-    signal: new AbortController().signal,
-    reports: [],
-  };
   const sample = Array.from({ length: WARM_UP_POINTS }, (_, index) => {
     const at = 2 * Math.floor((index * points.length) / 2 / WARM_UP_POINTS);
     return {
@@ -35,6 +30,13 @@ async function warmUp(
       lon: points[at + 1] / UNITS_PER_DEGREE,
     };
   });
+  const job: Job = {
+    vehicle: { type: 'car' },
+    client: '',
+    signal: new AbortController().signal,
+    reports: [],
+    shift: shiftOf(sample[0], Date.now()),
+  };
   await engine.table(sample, sample, job);
 }
 

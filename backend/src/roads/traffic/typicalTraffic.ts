@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import { localInstant, zoneAt } from '@route-optimizer/core/planning';
+import { lagMin, zoneAt } from '@route-optimizer/core/planning';
 import { z } from 'zod';
 import { SetupError } from '../../common';
 import type { Point } from '../../generated';
@@ -62,9 +62,8 @@ export function isFlat(profile: TrafficProfile): boolean {
 }
 
 function factorIn(profile: TrafficProfile, zone: string, ms: number): number {
-  const clock = new Date(`${localInstant(ms, zone).slice(0, 13)}:00Z`);
-  // A date beyond the year 9999 has no clock.
-  return profile[clock.getUTCDay()]?.[clock.getUTCHours()] ?? 1;
+  const clock = new Date(ms - lagMin(ms, zone) * 60_000);
+  return profile[clock.getUTCDay()][clock.getUTCHours()];
 }
 
 export function typicalFactor(

@@ -27,7 +27,8 @@ function indexBoxes({ firstPoint, lastPoint, points }: Network): Uint8Array {
 }
 
 function describeEdges(network: Network): Edges {
-  const { edges, firstPoint, lastPoint, points, limits } = network;
+  const { edges, firstPoint, lastPoint, points, limits, bans, banHours } =
+    network;
   return {
     flags: new Uint8Array(
       edges.map((edge) => edge.access | (edge.isToll ? TOLL : 0))
@@ -44,6 +45,8 @@ function describeEdges(network: Network): Edges {
     points,
     boxes: indexBoxes(network),
     limits,
+    bans,
+    banHours,
   };
 }
 

@@ -13,6 +13,7 @@ import {
   TileNode,
   TRANSITION_BYTES,
 } from './tileRecords';
+import { isTimed, TimedBans } from './TimedBans';
 
 const IMPASSABLE = 7;
 
@@ -20,6 +21,8 @@ export interface Restriction {
   /** Edges that may not be driven in this order. */
   edges: number[];
   modes: number;
+  /** It holds at certain hours only. */
+  isTimed: boolean;
 }
 
 /** The edges that a car or a truck may drive, with Valhalla's three levels joined into one. */
@@ -34,6 +37,8 @@ export interface Network {
   lastPoint: Int32Array;
   points: Int32Array;
   limits: Int32Array;
+  bans: Int32Array;
+  banHours: Int32Array;
   restrictions: Restriction[];
 }
 
@@ -101,23 +106,27 @@ function appendShape(tile: Tile, edge: TileEdge, points: IntList): void {
   }
 }
 
-function readLimits(tiles: Map<number, Tile>): Int32Array {
+function readLimits(
+  tiles: Map<number, Tile>
+): Pick<Network, 'limits' | 'bans' | 'banHours'> {
   const limits: number[] = [];
+  const timed = new TimedBans();
   for (const tile of tiles.values()) {
     for (let index = 0; index < tile.limitCount; index++) {
       const limit = tile.record(tile.limitsAt + index * LIMIT_BYTES);
       const edge = tile.edgeNumbers[limit.bits(0, 22)];
-      if (edge >= 0)
-        limits.push(
-          edge,
-          limit.bits(22, 6),
-          limit.modes(28),
-          limit.bits(64, 24),
-          limit.bits(40, 1)
-        );
+      const [kind, modes] = [limit.bits(22, 6), limit.modes(28)];
+      if (edge < 0 || modes === 0) continue;
+      const value = tile.record(limit.at + 8);
+      if (isTimed(kind)) timed.add(edge, kind, modes, value);
+      else limits.push(edge, kind, modes, value.bits(0, 24), limit.bits(40, 1));
     }
   }
-  return Int32Array.from(limits);
+  return {
+    limits: Int32Array.from(limits),
+    bans: Int32Array.from(timed.bans),
+    banHours: Int32Array.from(timed.hours),
+  };
 }
 
 function readRestrictions(tiles: Map<number, Tile>): Restriction[] {
@@ -134,9 +143,12 @@ function readRestrictions(tiles: Map<number, Tile>): Restriction[] {
         const id = tile.record(idAt);
         return tiles.get(id.bits(0, 25))?.edgeNumbers[id.bits(25, 21)] ?? -1;
       });
-      const isTimed = restriction.flag(46);
-      if (!isTimed && !edges.includes(-1))
-        restrictions.push({ edges, modes: restriction.modes(132) });
+      if (!edges.includes(-1))
+        restrictions.push({
+          edges,
+          modes: restriction.modes(132),
+          isTimed: restriction.flag(46),
+        });
       at += RESTRICTION_BYTES + between.length * ID_BYTES;
     }
   }
@@ -216,7 +228,7 @@ export function readNetwork(tileDir: string): Network {
     firstPoint: firstPoint.view(),
     lastPoint: lastPoint.view(),
     points: points.view(),
-    limits: readLimits(tiles),
+    ...readLimits(tiles),
     restrictions: readRestrictions(tiles),
   };
 }

@@ -1,4 +1,4 @@
-import type { Point, Vehicle } from '../../../generated';
+import type { Point } from '../../../generated';
 import type { RoadPath, RoadReport, RoadTable } from '../../ports';
 import type { Graph } from '../format';
 import { Climber } from './Climber';
@@ -10,6 +10,7 @@ import { TableSearch } from './TableSearch';
 import {
   weighRoads,
   weighShortcuts,
+  type Circumstances,
   type Slowdowns,
   type Weights,
 } from './weights';
@@ -33,8 +34,8 @@ export class Searcher {
     return matchReports(this.graph, this.shapes, reports);
   }
 
-  weighRoads(weights: Weights, vehicle: Vehicle, slowdowns: Slowdowns): void {
-    weighRoads(this.graph, weights, vehicle, slowdowns);
+  weighRoads(weights: Weights, circumstances: Circumstances): void {
+    weighRoads(this.graph, weights, circumstances);
   }
 
   weighShortcuts(weights: Weights, ranges: number[][]): void {

@@ -1,7 +1,9 @@
 import type { Vehicle } from '../../../generated';
 import { sizeOf } from '../../vehicles';
 import {
+  BAN_FIELDS,
   CAR,
+  LAST_RESORT_COST,
   LIMIT_FIELDS,
   TOLL,
   TRUCK,
@@ -13,8 +15,6 @@ const CAR_TOP_KMH = 140;
 const TRUCK_TOP_KMH = 120;
 /** Added to the cost of a second for each km/h that the road is faster than the vehicle. */
 const SLOW_VEHICLE_BIAS = 0.05;
-/** Makes a road whose limit exempts deliveries the last resort. */
-const EXEMPT_BIAS = 50;
 
 /** What a drive costs, and what it takes. */
 export interface Measures {
@@ -33,6 +33,14 @@ export interface Weights {
 
 /** By edge: the share of it that has a reported speed, and the seconds that share takes. */
 export type Slowdowns = Map<number, { share: number; seconds: number }>;
+
+/** All that a set of weights depends on. */
+export interface Circumstances {
+  vehicle: Vehicle;
+  slowdowns: Slowdowns;
+  /** Numbers of records in `banHours`. */
+  hoursInForce: number[];
+}
 
 function sharedFloats(length: number): Float32Array {
   return new Float32Array(new SharedArrayBuffer(4 * length));
@@ -84,15 +92,32 @@ function applyLimits(
       at + LIMIT_FIELDS
     );
     if (modes & mode && (needs[kind] ?? 0) > hundredths / 100)
-      cost[edge] = isExempt ? cost[edge] * EXEMPT_BIAS : Infinity;
+      cost[edge] += isExempt ? LAST_RESORT_COST : Infinity;
+  }
+}
+
+/** A stop on such a road is still served: its window is the place to say when. */
+function applyBans(
+  { edges: { bans } }: Graph,
+  { cost }: Measures,
+  hoursInForce: Set<number>,
+  mode: number
+): void {
+  for (let at = 0; at < bans.length; at += BAN_FIELDS) {
+    const [edge, modes, hours] = bans.subarray(at, at + BAN_FIELDS);
+    if (
+      modes & mode &&
+      hoursInForce.has(hours) &&
+      cost[edge] < LAST_RESORT_COST
+    )
+      cost[edge] += LAST_RESORT_COST;
   }
 }
 
 function weighEdges(
   graph: Graph,
   measures: Measures,
-  vehicle: Vehicle,
-  slowdowns: Slowdowns
+  { vehicle, slowdowns, hoursInForce }: Circumstances
 ): void {
   const { edges } = graph;
   const { cost, seconds } = measures;
@@ -120,6 +145,7 @@ function weighEdges(
     seconds[edge] += delay;
   }
   applyLimits(graph, measures, vehicle, mode);
+  applyBans(graph, measures, new Set(hoursInForce), mode);
 }
 
 function arcBetween(
@@ -136,13 +162,14 @@ function arcBetween(
 export function weighRoads(
   graph: Graph,
   weights: Weights,
-  vehicle: Vehicle,
-  slowdowns: Slowdowns
+  circumstances: Circumstances
 ): void {
   const { turns, order } = graph;
   const { edges, turnCost } = weights;
-  weighEdges(graph, edges, vehicle, slowdowns);
-  turnCost.set(vehicle.type === 'truck' ? turns.truckCost : turns.carCost);
+  weighEdges(graph, edges, circumstances);
+  turnCost.set(
+    circumstances.vehicle.type === 'truck' ? turns.truckCost : turns.carCost
+  );
   weights.up.cost.fill(Infinity);
   weights.down.cost.fill(Infinity);
   for (let turn = 0; turn < turnCost.length; turn++) {
