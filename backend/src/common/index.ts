@@ -12,4 +12,4 @@ export {
 export { readExtract, scanExtract } from './osm/readExtract';
 export { writeExtract, type Extract } from './osm/writeExtract';
 export { SetupError } from './SetupError';
-export { startWorker } from './startWorker';
+export { startWorker, startWorkerProcess } from './startWorker';

@@ -1,4 +1,4 @@
-// Threads do not inherit their parent's TypeScript loader, so a checkout starts them through this.
+// Workers do not inherit their parent's TypeScript loader, so a checkout starts them through this.
 import { register } from 'tsx/esm/api';
 
 register();

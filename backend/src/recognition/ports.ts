@@ -1,7 +1,7 @@
 import type { TextLine } from '../generated';
 
 export interface TextEngine {
-  /** Takes one image at a time. The boxes are in that image's pixels. */
-  read(image: Buffer): Promise<TextLine[]>;
+  /** Takes one image at a time. It has passed `checkImage`, which gave its longer side. */
+  read(image: Buffer, longSide: number): Promise<TextLine[]>;
   close(): Promise<void>;
 }

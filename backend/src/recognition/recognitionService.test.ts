@@ -22,6 +22,13 @@ describe('with Tesseract', () => {
     ]);
   });
 
+  test('refuses an image that is cut short', async () => {
+    const jpeg = await blank(400, 400).jpeg().toBuffer();
+    await expect(
+      service.recognize(jpeg.subarray(0, -400))
+    ).rejects.toMatchObject({ code: 'unreadable_image', status: 422 });
+  });
+
   test.each([
     [1, 1],
     [300, 200],
@@ -59,7 +66,6 @@ describe('with a stand-in engine', () => {
         ),
         'unreadable_image',
       ],
-      [jpeg.subarray(0, jpeg.length - 400), 'unreadable_image'],
     ] as const;
     for (const [image, code] of cases)
       await expect(service.recognize(image)).rejects.toMatchObject({ code });

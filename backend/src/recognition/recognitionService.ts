@@ -1,8 +1,8 @@
 import { ApiError } from '../common';
 import type { TextLine } from '../generated';
 import type { TextEngine } from './ports';
-import { checkImage, prepareImage } from './prepareImage';
-import { createTesseractEngine } from './tesseractEngine';
+import { checkImage } from './prepareImage';
+import { createProcessEngine } from './processEngine';
 
 /** One is read while the others wait. More would outlast the app's 15 s. */
 const MAX_IMAGES_IN_HAND = 4;
@@ -16,7 +16,7 @@ export interface RecognitionService {
 
 /** Loads nothing until the first image, and writes nothing to disk. */
 export function createRecognitionService(
-  engine: TextEngine = createTesseractEngine()
+  engine: TextEngine = createProcessEngine()
 ): RecognitionService {
   let queue: Promise<unknown> = Promise.resolve();
   let inHand = 0;
@@ -32,9 +32,7 @@ export function createRecognitionService(
     }
     inHand++;
     clearTimeout(idleTimer);
-    const lines = queue.then(async () =>
-      engine.read(await prepareImage(image, longSide))
-    );
+    const lines = queue.then(() => engine.read(image, longSide));
     queue = lines.catch(() => null);
     try {
       return await lines;

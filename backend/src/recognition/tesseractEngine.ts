@@ -1,49 +1,42 @@
 import { createRequire } from 'node:module';
 import { dirname, join } from 'node:path';
-import type { Line, Word, Worker } from 'tesseract.js';
+import {
+  createWorker,
+  OEM,
+  PSM,
+  type Line,
+  type Word,
+  type Worker,
+} from 'tesseract.js';
 import type { TextLine } from '../generated';
-import type { TextEngine } from './ports';
 
 /** A gap of this many letter heights parts two columns or two labels. */
 const COLUMN_GAP = 1.8;
 const MIN_CONFIDENCE = 25;
 
-export function createTesseractEngine(): TextEngine {
-  let started: Promise<Worker> | null = null;
-
-  async function read(image: Buffer): Promise<TextLine[]> {
-    try {
-      const worker = await (started ??= startWorker());
-      const { data } = await worker.recognize(
-        image,
-        {},
-        { text: false, blocks: true }
+/** Gives a reader of one image at a time. The boxes are in that image's pixels. */
+export async function startTesseract(): Promise<
+  (image: Buffer) => Promise<TextLine[]>
+> {
+  const worker = await startWorker();
+  return async (image) => {
+    const { data } = await worker.recognize(
+      image,
+      {},
+      { text: false, blocks: true }
+    );
+    return (data.blocks ?? [])
+      .flatMap((block) => block.paragraphs)
+      .flatMap((paragraph) => paragraph.lines)
+      .flatMap(splitAtColumns)
+      .filter(
+        ({ text, confidence }) =>
+          confidence >= MIN_CONFIDENCE && /[\p{L}\d]{2}/u.test(text)
       );
-      return (data.blocks ?? [])
-        .flatMap((block) => block.paragraphs)
-        .flatMap((paragraph) => paragraph.lines)
-        .flatMap(splitAtColumns)
-        .filter(
-          ({ text, confidence }) =>
-            confidence >= MIN_CONFIDENCE && /[\p{L}\d]{2}/u.test(text)
-        );
-    } catch (error) {
-      await close();
-      throw error;
-    }
-  }
-
-  async function close(): Promise<void> {
-    const stopping = started;
-    started = null;
-    await (await stopping?.catch(() => null))?.terminate();
-  }
-
-  return { read, close };
+  };
 }
 
 async function startWorker(): Promise<Worker> {
-  const { createWorker, OEM, PSM } = await import('tesseract.js');
   const languageData = dirname(
     createRequire(import.meta.url).resolve('@tesseract.js-data/eng')
   );
