@@ -80,6 +80,19 @@ function formatExcess(km: number, units: Units): string {
   return `${formatNumber(Math.max(length, limit + 1))} ${unitLabel('distance', units)}`;
 }
 
+/** Why a move by hand was taken back. */
+export function describeRefusedMove(
+  failure: Failure,
+  plan: Plan,
+  units: Units
+): string {
+  if (failure.kind === 'no-connection')
+    return 'The times for that order need a connection.';
+  return failure.kind === 'too-long'
+    ? `It would make the route ${formatExcess(failure.km, units)} long, and the limit is ${formatDistance(MAX_ROUTE_KM, units)}.`
+    : describeFailure(failure, plan, units);
+}
+
 export function describeFailure(
   failure: Failure,
   plan: Plan,

@@ -80,16 +80,20 @@ export {
 } from './zones';
 export {
   describeFailure,
+  describeRefusedMove,
   type Failure,
   markRoadProblems,
   ROAD_PROBLEM_TEXT,
   type StopProblem,
 } from './failure';
 export {
+  askAboutOpeningHours,
+  describeRest,
   type Interlude,
   interludesOf,
   offersFor,
   savingsOf,
+  stopsWithPlainWindows,
   treatWindowsAsOpeningHours,
 } from './itinerary';
 export type { Job, Outcome } from './optimize/job';
@@ -124,3 +128,4 @@ export { comparePlans, type PlanChange, reorderPlan } from './schedule/reorder';
 export { rescheduleRest, type RoadData } from './schedule/schedule';
 export { type Origin, tripOf } from './schedule/trip';
 export { hasWindow, windowAround } from './schedule/windows';
+export { followOn, movedFinishOf } from './sequel';

@@ -1,4 +1,5 @@
 import { type EditContext, returnToDraft } from './editing';
+import { formatDay, formatDuration } from './format';
 import type {
   IsoDate,
   IsoInstant,
@@ -11,13 +12,31 @@ import type {
 import { hasWindow } from './schedule/windows';
 import { plainWindowDateOf } from './sequel';
 import { mapStops, stopsOf } from './stops';
-import { dateOf, MINUTE_MS } from './zones';
+import { clockOf, dateOf, MINUTE_MS, minutesFromClock } from './zones';
 
 const LONGEST_WITHOUT_REST_MIN = 12 * 60;
 
-/** What is listed above a stop: the days that begin and the rests taken on the way to it. */
+const REST_NAMES = {
+  break: 'Break',
+  daily: 'Night’s rest',
+  weekly: 'Weekly rest',
+} as const;
+
+/** What is listed above a stop: the days that begin, the rests taken and the clock changes met on the way to it. */
 export type Interlude =
-  { kind: 'day'; date: IsoDate } | { kind: 'rest'; rest: Rest };
+  | { kind: 'day'; date: IsoDate }
+  | { kind: 'rest'; rest: Rest }
+  | { kind: 'clocks'; forwardMin: number };
+
+/** `Break 10:30–11:15 · 45 min` */
+export function describeRest({ kind, startAt, endAt }: Rest): string {
+  const minutes = (Date.parse(endAt) - Date.parse(startAt)) / MINUTE_MS;
+  return `${REST_NAMES[kind]} ${clockOf(startAt)}–${clockOf(endAt)} · ${formatDuration(minutes)}`;
+}
+
+function offsetMinOf(instant: IsoInstant): number {
+  return (instant[19] === '-' ? -1 : 1) * minutesFromClock(instant.slice(20));
+}
 
 /** One list for each visit, and a last one for the finish. Only a route of several days names them. */
 export function interludesOf({ route, visits }: Plan): Interlude[][] {
@@ -28,9 +47,13 @@ export function interludesOf({ route, visits }: Plan): Interlude[][] {
   let day = arrivals.some(({ eta }) => eta && dateOf(eta) !== route.date)
     ? ''
     : route.date;
+  let offsetMin = offsetMinOf(route.departAt);
   return arrivals.map(({ leg, eta }) => {
     const interludes: Interlude[] = [];
     function reach(instant: IsoInstant): void {
+      const forwardMin = offsetMinOf(instant) - offsetMin;
+      if (forwardMin !== 0) interludes.push({ kind: 'clocks', forwardMin });
+      offsetMin += forwardMin;
       if (dateOf(instant) === day) return;
       day = dateOf(instant);
       interludes.push({ kind: 'day', date: day });
@@ -74,6 +97,10 @@ export function offersFor(
       !stopsWithPlainWindows(plan).every(isMetOvernight),
     rests: vehicle.hours.kind === 'none' && minutes > LONGEST_WITHOUT_REST_MIN,
   };
+}
+
+export function askAboutOpeningHours(plan: Plan): string {
+  return `Its time windows count only on ${formatDay(plainWindowDateOf(plan))}. Treat them as daily opening hours?`;
 }
 
 /** Takes up the offer: every undated window repeats daily. */

@@ -12,12 +12,13 @@ import {
 import {
   BUILT_IN_VEHICLES,
   editRoute,
+  followOn,
+  movedFinishOf,
   offersFor,
   type Plan,
   splitPlan,
   treatWindowsAsOpeningHours,
 } from '.';
-import { followOn, movedFinishOf } from './sequel';
 
 const context = testContext('new');
 const truck = (kind) => ({ ...BUILT_IN_VEHICLES.truck, hours: { kind } });

@@ -9,14 +9,11 @@ import { create } from 'zustand';
 export type PlanRequest = {
   /** For an active route: only its pending stops are planned, from where this says. */
   origin?: (plan: Plan) => Origin;
+  /** An edit that is kept only if the route can be planned with it. */
+  edit?: (plan: Plan) => Plan;
 } & (
-  | {
-      kind: 'optimize';
-      /** An edit that is kept only if the route can be optimized with it. */
-      edit?: (plan: Plan) => Plan;
-    }
   | { kind: 'insert'; stopIds: string[] }
-  | { kind: 'retime' | 'split' }
+  | { kind: 'optimize' | 'retime' | 'split' }
 );
 
 /** `outdated`: the route changed while it was being planned, so the result was dropped. */

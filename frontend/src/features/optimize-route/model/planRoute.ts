@@ -35,10 +35,7 @@ function perform(
 ): Promise<Outcome<Planned | { kind: 'split'; plans: Plan[] }>> {
   switch (request.kind) {
     case 'optimize':
-      return optimizePlan(
-        { ...job, plan: request.edit?.(job.plan) ?? job.plan },
-        planningPorts
-      );
+      return optimizePlan(job, planningPorts);
     case 'insert':
       return insertStops({ ...job, stopIds: request.stopIds }, planningPorts);
     case 'retime':
@@ -133,6 +130,7 @@ export function planRoute(
     reportProgress(routeId, { step: 'roads', fraction: 0 });
     const outcome = await perform(request, {
       ...job,
+      plan: request.edit?.(job.plan) ?? job.plan,
       origin: request.origin?.(job.plan),
     });
     if (outcome.kind !== 'planned' && outcome.kind !== 'split') {

@@ -46,9 +46,9 @@ export function describeSetback(
         title: 'Too long for one route',
         message,
         remedy:
-          plan.route.status === 'draft'
-            ? { kind: 'split', label: 'Split it for me' }
-            : undefined,
+          plan.route.status === 'active'
+            ? undefined
+            : { kind: 'split', label: 'Split it for me' },
       };
     case 'leg-too-long':
       return { title: 'Too long for one route', message };

@@ -1,9 +1,16 @@
-import type { Plan } from '@route-optimizer/core/planning';
+import {
+  askAboutOpeningHours,
+  stopsWithPlainWindows,
+  treatWindowsAsOpeningHours,
+  type Plan,
+} from '@route-optimizer/core/planning';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, useWindowDimensions } from 'react-native';
+import { changePlan } from '@/entities/route';
 import { useSettings } from '@/entities/settings';
 import { useAppNavigation } from '@/shared/navigation';
 import { Banner } from '@/shared/ui/Banner';
+import { attempt } from '@/shared/ui/prompts';
 import { isSameBasis } from '../model/basis';
 import {
   useOptimizerState,
@@ -21,7 +28,7 @@ interface OptimizeStatusProps {
 }
 
 /** A list of road problems must leave room for the stops that it names. */
-const MAX_HEIGHT_SHARE = 0.3;
+const MAX_HEIGHT_SHARE = 0.35;
 
 /** For an action bar: the step, its progress and Cancel while a route is planned, and the way out when that fails. */
 export function OptimizeStatus(props: OptimizeStatusProps): ReactElement {
@@ -50,11 +57,39 @@ export function OptimizeStatusView({
     if (remedy?.kind === 'fix')
       navigation.navigate('StopEditor', { routeId, stopId: remedy.stopId });
     else if (state.kind === 'failed')
-      run(remedy?.kind === 'split' ? { kind: 'split' } : state.request);
+      run(
+        remedy?.kind === 'split'
+          ? { kind: 'split', edit: state.request.edit }
+          : state.request
+      );
+  }
+  // Racing to windows that closed days ago can double a route's length.
+  const offersOpeningHours =
+    remedy?.kind === 'split' &&
+    plan.route.status === 'draft' &&
+    stopsWithPlainWindows(plan).length > 0;
+  async function repeatDaily(): Promise<void> {
+    await changePlan(routeId, treatWindowsAsOpeningHours);
+    run();
   }
   return (
     <>
-      <ScrollView style={{ maxHeight: height * MAX_HEIGHT_SHARE, flexGrow: 0 }}>
+      <ScrollView
+        style={{ maxHeight: height * MAX_HEIGHT_SHARE, flexGrow: 0 }}
+        contentContainerClassName="gap-2"
+      >
+        {offersOpeningHours && (
+          <Banner
+            tone="info"
+            title="Opening hours may shorten it"
+            message={askAboutOpeningHours(plan)}
+            action={{
+              label: 'Repeat daily',
+              onPress: () => void attempt(repeatDaily),
+              testID: 'optimize-opening-hours',
+            }}
+          />
+        )}
         <Banner
           {...words}
           action={

@@ -1,4 +1,10 @@
-import { draftPlan, optimized } from '@route-optimizer/core/planningFixtures';
+import { BUILT_IN_VEHICLES } from '@route-optimizer/core/planning';
+import {
+  draftPlan,
+  fakePorts,
+  north,
+  optimized,
+} from '@route-optimizer/core/planningFixtures';
 import { routeHtml } from './routeHtml';
 
 jest.mock('@/entities/proof', () =>
@@ -6,6 +12,18 @@ jest.mock('@/entities/proof', () =>
 );
 
 const MARKUP = '<img src=x onerror="alert(1)">';
+
+test('a driver’s rests are printed before the stop that they delay', async () => {
+  const vehicle = { ...BUILT_IN_VEHICLES.truck, hours: { kind: 'eu' } };
+  const { plan } = await optimized(
+    draftPlan({ visits: [north(300)] }),
+    fakePorts(),
+    { vehicle }
+  );
+  expect(routeHtml(plan, [], 'km')).toMatch(
+    /Break 12:30–13:15 · 45 min.*Stop 1/s
+  );
+});
 
 test('users’ text stays text', async () => {
   const visit = {

@@ -1,5 +1,6 @@
 import { routeFiguresOf } from '@route-optimizer/core/history';
 import {
+  describeRest,
   destinationOf,
   formatCoordinates,
   formatDay,
@@ -9,6 +10,7 @@ import {
   formatWindow,
   pointOf,
   type IsoInstant,
+  type Leg,
   type Plan,
   type Proof,
   type Stop,
@@ -82,13 +84,23 @@ export function routeHtml(
         `${formatDuration(route.serviceMin)} at stops`,
       ];
 
+  /** Rests are planned and not recorded, so a completed route has none. */
+  function restsHtml(leg: Leg | null): string {
+    return (isCompleted ? [] : (leg?.rests ?? []))
+      .map(
+        (rest) =>
+          `<tr><td></td><td colspan="4"><i>${describeRest(rest)}</i></td></tr>`
+      )
+      .join('');
+  }
+
   function rowHtml(stop: Stop): string {
     const proof = proofs.find(({ stopId }) => stopId === stop.id);
     const outcome = line(
       ...outcomesOf(stop).map(({ label }) => label),
       stop.failReason
     );
-    return `<tr><td><b>${stop.sequence ?? ''}</b></td>
+    return `${restsHtml(stop.leg)}<tr><td><b>${stop.sequence ?? ''}</b></td>
       <td class="wide"><b>${line(stop.label, stop.address)}</b>${line(stop.externalId, ...stop.tags, stop.note)}${outcome}${proof ? proofHtml(proof) : ''}</td>
       <td>${escapeHtml(formatWindow(stop) ?? '')}</td>
       <td>${timeOf(stop.arrivedAt ?? stop.eta)}</td>
@@ -101,5 +113,5 @@ export function routeHtml(
     ${line(`Start ${timeOf(route.startedAt ?? route.departAt)}`, start.address)}
     ${line(`Finish ${timeOf(route.finishAt)}`, route.finalLeg && destination?.address)}
     <table><thead><tr><th>No.</th><th>Stop</th><th>Window</th><th>${isCompleted ? 'Arrived' : 'ETA'}</th><th>Drive</th></tr></thead>
-    <tbody>${visits.map(rowHtml).join('')}</tbody></table></html>`;
+    <tbody>${visits.map(rowHtml).join('')}${restsHtml(route.finalLeg)}</tbody></table></html>`;
 }

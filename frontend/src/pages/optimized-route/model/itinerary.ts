@@ -1,17 +1,17 @@
 import {
   clockOf,
   dateOf,
+  describeRest,
   destinationOf,
   formatDay,
-  formatDistance,
   formatDuration,
+  formatLeg,
   formatWindow,
   interludesOf,
   stopName,
   type Interlude,
   type IsoDate,
   type IsoInstant,
-  type Leg,
   type Plan,
   type Rest,
   type Stop,
@@ -20,7 +20,7 @@ import {
 import type { Tone } from '@/shared/ui/tones';
 
 export interface InterludeLine {
-  kind: 'day' | Rest['kind'];
+  kind: 'day' | 'clocks' | Rest['kind'];
   text: string;
 }
 
@@ -54,33 +54,23 @@ export interface Itinerary {
   finish: Approach & Arrival & { name: string };
 }
 
-const NEXT_DOOR_KM = 0.08;
 /** A shorter part, such as a flat or a house number, does not name a place. */
 const STREET_AND_TOWN = /^(.{10,}?),\s*(.*[a-z].*)$/i;
 
-const REST_NAMES = {
-  break: 'Break',
-  daily: 'Night’s rest',
-  weekly: 'Weekly rest',
-} as const;
-
 function lineOf(interlude: Interlude): InterludeLine {
-  if (interlude.kind === 'day')
-    return { kind: 'day', text: formatDay(interlude.date) };
-  const { kind, startAt, endAt } = interlude.rest;
-  const minutes = (Date.parse(endAt) - Date.parse(startAt)) / 60_000;
-  return {
-    kind,
-    text: `${REST_NAMES[kind]} ${clockOf(startAt)}–${clockOf(endAt)} · ${formatDuration(minutes)}`,
-  };
-}
-
-function driveOf(leg: Leg | null, units: Units): string | null {
-  if (!leg || leg.km === 0) return null;
-  if (leg.km < NEXT_DOOR_KM && !leg.estimated) return 'Next door';
-  const time =
-    leg.driveMin < 0.5 ? 'under 1 min' : formatDuration(leg.driveMin);
-  return `${leg.estimated ? 'about ' : ''}${formatDistance(leg.km, units)} · ${time}`;
+  switch (interlude.kind) {
+    case 'day':
+      return { kind: 'day', text: formatDay(interlude.date) };
+    case 'rest':
+      return { kind: interlude.rest.kind, text: describeRest(interlude.rest) };
+    case 'clocks': {
+      const { forwardMin } = interlude;
+      return {
+        kind: 'clocks',
+        text: `Clocks go ${forwardMin > 0 ? 'forward' : 'back'} ${formatDuration(Math.abs(forwardMin))}`,
+      };
+    }
+  }
 }
 
 function arrivalOf(
@@ -164,7 +154,7 @@ export function itineraryOf(plan: Plan, units: Units): Itinerary {
         route.report?.outOfReachIds.includes(stop.id) ?? false
       ),
       interludes: interludes[index],
-      drive: driveOf(stop.leg, units),
+      drive: formatLeg(stop.leg, units),
       ...arrivalOf(
         stop.eta,
         route.date,
@@ -176,7 +166,7 @@ export function itineraryOf(plan: Plan, units: Units): Itinerary {
         ? `${route.returnToStart ? 'Back at' : 'End at'} ${stopName(destination)}`
         : 'Finish at the last stop',
       interludes: interludes[visits.length],
-      drive: driveOf(route.finalLeg, units),
+      drive: formatLeg(route.finalLeg, units),
       ...arrivalOf(route.finishAt, route.date, firstRough >= 0),
     },
   };

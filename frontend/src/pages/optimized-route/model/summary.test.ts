@@ -70,8 +70,8 @@ test('offers a later departure, opening hours and rests', async () => {
   ]);
   const long = await summarize([{ ...north(1200), windowEnd: '17:00' }]);
   expect(long.advice.map(({ kind }) => kind)).toEqual([
-    'late',
     'opening-hours',
+    'late',
     'rests',
   ]);
 });

@@ -1,4 +1,5 @@
 import {
+  askAboutOpeningHours,
   describeConditions,
   formatDay,
   formatDistance,
@@ -6,6 +7,7 @@ import {
   formatEta,
   hasEstimatedLegs,
   hasWindow,
+  movedFinishOf,
   offersFor,
   savingsOf,
   type Plan,
@@ -15,7 +17,8 @@ import {
 } from '@route-optimizer/core/planning';
 import type { Tone } from '@/shared/ui/tones';
 
-export type AdviceKind = 'late' | 'leave-later' | 'opening-hours' | 'rests';
+export type AdviceKind =
+  'late' | 'follow-on' | 'leave-later' | 'opening-hours' | 'rests';
 
 /** Something to know about the plan, with the one tap that deals with it. */
 export interface Advice {
@@ -105,18 +108,31 @@ function lateAdvice({ route, visits }: Plan): Advice | null {
   };
 }
 
-function adviceFor(plan: Plan, vehicle: VehicleProfile): Advice[] {
+function adviceFor(
+  plan: Plan,
+  vehicle: VehicleProfile,
+  previous?: Plan | null
+): Advice[] {
   const offers = offersFor(plan, vehicle);
   const later = plan.route.report?.laterDepartTime;
+  const movedFinish = previous && movedFinishOf(previous, plan);
+  // Causes come before the lateness that they bring.
   const advice: (Advice | null | false)[] = [
-    lateAdvice(plan),
+    !!movedFinish && {
+      kind: 'follow-on',
+      tone: 'late',
+      title: `The part before now ends ${formatEta(movedFinish, '')}`,
+      message: 'Leave then, and carry on from its driving hours?',
+      actionLabel: 'Leave then',
+    },
     offers.openingHours && {
       kind: 'opening-hours',
       tone: 'info',
       title: 'This route runs past its first day',
-      message: `Its time windows count only on ${formatDay(plan.route.date)}. Treat them as daily opening hours?`,
+      message: askAboutOpeningHours(plan),
       actionLabel: 'Repeat daily',
     },
+    lateAdvice(plan),
     offers.rests && {
       kind: 'rests',
       tone: 'info',
@@ -135,10 +151,12 @@ function adviceFor(plan: Plan, vehicle: VehicleProfile): Advice[] {
   return advice.filter((item) => !!item);
 }
 
+/** `previous` is the part before this one of a split route. */
 export function summaryOf(
   plan: Plan,
   vehicle: VehicleProfile,
-  units: Units
+  units: Units,
+  previous?: Plan | null
 ): Summary {
   const { route, visits } = plan;
   const about = hasEstimatedLegs(plan) ? 'about ' : '';
@@ -183,7 +201,7 @@ export function summaryOf(
     conditions: route.report
       ? describeConditions(route.report).join(' · ')
       : '',
-    advice: adviceFor(plan, vehicle),
+    advice: adviceFor(plan, vehicle, previous),
   };
 }
 

@@ -1,6 +1,6 @@
 import {
   comparePlans,
-  describeFailure,
+  describeRefusedMove,
   hasEstimatedLegs,
   reorderPlan,
   type Failure,
@@ -63,11 +63,7 @@ export function useManualOrder(
   }
 
   function refuse(failure: Failure): void {
-    setRefusal(
-      failure.kind === 'no-connection'
-        ? 'The times for that order need a connection.'
-        : describeFailure(failure, plan, units)
-    );
+    setRefusal(describeRefusedMove(failure, plan, units));
   }
 
   function place(stopId: string, toIndex: number): boolean {

@@ -1,4 +1,5 @@
 import Coffee from 'lucide-react-native/icons/coffee';
+import Globe from 'lucide-react-native/icons/globe';
 import Moon from 'lucide-react-native/icons/moon';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -7,7 +8,12 @@ import { Text } from '@/shared/ui/Text';
 import type { RowMetrics } from '../lib/rowLayout';
 import type { Approach } from '../model/itinerary';
 
-const REST_ICONS = { break: Coffee, daily: Moon, weekly: Moon };
+const MARKS = {
+  break: { glyph: Coffee, color: 'done' },
+  daily: { glyph: Moon, color: 'done' },
+  weekly: { glyph: Moon, color: 'done' },
+  clocks: { glyph: Globe, color: 'body' },
+} as const;
 
 export function DayHeading({
   text,
@@ -30,7 +36,7 @@ export function DayHeading({
   );
 }
 
-/** The drive to a stop, with the rests taken and the days begun on the way. */
+/** The drive to a stop, with the rests, days and clock changes on the way. */
 export function ApproachLines({
   approach,
   metrics,
@@ -61,11 +67,11 @@ export function ApproachLines({
             testID={`optimized-route-${kind}`}
           >
             <View className="pl-[18px]">
-              <Icon glyph={REST_ICONS[kind]} size={18} color="done" />
+              <Icon {...MARKS[kind]} size={18} />
             </View>
             <Text
               variant="label"
-              color="done"
+              color={MARKS[kind].color}
               numberOfLines={1}
               className="flex-1"
             >

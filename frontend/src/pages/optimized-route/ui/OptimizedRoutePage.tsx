@@ -1,14 +1,20 @@
 import { useIsFocused } from '@react-navigation/native';
 import {
   editRoute,
+  followOn,
   treatWindowsAsOpeningHours,
   type Plan,
 } from '@route-optimizer/core/planning';
 import { advance } from '@route-optimizer/core/running';
 import { useQuery } from '@tanstack/react-query';
-import { useDeferredValue, useEffect, type ReactElement } from 'react';
+import {
+  useDeferredValue,
+  useEffect,
+  useState,
+  type ReactElement,
+} from 'react';
 import { View } from 'react-native';
-import { changePlan, PlanGate } from '@/entities/route';
+import { changePlan, loadPlan, PlanGate } from '@/entities/route';
 import { useSettings } from '@/entities/settings';
 import { useVehicle } from '@/entities/vehicle';
 import {
@@ -23,21 +29,37 @@ import { Button } from '@/shared/ui/Button';
 import { attempt } from '@/shared/ui/prompts';
 import { useManualOrder } from '../model/useManualOrder';
 import { OptimizedRouteScreen, type Offer } from './OptimizedRouteScreen';
+import { PlanningRests } from './PlanningRests';
 
 export function OptimizedRoutePage({
   routeId,
 }: ScreenParams['OptimizedRoute']): ReactElement {
   return (
-    <PlanGate routeId={routeId}>
-      {(plan) =>
-        plan.route.status === 'optimized' ? (
-          <TimedRoute stored={plan} />
-        ) : (
-          <MoveOn route={plan.route} />
-        )
-      }
-    </PlanGate>
+    <PlanGate routeId={routeId}>{(plan) => <ByStatus plan={plan} />}</PlanGate>
   );
+}
+
+function ByStatus({ plan }: { plan: Plan }): ReactElement {
+  const { status, optimizedAt, vehicleProfileId } = plan.route;
+  const { hours } = useVehicle(vehicleProfileId);
+  // Saving the driver's hours returns the route to draft, and who asked for rests wants them planned.
+  const [restsAskedOf, setRestsAskedOf] = useState<string | null>();
+  if (status === 'optimized')
+    return (
+      <TimedRoute
+        stored={plan}
+        onAskForRests={() => setRestsAskedOf(optimizedAt)}
+      />
+    );
+  if (
+    status === 'draft' &&
+    restsAskedOf === optimizedAt &&
+    hours.kind !== 'none'
+  )
+    return (
+      <PlanningRests plan={plan} onGiveUp={() => setRestsAskedOf(undefined)} />
+    );
+  return <MoveOn route={plan.route} />;
 }
 
 /** An edit has returned the route to draft, or it has been started: either has another screen. */
@@ -64,14 +86,26 @@ function MoveOn({
   return <View className="flex-1 bg-surface" />;
 }
 
-function TimedRoute({ stored }: { stored: Plan }): ReactElement {
-  const { id: routeId, optimizedAt, vehicleProfileId } = stored.route;
+function TimedRoute({
+  stored,
+  onAskForRests,
+}: {
+  stored: Plan;
+  onAskForRests: () => void;
+}): ReactElement {
+  const { id: routeId, optimizedAt, vehicleProfileId, follows } = stored.route;
   const navigation = useAppNavigation();
   const { units } = useSettings();
   const vehicle = useVehicle(vehicleProfileId);
   const { data: table = null } = useQuery({
     queryKey: ['road-table', routeId, optimizedAt],
     queryFn: () => loadRoadTable(routeId),
+  });
+  const { data: previous } = useQuery({
+    queryKey: ['previous-part', routeId],
+    queryFn: () => loadPlan(follows!.routeId),
+    enabled: follows !== undefined,
+    gcTime: 0,
   });
   const optimizer = useOptimizer(routeId);
   const { plan, lastMove, move, forget } = useManualOrder(
@@ -83,25 +117,24 @@ function TimedRoute({ stored }: { stored: Plan }): ReactElement {
   const lines = useRouteLines(useDeferredValue(plan), vehicle);
 
   function accept(offer: Offer): void {
-    if (offer === 'rests')
+    if (offer === 'rests') {
+      onAskForRests();
       return navigation.navigate('VehicleEditor', { vehicleId: vehicle.id });
+    }
     const context = { now: new Date().toISOString() };
+    function edit(current: Plan): Plan {
+      if (offer === 'opening-hours')
+        return treatWindowsAsOpeningHours(current, context);
+      if (offer === 'follow-on') return followOn(current, previous!, context);
+      const { report, departTime } = current.route;
+      return editRoute(
+        current,
+        { departTime: report?.laterDepartTime ?? departTime },
+        context
+      );
+    }
     forget();
-    optimizer.run({
-      kind: 'optimize',
-      edit: (current) =>
-        offer === 'opening-hours'
-          ? treatWindowsAsOpeningHours(current, context)
-          : editRoute(
-              current,
-              {
-                departTime:
-                  current.route.report?.laterDepartTime ??
-                  current.route.departTime,
-              },
-              context
-            ),
-    });
+    optimizer.run({ kind: 'optimize', edit });
   }
 
   async function start(): Promise<void> {
@@ -114,6 +147,7 @@ function TimedRoute({ stored }: { stored: Plan }): ReactElement {
   return (
     <OptimizedRouteScreen
       plan={plan}
+      previous={previous}
       vehicle={vehicle}
       units={units}
       lines={lines}

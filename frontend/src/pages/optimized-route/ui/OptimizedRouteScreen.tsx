@@ -34,6 +34,8 @@ export interface OptimizedRouteScreenProps extends Pick<
   'onMove' | 'onPressEditStop'
 > {
   plan: Plan;
+  /** The part before this one of a split route. */
+  previous?: Plan | null;
   vehicle: VehicleProfile;
   units: Units;
   lines: string[];
@@ -48,6 +50,7 @@ export interface OptimizedRouteScreenProps extends Pick<
 
 export function OptimizedRouteScreen({
   plan,
+  previous,
   vehicle,
   units,
   lines,
@@ -69,8 +72,8 @@ export function OptimizedRouteScreen({
   const pins = useMemo(() => planPins(mapped), [mapped]);
   const itinerary = useMemo(() => itineraryOf(plan, units), [plan, units]);
   const summary = useMemo(
-    () => summaryOf(plan, vehicle, units),
-    [plan, vehicle, units]
+    () => summaryOf(plan, vehicle, units, previous),
+    [plan, vehicle, units, previous]
   );
   const focused = focusId === null ? null : findStop(plan, focusId);
   const focus = focused && pointOf(focused);

@@ -5,13 +5,15 @@ import {
 } from '@route-optimizer/core/history';
 import {
   dateOf,
+  describeRest,
   destinationOf,
   formatDistance,
-  formatDuration,
   formatEta,
+  formatLeg,
   formatWindow,
   stopName,
   type IsoInstant,
+  type Leg,
   type Plan,
   type Stop,
   type Units,
@@ -32,6 +34,8 @@ export interface StopRow {
   /** The ETA, or the real time once there is one. */
   time: string;
   badges: Outcome[];
+  /** The breaks and nights due on the way there. */
+  rests: string[];
 }
 
 export interface CurrentStop extends StopRow {
@@ -68,6 +72,19 @@ const UNDO_NAMES = {
   'do-next': 'move of',
 };
 
+/** A day's worth: a drive of a week has a dozen. */
+const RESTS_SHOWN = 3;
+
+function restsOn(leg: Leg | null): string[] {
+  const rests = leg?.rests ?? [];
+  return rests.length <= RESTS_SHOWN + 1
+    ? rests.map(describeRest)
+    : [
+        ...rests.slice(0, RESTS_SHOWN).map(describeRest),
+        `${rests.length - RESTS_SHOWN} more rests on the way`,
+      ];
+}
+
 export function runViewOf(plan: Plan, units: Units): RunView {
   const { route, visits } = plan;
   const { done, visits: total } = tallyOf(plan);
@@ -98,6 +115,7 @@ export function runViewOf(plan: Plan, units: Units): RunView {
           ? `about ${time}`
           : time,
       badges: outcomesOf(stop),
+      rests: stop.status === 'pending' ? restsOn(stop.leg) : [],
     };
   }
 
@@ -116,10 +134,7 @@ export function runViewOf(plan: Plan, units: Units): RunView {
         ...stop.tags.map((label): Outcome => ({ label, tone: 'neutral' })),
       ],
       timeLabel: status === 'arrived' ? 'Here since' : 'ETA',
-      drive:
-        leg && status === 'pending'
-          ? `${formatDistance(leg.km, units)} · ${formatDuration(leg.driveMin)}`
-          : '',
+      drive: (status === 'pending' && formatLeg(leg, units)) || '',
       externalId: stop.externalId,
       window: formatWindow(stop),
       note: stop.note,

@@ -9,6 +9,7 @@ import { Text } from '@/shared/ui/Text';
 import { isLargeText } from '@/shared/ui/textSize';
 import { Touchable } from '@/shared/ui/Touchable';
 import type { CurrentStop } from '../model/runView';
+import { RestLines } from './RestLines';
 
 export function CurrentStopCard({
   stop,
@@ -64,6 +65,7 @@ export function CurrentStopCard({
         {stop.externalId ? <Fact icon={Hash} text={stop.externalId} /> : null}
         {stop.drive ? <Fact icon={Route} text={stop.drive} /> : null}
       </View>
+      <RestLines rests={stop.rests} />
       {stop.badges.length > 0 && (
         <View className="flex-row flex-wrap gap-1">
           {stop.badges.map((badge, index) => (

@@ -8,6 +8,7 @@ import { Card } from '@/shared/ui/Card';
 import { Icon } from '@/shared/ui/Icon';
 import { Text } from '@/shared/ui/Text';
 import type { StopRow } from '../model/runView';
+import { RestLines } from './RestLines';
 
 const MARKS = {
   delivered: { glyph: Check, fill: 'bg-done-mark' },
@@ -41,7 +42,8 @@ export const TimelineRow = memo(function TimelineRow({
           <View className="size-3 rounded-full border-2 border-field bg-surface" />
         )}
       </View>
-      <View className="flex-1 py-1">
+      <View className="flex-1 gap-2 py-1">
+        <RestLines rests={row.rests} />
         <Card
           onPress={row.status === 'pending' ? () => onPress(row.id) : undefined}
           className="gap-1 !rounded-control !p-3"
