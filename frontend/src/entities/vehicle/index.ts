@@ -1,6 +1,7 @@
 export {
   getVehicle,
   loadVehicles,
+  removeVehicle,
   storeVehicle,
   useVehicle,
   useVehicles,

@@ -33,6 +33,14 @@ export async function storeVehicle(
   );
 }
 
+/** Call `loadVehicles` once the transaction has committed. */
+export async function removeVehicle(
+  connection: Connection,
+  id: string
+): Promise<void> {
+  await connection.runAsync('DELETE FROM vehicles WHERE id = ?', [id]);
+}
+
 export function useVehicles(): VehicleProfile[] {
   return Object.values(useStore());
 }

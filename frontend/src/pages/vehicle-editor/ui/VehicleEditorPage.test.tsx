@@ -1,8 +1,9 @@
-import { createPlan } from '@route-optimizer/core/planning';
+import { BUILT_IN_VEHICLES, createPlan } from '@route-optimizer/core/planning';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { renderInApp } from '@test/render';
 import { editContext, loadPlan, savePlans } from '@/entities/route';
-import { getVehicle, loadVehicles } from '@/entities/vehicle';
+import { getSettings, saveSettings } from '@/entities/settings';
+import { getVehicle, loadVehicles, storeVehicle } from '@/entities/vehicle';
 import { VehicleEditorPage } from './VehicleEditorPage';
 
 beforeEach(() => loadVehicles());
@@ -48,4 +49,42 @@ test('a new name leaves every route as it is', async () => {
     'optimized',
   ]);
   expect(getVehicle('van').name).toBe('Blue van');
+});
+
+async function pressDelete(id, status) {
+  await savePlans(({ connection }) =>
+    storeVehicle(connection, { ...BUILT_IN_VEHICLES.truck, id, name: 'Tipper' })
+  );
+  await loadVehicles();
+  await saveSettings({ defaultVehicleId: id });
+  const routeId = await savedRoute(id, status);
+  const app = renderInApp(<VehicleEditorPage vehicleId={id} />);
+  fireEvent.press(screen.getByTestId('vehicle-editor-delete'));
+  await screen.findByTestId('prompt-confirm');
+  return { app, routeId };
+}
+
+test('a deleted vehicle leaves its completed routes and the default to the built-in one of its type', async () => {
+  const { app, routeId } = await pressDelete('old', 'completed');
+  fireEvent.press(screen.getByTestId('prompt-confirm'));
+  await waitFor(() => expect(app.currentScreen().name).toBe('Tabs'));
+  expect(getVehicle('old')).toBeUndefined();
+  expect(getSettings().defaultVehicleId).toBe('truck');
+  expect((await loadPlan(routeId)).route).toMatchObject({
+    status: 'completed',
+    vehicleProfileId: 'truck',
+  });
+});
+
+test('a vehicle with a route still to drive is kept', async () => {
+  await pressDelete('busy', 'draft');
+  expect(screen.getByText('This vehicle is in use')).toBeTruthy();
+  fireEvent.press(screen.getByTestId('prompt-confirm'));
+  await waitFor(() => expect(screen.queryByTestId('prompt')).toBeNull());
+  expect(getVehicle('busy').name).toBe('Tipper');
+});
+
+test('a built-in vehicle cannot be deleted', () => {
+  renderInApp(<VehicleEditorPage vehicleId="van" />);
+  expect(screen.queryByTestId('vehicle-editor-delete')).toBeNull();
 });

@@ -9,7 +9,9 @@ import { useSettings } from '@/entities/settings';
 import { useVehicles } from '@/entities/vehicle';
 import { useFormExit } from '@/shared/lib/useFormExit';
 import { useAppNavigation, type ScreenParams } from '@/shared/navigation';
+import { deleteVehicle } from '../api/deleteVehicle';
 import { saveVehicle } from '../api/saveVehicle';
+import { agreesToDelete } from '../model/agreesToDelete';
 import {
   changesRouting,
   formOfVehicle,
@@ -44,6 +46,10 @@ export function VehicleEditorPage({
     else finish(() => saveVehicle(before, vehicle));
   }
 
+  async function remove(): Promise<void> {
+    if (await agreesToDelete(before)) finish(() => deleteVehicle(before));
+  }
+
   return (
     <VehicleEditorScreen
       isNew={!stored}
@@ -54,6 +60,11 @@ export function VehicleEditorPage({
       busy={busy}
       onChange={(changes) => setForm((current) => ({ ...current, ...changes }))}
       onPressSave={save}
+      onPressDelete={
+        stored && !(stored.id in BUILT_IN_VEHICLES)
+          ? () => void remove()
+          : undefined
+      }
       onPressBack={navigation.goBack}
     />
   );

@@ -6,6 +6,7 @@ import {
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Banner } from '@/shared/ui/Banner';
+import { Button } from '@/shared/ui/Button';
 import { CheckRow } from '@/shared/ui/CheckRow';
 import { ChoiceField } from '@/shared/ui/ChoiceField';
 import { FieldRow } from '@/shared/ui/FieldRow';
@@ -37,6 +38,8 @@ interface VehicleEditorScreenProps extends VehicleFieldsProps {
   undoneCount: number;
   busy: boolean;
   onPressSave: () => void;
+  /** Absent for a new or a built-in vehicle. */
+  onPressDelete?: () => void;
   onPressBack: () => void;
 }
 
@@ -46,6 +49,7 @@ export function VehicleEditorScreen({
   undoneCount,
   busy,
   onPressSave,
+  onPressDelete,
   onPressBack,
   ...fields
 }: VehicleEditorScreenProps): ReactElement {
@@ -106,6 +110,14 @@ export function VehicleEditorScreen({
           testID="vehicle-editor-tolls"
         />
         <HoursFields {...fields} />
+        {onPressDelete && (
+          <Button
+            variant="danger"
+            label="Delete vehicle"
+            onPress={onPressDelete}
+            testID="vehicle-editor-delete"
+          />
+        )}
       </ScreenScroll>
       {undoneCount > 0 && (
         <View className="px-4 py-2">

@@ -1,0 +1,33 @@
+import type { Route, VehicleProfile } from '@route-optimizer/core/planning';
+import { routesQuery, savePlans } from '@/entities/route';
+import { getSettings, saveSettings } from '@/entities/settings';
+import { loadVehicles, removeVehicle } from '@/entities/vehicle';
+import { queryClient } from '@/shared/lib/queryClient';
+
+export async function routesOf({ id }: VehicleProfile): Promise<Route[]> {
+  return (await queryClient.ensureQueryData(routesQuery))
+    .map(({ route }) => route)
+    .filter((route) => route.vehicleProfileId === id);
+}
+
+/** Whatever still names the vehicle passes to the built-in one of its type, whose id is that type. */
+export async function deleteVehicle(vehicle: VehicleProfile): Promise<void> {
+  if (getSettings().defaultVehicleId === vehicle.id)
+    await saveSettings({ defaultVehicleId: vehicle.type });
+  const routes = await routesOf(vehicle);
+  await savePlans(async ({ connection, context, load, put }) => {
+    await removeVehicle(connection, vehicle.id);
+    for (const { id } of routes) {
+      const plan = await load(id);
+      if (!plan) continue;
+      // A new `updatedAt` ends the offer to undo, whose copy of the route names the vehicle.
+      const route = {
+        ...plan.route,
+        vehicleProfileId: vehicle.type,
+        updatedAt: context.now,
+      };
+      await put({ ...plan, route });
+    }
+  });
+  await loadVehicles();
+}
