@@ -55,6 +55,7 @@ export default {
     ],
   },
   web: { output: 'single', favicon: './assets/badge.png' },
+  experiments: { reactCompiler: true },
   plugins: [
     ['expo-splash-screen', { image: './assets/badge.png', imageWidth: 128 }],
     [

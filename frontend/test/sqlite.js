@@ -28,8 +28,13 @@ async function openDatabaseAsync(fileName) {
       .map(withBytes);
   return {
     execAsync: async (sql) => void database.exec(sql),
-    runAsync: async (sql, ...values) =>
-      database.prepare(sql).run(...bindings(values)),
+    async prepareAsync(sql) {
+      const statement = database.prepare(sql);
+      return {
+        executeAsync: async (...values) => statement.run(...bindings(values)),
+        finalizeAsync: async () => undefined,
+      };
+    },
     getAllAsync,
     getFirstAsync: async (...query) => (await getAllAsync(...query))[0] ?? null,
     isInTransactionAsync: async () => database.inTransaction,

@@ -44,10 +44,14 @@ export function formatLeg(leg: Leg | null, units: Units): string | null {
     leg.driveMin < 0.5 ? 'under 1 min' : formatDuration(leg.driveMin);
   return `${leg.estimated ? 'about ' : ''}${formatDistance(leg.km, units)} · ${time}`;
 }
+// A list names the same few days for 200 stops.
+const dayNames = new Map<IsoDate, string>();
 
 /** `Tue 2 Mar` */
 export function formatDay(date: IsoDate): string {
-  return format(parseISO(date), 'EEE d MMM');
+  const name = dayNames.get(date) ?? format(parseISO(date), 'EEE d MMM');
+  dayNames.set(date, name);
+  return name;
 }
 
 /** `14:05` on the route's date, and `Wed 3 Mar 00:30` on another. */

@@ -104,17 +104,20 @@ export function stopName(stop: Pick<Stop, 'label' | 'address'>): string {
 
 /** Gives `record` itself when nothing differs, which is how storage knows what not to save. */
 export function patched<T extends object>(record: T, changes: Partial<T>): T {
-  const differing = Object.entries(changes).filter(([field, value]) => {
-    const old = record[field as keyof T];
-    return (
-      value !== undefined &&
-      value !== old &&
-      JSON.stringify(value) !== JSON.stringify(old)
-    );
-  });
-  return differing.length > 0
-    ? { ...record, ...Object.fromEntries(differing) }
-    : record;
+  let result = record;
+  for (const field in changes) {
+    const value = changes[field];
+    const old = record[field];
+    if (value === undefined || value === old) continue;
+    if (
+      typeof value === 'object' &&
+      JSON.stringify(value) === JSON.stringify(old)
+    )
+      continue;
+    if (result === record) result = { ...record };
+    result[field] = value as T[typeof field];
+  }
+  return result;
 }
 
 /** Gives `plan` itself when no stop changes. */

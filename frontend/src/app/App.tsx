@@ -9,6 +9,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { queryClient } from '@/shared/lib/queryClient';
+import { noteTouch } from '@/shared/lib/turns';
 import { describeFailure, PromptHost } from '@/shared/ui/prompts';
 import { ToastHost } from '@/shared/ui/toast';
 import { linking } from './navigation/linking';
@@ -53,9 +54,18 @@ function Shell(): ReactElement | null {
   );
 }
 
+/** Hears every touch, and takes none. */
+function watchTouch(): boolean {
+  noteTouch();
+  return false;
+}
+
 export function App(): ReactElement {
   return (
-    <GestureHandlerRootView>
+    <GestureHandlerRootView
+      onStartShouldSetResponderCapture={watchTouch}
+      onMoveShouldSetResponderCapture={watchTouch}
+    >
       <SafeAreaProvider>
         <QueryClientProvider client={queryClient}>
           <ErrorBoundary FallbackComponent={Crashed}>

@@ -47,8 +47,11 @@ export function createLegTimer(
     return { ...estimate(from, to), cell, estimated: true };
   }
 
+  // One leg is timed at a time, so every node can share one row.
+  const row = new Float64Array(indexes.length + 1);
+  const drive = Array<Float64Array>(row.length).fill(row);
+
   return (nodes) => {
-    const drive: number[][] = [];
     const logs: LegLog[] = [];
     const timetable = createTimetable(rules, drive, (log) => logs.push(log));
     const state = new Float64Array(timetable.stateSize);
@@ -56,8 +59,7 @@ export function createLegTimer(
     return nodes.map((node, place) => {
       const from = place === 0 ? 0 : nodes[place - 1];
       const road = roadBetween(from, node);
-      drive[from] = [];
-      drive[from][node] = Number.isFinite(road.minutes)
+      row[node] = Number.isFinite(road.minutes)
         ? Math.round(road.minutes * 60)
         : 0;
       timetable.advance(state, from, node);
@@ -66,7 +68,11 @@ export function createLegTimer(
       const estimated =
         road.estimated ||
         (withoutLiveTraffic && !table.typicalCells.includes(road.cell));
-      return { ...road, ...logs[place], node, estimated, withoutLiveTraffic };
+      return Object.assign(logs[place], road, {
+        node,
+        estimated,
+        withoutLiveTraffic,
+      });
     });
   };
 }

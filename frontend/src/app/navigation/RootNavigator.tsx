@@ -1,20 +1,9 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ComponentType, ReactElement } from 'react';
-import { AddressReviewPage } from '@/pages/address-review';
-import { HistoryPage } from '@/pages/history';
-import { OptimizedRoutePage } from '@/pages/optimized-route';
-import { PinEditorPage } from '@/pages/pin-editor';
-import { ProofCapturePage } from '@/pages/proof-capture';
-import { RouteDetailPage } from '@/pages/route-detail';
-import { RouteEditorPage } from '@/pages/route-editor';
-import { RouteRunPage } from '@/pages/route-run';
+import { useEffect, type ComponentType, type ReactElement } from 'react';
 import { RoutesListPage } from '@/pages/routes-list';
-import { SettingsPage } from '@/pages/settings';
-import { StopEditorPage } from '@/pages/stop-editor';
-import { StopImportPage } from '@/pages/stop-import';
-import { VehicleEditorPage } from '@/pages/vehicle-editor';
 import type { ScreenParams, TabParams } from '@/shared/navigation';
+import { loadPages, pages } from './pages';
 import { TabBar } from './TabBar';
 
 const Stack = createNativeStackNavigator<ScreenParams>();
@@ -27,9 +16,10 @@ const PreviewPage: ComponentType<{ state?: string }> | null = __DEV__
   : null;
 
 function screenOf<Params extends object>(
-  Page: ComponentType<Params>
+  load: () => ComponentType<Params>
 ): (props: { route: { params?: Params } }) => ReactElement {
   return function PageScreen({ route }) {
+    const Page = load();
     // Keyed, so that a screen reused for another route or stop starts afresh.
     return (
       <Page key={JSON.stringify(route.params)} {...(route.params as Params)} />
@@ -44,40 +34,47 @@ function Tabs(): ReactElement {
       screenOptions={{ headerShown: false }}
     >
       <Tab.Screen name="Routes" component={RoutesListPage} />
-      <Tab.Screen name="History" component={HistoryPage} />
-      <Tab.Screen name="Settings" component={SettingsPage} />
+      <Tab.Screen name="History" getComponent={pages.History} />
+      <Tab.Screen name="Settings" getComponent={pages.Settings} />
     </Tab.Navigator>
   );
 }
 
 export function RootNavigator(): ReactElement {
+  useEffect(() => void loadPages(), []);
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={Tabs} />
       <Stack.Screen name="RouteEditor">
-        {screenOf(RouteEditorPage)}
+        {screenOf(pages.RouteEditor)}
       </Stack.Screen>
-      <Stack.Screen name="StopEditor">{screenOf(StopEditorPage)}</Stack.Screen>
-      <Stack.Screen name="StopImport">{screenOf(StopImportPage)}</Stack.Screen>
+      <Stack.Screen name="StopEditor">
+        {screenOf(pages.StopEditor)}
+      </Stack.Screen>
+      <Stack.Screen name="StopImport">
+        {screenOf(pages.StopImport)}
+      </Stack.Screen>
       <Stack.Screen name="AddressReview">
-        {screenOf(AddressReviewPage)}
+        {screenOf(pages.AddressReview)}
       </Stack.Screen>
-      <Stack.Screen name="PinEditor">{screenOf(PinEditorPage)}</Stack.Screen>
+      <Stack.Screen name="PinEditor">{screenOf(pages.PinEditor)}</Stack.Screen>
       <Stack.Screen name="OptimizedRoute">
-        {screenOf(OptimizedRoutePage)}
+        {screenOf(pages.OptimizedRoute)}
       </Stack.Screen>
-      <Stack.Screen name="RouteRun">{screenOf(RouteRunPage)}</Stack.Screen>
+      <Stack.Screen name="RouteRun">{screenOf(pages.RouteRun)}</Stack.Screen>
       <Stack.Screen name="ProofCapture">
-        {screenOf(ProofCapturePage)}
+        {screenOf(pages.ProofCapture)}
       </Stack.Screen>
       <Stack.Screen name="RouteDetail">
-        {screenOf(RouteDetailPage)}
+        {screenOf(pages.RouteDetail)}
       </Stack.Screen>
       <Stack.Screen name="VehicleEditor">
-        {screenOf(VehicleEditorPage)}
+        {screenOf(pages.VehicleEditor)}
       </Stack.Screen>
       {PreviewPage && (
-        <Stack.Screen name="Preview">{screenOf(PreviewPage)}</Stack.Screen>
+        <Stack.Screen name="Preview">
+          {screenOf(() => PreviewPage)}
+        </Stack.Screen>
       )}
     </Stack.Navigator>
   );

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { z } from 'zod';
+import { z } from 'zod/mini';
 
 export type Feature = 'navigation' | 'history-export' | 'print';
 export type ProductId = 'pro';

@@ -1,21 +1,21 @@
-import { z } from 'zod';
+import { z } from 'zod/mini';
 import { TILE_ZOOMS, type PageMessage } from './messages';
 
-const index = z.int().nonnegative();
+const index = z.int().check(z.gte(0));
 
-const pageMessage: z.ZodType<PageMessage> = z.discriminatedUnion('type', [
+const pageMessage: z.ZodMiniType<PageMessage> = z.discriminatedUnion('type', [
   z.object({ type: z.literal(['ready', 'failed']) }),
   z.object({ type: z.literal('pin'), id: z.string() }),
   z.object({
     type: z.literal('picked'),
-    lat: z.number().min(-90).max(90),
-    lon: z.number().min(-180).max(180),
+    lat: z.number().check(z.gte(-90), z.lte(90)),
+    lon: z.number().check(z.gte(-180), z.lte(180)),
   }),
   z.object({
     type: z.literal('tile'),
     request: index,
     set: z.enum(['world', 'streets']),
-    z: index.max(TILE_ZOOMS.streets.max),
+    z: index.check(z.lte(TILE_ZOOMS.streets.max)),
     x: index,
     y: index,
   }),

@@ -1,9 +1,5 @@
 import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
-
-export type Connection = Pick<
-  SQLiteDatabase,
-  'runAsync' | 'getFirstAsync' | 'getAllAsync'
->;
+import { connectionTo, type Connection } from './connection';
 
 export interface Database {
   /** Runs after every earlier read and write, so it never sees half a transaction. */
@@ -24,15 +20,19 @@ export function defineDatabase(
   fileName: string,
   migrations: readonly string[]
 ): Database {
-  let connection: SQLiteDatabase | null = null;
+  let opened: { file: SQLiteDatabase; connection: Connection } | null = null;
   let queue: Promise<unknown> = Promise.resolve();
 
   function enqueue<Result>(
-    task: (open: SQLiteDatabase) => Promise<Result>
+    task: (connection: Connection, file: SQLiteDatabase) => Promise<Result>
   ): Promise<Result> {
-    const result = queue.then(async () =>
-      task((connection ??= await openMigrated(fileName, migrations)))
-    );
+    const result = queue.then(async () => {
+      if (!opened) {
+        const file = await openMigrated(fileName, migrations);
+        opened = { file, connection: connectionTo(file) };
+      }
+      return task(opened.connection, opened.file);
+    });
     queue = result.catch(() => undefined);
     return result;
   }
@@ -40,8 +40,8 @@ export function defineDatabase(
   return {
     read: enqueue,
     write: (task, onCommit) =>
-      enqueue(async (open) => {
-        const result = await inTransaction(open, task);
+      enqueue(async (connection, file) => {
+        const result = await inTransaction(file, () => task(connection));
         onCommit?.(result);
         return result;
       }),
@@ -81,11 +81,11 @@ async function openMigrated(
 // expo-sqlite's own wrapper hides a full disk: SQLite has rolled back already, so its ROLLBACK throws instead.
 async function inTransaction<Result>(
   connection: SQLiteDatabase,
-  task: (open: SQLiteDatabase) => Promise<Result>
+  task: () => Promise<Result>
 ): Promise<Result> {
   await connection.execAsync('BEGIN');
   try {
-    const result = await task(connection);
+    const result = await task();
     await connection.execAsync('COMMIT');
     return result;
   } catch (error) {

@@ -1,4 +1,4 @@
-import type { Connection } from './database';
+import type { Connection } from './connection';
 
 type RecordValue = string | Uint8Array;
 

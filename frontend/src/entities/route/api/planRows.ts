@@ -50,12 +50,13 @@ export async function selectRoutes(
   return JSON.parse(`[${row?.routes ?? ''}]`);
 }
 
-/** Writes only the stops that are not the same objects as in `before`. */
+/** Writes only the stops that are not the same objects as in `before`, and gives the route as lists show it. */
 export async function storePlan(
   connection: Connection,
   before: Plan | null,
   plan: Plan
-): Promise<void> {
+): Promise<TalliedRoute> {
+  const tally = tallyOf(plan);
   const routeId = plan.route.id;
   const stops = stopsOf(plan);
   const stored = new Set(before && stopsOf(before));
@@ -65,7 +66,7 @@ export async function storePlan(
     [
       routeId,
       JSON.stringify(plan.route),
-      JSON.stringify(tallyOf(plan)),
+      JSON.stringify(tally),
       JSON.stringify(plan.visits.map(({ id }) => id)),
     ]
   );
@@ -85,4 +86,5 @@ export async function storePlan(
       [routeId, JSON.stringify(changed)]
     );
   }
+  return { route: plan.route, tally };
 }

@@ -1,4 +1,4 @@
-import { tallyOf, type TalliedRoute } from '@route-optimizer/core/history';
+import type { TalliedRoute } from '@route-optimizer/core/history';
 import type { EditContext, Plan } from '@route-optimizer/core/planning';
 import { queryOptions } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
@@ -44,15 +44,18 @@ export interface PlanWriter {
   put(plan: Plan): Promise<void>;
 }
 
-function publish(routeId: string, plan: Plan | null): void {
-  queryClient.setQueryData(planKey(routeId), plan);
+interface Saved {
+  plan: Plan;
+  listed: TalliedRoute;
+}
+
+function publish(routeId: string, saved: Saved | null): void {
+  queryClient.setQueryData(planKey(routeId), saved?.plan ?? null);
   queryClient.setQueryData(
     routesQuery.queryKey,
     (routes): TalliedRoute[] | undefined => {
       const others = routes?.filter(({ route }) => route.id !== routeId);
-      return others && plan
-        ? [...others, { route: plan.route, tally: tallyOf(plan) }]
-        : others;
+      return others && saved ? [...others, saved.listed] : others;
     }
   );
 }
@@ -61,7 +64,7 @@ function publish(routeId: string, plan: Plan | null): void {
 export function savePlans<Result>(
   task: (writer: PlanWriter) => Promise<Result>
 ): Promise<Result> {
-  const written = new Map<string, Plan>();
+  const written = new Map<string, Saved>();
   return userDatabase.write(
     (connection) => {
       const loaded = new Map<string, Plan | null>();
@@ -73,13 +76,13 @@ export function savePlans<Result>(
       async function put(plan: Plan): Promise<void> {
         const before = await load(plan.route.id);
         if (plan === before) return;
-        await storePlan(connection, before, plan);
+        const listed = await storePlan(connection, before, plan);
         loaded.set(plan.route.id, plan);
-        written.set(plan.route.id, plan);
+        written.set(plan.route.id, { plan, listed });
       }
       return task({ connection, context: editContext(), load, put });
     },
-    () => written.forEach((plan, routeId) => publish(routeId, plan))
+    () => written.forEach((saved, routeId) => publish(routeId, saved))
   );
 }
 

@@ -1,5 +1,6 @@
 import type { PlanningPorts } from '@route-optimizer/core/planning';
 import { ApiError, getLegs, getMatrix } from '@/shared/api';
+import { delay, nextTurn } from '@/shared/lib/turns';
 
 const DEFAULT_RETRY_MS = 1000;
 
@@ -13,6 +14,5 @@ export const planningPorts: PlanningPorts = {
     return isBusy ? (error.retryAfterMs ?? DEFAULT_RETRY_MS) : null;
   },
   now: () => Date.now(),
-  // React Native's setImmediate is a microtask, and would let nothing draw.
-  pause: (ms) => new Promise((resolve) => setTimeout(resolve, ms)),
+  pause: (ms) => (ms > 0 ? delay(ms) : nextTurn()),
 };

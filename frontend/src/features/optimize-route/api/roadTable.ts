@@ -12,13 +12,21 @@ import {
 
 const RECORD = 'road-table';
 
-export async function loadRoadTable(
-  routeId: string
-): Promise<RoadTable | null> {
-  const bytes = await userDatabase.read((connection) =>
-    readRouteRecord<Uint8Array>(connection, routeId, RECORD)
-  );
-  return bytes && unpackRoadTable(bytes);
+/** Every step of a drive needs the table, so the last one read is kept until the next write. */
+let lastRead: { routeId: string; table: RoadTable | null } | null = null;
+
+export function loadRoadTable(routeId: string): Promise<RoadTable | null> {
+  return userDatabase.read(async (connection) => {
+    if (lastRead?.routeId !== routeId) {
+      const bytes = await readRouteRecord<Uint8Array>(
+        connection,
+        routeId,
+        RECORD
+      );
+      lastRead = { routeId, table: bytes && unpackRoadTable(bytes) };
+    }
+    return lastRead.table;
+  });
 }
 
 export function writeRoadTable(
@@ -26,6 +34,7 @@ export function writeRoadTable(
   routeId: string,
   table: RoadTable | null
 ): Promise<void> {
+  lastRead = null;
   return writeRouteRecord(
     connection,
     routeId,

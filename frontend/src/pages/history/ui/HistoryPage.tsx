@@ -13,6 +13,8 @@ import { historyViewOf, type HistoryChoice } from '../model/historyView';
 import { EmptyHistoryScreen, HistoryScreen } from './HistoryScreen';
 
 export function HistoryPage(): ReactElement {
+  // It reads the clock as it draws, and React Compiler would keep the first day for good.
+  'use no memo';
   const navigation = useAppNavigation();
   const { units } = useSettings();
   const { data: rows, error, refetch } = useRoutes();

@@ -1,5 +1,6 @@
 import { pointToTileFraction } from '@mapbox/tilebelt';
 import type { Point } from '@route-optimizer/core/planning';
+import { whenCalm } from '../../lib/turns';
 import { decodeLine } from '../geometry';
 import { TILE_ZOOMS, tileKey, type TileAddress } from '../messages';
 
@@ -68,10 +69,6 @@ function spotsAlong(line: string): Spot[] {
   return spots;
 }
 
-function nextTurn(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve));
-}
-
 /** The street tiles that a route needs offline, the most useful first. It works in slices, to leave the screen live. */
 export async function tilesForRoute(
   stops: Point[],
@@ -81,7 +78,7 @@ export async function tilesForRoute(
   const spots = [...stopSpots];
   for (const line of lines) {
     spots.push(...spotsAlong(line));
-    await nextTurn();
+    await whenCalm();
   }
   const overview: TileAddress[] = [];
   const roads: TileAddress[] = [];
@@ -91,7 +88,7 @@ export async function tilesForRoute(
     (road.length <= MAX_OVERVIEW_TILES ? overview : roads).push(
       ...(road.length <= MAX_RINGED_TILES ? cover(spots, z, 1) : road)
     );
-    await nextTurn();
+    await whenCalm();
   }
   // In dense country the route's share of the store runs out, and that must not cost a stop its streets.
   const tiles = [

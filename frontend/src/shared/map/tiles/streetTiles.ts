@@ -1,4 +1,5 @@
 import { getTile } from '../../api';
+import { whenCalm } from '../../lib/turns';
 import { tileKey, type TileAddress } from '../messages';
 import { readTile, renewTiles, writeTile } from './tileStore';
 
@@ -44,8 +45,10 @@ export async function keepStreetTiles(
       tile && bytes < MAX_ROUTE_BYTES;
       tile = missing.shift()
     ) {
+      await whenCalm();
       const data = await fetchTile(tile);
       bytes += data.length;
+      await whenCalm();
       await writeTile(tile, { region, data });
     }
   }

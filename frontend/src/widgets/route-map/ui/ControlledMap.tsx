@@ -14,10 +14,8 @@ export const CONTROLS_HEIGHT = sizes.touch + 2 * GAP;
 
 interface ControlledMapProps extends Pick<
   MapSheetProps,
-  'actions' | 'onPressBack' | 'onRecenter'
+  'map' | 'actions' | 'onPressBack' | 'onRecenter'
 > {
-  /** Null holds the map back, and shows only its buttons. */
-  map: MapSheetProps['map'] | null;
   coveredHeight?: number;
 }
 
@@ -39,13 +37,11 @@ export function ControlledMap({
 
   return (
     <>
-      {map && (
-        <MapCanvas
-          {...map}
-          recenterCount={recenterCount}
-          insets={{ top: top + sizes.touch, bottom: coveredHeight }}
-        />
-      )}
+      <MapCanvas
+        {...map}
+        recenterCount={recenterCount}
+        insets={{ top: top + sizes.touch, bottom: coveredHeight }}
+      />
       <View className="absolute left-3" style={{ top }}>
         <IconButton
           floating
