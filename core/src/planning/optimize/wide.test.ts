@@ -103,6 +103,20 @@ test('a slow one is asked for under half, and the route is as good, on routed le
   );
 });
 
+test('a server that is quick on the sample but slow on whole rows is soon asked for less', async () => {
+  const quick = fakePorts({ road });
+  const { plan, table } = await optimized(draft, {
+    ...quick,
+    async getMatrix(request) {
+      await quick.pause(request.targets!.length > visits.length ? 6000 : 0);
+      return quick.getMatrix(request);
+    },
+  });
+  expect(table.wide).toBe(true);
+  expect(quick.now() - Date.parse(NOW)).toBeLessThan(30_000);
+  expectRoutedLegs(plan);
+});
+
 test('a slow server in a city is still asked for every pair', async () => {
   const city = draftPlan({
     visits: visits.map(({ lat, lon }) => ({

@@ -12,12 +12,13 @@ import { routeEstimates } from './routeLegs';
 import { SEARCH_MS, searchOrder } from './search';
 
 /**
- * Each round searches, then routes the estimated legs of its result. The first believes the
+ * Each round searches, then routes the estimated legs of its result. The first two believe the
  * estimates, to find the long legs worth having. The last marks them up, to settle on routed legs.
  */
 const ROUNDS = [
   { markUp: 1, ms: 700 },
-  { markUp: 1.15, ms: 2150 },
+  { markUp: 1, ms: 700 },
+  { markUp: 1.05, ms: 1450 },
 ];
 const ROWS_PER_BREATH = 8;
 

@@ -15,7 +15,7 @@ const FIRST_CALL_PAIRS = 2000;
 const LOCAL_KM = 150;
 /** Beyond it too, if there are only this many rows, or if the server's pace promises this time. */
 const FEW_ROWS = 10;
-const AFFORDABLE_MS = 40_000;
+const AFFORDABLE_MS = 15_000;
 const PROBE_TARGETS = 16;
 
 /** The missing cells, as blocks of rows that lack the same columns. */
@@ -35,12 +35,17 @@ function missingBlocks({ points, minutes }: RoadTable): Block[] {
   return Array.from(blocks.values());
 }
 
-/** Routes the missing pairs, sizing each call by how long the last one took. */
+/**
+ * Routes the missing pairs, sizing each call by how long the last one took. Gives up, and says so,
+ * when half of `patienceMs` has gone and its pace will not do.
+ */
 async function fetchAllPairs(
   survey: Survey,
-  firstCallPairs: number
-): Promise<void> {
+  firstCallPairs: number,
+  patienceMs: number
+): Promise<boolean> {
   const { link } = survey;
+  const began = link.ports.now();
   const blocks = missingBlocks(survey.table);
   const total = blocks.reduce(
     (sum, { sources, targets }) => sum + sources.length * targets.length,
@@ -68,7 +73,14 @@ async function fetchAllPairs(
     link.report('roads', done / total);
   }
 
-  await runTasks(() => (blocks.length > 0 ? fetchNext() : null));
+  function isHopeless(): boolean {
+    const share = (link.ports.now() - began) / patienceMs;
+    return share > 0.5 && share > done / total;
+  }
+  await runTasks(() =>
+    blocks.length > 0 && !isHopeless() ? fetchNext() : null
+  );
+  return blocks.length === 0;
 }
 
 async function timeBlock(survey: Survey, block: Block): Promise<number> {
@@ -141,8 +153,9 @@ export async function fillTable(
       );
     }
   }
-  await (table.wide
-    ? fetchNearPairs(survey)
-    : fetchAllPairs(survey, firstCallPairs));
+  // The sample can flatter a server whose time goes by the targets of a call and not by its rows.
+  const patienceMs = isLocal || newRows <= FEW_ROWS ? Infinity : AFFORDABLE_MS;
+  table.wide ||= !(await fetchAllPairs(survey, firstCallPairs, patienceMs));
+  if (table.wide) await fetchNearPairs(survey);
   check();
 }
