@@ -4,7 +4,7 @@ import type { TextEngine } from './ports';
 import { checkImage } from './prepareImage';
 import { createProcessEngine } from './processEngine';
 
-/** One is read while the others wait. More would outlast the app's 15 s. */
+/** One is read while the others wait. A fifth would wait too long for an answer. */
 const MAX_IMAGES_IN_HAND = 4;
 /** An idle engine is stopped, which frees its memory and the last image with it. */
 const IDLE_MS = 30_000;

@@ -1,6 +1,7 @@
 import {
   isIsoDate,
   minutesFromClock,
+  shiftDate,
   type ClockTime,
   type IsoDate,
 } from '../../planning';
@@ -18,6 +19,7 @@ export interface Moment {
 }
 
 const DAY_MIN = 1440;
+const FIRST_SERIAL_DAY = 43_831;
 const MONTHS = [
   'jan',
   'feb',
@@ -57,6 +59,18 @@ export function clockAt(minutes: number): ClockTime {
 
 function twoDigits(value: number): string {
   return String(value).padStart(2, '0');
+}
+
+/** A date cell that has lost its format is a count of days, such as 46471.375. This takes the years 2020 to 2036. */
+export function withoutSerialDate(text: string): string {
+  const days = /^4\d{4}(?:[.,]\d+)?$/.test(text)
+    ? Number(text.replace(',', '.'))
+    : 0;
+  if (days < FIRST_SERIAL_DAY) return text;
+  const date = shiftDate('1899-12-30', Math.floor(days));
+  return days % 1 === 0
+    ? date
+    : `${date} ${clockAt(Math.round((days % 1) * DAY_MIN))}`;
 }
 
 export function meansAnyTime(text: string): boolean {

@@ -1,5 +1,10 @@
 import { isAddressPart, looksLikeAddress } from '../cells/address';
-import { hasDate, parseMoment, parseRange } from '../cells/times';
+import {
+  hasDate,
+  parseMoment,
+  parseRange,
+  withoutSerialDate,
+} from '../cells/times';
 import { isDegrees } from '../cells/values';
 import { filledCells } from '../sheet';
 import { isBareNumber, WEAK_RANK, type Header } from './headers';
@@ -94,7 +99,10 @@ const FOREIGN_VALUES: Record<string, ((value: string) => boolean) | undefined> =
   };
 
 function isNoDate(value: string): boolean {
-  return !hasDate(parseMoment(value, null) ?? parseRange(value, null)?.start);
+  return !hasDate(
+    parseMoment(withoutSerialDate(value), null) ??
+      parseRange(value, null)?.start
+  );
 }
 
 function isWebAddress(value: string): boolean {

@@ -21,5 +21,5 @@ export type CodePage = keyof typeof CODE_PAGES;
 
 export const DEFAULT_CODE_PAGE: CodePage = 'windows-1252';
 
-/** A few accented words of a file that is not Unicode, as each code page spells them. */
-export type Spellings = Record<CodePage, string>;
+/** A few accented words of a file that is not Unicode, as a code page spells them. Each page's table is built on first use. */
+export type Spellings = (codePage: CodePage) => string;

@@ -55,7 +55,7 @@ describe('encodings', () => {
     ['shift_jis', '佐藤'],
   ] as const)('%s is offered, and read once chosen', async (codePage, name) => {
     const bytes = iconv.encode(`Name,Address\n${name},5 Oak Street`, codePage);
-    expect((await openFile(bytes)).spellings?.[codePage]).toBe(name);
+    expect((await openFile(bytes)).spellings?.(codePage)).toBe(name);
     expect((await importFile(bytes, codePage)).stops[0].label).toBe(name);
   });
 

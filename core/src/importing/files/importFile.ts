@@ -109,7 +109,7 @@ export async function importFile(
   const choices = [
     spellings &&
       !codePage &&
-      `The file is not Unicode, and was read as ${CODE_PAGES[DEFAULT_CODE_PAGE]}: ${spellings[DEFAULT_CODE_PAGE]}. If that looks wrong, name its encoding or save it as "CSV UTF-8".`,
+      `The file is not Unicode, and was read as ${CODE_PAGES[DEFAULT_CODE_PAGE]}: ${spellings(DEFAULT_CODE_PAGE)}. If that looks wrong, name its encoding or save it as "CSV UTF-8".`,
     sheets.length > 1 &&
       `Of ${sheets.length} sheets, only "${sheet.name}" was read.`,
     layout.headerRow !== null &&

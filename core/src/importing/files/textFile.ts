@@ -1,7 +1,7 @@
 import { Buffer } from 'buffer';
 import iconv from 'iconv-lite';
 import { detect } from 'jschardet';
-import { CODE_PAGES, type CodePage, type Spellings } from './codePages';
+import type { CodePage, Spellings } from './codePages';
 import { parseDelimited } from './delimited';
 import { ImportError } from '../importError';
 import { stage, type Progress } from '../progress';
@@ -12,7 +12,7 @@ const STEP_BYTES = 32_768;
 const SAMPLE_BYTES = 2048;
 const SHOWN_WORDS = 4;
 
-export interface TextFile {
+interface TextFile {
   sheets: Sheet[];
   spellings: Spellings | null;
 }
@@ -85,7 +85,5 @@ function spellingsOf(sample: string): Spellings {
     [...words].slice(0, SHOWN_WORDS).join(', '),
     'latin1'
   );
-  return Object.fromEntries(
-    Object.keys(CODE_PAGES).map((page) => [page, iconv.decode(shown, page)])
-  ) as Spellings;
+  return (codePage) => iconv.decode(shown, codePage);
 }

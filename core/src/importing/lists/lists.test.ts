@@ -136,6 +136,17 @@ describe('the photo checklist', () => {
     ]);
   });
 
+  test.each([
+    ['York Y010 5DD', 'York YO10 5DD'],
+    ['Leeds LS1l 977', 'Leeds LS11 9ZZ'],
+    ['London EC1A IBB', 'London EC1A 1BB'],
+    ['Reno, NV 89509', 'Reno, NV 89509'],
+  ])('reads the postcode in %s by its shape', (town, right) => {
+    expect(ticked(['5 Oak Street'], [town])).toEqual([
+      `|5 Oak Street, ${right}`,
+    ]);
+  });
+
   test('leaves the sender, the phone number and the tracking code unticked', () => {
     const label = [
       'FROM:',

@@ -1,9 +1,4 @@
-import {
-  addressLine,
-  hasPostcode,
-  hasStreet,
-  looksLikeAddress,
-} from '../cells/address';
+import { hasPostcode, hasStreet, looksLikeAddress } from '../cells/address';
 import {
   continuesAddress,
   isNameLine,
@@ -11,6 +6,7 @@ import {
   withoutListMark,
 } from './addressLines';
 import type { ListEntry } from './lists';
+import { withMisreadingsFixed } from './misreadings';
 
 /** A line of recognized text and where it stands in the image. */
 export interface PlacedLine {
@@ -42,20 +38,9 @@ function isBeside(line: PlacedLine, start: PlacedLine): boolean {
   );
 }
 
-function cleaned(text: string): string {
-  return (
-    addressLine(text.replace(/^[|_~=—\s]+|[|_~=—\s]+$/g, ''))
-      // The English model knows no ß.
-      .replace(/([Ss]tra)(?:B|f[3lB]?|[lI]3|[lI]B|R|3|p)e\b/g, '$1ße')
-      // In sans-serif print, the l of `Elm` is the I of `Inn`.
-      .replace(/\b([A-Z])l?I(?=[a-z])/g, '$1l')
-      .replace(/^(?:(?:ship|deliver) )?to ?: ?(?=.)/i, '')
-  );
-}
-
 /** Joins the lines of each label, or the cells of each table row, into one address. Other lines stay, unticked. */
 export function checklistOf(recognized: PlacedLine[]): ChecklistEntry[] {
-  const texts = recognized.map(({ text }) => cleaned(text));
+  const texts = recognized.map(({ text }) => withMisreadingsFixed(text));
   const mark = listMarkOf(texts);
   const lines = recognized
     .map((line, index) => ({

@@ -26,6 +26,7 @@ import {
   readServiceMin,
   readTags,
 } from '../cells/values';
+import { withoutSerialDate } from '../cells/times';
 import { readWindow } from '../cells/window';
 
 export interface RowReader {
@@ -99,10 +100,10 @@ export function createRowReader(sheet: Sheet, layout: Layout): RowReader {
     if (isCancelled(cells))
       warn('cancelled_order', 'This order was cancelled or refunded.');
     const window = {
-      start: first(cells, columns.windowStart),
-      end: first(cells, columns.windowEnd),
+      start: withoutSerialDate(first(cells, columns.windowStart)),
+      end: withoutSerialDate(first(cells, columns.windowEnd)),
       range: first(cells, columns.window),
-      date: first(cells, columns.date),
+      date: withoutSerialDate(first(cells, columns.date)),
     };
     return {
       row,

@@ -18,7 +18,7 @@ export function CodePageRow({
   return (
     <>
       <ListRow
-        title={spellings[codePage]}
+        title={spellings(codePage)}
         detail="Letters wrong? Choose another encoding"
         onPress={() => setIsOpen(true)}
         testID="stop-import-encoding"
@@ -32,7 +32,7 @@ export function CodePageRow({
           {(Object.keys(CODE_PAGES) as CodePage[]).map((page) => (
             <ListRow
               key={page}
-              title={spellings[page]}
+              title={spellings(page)}
               detail={CODE_PAGES[page]}
               onPress={() => {
                 setIsOpen(false);

@@ -1,0 +1,54 @@
+import { addressLine } from '../cells/address';
+
+const AS_LETTER: Record<string, string> = {
+  0: 'O',
+  2: 'Z',
+  5: 'S',
+  7: 'Z',
+  8: 'B',
+};
+const AS_DIGIT: Record<string, string> = {
+  O: '0',
+  I: '1',
+  L: '1',
+  S: '5',
+  Z: '2',
+  B: '8',
+};
+/** A British postcode after its town, with look-alikes allowed in each place. */
+const POSTCODE_LIKE =
+  /(?<=^|[a-z],? )([A-Z](?:[A-Za-z]|0(?=\w\w? ))?)([\dOIl][\dA-Zl]?) ([\dOIlSZB])([A-Za-z02578]{2,3})$/;
+
+/** Corrects what text recognition commonly gets wrong in an address. */
+export function withMisreadingsFixed(text: string): string {
+  return (
+    addressLine(text.replace(/^[|_~=—\s]+|[|_~=—\s]+$/g, ''))
+      // The English model knows no ß.
+      .replace(/([Ss]tra)(?:B|f[3lB]?|[lI]3|[lI]B|R|3|p)e\b/g, '$1ße')
+      // In sans-serif print, the l of `Elm` is the I of `Inn`.
+      .replace(/\b([A-Z])l?I(?=[a-z])/g, '$1l')
+      .replace(/^(?:(?:ship|deliver) )?to ?: ?(?=.)/i, '')
+      // An O in a postcode is often read twice, as letter and as digit.
+      .replace(/\b([A-Z])(?:O0|0O)(?=\d\d? \d\w\w$)/, '$1O')
+      .replace(POSTCODE_LIKE, britishPostcode)
+  );
+}
+
+/** Each place in the code is either a letter or a digit, which settles `Y010 977` as `YO10 9ZZ`. */
+function britishPostcode(
+  whole: string,
+  area: string,
+  district: string,
+  sector: string,
+  unit: string
+): string {
+  if (!/\d/.test(whole)) return whole;
+  const letters = (text: string): string =>
+    text.toUpperCase().replace(/\d/g, (digit) => AS_LETTER[digit]);
+  const digits = (text: string): string =>
+    text.toUpperCase().replace(/[OILSZB]/g, (letter) => AS_DIGIT[letter]);
+  // A third character is a letter that was read twice, as in `9Z7Z`.
+  const pair = letters(unit).replace(/^(.)\1(.)$|^(.)(.)\4$/, '$1$2$3$4');
+  if (pair.length > 2) return whole;
+  return `${letters(area)}${district.replace(/[OIl]/g, digits)} ${digits(sector)}${pair}`;
+}
