@@ -2,6 +2,7 @@ import {
   clockOf,
   dateOf,
   describeRest,
+  describeRoadGap,
   destinationOf,
   formatDay,
   formatDuration,
@@ -14,6 +15,7 @@ import {
   type IsoInstant,
   type Plan,
   type Rest,
+  type RoadGaps,
   type Stop,
   type Units,
 } from '@route-optimizer/core/planning';
@@ -86,13 +88,18 @@ function arrivalOf(
   };
 }
 
-function badgesOf(stop: Stop, isOutOfReach: boolean): StopRow['badges'] {
+function badgesOf(
+  stop: Stop,
+  isOutOfReach: boolean,
+  gap: string | null
+): StopRow['badges'] {
   const badges: StopRow['badges'] = [];
   if (stop.late)
     badges.push({
       label: `${formatDuration(stop.lateMin)} late${isOutOfReach ? ', even if first' : ''}`,
       tone: 'late',
     });
+  if (gap) badges.push({ label: gap, tone: 'late' });
   if (stop.waitMin >= 0.5)
     badges.push({
       label: `Wait ${formatDuration(stop.waitMin)}`,
@@ -124,8 +131,16 @@ function wordsOf(stop: Stop): Pick<StopRow, 'name' | 'detail'> {
 }
 
 /** The words of every row of a timed route. */
-export function itineraryOf(plan: Plan, units: Units): Itinerary {
+export function itineraryOf(
+  plan: Plan,
+  units: Units,
+  gaps?: RoadGaps
+): Itinerary {
   const { route, start, visits } = plan;
+  function gapOf({ id }: Stop): string | null {
+    const metres = gaps?.get(id);
+    return metres ? describeRoadGap(metres, units) : null;
+  }
   const allLines = interludesOf(plan).map((list) => list.map(lineOf));
   const firstDay = allLines.flat().some(({ kind }) => kind === 'day')
     ? formatDay(route.date)
@@ -151,7 +166,8 @@ export function itineraryOf(plan: Plan, units: Units): Itinerary {
       isLate: stop.late,
       badges: badgesOf(
         stop,
-        route.report?.outOfReachIds.includes(stop.id) ?? false
+        route.report?.outOfReachIds.includes(stop.id) ?? false,
+        gapOf(stop)
       ),
       interludes: interludes[index],
       drive: formatLeg(stop.leg, units),

@@ -1,4 +1,4 @@
-import { BUILT_IN_VEHICLES } from '@route-optimizer/core/planning';
+import { BUILT_IN_VEHICLES, roadGapsOf } from '@route-optimizer/core/planning';
 import {
   draftPlan,
   fakePorts,
@@ -96,3 +96,30 @@ test.each([
 ])('words the cost of a move: %j', (change, words) => {
   expect(describeChange(change, 'km')).toBe(words);
 });
+
+test.each([
+  [[0], 'The start is 660 ft from the road'],
+  [[1], '1 stop is 980 ft from the road'],
+  [[1, 2], '2 stops are up to 1,310 ft from the road'],
+])(
+  'tells of the points %j being far from their road',
+  async (indexes, title) => {
+    const roadGaps = indexes.map((index) => ({
+      index,
+      metres: 200 + 100 * index,
+    }));
+    const { plan, table } = await optimized(
+      draftPlan({ visits: [north(1), north(2)] }),
+      fakePorts({ roadGaps })
+    );
+    expect(
+      summaryOf(
+        plan,
+        BUILT_IN_VEHICLES.car,
+        'mi',
+        null,
+        roadGapsOf(plan, table)
+      ).advice
+    ).toMatchObject([{ kind: 'road-gaps', title }]);
+  }
+);

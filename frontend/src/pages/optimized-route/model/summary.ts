@@ -5,6 +5,7 @@ import {
   formatDistance,
   formatDuration,
   formatEta,
+  formatRoadGap,
   hasEstimatedLegs,
   hasWindow,
   movedFinishOf,
@@ -12,13 +13,19 @@ import {
   savingsOf,
   type Plan,
   type PlanChange,
+  type RoadGaps,
   type Units,
   type VehicleProfile,
 } from '@route-optimizer/core/planning';
 import type { Tone } from '@/shared/ui/tones';
 
 export type AdviceKind =
-  'late' | 'follow-on' | 'leave-later' | 'opening-hours' | 'rests';
+  | 'late'
+  | 'road-gaps'
+  | 'follow-on'
+  | 'leave-later'
+  | 'opening-hours'
+  | 'rests';
 
 /** Something to know about the plan, with the one tap that deals with it. */
 export interface Advice {
@@ -108,6 +115,30 @@ function lateAdvice({ route, visits }: Plan): Advice | null {
   };
 }
 
+function roadGapAdvice(
+  { start, end }: Plan,
+  gaps: RoadGaps,
+  units: Units
+): Advice[] {
+  if (gaps.size === 0) return [];
+  const [[farthestId, metres]] = gaps;
+  const ends = { [start.id]: 'The start', [end?.id ?? '']: 'The end' };
+  const gap = formatRoadGap(metres, units);
+  return [
+    {
+      kind: 'road-gaps',
+      tone: 'late',
+      title:
+        gaps.size === 1
+          ? `${ends[farthestId] ?? '1 stop'} is ${gap} from the road`
+          : `${gaps.size} stops are up to ${gap} from the road`,
+      message:
+        'The map has no usable road that comes closer, so the times leave that stretch out. Edit a stop to move its pin or allow more time.',
+      actionLabel: 'Show',
+    },
+  ];
+}
+
 function adviceFor(
   plan: Plan,
   vehicle: VehicleProfile,
@@ -156,7 +187,8 @@ export function summaryOf(
   plan: Plan,
   vehicle: VehicleProfile,
   units: Units,
-  previous?: Plan | null
+  previous?: Plan | null,
+  gaps: RoadGaps = new Map()
 ): Summary {
   const { route, visits } = plan;
   const about = hasEstimatedLegs(plan) ? 'about ' : '';
@@ -201,7 +233,10 @@ export function summaryOf(
     conditions: route.report
       ? describeConditions(route.report).join(' · ')
       : '',
-    advice: adviceFor(plan, vehicle, previous),
+    advice: [
+      ...adviceFor(plan, vehicle, previous),
+      ...roadGapAdvice(plan, gaps, units),
+    ],
   };
 }
 

@@ -148,6 +148,7 @@ function TimedRoute({
     <OptimizedRouteScreen
       plan={plan}
       previous={previous}
+      table={table}
       vehicle={vehicle}
       units={units}
       lines={lines}

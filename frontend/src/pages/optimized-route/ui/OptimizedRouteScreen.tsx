@@ -1,7 +1,9 @@
 import {
   findStop,
   pointOf,
+  roadGapsOf,
   type Plan,
+  type RoadTable,
   type Units,
   type VehicleProfile,
 } from '@route-optimizer/core/planning';
@@ -27,7 +29,7 @@ import type { StopActions } from './StopCard';
 import { StopList, type StopListHandle } from './StopList';
 import { SummaryPanel } from './SummaryPanel';
 
-export type Offer = Exclude<AdviceKind, 'late'>;
+export type Offer = Exclude<AdviceKind, 'late' | 'road-gaps'>;
 
 export interface OptimizedRouteScreenProps extends Pick<
   StopActions,
@@ -36,6 +38,7 @@ export interface OptimizedRouteScreenProps extends Pick<
   plan: Plan;
   /** The part before this one of a split route. */
   previous?: Plan | null;
+  table?: RoadTable | null;
   vehicle: VehicleProfile;
   units: Units;
   lines: string[];
@@ -51,6 +54,7 @@ export interface OptimizedRouteScreenProps extends Pick<
 export function OptimizedRouteScreen({
   plan,
   previous,
+  table = null,
   vehicle,
   units,
   lines,
@@ -70,10 +74,14 @@ export function OptimizedRouteScreen({
   // After a move, the times are drawn before the map.
   const mapped = useDeferredValue(plan);
   const pins = useMemo(() => planPins(mapped), [mapped]);
-  const itinerary = useMemo(() => itineraryOf(plan, units), [plan, units]);
+  const gaps = useMemo(() => roadGapsOf(plan, table), [plan, table]);
+  const itinerary = useMemo(
+    () => itineraryOf(plan, units, gaps),
+    [plan, units, gaps]
+  );
   const summary = useMemo(
-    () => summaryOf(plan, vehicle, units, previous),
-    [plan, vehicle, units, previous]
+    () => summaryOf(plan, vehicle, units, previous, gaps),
+    [plan, vehicle, units, previous, gaps]
   );
   const focused = focusId === null ? null : findStop(plan, focusId);
   const focus = focused && pointOf(focused);
@@ -106,15 +114,21 @@ export function OptimizedRouteScreen({
     list.current?.reveal(stopId);
   }
 
-  function follow(advice: AdviceKind): void {
-    if (advice !== 'late') return onPressOffer(advice);
-    const late = plan.visits.filter((stop) => stop.late);
+  function showNext(stopIds: string[]): void {
     const next =
-      late[
-        (late.findIndex((stop) => stop.id === selectedId) + 1) % late.length
-      ];
-    select(next.id);
-    setFocusId(next.id);
+      stopIds[(stopIds.indexOf(selectedId ?? '') + 1) % stopIds.length];
+    if (plan.visits.some(({ id }) => id === next)) list.current?.reveal(next);
+    // The start and the end have no card to show.
+    else onPressEditStop(next);
+    setSelectedId(next);
+    setFocusId(next);
+  }
+
+  function follow(advice: AdviceKind): void {
+    if (advice === 'road-gaps') showNext([...gaps.keys()]);
+    else if (advice === 'late')
+      showNext(plan.visits.filter((stop) => stop.late).map(({ id }) => id));
+    else onPressOffer(advice);
   }
 
   return (

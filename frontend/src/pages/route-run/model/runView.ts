@@ -6,15 +6,18 @@ import {
 import {
   dateOf,
   describeRest,
+  describeRoadGap,
   destinationOf,
   formatDistance,
   formatEta,
   formatLeg,
   formatWindow,
+  roadGapsOf,
   stopName,
   type IsoInstant,
   type Leg,
   type Plan,
+  type RoadTable,
   type Stop,
   type Units,
 } from '@route-optimizer/core/planning';
@@ -85,7 +88,11 @@ function restsOn(leg: Leg | null): string[] {
       ];
 }
 
-export function runViewOf(plan: Plan, units: Units): RunView {
+export function runViewOf(
+  plan: Plan,
+  units: Units,
+  table: RoadTable | null = null
+): RunView {
   const { route, visits } = plan;
   const { done, visits: total } = tallyOf(plan);
   const current = currentStop(plan);
@@ -125,11 +132,16 @@ export function runViewOf(plan: Plan, units: Units): RunView {
       stop.priority === 'high'
         ? [{ label: 'High priority', tone: 'danger' }]
         : [];
+    const metres = roadGapsOf(plan, table).get(stop.id);
+    const gap: Outcome[] = metres
+      ? [{ label: describeRoadGap(metres, units), tone: 'late' }]
+      : [];
     return {
       ...rowOf(stop),
       detail: stop.label ? stop.address : '',
       badges: [
         ...outcomesOf(stop),
+        ...gap,
         ...priority,
         ...stop.tags.map((label): Outcome => ({ label, tone: 'neutral' })),
       ],

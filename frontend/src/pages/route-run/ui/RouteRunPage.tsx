@@ -13,6 +13,7 @@ import {
   lastReached,
   type RunAction,
 } from '@route-optimizer/core/running';
+import { useQuery } from '@tanstack/react-query';
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { PlanGate } from '@/entities/route';
 import { useSettings } from '@/entities/settings';
@@ -60,7 +61,14 @@ function Run({ plan }: { plan: Plan }): ReactElement {
   const { navigateTo, chooser } = useNavigationHandOff(vehicle.type);
   const record = useUndoRecord(routeId);
   const [overlay, setOverlay] = useState<Overlay>(null);
-  const view = useMemo(() => runViewOf(plan, units), [plan, units]);
+  const { data: table } = useQuery({
+    queryKey: ['road-table', routeId, plan.route.optimizedAt],
+    queryFn: () => loadRoadTable(routeId),
+  });
+  const view = useMemo(
+    () => runViewOf(plan, units, table),
+    [plan, units, table]
+  );
   const current = currentStop(plan);
   const showStop = useCallback(
     (stopId: string) => setOverlay({ kind: 'stop', stopId }),
