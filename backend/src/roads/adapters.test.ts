@@ -52,6 +52,10 @@ async function serve<T extends { close: () => void }>(starting: Promise<T>) {
   return server;
 }
 
+function isOnIsland(point: typeof FIELD) {
+  return greatCircleKm(point, island) < 0.1;
+}
+
 function someHouses(count: number) {
   return Array.from(
     { length: count },
@@ -73,6 +77,9 @@ beforeAll(async () => {
   adapters['remote Valhalla'] = await open('', { valhallaUrl });
 
   async function route(from: typeof FIELD, to: typeof FIELD) {
+    // OSRM answers for an island's stop from the mainland.
+    if (isOnIsland(from) !== isOnIsland(to))
+      [from, to] = [from, to].map((end) => (isOnIsland(end) ? depot : end));
     const [{ minutes, km, line }] = await adapters.index.legs(
       { vehicle: CAR, legs: [{ from, to, departAt: NIGHT }] },
       STAYING
@@ -84,6 +91,7 @@ beforeAll(async () => {
   osrm = await serve(
     osrmServer({
       route,
+      isOnIsland,
       metresToRoad: async (point) => ((await route(point, point)) ? 10 : 9000),
     })
   );
@@ -244,6 +252,14 @@ describe.each(['index', 'embedded Valhalla', 'remote Valhalla', 'OSRM'])(
         { index: 2, reason: 'no_road' },
       ]);
       expect(minutes[0][1]).toBeNull();
+    });
+
+    it('does not serve an island from the mainland once it has been asked about alone', async () => {
+      const alone = { lat: island.lat + 1e-5, lon: island.lon };
+      expect((await matrix([alone])).problems).toEqual([]);
+      const { problems, km } = await matrix([depot, houses[0], alone]);
+      expect(problems).toEqual([{ index: 2, reason: 'no_road' }]);
+      expect(km[0][2]).toBeNull();
     });
 
     it('says nothing of stops at the kerb', async () => {

@@ -17,6 +17,7 @@ const HOPS_PER_TASK = 16;
 /** Each block searches from all the targets again, which fewer rows would not repay. */
 const MIN_BLOCK_ROWS = 32;
 const WARM_UP_POINTS = 128;
+const WARM_UP_LINES = 4;
 
 /** Starts the threads, weighs a car and has the searches compiled, all ahead of the first request. */
 async function warmUp(
@@ -38,6 +39,15 @@ async function warmUp(
     shift: shiftOf(sample[0], Date.now()),
   };
   await engine.table(sample, sample, job);
+  // An added stop is a row and a column, which have a search of their own.
+  await Promise.all(
+    sample
+      .slice(0, WARM_UP_LINES)
+      .flatMap((point) => [
+        engine.table([point], sample, job),
+        engine.table(sample, [point], job),
+      ])
+  );
 }
 
 /** Searches the region's own index, in threads that share its memory. */

@@ -79,13 +79,15 @@ export function valhallaServer(
 interface OsrmRoads {
   /** OSRM moves a point to the nearest road however far that is. */
   metresToRoad: (point: Point) => Promise<number>;
+  /** It leaves a point on an island only when all points of the call are there. */
+  isOnIsland: (point: Point) => boolean;
   route: (
     from: Point,
     to: Point
   ) => Promise<{ duration: number; distance: number; geometry: string } | null>;
 }
 
-/** The table and route services of OSRM's HTTP API v1, with its default table size. */
+/** The nearest, table and route services of OSRM's HTTP API v1, with its default table size. */
 export function osrmServer(roads: OsrmRoads): Promise<MockServer> {
   return mockServer(async ({ pathname, searchParams }) => {
     const [, service, , , coordinates] = pathname.split('/');
@@ -93,6 +95,20 @@ export function osrmServer(roads: OsrmRoads): Promise<MockServer> {
       const [lon, lat] = pair.split(',').map(Number);
       return { lat, lon };
     });
+    const isAllIsland = points.every(roads.isOnIsland);
+    function waypointsOf(some: Point[]): Promise<object[]> {
+      return Promise.all(
+        some.map(async (point) => ({
+          location: [point.lon, point.lat],
+          distance:
+            roads.isOnIsland(point) && !isAllIsland
+              ? 2000
+              : await roads.metresToRoad(point),
+        }))
+      );
+    }
+    if (service === 'nearest')
+      return [200, { code: 'Ok', waypoints: await waypointsOf(points) }];
     if (service === 'route') {
       if (
         searchParams.get('geometries') !== 'polyline6' ||
@@ -101,7 +117,14 @@ export function osrmServer(roads: OsrmRoads): Promise<MockServer> {
         return [400, { code: 'InvalidOptions' }];
       const route = await roads.route(points[0], points[1]);
       return route
-        ? [200, { code: 'Ok', routes: [route] }]
+        ? [
+            200,
+            {
+              code: 'Ok',
+              routes: [route],
+              waypoints: await waypointsOf(points),
+            },
+          ]
         : [
             400,
             { code: 'NoRoute', message: 'Impossible route between points' },
@@ -130,11 +153,8 @@ export function osrmServer(roads: OsrmRoads): Promise<MockServer> {
         distances: routes.map((row) =>
           row.map((route) => route?.distance ?? null)
         ),
-        sources: await Promise.all(
-          sources.map(async (source) => ({
-            distance: await roads.metresToRoad(source),
-          }))
-        ),
+        sources: await waypointsOf(sources),
+        destinations: await waypointsOf(targets),
       },
     ];
   });
