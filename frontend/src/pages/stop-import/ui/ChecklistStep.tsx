@@ -1,12 +1,23 @@
 import type { ChecklistEntry } from '@route-optimizer/core/importing';
 import type { ReactElement } from 'react';
-import { FlatList, TextInput, View } from 'react-native';
+import {
+  FlatList,
+  Platform,
+  TextInput,
+  View,
+  type TextStyle,
+} from 'react-native';
 import { CheckMark } from '@/shared/ui/CheckRow';
 import { inputStyle } from '@/shared/ui/inputStyle';
 import { MAX_FONT_SCALE, Text } from '@/shared/ui/Text';
 import { Touchable } from '@/shared/ui/Touchable';
 import { counted } from '../lib/counted';
 import { ContinueBar } from './ContinueBar';
+
+/** A phone's field grows by itself. */
+const GROWS_WITH_TEXT = Platform.select({
+  web: { fieldSizing: 'content' } as TextStyle,
+});
 
 interface ChecklistStepProps {
   entries: ChecklistEntry[];
@@ -58,10 +69,12 @@ export function ChecklistStep({
                 multiline
                 aria-label={`Line ${index + 1}`}
                 value={address}
-                onChangeText={(text) => edit(index, { address: text })}
+                onChangeText={(text) =>
+                  edit(index, { address: text, isAddress: true })
+                }
                 autoCorrect={false}
                 maxFontSizeMultiplier={MAX_FONT_SCALE}
-                style={inputStyle(false)}
+                style={[inputStyle(false), GROWS_WITH_TEXT]}
                 testID={`stop-import-line-${index}`}
               />
             </View>

@@ -1,6 +1,6 @@
 import Contact from 'lucide-react-native/icons/contact';
 import { useMemo, useState, type ReactElement } from 'react';
-import { FlatList } from 'react-native';
+import { FlatList, View } from 'react-native';
 import { CheckRow } from '@/shared/ui/CheckRow';
 import { Notice } from '@/shared/ui/Notice';
 import { TextField } from '@/shared/ui/TextField';
@@ -27,17 +27,18 @@ export function ContactsStep({
     () => searchContacts(addresses, query),
     [addresses, query]
   );
-  const empty =
-    addresses.length === 0
-      ? {
-          title: 'No contact has a postal address',
-          message:
-            'Add addresses to your contacts, or go back and use another source.',
-        }
-      : {
-          title: 'No contact matches',
-          message: 'Try another name, street or town.',
-        };
+  if (addresses.length === 0) {
+    return (
+      <View className="p-4">
+        <Notice
+          kind="empty"
+          icon={Contact}
+          title="No contact has a postal address"
+          message="Add addresses to your contacts, or go back and use another source."
+        />
+      </View>
+    );
+  }
   return (
     <>
       <TextField
@@ -54,7 +55,14 @@ export function ContactsStep({
         extraData={chosen}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ gap: 8, padding: 16 }}
-        ListEmptyComponent={<Notice kind="empty" icon={Contact} {...empty} />}
+        ListEmptyComponent={
+          <Notice
+            kind="empty"
+            icon={Contact}
+            title="No contact matches"
+            message="Try another name, street or town."
+          />
+        }
         renderItem={({ item: { id, label, kind, address } }) => (
           <CheckRow
             label={[label || 'No name', kind].filter(Boolean).join(' · ')}

@@ -57,9 +57,14 @@ export function MappingStep({
         columns={summaries}
         chosen={columns[pickingFor]}
         onChange={(chosen) =>
-          changeLayout({
-            ...layout,
-            columns: { ...columns, [pickingFor]: chosen },
+          onChange({
+            ...step,
+            layout: {
+              ...layout,
+              columns: { ...columns, [pickingFor]: chosen },
+            },
+            // A field of one column is settled by the tick.
+            pickingFor: FIELDS[pickingFor].severalHint ? pickingFor : null,
           })
         }
         onDone={() => onChange({ ...step, pickingFor: null })}
@@ -93,7 +98,7 @@ export function MappingStep({
               ? 'No header row'
               : `Headers in row ${headerRow + 1}`
           }
-          detail="Check what each field is read from"
+          detail="Choose another row"
           onPress={() => setChoosesHeader(true)}
           testID="stop-import-header"
         />
