@@ -4,6 +4,7 @@ import { newRoute } from '../support/routes';
 export interface OrderDay {
   url?: string;
   name?: string;
+  date?: string;
   depart?: string;
   start: string;
   isRoundTrip?: boolean;

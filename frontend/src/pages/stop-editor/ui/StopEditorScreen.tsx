@@ -54,6 +54,14 @@ function problemOf({ geocodeStatus, roadProblem }: SavedStop): string | null {
   return roadProblem && ROAD_PROBLEM_TEXT[roadProblem];
 }
 
+function wayOutOf({ roadProblem }: SavedStop): string {
+  if (roadProblem === 'toll_only')
+    return 'Allow tolls for the vehicle in Settings, move the pin or remove the stop.';
+  return roadProblem === 'cut_off'
+    ? 'Give the route another vehicle, move the pin or remove the stop.'
+    : 'Change the address, or put the pin in the right place.';
+}
+
 export function StopEditorScreen({
   stop,
   justAdded,
@@ -84,7 +92,7 @@ export function StopEditorScreen({
         {problem && (
           <Banner
             title={problem}
-            message="Change the address, or put the pin in the right place."
+            message={wayOutOf(stop)}
             testID="stop-editor-problem"
           />
         )}
