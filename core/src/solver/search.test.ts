@@ -9,6 +9,7 @@ import {
   InvalidProblemError,
   type Problem,
 } from './index';
+import { hasRepeatingOpenings } from './problem';
 import {
   anyProblem,
   lineProblem,
@@ -118,6 +119,23 @@ describe('the result', () => {
         );
       }),
       { numRuns: 30 }
+    );
+  });
+
+  it('costs no more than they do with repeating openings, however small the budget', () => {
+    fc.assert(
+      fc.property(
+        anyProblem(10, 40),
+        fc.constantFrom(0, 100),
+        (any, budgetWork) => {
+          const problem = { ...any, door: undefined, placement: undefined };
+          fc.pre(hasRepeatingOpenings(problem));
+          expect(solve(problem, { budgetWork }).cost).toBeLessThanOrEqual(
+            nearestNeighbourAndTwoOpt(problem).cost + 1e-6
+          );
+        }
+      ),
+      { numRuns: 40 }
     );
   });
 

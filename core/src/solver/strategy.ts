@@ -1,5 +1,7 @@
 import { anneal } from './annealing';
 import { createAligner } from './clock/align';
+import { searchOpenings } from './clock/openings';
+import { runPlainMethod } from './clock/plainMethod';
 import { polish } from './clock/polish';
 import { coarsen } from './coarsen';
 import type { Context, Steps } from './context';
@@ -8,7 +10,7 @@ import { searchExactly } from './exact';
 import { startOverloaded } from './overload/start';
 import { countVisits, hasRepeatingOpenings } from './problem';
 import { insertByDeadline, nearestNeighbour, settle } from './starts';
-import { nodesOf, sitesOf } from './tour/draft';
+import { nodesOf, sitesOf, type Draft } from './tour/draft';
 import type { Site } from './tour/site';
 import { load, orderOf } from './tour/tour';
 import { HEAT, TUNING } from './tuning';
@@ -22,12 +24,19 @@ export function* optimize(
   yield* settle(tour, yield* nearestNeighbour(context));
   context.offer(nodesOf(orderOf(tour)));
 
+  if (tour.visits.length <= TUNING.plainMethodSites)
+    yield* runPlainMethod(context);
+
   // The less the fixed times know of the true clock, the more of the budget goes to it.
   if (hasRepeatingOpenings(problem)) {
-    const share = TUNING.openingsPolishShare;
-    yield* searchFixedTimes(context, current, 1 - share);
-    yield* polish(context, 1 - share / 2, HEAT.openings);
-    yield* polish(context, 1, HEAT.openings);
+    yield* searchOpenings(
+      context,
+      yield* searchFixedTimes(
+        context,
+        current,
+        context.spent + TUNING.openingsGuideShare
+      )
+    );
   } else if (problem.timetable || tour.visits.length < countVisits(problem)) {
     const share = problem.timetable
       ? TUNING.timetablePolishShare
@@ -44,7 +53,7 @@ function* searchFixedTimes(
   context: Context,
   current: readonly number[] | undefined,
   until: number
-): Steps {
+): Steps<Draft[]> {
   const { tour, problem } = context;
   const align =
     problem.timetable && tour.timed ? createAligner(context) : undefined;
@@ -55,7 +64,7 @@ function* searchFixedTimes(
   let isOverloaded = false;
   let rounds = TUNING.rounds;
   for (let round = 0; round < rounds; round++) {
-    if (context.spent >= until) return;
+    if (context.spent >= until) return elite.drafts;
     align?.();
     yield;
     const roundsShare = isOverloaded
@@ -73,7 +82,7 @@ function* searchFixedTimes(
       elite,
       yield* anneal(context, end, start ? HEAT.shaped : HEAT.fresh)
     );
-    if (elite.agreeing >= TUNING.agreeingRounds) return;
+    if (elite.agreeing >= TUNING.agreeingRounds) return elite.drafts;
     load(tour, elite.drafts[0].order);
     isOverloaded = tour.late > TUNING.overloadedLateness * tour.drive;
     if (isOverloaded) rounds = TUNING.overloadedRounds;
@@ -94,6 +103,7 @@ function* searchFixedTimes(
       yield* anneal(context, end, left > 0 ? HEAT.finalist : HEAT.winner)
     );
   }
+  return elite.drafts;
 }
 
 /** Solves a coarse copy of the problem. Some rounds overstate priority, to find laps made for it. */

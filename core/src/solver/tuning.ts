@@ -13,7 +13,7 @@ export const HEAT = {
   finalist: { hot: 2.6, cold: 0.5 },
   winner: { hot: 0.6, cold: 0.05 },
   polish: { hot: 0.25, cold: 0.05 },
-  openings: { hot: 3, cold: 0.3 },
+  openings: { hot: 3, cold: 0.4 },
   /** In drives between neighbours, times the number of sites. */
   chain: { hot: 0.035, cold: 0.01 },
 } satisfies Record<string, Heat>;
@@ -26,6 +26,8 @@ export const TUNING = {
   // The contract
   /** Up to this many stops, the optimum is proven. */
   exactVisits: 9,
+  /** Up to this many sites, the plain method is run on the true clock as well. */
+  plainMethodSites: 40,
   /** A warm start's order is kept unless another saves this share of its cost. */
   worthChanging: 0.01,
 
@@ -50,7 +52,6 @@ export const TUNING = {
   beamRoundShare: 0.5,
   /** Of what the beam leaves. */
   chainRoundShare: 0.9,
-  openingsPolishShare: 0.95,
   timetablePolishShare: 0.15,
   doorsPolishShare: 0.05,
   /** The share of the budget between two updates of the best order within a round. */
@@ -145,6 +146,26 @@ export const TUNING = {
   chainLongerShare: 0.75,
   /** A move is priced exactly if its estimate is within this multiple of what is allowed. */
   chainDoubt: 2,
+
+  // Repeating openings
+  /** Of the budget, for the short tours that guide the sweeps. */
+  openingsGuideShare: 0.08,
+  sweepShare: 0.75,
+  sweeps: 6,
+  /** The later ones follow the best order so far. */
+  freshSweeps: 4,
+  mostSweepWidth: 300,
+  /** A path may go on to this many of the guide's first unserved sites, and of its own nearest. */
+  sweepAhead: 3,
+  sweepNearby: 4,
+  sweepDrivePrice: 1.8,
+  sweepNoise: 0.4,
+  /** How much of the drive back to the guide counts against a path. */
+  sweepLinkShare: 0.6,
+  /** The shares of the beam that may end at one site, and within one span of time. */
+  sweepSiteShare: 0.2,
+  sweepTimeShare: 0.5,
+  sweepTimeSpan: 7200,
 
   // The true clock
   polishKickShare: 0.35,

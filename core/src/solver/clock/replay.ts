@@ -29,16 +29,6 @@ export function createReplay(
   const states = tour.sites.map(() => new Float64Array(stateSize));
   const state = new Float64Array(stateSize);
 
-  function stepFrom(from: Site): Site {
-    const to = from.next;
-    const members = to.members;
-    timetable.advance(state, from.members[from.size - 1], members[0]);
-    for (let index = 1; index < to.size; index++)
-      timetable.advance(state, members[index - 1], members[index]);
-    tour.work += ADVANCE_WORK * to.size;
-    return to;
-  }
-
   function hasSameDuty(kept: Float64Array): boolean {
     for (let slot = STATE_LATE_STOPS + 1; slot < stateSize; slot++)
       if (state[slot] !== kept[slot]) return false;
@@ -48,7 +38,8 @@ export function createReplay(
   function record(site: Site): void {
     state.set(states[site.id]);
     while (site !== end) {
-      site = stepFrom(site);
+      serve(tour, timetable, state, site, site.next);
+      site = site.next;
       states[site.id].set(state);
     }
   }
@@ -58,7 +49,8 @@ export function createReplay(
     state.set(states[changedFrom.id]);
     let inside = true;
     for (let site = changedFrom; ;) {
-      site = stepFrom(site);
+      serve(tour, timetable, state, site, site.next);
+      site = site.next;
       if (site === changedTo) inside = false;
       const kept = states[inside ? changedTo.id : site.id];
       const change = state[STATE_COST] - kept[STATE_COST];
@@ -74,4 +66,18 @@ export function createReplay(
   timetable.start(states[start.id]);
   record(start);
   return { states, record, priceChanges };
+}
+
+/** Moves a state on from the last stop of `from` to the last stop of `to`. */
+export function serve(
+  tour: Tour,
+  timetable: Timetable,
+  state: Float64Array,
+  from: Site,
+  { members, size }: Site
+): void {
+  timetable.advance(state, from.members[from.size - 1], members[0]);
+  for (let index = 1; index < size; index++)
+    timetable.advance(state, members[index - 1], members[index]);
+  tour.work += ADVANCE_WORK * size;
 }

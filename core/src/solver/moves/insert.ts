@@ -3,11 +3,6 @@ import type { Site } from '../tour/site';
 import { link, noteChange, type Tour } from '../tour/tour';
 import { TUNING } from '../tuning';
 
-const AFTER_PREDECESSORS = 0;
-const BEFORE_SUCCESSORS = 1;
-const SCANNING_ON = 2;
-const SCANNING_BACK = 3;
-
 /** Links a removed site in at its cheapest place. Times and running sums are left to the caller. */
 export function insert(tour: Tour, site: Site, random: Random): void {
   const before = cheapestPlace(tour, site, (random() * TUNING.blinkGap) | 0);
@@ -22,85 +17,98 @@ export function insert(tour: Tour, site: Site, random: Random): void {
 
 /**
  * Tries the places beside the site's neighbours, passing over the one numbered `blink` for variety.
- * If lateness or priority may favour a place far from them, it scans the tour both ways from the
- * best so far. It is one loop because a call for each place would cost as much as pricing it.
+ * A place is timed only if its detour alone would beat the best so far.
  */
 function cheapestPlace(tour: Tour, site: Site, blink: number): Site {
-  const { start, end, timed, prioritised, lateWeight, waitWeight } = tour;
-  const { id, row, rank, service, open, close, slope, size, deadlines } = site;
-  const finish = end.leave;
-  const driveWeight = 1 - waitWeight;
-  let best = start;
+  const { prioritised } = tour;
+  const { row, id, slope, size } = site;
+  const driveWeight = 1 - tour.waitWeight;
+  let best = tour.start;
   let bestCost = Infinity;
-  let bestLateCost = Infinity;
-  let tries = 0;
-  let stage = AFTER_PREDECESSORS;
-  let arc = site.predecessors;
-  let cursor = start;
-  let anchor = start;
-  for (;;) {
-    let before: Site;
-    if (stage < SCANNING_ON) {
-      if (arc === null) {
-        if (++stage === BEFORE_SUCCESSORS) arc = site.successors;
-        else if (
-          slope === 0 &&
-          (bestLateCost === 0 ||
-            bestLateCost < TUNING.scanAboveLateShare * bestCost)
-        )
-          break;
-        else cursor = anchor = best;
-        continue;
-      }
-      const near = arc.site;
-      arc = arc.further;
-      if (near.removed || --blink === 0) continue;
-      before = stage < BEFORE_SUCCESSORS ? near : near.prev;
-    } else if (stage < SCANNING_BACK) {
-      if (
-        cursor === end ||
-        (cursor.pressure < 1 && lateWeight * (cursor.leave - close) > bestCost)
-      ) {
-        stage = SCANNING_BACK;
-        cursor = anchor;
-        continue;
-      }
-      before = cursor;
-      cursor = cursor.next;
-    } else {
-      if (cursor === start || lateWeight * (open - cursor.latest) > bestCost)
-        break;
-      before = cursor = cursor.prev;
-    }
-
-    tries++;
-    const after = before.next;
-    const driveIn = before.row[id];
-    const driveOut = row[after.id];
-    let cost = driveWeight * (driveIn + driveOut - before.drive);
+  let cost = 0;
+  for (let arc = site.predecessors; arc !== null; arc = arc.further) {
+    const before = arc.site;
+    if (before.removed) continue;
+    cost = driveWeight * (arc.drive + row[before.next.id] - before.drive);
     if (prioritised) cost += slope * before.place - size * before.slopeSum;
-    if (cost >= bestCost || before.rank > rank || after.rank < rank) continue;
-    let late = 0;
-    if (timed) {
-      let time = before.leave + driveIn + service;
-      if (time < open) time = open;
-      if (time > close) late = (time - close) * deadlines;
-      time += driveOut + after.service;
-      if (time > after.leave) {
-        late += after.pressure * (time - after.leave);
-        if (time > after.latest) late += time - after.latest;
-        const overrun = time + after.remaining - finish;
-        if (overrun > 0) cost += waitWeight * overrun;
-      }
-      cost += lateWeight * late;
-      tries++;
-    }
     if (cost < bestCost) {
-      best = before;
-      bestCost = cost;
-      bestLateCost = lateWeight * late;
+      cost += priceDelay(tour, site, before);
+      if (cost < bestCost && --blink !== 0) {
+        best = before;
+        bestCost = cost;
+      }
     }
   }
-  tour.work += 75 * tries + 700;
+  for (let arc = site.successors; arc !== null; arc = arc.further) {
+    const after = arc.site;
+    const before = after.prev;
+    if (after.removed) continue;
+    cost = driveWeight * (before.row[id] + arc.drive - before.drive);
+    if (prioritised) cost += slope * before.place - size * before.slopeSum;
+    if (cost < bestCost) {
+      cost += priceDelay(tour, site, before);
+      if (cost < bestCost && --blink !== 0) {
+        best = before;
+        bestCost = cost;
+      }
+    }
+  }
+  tour.work += 1500;
+  if (slope === 0 && bestCost < Infinity) {
+    const lateCost = priceDelay(tour, site, best, 0);
+    if (lateCost === 0 || lateCost < TUNING.scanAboveLateShare * bestCost)
+      return best;
+  }
+  return scanTour(tour, site, best, bestCost);
+}
+
+/** Lateness or priority may favour a place far from the neighbours, so this looks along the whole span of the site's window. */
+function scanTour(tour: Tour, site: Site, best: Site, bestCost: number): Site {
+  const { start, end, lateWeight } = tour;
+  const { row, id, slope, size, open, close } = site;
+  const driveWeight = 1 - tour.waitWeight;
+  let before = open > site.service ? best : start;
+  while (before !== start && lateWeight * (open - before.latest) <= bestCost)
+    before = before.prev;
+  const firstPlace = before.place;
+  for (; before !== end; before = before.next) {
+    let cost =
+      driveWeight * (before.row[id] + row[before.next.id] - before.drive) +
+      slope * before.place -
+      size * before.slopeSum;
+    if (cost < bestCost) {
+      cost += priceDelay(tour, site, before);
+      if (cost < bestCost) {
+        best = before;
+        bestCost = cost;
+      }
+    }
+    if (lateWeight * (before.leave - close) > bestCost && before.pressure < 1)
+      break;
+  }
+  tour.work += 90 * (before.place - firstPlace) + 200;
   return best;
+}
+
+/** The lateness and waiting that `site` adds behind `before`, or Infinity if it may not go there. */
+function priceDelay(
+  tour: Tour,
+  site: Site,
+  before: Site,
+  waitWeight = tour.waitWeight
+): number {
+  const after = before.next;
+  tour.work += 130;
+  if (tour.ranked && (before.rank > site.rank || after.rank < site.rank))
+    return Infinity;
+  if (!tour.timed) return 0;
+  let time = before.leave + before.row[site.id] + site.service;
+  if (time < site.open) time = site.open;
+  let late = time > site.close ? (time - site.close) * site.deadlines : 0;
+  time += site.row[after.id] + after.service;
+  if (time <= after.leave) return tour.lateWeight * late;
+  late += after.pressure * (time - after.leave);
+  if (time > after.latest) late += time - after.latest;
+  const overrun = waitWeight * (time + after.remaining - tour.end.leave);
+  return tour.lateWeight * late + (overrun > 0 ? overrun : 0);
 }

@@ -14,7 +14,9 @@ export function nudge(tour: Tour, random: Random, allowance: number): boolean {
   tour.work += 700;
   if (site.nearby.length === 0) return false;
   const near = pick(site.nearby, random);
-  const [a, b] = random() < 0.5 ? [site, near] : [site.prev, near.prev];
+  const isBehind = random() < 0.5;
+  const a = isBehind ? site.prev : site;
+  const b = isBehind ? near.prev : near;
   const kind = random();
   if (kind < TUNING.nudgeReverseShare) {
     return a.place < b.place

@@ -12,13 +12,9 @@ export function tryReverseRun(tour: Tour, site: Site): boolean {
     arc = arc.further
   ) {
     const other = arc.site;
-    if (other === end) continue;
-    if (
-      other.place > site.place
-        ? reverseIfBetter(tour, site.next, other)
-        : reverseIfBetter(tour, other.next, site)
-    )
-      return true;
+    const first = (other.place > site.place ? site : other).next;
+    const last = other.place > site.place ? other : site;
+    if (other !== end && reverseIfBetter(tour, first, last)) return true;
   }
   const driveIn = site.prev.drive;
   for (
@@ -54,8 +50,15 @@ export function driveChangeOfReversal(first: Site, last: Site): number {
 function reverseIfBetter(tour: Tour, first: Site, last: Site): boolean {
   const before = first.prev;
   const after = last.next;
-  tour.work += 150;
-  const driveChange = driveChangeOfReversal(first, last);
+  tour.work += 110;
+  // The same sum as `driveChangeOfReversal`: a call here costs 3% of a search.
+  const driveChange =
+    before.row[last.id] +
+    first.row[after.id] -
+    before.drive -
+    last.drive +
+    last.skewSum -
+    first.skewSum;
   if (driveChange >= 0 || first.rank !== last.rank) return false;
   const priorityChange =
     (last.slopeSum - before.slopeSum) * (before.place + last.place) -
@@ -69,6 +72,21 @@ function reverseIfBetter(tour: Tour, first: Site, last: Site): boolean {
         -driveChange - priorityChange
     )
       return false;
+    const due = before.nextWindowed;
+    if (due.place < last.place) {
+      // Driven backwards, the run's first window is met last, and mostly too late.
+      const time =
+        before.leave +
+        before.row[last.id] +
+        (last.leave - due.leave + last.skewSum - due.skewSum) +
+        due.service;
+      if (
+        time > due.leave &&
+        tour.lateWeight * (time - due.close - due.late) >
+          -driveChange * (1 + tour.lateWeight * after.pressure) - priorityChange
+      )
+        return false;
+    }
     if (
       !paysInTime(
         tour,

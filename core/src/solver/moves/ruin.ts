@@ -76,7 +76,7 @@ function removeString(
     tour.late -= site.late;
     site.drive = site.late = 0;
     site.removed = true;
-    removed.push(site);
+    removed[removed.length] = site;
   }
   link(tour, before, site);
   noteChange(tour, before, site);

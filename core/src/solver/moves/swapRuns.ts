@@ -8,42 +8,37 @@ import { paysInTime } from '../tour/trial';
  */
 export function trySwapRuns(tour: Tour, a: Site): boolean {
   let tries = 1;
-  const aNext = a.next;
-  const aPlace = a.place;
+  const { drive, place } = a;
+  const closing = a.next.id;
   for (let first = a.successors; first !== null; first = first.further) {
-    const firstGain = a.drive - first.drive;
-    if (firstGain <= 0) break;
+    if (first.drive >= drive) break;
     const b = first.site.prev;
+    const opened = drive - first.drive + b.drive;
     const bPlace = b.place;
-    const opened = firstGain + b.drive;
     tries++;
-    for (let second = b.successors; second !== null; second = second.further) {
-      if (second.drive >= opened) break;
-      tries++;
+    let second = b.successors;
+    for (; second !== null && second.drive < opened; second = second.further) {
       const c = second.site.prev;
       const cPlace = c.place;
+      tries++;
       // The three must lie in the order a, b, c around the tour.
+      if (cPlace > bPlace) {
+        if (place > bPlace && cPlace >= place) continue;
+      } else if (place > bPlace || cPlace >= place) continue;
+      if (second.drive + c.row[closing] - c.drive >= opened) continue;
       if (
-        aPlace < bPlace
-          ? cPlace <= bPlace && cPlace >= aPlace
-          : cPlace <= bPlace || cPlace >= aPlace
-      )
-        continue;
-      const change = second.drive + c.row[aNext.id] - c.drive - opened;
-      if (change >= 0) continue;
-      const swapped =
-        aPlace > bPlace
-          ? swapIfBetter(tour, b, c, a, change)
+        place > bPlace
+          ? swapIfBetter(tour, b, c, a)
           : cPlace > bPlace
-            ? swapIfBetter(tour, a, b, c, change)
-            : swapIfBetter(tour, c, a, b, change);
-      if (swapped) {
-        tour.work += 60 * tries;
+            ? swapIfBetter(tour, a, b, c)
+            : swapIfBetter(tour, c, a, b)
+      ) {
+        tour.work += 48 * tries;
         return true;
       }
     }
   }
-  tour.work += 60 * tries;
+  tour.work += 48 * tries;
   return false;
 }
 
@@ -51,13 +46,19 @@ function swapIfBetter(
   tour: Tour,
   before: Site,
   middle: Site,
-  last: Site,
-  driveChange: number
+  last: Site
 ): boolean {
   const early = before.next;
   const later = middle.next;
-  tour.work += 150;
+  tour.work += 200;
   if (early.rank !== last.rank) return false;
+  const driveChange =
+    before.row[later.id] +
+    last.row[early.id] +
+    middle.row[last.next.id] -
+    before.drive -
+    middle.drive -
+    last.drive;
   const priorityChange =
     (middle.slopeSum - before.slopeSum) * (last.place - middle.place) -
     (last.slopeSum - middle.slopeSum) * (middle.place - before.place);

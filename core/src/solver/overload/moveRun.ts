@@ -20,7 +20,8 @@ export function moveRun(
   const last = isAhead ? heel : tip;
   const { prev } = first;
   const { next } = last;
-  const [low, high] = [prev.place, last.place];
+  const low = prev.place;
+  const high = last.place;
   const bypass = prev.row[next.id];
   const saved = prev.drive + last.drive - bypass;
   const advance = prev.leave + bypass + next.service - next.leave;

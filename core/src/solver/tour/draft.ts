@@ -31,7 +31,13 @@ export function draftOf(tour: Tour, order: Site[], lateWeight: number): Draft {
 }
 
 export function nodesOf(order: readonly Site[]): number[] {
-  return order.flatMap((site) => site.members);
+  const nodes: number[] = [];
+  let count = 0;
+  for (let index = 0; index < order.length; index++) {
+    const { members, size } = order[index];
+    for (let at = 0; at < size; at++) nodes[count++] = members[at];
+  }
+  return nodes;
 }
 
 /** The sites in the order in which `nodes` first reaches them, as far as their placements allow. */

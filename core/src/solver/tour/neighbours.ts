@@ -52,24 +52,39 @@ function findNeighbours(
   );
 }
 
+interface Candidate {
+  id: number;
+  measure: number;
+  better: Candidate;
+}
+
 /** The `count` sites of least measure, least first. */
 export function leastRemote(
   measures: Float64Array,
   sites: Site[],
   count: number
 ): Site[] {
-  const ids: number[] = [];
-  let worst = Infinity;
+  // A list from the worst kept to the best, which a sentinel ends.
+  const sentinel = { id: -1, measure: -Infinity } as Candidate;
+  let worst = sentinel;
+  for (let slot = 0; slot < count; slot++)
+    worst = { id: -1, measure: Infinity, better: worst };
+  let limit = Infinity;
   for (let id = measures.length - 1; id >= 0; id--) {
     const measure = measures[id];
-    if (measure >= worst) continue;
-    let slot = ids.length < count ? ids.length : count - 1;
-    for (; slot > 0 && measures[ids[slot - 1]] > measure; slot--)
-      ids[slot] = ids[slot - 1];
-    ids[slot] = id;
-    if (ids.length === count) worst = measures[ids[count - 1]];
+    if (measure < limit) {
+      let above = worst;
+      while (above.better.measure > measure) above = above.better;
+      above.better = { id, measure, better: above.better };
+      worst = worst.better;
+      limit = worst.measure;
+    }
   }
-  return ids.map((id) => sites[id]);
+  while (worst.measure === Infinity) worst = worst.better;
+  const least: Site[] = [];
+  for (let slot = 0; worst !== sentinel; worst = worst.better)
+    least[slot++] = sites[worst.id];
+  return least.reverse();
 }
 
 export function linkArcs(

@@ -34,6 +34,11 @@ export interface Site {
   pressure: number;
   /** Driving and service from here to the end. */
   remaining: number;
+  /** False if it can neither wait nor be late. */
+  windowed: boolean;
+  /** The next site with a window, or the end, and the driving and service up to it. */
+  nextWindowed: Site;
+  toWindowed: number;
   /** Placement: a tour's ranks never fall. */
   rank: number;
   size: number;
@@ -105,6 +110,9 @@ export function createSite(
     latest: Infinity,
     pressure: 0,
     remaining: 0,
+    windowed: false,
+    nextWindowed: unlinked,
+    toWindowed: 0,
     rank: isVisit ? placementOf(problem, members[0]) : id === 0 ? -2 : 2,
     size: members.length,
     place: 0,

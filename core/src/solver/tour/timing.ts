@@ -6,57 +6,83 @@ import type { Tour } from './tour';
  * it rejoins the old values.
  */
 export function retime(tour: Tour, from: Site, to: Site): void {
-  const { start, end } = tour;
-  let steps = 0;
-  let lastAffected = to;
-  let inside = true;
+  timeBackwards(tour, from, timeForwards(tour, from, to));
+}
+
+/** Gives the last site whose surroundings or lateness changed. */
+function timeForwards(tour: Tour, from: Site, to: Site): Site {
+  const { end } = tour;
   let site = from;
   let time = from.leave;
+  let lastAffected = to;
+  let inside = true;
   while (site !== end) {
     time += site.drive;
     site = site.next;
     time += site.service;
-    if (time < site.open) time = site.open;
-    if (inside) inside = site !== to;
-    else if (time === site.leave) break;
-    site.leave = time;
-    if (time > site.close || site.late > 0) {
-      const late = time > site.close ? (time - site.close) * site.deadlines : 0;
-      tour.late += late - site.late;
-      site.late = late;
-      if (!inside) lastAffected = site;
+    if (site.windowed) {
+      if (time < site.open) time = site.open;
+      if (!inside && time === site.leave) break;
+      if (time > site.close || site.late > 0) {
+        tour.late -= site.late;
+        site.late =
+          time > site.close ? (time - site.close) * site.deadlines : 0;
+        tour.late += site.late;
+        if (!inside) lastAffected = site;
+      }
     }
-    steps++;
+    site.leave = time;
+    if (site === to) inside = false;
   }
+  tour.work += 42 * (site.place - from.place) + 100;
+  return lastAffected;
+}
 
-  site = lastAffected;
-  if (site === end) {
+function timeBackwards(tour: Tour, from: Site, lastAffected: Site): void {
+  const { start, end } = tour;
+  if (lastAffected === end) {
     end.pressure = end.late > 0 ? end.deadlines : 0;
     end.latest = end.late > 0 ? Infinity : end.close;
-  } else site = site.next;
-  let { latest, pressure, remaining } = site;
-  const needsRemaining = tour.waitWeight > 0;
-  inside = true;
+  }
+  let site = lastAffected.next;
+  let { latest, pressure, remaining, nextWindowed, toWindowed } = site;
+  let inside = true;
   while (site !== start) {
     const next = site;
     site = next.prev;
     const step = site.drive + next.service;
     latest -= step;
-    if (pressure > 0 && next.leave === next.open) {
-      // The wait at `next` shields the late stops behind it.
-      pressure = 0;
-      if (next.open - step < latest) latest = next.open - step;
+    toWindowed += step;
+    remaining += step;
+    if (next.windowed) {
+      nextWindowed = next;
+      toWindowed = step;
+      if (pressure > 0 && next.leave === next.open) {
+        // The wait at `next` shields the late stops behind it.
+        pressure = 0;
+        if (next.open - step < latest) latest = next.open - step;
+      }
     }
-    if (site.late > 0) pressure += site.deadlines;
-    else if (site.close < latest) latest = site.close;
-    if (needsRemaining) site.remaining = remaining += step;
-    else if (inside) inside = site !== from;
-    else if (latest === site.latest && pressure === site.pressure) break;
+    site.nextWindowed = nextWindowed;
+    site.toWindowed = toWindowed;
+    if (site.windowed) {
+      if (site.late > 0) pressure += site.deadlines;
+      else if (site.close < latest) latest = site.close;
+      if (!inside && latest === site.latest && pressure === site.pressure)
+        break;
+    }
     site.latest = latest;
     site.pressure = pressure;
-    steps++;
+    site.remaining = remaining;
+    if (site === from) inside = false;
   }
-  tour.work += 68 * steps + 150;
+  tour.work += 75 * (lastAffected.place - site.place) + 150;
+
+  const shift = remaining - site.remaining;
+  if (shift === 0 || tour.waitWeight === 0) return;
+  tour.work += 18 * site.place;
+  for (; site !== start; site = site.prev) site.remaining += shift;
+  start.remaining += shift;
 }
 
 /** The least that waiting and lateness from `site` on can change by, if it is ready to be left at `time`. */

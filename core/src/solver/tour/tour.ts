@@ -12,6 +12,8 @@ export interface Tour {
   /** False when no window can make a stop wait or be late, which spares all timing. */
   timed: boolean;
   prioritised: boolean;
+  /** Some site must go first or last. */
+  ranked: boolean;
   drive: number;
   late: number;
   waitWeight: number;
@@ -33,9 +35,9 @@ export interface Tour {
 export function createTour(problem: Problem, sites: Site[]): Tour {
   const start = sites[0];
   const end = sites[sites.length - 1];
-  const timed = sites.some(
-    (site) => site.id > 0 && (site.open > site.service || site.close < Infinity)
-  );
+  for (const site of sites)
+    site.windowed = site.open > site.service || site.close < Infinity;
+  const timed = sites.some((site) => site.id > 0 && site.windowed);
   const tour: Tour = {
     start,
     end,
@@ -43,6 +45,7 @@ export function createTour(problem: Problem, sites: Site[]): Tour {
     visits: sites.slice(1, -1),
     timed,
     prioritised: sites.some((site) => site.slope !== 0),
+    ranked: sites.some((site) => Math.abs(site.rank) === 1),
     drive: 0,
     late: 0,
     waitWeight: timed ? problem.waitWeight : 0,
@@ -57,7 +60,7 @@ export function createTour(problem: Problem, sites: Site[]): Tour {
     harmlessDelay: TUNING.harmlessDelayShare * narrowWidth(sites),
   };
   start.prev = start;
-  end.next = end;
+  end.next = end.nextWindowed = end;
   return tour;
 }
 

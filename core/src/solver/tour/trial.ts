@@ -4,7 +4,7 @@ import type { Tour } from './tour';
 
 /**
  * Whether it pays to drive `before`, the run `first` to `turn`, the run `resume` to `last`, then
- * `after`. A run whose ends are out of order is driven backwards; `resume` may be null. The move's
+ * `after`. Without a second run, the first is driven backwards. The move's
  * change in driving and priority is known, so this walks the new times only as far as it must.
  */
 export function paysInTime(
@@ -18,21 +18,19 @@ export function paysInTime(
   driveChange: number,
   priorityChange: number
 ): boolean {
-  const { lateWeight, waitWeight, end } = tour;
+  const { lateWeight, waitWeight } = tour;
   let change = (1 - waitWeight) * driveChange + priorityChange + tour.epsilon;
   // Beyond this, no time saved for the rest of the route can pay for the lateness met so far.
   const hopeless =
     driveChange < 0
       ? -driveChange * (waitWeight + lateWeight * after.pressure)
       : 0;
-  let time = before.leave;
-  let from = before;
   let site = first;
+  let time = before.leave + before.row[site.id] + site.service;
   let stop = turn;
-  let backwards = first.place > turn.place;
+  const backwards = resume === null;
   let steps = 2;
   for (;;) {
-    time += from.row[site.id] + site.service;
     if (time < site.open) time = site.open;
     if (time > site.close) {
       change += lateWeight * ((time - site.close) * site.deadlines - site.late);
@@ -42,33 +40,44 @@ export function paysInTime(
       }
     } else if (site.late > 0) change -= lateWeight * site.late;
     steps++;
-    from = site;
-    if (site !== stop) site = backwards ? site.prev : site.next;
-    else if (resume === null || stop === last) break;
-    else {
+    if (site === stop) {
+      if (resume === null || stop === last) break;
+      time += site.row[resume.id] + resume.service;
       site = resume;
       stop = last;
-      backwards = resume.place > last.place;
+    } else if (backwards) {
+      time += site.row[site.prev.id];
+      site = site.prev;
+      time += site.service;
+    } else if (site.nextWindowed.place <= stop.place) {
+      time += site.toWindowed;
+      site = site.nextWindowed;
+    } else {
+      time += site.toWindowed - stop.toWindowed;
+      site = stop;
     }
   }
   tour.work += 75 * steps + 100;
 
-  time += from.row[after.id] + after.service;
+  time += last.row[after.id] + after.service;
   if (change + boundDelay(tour, after, time) >= 0) return false;
   if (time <= after.leave && change < 0) return true;
   if (time > after.leave && time <= after.latest) return true;
-  for (
-    site = after;
-    ;
-    time += site.drive, site = site.next, time += site.service
-  ) {
+  return change + priceRest(tour, after, time) < 0;
+}
+
+/** What lateness and waiting from `site` on change by, if it is ready to be left at `time`. */
+function priceRest(tour: Tour, site: Site, time: number): number {
+  const { end, epsilon } = tour;
+  let late = 0;
+  for (; ; time += site.toWindowed, site = site.nextWindowed) {
     if (time < site.open) time = site.open;
-    if (time === site.leave) return change < 0;
-    change +=
-      lateWeight *
-      ((time > site.close ? (time - site.close) * site.deadlines : 0) -
-        site.late);
+    if (time - site.leave < epsilon && site.leave - time < epsilon)
+      return tour.lateWeight * late;
+    if (time > site.close) late += (time - site.close) * site.deadlines;
+    late -= site.late;
     tour.work += 75;
-    if (site === end) return change + waitWeight * (time - site.leave) < 0;
+    if (site === end)
+      return tour.lateWeight * late + tour.waitWeight * (time - site.leave);
   }
 }
