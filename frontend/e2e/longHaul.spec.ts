@@ -71,6 +71,11 @@ test('A drag past the limit is undone, and clocks change on the way', async ({
     'Clocks go forward 1 h',
     'Clocks go forward 5 h',
   ]);
+  // Reaching for a row while the sheet still rises would scroll the list under the drag.
+  await expect(page.getByTestId('stop-handle').last()).toBeInViewport({
+    ratio: 1,
+  });
+  await page.getByTestId('map-sheet-toggle').hover();
   await liftStop(page, 2, 1);
   await page.mouse.up();
   await expect(page.getByTestId('optimized-route-move')).toContainText(
