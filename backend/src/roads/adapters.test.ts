@@ -421,6 +421,36 @@ describe('outside servers', () => {
     expect(osrm.calls).not.toEqual([]);
   });
 
+  it('takes OSRM’s negative distance for none', async () => {
+    const here = { distance: 0, location: [depot.lon, depot.lat] };
+    const { url } = await serve(
+      mockServer(({ searchParams }) => {
+        const destinations = searchParams
+          .get('destinations')!
+          .split(';')
+          .map(() => here);
+        const row = destinations.map(() => -0.9);
+        return [
+          200,
+          {
+            code: 'Ok',
+            sources: [here],
+            destinations,
+            durations: [row],
+            distances: [row],
+          },
+        ];
+      })
+    );
+    const roads = await open('', {
+      valhallaUrl: url,
+      osrm: { url, vehicle: CAR },
+    });
+    expect(
+      (await roads.matrix({ ...request, coordinates: [depot] }, STAYING)).km
+    ).toEqual([[0]]);
+  });
+
   it('refuses to route through tolls when a Valhalla server would not exclude them', async () => {
     const roads = await open('', {
       valhallaUrl: (await serve(valhallaServer(dir, 2500, false))).url,

@@ -138,12 +138,13 @@ export function createOsrmEngine(url: string): RoadEngine {
       to,
       job
     );
+    // Between two points a step apart, OSRM's distance can be a little below zero.
     const [seconds, metres] = [durations, distances].map((rows) =>
       Float64Array.from(rows.flat(), (value, cell) =>
         wasMoved(sources[Math.floor(cell / to.length)]) ||
         wasMoved(destinations[cell % to.length])
           ? Infinity
-          : (value ?? Infinity)
+          : Math.max(0, value ?? Infinity)
       )
     );
     return { seconds, metres };
