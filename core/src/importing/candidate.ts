@@ -17,7 +17,7 @@ const TEXT_FIELDS = {
   note: 'note',
 };
 
-export type WarningCode =
+type WarningCode =
   | 'bad_time'
   | 'unclear_date'
   | 'unclear_hour'

@@ -9,7 +9,7 @@ import { folded } from '../sheet';
 
 export type PriorityOrder = 'smallest-first' | 'largest-first';
 
-export interface PriorityScale {
+interface PriorityScale {
   order: PriorityOrder | null;
   smallest: number;
   largest: number;
@@ -18,7 +18,7 @@ export interface PriorityScale {
 const NUMBER = /^[+-]?(?:\d+(?:[.,]\d*)?|[.,]\d+)(?:e[+-]?\d+)?$/i;
 
 /** With a decimal point or a decimal comma. */
-export function parseNumber(cell: string): number | null {
+function parseNumber(cell: string): number | null {
   const text = cell.replace('\u2212', '-');
   return NUMBER.test(text) ? Number(text.replace(',', '.')) : null;
 }

@@ -16,9 +16,9 @@ import {
   type MomentRange,
 } from './times';
 
-export type ImportedWindow = Omit<TimeWindow, 'windowDaily'>;
+type ImportedWindow = Omit<TimeWindow, 'windowDaily'>;
 
-export interface WindowCells {
+interface WindowCells {
   start: string;
   end: string;
   /** Both ends in one cell. */

@@ -5,7 +5,7 @@ import { dateOrderOf, type DateOrder } from '../cells/times';
 import { parsePriorityNumber } from '../cells/values';
 
 /** What a sheet's values leave open, for the mapping step to ask about. */
-export interface Ambiguities {
+interface Ambiguities {
   /** The order that another date in the sheet proves. */
   provenDateOrder: DateOrder | null;
   /** A date that can be read both ways, when nothing settles it. */

@@ -102,6 +102,14 @@ const ORDERS: Record<string, [string, object]> = {
     `Order #=S-7|Order Date=3/1/2027|Shipping Service=Ground|Notes from the Buyer=Top bell|Notes to the Buyer=Thank you|Internal Notes=Late payer|Buyer Full Name=Pat Payer|Recipient Full Name=Orla Penwick|Recipient Company=|Address Line 1=14 Quill Lane|Address Line 2=Apt 3|City=Amherst|State=MA|Postal Code=01002|Item SKU=P1`,
     { ...ORLA, ...NO_WINDOW, externalId: 'S-7', note: 'Top bell' },
   ],
+  UPS: [
+    `Contact Name=Orla Penwick|Company or Name=Corvid|Address 1=14 Quill Lane|Address 2=Apt 3|City=Amherst|State/Prov/Other=MA|Postal Code=01002|Reference 1=77|Service=Ground`,
+    { ...ORLA, externalId: '77', serviceMin: null },
+  ],
+  Stripe: [
+    `id=ch_1|Card Name=Pat Payer|Card Address Line1=9 Salt Court|Card Address City=Boise|Shipping Name=Orla Penwick|Shipping Address Line1=14 Quill Lane|Shipping Address Line2=Apt 3|Shipping Address City=Amherst|Shipping Address State=MA|Shipping Address Postal Code=01002`,
+    ORLA,
+  ],
   PayPal: [
     `Date=03/01/2027|Time=09:14:02|TimeZone=PST|Name=Orla Penwick|Type=Website Payment|Status=Completed|From Email Address=a@example.com|Transaction ID=8XK2|Shipping Address=Orla Penwick, ${US}|Address Status=Confirmed|Item Title=Pan|Address Line 1=14 Quill Lane|Address Line 2/District/Neighborhood=Apt 3|Town/City=Amherst|State/Province/Region/County/Territory/Prefecture/Republic=MA|Zip/Postal Code=01002|Note=Top bell`,
     {

@@ -143,8 +143,8 @@ function describe(cell: string, lookUp: LookUp): Header {
       : prefixedMatch(bare, party, lookUp)) ??
     (NOTE_FOR.test(all.join(' ')) ? exactMatch('notes') : undefined);
   const header = { ...UNKNOWN_HEADER, party, unitMin };
-  // `Notes to Seller` are not the sender's.
-  if (match?.key.endsWith('seller'))
+  // `Notes to Seller` and `State/Prov/Other` only end like a party.
+  if (match && /(?:seller|other)$/.test(match.key))
     return { ...header, ...match, party: 'unnamed' };
   if (match) return { ...header, ...match };
 

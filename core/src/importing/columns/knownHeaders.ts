@@ -61,10 +61,10 @@ export const KNOWN_HEADERS: Record<Meaning, string> = {
   city: `city town towncity citytown posttown suburb citysuburb locality municipality citystatezip citystate
     ort stadt wohnort plzort postleitzahlort ville plaats woonplaats ciudad citta cidade`,
   state: `state province stateprovince provincestate stateorprovince statecode stateabbreviation provincecode stateregion statecounty
-    stateprovinceregion provincename statename region county bundesland kanton bundeslandkanton provinz
+    stateprovinceregion stateprovother provincename statename region county bundesland kanton bundeslandkanton provinz
     stateprovinceregioncountyterritoryprefecturerepublic`,
   postcode: `zip zipcode postcode postalcode postal zippostalcode zippostcode postalzipcode postcodezip
-    zippostal plz postleitzahl codepostal codigopostal cp cap cep eircode`,
+    zippostal pincode zipcodepincode plz postleitzahl codepostal codigopostal cp cap cep eircode`,
   country: `country countrycode countryregion countryname land landregion landcode landercode laendercode landiso pays pais`,
   name: `label name fullname stopname locationname placename sitename customername customer clientname client
     contactname accountname contactperson contact displayname alias addressalias title kunde kundenname bezeichnung
@@ -76,7 +76,7 @@ export const KNOWN_HEADERS: Record<Meaning, string> = {
   externalId: `externalid ordernumber orderno ordernr ordernum order ordername incrementid orderincrementid orderreference
     orderref orderid amazonorderid bestellnummer bestellnr bestellung auftragsnummer auftragsnr auftrag
     auftragsid stopid jobid jobnumber jobno taskid visitid id ref reference referencenumber referenceno
-    referenceid refno refnr poolrefnr dono referenz referenznummer sendungsreferenz salesrecordnumber invoicenumber invoiceno trackingnumber trackingid
+    referenceid reference1 channelreference idorder refno refnr poolrefnr dono referenz referenznummer sendungsreferenz salesrecordnumber invoicenumber invoiceno trackingnumber trackingid
     consignmentnumber sendungsnummer lieferschein lieferscheinnummer belegnummer customerid customernumber
     kundennummer kundennr stopnumber number no nr nummer`,
   windowStart: `windowstart timewindowstart timewindowfrom windowfrom twfrom twstart timewindow1start
@@ -135,7 +135,7 @@ export const PARTY_WORDS = {
 
 /** Words that name a party only before an address part or a name: `To City`, but not `To Time`. */
 export const PARTY_PREFIXES = {
-  recipient: 'to la sa',
+  recipient: 'to la sa kl',
   payer: 'ra po',
   sender: 'from send',
 };

@@ -37,7 +37,7 @@ const OTHER_KINDS: [RegExp, string][] = [
   ],
 ];
 
-export interface OpenedFile {
+interface OpenedFile {
   source: Extract<ImportSource, 'csv' | 'xlsx'>;
   /** Never empty. */
   sheets: Sheet[];

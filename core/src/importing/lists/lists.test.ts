@@ -147,6 +147,12 @@ describe('the photo checklist', () => {
     ]);
   });
 
+  test('restores a German ß and a capital I', () => {
+    expect(
+      ticked(['Finkenstra&e 1, 54290 Trier'], ['lltisweg 8, 24103 Kiel'])
+    ).toEqual(['|Finkenstraße 1, 54290 Trier', '|Iltisweg 8, 24103 Kiel']);
+  });
+
   test('leaves the sender, the phone number and the tracking code unticked', () => {
     const label = [
       'FROM:',

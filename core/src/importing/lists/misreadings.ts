@@ -24,7 +24,9 @@ export function withMisreadingsFixed(text: string): string {
   return (
     addressLine(text.replace(/^[|_~=—\s]+|[|_~=—\s]+$/g, ''))
       // The English model knows no ß.
-      .replace(/([Ss]tra)(?:B|f[3lB]?|[lI]3|[lI]B|R|3|p)e\b/g, '$1ße')
+      .replace(/([Ss]tra)(?![sdntvck])\S{1,3}e(?= \d)/g, '$1ße')
+      // No name starts with a small l and a consonant: that is a capital I.
+      .replace(/(^| )l(?=[b-df-hj-np-tv-xz][a-z]{2})/g, '$1I')
       // In sans-serif print, the l of `Elm` is the I of `Inn`.
       .replace(/\b([A-Z])l?I(?=[a-z])/g, '$1l')
       .replace(/^(?:(?:ship|deliver) )?to ?: ?(?=.)/i, '')

@@ -9,7 +9,7 @@ import type { ListEntry } from './lists';
 import { withMisreadingsFixed } from './misreadings';
 
 /** A line of recognized text and where it stands in the image. */
-export interface PlacedLine {
+interface PlacedLine {
   text: string;
   left: number;
   top: number;

@@ -7,7 +7,7 @@ import { ignoreProgress, type Progress } from '../progress';
 import { filledCells, type Sheet } from '../sheet';
 import { readList } from './lists';
 
-export type PastedText =
+type PastedText =
   { kind: 'table'; sheet: Sheet } | { kind: 'list'; reading: Reading };
 
 const NEXT_STOP =

@@ -13,7 +13,7 @@ export interface OrderRow {
   warnings: Warning[];
 }
 
-export interface OrderBook {
+interface OrderBook {
   add(order: OrderRow): void;
   addDepot(order: OrderRow): void;
   close(notices: string[]): Reading;

@@ -24,7 +24,7 @@ interface TaskTools {
   signal: AbortSignal;
 }
 
-export interface Tasks {
+interface Tasks {
   activity: Activity | null;
   failure: Failure | null;
   /** Starts a task in place of any other. `done` is not called for one that was cancelled. */
