@@ -32,7 +32,7 @@ function everyRow() {
 }
 
 function execute(sql: string) {
-  return userDatabase.write((connection) => connection.execAsync(sql));
+  return userDatabase.write((connection) => connection.runAsync(sql, []));
 }
 
 test('an add that fails at its last write leaves nothing behind, and can be repeated', async () => {
