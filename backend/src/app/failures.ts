@@ -49,6 +49,8 @@ export function sendFailure(
   }
   if (status === 429 || status === 503)
     reply.header('retry-after', retryAfterSeconds);
+  // Closing on a caller that is still sending can lose the answer, so the rest is read and dropped.
+  if (status === 413) reply.removeHeader('connection');
   if (status === 401) reply.header('www-authenticate', 'Bearer');
   const failure: Failure = { code, message, traceId: request.id, fields };
   return reply.code(status).send(failure);

@@ -4,6 +4,9 @@ import { startWorker } from '../../common';
 import type { Graph } from './format';
 import type { Searcher } from './search/Searcher';
 
+/** V8 would let each thread's grow to 48 MB, a step at a time over many minutes. */
+const YOUNG_HEAP_MB = 12;
+
 /** A Searcher in a thread, for one task at a time. After a fault the next task gets a new thread. */
 export class SearchThread {
   private worker: Worker | null = null;
@@ -19,7 +22,10 @@ export class SearchThread {
     signal.throwIfAborted();
     const worker = (this.worker ??= startWorker(
       new URL('./search/roadSearch.worker.ts', import.meta.url),
-      { workerData: this.graph }
+      {
+        workerData: this.graph,
+        resourceLimits: { maxYoungGenerationSizeMb: YOUNG_HEAP_MB },
+      }
     ));
     try {
       worker.postMessage({ task, args });
