@@ -1,9 +1,9 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useEffect, type ComponentType, type ReactElement } from 'react';
+import type { ComponentType, ReactElement } from 'react';
 import { RoutesListPage } from '@/pages/routes-list';
 import type { ScreenParams, TabParams } from '@/shared/navigation';
-import { loadPages, pages } from './pages';
+import { pages } from './pages';
 import { TabBar } from './TabBar';
 
 const Stack = createNativeStackNavigator<ScreenParams>();
@@ -41,7 +41,6 @@ function Tabs(): ReactElement {
 }
 
 export function RootNavigator(): ReactElement {
-  useEffect(() => void loadPages(), []);
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={Tabs} />

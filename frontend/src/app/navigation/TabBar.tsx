@@ -3,13 +3,16 @@ import { BlurView } from 'expo-blur';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Route from 'lucide-react-native/icons/route';
 import Settings from 'lucide-react-native/icons/settings';
-import type { ReactElement } from 'react';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { readPlansAhead } from '@/entities/route';
 import { shadows } from '@/shared/config';
+import { whenCalm } from '@/shared/lib/turns';
 import type { TabParams } from '@/shared/navigation';
 import { Icon, type Glyph } from '@/shared/ui/Icon';
 import { Text } from '@/shared/ui/Text';
 import { Touchable } from '@/shared/ui/Touchable';
+import { loadPages } from './pages';
 
 const GLYPHS: Record<keyof TabParams, Glyph> = {
   Routes: Route,
@@ -22,6 +25,15 @@ export function TabBar({
   navigation,
   insets,
 }: BottomTabBarProps): ReactElement {
+  // What the first taps would otherwise wait for.
+  const prepare = useEffectEvent(async () => {
+    await readPlansAhead();
+    await loadPages();
+    await whenCalm();
+    navigation.preload('Settings');
+  });
+  useEffect(() => void prepare(), []);
+
   return (
     <View
       pointerEvents="box-none"

@@ -8,5 +8,6 @@ export {
   savePlans,
   type PlanWriter,
 } from './api/planStore';
+export { readPlansAhead } from './api/readAhead';
 export { useRoutes } from './model/useRoutes';
 export { PlanGate } from './ui/PlanGate';

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { ActivityIndicator, TouchableRipple } from 'react-native-paper';
+import { ActivityIndicator, View } from 'react-native';
+import { TouchableRipple } from 'react-native-paper';
 import { colors, radii, sizes, type Color } from '../config';
 import { Icon, type Glyph } from './Icon';
+import { steady } from './steady';
 import { Text } from './Text';
 import { isLargeText } from './textSize';
 
@@ -31,7 +32,7 @@ interface ButtonProps {
 
 const HEIGHT = 52;
 
-export function Button({
+export const Button = steady(function Button({
   label,
   onPress,
   variant = 'primary',
@@ -82,7 +83,6 @@ export function Button({
           {busy && (
             <ActivityIndicator
               aria-label="Working"
-              size={20}
               color={colors[ink]}
               style={{ position: 'absolute', alignSelf: 'center' }}
             />
@@ -91,4 +91,4 @@ export function Button({
       </TouchableRipple>
     </View>
   );
-}
+});

@@ -2,6 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Icon } from './Icon';
+import { steady } from './steady';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -23,7 +24,7 @@ interface CheckRowProps {
   testID?: string;
 }
 
-export function CheckRow({
+export const CheckRow = steady(function CheckRow({
   label,
   hint,
   checked,
@@ -45,4 +46,4 @@ export function CheckRow({
       </View>
     </Touchable>
   );
-}
+});

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Icon, type Glyph } from './Icon';
+import { steady } from './steady';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -15,11 +16,11 @@ interface ChipProps {
   testID?: string;
 }
 
-export function Chip({
+export const Chip = steady(function Chip({
   label,
   onPress,
   selected,
-  role = selected === undefined ? 'button' : 'checkbox',
+  role,
   trailingIcon,
   spokenLabel,
   testID,
@@ -27,7 +28,7 @@ export function Chip({
   const ink = selected ? 'surface' : 'ink';
   return (
     <Touchable
-      role={role}
+      role={role ?? (selected === undefined ? 'button' : 'checkbox')}
       aria-checked={selected}
       aria-label={spokenLabel}
       onPress={() => onPress()}
@@ -49,4 +50,4 @@ export function Chip({
       </View>
     </Touchable>
   );
-}
+});

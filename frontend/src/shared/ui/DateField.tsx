@@ -9,9 +9,10 @@ import { colors } from '../config';
 import type { DateFieldProps } from './dateFieldProps';
 import { Field } from './Field';
 import { inputStyle } from './inputStyle';
+import { steady } from './steady';
 import { Touchable } from './Touchable';
 
-export function DateField({
+export const DateField = steady(function DateField({
   value,
   onChange,
   testID,
@@ -46,4 +47,4 @@ export function DateField({
       )}
     </Field>
   );
-}
+});

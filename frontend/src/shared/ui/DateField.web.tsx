@@ -2,8 +2,9 @@ import type { CSSProperties, ReactElement } from 'react';
 import type { DateFieldProps } from './dateFieldProps';
 import { Field } from './Field';
 import { inputStyle } from './inputStyle';
+import { steady } from './steady';
 
-export function DateField({
+export const DateField = steady(function DateField({
   value,
   onChange,
   testID,
@@ -31,4 +32,4 @@ export function DateField({
       />
     </Field>
   );
-}
+});

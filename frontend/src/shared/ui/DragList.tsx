@@ -12,6 +12,7 @@ import DraggableFlatList, {
 } from 'react-native-draggable-flatlist';
 import type { FlatList } from 'react-native-gesture-handler';
 import { Icon } from './Icon';
+import { ListEnds, ListFooter, ListHeader } from './ListEnds';
 
 export interface DragListHandle {
   /** `offset` counts from the first row. */
@@ -83,7 +84,9 @@ export function DragList<Row extends { id: string }>({
   header,
   footer,
   ref,
-  ...rest
+  renderItem,
+  initialNumToRender,
+  testID,
 }: DragListProps<Row>): ReactElement {
   const list = useRef<FlatList<Row>>(null);
   const dropIndex = useRef(-1);
@@ -109,32 +112,8 @@ export function DragList<Row extends { id: string }>({
   }
 
   return (
-    <DraggableFlatList
-      {...rest}
-      key={refusals}
-      ref={list}
-      data={rows}
-      keyExtractor={keyOf}
-      getItemLayout={(_, index) => ({
-        index,
-        offset: headerHeight + offsets[index],
-        length: offsets[index + 1] - offsets[index],
-      })}
-      onDragBegin={(index) => (dropIndex.current = index)}
-      onPlaceholderIndexChange={(index) => (dropIndex.current = index)}
-      onRelease={(from) => void drop(from)}
-      activationDistance={IS_WEB ? 5 : 0}
-      maxToRenderPerBatch={3}
-      windowSize={3}
-      keyboardShouldPersistTaps="handled"
-      // Android would detach a field in the header, and its keyboard with it.
-      removeClippedSubviews={false}
-      containerStyle={{ flex: 1 }}
-      style={SCROLLER_STYLE}
-      contentContainerStyle={
-        IS_WEB && { paddingRight: remeasureNudge(headerHeight, offsets) }
-      }
-      ListHeaderComponent={
+    <ListEnds
+      header={
         <View
           onLayout={({ nativeEvent: { layout } }) =>
             layout.height > 0 && setHeaderHeight(layout.height)
@@ -143,7 +122,38 @@ export function DragList<Row extends { id: string }>({
           {header}
         </View>
       }
-      ListFooterComponent={footer}
-    />
+      footer={footer}
+    >
+      <DraggableFlatList
+        renderItem={renderItem}
+        initialNumToRender={initialNumToRender}
+        testID={testID}
+        key={refusals}
+        ref={list}
+        data={rows}
+        keyExtractor={keyOf}
+        getItemLayout={(_, index) => ({
+          index,
+          offset: headerHeight + offsets[index],
+          length: offsets[index + 1] - offsets[index],
+        })}
+        onDragBegin={(index) => (dropIndex.current = index)}
+        onPlaceholderIndexChange={(index) => (dropIndex.current = index)}
+        onRelease={(from) => void drop(from)}
+        activationDistance={IS_WEB ? 5 : 0}
+        maxToRenderPerBatch={3}
+        windowSize={3}
+        keyboardShouldPersistTaps="handled"
+        // Android would detach a field in the header, and its keyboard with it.
+        removeClippedSubviews={false}
+        containerStyle={{ flex: 1 }}
+        style={SCROLLER_STYLE}
+        contentContainerStyle={
+          IS_WEB && { paddingRight: remeasureNudge(headerHeight, offsets) }
+        }
+        ListHeaderComponent={ListHeader}
+        ListFooterComponent={ListFooter}
+      />
+    </ListEnds>
   );
 }

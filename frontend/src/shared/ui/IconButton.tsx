@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { shadows, type Color } from '../config';
 import { Icon, type Glyph } from './Icon';
+import { steady } from './steady';
 import { Touchable } from './Touchable';
 
 interface IconButtonProps {
@@ -14,7 +15,7 @@ interface IconButtonProps {
   testID?: string;
 }
 
-export function IconButton({
+export const IconButton = steady(function IconButton({
   icon,
   label,
   onPress,
@@ -33,4 +34,4 @@ export function IconButton({
       <Icon glyph={icon} size={22} color={color} />
     </Touchable>
   );
-}
+});

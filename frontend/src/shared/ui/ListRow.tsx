@@ -2,6 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Icon, type Glyph } from './Icon';
+import { steady } from './steady';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -14,7 +15,7 @@ interface ListRowProps {
 }
 
 /** One choice in a sheet or a settings list. */
-export function ListRow({
+export const ListRow = steady(function ListRow({
   title,
   detail,
   icon,
@@ -39,4 +40,4 @@ export function ListRow({
       <Icon glyph={ChevronRight} size={18} color="secondary" />
     </Touchable>
   );
-}
+});

@@ -3,12 +3,13 @@ import { TextInput, type TextInputProps } from 'react-native';
 import { colors } from '../config';
 import { Field, type FieldProps } from './Field';
 import { inputStyle } from './inputStyle';
+import { steady } from './steady';
 import { MAX_FONT_SCALE } from './Text';
 
 export type TextFieldProps = FieldProps &
   TextInputProps & { ref?: Ref<TextInput> };
 
-export function TextField({
+export const TextField = steady(function TextField({
   label,
   hint,
   error,
@@ -31,4 +32,4 @@ export function TextField({
       />
     </Field>
   );
-}
+});

@@ -1,6 +1,10 @@
 import type { TalliedRoute } from '@route-optimizer/core/history';
 import type { EditContext, Plan } from '@route-optimizer/core/planning';
-import { queryOptions } from '@tanstack/react-query';
+import {
+  notifyManager,
+  queryOptions,
+  type UseQueryOptions,
+} from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { queryClient } from '@/shared/lib/queryClient';
 import { routeFiles, userDatabase, type Connection } from '@/shared/storage';
@@ -12,7 +16,7 @@ export const routesQuery = queryOptions({
   gcTime: Infinity,
 });
 
-export function planKey(routeId: string): string[] {
+function planKey(routeId: string): string[] {
   return ['plan', routeId];
 }
 
@@ -31,6 +35,14 @@ export function loadPlan(routeId: string): Promise<Plan | null> {
   return userDatabase.read((connection) => currentPlan(connection, routeId));
 }
 
+export function planQuery(routeId: string): UseQueryOptions<Plan | null> {
+  return {
+    queryKey: planKey(routeId),
+    queryFn: () => loadPlan(routeId),
+    gcTime: Infinity,
+  };
+}
+
 export function editContext(): EditContext {
   return { now: new Date().toISOString(), newId: randomUUID };
 }
@@ -42,6 +54,8 @@ export interface PlanWriter {
   load(routeId: string): Promise<Plan | null>;
   /** Adds or replaces a plan. */
   put(plan: Plan): Promise<void>;
+  /** Runs as the plans are shown, so that screens redraw once for both. */
+  onCommit(show: () => void): void;
 }
 
 interface Saved {
@@ -64,7 +78,7 @@ function publish(routeId: string, saved: Saved | null): void {
 export function savePlans<Result>(
   task: (writer: PlanWriter) => Promise<Result>
 ): Promise<Result> {
-  const written = new Map<string, Saved>();
+  const shows: (() => void)[] = [];
   return userDatabase.write(
     (connection) => {
       const loaded = new Map<string, Plan | null>();
@@ -78,11 +92,17 @@ export function savePlans<Result>(
         if (plan === before) return;
         const listed = await storePlan(connection, before, plan);
         loaded.set(plan.route.id, plan);
-        written.set(plan.route.id, { plan, listed });
+        shows.push(() => publish(plan.route.id, { plan, listed }));
       }
-      return task({ connection, context: editContext(), load, put });
+      return task({
+        connection,
+        context: editContext(),
+        load,
+        put,
+        onCommit: (show) => void shows.push(show),
+      });
     },
-    () => written.forEach((saved, routeId) => publish(routeId, saved))
+    () => notifyManager.batch(() => shows.forEach((show) => show()))
   );
 }
 

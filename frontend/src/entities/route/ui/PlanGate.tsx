@@ -8,7 +8,7 @@ import { Notice } from '@/shared/ui/Notice';
 import { describeFailure } from '@/shared/ui/prompts';
 import { Screen, ScreenScroll } from '@/shared/ui/Screen';
 import { Skeleton } from '@/shared/ui/Skeleton';
-import { loadPlan, planKey } from '../api/planStore';
+import { planQuery } from '../api/planStore';
 
 interface PlanGateProps {
   routeId: string;
@@ -35,11 +35,9 @@ export function PlanGate({ routeId, children }: PlanGateProps): ReactElement {
   const navigation = useAppNavigation();
   const isFocused = useIsFocused();
   const { data, error, refetch } = useQuery({
-    queryKey: planKey(routeId),
-    queryFn: () => loadPlan(routeId),
+    ...planQuery(routeId),
     // A covered screen would otherwise redraw 200 rows for every change made above it.
     subscribed: isFocused,
-    gcTime: Infinity,
   });
   if (data)
     return <Content plan={data} draw={children} isFocused={isFocused} />;

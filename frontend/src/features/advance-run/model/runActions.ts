@@ -31,13 +31,13 @@ export async function recordAction(
         record = { ...undoStepOf(plan, action, next), draft: delivery?.draft };
       return next;
     },
-    async ({ connection }) => {
+    async ({ connection, onCommit }) => {
       if (!record) return;
       if (delivery) await commitProof(connection, routeId, delivery.proof);
       await writeUndo(connection, routeId, record);
+      onCommit(() => showUndo(routeId, record));
     }
   );
-  if (record) showUndo(routeId, record);
   return record !== null;
 }
 
@@ -54,14 +54,14 @@ export async function undoAction(
       isUndone = earlier !== plan;
       return earlier;
     },
-    async ({ connection }) => {
+    async ({ connection, onCommit }) => {
       if (!isUndone) return;
       if (draft && action.kind === 'deliver')
         await reopenProof(connection, routeId, action.stopId, draft);
       await writeUndo(connection, routeId, null);
+      onCommit(() => showUndo(routeId, null));
     }
   );
-  if (isUndone) showUndo(routeId, null);
   return isUndone;
 }
 

@@ -1,4 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
+import { CommonActions, useIsFocused } from '@react-navigation/native';
 import {
   editRoute,
   followOn,
@@ -72,16 +72,19 @@ function MoveOn({
     if (!isFocused) return;
     if (status === 'draft') navigation.popTo('RouteEditor', { routeId });
     else
-      navigation.reset({
-        index: 1,
-        routes: [
-          { name: 'Tabs' },
-          {
-            name: status === 'active' ? 'RouteRun' : 'RouteDetail',
-            params: { routeId },
-          },
-        ],
-      });
+      navigation.dispatch((state) =>
+        CommonActions.reset({
+          ...state,
+          index: 1,
+          routes: [
+            state.routes[0],
+            {
+              name: status === 'active' ? 'RouteRun' : 'RouteDetail',
+              params: { routeId },
+            },
+          ],
+        })
+      );
   }, [isFocused, navigation, routeId, status]);
   return <View className="flex-1 bg-surface" />;
 }

@@ -12,7 +12,7 @@ import { useQuery } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { openSettings } from 'expo-linking';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { Platform } from 'react-native';
+import { Platform, View } from 'react-native';
 import { locateProof, readDraft, type ProofDraft } from '@/entities/proof';
 import { PlanGate } from '@/entities/route';
 import { useVehicle } from '@/entities/vehicle';
@@ -69,6 +69,9 @@ export function ProofCapturePage({
         const stop = findStop(plan, stopId);
         return stop && stored.data ? (
           <Capture plan={plan} stop={stop} stored={stored.data} />
+        ) : stored.isPending ? (
+          // For a frame or two, which a header would only lengthen.
+          <View className="flex-1 bg-surface" />
         ) : (
           waiting
         );
@@ -95,11 +98,10 @@ function Capture({
   const [step, setStep] = useState<'form' | 'camera' | 'signature'>('form');
   const [triedEmpty, setTriedEmpty] = useState(false);
   // Read while the proof is being made, so that Save does not wait for it.
-  const table = useQuery({
-    queryKey: ['proof-roads', routeId, plan.route.updatedAt],
-    queryFn: () => loadRoadTable(routeId),
-    gcTime: 0,
-  });
+  useEffect(
+    () => void loadRoadTable(routeId).catch(() => undefined),
+    [routeId]
+  );
   const showForm = (): void => setStep('form');
   usePreventRemove(step !== 'form', showForm);
 
@@ -133,7 +135,7 @@ function Capture({
     };
     const roads = {
       vehicle,
-      table: table.data ?? (await loadRoadTable(routeId)),
+      table: await loadRoadTable(routeId),
     };
     // The rules refuse the second of a double tap.
     if (

@@ -49,12 +49,16 @@ const ROOM_ABOVE = 140;
 /** A list cannot scroll to rows that it has not laid out. */
 const LAYOUT_MS = 100;
 
+function withoutStatus(buttons: ReactElement): ReactElement {
+  return buttons;
+}
+
 export function RouteEditorScreen({
   plan,
   form,
   vehicles,
   notices,
-  withStatus = (buttons) => buttons,
+  withStatus = withoutStatus,
   onPressStop,
   onMove,
   onPressAdd,
@@ -158,7 +162,7 @@ export function RouteEditorScreen({
         offsets={offsets}
         renderItem={renderItem}
         onMove={onMove}
-        initialNumToRender={6}
+        initialNumToRender={4}
         testID="route-editor-list"
         header={
           <View className="gap-3 px-4 pb-3 pt-1">

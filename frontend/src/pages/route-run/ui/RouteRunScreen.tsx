@@ -13,6 +13,7 @@ import { FigureGrid } from '@/entities/proof';
 import { shadows } from '@/shared/config';
 import { Button } from '@/shared/ui/Button';
 import { Icon } from '@/shared/ui/Icon';
+import { ListEnds, ListHeader } from '@/shared/ui/ListEnds';
 import { Progress } from '@/shared/ui/Progress';
 import { Text } from '@/shared/ui/Text';
 import { Touchable } from '@/shared/ui/Touchable';
@@ -75,6 +76,7 @@ export function RouteRunScreen({
   actions,
 }: RouteRunScreenProps): ReactElement {
   const { phase, done, total } = view;
+  const { onPressStop } = actions;
   // The next stop's card is drawn first, and the list and the map follow.
   const listed = useDeferredValue(view);
   const mapped = useDeferredValue(map);
@@ -95,7 +97,7 @@ export function RouteRunScreen({
         </Text>
       );
     if (item.kind === 'stop')
-      return <TimelineRow row={item} onPress={actions.onPressStop} />;
+      return <TimelineRow row={item} onPress={onPressStop} />;
     return (
       <View className="flex-row items-center gap-2 py-3 pl-9 pr-3">
         <Text variant="label" numberOfLines={2} className="flex-1">
@@ -202,16 +204,19 @@ export function RouteRunScreen({
       onPressBack={actions.onPressBack}
       testID="route-run"
     >
-      <FlatList
-        ref={list}
-        data={items}
-        renderItem={renderItem}
-        ListHeaderComponent={top}
-        initialNumToRender={6}
-        windowSize={3}
-        contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 16 }}
-        testID="route-run-list"
-      />
+      <ListEnds header={top}>
+        <FlatList
+          ref={list}
+          data={items}
+          renderItem={renderItem}
+          ListHeaderComponent={ListHeader}
+          initialNumToRender={3}
+          maxToRenderPerBatch={3}
+          windowSize={3}
+          contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 16 }}
+          testID="route-run-list"
+        />
+      </ListEnds>
     </MapSheet>
   );
 }
