@@ -4,7 +4,14 @@ import { insert } from './moves/insert';
 import { shuffle } from './random';
 import type { Site } from './tour/site';
 import { renumber } from './tour/sums';
-import { enqueue, keep, load, orderOf, type Tour } from './tour/tour';
+import {
+  enqueue,
+  keep,
+  load,
+  noteChange,
+  orderOf,
+  type Tour,
+} from './tour/tour';
 import { retime } from './tour/timing';
 
 /** The plain start: always on to the site that costs least to serve next. */
@@ -82,7 +89,12 @@ export function* insertByDeadline(
 export function* settle(tour: Tour, order: Site[]): Steps {
   yield;
   load(tour, order);
-  for (const site of tour.sites) enqueue(tour, site);
+  for (const site of tour.sites) {
+    // No drive counts as searched already.
+    site.keptNext = tour.start;
+    enqueue(tour, site);
+  }
   yield* finishDescent(tour);
+  noteChange(tour, tour.start, tour.end);
   keep(tour);
 }

@@ -61,31 +61,35 @@ function* searchFixedTimes(
   const began = context.spent;
   const at = (share: number): number => began + share * (until - began);
 
-  let isOverloaded = false;
-  let rounds = TUNING.rounds;
-  for (let round = 0; round < rounds; round++) {
-    if (context.spent >= until) return elite.drafts;
-    align?.();
-    yield;
-    const roundsShare = isOverloaded
-      ? TUNING.overloadedRoundsShare
-      : TUNING.roundsShare;
-    const end = at((roundsShare * (round + 1)) / rounds);
-    let start: Site[] | null;
-    if (round === 0 && current) start = sitesOf(tour, current);
-    else if (isOverloaded)
-      start = yield* startOverloaded(context, elite.drafts[0].order, end);
-    else start = yield* startCoarse(context, round, end);
+  function* improve(start: Site[] | null, end: number): Steps {
     yield* settle(tour, start ?? (yield* insertByDeadline(context, [])));
     yield* admit(
       context,
       elite,
       yield* anneal(context, end, start ? HEAT.shaped : HEAT.fresh)
     );
+  }
+
+  for (let round = 0; round < TUNING.rounds; round++) {
+    if (context.spent >= until) return elite.drafts;
+    align?.();
+    yield;
+    if (round === 1) {
+      const end = at(TUNING.overloadedRoundsShare);
+      const start = yield* startOverloaded(context, elite.drafts[0], end);
+      if (start) {
+        yield* improve(start, end);
+        break;
+      }
+    }
+    const end = at((TUNING.roundsShare * (round + 1)) / TUNING.rounds);
+    yield* improve(
+      round === 0 && current
+        ? sitesOf(tour, current)
+        : yield* startCoarse(context, round, end),
+      end
+    );
     if (elite.agreeing >= TUNING.agreeingRounds) return elite.drafts;
-    load(tour, elite.drafts[0].order);
-    isOverloaded = tour.late > TUNING.overloadedLateness * tour.drive;
-    if (isOverloaded) rounds = TUNING.overloadedRounds;
   }
 
   const finalists = elite.drafts.slice(0, TUNING.finalists);

@@ -45,13 +45,13 @@ export const TUNING = {
   agreeingRounds: 3,
   rounds: 3,
   roundsShare: 0.5,
-  overloadedRounds: 4,
-  overloadedRoundsShare: 0.93,
+  overloadedRoundsShare: 0.82,
   finalists: 1,
   coarseRoundShare: 0.53,
-  beamRoundShare: 0.5,
-  /** Of what the beam leaves. */
-  chainRoundShare: 0.9,
+  /** Each of these three is a share of what the round has left. */
+  probeShare: 0.04,
+  beamRoundShare: 0.82,
+  chainRoundShare: 0.45,
   timetablePolishShare: 0.15,
   doorsPolishShare: 0.05,
   /** The share of the budget between two updates of the best order within a round. */
@@ -120,25 +120,37 @@ export const TUNING = {
   // Overloaded days
   /** A day is overloaded when its lateness is more than this multiple of its driving. */
   overloadedLateness: 0.6,
+  /** The beam is given the round if a narrow one costs at most this multiple of the best so far. */
+  probeDoubt: 1.3,
   /** In stops. */
-  beamHorizon: 25,
+  beamHorizon: 22,
   /** A site's horizon grows by this power of its mean drive to the others. */
-  beamHorizonGrowth: 0.55,
+  beamHorizonGrowth: 0.62,
   /** The beam waits for a stop to open for at most this share of the horizon. */
-  beamWaitShare: 0.17,
+  beamWaitShare: 0.22,
   /** The share of the unserved stops that a delay is taken to reach. */
-  beamTimePrice: 0.42,
+  beamTimePrice: 0.58,
   /** That share falls by this power of the share still unserved. */
-  beamPriceGrowth: 0.4,
-  /** What a unit of credit earns, against the price of time. */
-  beamCreditPrice: 0.9,
-  /** The share of the drive to its neighbours that serving a site earns as credit. */
-  beamCreditDriveShare: 0.8,
+  beamPriceGrowth: 0.44,
+  /** The share of the drive to a waiting site that is taken to add to its lateness. */
+  beamDistanceShare: 0.25,
+  /** A site's credit is its service, and `creditShare` of the drive to each of its nearest unserved neighbours. */
+  creditShare: 0.23,
+  creditCounted: 3,
+  creditNeighbours: 8,
+  /** It also has this share of the drive to its second nearest, served or not. */
+  creditFixedShare: 0.23,
+  /** Neighbours' windows should overlap by this share of the horizon, and each unit short adds the weight to their drive. */
+  creditOverlapShare: 0.11,
+  creditMismatchWeight: 0.045,
+  /** A path may go on to at least this many sites, however long the wait. */
+  leastBeamChoices: 3,
+  /** A layer is trimmed when it holds this multiple of the beam's width. */
+  beamSurplus: 2,
   /** The share of the beam that may end at one site. */
   beamSiteShare: 0.08,
-  beamNoise: 0.4,
   leastBeamWidth: 10,
-  mostBeamWidth: 600,
+  mostBeamWidth: 1500,
   chainNeighbours: 10,
   /** What a unit between two deadlines adds to the drive when a chain's neighbours are chosen. */
   chainDeadlineWeight: 0.08,

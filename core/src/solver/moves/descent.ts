@@ -1,7 +1,7 @@
 import type { Steps } from '../context';
 import type { Tour } from '../tour/tour';
 import { TUNING } from '../tuning';
-import { tryReverseRun } from './reverseRun';
+import { tryReverseAhead, tryReverseBehind } from './reverseRun';
 import { trySwapRuns } from './swapRuns';
 
 /** Improves the tour around the queued sites for one step of work. Returns false if there is more to do. */
@@ -12,7 +12,12 @@ export function descend(tour: Tour): boolean {
     tour.queue = site.nextQueued;
     site.queued = false;
     tour.work += 120;
-    if (!trySwapRuns(tour, site)) tryReverseRun(tour, site);
+    // Windows leave many long drives, which are dear to search again and seldom give way.
+    const isSettled = tour.timed && site.next === site.keptNext;
+    if (!isSettled && (trySwapRuns(tour, site) || tryReverseAhead(tour, site)))
+      continue;
+    if (!tour.timed || site.prev.keptNext !== site)
+      tryReverseBehind(tour, site);
   }
   return true;
 }

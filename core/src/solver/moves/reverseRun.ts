@@ -3,7 +3,7 @@ import { enqueue, link, refresh, type Tour } from '../tour/tour';
 import { paysInTime } from '../tour/trial';
 
 /** 2-opt: reverses a run so that `site` comes next to a neighbour nearer than the one it has. */
-export function tryReverseRun(tour: Tour, site: Site): boolean {
+export function tryReverseAhead(tour: Tour, site: Site): boolean {
   const { end } = tour;
   const driveOut = site.drive;
   for (
@@ -16,6 +16,12 @@ export function tryReverseRun(tour: Tour, site: Site): boolean {
     const last = other.place > site.place ? other : site;
     if (other !== end && reverseIfBetter(tour, first, last)) return true;
   }
+  tour.work += 40;
+  return false;
+}
+
+/** The same for the drive that leads to `site`. */
+export function tryReverseBehind(tour: Tour, site: Site): boolean {
   const driveIn = site.prev.drive;
   for (
     let arc = site.predecessors;
@@ -31,7 +37,7 @@ export function tryReverseRun(tour: Tour, site: Site): boolean {
     )
       return true;
   }
-  tour.work += 80;
+  tour.work += 40;
   return false;
 }
 

@@ -65,7 +65,9 @@ function swapIfBetter(
   if (driveChange + priorityChange > -tour.epsilon && before.pressure === 0)
     return false;
   if (tour.timed) {
-    if (before.pressure === 0) {
+    const due = before.nextWindowed;
+    if (due.place <= middle.place) {
+      // Most swaps fail at the first window of the run that they put off.
       let time =
         last.leave +
         before.leave +
@@ -73,10 +75,12 @@ function swapIfBetter(
         later.service -
         later.leave;
       if (time < last.open) time = last.open;
-      time += last.row[early.id] + early.service;
+      time += last.row[early.id] + before.toWindowed - before.drive;
       if (
-        tour.lateWeight * (time - early.close) >
-        -driveChange - priorityChange
+        time > due.leave &&
+        tour.lateWeight * (time - due.close - due.late) >
+          -driveChange * (1 + tour.lateWeight * before.pressure) -
+            priorityChange
       )
         return false;
     }

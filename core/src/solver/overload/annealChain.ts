@@ -107,9 +107,10 @@ function measureRemoteness(
 ): Float64Array {
   const remoteness = new Float64Array(tour.sites.length).fill(Infinity);
   for (const other of others) {
+    const apart = Math.abs(site.close - other.close);
     remoteness[other.id] =
       (site.row[other.id] + other.row[site.id]) / 2 +
-      TUNING.chainDeadlineWeight * Math.abs(site.close - other.close);
+      TUNING.chainDeadlineWeight * (apart < Infinity ? apart : 0);
   }
   remoteness[site.id] = Infinity;
   return remoteness;

@@ -59,11 +59,11 @@ interface Candidate {
 }
 
 /** The `count` sites of least measure, least first. */
-export function leastRemote(
+export function leastRemote<Item>(
   measures: Float64Array,
-  sites: Site[],
+  sites: Item[],
   count: number
-): Site[] {
+): Item[] {
   // A list from the worst kept to the best, which a sentinel ends.
   const sentinel = { id: -1, measure: -Infinity } as Candidate;
   let worst = sentinel;
@@ -81,7 +81,7 @@ export function leastRemote(
     }
   }
   while (worst.measure === Infinity) worst = worst.better;
-  const least: Site[] = [];
+  const least: Item[] = [];
   for (let slot = 0; worst !== sentinel; worst = worst.better)
     least[slot++] = sites[worst.id];
   return least.reverse();
