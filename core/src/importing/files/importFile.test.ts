@@ -38,6 +38,16 @@ describe('encodings', () => {
     }
   );
 
+  test.each(['utf16le', 'utf16be'])('%s without its mark', async (encoding) => {
+    for (const name of ['Tom', 'Müller', 'Łucja']) {
+      const bytes = iconv.encode(
+        `Name,Address\n${name},5 Oak Street`,
+        encoding
+      );
+      expect((await importFile(bytes)).stops[0].label).toBe(name);
+    }
+  });
+
   test('one accent is enough to tell UTF-8 from Windows-1252', async () => {
     for (const letter of 'àâäåçèéêëìíîïñòóôöøùúüÿÄÅÉÑÖØÜßœŠž€£’°') {
       const text = `Name,Address,Notes\nRen${letter}e,5 Oak Street,Leave it at the door and ring the bell`;

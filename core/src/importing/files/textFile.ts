@@ -1,6 +1,6 @@
 import { Buffer } from 'buffer';
+import { analyse } from 'chardet';
 import iconv from 'iconv-lite';
-import { detect } from 'jschardet';
 import type { CodePage, Spellings } from './codePages';
 import { parseDelimited } from './delimited';
 import { ImportError } from '../importError';
@@ -8,6 +8,8 @@ import { stage, type Progress } from '../progress';
 import type { Sheet } from '../sheet';
 
 const UNICODE = ['UTF-8', 'UTF-16LE', 'UTF-16BE'];
+/** Below this, the detector has only seen nothing against an encoding. */
+const MIN_CONFIDENCE = 25;
 const STEP_BYTES = 32_768;
 const SAMPLE_BYTES = 2048;
 const SHOWN_WORDS = 4;
@@ -24,10 +26,10 @@ export async function readTextFile(
   progress: Progress
 ): Promise<TextFile> {
   const sample = fromFirstAccent(bytes);
-  const { encoding } = detect(sample, {
-    detectEncodings: UNICODE,
-    minimumThreshold: 0.5,
-  });
+  const encoding = analyse(sample).find(
+    ({ name, confidence }) =>
+      UNICODE.includes(name) && confidence >= MIN_CONFIDENCE
+  )?.name;
   const text = await decode(
     bytes,
     encoding ?? codePage,
@@ -37,17 +39,25 @@ export async function readTextFile(
   const rows = await parseDelimited(text, stage(progress, 0.5, 1));
   return {
     sheets: [{ name: '', rows }],
-    spellings: encoding || !sample ? null : spellingsOf(sample),
+    spellings: encoding || sample.every(isAscii) ? null : spellingsOf(sample),
   };
 }
 
-/** From the word with the first byte that is not ASCII, one character a byte. The detector takes half a minute on megabytes. */
-function fromFirstAccent(bytes: Uint8Array): string {
-  let start = bytes.findIndex((byte) => byte > 0x7f);
-  if (start < 0) return '';
+function isAscii(byte: number): boolean {
+  return byte < 0x80;
+}
+
+/** From the word with the first byte that is not ASCII, or else from the start. The detector is too slow for megabytes. */
+function fromFirstAccent(bytes: Uint8Array): Uint8Array {
+  let start = Math.max(
+    0,
+    bytes.findIndex((byte) => !isAscii(byte))
+  );
   const limit = start - 20;
   while (start > limit && bytes[start - 1] > 0x40) start--;
-  return String.fromCharCode(...bytes.subarray(start, start + SAMPLE_BYTES));
+  // UTF-16 comes in pairs of bytes.
+  start -= start % 2;
+  return bytes.subarray(start, start + SAMPLE_BYTES);
 }
 
 async function decode(
@@ -77,9 +87,11 @@ function checkIsTable(opening: string): void {
   }
 }
 
-function spellingsOf(sample: string): Spellings {
+function spellingsOf(sample: Uint8Array): Spellings {
   const words = new Set(
-    sample.match(/[a-z]{0,20}[\x80-\xff][a-z\x80-\xff]{0,19}/gi)
+    String.fromCharCode(...sample).match(
+      /[a-z]{0,20}[\x80-\xff][a-z\x80-\xff]{0,19}/gi
+    )
   );
   const shown = Buffer.from(
     [...words].slice(0, SHOWN_WORDS).join(', '),
