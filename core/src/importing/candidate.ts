@@ -37,6 +37,7 @@ type WarningCode =
   | 'extra_cells'
   | 'item_row_differs'
   | 'no_street'
+  | 'bad_postcode'
   | 'billing_address'
   | 'unread_column'
   | 'rounded_id'

@@ -13,6 +13,7 @@ export const ADDRESS_PARTS: AddressPart[] = [
   'fullAddress',
   'line1',
   'houseNumber',
+  'houseSuffix',
   'line2',
   'line3',
   'line4',
@@ -87,12 +88,13 @@ export function addressLine(cell: string | undefined): string {
 
 /** A formula that looks up an empty cell gives 0, and eBay puts a code of its own in the second line. */
 const NOT_A_PLACE =
-  /^(?:|0|tbd|tba|tbc|none|unknown|unbekannt|folgt|same(?: as above)?|ditto|s\. ?o\.|(?:local )?pick ?-?up|collection|(?:selbst)?abholung|see e-?mail|ebay:?\w{7}|[^\s@]+@\S+)$/i;
+  /^(?:|0|tbd|tba|tbc|none|unknown|unbekannt|folgt|same(?: as above)?|ditto|-?["〃]-?|''|s\. ?o\.|(?:local )?pick ?-?up|collection|(?:selbst)?abholung|see e-?mail|ebay:?\w{7}|[^\s@]+@\S+)$/i;
 const POSTCODE_AFTER_CITY =
   /^(?:us|usa|united states.*|can?|canada|gbr?|uk|united kingdom|aus?|australia|nz|new zealand|ie|ireland)$/i;
 const FIVE_DIGIT_POSTCODES =
   /^(?:us|usa|united states.*|deu?|germany|deutschland|fra?|france|esp?|spain|ita?|italy)$/i;
-const STATES_WITH_ZERO_ZIPS = /^(?:ct|ma|me|nh|nj|ri|vt|pr|vi)$/i;
+const STATES_WITH_ZERO_ZIPS =
+  /^(?:ct|ma|me|nh|nj|ri|vt|pr|vi|connecticut|massachusetts|maine|new hampshire|new jersey|rhode island|vermont|puerto rico)$/i;
 
 /** Writes one address from its columns as its country does. A state or a country alone is no address. */
 export function joinAddress(
@@ -106,6 +108,12 @@ export function joinAddress(
     if (NOT_A_PLACE.test(text)) continue;
     if (part && (part === 'houseNumber' || LOCALITY.includes(part)))
       parts[part] = text;
+    else if (
+      part === 'houseSuffix' &&
+      parts.houseNumber &&
+      /^[a-z]$/i.test(text)
+    )
+      parts.houseNumber += text;
     else if (!lines.some((line) => `, ${line},`.includes(`, ${text},`)))
       lines.push(text);
   }
@@ -120,6 +128,8 @@ export function joinAddress(
   // A spreadsheet drops the zero of 02113.
   if (hasFiveDigits && /^\d{3,4}$/.test(parts.postcode ?? ''))
     parts.postcode = parts.postcode?.padStart(5, '0');
+  if (hasFiveDigits && /^\d{8,9}$/.test(parts.postcode ?? ''))
+    parts.postcode = parts.postcode?.padStart(9, '0').replace(/\d{4}$/, '-$&');
 
   const continental = country
     ? !POSTCODE_AFTER_CITY.test(country)

@@ -185,9 +185,12 @@ export interface MomentRange {
 }
 
 const ONLY_END =
-  /^(?:before|by|until|till|up to|no later than|bis|vor|spatestens|<=?|-) ?(.+)$/;
+  /^(?:before|by|until|till|up to|no later than|not after|nicht nach|bis|vor|spatestens|<=?|-) ?(.+)$/;
 const ONLY_START =
-  /^(?:after|from|not before|ab|nach|fruhestens|>=?) ?(.+)$|^(.+?) ?(?:-|\+|onwards?|or later)$/;
+  /^(?:after|from|not before|nicht vor|ab|nach|fruhestens|>=?) ?(.+)$|^(.+?) ?(?:-|\+|onwards?|or later)$/;
+/** A shop's name for a slot, as in `Morning (8am - 12pm)`. */
+const NAMED_SLOT =
+  /^(?:morning|midday|afternoon|evening|vormittags?|nachmittags?|abends?):? \(?([^()]+)\)?$/;
 const RANGE_MARK =
   / ?(?:-|~|\bto\b|\buntil\b|\btill\b|\band\b|\bbis\b|\bund\b) ?/g;
 
@@ -196,7 +199,9 @@ export function parseRange(
   cell: string,
   order: DateOrder | null
 ): MomentRange | null {
-  const text = folded(cell).replace(/[\u2010-\u2015\u2212]/g, '-');
+  const text = folded(cell)
+    .replace(/[\u2010-\u2015\u2212]/g, '-')
+    .replace(NAMED_SLOT, '$1');
   const span = text.replace(/^(?:between|from|von|zwischen) /, '');
   for (const mark of span.matchAll(RANGE_MARK)) {
     const startText = span.slice(0, mark.index);

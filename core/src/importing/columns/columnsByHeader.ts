@@ -19,7 +19,11 @@ export function columnsByHeader(
   sample: string[][]
 ): Columns {
   const all = sampledColumns(headers, sample).sort(byPreference);
-  const usable = all.filter(({ party }) => party !== 'sender');
+  const address = addressColumns(all);
+  const usable = all.filter(
+    (column) =>
+      column.party !== 'sender' && !locatesAnother(column, headers[address[0]])
+  );
   function best(meaning: Meaning): number[] {
     return usable
       .filter((column) => column.meaning === meaning)
@@ -33,7 +37,7 @@ export function columnsByHeader(
   );
   const hasPair = best('lat').length > 0 && best('lon').length > 0;
   return {
-    address: addressColumns(all),
+    address,
     label: labelColumns(usable),
     externalId: best('externalId'),
     windowStart: best('windowStart'),
@@ -50,6 +54,19 @@ export function columnsByHeader(
     lat: hasPair ? best('lat') : best('coordinates'),
     lon: hasPair ? best('lon') : [],
   };
+}
+
+/** Coordinates beat the address, so those of the billing address must not pass for the delivery's. */
+function locatesAnother(
+  { meaning, party }: Column,
+  address: Header | undefined
+): boolean {
+  return (
+    (meaning === 'lat' || meaning === 'lon' || meaning === 'coordinates') &&
+    party === 'payer' &&
+    address !== undefined &&
+    address.party !== 'payer'
+  );
 }
 
 function byPreference(a: Column, b: Column): number {

@@ -4,6 +4,7 @@ import {
   confirmedByEachOther,
   knownHeader,
   likelyHeader,
+  withSecondAddress,
   type Header,
 } from './headers';
 
@@ -22,7 +23,9 @@ export function headersOf({ rows }: Sheet, headerRow: number | null): Header[] {
   const headers =
     headersByRow.get(row) ??
     confirmedByEachOther(
-      withGroupTitles(row, rows[headerRow - 1] ?? []).map(likelyHeader)
+      withSecondAddress(
+        withGroupTitles(row, rows[headerRow - 1] ?? []).map(likelyHeader)
+      )
     );
   headersByRow.set(row, headers);
   return headers;

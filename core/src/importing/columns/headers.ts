@@ -35,6 +35,9 @@ export const UNKNOWN_HEADER: Header = {
   unitMin: 1,
 };
 
+/** The group of `City 2` and its like. */
+export const SECOND_ADDRESS = 'second';
+
 const LONGEST_HEADER = 120;
 const SHORTEST_FUZZY = 6;
 /** From here on a match is a guess: a near spelling, or a vague word such as `Location`. */
@@ -44,9 +47,9 @@ const UNITS: [RegExp, number][] = [
   [/^(?:h|hrs?|hours?|std|stunden)$/, 60],
 ];
 const FILLER =
-  /^(?:in|of|the|des|der|s|secs?|seconds?|sek|sekunden|mins?|minutes?|minuten|h|hrs?|hours?|std|stunden|optional|required|hh|mm|hhmm|24h|deg|degrees|nach|preferred|requested|desired|gewunschte[rs]?)$/;
+  /^(?:in|of|the|des|der|de|di|s|secs?|seconds?|sek|sekunden|mins?|minutes?|minuten|h|hrs?|hours?|std|stunden|optional|required|hh|mm|hhmm|24h|deg|degrees|nach|preferred|requested|desired|gewunschte[rs]?)$/;
 const OWNER =
-  /^(?:customer|client|contact|person|stop|task|job|order|location|address|street|mailing|default|primary|your|site|service|property|fulfill?ment|pool|adresse|kunde|kunden)$/;
+  /^(?:customer|client|contact|person|stop|task|job|visit|order|name|location|address|street|mailing|default|primary|your|site|service|property|fulfill?ment|pool|adresse|kunde|kunden)$/;
 /** An `Email Address` or an `Item Country` is no place to drive to. */
 const NOT_OF_A_PLACE =
   /^(?:e?mail|ip|mac|web|wallet|item|lineitem|product|tax|bank|card|birth|phone|artikel)$/;
@@ -59,7 +62,7 @@ const ASKED_FOR: Meaning[] = [
   'name',
 ];
 const GERMAN_PARTY_PREFIX =
-  /\b(liefer|versand|rechnungs|empfanger|empfaenger|absender|kunden)(?=adresse|anschrift|str|ort|plz|postleitzahl|land|name|zeit|hinweis|fenster)/;
+  /\b(liefer|versand|rechnungs|empfanger|empfaenger|absender|abhol|kunden)(?=adresse|anschrift|str|ort|plz|postleitzahl|land|name|zeit|hinweis|fenster)/;
 
 const MATCHES = new Map<string, Match>();
 for (const [meaning, names] of Object.entries(KNOWN_HEADERS)) {
@@ -110,6 +113,19 @@ export function confirmedByEachOther(headers: Header[]): Header[] {
   });
 }
 
+/** `Address 2` is a second line, but beside `City 2` it is the street of a second address. */
+export function withSecondAddress(headers: Header[]): Header[] {
+  const second = headers.find(({ group }) => group === SECOND_ADDRESS);
+  return headers.map((header) =>
+    header.meaning === 'line2' &&
+    header.key.endsWith('2') &&
+    header.party === second?.party &&
+    !header.group
+      ? { ...header, meaning: 'line1', group: SECOND_ADDRESS }
+      : header
+  );
+}
+
 /** `No.` or `Nr.`: a house number in an address, and otherwise an ID. */
 export function isBareNumber({ key }: Header): boolean {
   return /^(?:number|no|nr|nummer)$/.test(key);
@@ -137,6 +153,7 @@ function describe(cell: string, lookUp: LookUp): Header {
     lookUp(all.filter((word) => !FILLER.test(word)).join('')) ??
     lookUp(words.join('')) ??
     lookUp(bare.join('')) ??
+    numberedPartMatch(bare.join('')) ??
     loneWordMatch(all, bare, party) ??
     (text.includes('?')
       ? questionMatch(bare)
@@ -183,6 +200,14 @@ function splitParty(all: string[]): { party: Party; words: string[] } {
       named.find((party) => party !== 'recipient') ?? named[0] ?? 'unnamed',
     words: all.filter((word) => !PARTIES.has(word)),
   };
+}
+
+/** `City 1` belongs to a row's first address, and `City 2` to its second. */
+function numberedPartMatch(key: string): Match | undefined {
+  const [, part = '', number] = /^(\D+)([12])$/.exec(key) ?? [];
+  const match = exactMatch(part);
+  if (!match || !isAddressPart(match.meaning)) return undefined;
+  return { ...match, group: number === '1' ? '' : SECOND_ADDRESS };
 }
 
 /** A known header behind further words: `Customer City`, `To City`, `Depot City`. */

@@ -15,6 +15,9 @@ export interface Column extends Header {
   values: string[];
 }
 
+const ORDER_STATE =
+  /^(?:new|open|pending|processing|paid|shipped|complete|completed|delivered|cancell?ed)$/i;
+
 export function sampledColumns(
   headers: Header[],
   sample: string[][]
@@ -47,6 +50,10 @@ function correctedByValues(
     if (!counts) return { ...column, meaning: 'houseNumber' };
   }
   if (values.length === 0) return column;
+  if (key === 'startdate' && all.some((other) => other.key === 'starttime'))
+    return { ...column, meaning: 'deliveryDate', rank: WEAK_RANK };
+  if (key === 'state' && values.some((value) => ORDER_STATE.test(value)))
+    return { ...column, meaning: 'orderStatus' };
   if (meaning === 'name' && party === 'unnamed') {
     const hasPersonColumn = all.some(
       (other) => other.meaning === 'name' && other.party !== 'unnamed'
@@ -95,6 +102,10 @@ const FOREIGN_VALUES: Record<string, ((value: string) => boolean) | undefined> =
     y: (value) => !isDegrees(value),
     unit: (value) =>
       /^(?:kg|g|lbs?|pcs?|each|ea|box|stk|stück)\.?$/i.test(value),
+    region: (value) =>
+      /^(?:north|south|east|west|central|nord|süd|ost|mitte|(?:zone|area|region) \w{1,2}|\d{1,2})$/i.test(
+        value
+      ),
     title: (value) => /^(?:mr|mrs|ms|miss|mx|dr|prof)\.?$/i.test(value),
   };
 

@@ -49,6 +49,13 @@ export function continuesAddress(line: string): boolean {
   );
 }
 
+/** Where house numbers come first, `2210 Kings Ridge` is the next address and not a postcode with its town. */
+export function startsNextHouse(address: string, line: string): boolean {
+  return (
+    /^\d/.test(line) && /^\d(?!.*\b(?:rue|avenue d|boulevard d))/i.test(address)
+  );
+}
+
 export function isNameLine(line: string): boolean {
   return /^[^\d:]{3,60}$/.test(line);
 }

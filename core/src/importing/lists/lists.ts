@@ -6,6 +6,7 @@ import {
   hasStreet,
   looksLikeAddress,
 } from '../cells/address';
+import { readWindow } from '../cells/window';
 import { ROWS_PER_STEP, type Progress } from '../progress';
 import { createOrderBook, type OrderRow } from '../rows/orders';
 import {
@@ -20,8 +21,10 @@ import {
   isCountryLine,
   isNameLine,
   listMarkOf,
+  startsNextHouse,
   withoutListMark,
 } from './addressLines';
+import { captionOf, splitTimes, withoutChatStamp } from './lineExtras';
 
 /** One stop from a source that has no columns. */
 export interface ListEntry {
@@ -33,6 +36,10 @@ interface LineEntry extends ListEntry {
   row: number;
   lastRow: number;
   note: string;
+  /** The time or window written beside the address. */
+  times: string;
+  /** Set where a caption such as `Name:` says what the line is. */
+  isCaptioned?: boolean;
 }
 
 const PHONE_LINE =
@@ -51,6 +58,7 @@ export function readEntries(entries: ListEntry[]): Reading {
         label: cellLine(label),
         row: index + 1,
         note: '',
+        times: '',
       })
     )
   );
@@ -73,7 +81,9 @@ export async function readList(
     if (
       index < titleRows ||
       isHeading(text) ||
-      (isReportLine(text) && !looksLikeAddress(text))
+      (isReportLine(text) &&
+        !looksLikeAddress(text) &&
+        !(entries[entries.length - 1]?.isCaptioned && captionOf(text).field))
     )
       remarks.push({ row: index + 1, text });
     else addLine(entries, text, index + 1, lineOf(rows[index + 1] ?? []));
@@ -90,7 +100,7 @@ export async function readList(
 }
 
 function lineOf(cells: string[]): string {
-  return cells.map(addressLine).filter(Boolean).join(', ');
+  return withoutChatStamp(cells.map(addressLine).filter(Boolean).join(', '));
 }
 
 function isLocated(text: string): boolean {
@@ -120,21 +130,26 @@ function addLine(
   nextLine: string
 ): void {
   const last: LineEntry | undefined = entries[entries.length - 1];
+  const { field, value } = captionOf(line);
   if (last?.lastRow === row - 1) {
-    const isPhone = PHONE_LINE.test(line);
-    if (isPhone || finishes(last.address, line, nextLine)) {
-      if (isPhone) last.note = line;
+    const isNote = field === 'note' || PHONE_LINE.test(line);
+    if (isNote || field === 'times' || finishes(last.address, line, nextLine)) {
+      if (isNote) last.note = `${last.note}\n${line}`.trim();
+      else if (field === 'times') last.times = value;
       else last.address += `, ${line}`;
       last.lastRow = row;
       return;
     }
   }
-  const [, name, rest = ''] = NAME_THEN_ADDRESS.exec(line) ?? [];
+  const { text, times } = splitTimes(value);
+  const [, name, rest = ''] = NAME_THEN_ADDRESS.exec(text) ?? [];
   const isNamed = hasStreet(rest) && !hasStreet(`${name} 1`);
   entries.push({
-    address: isNamed ? rest : line,
+    address: isNamed ? rest : text,
     label: isNamed ? name : '',
     note: '',
+    times,
+    isCaptioned: field !== null,
     row,
     lastRow: row,
   });
@@ -142,12 +157,8 @@ function addLine(
 
 /** Whether a line is the rest of the address above it. */
 function finishes(address: string, line: string, nextLine: string): boolean {
-  // Where house numbers come first, `2210 Kings Ridge` is the next address and not a postcode with its town.
-  const isNextHouse =
-    /^\d/.test(line) &&
-    /^\d(?!.*\b(?:rue|avenue d|boulevard d))/i.test(address);
   if (
-    isNextHouse ||
+    startsNextHouse(address, line) ||
     !hasStreet(address) ||
     (hasPostcode(address) && !isCountryLine(line))
   )
@@ -173,13 +184,16 @@ function withNamesAsLabels(entries: LineEntry[]): LineEntry[] {
   const stops: LineEntry[] = [];
   for (const entry of entries) {
     const isEnvelope =
-      (takesTurns || entry.lastRow > entry.row) && hasStreet(entry.address);
+      (entry.isCaptioned && !isName(entry)) ||
+      ((takesTurns || entry.lastRow > entry.row) && hasStreet(entry.address));
     for (let names = 0; isEnvelope && names < MAX_NAME_LINES; names++) {
       const above: LineEntry | undefined = stops[stops.length - 1];
       if (above?.lastRow !== entry.row - 1 || !isName(above)) break;
       stops.pop();
       entry.label = [above.address, entry.label].filter(Boolean).join(', ');
       entry.row = above.row;
+      entry.note = `${above.note}\n${entry.note}`.trim();
+      entry.times ||= above.times;
     }
     stops.push(entry);
   }
@@ -197,7 +211,7 @@ function titleWarnings([first, ...others]: LineEntry[]): Warning[] {
 }
 
 function orderOf(
-  { row, address, label, note }: Omit<LineEntry, 'lastRow'>,
+  { row, address, label, note, times }: Omit<LineEntry, 'lastRow'>,
   warnings: Warning[] = []
 ): OrderRow {
   const point = parseCoordinates(address);
@@ -205,6 +219,11 @@ function orderOf(
     warnings,
     candidate: {
       ...defaultStopDetails(),
+      ...readWindow(
+        { start: '', end: '', range: times, date: '' },
+        null,
+        (code, message) => warnings.push({ row, code, message })
+      ),
       row,
       address,
       label,

@@ -1,7 +1,8 @@
 import type { Warning } from '../candidate';
+import { hasStreet } from '../cells/address';
 import { unreadColumns } from '../columns/columnSummary';
 import { headersOf } from '../columns/headerRow';
-import type { Header } from '../columns/headers';
+import { SECOND_ADDRESS, type Header } from '../columns/headers';
 import type { Layout } from '../columns/layout';
 import type { Sheet } from '../sheet';
 
@@ -22,8 +23,12 @@ export function layoutWarnings(sheet: Sheet, layout: Layout): Warning[] {
   const usedHeaders = Object.values(columns)
     .flat()
     .flatMap((column) => headers[column] ?? []);
+  const isGuessed = !headers[columns.address[0]]?.meaning;
   const unread = unreadColumns(sheet, layout).filter(
-    ({ column }) => headerRow === null || isRival(headers[column], usedHeaders)
+    ({ column, samples }) =>
+      headerRow === null ||
+      isRival(headers[column], usedHeaders) ||
+      (isGuessed && !headers[column]?.meaning && samples.every(hasStreet))
   );
   if (unread.length > 0) {
     const cause =
@@ -48,7 +53,10 @@ function isRival(unread: Header | undefined, used: Header[]): boolean {
       return peers.length > 0;
     case 'line1':
     case 'fullAddress':
-      return peers.some(({ key }) => key === unread.key);
+      return (
+        unread.group === SECOND_ADDRESS ||
+        peers.some(({ key }) => key === unread.key)
+      );
     default:
       return false;
   }

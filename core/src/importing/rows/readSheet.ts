@@ -18,7 +18,7 @@ import {
   type Remark,
 } from './remarks';
 import { createRowReader, type RowReader } from './rowReader';
-import { withinHeader } from './spilledAddress';
+import { withinHeader, wrappedLines } from './spilledAddress';
 
 /** The rows under one header. */
 interface Table {
@@ -48,12 +48,14 @@ export async function readSheet(
   const notices: string[] = [];
   const [firstWide, lastWide] = wideRows(rows, firstRow);
   let table = tableOf(sheet, layout);
+  let lastWrapped = -1;
 
   for (let index = firstRow; index < rows.length; index++) {
     if (index % ROWS_PER_STEP === 0) await progress(index / rows.length);
     const { header, reader, listsItems } = table;
     const row = index + 1;
     if (
+      index <= lastWrapped ||
       !rows[index].some(cellLine) ||
       (header && repeatsHeader(rows[index], header))
     )
@@ -64,7 +66,18 @@ export async function readSheet(
     const cells = header
       ? withinHeader(rows[index], header, table.layout.columns.address, warn)
       : rows[index];
-    const candidate = reader.read(cells, row, warn);
+    const [column] = table.layout.columns.address;
+    const wrapped = wrappedLines(rows, index, column);
+    lastWrapped = index + wrapped.length;
+    const candidate = reader.read(
+      wrapped.length > 0
+        ? cells.map((cell, at) =>
+            at === column ? [cell, ...wrapped].join('\n') : cell
+          )
+        : cells,
+      row,
+      warn
+    );
     if (sheet.hiddenRows?.has(row))
       warn('hidden_row', 'This row is hidden or filtered out in the workbook.');
 

@@ -60,6 +60,9 @@ export function createRowReader(sheet: Sheet, layout: Layout): RowReader {
     );
   }
   const mapped = Object.values(columns).flat();
+  const postcodeColumns = meaning('postcode').filter((column) =>
+    columns.address.includes(column)
+  );
   const statusColumns = meaning('orderStatus');
   const cancelledColumns = meaning('cancelled');
   const depotColumns = meaning('depot').map((column) => ({
@@ -90,6 +93,14 @@ export function createRowReader(sheet: Sheet, layout: Layout): RowReader {
       parseCoordinates(address);
     if (address && !hasLine && !point && hasStreetColumn)
       warn('no_street', 'The address has no street.');
+    for (const column of postcodeColumns) {
+      const text = cellLine(cells[column]);
+      if (/^\D+$/.test(text) && address.includes(text))
+        warn(
+          'bad_postcode',
+          `"${text}" is not a postcode. Check that this row is a stop, with its values in the right columns.`
+        );
+    }
     for (const column of mapped) {
       if (isSpreadsheetError(cells[column]))
         warn(

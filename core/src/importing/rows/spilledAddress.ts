@@ -1,5 +1,29 @@
 import type { Warn } from '../candidate';
+import { hasPostcode, hasStreet } from '../cells/address';
+import { continuesAddress, startsNextHouse } from '../lists/addressLines';
 import { cellLine } from '../sheet';
+
+/** A printed report wraps a long address into the rows below, which then hold nothing else. Gives those lines. */
+export function wrappedLines(
+  rows: string[][],
+  index: number,
+  column: number
+): string[] {
+  const lines = [cellLine(rows[index][column])];
+  for (let below = index + 1; below < rows.length; below++) {
+    const line = cellLine(rows[below][column]);
+    const isRest =
+      line &&
+      !rows[below].some((cell, at) => at !== column && cellLine(cell)) &&
+      hasStreet(lines[0]) &&
+      !lines.some(hasPostcode) &&
+      !startsNextHouse(lines[0], line) &&
+      continuesAddress(line);
+    if (!isRest) break;
+    lines.push(line);
+  }
+  return lines.slice(1);
+}
 
 /** An address with unquoted commas spills over the columns after it. This puts it back in its own. */
 export function withinHeader(
