@@ -389,6 +389,24 @@ components:
             properties:
               index: { type: integer, description: A position in coordinates }
               metres: { type: integer, description: In a straight line }
+        closures:
+          type: array
+          description: The times in the two weeks from departure when timed bans close every way to a point for this vehicle. It is routed all the same. Absent when there are none.
+          items:
+            type: object
+            required: [index, from]
+            properties:
+              index: { type: integer, description: A position in coordinates }
+              from:
+                {
+                  type: string,
+                  description: 'By the clock at the point, such as 2027-03-02T22:00',
+                }
+              until:
+                {
+                  type: string,
+                  description: Absent when it outlasts the two weeks,
+                }
     LegsRequest:
       type: object
       required: [vehicle, legs]

@@ -15,13 +15,14 @@ const MAX_INDEXED_TILE_BYTES = 450e6;
 const TILES_SHARE = 0.6;
 
 async function indexTiles({
+  extractPath,
   outputDir,
   onProgress,
   signal,
 }: BuildInput): Promise<void> {
   const worker = startWorker(
     new URL('./graph/build/roadIndex.worker.ts', import.meta.url),
-    { workerData: outputDir }
+    { workerData: { outputDir, extractPath } }
   );
   worker.on('message', onProgress);
   try {
@@ -52,4 +53,4 @@ async function build(input: BuildInput): Promise<void> {
   onProgress(1);
 }
 
-export const roadsBuildStep: BuildStep = { version: 4, build };
+export const roadsBuildStep: BuildStep = { version: 5, build };

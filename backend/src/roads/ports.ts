@@ -1,5 +1,5 @@
 import type { Point, Vehicle } from '../generated';
-import type { Shift } from './shift';
+import type { Shift, Span } from './shift';
 
 /** One request's share of an engine. */
 export interface Job {
@@ -47,6 +47,8 @@ export interface RoadEngine {
   locate: (points: Point[], job: Job) => Promise<Kerb[]>;
   table: (sources: Point[], targets: Point[], job: Job) => Promise<RoadTable>;
   paths: (hops: Hop[], job: Job) => Promise<(RoadPath | null)[]>;
+  /** When timed bans shut each point in, for an engine that knows them. */
+  closures?: (points: Point[], within: Span, job: Job) => Promise<Span[][]>;
   close: () => Promise<void>;
 }
 

@@ -18,9 +18,10 @@ import {
   type EngineChoice,
   type Hop,
   type Job,
+  type RoadEngine,
   type RoadReport,
 } from './ports';
-import { shiftOf } from './shift';
+import { DAY_MS, shiftOf } from './shift';
 import {
   hourlyFactors,
   isFlat,
@@ -31,6 +32,8 @@ import {
 const MAX_OPEN_REQUESTS = 64;
 /** Beyond this a stop is not at the kerb, and its caller is told. */
 const KERBSIDE_METRES = 100;
+/** As long as the longest route lasts. */
+const CLOSURES_AHEAD_MS = 14 * DAY_MS;
 const NO_ROAD: RoutedLeg = { minutes: null, km: null, line: null };
 
 export interface RoadsParts {
@@ -76,6 +79,34 @@ function roadGapsOf(
     .map(({ index, kerb }) => ({ index, metres: Math.round(kerb.metres) }))
     .filter(({ metres }) => metres > KERBSIDE_METRES);
   return roadGaps.length > 0 ? { roadGaps } : {};
+}
+
+function wallClock(ms: number): string {
+  return new Date(ms).toISOString().slice(0, 16);
+}
+
+async function closuresOf(
+  stops: Stop[],
+  engine: RoadEngine,
+  job: Job
+): Promise<Pick<Matrix, 'closures'>> {
+  const within = {
+    from: job.shift.from,
+    until: job.shift.from + CLOSURES_AHEAD_MS,
+  };
+  const spans = await engine.closures?.(
+    stops.map(({ point }) => point),
+    within,
+    job
+  );
+  const closures = spans?.flatMap((times, at) =>
+    times.map(({ from, until }) => ({
+      index: stops[at].index,
+      from: wallClock(from),
+      ...(until < within.until && { until: wallClock(until) }),
+    }))
+  );
+  return closures?.length ? { closures } : {};
 }
 
 export function createRoadsService({
@@ -186,6 +217,7 @@ export function createRoadsService({
       ...conditions,
       problems: problems.sort((a, b) => a.index - b.index),
       ...roadGapsOf(stops, problems),
+      ...(await closuresOf(stops, engine, job)),
     };
   }
 

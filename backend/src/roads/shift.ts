@@ -9,14 +9,17 @@ const NIGHT_BEGINS_MS = 20 * HOUR_MS;
 /** Later than the night begins, which leaves time to end a leg. */
 const DAY_ENDS_MS = 22 * HOUR_MS;
 
-/**
- * The span in which a departure may be on the road, by the local clock counted as if it were UTC.
- * A matrix cannot know when each of its pairs is driven, so timed bans count for a whole shift.
- */
-export interface Shift {
+/** By the local clock, counted as if it were UTC. */
+export interface Span {
   from: number;
   until: number;
 }
+
+/**
+ * The span in which a departure may be on the road. A matrix cannot know when each of its pairs
+ * is driven, so timed bans count for a whole shift.
+ */
+export type Shift = Span;
 
 /** A day's departures share one shift, so that its legs agree with its matrix. A night's goes on through the next day. */
 export function shiftOf(place: Point, departMs: number): Shift {

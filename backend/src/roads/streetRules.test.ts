@@ -1,4 +1,5 @@
 import { writeFile } from 'node:fs/promises';
+import { fromUserUnits } from '@route-optimizer/core/planning';
 import {
   afterAll,
   afterEach,
@@ -14,6 +15,7 @@ import {
   type OsmTags,
   type OsmWay,
 } from '../common';
+import type { Vehicle } from '../generated';
 import { openRoads, type Roads } from './openRoads';
 import { mockServer } from './testing/mockServers';
 import {
@@ -79,6 +81,12 @@ function writeGrid(path: string) {
     [wayId(5, 8, 'east')]: {
       maxweight: '3.5',
       'maxweight:conditional': 'none @ destination',
+    },
+    [wayId(4, 3, 'east')]: { maxheight: `13'6"`, maxweight: '26000 lbs' },
+    [wayId(8, 1, 'east')]: { 'maxweightrating:hgv': '7.5' },
+    [wayId(11, 3, 'east')]: { 'maxweight:conditional': '7.5 @ (22:00-06:00)' },
+    [wayId(SIDE, 6, 'east')]: {
+      'vehicle:conditional': 'no @ 22:00-24:00; no @ 00:00-06:00',
     },
     [wayId(5, 11, 'east')]: { maxwidth: '2.2' },
     [wayId(SIDE - 1, 2, 'east')]: { maxheight: '3' },
@@ -230,6 +238,26 @@ describe('street rules', () => {
     expect(await blocks([4.5, 11], [6.5, 11], { type: 'truck' })).toBe(4);
   });
 
+  it('keeps a heavy goods vehicle off a street with a limit for its kind', async () => {
+    const past = (vehicle: Vehicle) => blocks([7.5, 1], [9.5, 1], vehicle);
+    expect(await past({ type: 'truck', weightT: 7.5 })).toBe(2);
+    expect(await past({ type: 'truck', weightT: 7.6 })).toBe(4);
+    expect(await past({ type: 'van', weightT: 7.6 })).toBe(4);
+    expect(await past({ type: 'car', weightT: 7.6 })).toBe(2);
+  });
+
+  it('lets a truck pass that is exactly at a limit in feet and pounds, and no larger one', async () => {
+    const past = (feet: number, pounds: number) =>
+      blocks([3.5, 3], [5.5, 3], {
+        type: 'truck',
+        heightM: fromUserUnits(feet, 'height', 'mi'),
+        weightT: fromUserUnits(pounds, 'weight', 'mi'),
+      });
+    expect(await past(13.5, 26_000)).toBe(2);
+    expect(await past(13.6, 26_000)).toBe(4);
+    expect(await past(13.5, 26_100)).toBe(4);
+  });
+
   it('names a stop behind a low bridge as cut off for a tall vehicle alone', async () => {
     const request = {
       coordinates: [at(0, 0), at(SIDE + 1, 2)],
@@ -283,6 +311,9 @@ describe('bans at certain hours', () => {
     ['a winter closure', 11, 8, 'car', '03-10T12:00', 4],
     ['a winter closure', 11, 8, 'car', '03-11T12:00', 2],
     ['a winter closure', 11, 8, 'car', '11-15T12:00', 4],
+    ['a weight limit at night', 11, 3, 'truck', '03-02T12:00', 2],
+    ['a weight limit at night', 11, 3, 'truck', '03-02T23:00', 4],
+    ['a weight limit at night', 11, 3, 'van', '03-02T23:00', 2],
     ['a street open in the morning', 2, 7, 'van', '03-02T12:00', 4],
   ] as const)(
     'past %s at %i,%i a %s leaving %s drives %i blocks',
@@ -305,6 +336,30 @@ describe('bans at certain hours', () => {
 
   it('still serves a stop on such a street, by the shortest way in', async () => {
     expect(await blocks([1.5, 12], [2.3, 12], { type: 'truck' })).toBe(0.8);
+  });
+
+  it('tells when a stop on or behind such a street is shut in, and for whom', async () => {
+    async function closuresFor(type: Vehicle['type']) {
+      const { closures = [] } = await roads.matrix(
+        {
+          coordinates: [at(0, 0), at(2.5, 12), at(SIDE + 1.5, 6), at(11.5, 8)],
+          vehicle: { type },
+          departAt: '2027-11-12T08:00:00-06:00',
+        },
+        STAYING
+      );
+      return [0, 1, 2, 3].map((stop) =>
+        closures.filter(({ index }) => index === stop)
+      );
+    }
+    const night = { from: '2027-11-12T22:00', until: '2027-11-13T06:00' };
+    const [open, on, behind, wintry] = await closuresFor('truck');
+    expect(open).toEqual([]);
+    expect(on).toHaveLength(14);
+    expect(on[0]).toEqual({ index: 1, ...night });
+    expect(behind[0]).toEqual({ index: 2, ...night });
+    expect(wintry).toEqual([{ index: 3, from: '2027-11-15T00:00' }]);
+    expect((await closuresFor('van'))[1]).toEqual([]);
   });
 
   it('routes each leg of a call by its own shift', async () => {

@@ -14,12 +14,17 @@ const USUAL_SIZE: Record<Vehicle['type'], VehicleSize> = {
   truck: { heightM: 4.11, weightT: 21.77, widthM: 2.6, lengthM: 21.64 },
 };
 
+/** Limits are kept in hundredths, and a truck of 13 ft 6 in must pass a sign for just that. */
+function rounded(size: number): number {
+  return Math.round(100 * size) / 100;
+}
+
 export function sizeOf({ type, heightM, weightT }: Vehicle): VehicleSize {
   const usual = USUAL_SIZE[type];
   return {
     ...usual,
-    heightM: heightM ?? usual.heightM,
-    weightT: weightT ?? usual.weightT,
+    heightM: rounded(heightM ?? usual.heightM),
+    weightT: rounded(weightT ?? usual.weightT),
   };
 }
 

@@ -51,6 +51,8 @@ describe.each([
         ]
       : document.components.responses.Failure.content['application/json'];
     expect(validatorFor(schema)(answer)).toBeUndefined();
+    // A slow machine may still be weighing the roads.
+    if (answer.code === 'busy') return call(path, body, type);
     return response.ok ? answer : { status: response.status, ...answer };
   }
 

@@ -4,7 +4,7 @@ import { FairQueue } from '../FairQueue';
 import type { Job, RoadReport } from '../ports';
 import { vehicleKey } from '../vehicles';
 import type { Graph } from './format';
-import { hoursInForce } from './hoursInForce';
+import { hoursInForce } from './hours';
 import {
   allocateWeights,
   weightBytes,

@@ -10,6 +10,8 @@ import { join } from 'node:path';
 export const CAR = 1;
 export const TRUCK = 2;
 export const TOLL = 4;
+/** Only limits tell a van from a car. */
+export const VAN = 8;
 
 export const UNITS_PER_DEGREE = 1e6;
 
@@ -31,10 +33,8 @@ const EDGES = {
   boxes: Uint8Array,
   /** Records of LIMIT_FIELDS numbers. */
   limits: Int32Array,
-  /** Records of BAN_FIELDS numbers. */
-  bans: Int32Array,
   /** Records of HOURS_FIELDS numbers. */
-  banHours: Int32Array,
+  hours: Int32Array,
 };
 
 /**
@@ -98,13 +98,24 @@ export interface Graph {
   down: Side;
 }
 
-/** Edge, kind, CAR and TRUCK where it applies, value in hundredths, and 1 if deliveries are exempt. */
-export const LIMIT_FIELDS = 5;
+/** What a limit is on, as Valhalla numbers it. */
+export const MEASURE = {
+  height: 1,
+  width: 2,
+  length: 3,
+  weight: 4,
+  axleLoad: 5,
+  axles: 9,
+};
 
-/** Edge, CAR and TRUCK where it applies, and the number of its record in `banHours`. */
-export const BAN_FIELDS = 3;
+/**
+ * Edge, MEASURE, the vehicles that it applies to, value in hundredths, 1 if deliveries are exempt,
+ * and the number of its record in `hours` or ALWAYS. A ban is a weight limit of 0.
+ */
+export const LIMIT_FIELDS = 6;
+export const ALWAYS = -1;
 
-/** A mask of weekdays from Sunday, the first and last minute of the day, and the first and last date as MMDD. */
+/** A mask of weekdays from Sunday, the first and last minute of the day, and the first and last date as MMDD or YYYYMMDD. */
 export const HOURS_FIELDS = 5;
 
 /** More than any detour costs, so that such a road or turn is taken only where there is no other way. */

@@ -4,7 +4,7 @@ import { blocksOf, chunks, joinBlocks } from '../blocks';
 import { FairQueue } from '../FairQueue';
 import { PointMemory } from '../PointMemory';
 import type { Job, RoadEngine } from '../ports';
-import { shiftOf } from '../shift';
+import { shiftOf, type Span } from '../shift';
 import { UNITS_PER_DEGREE, type Graph } from './format';
 import type { SnappedStop } from './search/snap';
 import type { Weights } from './search/weights';
@@ -59,6 +59,7 @@ export function createGraphEngine(graph: Graph): RoadEngine {
   const queue = new FairQueue(threads);
   const store = new WeightStore(graph, queue);
   const snapped = new PointMemory<SnappedStop>();
+  const closed = new PointMemory<Span[]>();
 
   function snapAll(
     points: Point[],
@@ -76,7 +77,29 @@ export function createGraphEngine(graph: Graph): RoadEngine {
     );
   }
 
+  function findClosures(
+    points: Point[],
+    within: Span,
+    job: Job
+  ): Promise<Span[][]> {
+    const scope = `${store.keyOf(job)} ${within.from} ${within.until}`;
+    return closed.recall(scope, points, (unknown) =>
+      store.use(job, async (weights) => {
+        const stops = await snapAll(unknown, weights, job);
+        return (
+          await queue.map(
+            job,
+            chunks(stops, POINTS_PER_TASK),
+            (batch, thread) =>
+              thread.run('closures', weights, batch, job.vehicle, within)
+          )
+        ).flat();
+      })
+    );
+  }
+
   const engine: RoadEngine = {
+    closures: graph.edges.hours.length > 0 ? findClosures : undefined,
     locate: (points, job) =>
       store.use(job, (weights) => snapAll(points, weights, job)),
     table: (sources, targets, job) =>
@@ -105,6 +128,7 @@ export function createGraphEngine(graph: Graph): RoadEngine {
       }),
     async close() {
       snapped.clear();
+      closed.clear();
       await Promise.all(threads.map((thread) => thread.close()));
     },
   };

@@ -57,6 +57,13 @@ export function pointsOf(line: string): Point[] {
   return polyline.decode(line, 6).map(([lat, lon]) => ({ lat, lon }));
 }
 
+/** A slow machine may still be weighing the roads. */
+function whenReady<Answer>(ask: () => Promise<Answer>): Promise<Answer> {
+  return ask().catch((error) =>
+    error.code === 'busy' ? whenReady(ask) : Promise.reject(error)
+  );
+}
+
 /** One trip, checked to be the same in the matrix, as a leg and as a line. */
 export async function drive(
   roads: Roads,
@@ -64,9 +71,17 @@ export async function drive(
   vehicle = CAR,
   departAt = NIGHT
 ): Promise<{ km: number; minutes: number }> {
-  const matrix = await roads.matrix(
-    { coordinates: [from, to], sources: [0], targets: [1], vehicle, departAt },
-    STAYING
+  const matrix = await whenReady(() =>
+    roads.matrix(
+      {
+        coordinates: [from, to],
+        sources: [0],
+        targets: [1],
+        vehicle,
+        departAt,
+      },
+      STAYING
+    )
   );
   const [{ km, minutes, line }] = await roads.legs(
     { vehicle, legs: [{ from, to, departAt }] },

@@ -60,7 +60,7 @@ const Trip = z.object({
   }),
 });
 
-export function costingOf(vehicle: Vehicle): object {
+function costingOf(vehicle: Vehicle): object {
   const costing = vehicle.type === 'truck' ? 'truck' : 'auto';
   const { heightM, weightT, widthM, lengthM } = sizeOf(vehicle);
   const options = {

@@ -5,6 +5,7 @@ import { edgeBias } from './costs';
 import { listTurns } from './listTurns';
 import { orderStates } from './orderStates';
 import { readNetwork, type Network } from './readNetwork';
+import type { Sign } from './readSigns';
 
 function indexBoxes({ firstPoint, lastPoint, points }: Network): Uint8Array {
   const index = new Flatbush(firstPoint.length, 16, Int32Array);
@@ -27,8 +28,7 @@ function indexBoxes({ firstPoint, lastPoint, points }: Network): Uint8Array {
 }
 
 function describeEdges(network: Network): Edges {
-  const { edges, firstPoint, lastPoint, points, limits, bans, banHours } =
-    network;
+  const { edges, firstPoint, lastPoint, points, limits, hours } = network;
   return {
     flags: new Uint8Array(
       edges.map((edge) => edge.access | (edge.isToll ? TOLL : 0))
@@ -45,17 +45,17 @@ function describeEdges(network: Network): Edges {
     points,
     boxes: indexBoxes(network),
     limits,
-    bans,
-    banHours,
+    hours,
   };
 }
 
 /** Null when the tiles hold no road to drive on. */
 export function buildGraph(
   tileDir: string,
+  signs: Map<number, Sign[]>,
   onProgress: (fraction: number) => void
 ): Graph | null {
-  const network = readNetwork(tileDir);
+  const network = readNetwork(tileDir, signs);
   if (network.edges.length === 0) return null;
   const edges = describeEdges(network);
   const turns = listTurns(network);

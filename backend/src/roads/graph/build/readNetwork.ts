@@ -1,6 +1,9 @@
 import { readdirSync, readFileSync, statSync } from 'node:fs';
 import { join } from 'node:path';
+import { MEASURE } from '../format';
+import { LimitList } from './LimitList';
 import { IntList } from './lists';
+import type { Sign } from './readSigns';
 import {
   BitRecord,
   EDGE_BYTES,
@@ -13,7 +16,6 @@ import {
   TileNode,
   TRANSITION_BYTES,
 } from './tileRecords';
-import { isTimed, TimedBans } from './TimedBans';
 
 const IMPASSABLE = 7;
 
@@ -37,8 +39,7 @@ export interface Network {
   lastPoint: Int32Array;
   points: Int32Array;
   limits: Int32Array;
-  bans: Int32Array;
-  banHours: Int32Array;
+  hours: Int32Array;
   restrictions: Restriction[];
 }
 
@@ -106,27 +107,24 @@ function appendShape(tile: Tile, edge: TileEdge, points: IntList): void {
   }
 }
 
-function readLimits(
-  tiles: Map<number, Tile>
-): Pick<Network, 'limits' | 'bans' | 'banHours'> {
-  const limits: number[] = [];
-  const timed = new TimedBans();
-  for (const tile of tiles.values()) {
-    for (let index = 0; index < tile.limitCount; index++) {
-      const limit = tile.record(tile.limitsAt + index * LIMIT_BYTES);
-      const edge = tile.edgeNumbers[limit.bits(0, 22)];
-      const [kind, modes] = [limit.bits(22, 6), limit.modes(28)];
-      if (edge < 0 || modes === 0) continue;
-      const value = tile.record(limit.at + 8);
-      if (isTimed(kind)) timed.add(edge, kind, modes, value);
-      else limits.push(edge, kind, modes, value.bits(0, 24), limit.bits(40, 1));
-    }
+function wayIdOf(tile: Tile, edge: TileEdge): number {
+  const info = tile.record(tile.infoAt + edge.infoOffset);
+  return tile.view.getUint32(info.at, true) + 2 ** 32 * info.bits(56, 8);
+}
+
+function readLimits(tile: Tile, list: LimitList): void {
+  for (let index = 0; index < tile.limitCount; index++) {
+    const limit = tile.record(tile.limitsAt + index * LIMIT_BYTES);
+    const edge = tile.edgeNumbers[limit.bits(0, 22)];
+    const [measure, modes] = [limit.bits(22, 6), limit.modes(28)];
+    if (edge >= 0 && modes !== 0 && Object.values(MEASURE).includes(measure))
+      list.add(edge, {
+        measure,
+        modes,
+        hundredths: limit.bits(64, 24),
+        exemptsDeliveries: limit.flag(40),
+      });
   }
-  return {
-    limits: Int32Array.from(limits),
-    bans: Int32Array.from(timed.bans),
-    banHours: Int32Array.from(timed.hours),
-  };
 }
 
 function readRestrictions(tiles: Map<number, Tile>): Restriction[] {
@@ -155,7 +153,10 @@ function readRestrictions(tiles: Map<number, Tile>): Restriction[] {
   return restrictions;
 }
 
-export function readNetwork(tileDir: string): Network {
+export function readNetwork(
+  tileDir: string,
+  signs: Map<number, Sign[]>
+): Network {
   const tiles = new Map(
     tilePaths(tileDir)
       .map(readTile)
@@ -167,6 +168,7 @@ export function readNetwork(tileDir: string): Network {
     { length: 5 },
     () => new IntList()
   );
+  const list = new LimitList();
   let nodeCount = 0;
 
   /** A junction has a node on each level that one of its roads is on. */
@@ -204,6 +206,9 @@ export function readNetwork(tileDir: string): Network {
         if (edge.isShortcut || edge.access === 0 || edge.surface === IMPASSABLE)
           continue;
         tile.edgeNumbers[position] = edges.length;
+        for (const sign of signs.get(wayIdOf(tile, edge)) ?? [])
+          if (sign.followsWay !== !edge.followsWay)
+            list.add(edges.length, sign);
         edges.push(edge);
         junctions.push(node);
         tails.push(numberOf(tile, index));
@@ -218,6 +223,7 @@ export function readNetwork(tileDir: string): Network {
         lastPoint.push(edge.followsWay ? end : start);
       }
     }
+    readLimits(tile, list);
   }
   return {
     nodeCount,
@@ -228,7 +234,8 @@ export function readNetwork(tileDir: string): Network {
     firstPoint: firstPoint.view(),
     lastPoint: lastPoint.view(),
     points: points.view(),
-    ...readLimits(tiles),
+    limits: Int32Array.from(list.limits),
+    hours: Int32Array.from(list.hours),
     restrictions: readRestrictions(tiles),
   };
 }

@@ -26,11 +26,7 @@ export interface Ascent {
   previous: number[];
 }
 
-export function partOfEdge(
-  { edges }: Weights,
-  edge: number,
-  share: number
-): Drive {
+function partOfEdge({ edges }: Weights, edge: number, share: number): Drive {
   return {
     cost: share * edges.cost[edge],
     seconds: share * edges.seconds[edge],

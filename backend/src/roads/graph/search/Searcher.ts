@@ -1,7 +1,9 @@
-import type { Point } from '../../../generated';
+import type { Point, Vehicle } from '../../../generated';
 import type { RoadPath, RoadReport, RoadTable } from '../../ports';
+import type { Span } from '../../shift';
 import type { Graph } from '../format';
 import { Climber } from './Climber';
+import { findClosures } from './findClosures';
 import { findPath } from './findPath';
 import { matchReports } from './matchReports';
 import { RoadShapes } from './RoadShapes';
@@ -45,6 +47,15 @@ export class Searcher {
 
   snap(weights: Weights, points: Point[]): SnappedStop[] {
     return points.map((point) => snap(this.graph, this.shapes, weights, point));
+  }
+
+  closures(
+    weights: Weights,
+    stops: SnappedStop[],
+    vehicle: Vehicle,
+    within: Span
+  ): Span[][] {
+    return findClosures(this.graph, weights, stops, vehicle, within);
   }
 
   table(

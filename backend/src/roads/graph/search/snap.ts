@@ -25,12 +25,15 @@ export function statesOf({ edges, turns }: Graph, edge: number): number[] {
   return states;
 }
 
+type EdgeTest = (edge: number) => boolean | undefined;
+
 /** Without weights, for any vehicle. */
 function leadsFar(
   { turns }: Graph,
   weights: Weights | null,
   states: number[],
-  forward: boolean
+  forward: boolean,
+  isClosed?: EdgeTest
 ): boolean {
   const seen = new Set(states);
   const first = forward ? turns.firstOut : turns.firstIn;
@@ -38,6 +41,7 @@ function leadsFar(
     for (let at = first[state]; at < first[state + 1]; at++) {
       const turn = forward ? at : turns.incoming[at];
       const next = forward ? turns.to[turn] : turns.from[turn];
+      if (isClosed?.(turns.edgeOf[next])) continue;
       if (
         !weights ||
         weights.turnCost[turn] + weights.edges.cost[turns.edgeOf[next]] <
@@ -50,19 +54,23 @@ function leadsFar(
   return false;
 }
 
-function isJoined(
+export function isJoined(
   graph: Graph,
   weights: Weights | null,
-  spots: Spot[]
+  spots: Spot[],
+  isClosed?: EdgeTest
 ): boolean {
-  const edges = spots.map(({ edge }) => edge);
+  const edges = spots
+    .map(({ edge }) => edge)
+    .filter((edge) => !isClosed?.(edge));
   return (
-    leadsFar(graph, weights, edges, true) &&
+    leadsFar(graph, weights, edges, true, isClosed) &&
     leadsFar(
       graph,
       weights,
       edges.flatMap((edge) => statesOf(graph, edge)),
-      false
+      false,
+      isClosed
     )
   );
 }

@@ -1,15 +1,14 @@
 import type { Vehicle } from '../../../generated';
-import { sizeOf } from '../../vehicles';
 import {
-  BAN_FIELDS,
+  ALWAYS,
   CAR,
   LAST_RESORT_COST,
-  LIMIT_FIELDS,
   TOLL,
   TRUCK,
   type Graph,
   type Side,
 } from '../format';
+import { limitsOn } from './limits';
 
 const CAR_TOP_KMH = 140;
 const TRUCK_TOP_KMH = 120;
@@ -38,7 +37,7 @@ export type Slowdowns = Map<number, { share: number; seconds: number }>;
 export interface Circumstances {
   vehicle: Vehicle;
   slowdowns: Slowdowns;
-  /** Numbers of records in `banHours`. */
+  /** Numbers of records in `hours`. */
   hoursInForce: number[];
 }
 
@@ -70,47 +69,17 @@ export function weightBytes({ edges, turns, up, down }: Graph): number {
   );
 }
 
+/** A stop behind a timed ban is still served, and its caller is told the hours. */
 function applyLimits(
-  { edges: { limits } }: Graph,
+  graph: Graph,
   { cost }: Measures,
   vehicle: Vehicle,
-  mode: number
+  hoursInForce: Set<number>
 ): void {
-  const { heightM, widthM, lengthM, weightT } = sizeOf(vehicle);
-  // By Valhalla's kind of limit: height, width, length, weight, axle load and axles.
-  const needs: Record<number, number | undefined> = {
-    1: heightM,
-    2: widthM,
-    3: lengthM,
-    4: weightT,
-  };
-  if (mode === TRUCK)
-    Object.assign(needs, { 5: Math.min(weightT, 9.07), 9: 0.05 });
-  for (let at = 0; at < limits.length; at += LIMIT_FIELDS) {
-    const [edge, kind, modes, hundredths, isExempt] = limits.subarray(
-      at,
-      at + LIMIT_FIELDS
-    );
-    if (modes & mode && (needs[kind] ?? 0) > hundredths / 100)
-      cost[edge] += isExempt ? LAST_RESORT_COST : Infinity;
-  }
-}
-
-/** A stop on such a road is still served: its window is the place to say when. */
-function applyBans(
-  { edges: { bans } }: Graph,
-  { cost }: Measures,
-  hoursInForce: Set<number>,
-  mode: number
-): void {
-  for (let at = 0; at < bans.length; at += BAN_FIELDS) {
-    const [edge, modes, hours] = bans.subarray(at, at + BAN_FIELDS);
-    if (
-      modes & mode &&
-      hoursInForce.has(hours) &&
-      cost[edge] < LAST_RESORT_COST
-    )
-      cost[edge] += LAST_RESORT_COST;
+  for (const { edge, exemptsDeliveries, hours } of limitsOn(graph, vehicle)) {
+    if (hours !== ALWAYS && !hoursInForce.has(hours)) continue;
+    if (hours === ALWAYS && !exemptsDeliveries) cost[edge] = Infinity;
+    else if (cost[edge] < LAST_RESORT_COST) cost[edge] += LAST_RESORT_COST;
   }
 }
 
@@ -144,8 +113,7 @@ function weighEdges(
     cost[edge] += delay;
     seconds[edge] += delay;
   }
-  applyLimits(graph, measures, vehicle, mode);
-  applyBans(graph, measures, new Set(hoursInForce), mode);
+  applyLimits(graph, measures, vehicle, new Set(hoursInForce));
 }
 
 function arcBetween(
