@@ -11,6 +11,8 @@ import {
 } from '@route-optimizer/core/importing';
 import {
   addStops,
+  type ClosedRoads,
+  closedRoadsOf,
   createPlan,
   DEFAULT_SERVICE_MIN,
   describeFailure,
@@ -44,6 +46,7 @@ interface PlanRequest extends Departure {
 export interface PlannedOrders {
   plan: Plan;
   roadGaps: RoadGaps;
+  closedRoads: ClosedRoads;
 }
 
 export class PlanRefusal extends Error {}
@@ -136,5 +139,14 @@ export async function planOrders(
     warn(
       'The map has no usable road that comes closer, and that last stretch is not in the times. Allow for it in the service time, or give a place to stop as "lat, lon".'
     );
-  return { plan: outcome.plan, roadGaps };
+  const closedRoads = closedRoadsOf(outcome.plan, outcome.table);
+  for (const stop of stopsOf(plan)) {
+    const notice = closedRoads.get(stop.id);
+    if (notice) warn(`${cite(stop)}: ${notice}.`);
+  }
+  if (closedRoads.size > 0)
+    warn(
+      'A ban at certain hours keeps this vehicle out when it is due there. Leave at another time, or give the stop a window when its road is open.'
+    );
+  return { plan: outcome.plan, roadGaps, closedRoads };
 }

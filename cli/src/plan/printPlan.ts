@@ -21,6 +21,7 @@ function rounded(value: number): number {
 export function asJson({
   plan: { route, visits },
   roadGaps,
+  closedRoads,
 }: PlannedOrders): string {
   const summary = {
     totalKm: rounded(route.totalKm),
@@ -33,6 +34,7 @@ export function asJson({
       eta,
       late,
       roadGapM: roadGaps.get(id),
+      roadClosed: closedRoads.has(id) || undefined,
     })),
   };
   return JSON.stringify(summary, null, 2);
@@ -46,12 +48,17 @@ function remarkOn({ late, lateMin, waitMin }: Stop): string {
 export function asTable({
   plan: { route, visits },
   roadGaps,
+  closedRoads,
 }: PlannedOrders): string {
   const time = (instant: string | null): string =>
     instant ? formatEta(instant, route.date) : '';
   function addressOf({ id, address }: Stop): string {
     const metres = roadGaps.get(id);
-    return metres ? `${address} (${describeRoadGap(metres, 'km')})` : address;
+    const notes = [
+      metres && describeRoadGap(metres, 'km'),
+      closedRoads.get(id),
+    ].filter(Boolean);
+    return notes.length > 0 ? `${address} (${notes.join('; ')})` : address;
   }
   const rows = [
     ['#', 'ETA', 'Window', 'Timing', 'ID', 'Address'],

@@ -123,6 +123,7 @@ export {
   type RoadGaps,
   roadGapsOf,
 } from './roads/roadGaps';
+export { type ClosedRoads, closedRoadsOf } from './roads/closures';
 export { packRoadTable, type RoadTable, unpackRoadTable } from './roads/table';
 export { comparePlans, type PlanChange, reorderPlan } from './schedule/reorder';
 export { rescheduleRest, type RoadData } from './schedule/schedule';

@@ -24,11 +24,18 @@ export interface Conditions {
   weather?: { kind: WeatherKind; hours: number };
 }
 
+/** By the clock at the place, such as `2027-03-02T22:00`. Its end may not be known. */
+export interface Closure {
+  from: string;
+  until?: string;
+}
+
 export interface Matrix extends Conditions {
   minutes: (number | null)[][];
   km: (number | null)[][];
   problems: { index: number; reason: RoadProblem }[];
   roadGaps?: { index: number; metres: number }[];
+  closures?: ({ index: number } & Closure)[];
 }
 
 export interface LegRequest {

@@ -11,7 +11,7 @@ import {
   zoneAt,
 } from '../zones';
 import { type Link, runTasks } from './link';
-import type { LegRequest, RoutedLeg } from './ports';
+import type { Closure, LegRequest, RoutedLeg } from './ports';
 import { pointKey, type RoadTable } from './table';
 
 /** A table being filled. Problems are not stored with it, so a better map clears them. */
@@ -103,6 +103,10 @@ export async function fetchBlock(
     problems.set(involved[index], reason);
   for (const { index, metres } of matrix.roadGaps ?? [])
     (table.roadGaps ??= {})[pointKey(request.coordinates[index])] = metres;
+  const closures: Record<string, Closure[]> = {};
+  for (const { index, ...closure } of matrix.closures ?? [])
+    (closures[pointKey(request.coordinates[index])] ??= []).push(closure);
+  table.closures = { ...table.closures, ...closures };
   const usable = targets.map((to) => !problems.has(to));
   sources.forEach((from, row) => {
     if (problems.has(from)) return;

@@ -1,7 +1,7 @@
 import { Buffer } from 'buffer';
 import type { IsoInstant, Point, VehicleLimits } from '../model';
 import { limitsOf } from '../vehicles';
-import type { Conditions } from './ports';
+import type { Closure, Conditions } from './ports';
 
 /**
  * One route's road data, for one vehicle and departure. It is keyed by point, so stops can be
@@ -24,6 +24,8 @@ export interface RoadTable {
   typicalCells: number[];
   /** Metres by `pointKey`, for the points that are far from the road they are served from. */
   roadGaps?: Record<string, number>;
+  /** By `pointKey`, when timed bans close every way to a point. */
+  closures?: Record<string, Closure[]>;
 }
 
 const FORMAT = 1;
@@ -90,10 +92,20 @@ export function tableFor(
     const to = oldIndexes.indexOf(cell % oldSize);
     return from < 0 || to < 0 ? [] : [from * size + to];
   });
-  const roadGaps = Object.fromEntries(
-    Object.entries(table.roadGaps ?? {}).filter(([key]) => distinct.has(key))
-  );
-  return { ...table, points, minutes, km, typicalCells, roadGaps };
+  function stillWanted<Fact>(facts: Record<string, Fact> = {}): typeof facts {
+    return Object.fromEntries(
+      Object.entries(facts).filter(([key]) => distinct.has(key))
+    );
+  }
+  return {
+    ...table,
+    points,
+    minutes,
+    km,
+    typicalCells,
+    roadGaps: stillWanted(table.roadGaps),
+    closures: stillWanted(table.closures),
+  };
 }
 
 export function suitsVehicle(

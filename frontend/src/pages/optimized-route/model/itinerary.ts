@@ -15,6 +15,7 @@ import {
   type IsoInstant,
   type Plan,
   type Rest,
+  type ClosedRoads,
   type RoadGaps,
   type Stop,
   type Units,
@@ -91,7 +92,7 @@ function arrivalOf(
 function badgesOf(
   stop: Stop,
   isOutOfReach: boolean,
-  gap: string | null
+  roadNotices: (string | undefined)[]
 ): StopRow['badges'] {
   const badges: StopRow['badges'] = [];
   if (stop.late)
@@ -99,7 +100,8 @@ function badgesOf(
       label: `${formatDuration(stop.lateMin)} late${isOutOfReach ? ', even if first' : ''}`,
       tone: 'late',
     });
-  if (gap) badges.push({ label: gap, tone: 'late' });
+  for (const label of roadNotices)
+    if (label) badges.push({ label, tone: 'late' });
   if (stop.waitMin >= 0.5)
     badges.push({
       label: `Wait ${formatDuration(stop.waitMin)}`,
@@ -134,12 +136,13 @@ function wordsOf(stop: Stop): Pick<StopRow, 'name' | 'detail'> {
 export function itineraryOf(
   plan: Plan,
   units: Units,
-  gaps?: RoadGaps
+  gaps?: RoadGaps,
+  closed?: ClosedRoads
 ): Itinerary {
   const { route, start, visits } = plan;
-  function gapOf({ id }: Stop): string | null {
+  function gapOf({ id }: Stop): string | undefined {
     const metres = gaps?.get(id);
-    return metres ? describeRoadGap(metres, units) : null;
+    return metres ? describeRoadGap(metres, units) : undefined;
   }
   const allLines = interludesOf(plan).map((list) => list.map(lineOf));
   const firstDay = allLines.flat().some(({ kind }) => kind === 'day')
@@ -167,7 +170,7 @@ export function itineraryOf(
       badges: badgesOf(
         stop,
         route.report?.outOfReachIds.includes(stop.id) ?? false,
-        gapOf(stop)
+        [closed?.get(stop.id), gapOf(stop)]
       ),
       interludes: interludes[index],
       drive: formatLeg(stop.leg, units),

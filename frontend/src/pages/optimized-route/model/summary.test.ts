@@ -1,4 +1,8 @@
-import { BUILT_IN_VEHICLES, roadGapsOf } from '@route-optimizer/core/planning';
+import {
+  BUILT_IN_VEHICLES,
+  closedRoadsOf,
+  roadGapsOf,
+} from '@route-optimizer/core/planning';
 import {
   draftPlan,
   fakePorts,
@@ -123,3 +127,29 @@ test.each([
     ).toMatchObject([{ kind: 'road-gaps', title }]);
   }
 );
+
+test('tells of a stop that is due while its road is closed', async () => {
+  const draft = draftPlan({ visits: [north(1), north(2)] });
+  const [from, until] = ['00:00', '19:00'].map(
+    (time) => `${draft.route.date}T${time}`
+  );
+  const { plan, table } = await optimized(
+    draft,
+    fakePorts({ closures: [{ index: 2, from, until }] })
+  );
+  expect(
+    summaryOf(
+      plan,
+      BUILT_IN_VEHICLES.car,
+      'km',
+      null,
+      new Map(),
+      closedRoadsOf(plan, table)
+    ).advice
+  ).toMatchObject([
+    {
+      title: '1 stop is behind a closed road',
+      message: expect.stringContaining('until 19:00'),
+    },
+  ]);
+});

@@ -11,6 +11,7 @@ import {
   movedFinishOf,
   offersFor,
   savingsOf,
+  type ClosedRoads,
   type Plan,
   type PlanChange,
   type RoadGaps,
@@ -22,6 +23,7 @@ import type { Tone } from '@/shared/ui/tones';
 export type AdviceKind =
   | 'late'
   | 'road-gaps'
+  | 'closed-roads'
   | 'follow-on'
   | 'leave-later'
   | 'opening-hours'
@@ -115,14 +117,31 @@ function lateAdvice({ route, visits }: Plan): Advice | null {
   };
 }
 
-function roadGapAdvice(
-  { start, end }: Plan,
-  gaps: RoadGaps,
-  units: Units
-): Advice[] {
+function subjectOf({ start, end }: Plan, stopId: string): string {
+  if (stopId === start.id) return 'The start';
+  return stopId === end?.id ? 'The end' : '1 stop';
+}
+
+function closedRoadAdvice(plan: Plan, closed: ClosedRoads): Advice[] {
+  if (closed.size === 0) return [];
+  const [[firstId, notice]] = closed;
+  return [
+    {
+      kind: 'closed-roads',
+      tone: 'late',
+      title:
+        closed.size === 1
+          ? `${subjectOf(plan, firstId)} is behind a closed road`
+          : `${closed.size} stops are behind closed roads`,
+      message: `${closed.size === 1 ? notice : 'They are closed when you are due'}. Leave at another time, or set a window for the open hours.`,
+      actionLabel: 'Show',
+    },
+  ];
+}
+
+function roadGapAdvice(plan: Plan, gaps: RoadGaps, units: Units): Advice[] {
   if (gaps.size === 0) return [];
   const [[farthestId, metres]] = gaps;
-  const ends = { [start.id]: 'The start', [end?.id ?? '']: 'The end' };
   const gap = formatRoadGap(metres, units);
   return [
     {
@@ -130,7 +149,7 @@ function roadGapAdvice(
       tone: 'late',
       title:
         gaps.size === 1
-          ? `${ends[farthestId] ?? '1 stop'} is ${gap} from the road`
+          ? `${subjectOf(plan, farthestId)} is ${gap} from the road`
           : `${gaps.size} stops are up to ${gap} from the road`,
       message:
         'The map has no usable road that comes closer, so the times leave that stretch out. Edit a stop to move its pin or allow more time.',
@@ -188,7 +207,8 @@ export function summaryOf(
   vehicle: VehicleProfile,
   units: Units,
   previous?: Plan | null,
-  gaps: RoadGaps = new Map()
+  gaps: RoadGaps = new Map(),
+  closed: ClosedRoads = new Map()
 ): Summary {
   const { route, visits } = plan;
   const about = hasEstimatedLegs(plan) ? 'about ' : '';
@@ -234,6 +254,7 @@ export function summaryOf(
       ? describeConditions(route.report).join(' · ')
       : '',
     advice: [
+      ...closedRoadAdvice(plan, closed),
       ...adviceFor(plan, vehicle, previous),
       ...roadGapAdvice(plan, gaps, units),
     ],

@@ -1,6 +1,7 @@
 import {
   findStop,
   pointOf,
+  closedRoadsOf,
   roadGapsOf,
   type Plan,
   type RoadTable,
@@ -29,7 +30,7 @@ import type { StopActions } from './StopCard';
 import { StopList, type StopListHandle } from './StopList';
 import { SummaryPanel } from './SummaryPanel';
 
-export type Offer = Exclude<AdviceKind, 'late' | 'road-gaps'>;
+export type Offer = Exclude<AdviceKind, 'late' | 'road-gaps' | 'closed-roads'>;
 
 export interface OptimizedRouteScreenProps extends Pick<
   StopActions,
@@ -75,13 +76,14 @@ export function OptimizedRouteScreen({
   const mapped = useDeferredValue(plan);
   const pins = useMemo(() => planPins(mapped), [mapped]);
   const gaps = useMemo(() => roadGapsOf(plan, table), [plan, table]);
+  const closed = useMemo(() => closedRoadsOf(plan, table), [plan, table]);
   const itinerary = useMemo(
-    () => itineraryOf(plan, units, gaps),
-    [plan, units, gaps]
+    () => itineraryOf(plan, units, gaps, closed),
+    [plan, units, gaps, closed]
   );
   const summary = useMemo(
-    () => summaryOf(plan, vehicle, units, previous, gaps),
-    [plan, vehicle, units, previous, gaps]
+    () => summaryOf(plan, vehicle, units, previous, gaps, closed),
+    [plan, vehicle, units, previous, gaps, closed]
   );
   const focused = focusId === null ? null : findStop(plan, focusId);
   const focus = focused && pointOf(focused);
@@ -126,6 +128,7 @@ export function OptimizedRouteScreen({
 
   function follow(advice: AdviceKind): void {
     if (advice === 'road-gaps') showNext([...gaps.keys()]);
+    else if (advice === 'closed-roads') showNext([...closed.keys()]);
     else if (advice === 'late')
       showNext(plan.visits.filter((stop) => stop.late).map(({ id }) => id));
     else onPressOffer(advice);

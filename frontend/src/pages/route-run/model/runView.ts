@@ -6,6 +6,7 @@ import {
 import {
   dateOf,
   describeRest,
+  closedRoadsOf,
   describeRoadGap,
   destinationOf,
   formatDistance,
@@ -133,15 +134,16 @@ export function runViewOf(
         ? [{ label: 'High priority', tone: 'danger' }]
         : [];
     const metres = roadGapsOf(plan, table).get(stop.id);
-    const gap: Outcome[] = metres
-      ? [{ label: describeRoadGap(metres, units), tone: 'late' }]
-      : [];
+    const roadNotices = [
+      closedRoadsOf(plan, table).get(stop.id),
+      metres && describeRoadGap(metres, units),
+    ].flatMap((label): Outcome[] => (label ? [{ label, tone: 'late' }] : []));
     return {
       ...rowOf(stop),
       detail: stop.label ? stop.address : '',
       badges: [
         ...outcomesOf(stop),
-        ...gap,
+        ...roadNotices,
         ...priority,
         ...stop.tags.map((label): Outcome => ({ label, tone: 'neutral' })),
       ],
