@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
+import { DoubleTapShield } from './DoubleTapShield';
 import { Text } from './Text';
 
 interface DialogProps {
@@ -55,6 +56,7 @@ export function Dialog({
           </View>
         </KeyboardAvoidingView>
       </Modal>
+      <DoubleTapShield />
     </Portal>
   );
 }

@@ -8,6 +8,7 @@ import { BackHandler, Platform, useWindowDimensions, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, sizes } from '../config';
+import { DoubleTapShield } from './DoubleTapShield';
 import { Text } from './Text';
 
 interface SheetProps {
@@ -83,6 +84,7 @@ export function Sheet({
           </View>
         </BottomSheetScrollView>
       </BottomSheet>
+      <DoubleTapShield />
     </Portal>
   );
 }

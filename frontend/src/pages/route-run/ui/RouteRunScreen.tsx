@@ -12,6 +12,7 @@ import { FlatList, View } from 'react-native';
 import { FigureGrid } from '@/entities/proof';
 import { shadows } from '@/shared/config';
 import { Button } from '@/shared/ui/Button';
+import { DoubleTapShield } from '@/shared/ui/DoubleTapShield';
 import { Icon } from '@/shared/ui/Icon';
 import { ListEnds, ListHeader } from '@/shared/ui/ListEnds';
 import { Progress } from '@/shared/ui/Progress';
@@ -128,7 +129,7 @@ export function RouteRunScreen({
         >{`${done}/${total}`}</Text>
       </View>
       <Progress share={total === 0 ? 1 : done / total} label="Stops done" />
-      <Text variant="label" numberOfLines={1} testID="route-run-summary">
+      <Text variant="label" numberOfLines={2} testID="route-run-summary">
         {view.summary}
       </Text>
     </View>
@@ -193,31 +194,37 @@ export function RouteRunScreen({
   );
 
   return (
-    <MapSheet
-      restAt={0.68}
-      map={mapped}
-      header={header}
-      footer={<RunControls view={view} actions={actions} />}
-      actions={
-        undoName && <UndoButton name={undoName} onPress={actions.onPressUndo} />
-      }
-      onPressBack={actions.onPressBack}
-      testID="route-run"
-    >
-      <ListEnds header={top}>
-        <FlatList
-          ref={list}
-          data={items}
-          renderItem={renderItem}
-          ListHeaderComponent={ListHeader}
-          initialNumToRender={3}
-          maxToRenderPerBatch={3}
-          windowSize={3}
-          contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 16 }}
-          testID="route-run-list"
-        />
-      </ListEnds>
-    </MapSheet>
+    <>
+      <MapSheet
+        restAt={0.68}
+        map={mapped}
+        header={header}
+        footer={<RunControls view={view} actions={actions} />}
+        actions={
+          undoName && (
+            <UndoButton name={undoName} onPress={actions.onPressUndo} />
+          )
+        }
+        onPressBack={actions.onPressBack}
+        testID="route-run"
+      >
+        <ListEnds header={top}>
+          <FlatList
+            ref={list}
+            data={items}
+            renderItem={renderItem}
+            ListHeaderComponent={ListHeader}
+            initialNumToRender={3}
+            maxToRenderPerBatch={3}
+            windowSize={3}
+            contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 16 }}
+            testID="route-run-list"
+          />
+        </ListEnds>
+      </MapSheet>
+      {/* The next stop takes the same buttons at once. */}
+      <DoubleTapShield key={currentId} />
+    </>
   );
 }
 

@@ -1,6 +1,6 @@
 import Navigation from 'lucide-react-native/icons/navigation';
 import PackageCheck from 'lucide-react-native/icons/package-check';
-import { useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { ActionBar } from '@/shared/ui/ActionBar';
@@ -18,31 +18,13 @@ export interface RunControlActions {
   onPressDone: () => void;
 }
 
-/** The next stop takes the same buttons at once, so a double tap would act on that one too. */
-const DOUBLE_TAP_MS = 400;
-
 interface RunControlsProps {
   view: RunView;
   actions: RunControlActions;
 }
 
-export function RunControls(props: RunControlsProps): ReactElement {
-  const { phase } = props.view;
-  const subject = phase.kind === 'driving' ? phase.stop.id : phase.kind;
-  const [armedFor, setArmedFor] = useState(subject);
-  useEffect(() => {
-    const timer = setTimeout(() => setArmedFor(subject), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
-  }, [subject]);
-  return (
-    <View pointerEvents={armedFor === subject ? 'auto' : 'none'}>
-      <Buttons {...props} />
-    </View>
-  );
-}
-
 /** The buttons keep their places from stop to stop, for a thumb that does not look. */
-function Buttons({
+export function RunControls({
   view: { phase, destination },
   actions,
 }: RunControlsProps): ReactElement {
