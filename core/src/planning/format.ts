@@ -54,6 +54,11 @@ export function formatDay(date: IsoDate): string {
   return name;
 }
 
+/** `Tue 2 Mar 2027`, for records. */
+export function formatFullDay(date: IsoDate): string {
+  return `${formatDay(date)} ${date.slice(0, 4)}`;
+}
+
 /** `14:05` on the route's date, and `Wed 3 Mar 00:30` on another. */
 export function formatEta(eta: IsoInstant, routeDate: IsoDate): string {
   const day = dateOf(eta);

@@ -20,6 +20,7 @@ export {
   formatDistance,
   formatDuration,
   formatEta,
+  formatFullDay,
   formatLeg,
   formatNumber,
   formatWindow,

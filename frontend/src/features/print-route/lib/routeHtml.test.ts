@@ -5,6 +5,7 @@ import {
   north,
   optimized,
 } from '@route-optimizer/core/planningFixtures';
+import { advance } from '@route-optimizer/core/running';
 import { routeHtml } from './routeHtml';
 
 jest.mock('@/entities/proof', () =>
@@ -22,6 +23,24 @@ test('a driver’s rests are printed before the stop that they delay', async () 
   );
   expect(routeHtml(plan, [], 'km')).toMatch(
     /Break 12:30–13:15 · 45 min.*Stop 1/s
+  );
+});
+
+test('a completed route is dated by the day and the year that it was driven', async () => {
+  const { plan, table } = await optimized(draftPlan({ visits: [{}] }));
+  const context = {
+    vehicle: BUILT_IN_VEHICLES.car,
+    table,
+    now: '2027-03-04T12:00:00Z',
+  };
+  const started = advance(plan, { kind: 'start' }, context);
+  const done = advance(
+    started,
+    { kind: 'deliver', stopId: plan.visits[0].id },
+    context
+  );
+  expect(routeHtml(done, [], 'km')).toMatch(
+    /<p>Thu 4 Mar 2027 · 1 stop.*<p>Start \d\d:\d\d/s
   );
 });
 

@@ -1,10 +1,10 @@
-import { routeFiguresOf } from '@route-optimizer/core/history';
+import { dayDriven, routeFiguresOf } from '@route-optimizer/core/history';
 import {
   describeRest,
   destinationOf,
   formatCoordinates,
-  formatDay,
   formatDistance,
+  formatFullDay,
   formatDuration,
   formatEta,
   formatWindow,
@@ -74,8 +74,9 @@ export function routeHtml(
   const { route, start, visits } = plan;
   const isCompleted = route.status === 'completed';
   const destination = destinationOf(plan);
+  const day = dayDriven(route);
   const timeOf = (instant: IsoInstant | null): string =>
-    instant ? formatEta(instant, route.date) : '';
+    instant ? formatEta(instant, day) : '';
   const totals = isCompleted
     ? routeFiguresOf(plan, units).map(({ label, text }) => `${label}: ${text}`)
     : [
@@ -109,7 +110,7 @@ export function routeHtml(
 
   return `<!doctype html><html lang="en"><meta charset="utf-8"><title>${escapeHtml(route.name)}</title><style>${STYLE}</style>
     <h1>${escapeHtml(route.name)}</h1>
-    ${line(formatDay(route.date), `${visits.length} ${visits.length === 1 ? 'stop' : 'stops'}`, ...totals)}
+    ${line(formatFullDay(day), `${visits.length} ${visits.length === 1 ? 'stop' : 'stops'}`, ...totals)}
     ${line(`Start ${timeOf(route.startedAt ?? route.departAt)}`, start.address)}
     ${line(`Finish ${timeOf(route.finishAt)}`, route.finalLeg && destination?.address)}
     <table><thead><tr><th>No.</th><th>Stop</th><th>Window</th><th>${isCompleted ? 'Arrived' : 'ETA'}</th><th>Drive</th></tr></thead>

@@ -2,10 +2,9 @@ import { dayDriven, type TalliedRoute } from '@route-optimizer/core/history';
 import {
   formatDistance,
   formatDuration,
+  formatFullDay,
   type Units,
 } from '@route-optimizer/core/planning';
-import { format } from 'date-fns/format';
-import { parseISO } from 'date-fns/parseISO';
 import CalendarSearch from 'lucide-react-native/icons/calendar-search';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import type { ReactElement, ReactNode } from 'react';
@@ -117,7 +116,7 @@ function RouteRow({
   units: Units;
   onPress: () => void;
 }): ReactElement {
-  const day = format(parseISO(dayDriven(route)), 'EEE d MMM yyyy');
+  const day = formatFullDay(dayDriven(route));
   return (
     <Card
       onPress={onPress}

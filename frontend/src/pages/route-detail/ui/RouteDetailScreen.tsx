@@ -1,8 +1,8 @@
 import { dayDriven, routeFiguresOf } from '@route-optimizer/core/history';
 import {
   clockOf,
-  formatDay,
   formatEta,
+  formatFullDay,
   type Plan,
   type Proof,
   type Units,
@@ -30,9 +30,9 @@ interface RouteDetailScreenProps {
 
 function spanOf({ route }: Plan): string {
   const { startedAt, completedAt, finishedEarly } = route;
-  if (!startedAt || !completedAt) return formatDay(route.date);
+  if (!startedAt || !completedAt) return formatFullDay(route.date);
   const day = dayDriven(route);
-  return `${formatDay(day)} · ${formatEta(startedAt, day)} to ${clockOf(completedAt)}${finishedEarly ? ' · finished early' : ''}`;
+  return `${formatFullDay(day)} · ${formatEta(startedAt, day)} to ${clockOf(completedAt)}${finishedEarly ? ' · finished early' : ''}`;
 }
 
 export function RouteDetailScreen({
