@@ -170,9 +170,8 @@ function TimedRoute({
             variant="outline"
             label="Edit"
             className="basis-28"
-            onPress={() =>
-              navigation.navigate('RouteEditor', { routeId }, { pop: true })
-            }
+            // Closes this screen, whose moves and selection would outlive the order that they belong to.
+            onPress={() => navigation.popTo('RouteEditor', { routeId })}
             testID="optimized-route-edit"
           />
           <Button
