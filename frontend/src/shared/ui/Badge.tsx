@@ -7,21 +7,23 @@ import { TONES, type Tone } from './tones';
 interface BadgeProps {
   label: string;
   tone?: Tone;
+  lines?: number;
   testID?: string;
 }
 
 export function Badge({
   label,
   tone = 'neutral',
+  lines = 1,
   testID,
 }: BadgeProps): ReactElement {
   const { fill, ink } = TONES[tone];
   return (
     <View
-      className="shrink rounded-full px-2 py-0.5"
+      className={`shrink px-2 py-0.5 ${lines > 1 ? 'rounded-card' : 'rounded-full'}`}
       style={{ backgroundColor: colors[fill] }}
     >
-      <Text variant="badge" color={ink} numberOfLines={1} testID={testID}>
+      <Text variant="badge" color={ink} numberOfLines={lines} testID={testID}>
         {label}
       </Text>
     </View>

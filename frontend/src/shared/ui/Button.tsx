@@ -5,7 +5,7 @@ import { colors, radii, sizes, type Color } from '../config';
 import { Icon, type Glyph } from './Icon';
 import { steady } from './steady';
 import { Text } from './Text';
-import { isLargeText } from './textSize';
+import { useLargeText } from './textSize';
 
 const LOOKS = {
   primary: { fill: 'action', edge: 'action', ink: 'surface' },
@@ -44,6 +44,7 @@ export const Button = steady(function Button({
   testID,
 }: ButtonProps): ReactElement {
   const { fill, edge, ink } = LOOKS[disabled ? 'disabled' : variant];
+  const isLargeText = useLargeText();
   return (
     <View className={className}>
       <TouchableRipple
@@ -69,7 +70,7 @@ export const Button = steady(function Button({
             className="flex-row items-center justify-center gap-2 px-3 py-1"
             style={{ opacity: busy ? 0 : 1 }}
           >
-            {icon && !isLargeText() && (
+            {icon && !isLargeText && (
               <Icon glyph={icon} color={ink} size={compact ? 16 : 20} />
             )}
             <Text

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { isLargeText } from './textSize';
+import { useLargeText } from './textSize';
 
 interface FieldRowProps {
   children: [ReactElement, ReactElement];
@@ -11,7 +11,7 @@ export function FieldRow({
   children: [first, second],
   wideFirst = false,
 }: FieldRowProps): ReactElement {
-  if (isLargeText())
+  if (useLargeText())
     return (
       <View className="gap-3">
         {first}

@@ -1,4 +1,4 @@
-import { PixelRatio } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 
 /** Text follows the system's size up to this, which fixed-height rows allow for. */
 export const MAX_FONT_SCALE = 2;
@@ -11,6 +11,6 @@ export function maxScaleOf(fontSize: number): number {
 }
 
 /** With large text, what stood side by side is stacked. */
-export function isLargeText(): boolean {
-  return PixelRatio.getFontScale() > LARGE_SCALE;
+export function useLargeText(): boolean {
+  return useWindowDimensions().fontScale > LARGE_SCALE;
 }

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { Button } from '@/shared/ui/Button';
 import { Progress } from '@/shared/ui/Progress';
 import { Text } from '@/shared/ui/Text';
+import { useLargeText } from '@/shared/ui/textSize';
 import { useOptimizerProgress } from '../model/optimizerState';
 
 const STEPS = {
@@ -20,9 +21,13 @@ export function OptimizeProgress({
 }): ReactElement {
   const progress = useOptimizerProgress((byRoute) => byRoute[routeId]);
   const { number, label } = STEPS[progress?.step ?? 'roads'];
+  const isStacked = useLargeText();
   return (
-    <View className="flex-row items-center gap-4" testID="optimize-progress">
-      <View className="flex-1 gap-2">
+    <View
+      className={isStacked ? 'gap-3' : 'flex-row items-center gap-4'}
+      testID="optimize-progress"
+    >
+      <View className={isStacked ? 'gap-2' : 'flex-1 gap-2'}>
         <View className="flex-row items-baseline justify-between gap-2">
           <Text
             variant="strong"
@@ -32,7 +37,9 @@ export function OptimizeProgress({
           >
             {label}
           </Text>
-          <Text variant="caption">{number} of 2</Text>
+          <Text variant="caption" className="shrink-0">
+            {number} of 2
+          </Text>
         </View>
         <Progress share={progress?.fraction ?? 0} label={label} />
       </View>

@@ -47,7 +47,7 @@ export function ApproachLines({
   return (
     <>
       <View
-        className="ml-[26px] justify-center border-l-2 border-outline pl-6"
+        className={`ml-[26px] justify-center border-l-2 border-outline ${metrics.isStacked ? 'pl-2' : 'pl-6'}`}
         style={{ height: approach.drive ? metrics.drive : metrics.gap }}
       >
         {approach.drive && (
@@ -72,7 +72,7 @@ export function ApproachLines({
             <Text
               variant="label"
               color={MARKS[kind].color}
-              numberOfLines={1}
+              numberOfLines={metrics.isStacked ? 2 : 1}
               className="flex-1"
             >
               {text}

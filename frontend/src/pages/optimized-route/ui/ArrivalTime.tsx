@@ -6,16 +6,23 @@ import type { Arrival } from '../model/itinerary';
 interface ArrivalTimeProps {
   arrival: Arrival;
   isLate?: boolean;
+  /** Puts the day before the time, and not under it. */
+  isInline?: boolean;
   testID: string;
 }
 
 export function ArrivalTime({
   arrival,
   isLate = false,
+  isInline = false,
   testID,
 }: ArrivalTimeProps): ReactElement {
   return (
-    <View className="items-end">
+    <View
+      className={
+        isInline ? 'flex-1 flex-row-reverse items-baseline gap-2' : 'items-end'
+      }
+    >
       <Text
         variant="title"
         color={isLate ? 'late' : 'ink'}
@@ -24,7 +31,11 @@ export function ArrivalTime({
       >
         {arrival.clock}
       </Text>
-      {arrival.note ? <Text variant="caption">{arrival.note}</Text> : null}
+      {arrival.note ? (
+        <Text variant="caption" numberOfLines={1} className="shrink">
+          {arrival.note}
+        </Text>
+      ) : null}
     </View>
   );
 }

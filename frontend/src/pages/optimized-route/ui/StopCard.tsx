@@ -7,7 +7,7 @@ import { Button } from '@/shared/ui/Button';
 import { DragHandle, MOVE_ACTIONS } from '@/shared/ui/DragList';
 import { Text } from '@/shared/ui/Text';
 import { Touchable } from '@/shared/ui/Touchable';
-import { cardHeight, type RowMetrics } from '../lib/rowLayout';
+import { badgeLinesOf, cardHeight, type RowMetrics } from '../lib/rowLayout';
 import type { Arrival, StopRow } from '../model/itinerary';
 import { ApproachLines } from './ApproachLines';
 import { ArrivalTime } from './ArrivalTime';
@@ -47,10 +47,8 @@ export function StopCard({
   );
 }
 
-function Eta({ isLate }: { isLate: boolean }): ReactElement {
-  return (
-    <ArrivalTime arrival={use(RowArrival)} isLate={isLate} testID="stop-eta" />
-  );
+function Eta(look: { isLate: boolean; isInline: boolean }): ReactElement {
+  return <ArrivalTime arrival={use(RowArrival)} {...look} testID="stop-eta" />;
 }
 
 function looksSame(
@@ -69,6 +67,7 @@ const Card = memo(function Card({
   actions,
 }: CardProps): ReactElement {
   const { id, position } = row;
+  const { isStacked } = metrics;
   const edge = isLifted
     ? 'border-accent'
     : isSelected
@@ -79,6 +78,20 @@ const Card = memo(function Card({
     : isSelected
       ? 'bg-ink'
       : 'bg-action';
+  const number = (
+    <View
+      className={`min-h-7 min-w-7 items-center justify-center rounded-tile px-0.5 ${isStacked ? '' : 'mt-[5px]'} ${tile}`}
+    >
+      <Text
+        variant={position < 100 ? 'strong' : 'badge'}
+        color={row.isLate ? 'late' : 'surface'}
+        testID="stop-number"
+      >
+        {position}
+      </Text>
+    </View>
+  );
+  const eta = <Eta isLate={row.isLate} isInline={isStacked} />;
   return (
     <View className="px-4" testID={`optimized-route-stop-${id}`}>
       <View style={{ opacity: isLifted ? 0 : 1 }}>
@@ -94,7 +107,7 @@ const Card = memo(function Card({
           style={{ height: cardHeight(row, metrics) - 2 }}
         >
           <Touchable
-            className="flex-1 flex-row items-start gap-[10px] pl-3 pt-[11px]"
+            className={`flex-1 pl-3 pt-[11px] ${isStacked ? 'gap-1' : 'flex-row items-start gap-[10px]'}`}
             aria-expanded={isSelected}
             accessibilityActions={MOVE_ACTIONS}
             onAccessibilityAction={({ nativeEvent }) =>
@@ -106,35 +119,34 @@ const Card = memo(function Card({
             onPress={() => actions.onPressStop(id)}
             testID="stop-open"
           >
-            <View
-              className={`mt-[5px] min-h-7 min-w-7 items-center justify-center rounded-tile px-0.5 ${tile}`}
-            >
-              <Text
-                variant={position < 100 ? 'strong' : 'badge'}
-                color={row.isLate ? 'late' : 'surface'}
-                testID="stop-number"
-              >
-                {position}
-              </Text>
-            </View>
+            {isStacked ? (
+              <View className="flex-row items-center gap-2">
+                {number}
+                {eta}
+              </View>
+            ) : (
+              number
+            )}
             <View className="flex-1 gap-1">
               <View className="flex-row gap-2">
                 <View className="flex-1">
                   <Text variant="title" numberOfLines={1} testID="stop-name">
                     {row.name}
                   </Text>
-                  <Text variant="label" numberOfLines={1}>
+                  <Text variant="label" numberOfLines={isStacked ? 2 : 1}>
                     {row.detail}
                   </Text>
                 </View>
-                <Eta isLate={row.isLate} />
+                {!isStacked && eta}
               </View>
-              {row.badges.length > 0 && (
-                <View className="flex-row gap-1">
-                  {row.badges.map((badge) => (
-                    <Badge key={badge.label} {...badge} />
-                  ))}
-                </View>
+              {badgeLinesOf(row.badges, metrics).map(
+                ({ badges, textLines }, line) => (
+                  <View key={line} className="flex-row gap-1">
+                    {badges.map((badge) => (
+                      <Badge key={badge.label} {...badge} lines={textLines} />
+                    ))}
+                  </View>
+                )
               )}
             </View>
           </Touchable>
@@ -148,7 +160,7 @@ const Card = memo(function Card({
             <Button
               compact
               variant="outline"
-              label="Move to position"
+              label={isStacked ? 'Move' : 'Move to position'}
               className="grow"
               onPress={() => actions.onPressMove(id)}
               testID="stop-move"
@@ -156,7 +168,7 @@ const Card = memo(function Card({
             <Button
               compact
               variant="outline"
-              label="Edit stop"
+              label={isStacked ? 'Edit' : 'Edit stop'}
               className="grow"
               onPress={() => actions.onPressEditStop(id)}
               testID="stop-edit"

@@ -10,6 +10,7 @@ import { useWindowDimensions, View } from 'react-native';
 import type { RenderItemParams } from 'react-native-draggable-flatlist';
 import { DragList, type DragListHandle } from '@/shared/ui/DragList';
 import { MAX_FONT_SCALE } from '@/shared/ui/Text';
+import { useLargeText } from '@/shared/ui/textSize';
 import { approachHeight, metricsFor, rowOffsets } from '../lib/rowLayout';
 import type { Itinerary, StopRow } from '../model/itinerary';
 import { ApproachLines, DayHeading } from './ApproachLines';
@@ -40,8 +41,12 @@ export function StopList({
 }: StopListProps): ReactElement {
   const { firstDay, start, stops, finish } = itinerary;
   const list = useRef<DragListHandle>(null);
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
-  const metrics = useMemo(() => metricsFor(fontScale), [fontScale]);
+  const { fontScale, width } = useWindowDimensions();
+  const isStacked = useLargeText();
+  const metrics = useMemo(
+    () => metricsFor(Math.min(fontScale, MAX_FONT_SCALE), width, isStacked),
+    [fontScale, width, isStacked]
+  );
   const offsets = useMemo(
     () => rowOffsets(stops, selectedId, metrics),
     [stops, selectedId, metrics]

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Icon } from '@/shared/ui/Icon';
 import { Text } from '@/shared/ui/Text';
+import { useLargeText } from '@/shared/ui/textSize';
 import type { Itinerary } from '../model/itinerary';
 import { ArrivalTime } from './ArrivalTime';
 
@@ -16,8 +17,19 @@ export function TerminusRow({
   kind,
   terminus,
 }: TerminusRowProps): ReactElement {
+  const isStacked = useLargeText();
+  const name = (
+    <Text
+      variant="label"
+      color="body"
+      numberOfLines={3}
+      className={isStacked ? 'w-full' : 'flex-1'}
+    >
+      {terminus.name}
+    </Text>
+  );
   return (
-    <View className="flex-row items-center gap-[10px] py-1 pl-[13px] pr-[45px]">
+    <View className="flex-row flex-wrap items-center gap-x-[10px] py-1 pl-[13px] pr-[45px]">
       <View className="size-7 items-center justify-center rounded-tile bg-ink">
         <Icon
           glyph={kind === 'start' ? House : Flag}
@@ -25,10 +37,13 @@ export function TerminusRow({
           color="surface"
         />
       </View>
-      <Text variant="label" color="body" numberOfLines={1} className="flex-1">
-        {terminus.name}
-      </Text>
-      <ArrivalTime arrival={terminus} testID={`optimized-route-${kind}-time`} />
+      {!isStacked && name}
+      <ArrivalTime
+        arrival={terminus}
+        isInline={isStacked}
+        testID={`optimized-route-${kind}-time`}
+      />
+      {isStacked && name}
     </View>
   );
 }

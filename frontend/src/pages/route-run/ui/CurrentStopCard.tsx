@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { Badge } from '@/shared/ui/Badge';
 import { Icon, type Glyph } from '@/shared/ui/Icon';
 import { Text } from '@/shared/ui/Text';
-import { isLargeText } from '@/shared/ui/textSize';
+import { useLargeText } from '@/shared/ui/textSize';
 import { Touchable } from '@/shared/ui/Touchable';
 import type { CurrentStop } from '../model/runView';
 import { RestLines } from './RestLines';
@@ -18,7 +18,7 @@ export function CurrentStopCard({
   stop: CurrentStop;
   onPress: () => void;
 }): ReactElement {
-  const isStacked = isLargeText();
+  const isStacked = useLargeText();
   const place = (
     <View className={isStacked ? '' : 'min-h-10 flex-1 justify-center'}>
       <Text

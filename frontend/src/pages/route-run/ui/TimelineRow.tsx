@@ -7,6 +7,7 @@ import { Badge } from '@/shared/ui/Badge';
 import { Card } from '@/shared/ui/Card';
 import { Icon } from '@/shared/ui/Icon';
 import { Text } from '@/shared/ui/Text';
+import { useLargeText } from '@/shared/ui/textSize';
 import type { StopRow } from '../model/runView';
 import { RestLines } from './RestLines';
 
@@ -28,6 +29,16 @@ export const TimelineRow = memo(function TimelineRow({
     row.status === 'pending' || row.status === 'arrived'
       ? null
       : MARKS[row.status];
+  const isStacked = useLargeText();
+  const name = (
+    <Text
+      variant="title"
+      numberOfLines={isStacked ? 2 : 1}
+      className={isStacked ? '' : 'flex-1'}
+    >
+      {row.name}
+    </Text>
+  );
   return (
     <View className="flex-row gap-2">
       <View className="w-7 items-center justify-center">
@@ -49,23 +60,30 @@ export const TimelineRow = memo(function TimelineRow({
           className="gap-1 !rounded-control !p-3"
           testID={`route-run-stop-${row.number}`}
         >
-          <View className="flex-row gap-2">
+          <View className="flex-row justify-between gap-2">
             <Text variant="title" color="secondary">
               {row.number}
             </Text>
-            <Text variant="title" numberOfLines={1} className="flex-1">
-              {row.name}
-            </Text>
-            <Text variant="strong" color="body">
+            {!isStacked && name}
+            <Text variant="strong" color="body" className="shrink text-right">
               {row.time}
             </Text>
           </View>
+          {isStacked && name}
           {(row.detail !== '' || row.badges.length > 0) && (
-            <View className="flex-row items-center gap-1">
+            <View
+              className={
+                isStacked ? 'items-start gap-1' : 'flex-row items-center gap-1'
+              }
+            >
               {row.badges.map((badge) => (
                 <Badge key={badge.label} {...badge} />
               ))}
-              <Text variant="label" numberOfLines={1} className="flex-1">
+              <Text
+                variant="label"
+                numberOfLines={isStacked ? 2 : 1}
+                className={isStacked ? '' : 'flex-1'}
+              >
                 {row.detail}
               </Text>
             </View>
