@@ -72,6 +72,7 @@ async function searchTrip(job: Job, trip: Trip, survey: Survey): Promise<Trip> {
   const ordered = inOrder(trip, order);
   await routeEstimates(ordered, survey);
   link.report('ordering', 1);
+  await link.breathe();
   return ordered;
 }
 

@@ -21,7 +21,7 @@ export interface SearchBudget {
   work?: number;
 }
 
-/** The share of the wall clock that the search gets: a phone's shortest pause is a whole frame. */
+/** The share of the wall clock that the search gets, by how long a pause takes here. */
 async function measureShare(link: Link): Promise<number> {
   let shortest = Infinity;
   for (let sample = 0; sample < 3; sample++) {

@@ -90,6 +90,7 @@ export function DragList<Row extends { id: string }>({
 }: DragListProps<Row>): ReactElement {
   const list = useRef<FlatList<Row>>(null);
   const dropIndex = useRef(-1);
+  const refusedIndex = useRef<number | null>(null);
   const [headerHeight, setHeaderHeight] = useState(0);
   const [refusals, setRefusals] = useState(0);
 
@@ -107,8 +108,16 @@ export function DragList<Row extends { id: string }>({
   async function drop(from: number): Promise<void> {
     if (from === dropIndex.current) return;
     // The library leaves a row where it was dropped unless the data changes, so a refusal starts it afresh.
-    if (!(await onMove(rows[from].id, dropIndex.current)))
-      setRefusals(refusals + 1);
+    if (await onMove(rows[from].id, dropIndex.current)) return;
+    refusedIndex.current = from;
+    setRefusals(refusals + 1);
+  }
+
+  function returnToRefusedRow(): void {
+    if (refusedIndex.current === null) return;
+    const offset = headerHeight + offsets[refusedIndex.current];
+    refusedIndex.current = null;
+    list.current?.scrollToOffset({ offset, animated: false });
   }
 
   return (
@@ -140,6 +149,7 @@ export function DragList<Row extends { id: string }>({
         onDragBegin={(index) => (dropIndex.current = index)}
         onPlaceholderIndexChange={(index) => (dropIndex.current = index)}
         onRelease={(from) => void drop(from)}
+        onContentSizeChange={returnToRefusedRow}
         activationDistance={IS_WEB ? 5 : 0}
         maxToRenderPerBatch={3}
         windowSize={3}

@@ -14,6 +14,7 @@ import {
 import { randomUUID } from 'expo-crypto';
 import { changePlan, loadPlan } from '@/entities/route';
 import { getVehicle } from '@/entities/vehicle';
+import { nextTurn } from '@/shared/lib/turns';
 import { planningPorts } from '../api/planningPorts';
 import { loadRoadTable, writeRoadTable } from '../api/roadTable';
 import { isSameBasis } from './basis';
@@ -49,6 +50,8 @@ async function loadJob(
   routeId: string,
   signal: AbortSignal
 ): Promise<Job | null> {
+  // What is in memory would load within the tap, and hold up its answer.
+  await nextTurn();
   const plan = await loadPlan(routeId);
   if (!plan || signal.aborted) return null;
   const [vehicle, table] = await Promise.all([
@@ -92,7 +95,8 @@ async function keepFindings(
 async function keepResult(
   job: Job,
   [first, ...sequels]: Plan[],
-  table: RoadTable | null
+  table: RoadTable | null,
+  onStored: () => void
 ): Promise<boolean> {
   const { id, name } = job.plan.route;
   let holds =
@@ -108,11 +112,12 @@ async function keepResult(
           : { ...first, route: { ...first.route, name: current.route.name } };
       return markRoadProblems(renamed, []);
     },
-    async ({ connection, put }) => {
+    async ({ connection, put, onCommit }) => {
       if (!holds) return;
       for (const sequel of sequels) await put(sequel);
       for (const { route } of [first, ...sequels])
         await writeRoadTable(connection, route.id, table);
+      onCommit(onStored);
     }
   );
   return holds;
@@ -122,7 +127,9 @@ async function keepResult(
 export function planRoute(
   routeId: string,
   request: PlanRequest,
-  signal: AbortSignal
+  signal: AbortSignal,
+  /** Runs as the result is shown, so that a screen which it leaves does not draw it first. */
+  onStored: () => void
 ): Promise<PlanResult> {
   return inTurn(routeId, async () => {
     const job = await loadJob(routeId, signal);
@@ -141,7 +148,7 @@ export function planRoute(
     }
     if (signal.aborted) return { kind: 'cancelled' };
     const plans = outcome.kind === 'split' ? outcome.plans : [outcome.plan];
-    if (await keepResult(job, plans, outcome.table))
+    if (await keepResult(job, plans, outcome.table, onStored))
       return { kind: 'planned', routeCount: plans.length };
     // The screen that asked for new times asks again for the changed route.
     if (request.kind === 'retime') return { kind: 'cancelled' };

@@ -33,12 +33,13 @@ export function useOptimizer(
       useOptimizerStates.setState({ [routeId]: { kind: 'working', cancel } });
       let next = IDLE;
       await attempt(async () => {
-        const result = await planRoute(routeId, request, signal);
+        const result = await planRoute(routeId, request, signal, () =>
+          listener.current?.()
+        );
         if (result.kind === 'failed') next = { ...result, request };
         if (result.kind !== 'planned') return;
         if (result.routeCount > 1)
           toast(`Split into ${result.routeCount} routes. This is the first.`);
-        listener.current?.();
       }, 'Could not optimize');
       if (!signal.aborted) useOptimizerStates.setState({ [routeId]: next });
     },
