@@ -20,12 +20,12 @@ import {
 import { View } from 'react-native';
 import { ActionBar } from '@/shared/ui/ActionBar';
 import { Badge } from '@/shared/ui/Badge';
+import { MoveDialog } from '@/shared/ui/MoveDialog';
 import { Text } from '@/shared/ui/Text';
 import { MapSheet, planPins } from '@/widgets/route-map';
 import { itineraryOf } from '../model/itinerary';
 import { summaryOf, type AdviceKind } from '../model/summary';
 import { MoveBar, type MoveBarProps } from './MoveBar';
-import { MoveDialog } from './MoveDialog';
 import type { StopActions } from './StopCard';
 import { StopList, type StopListHandle } from './StopList';
 import { SummaryPanel } from './SummaryPanel';

@@ -79,6 +79,20 @@ test('lets a screen reader move a stop', async () => {
   );
 });
 
+test('moves a stop to a typed position', async () => {
+  const { saved } = await open(draftPlan({ visits: [{}, {}, {}] }));
+  fireEvent.press(screen.getByLabelText('Move stop 3 to another position'));
+  fireEvent.changeText(screen.getByTestId('move-position'), '1');
+  fireEvent.press(screen.getByTestId('move-confirm'));
+  await waitFor(async () =>
+    expect((await saved()).visits.map(({ address }) => address)).toEqual([
+      'Stop 3',
+      'Stop 1',
+      'Stop 2',
+    ])
+  );
+});
+
 test('deletes the route and returns to the list', async () => {
   const { saved, currentScreen } = await open(draftPlan({ visits: [{}] }));
   fireEvent.press(field('delete'));

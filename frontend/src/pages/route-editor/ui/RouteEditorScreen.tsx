@@ -1,6 +1,7 @@
 import {
   MAX_VISITS,
   optimizeBlocker,
+  stopName,
   type Plan,
   type Stop,
   type VehicleProfile,
@@ -22,6 +23,7 @@ import { ActionBar } from '@/shared/ui/ActionBar';
 import { Button } from '@/shared/ui/Button';
 import { DragList, type DragListHandle } from '@/shared/ui/DragList';
 import { IconButton } from '@/shared/ui/IconButton';
+import { MoveDialog } from '@/shared/ui/MoveDialog';
 import { Screen } from '@/shared/ui/Screen';
 import { MAX_FONT_SCALE, Text } from '@/shared/ui/Text';
 import type { RouteForm } from '../model/useRouteForm';
@@ -71,6 +73,8 @@ export function RouteEditorScreen({
   const { visits } = plan;
   const list = useRef<DragListHandle>(null);
   const [hasAskedWhy, setHasAskedWhy] = useState(false);
+  const [movingId, setMovingId] = useState<string | null>(null);
+  const movingIndex = visits.findIndex(({ id }) => id === movingId);
   const { fontScale } = useWindowDimensions();
   const rowHeight = visitRowHeight(Math.min(fontScale, MAX_FONT_SCALE));
   const offsets = useMemo(
@@ -90,6 +94,7 @@ export function RouteEditorScreen({
         isHighlighted={item.id === highlightedId}
         isLifted={isActive}
         onLift={drag}
+        onPressNumber={setMovingId}
         onPressStop={onPressStop}
         onMove={onMove}
       />
@@ -197,7 +202,8 @@ export function RouteEditorScreen({
               </View>
             ) : (
               <Text variant="caption" className="pt-1 text-center">
-                Any order will do. Optimize finds the best one.
+                Any order will do. Optimize finds the best one. To move a stop
+                yourself, drag it or tap its number.
               </Text>
             )}
           </View>
@@ -214,6 +220,20 @@ export function RouteEditorScreen({
           />
         )}
       </ActionBar>
+      {movingIndex >= 0 && (
+        <MoveDialog
+          row={{
+            name: stopName(visits[movingIndex]),
+            position: movingIndex + 1,
+          }}
+          stopCount={visits.length}
+          onDismiss={() => setMovingId(null)}
+          onMove={(toIndex) => {
+            setMovingId(null);
+            void onMove(visits[movingIndex].id, toIndex);
+          }}
+        />
+      )}
     </Screen>
   );
 }

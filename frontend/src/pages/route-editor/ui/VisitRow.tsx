@@ -21,6 +21,7 @@ interface VisitRowProps extends VisitActions {
   isHighlighted: boolean;
   isLifted: boolean;
   onLift: () => void;
+  onPressNumber: (stopId: string) => void;
 }
 
 /** Three lines of text, the card's padding and the gap below it. */
@@ -35,6 +36,7 @@ export const VisitRow = memo(function VisitRow({
   isHighlighted,
   isLifted,
   onLift,
+  onPressNumber,
   onPressStop,
   onMove,
 }: VisitRowProps): ReactElement {
@@ -44,21 +46,28 @@ export const VisitRow = memo(function VisitRow({
     : `border p-px ${isLifted ? 'border-accent' : 'border-hairline'}`;
   return (
     <View
-      className="flex-row items-center gap-[10px] px-4 pb-2"
+      className="flex-row items-center pb-2 pr-4"
       style={{ height }}
       testID={`route-editor-stop-${stop.id}`}
     >
-      <View
-        className={`min-h-7 min-w-7 items-center justify-center rounded-full ${isHighlighted ? 'bg-danger' : 'bg-neutral'}`}
+      <Touchable
+        aria-label={`Move stop ${index + 1} to another position`}
+        className="justify-center self-stretch pl-4 pr-[10px]"
+        onPress={() => onPressNumber(stop.id)}
+        testID="visit-move"
       >
-        <Text
-          variant="badge"
-          color={isHighlighted ? 'surface' : 'ink'}
-          testID="visit-number"
+        <View
+          className={`min-h-7 min-w-7 items-center justify-center rounded-full ${isHighlighted ? 'bg-danger' : 'bg-neutral'}`}
         >
-          {index + 1}
-        </Text>
-      </View>
+          <Text
+            variant="badge"
+            color={isHighlighted ? 'surface' : 'ink'}
+            testID="visit-number"
+          >
+            {index + 1}
+          </Text>
+        </View>
+      </Touchable>
       <View
         className={`flex-1 flex-row self-stretch rounded-card bg-surface ${edge}`}
         style={isLifted ? shadows.card : undefined}

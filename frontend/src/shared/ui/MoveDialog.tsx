@@ -1,17 +1,18 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { Button } from '@/shared/ui/Button';
-import { Dialog } from '@/shared/ui/Dialog';
-import { TextField } from '@/shared/ui/TextField';
-import type { StopRow } from '../model/itinerary';
+import { Button } from './Button';
+import { Dialog } from './Dialog';
+import { TextField } from './TextField';
 
 interface MoveDialogProps {
-  row: StopRow;
+  /** Its position counts from 1. */
+  row: { name: string; position: number };
   stopCount: number;
   onMove: (toIndex: number) => void;
   onDismiss: () => void;
 }
 
+/** Moves a row of a `DragList` without a drag. */
 export function MoveDialog({
   row,
   stopCount,
@@ -46,7 +47,7 @@ export function MoveDialog({
         selectTextOnFocus
         testID="move-position"
       />
-      <View className="flex-row gap-2">
+      <View className="flex-row flex-wrap gap-2">
         <Button
           variant="outline"
           label="Cancel"
