@@ -17,6 +17,7 @@ import {
 } from '@/features/optimize-route';
 import { attempt } from '@/shared/ui/prompts';
 import type { MoveBarProps } from '../ui/MoveBar';
+import { overruledPlacement } from './overruledPlacement';
 import { describeChange } from './summary';
 
 interface Move {
@@ -140,8 +141,9 @@ export function useManualOrder(
     };
   } else if (last) {
     const cost = describeChange(comparePlans(last.before, plan), units);
+    const overruled = overruledPlacement(plan.visits, last.toIndex);
     lastMove = {
-      title: `Stop ${last.fromIndex + 1} is now stop ${last.toIndex + 1}`,
+      title: `Stop ${last.fromIndex + 1} is now stop ${last.toIndex + 1}${overruled ? `, against Go ${overruled}` : ''}`,
       message: hasEstimatedLegs(plan) ? `About ${cost}` : cost,
       onPressUndo: undo,
       onDismiss: forget,
