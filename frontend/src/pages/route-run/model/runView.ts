@@ -1,8 +1,4 @@
-import {
-  routeFiguresOf,
-  tallyOf,
-  type Figure,
-} from '@route-optimizer/core/history';
+import { routeFiguresOf, type Figure } from '@route-optimizer/core/history';
 import {
   dateOf,
   describeRest,
@@ -50,6 +46,14 @@ export interface CurrentStop extends StopRow {
   note: string;
 }
 
+export interface Destination {
+  name: string;
+  /** Empty after an early finish, which plans no drive there. */
+  time: string;
+  rests: string[];
+  action: string;
+}
+
 export type RunPhase =
   | { kind: 'driving'; stop: CurrentStop }
   /** The last open stop was removed in the editor. */
@@ -65,7 +69,7 @@ export interface RunView {
   upcoming: StopRow[];
   /** Latest first. */
   handled: StopRow[];
-  destination: { name: string; time: string; action: string } | null;
+  destination: Destination | null;
 }
 
 const UNDO_NAMES = {
@@ -95,7 +99,7 @@ export function runViewOf(
   table: RoadTable | null = null
 ): RunView {
   const { route, visits } = plan;
-  const { done, visits: total } = tallyOf(plan);
+  const handled = visits.filter((stop) => !isOpen(stop)).reverse();
   const current = currentStop(plan);
   const destination = destinationOf(plan);
   // A route may be driven on another day than it was planned for.
@@ -176,19 +180,17 @@ export function runViewOf(
       route.status === 'completed'
         ? ending
         : `${formatDistance(kmLeft, units)} left · finish ${timeOf(route.finishAt)}`,
-    done,
-    total,
+    done: handled.length,
+    total: visits.length,
     phase: phase(),
     upcoming: visits
       .filter((stop) => isOpen(stop) && stop !== current)
       .map(rowOf),
-    handled: visits
-      .filter((stop) => !isOpen(stop))
-      .reverse()
-      .map(rowOf),
+    handled: handled.map(rowOf),
     destination: destination && {
       name: `${route.returnToStart ? 'Back at' : 'End at'} ${stopName(destination)}`,
       time: route.finalLeg ? timeOf(route.finishAt) : '',
+      rests: restsOn(route.finalLeg),
       action: route.returnToStart ? 'Navigate back' : 'Navigate to the end',
     },
   };

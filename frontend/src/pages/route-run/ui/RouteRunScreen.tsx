@@ -19,8 +19,9 @@ import { Progress } from '@/shared/ui/Progress';
 import { Text } from '@/shared/ui/Text';
 import { Touchable } from '@/shared/ui/Touchable';
 import { MapSheet } from '@/widgets/route-map';
-import type { RunView, StopRow } from '../model/runView';
+import type { Destination, RunView, StopRow } from '../model/runView';
 import { CurrentStopCard } from './CurrentStopCard';
+import { DestinationRow } from './DestinationRow';
 import { RunControls, type RunControlActions } from './RunControls';
 import { TimelineRow } from './TimelineRow';
 
@@ -46,7 +47,7 @@ interface RouteRunScreenProps {
 
 type Item =
   | { kind: 'heading'; id: string }
-  | { kind: 'end'; id: string; name: string; time: string }
+  | ({ kind: 'end'; id: string } & Destination)
   | ({ kind: 'stop' } & StopRow);
 
 function itemsOf({ upcoming, handled, destination, phase }: RunView): Item[] {
@@ -58,7 +59,7 @@ function itemsOf({ upcoming, handled, destination, phase }: RunView): Item[] {
           ...rows.map((row) => ({ kind: 'stop' as const, ...row })),
         ];
   const end: Item[] =
-    destination && phase.kind === 'driving'
+    destination && (phase.kind === 'driving' || destination.time !== '')
       ? [{ kind: 'end', id: 'end', ...destination }]
       : [];
   return [
@@ -99,16 +100,7 @@ export function RouteRunScreen({
       );
     if (item.kind === 'stop')
       return <TimelineRow row={item} onPress={onPressStop} />;
-    return (
-      <View className="flex-row items-center gap-2 py-3 pl-9 pr-3">
-        <Text variant="label" numberOfLines={2} className="flex-1">
-          {item.name}
-        </Text>
-        <Text variant="strong" color="body">
-          {item.time}
-        </Text>
-      </View>
-    );
+    return <DestinationRow destination={item} />;
   }
 
   const header = (

@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Text } from '@/shared/ui/Text';
+import type { Destination } from '../model/runView';
+import { RestLines } from './RestLines';
+
+export function DestinationRow({
+  destination: { name, time, rests },
+}: {
+  destination: Destination;
+}): ReactElement {
+  return (
+    <View className="gap-2 py-3 pl-9 pr-3" testID="route-run-destination">
+      <RestLines rests={rests} />
+      <View className="flex-row flex-wrap items-center gap-x-2">
+        <Text variant="label" className="shrink grow">
+          {name}
+        </Text>
+        <Text variant="strong" color="body">
+          {time}
+        </Text>
+      </View>
+    </View>
+  );
+}
