@@ -39,13 +39,18 @@ export function addCamera(map: LeafletMap, route: RouteLayer): void {
     hasFitted = true;
   }
 
-  // Leaflet drops a move that is asked for during a zoom, so it waits for the zoom's end.
+  // Leaflet drops a move that is asked for during a zoom, and starts a zoom a frame late, over any
+  // move made meanwhile. So a fit waits for the next frame, and for the end of a zoom.
   let isZooming = false;
+  let frame = 0;
   map.on('zoomanim', () => (isZooming = true));
   map.on('zoomend', () => (isZooming = false));
   function fitSoon(): void {
-    if (isZooming) map.once('zoomend', () => requestAnimationFrame(fitSoon));
-    else fit();
+    if (!hasFitted) return fit();
+    cancelAnimationFrame(frame);
+    frame = requestAnimationFrame(() =>
+      isZooming ? map.once('zoomend', fitSoon) : fit()
+    );
   }
 
   onGesture(map, () => (isFollowing = false));
