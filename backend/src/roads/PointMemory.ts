@@ -1,4 +1,5 @@
 import { LRUCache } from 'lru-cache';
+import { UNITS_PER_DEGREE } from '../common';
 import type { Point } from '../generated';
 
 const MAX_POINTS = 20_000;
@@ -17,7 +18,10 @@ export class PointMemory<T extends object> {
     points: Point[],
     find: (unknown: Point[]) => Promise<T[]>
   ): Promise<T[]> {
-    const keys = points.map(({ lat, lon }) => `${scope} ${lat} ${lon}`);
+    const keys = points.map(
+      ({ lat, lon }) =>
+        `${Math.round(lat * UNITS_PER_DEGREE)} ${Math.round(lon * UNITS_PER_DEGREE)} ${scope}`
+    );
     const answers = keys.map((key) => this.known.get(key));
     const missing = [...answers.keys()].filter((index) => !answers[index]);
     if (missing.length > 0) {

@@ -194,11 +194,16 @@ export function createRoadsService({
         ...(await findCutOff(stops.filter(isNearRoad), engineFor, job))
       );
 
-    const columnOfTarget = targets.map((target) => columns.indexOf(target));
+    const [rowOf, columnOf] = [rows, columns].map((indexes) => {
+      const positions = new Int32Array(coordinates.length).fill(-1);
+      indexes.forEach((index, position) => (positions[index] = position));
+      return positions;
+    });
     function spread(cells: Float64Array, scale: number): Table {
       return sources.map((source) => {
-        const row = rows.indexOf(source);
-        return columnOfTarget.map((column) => {
+        const row = rowOf[source];
+        return targets.map((target) => {
+          const column = columnOf[target];
           const value =
             row < 0 || column < 0
               ? Infinity

@@ -1,3 +1,4 @@
+import { setMaxListeners } from 'node:events';
 import { availableParallelism } from 'node:os';
 import type { Point } from '../../generated';
 import { blocksOf, chunks, joinBlocks } from '../blocks';
@@ -6,6 +7,7 @@ import { PointMemory } from '../PointMemory';
 import type { Job, RoadEngine } from '../ports';
 import { shiftOf, type Span } from '../shift';
 import { UNITS_PER_DEGREE, type Graph } from './format';
+import { packStops } from './search/packedStops';
 import type { SnappedStop } from './search/snap';
 import type { Weights } from './search/weights';
 import { SearchThread } from './SearchThread';
@@ -17,7 +19,7 @@ const HOPS_PER_TASK = 16;
 /** Each block searches from all the targets again, which fewer rows would not repay. */
 const MIN_BLOCK_ROWS = 32;
 const WARM_UP_POINTS = 128;
-const WARM_UP_LINES = 4;
+const WARM_UP_LINES = 16;
 
 /** Starts the threads, weighs a car and has the searches compiled, all ahead of the first request. */
 async function warmUp(
@@ -38,6 +40,7 @@ async function warmUp(
     reports: [],
     shift: shiftOf(sample[0], Date.now()),
   };
+  setMaxListeners(0, job.signal);
   await engine.table(sample, sample, job);
   // An added stop is a row and a column, which have a search of their own.
   await Promise.all(
@@ -113,7 +116,12 @@ export function createGraphEngine(graph: Graph): RoadEngine {
             : Math.max(MIN_BLOCK_ROWS, Math.ceil(from.length / threads.length));
         const blocks = blocksOf(from, to, rows, to.length);
         const parts = await queue.map(job, blocks, (block, thread) =>
-          thread.run('table', weights, block.sources, block.targets)
+          thread.run(
+            'table',
+            weights,
+            packStops(block.sources),
+            packStops(block.targets)
+          )
         );
         return joinBlocks(blocks, parts, from.length, to.length);
       }),

@@ -64,6 +64,19 @@ export function emptyTable(
   };
 }
 
+/** The stretches of points that follow each other in the old table too, and so are copied whole. */
+function runsOf(
+  oldIndexes: readonly number[]
+): { start: number; oldStart: number; length: number }[] {
+  const runs: ReturnType<typeof runsOf> = [];
+  oldIndexes.forEach((oldStart, start) => {
+    if (oldStart > 0 && oldIndexes[start - 1] === oldStart - 1)
+      runs[runs.length - 1].length++;
+    else if (oldStart >= 0) runs.push({ start, oldStart, length: 1 });
+  });
+  return runs;
+}
+
 /** A copy for exactly these places, with all that `table` knows of them. */
 export function tableFor(
   table: RoadTable,
@@ -78,13 +91,19 @@ export function tableFor(
   const oldIndexes = points.map(indexerOf(table));
   const minutes = new Float32Array(size * size).fill(NaN);
   const km = minutes.slice();
-  const { minutes: oldMinutes, km: oldKm } = table;
+  const runs = runsOf(oldIndexes);
   oldIndexes.forEach((oldFrom, from) => {
-    for (let to = 0; oldFrom >= 0 && to < size; to++) {
-      if (oldIndexes[to] < 0) continue;
-      const oldCell = oldFrom * oldSize + oldIndexes[to];
-      minutes[from * size + to] = oldMinutes[oldCell];
-      km[from * size + to] = oldKm[oldCell];
+    if (oldFrom < 0) return;
+    for (const { start, oldStart, length } of runs) {
+      const cell = from * size + start;
+      const oldCell = oldFrom * oldSize + oldStart;
+      if (length > 1) {
+        minutes.set(table.minutes.subarray(oldCell, oldCell + length), cell);
+        km.set(table.km.subarray(oldCell, oldCell + length), cell);
+      } else {
+        minutes[cell] = table.minutes[oldCell];
+        km[cell] = table.km[oldCell];
+      }
     }
   });
   const typicalCells = table.typicalCells.flatMap((cell) => {

@@ -1,7 +1,7 @@
 import FlatQueue from 'flatqueue';
 import type { Graph, Side } from '../format';
 import type { Spot } from './RoadShapes';
-import { statesOf, type SnappedStop } from './snap';
+import { statesOf, type Halt } from './snap';
 import type { Measures, Weights } from './weights';
 
 export interface Drive {
@@ -37,7 +37,7 @@ function partOfEdge({ edges }: Weights, edge: number, share: number): Drive {
 export function departures(
   { turns, order }: Graph,
   weights: Weights,
-  { spots }: SnappedStop
+  { spots }: Halt
 ): Seed[] {
   const seeds: Seed[] = [];
   for (const spot of spots) {
@@ -67,7 +67,7 @@ export function departures(
 export function arrivals(
   graph: Graph,
   weights: Weights,
-  { spots }: SnappedStop
+  { spots }: Halt
 ): Seed[] {
   return spots.flatMap((spot) =>
     statesOf(graph, spot.edge).map((state) => ({
@@ -81,8 +81,8 @@ export function arrivals(
 /** The drive between two stops on one edge, which passes no junction. */
 export function alongOneEdge(
   weights: Weights,
-  from: SnappedStop,
-  to: SnappedStop
+  from: Halt,
+  to: Halt
 ): (Drive & { start: Spot; end: Spot }) | null {
   for (const start of from.spots) {
     for (const end of to.spots) {

@@ -6,6 +6,7 @@ import { Climber } from './Climber';
 import { findClosures } from './findClosures';
 import { findPath } from './findPath';
 import { matchReports } from './matchReports';
+import { unpackStops } from './packedStops';
 import { RoadShapes } from './RoadShapes';
 import { snap, type SnappedStop } from './snap';
 import { TableSearch } from './TableSearch';
@@ -60,10 +61,14 @@ export class Searcher {
 
   table(
     weights: Weights,
-    sources: SnappedStop[],
-    targets: SnappedStop[]
+    sources: Float64Array,
+    targets: Float64Array
   ): RoadTable {
-    return this.tables.table(weights, sources, targets);
+    return this.tables.table(
+      weights,
+      unpackStops(sources),
+      unpackStops(targets)
+    );
   }
 
   paths(weights: Weights, hops: SnappedStop[][]): (RoadPath | null)[] {

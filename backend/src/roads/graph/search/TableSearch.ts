@@ -8,7 +8,7 @@ import {
   type Climber,
   type Seed,
 } from './Climber';
-import type { SnappedStop } from './snap';
+import type { Halt } from './snap';
 import type { Measures, Weights } from './weights';
 
 /** Up to this many rows or columns, one descent for each beats an ascent from every stop. */
@@ -34,11 +34,7 @@ export class TableSearch {
     this.marks = new Int32Array(graph.order.rankOf.length);
   }
 
-  table(
-    weights: Weights,
-    sources: SnappedStop[],
-    targets: SnappedStop[]
-  ): RoadTable {
+  table(weights: Weights, sources: Halt[], targets: Halt[]): RoadTable {
     const { graph, climber } = this;
     const table = emptyTable(sources.length, targets.length);
     const starts = sources.map((stop) => departures(graph, weights, stop));

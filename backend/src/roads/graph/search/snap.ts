@@ -12,10 +12,12 @@ const TIE_METRES = 0.05;
 /** A road that leads to fewer edges than this, or from fewer, is isolated. */
 const REACH = 300;
 
-export interface SnappedStop extends Kerb {
+export interface Halt {
   /** Where the vehicle may halt. Empty when it may not use the nearest road. */
   spots: Spot[];
 }
+
+export type SnappedStop = Halt & Kerb;
 
 export function statesOf({ edges, turns }: Graph, edge: number): number[] {
   const states = [edge];
