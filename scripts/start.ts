@@ -1,12 +1,11 @@
 // npm start: the backend with the browser build, and with --lan the app for a phone too.
-import { Command } from 'commander';
 import { renderUnicodeCompact } from 'uqr';
 import {
+  commandWithServeOptions,
   lanAddresses,
   parsePort,
   runServer,
   stopSignal,
-  withServeOptions,
   type ServeFlags,
 } from '../cli/src/serve';
 import { runExpo, updateBrowserBuild, WEB_DIR } from './browserBuild';
@@ -52,7 +51,7 @@ function serveToPhones(
 
 async function start(
   { expoPort, ...flags }: ServeFlags & { expoPort: number },
-  command: Command
+  command: ReturnType<typeof commandWithServeOptions>
 ): Promise<void> {
   await updateBrowserBuild();
   const signal = stopSignal();
@@ -63,7 +62,7 @@ async function start(
 
 // npm runs scripts in the checkout, and paths are meant from where the user typed them.
 process.chdir(process.env.INIT_CWD ?? '.');
-await withServeOptions(new Command('npm start --'))
+await commandWithServeOptions('npm start --')
   .option(
     '--expo-port <number>',
     'with --lan, where phones load the app from',

@@ -1,9 +1,9 @@
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
-import { Command } from 'commander';
+import type { Command } from 'commander';
 import { runServer, stopSignal } from './runServer';
-import { withServeOptions, type ServeFlags } from './serveOptions';
+import { commandWithServeOptions, type ServeFlags } from './serveOptions';
 
 const OWN_WEB_DIR = fileURLToPath(
   new URL(
@@ -29,7 +29,7 @@ async function serve(flags: ServeFlags, command: Command): Promise<void> {
 }
 
 export function serveCommand(): Command {
-  return withServeOptions(new Command('serve'))
+  return commandWithServeOptions('serve')
     .description('run the backend and the browser build')
     .option(
       '--web <dir>',

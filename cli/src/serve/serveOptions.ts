@@ -1,4 +1,4 @@
-import { InvalidArgumentError, Option, type Command } from 'commander';
+import { Command, InvalidArgumentError, Option } from 'commander';
 import type { ServerOptions, Vehicle } from '@route-optimizer/backend';
 
 const DEFAULT_PORT = 8790;
@@ -42,8 +42,8 @@ function urlOption(flags: string, description: string): Option {
   return sourceOption(flags, description).argParser(parseUrl);
 }
 
-export function withServeOptions(command: Command): Command {
-  return command
+export function commandWithServeOptions(name: string): Command {
+  return new Command(name)
     .addOption(
       sourceOption(
         '--region <file-or-url>',

@@ -8,7 +8,6 @@ export {
   noteVehicleChange,
   type Place,
   removeStop,
-  returnToDraft,
   type RouteFields,
   setEnd,
   setStart,
@@ -33,9 +32,7 @@ export {
 } from './geography';
 export {
   DEFAULT_SERVICE_MIN,
-  exceedsRouteLimit,
   MAX_LENGTH,
-  MAX_ROUTE_KM,
   MAX_SERVICE_MIN,
   MAX_TAGS,
   MAX_VISITS,

@@ -20,7 +20,7 @@ export async function expectStop(page, number) {
   await expect(page.getByTestId('route-run-number')).toHaveText(String(number));
 }
 
-export async function drawStroke(page, top = 0.5) {
+async function drawStroke(page, top = 0.5) {
   const pad = page.getByTestId('signature-pad');
   await expect(pad).toHaveAttribute('aria-busy', 'false');
   const { x, y, width, height } = (await pad.boundingBox())!;

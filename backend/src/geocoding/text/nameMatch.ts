@@ -33,7 +33,7 @@ function isSame(typed: Word, mapped: Word): boolean {
   return typed.forms.some((form) => mapped.forms.includes(form));
 }
 
-export function isMistyped(typed: Word, mapped: Word): boolean {
+function isMistyped(typed: Word, mapped: Word): boolean {
   if (
     mapped.text.length < SHORTEST_MISTYPED ||
     (typed.forms.length === 1 &&
