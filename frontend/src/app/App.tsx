@@ -1,4 +1,5 @@
 import './theme/global.css';
+import './theme/browser.css';
 import { NavigationContainer } from '@react-navigation/native';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { hide, preventAutoHideAsync } from 'expo-splash-screen';

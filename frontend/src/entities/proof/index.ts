@@ -1,5 +1,6 @@
 export {
   commitProof,
+  draftQuery,
   locateProof,
   readDraft,
   readProofs,

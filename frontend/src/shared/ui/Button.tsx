@@ -1,19 +1,19 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, View } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
-import { colors, radii, sizes, type Color } from '../config';
+import { colors, type Color } from '../config';
 import { Icon, type Glyph } from './Icon';
 import { steady } from './steady';
 import { Text } from './Text';
 import { useLargeText } from './textSize';
+import { Touchable } from './Touchable';
 
 const LOOKS = {
-  primary: { fill: 'action', edge: 'action', ink: 'surface' },
-  dark: { fill: 'ink', edge: 'ink', ink: 'surface' },
-  outline: { fill: 'surface', edge: 'outline', ink: 'ink' },
-  danger: { fill: 'surface', edge: 'outline', ink: 'danger' },
-  disabled: { fill: 'hairline', edge: 'hairline', ink: 'disabled' },
-} satisfies Record<string, { fill: Color; edge: Color; ink: Color }>;
+  primary: { frame: 'border-action bg-action', ink: 'surface' },
+  dark: { frame: 'border-ink bg-ink', ink: 'surface' },
+  outline: { frame: 'border-outline bg-surface', ink: 'ink' },
+  danger: { frame: 'border-outline bg-surface', ink: 'danger' },
+  disabled: { frame: 'border-hairline bg-hairline', ink: 'disabled' },
+} satisfies Record<string, { frame: string; ink: Color }>;
 
 interface ButtonProps {
   label: string;
@@ -30,8 +30,6 @@ interface ButtonProps {
   testID?: string;
 }
 
-const HEIGHT = 52;
-
 export const Button = steady(function Button({
   label,
   onPress,
@@ -40,56 +38,41 @@ export const Button = steady(function Button({
   icon,
   disabled = false,
   busy = false,
-  className,
+  className = '',
   testID,
 }: ButtonProps): ReactElement {
-  const { fill, edge, ink } = LOOKS[disabled ? 'disabled' : variant];
+  const { frame, ink } = LOOKS[disabled ? 'disabled' : variant];
   const isLargeText = useLargeText();
   return (
-    <View className={className}>
-      <TouchableRipple
-        borderless
-        role="button"
-        aria-label={label}
-        aria-busy={busy}
-        disabled={disabled || busy}
-        onPress={() => onPress()}
-        testID={testID}
-        style={{
-          flexGrow: 1,
-          minHeight: compact ? sizes.touch : HEIGHT,
-          justifyContent: 'center',
-          borderRadius: radii.control,
-          borderWidth: 1,
-          borderColor: colors[edge],
-          backgroundColor: colors[fill],
-        }}
+    <Touchable
+      aria-label={label}
+      aria-busy={busy}
+      disabled={disabled || busy}
+      onPress={() => onPress()}
+      testID={testID}
+      className={`justify-center rounded-control border ${compact ? 'min-h-touch' : 'min-h-[52px]'} ${frame} ${className}`}
+    >
+      <View
+        className={`flex-row items-center justify-center gap-2 px-3 py-1 ${busy ? 'opacity-0' : 'opacity-100'}`}
       >
-        <View className="justify-center">
-          <View
-            className="flex-row items-center justify-center gap-2 px-3 py-1"
-            style={{ opacity: busy ? 0 : 1 }}
-          >
-            {icon && !isLargeText && (
-              <Icon glyph={icon} color={ink} size={compact ? 16 : 20} />
-            )}
-            <Text
-              variant={compact ? 'strong' : 'button'}
-              color={ink}
-              className="shrink text-center"
-            >
-              {label}
-            </Text>
-          </View>
-          {busy && (
-            <ActivityIndicator
-              aria-label="Working"
-              color={colors[ink]}
-              style={{ position: 'absolute', alignSelf: 'center' }}
-            />
-          )}
-        </View>
-      </TouchableRipple>
-    </View>
+        {icon && !isLargeText && (
+          <Icon glyph={icon} color={ink} size={compact ? 16 : 20} />
+        )}
+        <Text
+          variant={compact ? 'strong' : 'button'}
+          color={ink}
+          className="shrink text-center"
+        >
+          {label}
+        </Text>
+      </View>
+      {busy && (
+        <ActivityIndicator
+          aria-label="Working"
+          color={colors[ink]}
+          style={{ position: 'absolute', alignSelf: 'center' }}
+        />
+      )}
+    </Touchable>
   );
 });

@@ -3,6 +3,8 @@ import {
   EMPTY_PROOF_ENTRY,
   type ProofEntry,
 } from '@route-optimizer/core/running';
+import { type UseQueryOptions } from '@tanstack/react-query';
+import { queryClient } from '@/shared/lib/queryClient';
 import {
   readRouteRecord,
   userDatabase,
@@ -35,18 +37,40 @@ export async function readDraft(
   return text === null ? EMPTY_DRAFT : (JSON.parse(text) as ProofDraft);
 }
 
+function draftKey(stopId: string): string[] {
+  return ['proof-draft', stopId];
+}
+
+export function draftQuery(
+  routeId: string,
+  stopId: string
+): UseQueryOptions<ProofDraft> {
+  return {
+    queryKey: draftKey(stopId),
+    queryFn: () => readDraft(routeId, stopId),
+    gcTime: 0,
+  };
+}
+
 export function saveDraft(
   routeId: string,
   stopId: string,
   draft: ProofDraft
 ): Promise<void> {
-  return userDatabase.write((connection) =>
-    writeRouteRecord(
-      connection,
-      routeId,
-      draftName(stopId),
-      JSON.stringify(draft)
-    )
+  return userDatabase.write(
+    (connection) =>
+      writeRouteRecord(
+        connection,
+        routeId,
+        draftName(stopId),
+        JSON.stringify(draft)
+      ),
+    // The Run screen holds on to the draft that it has read ahead.
+    () =>
+      queryClient.setQueryData<ProofDraft>(
+        draftKey(stopId),
+        (held) => held && draft
+      )
   );
 }
 

@@ -13,7 +13,7 @@ import { randomUUID } from 'expo-crypto';
 import { openSettings } from 'expo-linking';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { Platform, View } from 'react-native';
-import { locateProof, readDraft, type ProofDraft } from '@/entities/proof';
+import { locateProof, draftQuery, type ProofDraft } from '@/entities/proof';
 import { PlanGate } from '@/entities/route';
 import { useVehicle } from '@/entities/vehicle';
 import { recordAction } from '@/features/advance-run';
@@ -43,9 +43,9 @@ export function ProofCapturePage({
 }: ScreenParams['ProofCapture']): ReactElement {
   const navigation = useAppNavigation();
   const stored = useQuery({
-    queryKey: ['proof-draft', stopId],
-    queryFn: () => readDraft(routeId, stopId),
-    gcTime: 0,
+    ...draftQuery(routeId, stopId),
+    // The form holds its own changes.
+    notifyOnChangeProps: ['status', 'error'],
   });
   const waiting = (
     <Screen

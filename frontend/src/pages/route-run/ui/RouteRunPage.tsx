@@ -10,11 +10,11 @@ import {
   canUndo,
   currentStop,
   isOpen,
-  lastReached,
   type RunAction,
 } from '@route-optimizer/core/running';
 import { useQuery } from '@tanstack/react-query';
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { draftQuery } from '@/entities/proof';
 import { PlanGate } from '@/entities/route';
 import { useSettings } from '@/entities/settings';
 import { useVehicle } from '@/entities/vehicle';
@@ -25,18 +25,14 @@ import {
   useUndoRecord,
 } from '@/features/advance-run';
 import { LookupBanner, useGeocodePending } from '@/features/geocode-stops';
-import {
-  loadRoadTable,
-  OptimizeStatus,
-  useRouteLines,
-} from '@/features/optimize-route';
+import { loadRoadTable, OptimizeStatus } from '@/features/optimize-route';
 import { useAppNavigation, type ScreenParams } from '@/shared/navigation';
 import { Banner } from '@/shared/ui/Banner';
 import { attempt, confirm } from '@/shared/ui/prompts';
 import { toast } from '@/shared/ui/toast';
-import { planPins } from '@/widgets/route-map';
 import { runViewOf, undoNameOf } from '../model/runView';
 import { useReplanning } from '../model/useReplanning';
+import { useRunMap } from '../model/useRunMap';
 import { FailDialog } from './FailDialog';
 import { RouteRunScreen, type RunActions } from './RouteRunScreen';
 import { StopSheet } from './StopSheet';
@@ -55,7 +51,6 @@ function Run({ plan }: { plan: Plan }): ReactElement {
   const navigation = useAppNavigation();
   const { units } = useSettings();
   const vehicle = useVehicle(plan.route.vehicleProfileId);
-  const lines = useRouteLines(plan, vehicle);
   const lookup = useGeocodePending(plan);
   const { optimizer, isLocating, reoptimize } = useReplanning(plan);
   const { navigateTo, chooser } = useNavigationHandOff(vehicle.type);
@@ -74,17 +69,13 @@ function Run({ plan }: { plan: Plan }): ReactElement {
     (stopId: string) => setOverlay({ kind: 'stop', stopId }),
     []
   );
-  const map = useMemo(
-    () => ({
-      pins: planPins(plan, current?.id),
-      lines,
-      focus: [lastReached(plan), current ?? destinationOf(plan)].flatMap(
-        (stop) => (stop && pointOf(stop)) ?? []
-      ),
-      onPressPin: showStop,
-    }),
-    [plan, current, lines, showStop]
-  );
+  const map = useRunMap(plan, vehicle, showStop);
+  // Read ahead, so that Deliver opens the form in one step.
+  useQuery({
+    ...draftQuery(routeId, current?.id ?? ''),
+    enabled: current !== null,
+    notifyOnChangeProps: [],
+  });
   const undoable = record && canUndo(plan, record) ? record : null;
   const edit = (stopId?: string): void =>
     navigation.navigate('StopEditor', { routeId, stopId });
