@@ -22,6 +22,7 @@ import {
   NIGHT,
   pointsOf,
   STAYING,
+  whenReady,
 } from './testing/testRoads';
 
 const { map, houses, landmarks } = drawDemoTown();
@@ -109,9 +110,11 @@ describe.each(['index', 'embedded Valhalla', 'remote Valhalla', 'OSRM'])(
   '%s',
   (name) => {
     function matrix(coordinates: (typeof FIELD)[], more = {}) {
-      return adapters[name].matrix(
-        { coordinates, vehicle: CAR, departAt: NIGHT, ...more },
-        STAYING
+      return whenReady(() =>
+        adapters[name].matrix(
+          { coordinates, vehicle: CAR, departAt: NIGHT, ...more },
+          STAYING
+        )
       );
     }
 

@@ -53,4 +53,4 @@ async function build(input: BuildInput): Promise<void> {
   onProgress(1);
 }
 
-export const roadsBuildStep: BuildStep = { version: 5, build };
+export const roadsBuildStep: BuildStep = { version: 6, build };

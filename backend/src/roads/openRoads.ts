@@ -75,7 +75,9 @@ export async function openRoads(
     : ESTIMATED_PROFILE;
   const engine = await openEngine(dir, options);
   const osrmEngine = osrm && createOsrmEngine(osrm.url);
-  const feed = speedFeed ? new SpeedFeed(speedFeed, profile, logger) : null;
+  const feed = speedFeed
+    ? new SpeedFeed(speedFeed, bounds, profile, logger)
+    : null;
   await feed?.poll();
 
   function engineFor(

@@ -5,12 +5,12 @@ import type {
   LegsRequest,
   Matrix,
   MatrixRequest,
-  Point,
   RoutedLeg,
   Table,
   Traffic,
 } from '../generated';
 import type { WeatherService } from '../weather';
+import { contains } from './contains';
 import { findCutOff, type Problem, type Stop } from './cutOff';
 import {
   emptyTable,
@@ -57,13 +57,6 @@ export interface RoadsService {
     client?: string
   ) => Promise<RoutedLeg[]>;
   traffic: (departMs: number) => Traffic;
-}
-
-function contains(
-  { south, west, north, east }: Bounds,
-  { lat, lon }: Point
-): boolean {
-  return lat >= south && lat <= north && lon >= west && lon <= east;
 }
 
 function isNearRoad({ kerb }: Pick<Stop, 'kerb'>): boolean {

@@ -83,6 +83,7 @@ function writeGrid(path: string) {
       'maxweight:conditional': 'none @ destination',
     },
     [wayId(4, 3, 'east')]: { maxheight: `13'6"`, maxweight: '26000 lbs' },
+    [wayId(11, 5, 'east')]: { 'toll:hgv': 'yes' },
     [wayId(8, 1, 'east')]: { 'maxweightrating:hgv': '7.5' },
     [wayId(11, 3, 'east')]: { 'maxweight:conditional': '7.5 @ (22:00-06:00)' },
     [wayId(SIDE, 6, 'east')]: {
@@ -256,6 +257,13 @@ describe('street rules', () => {
     expect(await past(13.5, 26_000)).toBe(2);
     expect(await past(13.6, 26_000)).toBe(4);
     expect(await past(13.5, 26_100)).toBe(4);
+  });
+
+  it('avoids a toll for trucks only in a truck that avoids tolls', async () => {
+    const past = (vehicle: Vehicle) => blocks([10.5, 5], [12.5, 5], vehicle);
+    expect(await past({ type: 'truck', avoidTolls: true })).toBe(4);
+    expect(await past({ type: 'truck' })).toBe(2);
+    expect(await past({ type: 'van', avoidTolls: true })).toBe(2);
   });
 
   it('names a stop behind a low bridge as cut off for a tall vehicle alone', async () => {
@@ -491,6 +499,12 @@ describe('the speed feed', () => {
     vi.setSystemTime(Date.now() + 15 * 60_000);
     expect(await blocks([3.5, 0], [5.5, 0])).toBe(2);
     expect(roads.sources().traffic).toBe('typical');
+  });
+
+  it('does not call traffic live for rows of another region', async () => {
+    await report(row([500, 500], [501, 500], 5));
+    expect(roads.sources().traffic).toBe('typical');
+    expect(warn).toHaveBeenLastCalledWith(expect.stringContaining('outside'));
   });
 
   it('skips bad rows, and keeps the last good feed when the next is broken', async () => {

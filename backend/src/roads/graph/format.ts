@@ -108,6 +108,9 @@ export const MEASURE = {
   axles: 9,
 };
 
+/** Stands for a MEASURE where only some vehicles pay a toll. */
+export const TOLL_CHARGED = 100;
+
 /**
  * Edge, MEASURE, the vehicles that it applies to, value in hundredths, 1 if deliveries are exempt,
  * and the number of its record in `hours` or ALWAYS. A ban is a weight limit of 0.

@@ -58,7 +58,7 @@ export function pointsOf(line: string): Point[] {
 }
 
 /** A slow machine may still be weighing the roads. */
-function whenReady<Answer>(ask: () => Promise<Answer>): Promise<Answer> {
+export function whenReady<Answer>(ask: () => Promise<Answer>): Promise<Answer> {
   return ask().catch((error) =>
     error.code === 'busy' ? whenReady(ask) : Promise.reject(error)
   );

@@ -3,6 +3,8 @@ import axios from 'axios';
 import Papa from 'papaparse';
 import { z } from 'zod';
 import type { Logger } from '../../common';
+import type { Bounds } from '../../generated';
+import { contains } from '../contains';
 import type { RoadReport } from '../ports';
 import { HOUR_MS, typicalFactor, type TrafficProfile } from './typicalTraffic';
 
@@ -43,6 +45,7 @@ export class SpeedFeed {
 
   constructor(
     private readonly source: string,
+    private readonly bounds: Bounds,
     private readonly profile: TrafficProfile,
     private readonly logger: Logger
   ) {}
@@ -112,7 +115,11 @@ export class SpeedFeed {
     if (missing.length > 0)
       throw new Error(`it lacks the columns ${missing.join(', ')}`);
 
-    const rows = data.map((row) => Row.safeParse(row).data);
+    // Rows of another region, or with latitude and longitude swapped, must not pass for live traffic.
+    const Local = Row.refine((row) =>
+      contains(this.bounds, { lat: row.from_lat, lon: row.from_lon })
+    );
+    const rows = data.map((row) => Local.safeParse(row).data);
     this.observations = rows
       .filter((row) => row !== undefined)
       .map((row) => {
@@ -130,7 +137,7 @@ export class SpeedFeed {
     const bad = rows.length - this.observations.length;
     this.complain(
       bad > 0
-        ? `The speed feed has unreadable rows: ${bad}, the first being row ${rows.indexOf(undefined) + 2}.`
+        ? `The speed feed has rows that are unreadable or outside the region: ${bad}, the first being row ${rows.indexOf(undefined) + 2}.`
         : ''
     );
   }

@@ -1,8 +1,8 @@
 import { scanExtract, type OsmTags } from '../../../common';
-import { CAR, MEASURE, TRUCK, VAN } from '../format';
+import { CAR, MEASURE, TOLL_CHARGED, TRUCK, VAN } from '../format';
 import { readHours } from './readHours';
 
-// Valhalla reads no limit that names a kind of vehicle, a rated weight or hours, and only some bans.
+// Valhalla reads no limit or toll that names a kind of vehicle, a rated weight or hours, and only some bans.
 // It also takes 2,000 lb for a tonne. So these tags are read from the extract.
 
 /** Keeps vehicles above a size off a way. */
@@ -36,6 +36,12 @@ const IN_METRES_OR_TONNES: Partial<Record<string, number>> = {
 };
 const DELIVERIES = /destination|delivery/;
 const ANY_SIZE: Size = { measure: MEASURE.weight, hundredths: 0 };
+const TRUCK_TOLL: Sign = {
+  modes: TRUCK,
+  measure: TOLL_CHARGED,
+  hundredths: 0,
+  exemptsDeliveries: false,
+};
 
 function sizeFrom(measure: string, amount: string): Size | null {
   const [, number = '0', unit] = AMOUNT.exec(amount) ?? [];
@@ -116,7 +122,8 @@ function modesOf(vehicles: string | undefined, { hundredths }: Rule): number {
 }
 
 export function signsOf(tags: OsmTags): Sign[] {
-  return Object.entries(tags).flatMap(([key, text = '']) => {
+  return Object.entries(tags).flatMap(([key, text = '']): Sign[] => {
+    if (key === 'toll:hgv' && text === 'yes') return [TRUCK_TOLL];
     const [match, measure, limited, banned, direction, isConditional] =
       KEY.exec(key) ?? [];
     if (!match) return [];

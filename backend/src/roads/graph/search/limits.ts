@@ -1,6 +1,14 @@
 import type { Vehicle } from '../../../generated';
 import { sizeOf } from '../../vehicles';
-import { CAR, LIMIT_FIELDS, MEASURE, TRUCK, VAN, type Graph } from '../format';
+import {
+  CAR,
+  LIMIT_FIELDS,
+  MEASURE,
+  TOLL_CHARGED,
+  TRUCK,
+  VAN,
+  type Graph,
+} from '../format';
 
 const MODES = { car: CAR, van: CAR | VAN, truck: TRUCK };
 /** Valhalla's usual truck. It keeps axles as a count, where other measures are in hundredths. */
@@ -24,6 +32,7 @@ export function limitsOn(
     [MEASURE.width]: widthM,
     [MEASURE.length]: lengthM,
     [MEASURE.weight]: weightT,
+    [TOLL_CHARGED]: vehicle.avoidTolls ? 1 : 0,
     ...(vehicle.type === 'truck' && {
       [MEASURE.axleLoad]: Math.min(weightT, TRUCK_AXLES.loadT),
       [MEASURE.axles]: TRUCK_AXLES.count,
