@@ -1,5 +1,6 @@
 import type { Sharp } from 'sharp';
 import { ApiError } from '../common';
+import { withoutRules } from './rules';
 import { measureTilt } from './tilt';
 
 export const MAX_IMAGE_BYTES = 20 * 1024 * 1024;
@@ -41,7 +42,7 @@ export async function checkImage(image: Buffer): Promise<number> {
   return Math.max(width, height);
 }
 
-/** Upright, level, grey, of a size to read, and evenly lit. */
+/** Upright, level, grey, of a size to read, evenly lit and without rules. */
 export async function prepareImage(
   image: Buffer,
   longSide: number
@@ -81,8 +82,15 @@ export async function prepareImage(
     .raw()
     .toBuffer();
   const even = inkOnWhite(pixels, paper);
-  return grey(even)
+  const level = await grey(even)
     .rotate(-measureTilt(even, width), { background: 'white' })
+    .raw()
+    .toBuffer({ resolveWithObject: true });
+  return grey(
+    withoutRules(level.data, level.info.width),
+    level.info.width,
+    level.info.height
+  )
     .png({ compressionLevel: 0 })
     .toBuffer();
 }

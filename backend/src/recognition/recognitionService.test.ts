@@ -22,6 +22,25 @@ describe('with Tesseract', () => {
     ]);
   });
 
+  test('reads the cells of a ruled table, German ones too', async () => {
+    const rows = [
+      ['Mühlenstraße 12', '24103 Kiel'],
+      ['Finkenweg 7', '50667 Köln'],
+      ['Ulmenplatz 3', '54290 Trier'],
+    ];
+    const cells = rows.flatMap((row, down) =>
+      row.map((text, across) => {
+        const [x, y] = [20 + across * 330, 20 + down * 60];
+        return `<rect x="${x}" y="${y}" width="330" height="60" fill="none" stroke="#000"/><text x="${x + 8}" y="${y + 40}">${text}</text>`;
+      })
+    );
+    const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="700" height="220" font-size="22" font-family="sans-serif">${cells.join('')}</svg>`;
+    const lines = await service.recognize(
+      await sharp(Buffer.from(svg)).png().toBuffer()
+    );
+    expect(lines.map(({ text }) => text)).toEqual(rows.flat());
+  });
+
   test('refuses an image that is cut short', async () => {
     const jpeg = await blank(400, 400).jpeg().toBuffer();
     await expect(

@@ -1,4 +1,6 @@
+import { copyFile, mkdtemp, rm } from 'node:fs/promises';
 import { createRequire } from 'node:module';
+import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
 import {
   createWorker,
@@ -10,6 +12,8 @@ import {
 } from 'tesseract.js';
 import type { TextLine } from '../generated';
 
+/** The German model reads a line again where the English one is unsure. It knows umlauts, and errs in other places. */
+const LANGUAGES = ['eng', 'deu'];
 /** A gap of this many letter heights parts two columns or two labels. */
 const COLUMN_GAP = 1.8;
 const MIN_CONFIDENCE = 25;
@@ -18,7 +22,7 @@ const MIN_CONFIDENCE = 25;
 export async function startTesseract(): Promise<
   (image: Buffer) => Promise<TextLine[]>
 > {
-  const worker = await startWorker();
+  const worker = await withModelFolder(startWorker);
   return async (image) => {
     const { data } = await worker.recognize(
       image,
@@ -36,19 +40,30 @@ export async function startTesseract(): Promise<
   };
 }
 
-async function startWorker(): Promise<Worker> {
-  const languageData = dirname(
-    createRequire(import.meta.url).resolve('@tesseract.js-data/eng')
-  );
+/** tesseract.js loads its languages from one folder, and npm gives each its own. */
+async function withModelFolder<Result>(
+  use: (folder: string) => Promise<Result>
+): Promise<Result> {
+  const { resolve } = createRequire(import.meta.url);
+  const folder = await mkdtemp(join(tmpdir(), 'text-models-'));
+  try {
+    for (const language of LANGUAGES) {
+      const home = dirname(resolve(`@tesseract.js-data/${language}`));
+      const name = `${language}.traineddata.gz`;
+      await copyFile(join(home, '4.0.0_best_int', name), join(folder, name));
+    }
+    return await use(folder);
+  } finally {
+    await rm(folder, { recursive: true });
+  }
+}
+
+async function startWorker(langPath: string): Promise<Worker> {
   const worker = await new Promise<Worker>((resolve, reject) => {
     // Without `langPath` it downloads, without `cacheMethod` it writes to the working folder,
     // and without `errorHandler` a failure ends the process.
-    const options = {
-      langPath: join(languageData, '4.0.0_best_int'),
-      cacheMethod: 'none',
-      errorHandler: reject,
-    };
-    createWorker('eng', OEM.LSTM_ONLY, options).then(resolve, reject);
+    const options = { langPath, cacheMethod: 'none', errorHandler: reject };
+    createWorker(LANGUAGES, OEM.LSTM_ONLY, options).then(resolve, reject);
   });
   await worker.setParameters({
     tessedit_pageseg_mode: PSM.SINGLE_BLOCK,

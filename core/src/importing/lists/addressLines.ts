@@ -5,7 +5,7 @@ const ORDINAL =
   /^(?:(?:stop )?\(?#?(\d{1,3})(?:\) ?|[.:] | [-–] |\.(?=[a-z]))|stop (\d{1,3}) )/i;
 const COUNTED = /^(\d{1,3}) (?=\d+[a-z]? )/i;
 const UNIT_LINE =
-  /^(?:apt|apartment|unit|suite|ste|flat|floor|fl|bldg|building|#)\.? ?#?\w{1,5}$/i;
+  /^(?:apt|apartment|unit|suite|ste|flat|floor|fl|bldg|building|wohnung|whg|etage|top|#)\.? ?#?\w{1,5}$/i;
 const COUNTRY_LINE =
   /^(?:usa?|united states|uk|united kingdom|canada|australia|germany|deutschland|österreich|schweiz)$/i;
 
@@ -36,12 +36,19 @@ export function isCountryLine(line: string): boolean {
   return COUNTRY_LINE.test(line);
 }
 
+/** `Im Sand 48, 9495 Triesen` has no word for "street", and is a whole address all the same. */
+function startsWithHouse(line: string): boolean {
+  const house = /^([^\d,]{3,} \d+ ?[a-z]?), \d/i.exec(line)?.[1];
+  return house !== undefined && !UNIT_LINE.test(house);
+}
+
 /** A line that only finishes the address above it: a unit, a town with its postcode, or a country. */
 export function continuesAddress(line: string): boolean {
   const isTown =
     hasPostcode(line) &&
     !/^\d{1,3}[a-z]? /i.test(line) &&
-    line.split(',').length <= 2;
+    line.split(',').length <= 2 &&
+    !startsWithHouse(line);
   return (
     UNIT_LINE.test(line) ||
     COUNTRY_LINE.test(line) ||

@@ -29,6 +29,7 @@ test.each([
   [['1 Oak Street', '2 Oak Street', '3 Oak Street']],
   [['17. Juni Straße 4', '1500 Fernlock Boulevard', '2210 Kings Ridge']],
   [['1.3521, 103.8198', '2.1896, 102.2501']],
+  [['Drosselweg 12', 'Im Sand 48, 9495 Triesen']],
   [['Clock Museum', '5 Oak Street', 'Lantern Falls']],
 ])('leaves %j as it is', async (lines) => {
   expect(await pasted(lines.join('\n'))).toEqual(lines);
@@ -140,6 +141,8 @@ describe('the photo checklist', () => {
     ['York Y010 5DD', 'York YO10 5DD'],
     ['Leeds LS1l 977', 'Leeds LS11 9ZZ'],
     ['London EC1A IBB', 'London EC1A 1BB'],
+    ['York Y01@ 5DD', 'York YO10 5DD'],
+    ['Amherst, MA ©1002', 'Amherst, MA 01002'],
     ['Reno, NV 89509', 'Reno, NV 89509'],
   ])('reads the postcode in %s by its shape', (town, right) => {
     expect(ticked(['5 Oak Street'], [town])).toEqual([
@@ -151,6 +154,36 @@ describe('the photo checklist', () => {
     expect(
       ticked(['Finkenstra&e 1, 54290 Trier'], ['lltisweg 8, 24103 Kiel'])
     ).toEqual(['|Finkenstraße 1, 54290 Trier', '|Iltisweg 8, 24103 Kiel']);
+  });
+
+  test('finds streets that have no word for "street"', () => {
+    expect(
+      ticked(
+        ['Im Sand 48, 9495 Triesen'],
+        [],
+        [],
+        ['Ines', 'Oberfeld 39', '9495 Triesen']
+      )
+    ).toEqual(['|Im Sand 48, 9495 Triesen', 'Ines|Oberfeld 39, 9495 Triesen']);
+  });
+
+  test('restores the capitals that look like their small letters', () => {
+    expect(
+      ticked(['5 willow walk, York'], ['3 rue vieille, 75003 Paris'])
+    ).toEqual(['|5 Willow Walk, York', '|3 rue vieille, 75003 Paris']);
+  });
+
+  test('joins widely spaced lines that have no descenders', () => {
+    const lines = ['Tobin Vane', '44 Alder Close', 'York YO10 5DD'].map(
+      (text, row) => ({ text, left: 0, top: row * 41, width: 200, height: 17 })
+    );
+    expect(checklistOf(lines)).toEqual([
+      {
+        label: 'Tobin Vane',
+        address: '44 Alder Close, York YO10 5DD',
+        isAddress: true,
+      },
+    ]);
   });
 
   test('leaves the sender, the phone number and the tracking code unticked', () => {

@@ -19,12 +19,18 @@ const AS_DIGIT: Record<string, string> = {
 const POSTCODE_LIKE =
   /(?<=^|[a-z],? )([A-Z](?:[A-Za-z]|0(?=\w\w? ))?)([\dOIl][\dA-Zl]?) ([\dOIlSZB])([A-Za-z02578]{2,3})$/;
 
+const ENGLISH_STREET =
+  /^\d+[a-z]? [a-z' ]+ (?:street|road|avenue|lane|drive|way|walk|court|close|crescent|circle|square)(?=,|$)/i;
+
 /** Corrects what text recognition commonly gets wrong in an address. */
 export function withMisreadingsFixed(text: string): string {
   return (
     addressLine(text.replace(/^[|_~=—\s]+|[|_~=—\s]+$/g, ''))
       // The English model knows no ß.
       .replace(/([Ss]tra)(?![sdntvck])\S{1,3}e(?= \d)/g, '$1ße')
+      // A dotted or slashed zero.
+      .replace(/(?<=\d)[@©®Ø](?=[\d ,]|$)|(?<=^| )[@©®Ø](?=\d\d)/g, '0')
+      .replace(ENGLISH_STREET, withCapitals)
       // No name starts with a small l and a consonant: that is a capital I.
       .replace(/(^| )l(?=[b-df-hj-np-tv-xz][a-z]{2})/g, '$1I')
       // In sans-serif print, the l of `Elm` is the I of `Inn`.
@@ -33,6 +39,13 @@ export function withMisreadingsFixed(text: string): string {
       // An O in a postcode is often read twice, as letter and as digit.
       .replace(/\b([A-Z])(?:O0|0O)(?=\d\d? \d\w\w$)/, '$1O')
       .replace(POSTCODE_LIKE, britishPostcode)
+  );
+}
+
+/** These letters look the same in both cases, above all in typewriter print. */
+function withCapitals(street: string): string {
+  return street.replace(/ [cosuvwz](?=[a-z]{2})/g, (start) =>
+    start.toUpperCase()
   );
 }
 

@@ -22,13 +22,15 @@ export interface ChecklistEntry extends ListEntry {
 }
 
 const MAX_LINES_BELOW = 4;
+/** In heights of a line's letters, which without a `g` or `y` are little over a third of a generous line. */
+const MAX_LINE_STEP = 2.8;
 
 function isBelow(line: PlacedLine, upper: PlacedLine): boolean {
   const size = Math.max(line.height, upper.height);
   const step = line.top - upper.top;
   const overlaps =
     line.left < upper.left + upper.width && upper.left < line.left + line.width;
-  return overlaps && step > size * 0.5 && step < size * 2.3;
+  return overlaps && step > size * 0.5 && step < size * MAX_LINE_STEP;
 }
 
 function isBeside(line: PlacedLine, start: PlacedLine): boolean {
@@ -84,10 +86,14 @@ export function checklistOf(recognized: PlacedLine[]): ChecklistEntry[] {
     return taken;
   }
 
-  function cellsAfter(street: PlacedLine): PlacedLine[] {
-    const cells = lines
-      .filter((line) => line.left > street.left && isBeside(line, street))
+  function rightOf(start: PlacedLine): PlacedLine[] {
+    return lines
+      .filter((line) => line.left > start.left && isBeside(line, start))
       .sort((a, b) => a.left - b.left);
+  }
+
+  function cellsAfter(street: PlacedLine): PlacedLine[] {
+    const cells = rightOf(street);
     const end = cells.findIndex(
       (line) =>
         !free.has(line) ||
@@ -144,11 +150,12 @@ export function checklistOf(recognized: PlacedLine[]): ChecklistEntry[] {
   function startsAddress(line: PlacedLine): boolean {
     if (continuesAddress(line.text)) return false;
     if (hasStreet(line.text) || looksLikeAddress(line.text)) return true;
-    // `Am Anger 3` and `12 Broadway` have no word for "street", but a town with a postcode under them.
+    // `Am Anger 3` and `12 Broadway` have no word for "street", but a town with a postcode under or beside them.
     return (
       /^\d+[a-z]? \D+$|^\D+ \d+ ?[a-z]?$/i.test(line.text) &&
-      hasPostcode(below(line)?.text ?? '') &&
-      continuesAddress(below(line)?.text ?? '')
+      [below(line), rightOf(line)[0]].some(
+        (town) => town && hasPostcode(town.text) && continuesAddress(town.text)
+      )
     );
   }
 }
