@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Badge } from '@/shared/ui/Badge';
 import { Icon } from '@/shared/ui/Icon';
 import { Text } from '@/shared/ui/Text';
+import { useLargeText } from '@/shared/ui/textSize';
 import { Touchable } from '@/shared/ui/Touchable';
 
 interface SuggestionRowProps {
@@ -24,6 +25,8 @@ export function SuggestionRow({
   testID,
 }: SuggestionRowProps): ReactElement {
   const [first, ...rest] = suggestion.address.split(', ');
+  const isStacked = useLargeText();
+  const badge = note ? <Badge label={note} /> : null;
   return (
     <Touchable
       onPress={() => onPress()}
@@ -39,11 +42,12 @@ export function SuggestionRow({
           </Text>
         </View>
       )}
-      <View className="flex-1">
+      <View className="flex-1 items-start">
         <Text variant="title">{first}</Text>
         {rest.length > 0 && <Text variant="label">{rest.join(', ')}</Text>}
+        {isStacked && badge}
       </View>
-      {note ? <Badge label={note} /> : null}
+      {!isStacked && badge}
     </Touchable>
   );
 }

@@ -116,7 +116,7 @@ function Review({
   );
   return (
     <Screen
-      title={left === 1 ? '1 stop to check' : `${left} stops to check`}
+      title={`${left} to check`}
       onPressBack={navigation.goBack}
       headerAction={
         nextId && (

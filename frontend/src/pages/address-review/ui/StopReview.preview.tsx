@@ -22,7 +22,7 @@ function screen(changes: Partial<Stop>): ReactElement {
   const [visit] = draftPlan({ visits: [{ address: ADDRESS }] }).visits;
   const stop = { ...visit, ...changes };
   return (
-    <Screen title="3 stops to check" onPressBack={ignore}>
+    <Screen title="3 to check" onPressBack={ignore}>
       <StopReview
         stop={stop}
         heading="Stop 4 · Wholesale bakery · A-20417"

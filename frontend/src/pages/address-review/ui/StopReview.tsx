@@ -128,7 +128,7 @@ export function StopReview({
             <Button
               compact
               variant="outline"
-              label="Look up all of them again"
+              label="Look up every unclear stop again"
               onPress={onPressLookUpAll}
               testID="address-review-look-up-all"
             />

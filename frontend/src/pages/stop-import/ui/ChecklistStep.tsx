@@ -45,7 +45,7 @@ export function ChecklistStep({
         keyboardShouldPersistTaps="handled"
         removeClippedSubviews={false}
         initialNumToRender={25}
-        contentContainerStyle={{ gap: 8, padding: 16, paddingTop: 8 }}
+        contentContainerStyle={{ gap: 14, padding: 16, paddingTop: 8 }}
         ListHeaderComponent={
           <Text variant="label">
             Tick the addresses, and correct anything that was misread.

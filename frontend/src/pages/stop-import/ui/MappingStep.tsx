@@ -15,6 +15,7 @@ import { Icon } from '@/shared/ui/Icon';
 import { ListRow } from '@/shared/ui/ListRow';
 import { ScreenScroll } from '@/shared/ui/Screen';
 import { Text } from '@/shared/ui/Text';
+import { useLargeText } from '@/shared/ui/textSize';
 import { Touchable } from '@/shared/ui/Touchable';
 import { FIELDS } from '../config/fields';
 import { mappingStep, type MappingStep as Mapping } from '../model/steps';
@@ -150,16 +151,21 @@ function FieldRow({ field, columns, onPress }: FieldRowProps): ReactElement {
     columns.length === 1
       ? columns[0].samples
       : columns.flatMap((column) => column.samples.slice(0, 1));
+  const isStacked = useLargeText();
+  const name = (
+    <Text variant="strong" className={isStacked ? undefined : 'w-24'}>
+      {FIELDS[field].label}
+    </Text>
+  );
   return (
     <Touchable
       onPress={onPress}
       className={`min-h-touch flex-row items-center gap-3 py-3 ${field === 'address' ? '' : 'border-t border-hairline'}`}
       testID={`stop-import-field-${field}`}
     >
-      <Text variant="strong" className="w-24">
-        {FIELDS[field].label}
-      </Text>
+      {!isStacked && name}
       <View className="flex-1">
+        {isStacked && name}
         <Text
           color={columns.length > 0 ? 'ink' : 'secondary'}
           numberOfLines={3}
