@@ -38,6 +38,7 @@ type WarningCode =
   | 'item_row_differs'
   | 'no_street'
   | 'bad_postcode'
+  | 'turned_into_date'
   | 'billing_address'
   | 'unread_column'
   | 'rounded_id'

@@ -101,6 +101,18 @@ test('warns of a row of descriptions under the header, and of a refund', async (
   ]);
 });
 
+test('warns where a spreadsheet has made a date of a range', async () => {
+  const { warnings } = await readLines(
+    'Straße;Hausnummer;Zeitfenster',
+    'Drosselweg;10. Dez;',
+    'Hofweg;3;2027-12-10'
+  );
+  expect(warnings).toMatchObject([
+    { row: 2, code: 'turned_into_date' },
+    { row: 3, code: 'turned_into_date' },
+  ]);
+});
+
 test('joins an address that a report has wrapped into the next rows', async () => {
   const { stops } = await readLines(
     'Name,Address',

@@ -6,6 +6,7 @@ const ORDINAL =
 const COUNTED = /^(\d{1,3}) (?=\d+[a-z]? )/i;
 const UNIT_LINE =
   /^(?:apt|apartment|unit|suite|ste|flat|floor|fl|bldg|building|wohnung|whg|etage|top|#)\.? ?#?\w{1,5}$/i;
+const CARE_OF_LINE = /^(?:c\/o|attn\.?:?|z\. ?hd\.?) \D+$/i;
 const COUNTRY_LINE =
   /^(?:usa?|united states|uk|united kingdom|canada|australia|germany|deutschland|österreich|schweiz)$/i;
 
@@ -36,6 +37,11 @@ export function isCountryLine(line: string): boolean {
   return COUNTRY_LINE.test(line);
 }
 
+/** `Am Anger 3` or `12 Oberon`: a street, if a town with its postcode follows. */
+export function isNumberedName(line: string): boolean {
+  return /^\d+[a-z]? \D+$|^\D+ \d+ ?[a-z]?$/i.test(line);
+}
+
 /** `Im Sand 48, 9495 Triesen` has no word for "street", and is a whole address all the same. */
 function startsWithHouse(line: string): boolean {
   const house = /^([^\d,]{3,} \d+ ?[a-z]?), \d/i.exec(line)?.[1];
@@ -52,6 +58,7 @@ export function continuesAddress(line: string): boolean {
   return (
     UNIT_LINE.test(line) ||
     COUNTRY_LINE.test(line) ||
+    CARE_OF_LINE.test(line) ||
     (isTown && !hasStreet(line.replace(/^st\b/i, '')) && !/^\d+ .*,/.test(line))
   );
 }

@@ -35,6 +35,20 @@ test.each([
   expect(await pasted(lines.join('\n'))).toEqual(lines);
 });
 
+test.each([
+  ['Ines Vane\nAm Anger 3\n99084 Erfurt', ['Am Anger 3, 99084 Erfurt']],
+  [
+    'Orla\n14 Heron Road\nc/o Corvid\nYork YO10 5DD',
+    ['14 Heron Road, c/o Corvid, York YO10 5DD'],
+  ],
+  [
+    'Rose Cottage\nMill Lane\nYork\nYO10 5DD\nLS1 9ZZ',
+    ['Rose Cottage, Mill Lane, York, YO10 5DD', 'LS1 9ZZ'],
+  ],
+])('joins the lines of %j', async (text, addresses) => {
+  expect(await pasted(text)).toEqual(addresses);
+});
+
 test('joins addresses pasted as on an envelope', async () => {
   expect(
     await readPastedText(

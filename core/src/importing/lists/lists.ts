@@ -20,6 +20,7 @@ import {
   continuesAddress,
   isCountryLine,
   isNameLine,
+  isNumberedName,
   listMarkOf,
   startsNextHouse,
   withoutListMark,
@@ -47,6 +48,7 @@ const PHONE_LINE =
 const NAME_THEN_ADDRESS = /^([^\d,:]{2,40}?)(?::| [-–—]) (.+)$/;
 const MAX_TITLE_LINES = 3;
 const MAX_NAME_LINES = 2;
+const MAX_NAMED_HOUSE_LINES = 5;
 
 /** The ticked lines of a photo, or chosen contacts. */
 export function readEntries(entries: ListEntry[]): Reading {
@@ -153,21 +155,36 @@ function addLine(
     row,
     lastRow: row,
   });
+  if (isLonePostcode(line)) joinNamedHouse(entries);
 }
 
 /** Whether a line is the rest of the address above it. */
 function finishes(address: string, line: string, nextLine: string): boolean {
   if (
     startsNextHouse(address, line) ||
-    !hasStreet(address) ||
+    !(hasStreet(address) || (isNumberedName(address) && hasPostcode(line))) ||
     (hasPostcode(address) && !isCountryLine(line))
   )
     return false;
-  const isTownAbovePostcode =
-    isNameLine(line) &&
-    /^[A-Z\d -]{4,8}$/.test(nextLine) &&
-    hasPostcode(nextLine);
-  return continuesAddress(line) || isTownAbovePostcode;
+  return (
+    continuesAddress(line) || (isNameLine(line) && isLonePostcode(nextLine))
+  );
+}
+
+function isLonePostcode(line: string): boolean {
+  return /^[A-Z\d -]{4,8}$/.test(line) && hasPostcode(line);
+}
+
+/** A house with a name has no number, and only the postcode under its lines shows that they belong together. */
+function joinNamedHouse(entries: LineEntry[]): void {
+  for (let lines = 0; lines < MAX_NAMED_HOUSE_LINES; lines++) {
+    const [above, entry] = entries.slice(-2);
+    if (!entry || above.lastRow !== entry.row - 1 || !isNameLine(above.address))
+      return;
+    above.address += `, ${entry.address}`;
+    above.lastRow = entry.lastRow;
+    entries.pop();
+  }
 }
 
 /** A name is the label of the address under it, where that has several lines or names and addresses take turns. */
@@ -185,7 +202,8 @@ function withNamesAsLabels(entries: LineEntry[]): LineEntry[] {
   for (const entry of entries) {
     const isEnvelope =
       (entry.isCaptioned && !isName(entry)) ||
-      ((takesTurns || entry.lastRow > entry.row) && hasStreet(entry.address));
+      ((takesTurns || entry.lastRow > entry.row) &&
+        looksLikeAddress(entry.address));
     for (let names = 0; isEnvelope && names < MAX_NAME_LINES; names++) {
       const above: LineEntry | undefined = stops[stops.length - 1];
       if (above?.lastRow !== entry.row - 1 || !isName(above)) break;

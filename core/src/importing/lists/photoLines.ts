@@ -2,6 +2,7 @@ import { hasPostcode, hasStreet, looksLikeAddress } from '../cells/address';
 import {
   continuesAddress,
   isNameLine,
+  isNumberedName,
   listMarkOf,
   withoutListMark,
 } from './addressLines';
@@ -150,9 +151,8 @@ export function checklistOf(recognized: PlacedLine[]): ChecklistEntry[] {
   function startsAddress(line: PlacedLine): boolean {
     if (continuesAddress(line.text)) return false;
     if (hasStreet(line.text) || looksLikeAddress(line.text)) return true;
-    // `Am Anger 3` and `12 Broadway` have no word for "street", but a town with a postcode under or beside them.
     return (
-      /^\d+[a-z]? \D+$|^\D+ \d+ ?[a-z]?$/i.test(line.text) &&
+      isNumberedName(line.text) &&
       [below(line), rightOf(line)[0]].some(
         (town) => town && hasPostcode(town.text) && continuesAddress(town.text)
       )

@@ -29,6 +29,10 @@ import {
 import { withoutSerialDate } from '../cells/times';
 import { readWindow } from '../cells/window';
 
+/** As a workbook holds it, and as a CSV file is saved: `10-Dec`, `10. Dez`. */
+const BARE_DATE =
+  /^\d{4}-\d\d-\d\d$|^\d\d?(?:-|\. )(?:jan|feb|m[aä]r|mrz|apr|ma[iy]|ju[nl]|aug|sep|o[ck]t|nov|de[cz])$/i;
+
 export interface RowReader {
   /** The candidate's address is '' when the row has none. */
   read(cells: string[], row: number, warn: Warn): Candidate;
@@ -63,6 +67,12 @@ export function createRowReader(sheet: Sheet, layout: Layout): RowReader {
   const postcodeColumns = meaning('postcode').filter((column) =>
     columns.address.includes(column)
   );
+  const rangeColumns = [
+    ...addresses
+      .flat()
+      .flatMap(({ column, part }) => (part === 'houseNumber' ? [column] : [])),
+    ...columns.window,
+  ];
   const statusColumns = meaning('orderStatus');
   const cancelledColumns = meaning('cancelled');
   const depotColumns = meaning('depot').map((column) => ({
@@ -99,6 +109,14 @@ export function createRowReader(sheet: Sheet, layout: Layout): RowReader {
         warn(
           'bad_postcode',
           `"${text}" is not a postcode. Check that this row is a stop, with its values in the right columns.`
+        );
+    }
+    for (const column of rangeColumns) {
+      const text = cellLine(cells[column]);
+      if (BARE_DATE.test(text))
+        warn(
+          'turned_into_date',
+          `"${text}" is a date, which a spreadsheet makes of a range such as 10-12. If a range was meant, export the column as text.`
         );
     }
     for (const column of mapped) {
