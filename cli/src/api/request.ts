@@ -24,6 +24,10 @@ function toServerError(error: unknown, server: string | undefined): unknown {
       `${server} did not answer (${error.message || error.code}).`
     );
   const { status, data, headers } = error.response;
+  if (data?.code === 'unauthorized')
+    return new ServerError(
+      `${server} needs its token. Give it with --token or ROUTE_OPTIMIZER_TOKEN.`
+    );
   const seconds = BUSY_CODES.includes(data?.code)
     ? Number(headers['retry-after'])
     : NaN;
