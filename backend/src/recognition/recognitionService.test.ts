@@ -41,6 +41,18 @@ describe('with Tesseract', () => {
     expect(lines.map(({ text }) => text)).toEqual(rows.flat());
   });
 
+  test.each([
+    ['a crease', '<rect x="116" width="3" height="200" opacity=".25"/>'],
+    ['an underline', '<rect x="30" y="102" width="400" height="1"/>'],
+  ])('keeps the letters on %s', async (_, mark) => {
+    const text = '1141 Millhill Road, Salem, OR 97301';
+    const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="600" height="200">${mark}
+      <text x="30" y="100" font-size="20" font-family="sans-serif">${text}</text></svg>`;
+    expect(
+      await service.recognize(await sharp(Buffer.from(svg)).png().toBuffer())
+    ).toMatchObject([{ text }]);
+  });
+
   test('refuses an image that is cut short', async () => {
     const jpeg = await blank(400, 400).jpeg().toBuffer();
     await expect(

@@ -1,5 +1,5 @@
 const MAX_TILT_DEGREES = 25;
-const INK_BELOW = 150;
+export const INK_BELOW = 150;
 const MAX_POINTS = 20_000;
 const BAND_PX = 4;
 
