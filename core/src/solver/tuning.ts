@@ -64,6 +64,8 @@ export const TUNING = {
   forcedLateWeight: 1,
 
   // Descent
+  /** The driving that a move's first steps may add, where priority can repay it. */
+  priorityLeeway: 60,
   /** In steps. */
   longestDescent: 400,
   relativeRounding: 1e-11,

@@ -65,7 +65,8 @@ function reverseIfBetter(tour: Tour, first: Site, last: Site): boolean {
     last.drive +
     last.skewSum -
     first.skewSum;
-  if (driveChange >= 0 || first.rank !== last.rank) return false;
+  if ((driveChange >= 0 && tour.leeway === 0) || first.rank !== last.rank)
+    return false;
   const priorityChange =
     (last.slopeSum - before.slopeSum) * (before.place + last.place) -
     2 * (last.prioritySum - before.prioritySum);

@@ -4,15 +4,18 @@ import { paysInTime } from '../tour/trial';
 
 /**
  * Or-3opt: swaps two adjacent runs, which includes moving one stop or a few. Three sites get new
- * successors, and each step follows only arcs that keep the gain so far positive.
+ * successors, and each step follows only arcs that keep the gain so far within the leeway.
  */
 export function trySwapRuns(tour: Tour, a: Site): boolean {
   let tries = 1;
-  const { drive, place } = a;
+  const { leeway } = tour;
+  const { place } = a;
+  const drive = a.drive + leeway;
   const closing = a.next.id;
   for (let first = a.successors; first !== null; first = first.further) {
     if (first.drive >= drive) break;
     const b = first.site.prev;
+    if (b === a) continue;
     const opened = drive - first.drive + b.drive;
     const bPlace = b.place;
     tries++;
@@ -25,7 +28,8 @@ export function trySwapRuns(tour: Tour, a: Site): boolean {
       if (cPlace > bPlace) {
         if (place > bPlace && cPlace >= place) continue;
       } else if (place > bPlace || cPlace >= place) continue;
-      if (second.drive + c.row[closing] - c.drive >= opened) continue;
+      if (second.drive + c.row[closing] - c.drive >= opened && leeway === 0)
+        continue;
       if (
         place > bPlace
           ? swapIfBetter(tour, b, c, a)

@@ -12,6 +12,8 @@ export interface Tour {
   /** False when no window can make a stop wait or be late, which spares all timing. */
   timed: boolean;
   prioritised: boolean;
+  /** Above 0 if moves that add driving are worth pricing: for priority, unless windows make that dear. */
+  leeway: number;
   /** Some site must go first or last. */
   ranked: boolean;
   drive: number;
@@ -38,13 +40,15 @@ export function createTour(problem: Problem, sites: Site[]): Tour {
   for (const site of sites)
     site.windowed = site.open > site.service || site.close < Infinity;
   const timed = sites.some((site) => site.id > 0 && site.windowed);
+  const prioritised = sites.some((site) => site.slope !== 0);
   const tour: Tour = {
     start,
     end,
     sites,
     visits: sites.slice(1, -1),
     timed,
-    prioritised: sites.some((site) => site.slope !== 0),
+    prioritised,
+    leeway: prioritised && !timed ? TUNING.priorityLeeway : 0,
     ranked: sites.some((site) => Math.abs(site.rank) === 1),
     drive: 0,
     late: 0,
