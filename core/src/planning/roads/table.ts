@@ -92,8 +92,9 @@ export function tableFor(
   const minutes = new Float32Array(size * size).fill(NaN);
   const km = minutes.slice();
   const runs = runsOf(oldIndexes);
-  oldIndexes.forEach((oldFrom, from) => {
-    if (oldFrom < 0) return;
+  for (let from = 0; from < size; from++) {
+    const oldFrom = oldIndexes[from];
+    if (oldFrom < 0) continue;
     for (const { start, oldStart, length } of runs) {
       const cell = from * size + start;
       const oldCell = oldFrom * oldSize + oldStart;
@@ -105,7 +106,7 @@ export function tableFor(
         km[cell] = table.km[oldCell];
       }
     }
-  });
+  }
   const typicalCells = table.typicalCells.flatMap((cell) => {
     const from = oldIndexes.indexOf(Math.floor(cell / oldSize));
     const to = oldIndexes.indexOf(cell % oldSize);

@@ -69,13 +69,23 @@ export function arrivals(
   weights: Weights,
   { spots }: Halt
 ): Seed[] {
-  return spots.flatMap((spot) =>
-    statesOf(graph, spot.edge).map((state) => ({
-      rank: graph.order.rankOf[state],
-      spot,
-      ...partOfEdge(weights, spot.edge, spot.along),
-    }))
-  );
+  const seeds: Seed[] = [];
+  for (const spot of spots) {
+    const { cost, seconds, metres } = partOfEdge(
+      weights,
+      spot.edge,
+      spot.along
+    );
+    for (const state of statesOf(graph, spot.edge))
+      seeds.push({
+        rank: graph.order.rankOf[state],
+        spot,
+        cost,
+        seconds,
+        metres,
+      });
+  }
+  return seeds;
 }
 
 /** The drive between two stops on one edge, which passes no junction. */

@@ -68,21 +68,24 @@ export class TableSearch {
       this.meet(weights, starts, ends, table);
     }
 
-    sources.forEach((source, row) => {
+    for (let row = 0; row < sources.length; row++) {
       for (let column = 0; column < width; column++) {
-        const drive = alongOneEdge(weights, source, targets[column]);
+        const drive = alongOneEdge(weights, sources[row], targets[column]);
         if (!drive) continue;
         table.seconds[row * width + column] = drive.seconds;
         table.metres[row * width + column] = drive.metres;
       }
-    });
+    }
     return table;
   }
 
-  /** One row or column: spreads an ascent down to all the other stops, visiting each rank once. */
+  /**
+   * One row or column: spreads an ascent down to all the other stops, visiting each rank once.
+   * It has no closure, since V8 drops a closure's compiled code at every full collection.
+   */
   private descend(
     ascent: Ascent,
-    { first, higher }: Side,
+    side: Side,
     arcs: Measures,
     others: Seed[][],
     table: RoadTable,
@@ -91,52 +94,61 @@ export class TableSearch {
   ): void {
     const { marks } = this;
     const { cost, seconds, metres } = this.climber;
-    const arcCost = arcs.cost;
-    const visited: number[] = [];
-    ascent.ranks.forEach((rank, at) => {
+    const visited = ascent.ranks.slice();
+    for (let at = 0; at < ascent.ranks.length; at++) {
+      const rank = ascent.ranks[at];
       cost[rank] = ascent.cost[at];
       seconds[rank] = ascent.seconds[at];
       metres[rank] = ascent.metres[at];
-    });
-    function settle(rank: number): void {
-      marks[rank] = 1;
-      visited.push(rank);
-      let best = cost[rank];
-      let bestArc = -1;
-      // The highest first, which keeps the recursion shallow.
-      for (
-        let arc = first[rank + 1] - 1, start = first[rank];
-        arc >= start;
-        arc--
-      ) {
-        const other = higher[arc];
-        if (marks[other] === 0) settle(other);
-        const total = cost[other] + arcCost[arc];
-        if (total >= best) continue;
-        best = total;
-        bestArc = arc;
-      }
-      if (bestArc < 0) return;
-      cost[rank] = best;
-      seconds[rank] = seconds[higher[bestArc]] + arcs.seconds[bestArc];
-      metres[rank] = metres[higher[bestArc]] + arcs.metres[bestArc];
     }
-    others.forEach((seeds, index) => {
+    for (let index = 0; index < others.length; index++) {
+      const cell = firstCell + index * stride;
       let best = Infinity;
-      for (const seed of seeds) {
-        if (marks[seed.rank] === 0) settle(seed.rank);
+      for (const seed of others[index]) {
+        if (marks[seed.rank] === 0) this.settle(seed.rank, side, arcs, visited);
         if (cost[seed.rank] + seed.cost >= best) continue;
         best = cost[seed.rank] + seed.cost;
-        table.seconds[firstCell + index * stride] =
-          seconds[seed.rank] + seed.seconds;
-        table.metres[firstCell + index * stride] =
-          metres[seed.rank] + seed.metres;
+        table.seconds[cell] = seconds[seed.rank] + seed.seconds;
+        table.metres[cell] = metres[seed.rank] + seed.metres;
       }
-    });
-    for (const rank of visited.concat(ascent.ranks)) {
+    }
+    for (const rank of visited) {
       marks[rank] = 0;
       cost[rank] = Infinity;
     }
+  }
+
+  private settle(
+    rank: number,
+    side: Side,
+    arcs: Measures,
+    visited: number[]
+  ): void {
+    const { marks } = this;
+    const { cost, seconds, metres } = this.climber;
+    const { first, higher } = side;
+    const arcCost = arcs.cost;
+    marks[rank] = 1;
+    visited.push(rank);
+    let best = cost[rank];
+    let bestArc = -1;
+    // The highest first, which keeps the recursion shallow.
+    for (
+      let arc = first[rank + 1] - 1, start = first[rank];
+      arc >= start;
+      arc--
+    ) {
+      const other = higher[arc];
+      if (marks[other] === 0) this.settle(other, side, arcs, visited);
+      const total = cost[other] + arcCost[arc];
+      if (total >= best) continue;
+      best = total;
+      bestArc = arc;
+    }
+    if (bestArc < 0) return;
+    cost[rank] = best;
+    seconds[rank] = seconds[higher[bestArc]] + arcs.seconds[bestArc];
+    metres[rank] = metres[higher[bestArc]] + arcs.metres[bestArc];
   }
 
   private fillBuckets(ascents: Ascent[]): Buckets {
