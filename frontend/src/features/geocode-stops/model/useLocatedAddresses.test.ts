@@ -6,6 +6,7 @@ import { useLocatedAddresses } from './useLocatedAddresses';
 
 let mockConnected = true;
 jest.mock('@react-native-community/netinfo', () => ({
+  configure: jest.fn(),
   useNetInfo: () => ({ isConnected: mockConnected }),
 }));
 jest.mock('@/shared/api', () => ({ geocodeBatch: jest.fn() }));

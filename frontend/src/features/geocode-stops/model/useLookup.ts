@@ -4,11 +4,14 @@ import {
   locateAddresses,
 } from '@route-optimizer/core/addressing';
 import type { Point } from '@route-optimizer/core/planning';
-import { useNetInfo } from '@react-native-community/netinfo';
+import { configure, useNetInfo } from '@react-native-community/netinfo';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { geocodeBatch } from '@/shared/api';
 import { describeFailure } from '@/shared/ui/prompts';
 import { readCorrections } from '../api/corrections';
+
+// Left to itself, the library asks a server of Google's every minute whether the internet is there.
+configure({ reachabilityShouldRun: () => false });
 
 export interface LookupState {
   busy: boolean;
