@@ -46,11 +46,24 @@ export function instantOfWall(wall: number, zone: Zone): number {
   return lagMin(byNewClock, zone) === lagAfter ? byNewClock : byOldClock;
 }
 
+// A route's ETAs fall on a few days, and a Date is slow to write.
+const datesByDay = new Map<number, IsoDate>();
+
+function dateOfWall(wall: number): IsoDate {
+  const day = Math.floor(wall / DAY_MS);
+  const date = datesByDay.get(day) ?? dateOf(new Date(wall).toISOString());
+  datesByDay.set(day, date);
+  return date;
+}
+
 /** `2027-03-02T14:00:00-05:00`: the text holds the local day and time. */
 export function localInstant(ms: number, zone: Zone): IsoInstant {
   const lag = lagMin(ms, zone);
-  const wall = new Date(ms - lag * MINUTE_MS).toISOString().slice(0, 19);
-  return `${wall}${lag > 0 ? '-' : '+'}${clockFromMinutes(Math.abs(lag))}`;
+  const wall = ms - lag * MINUTE_MS;
+  const minutes = Math.floor(wall / MINUTE_MS);
+  const seconds = Math.floor((wall - minutes * MINUTE_MS) / 1000);
+  const offset = `${lag > 0 ? '-' : '+'}${clockFromMinutes(Math.abs(lag))}`;
+  return `${dateOfWall(wall)}T${clockFromMinutes(minutes)}:${twoDigits(seconds)}${offset}`;
 }
 
 /** The day in an instant's own offset. */

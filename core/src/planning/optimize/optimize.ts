@@ -93,6 +93,7 @@ export async function findOrder(
   trip: Trip,
   survey: Survey
 ): Promise<Trip> {
+  await survey.link.breathe();
   await surveyRoads(job, trip, survey);
   const best = await searchTrip(job, trip, survey);
   const km = kmOf(best, survey.table);

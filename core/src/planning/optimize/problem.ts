@@ -21,10 +21,11 @@ const TOUR_TO_HOPS = 2;
 const OPENINGS_SLACK = 5;
 const SPARE_DAYS = 7;
 
-function driveRows(
+/** Seconds between the nodes. `minutes` stands in for the table's, with a wide table's gaps filled. */
+export function driveRows(
   trip: Trip,
   table: RoadTable,
-  minutes: Float32Array
+  minutes = table.minutes
 ): Float64Array[] {
   const indexes = placesOf(trip).map(indexerOf(table));
   const nodes = trip.visits.length + 2;
@@ -67,18 +68,17 @@ function openingsOf({ daily }: Window, until: number): Opening[] | null {
     .map((open, index) => ({ open, close: daily.closes[first + index] }));
 }
 
-/** The solver's view of a trip. `minutes` stands in for the table's, with a wide table's gaps filled. */
+/** The solver's view of a trip. */
 export function problemOf(
   trip: Trip,
   table: RoadTable,
-  minutes = table.minutes
+  drive = driveRows(trip, table)
 ): Problem {
   const rules = rulesOf(trip, table);
   const {
     windows,
     paces: [pace],
   } = rules;
-  const drive = driveRows(trip, table, minutes);
   const duration = roughDuration(drive, rules);
   const meanFactor = pace ? pace.duration(0, duration) / duration : 1;
   const hasDaily = windows.some((window) => window.daily);

@@ -7,7 +7,7 @@ import {
 import { createEstimator } from '../roads/estimates';
 import type { Survey } from '../roads/requests';
 import { inOrder, type Trip } from '../schedule/trip';
-import { problemOf } from './problem';
+import { driveRows, problemOf } from './problem';
 import { routeEstimates } from './routeLegs';
 import { SEARCH_MS, searchOrder } from './search';
 
@@ -22,13 +22,11 @@ const ROUNDS = [
 ];
 const ROWS_PER_BREATH = 8;
 
-/** The solver's problem, with a wide table's gaps estimated. */
-export async function problemWithEstimates(
-  trip: Trip,
+async function estimatedMinutes(
   { table, link }: Survey,
-  markUp = 1
-): Promise<Problem> {
-  if (!table.wide) return problemOf(trip, table);
+  markUp: number
+): Promise<Float32Array> {
+  if (!table.wide) return table.minutes;
   const estimate = createEstimator(table);
   const size = table.points.length;
   const minutes = table.minutes.slice();
@@ -38,7 +36,19 @@ export async function problemWithEstimates(
       if (Number.isNaN(minutes[from * size + to]))
         minutes[from * size + to] = estimate(from, to).minutes * markUp;
   }
-  return problemOf(trip, table, minutes);
+  return minutes;
+}
+
+/** The solver's problem, with a wide table's gaps estimated. */
+export async function problemWithEstimates(
+  trip: Trip,
+  survey: Survey,
+  markUp = 1
+): Promise<Problem> {
+  const { table, link } = survey;
+  const drive = driveRows(trip, table, await estimatedMinutes(survey, markUp));
+  await link.breathe();
+  return problemOf(trip, table, drive);
 }
 
 /** The best of several searches, each judged on routed legs alone. */

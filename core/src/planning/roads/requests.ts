@@ -93,6 +93,8 @@ export async function fetchBlock(
   const matrix = await link.call((signal) =>
     link.ports.getMatrix(request, signal)
   );
+  // Reading a large answer has taken a frame already. A cancel must not lose it, so this is no `breathe`.
+  await link.ports.pause(0);
   refuseMisfit(
     matrix.minutes?.length === sources.length &&
       matrix.km?.length === sources.length

@@ -35,13 +35,17 @@ export function pointKey({ lat, lon }: Point): string {
   return `${Math.round(lat * 1e6)},${Math.round(lon * 1e6)}`;
 }
 
+// Timing a route looks its stops up several times, and a table's points never change.
+const indexesByPoints = new WeakMap<readonly Point[], Map<string, number>>();
+
 /** Finds points in a table, giving −1 for one that it lacks. */
 export function indexerOf({
   points,
 }: Pick<RoadTable, 'points'>): (point: Point) => number {
-  const indexes = new Map(
-    points.map((point, index) => [pointKey(point), index])
-  );
+  const indexes =
+    indexesByPoints.get(points) ??
+    new Map(points.map((point, index) => [pointKey(point), index]));
+  indexesByPoints.set(points, indexes);
   return (point) => indexes.get(pointKey(point)) ?? -1;
 }
 

@@ -21,12 +21,14 @@ export interface TimedLeg extends LegLog, Figures {
 
 const NO_MOVE = { minutes: 0, km: 0, cell: -1, estimated: false };
 
-/** Gives a function that times the drive from the origin through some nodes. */
+/** Times the drive from the origin through some nodes. */
+export type LegTimer = (nodes: readonly number[]) => TimedLeg[];
+
 export function createLegTimer(
   trip: Trip,
   table: RoadTable,
   rules: Rules
-): (nodes: readonly number[]) => TimedLeg[] {
+): LegTimer {
   const indexes = placesOf(trip).map(indexerOf(table));
   const liveUntil =
     table.conditions.traffic === 'live'

@@ -63,7 +63,8 @@ export function reorderPlan(
     const timed = schedule(
       moved,
       tripOf(moved, vehicle.hours, move.origin),
-      roads
+      roads,
+      { entered: plan.route.report?.entered }
     );
     refuseIfTooLong(timed);
     return { kind: 'planned', plan: timed, change: comparePlans(plan, timed) };

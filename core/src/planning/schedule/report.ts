@@ -1,7 +1,13 @@
 import type { ClockTime, RouteReport } from '../model';
 import type { RoadTable } from '../roads/table';
 import { clockOf, dateOf, localInstant, MINUTE_MS } from '../zones';
-import { createLegTimer, nodesInOrder, sumOf, type TimedLeg } from './legs';
+import {
+  createLegTimer,
+  type LegTimer,
+  nodesInOrder,
+  sumOf,
+  type TimedLeg,
+} from './legs';
 import { weatherSpan } from './pace';
 import { type Rules, rulesOf } from './timetable';
 import type { Trip } from './trip';
@@ -27,11 +33,9 @@ export function conditionsOf(
 
 export function outOfReachIds(
   trip: Trip,
-  table: RoadTable,
-  rules: Rules,
+  timeLegs: LegTimer,
   legs: readonly TimedLeg[]
 ): string[] {
-  const timeLegs = createLegTimer(trip, table, rules);
   return trip.visits
     .filter((_, index) => {
       if (legs[index].late <= GRACE) return false;
@@ -88,15 +92,15 @@ export function laterDepartTime(
 export function enteredDrive(
   trip: Trip,
   table: RoadTable,
-  rules: Rules,
+  timeLegs: LegTimer,
   enteredIds: readonly string[]
 ): RouteReport['entered'] {
+  if (table.wide) return null;
   const ranks = new Map(enteredIds.map((id, rank) => [id, rank]));
   const rankOf = (node: number): number =>
     ranks.get(trip.visits[node - 1]?.id) ?? enteredIds.length + node;
   const nodes = nodesInOrder(trip).sort((a, b) => rankOf(a) - rankOf(b));
-  if (table.wide) return null;
-  const legs = createLegTimer(trip, table, rules)(nodes);
+  const legs = timeLegs(nodes);
   const km = sumOf(legs, (leg) => leg.km);
   return Number.isFinite(km)
     ? { km, driveMin: sumOf(legs, (leg) => leg.drive) / 60 }

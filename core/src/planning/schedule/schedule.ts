@@ -1,7 +1,14 @@
 import { departureOf } from '../editing';
 import { Refusal } from '../failure';
 import { pointOf } from '../geography';
-import type { IsoInstant, Leg, Plan, Stop, VehicleProfile } from '../model';
+import type {
+  IsoInstant,
+  Leg,
+  Plan,
+  RouteReport,
+  Stop,
+  VehicleProfile,
+} from '../model';
 import { indexerOf, type RoadTable } from '../roads/table';
 import { patched } from '../stops';
 import { localInstant, type Zone } from '../zones';
@@ -60,7 +67,6 @@ function timingOf(
   };
 }
 
-/** `untimed` are pending visits that the trip leaves out. */
 function assemble(
   plan: Plan,
   trip: Trip,
@@ -125,15 +131,23 @@ function refuseBrokenLegs(
   throw new Refusal({ kind: 'no-road', stopIds: [stop.id] });
 }
 
+interface Givens {
+  /** Pending visits that the trip leaves out. */
+  untimed?: Stop[];
+  /** The drive in the order entered, where it is known to be as it was. */
+  entered?: RouteReport['entered'];
+}
+
 /** Writes the trip's order and times into the plan, after the stops already handled. */
 export function schedule(
   plan: Plan,
   trip: Trip,
   table: RoadTable,
-  untimed: Stop[] = []
+  { untimed = [], entered }: Givens = {}
 ): Plan {
   const rules = rulesOf(trip, table);
-  const legs = createLegTimer(trip, table, rules)(nodesInOrder(trip));
+  const timeLegs = createLegTimer(trip, table, rules);
+  const legs = timeLegs(nodesInOrder(trip));
   refuseBrokenLegs(trip, table, legs);
   const timings = legs.map((leg, index) =>
     timingOf(leg, trip.startMs, rules.zones[index], rules.zones[index + 1])
@@ -144,8 +158,8 @@ export function schedule(
     ...conditionsOf(trip, table),
     entered: isActive
       ? null
-      : enteredDrive(trip, table, rules, plan.route.enteredIds),
-    outOfReachIds: outOfReachIds(trip, table, rules, legs),
+      : (entered ?? enteredDrive(trip, table, timeLegs, plan.route.enteredIds)),
+    outOfReachIds: outOfReachIds(trip, timeLegs, legs),
     laterDepartTime: isActive
       ? null
       : laterDepartTime(trip, table, rules, legs),
@@ -192,12 +206,9 @@ export function rescheduleRest(
   const destination =
     whole.destination && reaches(whole.destination) ? whole.destination : null;
   const untimed = pending.filter((stop) => !visits.includes(stop));
-  const timed = schedule(
-    plan,
-    { ...whole, visits, destination },
-    table,
-    untimed
-  );
+  const timed = schedule(plan, { ...whole, visits, destination }, table, {
+    untimed,
+  });
   const byId = new Map(timed.visits.map((stop) => [stop.id, stop]));
   return {
     ...timed,
