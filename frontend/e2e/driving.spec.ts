@@ -90,6 +90,9 @@ test('reopens on the same stop with its half-made proof', async ({ page }) => {
   await deliver(page);
   await page.getByTestId('route-run-deliver').click();
   await page.getByTestId('proof-recipient').fill('Ada');
+  await page.getByTestId('proof-capture').getByTestId('back').click();
+  await page.getByTestId('route-run-deliver').click();
+  await expect(page.getByTestId('proof-recipient')).toHaveValue('Ada');
   await page.getByTestId('proof-comment').fill('Side door');
   await takePhoto(page);
   await sign(page);

@@ -20,3 +20,16 @@ html {
   -webkit-tap-highlight-color: transparent;
   -webkit-text-size-adjust: 100%;
 }
+
+/* A View that only has classes is drawn as a plain element, with react-native-web's defaults. */
+:where(.view) {
+  position: relative;
+  display: flex;
+  flex-direction: column;
+  flex-shrink: 0;
+  align-content: flex-start;
+  box-sizing: border-box;
+  min-width: 0;
+  min-height: 0;
+  border: 0 solid;
+}

@@ -1,5 +1,6 @@
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import {
+  useDeferredValue,
   useImperativeHandle,
   useRef,
   useState,
@@ -93,6 +94,10 @@ export function DragList<Row extends { id: string }>({
   const refusedIndex = useRef<number | null>(null);
   const [headerHeight, setHeaderHeight] = useState(0);
   const [refusals, setRefusals] = useState(0);
+  // It lays every row out again, so a move is drawn first.
+  const nudge = useDeferredValue(
+    IS_WEB ? remeasureNudge(headerHeight, offsets) : 0
+  );
 
   useImperativeHandle(ref, () => {
     function scrollTo(offset: number): void {
@@ -158,9 +163,7 @@ export function DragList<Row extends { id: string }>({
         removeClippedSubviews={false}
         containerStyle={{ flex: 1 }}
         style={SCROLLER_STYLE}
-        contentContainerStyle={
-          IS_WEB && { paddingRight: remeasureNudge(headerHeight, offsets) }
-        }
+        contentContainerStyle={IS_WEB && { paddingRight: nudge }}
         ListHeaderComponent={ListHeader}
         ListFooterComponent={ListFooter}
       />

@@ -3,38 +3,38 @@ import {
   unpackRoadTable,
   type RoadTable,
 } from '@route-optimizer/core/planning';
+import type { PlanWriter } from '@/entities/route';
 import {
   readRouteRecord,
   userDatabase,
   writeRouteRecord,
-  type Connection,
 } from '@/shared/storage';
 
 const RECORD = 'road-table';
 
-/** Every step of a drive needs the table, so the last one read is kept until the next write. */
-let lastRead: { routeId: string; table: RoadTable | null } | null = null;
+/** Every step of a drive needs the table, so the last one read or written is kept. */
+let latest: { routeId: string; table: RoadTable | null } | null = null;
 
 export function loadRoadTable(routeId: string): Promise<RoadTable | null> {
   return userDatabase.read(async (connection) => {
-    if (lastRead?.routeId !== routeId) {
+    if (latest?.routeId !== routeId) {
       const bytes = await readRouteRecord<Uint8Array>(
         connection,
         routeId,
         RECORD
       );
-      lastRead = { routeId, table: bytes && unpackRoadTable(bytes) };
+      latest = { routeId, table: bytes && unpackRoadTable(bytes) };
     }
-    return lastRead.table;
+    return latest.table;
   });
 }
 
 export function writeRoadTable(
-  connection: Connection,
+  { connection, onCommit }: PlanWriter,
   routeId: string,
   table: RoadTable | null
 ): Promise<void> {
-  lastRead = null;
+  onCommit(() => (latest = { routeId, table }));
   return writeRouteRecord(
     connection,
     routeId,

@@ -84,9 +84,9 @@ async function keepFindings(
       problems && isSameBasis(plan, current)
         ? markRoadProblems(current, problems)
         : current,
-    async ({ connection }) => {
+    async (writer) => {
       if (plan.route.status === 'draft')
-        await writeRoadTable(connection, plan.route.id, outcome.table);
+        await writeRoadTable(writer, plan.route.id, outcome.table);
     }
   );
 }
@@ -112,12 +112,13 @@ async function keepResult(
           : { ...first, route: { ...first.route, name: current.route.name } };
       return markRoadProblems(renamed, []);
     },
-    async ({ connection, put, onCommit }) => {
+    async (writer) => {
       if (!holds) return;
-      for (const sequel of sequels) await put(sequel);
-      for (const { route } of [first, ...sequels])
-        await writeRoadTable(connection, route.id, table);
-      onCommit(onStored);
+      for (const sequel of sequels) await writer.put(sequel);
+      // The first comes last, as it is the one about to be shown.
+      for (const { route } of [...sequels, first])
+        await writeRoadTable(writer, route.id, table);
+      writer.onCommit(onStored);
     }
   );
   return holds;

@@ -29,6 +29,7 @@ export interface RouteForm {
   /** The plan as it will be once what is typed has been saved. */
   edited: Plan;
   texts: Texts;
+  choices: RouteFields;
   errors: FieldErrors<TextName>;
   lastStart: Suggestion | null;
   location: 'idle' | 'asking' | 'unknown';
@@ -88,6 +89,7 @@ export function useRouteForm(plan: Plan): RouteForm {
   const routeId = plan.route.id;
   const [typed, setTyped] = useState<Partial<Texts>>({});
   const newest = useRef(typed);
+  const [chosen, setChosen] = useState<Partial<RouteFields>>({});
   const [errors, setErrors] = useState<RouteForm['errors']>({});
   const [location, setLocation] = useState<RouteForm['location']>('idle');
 
@@ -135,6 +137,14 @@ export function useRouteForm(plan: Plan): RouteForm {
     if (name === 'start') setLocation('idle');
   }
 
+  // A choice shows while it is being saved, and goes back if that fails.
+  async function change(fields: Partial<RouteFields>): Promise<void> {
+    const shown = { ...chosen, ...fields };
+    setChosen(shown);
+    await save((current, context) => withFields(current, fields, context));
+    setChosen((latest) => (latest === shown ? {} : latest));
+  }
+
   function pick(name: PlaceName, place: Place): void {
     hold({ ...newest.current, [name]: place.address });
     void save((current, context) => SET_PLACE[name](current, place, context));
@@ -163,13 +173,13 @@ export function useRouteForm(plan: Plan): RouteForm {
       end: plan.end?.address ?? '',
       ...typed,
     },
+    choices: { ...plan.route, ...chosen },
     errors,
     lastStart: useLastStart(plan),
     location,
     type,
     save: () => save(),
-    change: (fields) =>
-      void save((current, context) => withFields(current, fields, context)),
+    change: (fields) => void change(fields),
     pick,
     locate: () => void locate(),
   };

@@ -44,8 +44,7 @@ export function RouteDetails({
   asksForStart,
   onPressStop,
 }: RouteDetailsProps): ReactElement {
-  const { route } = plan;
-  const { texts, errors, location } = form;
+  const { texts, choices, errors, location } = form;
   const saving = {
     onBlur: () => void form.save(),
     returnKeyType: 'done',
@@ -106,7 +105,7 @@ export function RouteDetails({
       <FieldRow wideFirst>
         <DateField
           label="Date"
-          value={route.date}
+          value={choices.date}
           onChange={(date) => form.change({ date })}
           testID="route-editor-date"
         />
@@ -125,7 +124,7 @@ export function RouteDetails({
           <View className="grow basis-36">
             <CheckRow
               label="Return to start"
-              checked={route.returnToStart}
+              checked={choices.returnToStart}
               onChange={(returnToStart) => form.change({ returnToStart })}
               testID="route-editor-return"
             />
@@ -142,7 +141,7 @@ export function RouteDetails({
             </Text>
           </Touchable>
         </View>
-        {!route.returnToStart &&
+        {!choices.returnToStart &&
           placeField('end', {
             label: 'End address (optional)',
             placeholder: 'Ends at the last stop',
@@ -153,7 +152,7 @@ export function RouteDetails({
           label="Vehicle"
           className="max-w-full"
           choices={vehicles.map(({ id, name }) => ({ value: id, label: name }))}
-          value={route.vehicleProfileId}
+          value={choices.vehicleProfileId}
           onChange={(vehicleProfileId) => form.change({ vehicleProfileId })}
           testID="route-editor-vehicle"
         />
@@ -161,7 +160,7 @@ export function RouteDetails({
           label="Goal"
           className="max-w-full"
           choices={GOALS}
-          value={route.goal}
+          value={choices.goal}
           onChange={(goal) => form.change({ goal })}
           testID="route-editor-goal"
         />

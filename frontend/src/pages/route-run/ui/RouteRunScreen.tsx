@@ -79,9 +79,8 @@ export function RouteRunScreen({
 }: RouteRunScreenProps): ReactElement {
   const { phase, done, total } = view;
   const { onPressStop } = actions;
-  // The next stop's card is drawn first, and the list and the map follow.
+  // The next stop's card is drawn first, and the list follows.
   const listed = useDeferredValue(view);
-  const mapped = useDeferredValue(map);
   const items = useMemo(() => itemsOf(listed), [listed]);
   const list = useRef<FlatList<Item>>(null);
   const currentId = phase.kind === 'driving' ? phase.stop.id : null;
@@ -189,7 +188,7 @@ export function RouteRunScreen({
     <>
       <MapSheet
         restAt={0.68}
-        map={mapped}
+        map={map}
         header={header}
         footer={<RunControls view={view} actions={actions} />}
         actions={

@@ -1,4 +1,10 @@
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import {
+  createContext,
+  use,
+  useEffect,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
@@ -39,6 +45,13 @@ const styles = StyleSheet.create({
   },
 });
 
+// By context, since a new child would have the detector set its gesture up again.
+const Handle = createContext<ReactNode>(null);
+
+function HandleContent(): ReactNode {
+  return use(Handle);
+}
+
 /** It is in place on its first frame, where a BottomSheet measures itself for several before it shows. */
 export function SlidingPanel({
   heights: [low, middle, high],
@@ -75,9 +88,13 @@ export function SlidingPanel({
 
   return (
     <Animated.View style={[styles.panel, size]}>
-      <GestureDetector gesture={drag}>
-        <View collapsable={false}>{handle}</View>
-      </GestureDetector>
+      <Handle value={handle}>
+        <GestureDetector gesture={drag}>
+          <View collapsable={false}>
+            <HandleContent />
+          </View>
+        </GestureDetector>
+      </Handle>
       <View className="flex-1">{children}</View>
     </Animated.View>
   );
