@@ -3,6 +3,7 @@ export type ProblemFault =
   | 'too_many_stops'
   | 'missing_time'
   | 'negative_time'
+  | 'huge_time'
   | 'bad_window'
   | 'bad_value'
   | 'bad_order';

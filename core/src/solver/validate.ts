@@ -3,15 +3,19 @@ import { InvalidProblemError } from './errors';
 import { countVisits, type Opening, type Problem } from './problem';
 
 const MAX_VISITS = 200;
+// Far past any real route. Larger values drown the differences between orders in rounding, or overflow.
+const MAX_DURATION = 1e9;
+const MAX_MOMENT = 1e12;
+const MAX_WEIGHT = 1e9;
 
 /** Checks all but the drive times, which `validateDriveRow` takes a row at a time. */
 export function validateProblem(problem: Problem): void {
   validateSizes(problem);
   for (const weight of [problem.lateWeight, problem.waitWeight]) {
-    if (!Number.isFinite(weight) || weight < 0) {
+    if (!Number.isFinite(weight) || weight < 0 || weight > MAX_WEIGHT) {
       throw new InvalidProblemError(
         'bad_value',
-        `A weight must be 0 or more, not ${weight}`
+        `A weight must be from 0 to ${MAX_WEIGHT}, not ${weight}`
       );
     }
   }
@@ -41,7 +45,7 @@ export function validateDriveRow(problem: Problem, from: number): void {
   for (let to = row.length - 1; to > 0; to--) {
     const time = row[to];
     if (
-      !(typeof time === 'number' && time >= 0 && time < Infinity) &&
+      !(typeof time === 'number' && time >= 0 && time <= MAX_DURATION) &&
       to !== from
     ) {
       validateDrive(problem, from, to);
@@ -55,7 +59,7 @@ export function validateDrive(
   to: number
 ): void {
   const time = problem.drive[from][to];
-  if (!(Number.isFinite(time) && time >= 0))
+  if (!(Number.isFinite(time) && time >= 0 && time <= MAX_DURATION))
     validateTime(time, `The drive from node ${from} to node ${to}`);
 }
 
@@ -127,6 +131,12 @@ function validateTime(time: number, subject: string): void {
   if (time < 0) {
     throw new InvalidProblemError('negative_time', `${subject} is negative`);
   }
+  if (time > MAX_DURATION) {
+    throw new InvalidProblemError(
+      'huge_time',
+      `${subject} is over ${MAX_DURATION}`
+    );
+  }
 }
 
 /** A window may lie before departure, so its ends may be negative. */
@@ -144,6 +154,16 @@ function validateOpenings(openings: readonly Opening[], node: number): void {
     throw new InvalidProblemError(
       'bad_window',
       `The window of node ${node} must open before it closes, and its openings be in time order`
+    );
+  }
+  if (
+    openings.some(
+      ({ open, close }) => Math.abs(open) > MAX_MOMENT || close < -MAX_MOMENT
+    )
+  ) {
+    throw new InvalidProblemError(
+      'huge_time',
+      `The window of node ${node} is over ${MAX_MOMENT} from departure`
     );
   }
 }
