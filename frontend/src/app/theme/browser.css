@@ -33,3 +33,17 @@ html {
   min-height: 0;
   border: 0 solid;
 }
+
+/*
+ * During a drag the library locks the list and its cells, and undoing that on the drop would
+ * restyle and lay out every row. The handle already keeps a touch from scrolling.
+ */
+div[data-drag-list] {
+  overflow-y: auto !important;
+  touch-action: auto !important;
+}
+
+div[data-drag-list] > div > div,
+div[data-drag-list] > div > div > * {
+  pointer-events: auto !important;
+}

@@ -40,6 +40,8 @@ const IS_WEB = Platform.OS === 'web';
 const SCROLLER_STYLE = IS_WEB
   ? ({ position: 'static', transform: 'none' } as ViewStyle)
   : undefined;
+// For the rules in browser.css.
+const SCROLLER_MARK = IS_WEB ? { dataSet: { dragList: true } } : undefined;
 // A browser would take a drag on the handle for a scroll.
 const HANDLE_STYLE = IS_WEB
   ? ({ touchAction: 'none', cursor: 'grab' } as unknown as ViewStyle)
@@ -139,6 +141,7 @@ export function DragList<Row extends { id: string }>({
       footer={footer}
     >
       <DraggableFlatList
+        {...SCROLLER_MARK}
         renderItem={renderItem}
         initialNumToRender={initialNumToRender}
         testID={testID}

@@ -85,11 +85,13 @@ export function RouteEditorScreen({
   const blocker = optimizeBlocker(form.edited);
   const highlightedId = blocker?.reason === 'pending' ? null : blocker?.stopId;
 
+  // As text, so that editing one stop does not redraw every row.
+  const order = visits.map(({ id }) => id).join(' ');
   const renderItem = useCallback(
     ({ item, drag, isActive }: RenderItemParams<Stop>) => (
       <VisitRow
         stop={item}
-        index={visits.indexOf(item)}
+        index={order.split(' ').indexOf(item.id)}
         height={rowHeight}
         isHighlighted={item.id === highlightedId}
         isLifted={isActive}
@@ -99,7 +101,7 @@ export function RouteEditorScreen({
         onMove={onMove}
       />
     ),
-    [visits, rowHeight, highlightedId, onPressStop, onMove]
+    [order, rowHeight, highlightedId, onPressStop, onMove]
   );
 
   // The form fills a phone's screen, so stops that were just added are brought into view.
