@@ -1,3 +1,4 @@
+import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import { dateOf, type IsoDate, type Route, shiftDate } from '../planning';
 import type { TalliedRoute } from './tally';
 
@@ -17,9 +18,6 @@ export interface DayTotals {
   day: IsoDate;
   totals: Totals;
 }
-
-const MINUTE_MS = 60_000;
-const HOUR_MS = 60 * MINUTE_MS;
 
 /** The local day on which a route was completed, which need not be the day it was planned for. */
 export function dayDriven(route: Route): IsoDate {
@@ -42,8 +40,8 @@ export function totalsOf(routes: readonly TalliedRoute[]): Totals {
     driveHours: sum(({ route }) => route.driveMin) / 60,
     onTimeRate: timed > 0 ? sum(({ tally }) => tally.onTime) / timed : null,
     stopsPerHour:
-      workedMs >= MINUTE_MS
-        ? (delivered + failed) / (workedMs / HOUR_MS)
+      workedMs >= millisecondsInMinute
+        ? (delivered + failed) / (workedMs / millisecondsInHour)
         : null,
   };
 }

@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import {
   defaultStopDetails,
+  formatCount,
   formatDistance,
   formatDuration,
   formatLeg,
@@ -8,6 +9,14 @@ import {
   fromUserUnits,
   toUserUnits,
 } from '.';
+
+test('counts', () => {
+  expect([
+    formatCount(0, 'stop'),
+    formatCount(1, 'stop'),
+    formatCount(1200, 'address', 'addresses'),
+  ]).toEqual(['0 stops', '1 stop', '1,200 addresses']);
+});
 
 test('distances and durations', () => {
   expect([

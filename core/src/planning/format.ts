@@ -19,6 +19,15 @@ export function formatNumber(value: number, decimals = 0): string {
   return fraction ? `${grouped}.${fraction}` : grouped;
 }
 
+/** `1 stop`, `1,200 rows` */
+export function formatCount(
+  count: number,
+  noun: string,
+  plural = `${noun}s`
+): string {
+  return `${formatNumber(count)} ${count === 1 ? noun : plural}`;
+}
+
 /** `12.4 km`, `1,250 mi` */
 export function formatDistance(km: number, units: Units): string {
   const value = toUserUnits(km, 'distance', units);

@@ -15,6 +15,7 @@ export {
 } from './editing';
 export {
   describeConditions,
+  formatCount,
   formatDay,
   formatDistance,
   formatDuration,

@@ -1,3 +1,4 @@
+import { formatCount } from './format';
 import type { GeocodeStatus, Plan } from './model';
 import { stopsOf } from './stops';
 
@@ -15,7 +16,7 @@ const URGENCY: Unresolved[] = ['failed', 'ambiguous', 'pending'];
 
 function unresolvedMessage(status: Unresolved, count: number): string {
   const one = count === 1;
-  const addresses = one ? '1 address' : `${count} addresses`;
+  const addresses = formatCount(count, 'address', 'addresses');
   if (status === 'failed')
     return `${addresses} ${one ? 'was' : 'were'} not found`;
   if (status === 'ambiguous')

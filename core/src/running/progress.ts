@@ -1,3 +1,4 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import {
   type IsoInstant,
   type Origin,
@@ -7,8 +8,6 @@ import {
 
 // A running route keeps its visits in three groups: those handled, in the order of handling, then
 // at most one arrived stop, then the pending ones.
-
-const MINUTE_MS = 60_000;
 
 export function isOpen({ status }: Stop): boolean {
   return status === 'pending' || status === 'arrived';
@@ -31,7 +30,7 @@ export function lastReached({ start, visits }: Plan): Stop {
 export function originOf(plan: Plan, now: IsoInstant): Origin {
   const serving = plan.visits.find((stop) => stop.status === 'arrived');
   const freeAt = serving
-    ? Date.parse(serving.eta ?? now) + serving.serviceMin * MINUTE_MS
+    ? Date.parse(serving.eta ?? now) + serving.serviceMin * millisecondsInMinute
     : 0;
   return {
     from: lastReached(plan),

@@ -1,3 +1,4 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import {
   hasWindow,
   type IsoDate,
@@ -7,8 +8,6 @@ import {
   windowAround,
   zoneAt,
 } from '../planning';
-
-const MINUTE_MS = 60_000;
 
 /** An instant written on the stop's own clock. */
 export function stampAt(stop: Stop, ms: number): IsoInstant {
@@ -22,14 +21,14 @@ export function arrived(stop: Stop, routeDate: IsoDate, now: number): Stop {
   const servedAt = Math.max(now, opensAt ?? now);
   const lateMin = Math.max(
     0,
-    Math.floor((now - (closesAt ?? now)) / MINUTE_MS)
+    Math.floor((now - (closesAt ?? now)) / millisecondsInMinute)
   );
   return {
     ...stop,
     status: 'arrived',
     arrivedAt: stampAt(stop, now),
     eta: stampAt(stop, servedAt),
-    waitMin: Math.round((servedAt - now) / MINUTE_MS),
+    waitMin: Math.round((servedAt - now) / millisecondsInMinute),
     late: lateMin > 0,
     lateMin,
   };

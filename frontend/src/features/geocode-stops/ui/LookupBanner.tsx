@@ -1,3 +1,4 @@
+import { formatCount } from '@route-optimizer/core/planning';
 import type { ReactElement } from 'react';
 import { Banner } from '@/shared/ui/Banner';
 import type { LookupState } from '../model/useLookup';
@@ -13,8 +14,7 @@ export function LookupBanner({
 }: LookupBannerProps): ReactElement | null {
   const { pendingCount, offline, failure, retry } = lookup;
   if (pendingCount === 0) return null;
-  const addresses =
-    pendingCount === 1 ? '1 address' : `${pendingCount} addresses`;
+  const addresses = formatCount(pendingCount, 'address', 'addresses');
   return offline ? (
     <Banner
       title="Needs connection"

@@ -1,5 +1,6 @@
 import {
   describeFailure,
+  formatCount,
   type Plan,
   type Units,
 } from '@route-optimizer/core/planning';
@@ -55,7 +56,7 @@ export function describeSetback(
     case 'road-problems': {
       const count = setback.problems.length;
       return {
-        title: `${count === 1 ? '1 stop' : `${count} stops`} cannot be reached`,
+        title: `${formatCount(count, 'stop')} cannot be reached`,
         message,
         remedy: fix(setback.problems[0].stopId),
       };

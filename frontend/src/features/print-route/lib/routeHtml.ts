@@ -3,6 +3,7 @@ import {
   describeRest,
   destinationOf,
   formatCoordinates,
+  formatCount,
   formatDistance,
   formatFullDay,
   formatDuration,
@@ -110,7 +111,7 @@ export function routeHtml(
 
   return `<!doctype html><html lang="en"><meta charset="utf-8"><title>${escapeHtml(route.name)}</title><style>${STYLE}</style>
     <h1>${escapeHtml(route.name)}</h1>
-    ${line(formatFullDay(day), `${visits.length} ${visits.length === 1 ? 'stop' : 'stops'}`, ...totals)}
+    ${line(formatFullDay(day), formatCount(visits.length, 'stop'), ...totals)}
     ${line(`Start ${timeOf(route.startedAt ?? route.departAt)}`, start.address)}
     ${line(`Finish ${timeOf(route.finishAt)}`, route.finalLeg && destination?.address)}
     <table><thead><tr><th>No.</th><th>Stop</th><th>Window</th><th>${isCompleted ? 'Arrived' : 'ETA'}</th><th>Drive</th></tr></thead>

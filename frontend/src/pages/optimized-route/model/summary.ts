@@ -1,6 +1,7 @@
 import {
   askAboutOpeningHours,
   describeConditions,
+  formatCount,
   formatDay,
   formatDistance,
   formatDuration,
@@ -56,10 +57,6 @@ export interface Summary {
 /** Less than these would read as "0.0 km" or "0 min". */
 const NOTICEABLE = { km: 0.1, minutes: 0.5 };
 
-function countOf(count: number, noun: string): string {
-  return `${count} ${noun}${count === 1 ? '' : 's'}`;
-}
-
 function describeSavings(plan: Plan, units: Units): Summary['savings'] {
   const saved = savingsOf(plan);
   if (!saved) return null;
@@ -108,7 +105,7 @@ function lateAdvice({ route, visits }: Plan): Advice | null {
   return {
     kind: 'late',
     tone: 'late',
-    title: `${countOf(late.length, 'stop')} late, by ${late.length === 1 ? '' : 'up to '}${worst}`,
+    title: `${formatCount(late.length, 'stop')} late, by ${late.length === 1 ? '' : 'up to '}${worst}`,
     message:
       hopeless > 0
         ? `${which} would be late even going first. Leave earlier or change the window.`
@@ -219,7 +216,7 @@ export function summaryOf(
   return {
     title: route.name,
     subtitle: [
-      countOf(visits.length, 'stop'),
+      formatCount(visits.length, 'stop'),
       formatDay(route.date),
       vehicle.name,
     ].join(' · '),
@@ -279,7 +276,7 @@ export function describeChange(
         ? 'same finish'
         : `finish ${formatDuration(Math.abs(finishMin))} ${finishMin > 0 ? 'later' : 'sooner'}`),
     lateStops !== 0 &&
-      `${countOf(Math.abs(lateStops), lateStops > 0 ? 'more stop' : 'fewer stop')} late`,
+      `${formatCount(Math.abs(lateStops), lateStops > 0 ? 'more stop' : 'fewer stop')} late`,
   ];
   return parts.filter(Boolean).join(' · ') || 'No change in distance or time';
 }

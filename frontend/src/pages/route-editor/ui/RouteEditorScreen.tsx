@@ -1,5 +1,6 @@
 import {
   MAX_VISITS,
+  formatCount,
   optimizeBlocker,
   stopName,
   type Plan,
@@ -186,7 +187,7 @@ export function RouteEditorScreen({
                 role="heading"
                 testID="route-editor-count"
               >
-                {visits.length === 1 ? '1 stop' : `${visits.length} stops`}
+                {formatCount(visits.length, 'stop')}
               </Text>
               <Text variant="caption">Up to {MAX_VISITS}</Text>
             </View>

@@ -1,5 +1,6 @@
 import type { TalliedRoute } from '@route-optimizer/core/history';
 import {
+  formatCount,
   formatDay,
   formatDistance,
   type Route,
@@ -78,7 +79,7 @@ export const RouteCard = memo(function RouteCard({
   const { glyph, fill, ink } = TILES[route.status];
   const facts = [
     formatDay(route.date),
-    tally.visits === 1 ? '1 stop' : `${tally.visits} stops`,
+    formatCount(tally.visits, 'stop'),
     route.status !== 'draft' && formatDistance(route.totalKm, units),
   ];
   return (

@@ -6,7 +6,7 @@ import {
   locatedAt,
   setStart,
 } from '@route-optimizer/core/planning';
-import { namedRows } from '../lib/counted';
+import { namedRows } from '../lib/namedRows';
 import { applyImport } from './selection';
 
 let ids = 0;

@@ -1,3 +1,4 @@
+import { formatCount } from '@route-optimizer/core/planning';
 import type { ChecklistEntry } from '@route-optimizer/core/importing';
 import type { ReactElement } from 'react';
 import {
@@ -11,7 +12,6 @@ import { CheckMark } from '@/shared/ui/CheckRow';
 import { inputStyle } from '@/shared/ui/inputStyle';
 import { MAX_FONT_SCALE, Text } from '@/shared/ui/Text';
 import { Touchable } from '@/shared/ui/Touchable';
-import { counted } from '../lib/counted';
 import { ContinueBar } from './ContinueBar';
 
 /** A phone's field grows by itself. */
@@ -83,7 +83,7 @@ export function ChecklistStep({
       />
       <ContinueBar
         missing={ticked === 0 && 'Tick at least one address.'}
-        label={`Preview ${counted(ticked, 'stop')}`}
+        label={`Preview ${formatCount(ticked, 'stop')}`}
         onPress={onPressContinue}
       />
     </>

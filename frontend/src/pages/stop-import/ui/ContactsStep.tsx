@@ -1,10 +1,10 @@
+import { formatCount } from '@route-optimizer/core/planning';
 import Contact from 'lucide-react-native/icons/contact';
 import { useMemo, useState, type ReactElement } from 'react';
 import { FlatList, View } from 'react-native';
 import { CheckRow } from '@/shared/ui/CheckRow';
 import { Notice } from '@/shared/ui/Notice';
 import { TextField } from '@/shared/ui/TextField';
-import { counted } from '../lib/counted';
 import { searchContacts, type ContactAddress } from '../model/contacts';
 import { ContinueBar } from './ContinueBar';
 
@@ -75,7 +75,7 @@ export function ContactsStep({
       />
       <ContinueBar
         missing={chosen.size === 0 && 'Tick at least one address.'}
-        label={`Preview ${counted(chosen.size, 'stop')}`}
+        label={`Preview ${formatCount(chosen.size, 'stop')}`}
         onPress={onPressContinue}
       />
     </>

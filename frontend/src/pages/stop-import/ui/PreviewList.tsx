@@ -1,12 +1,11 @@
 import type { Candidate } from '@route-optimizer/core/importing';
-import type { StopLocation } from '@route-optimizer/core/planning';
+import { formatCount, type StopLocation } from '@route-optimizer/core/planning';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { useMemo, type ReactElement } from 'react';
 import { FlatList } from 'react-native';
 import { ActionBar } from '@/shared/ui/ActionBar';
 import { Button } from '@/shared/ui/Button';
 import { Notice } from '@/shared/ui/Notice';
-import { counted } from '../lib/counted';
 import { PreviewRow, type RowStatus } from './PreviewRow';
 import { PreviewSummary, type PreviewSummaryProps } from './PreviewSummary';
 
@@ -77,7 +76,7 @@ export function PreviewList({
       />
       <ActionBar>
         <Button
-          label={`Add ${counted(count, 'stop')}`}
+          label={`Add ${formatCount(count, 'stop')}`}
           disabled={count === 0}
           busy={saving}
           onPress={onPressAdd}

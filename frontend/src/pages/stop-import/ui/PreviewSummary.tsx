@@ -1,11 +1,15 @@
 import type { Reading } from '@route-optimizer/core/importing';
-import { formatNumber, MAX_VISITS } from '@route-optimizer/core/planning';
+import {
+  formatCount,
+  formatNumber,
+  MAX_VISITS,
+} from '@route-optimizer/core/planning';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Banner } from '@/shared/ui/Banner';
 import { CheckRow } from '@/shared/ui/CheckRow';
 import { Text } from '@/shared/ui/Text';
-import { counted, namedRows } from '../lib/counted';
+import { namedRows } from '../lib/namedRows';
 import type { Selection } from '../model/selection';
 
 const MAX_OTHER_WARNINGS = 5;
@@ -24,7 +28,7 @@ function overflowOffer({ dropped, overflow }: Selection): string {
   const which =
     overflow.length < dropped.length
       ? `the next ${formatNumber(overflow.length)}`
-      : counted(overflow.length, 'stop');
+      : formatCount(overflow.length, 'stop');
   return `Put ${which} in ${routes === 1 ? 'a second route' : `${routes} more routes`}`;
 }
 
@@ -51,12 +55,12 @@ export function PreviewSummary({
     <View className="mb-1 gap-3">
       <View className="gap-0.5">
         <Text variant="hero" role="heading" testID="stop-import-count">
-          {counted(stops.length, 'row')}
+          {formatCount(stops.length, 'row')}
         </Text>
         {skippedRows.length > 0 && (
           <Text variant="label">
             <Text variant="strong" testID="stop-import-skipped">
-              {counted(skippedRows.length, 'row')} skipped
+              {formatCount(skippedRows.length, 'row')} skipped
             </Text>
             {` without an address (${namedRows(skippedRows).toLowerCase()})`}
           </Text>
@@ -93,7 +97,7 @@ export function PreviewSummary({
         <View className="gap-1">
           <Banner
             tone={keepsOverflow ? 'info' : 'late'}
-            title={`${counted(dropped.length, 'row')} ${keepsOverflow ? 'past the limit' : 'dropped'}`}
+            title={`${formatCount(dropped.length, 'row')} ${keepsOverflow ? 'past the limit' : 'dropped'}`}
             message={`A route holds ${MAX_VISITS} stops. No room for ${namedRows(dropped.map(({ row }) => row)).toLowerCase()}, from ${dropped[0].label || dropped[0].address} on.`}
             testID="stop-import-dropped"
           />

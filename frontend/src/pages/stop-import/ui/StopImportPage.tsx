@@ -1,5 +1,5 @@
 import { usePreventRemove } from '@react-navigation/native';
-import type { Plan } from '@route-optimizer/core/planning';
+import { formatCount, type Plan } from '@route-optimizer/core/planning';
 import { openSettings } from 'expo-linking';
 import { useRef, type ReactElement } from 'react';
 import { Platform } from 'react-native';
@@ -9,7 +9,6 @@ import { useAppNavigation, type ScreenParams } from '@/shared/navigation';
 import { attempt } from '@/shared/ui/prompts';
 import { toast } from '@/shared/ui/toast';
 import { saveImport } from '../api/saveImport';
-import { counted } from '../lib/counted';
 import type { ImportChoice, Imported } from '../model/selection';
 import { useImportFlow } from '../model/useImportFlow';
 import { ImportPreview } from './ImportPreview';
@@ -30,9 +29,9 @@ function confirmation({ added, dropped, plans }: Imported): string {
     .slice(1)
     .map(({ route, visits }) => `${visits.length} in "${route.name}"`);
   return [
-    `${counted(added, 'stop')} added`,
+    `${formatCount(added, 'stop')} added`,
     ...further,
-    dropped > 0 && `${counted(dropped, 'row')} dropped`,
+    dropped > 0 && `${formatCount(dropped, 'row')} dropped`,
   ]
     .filter(Boolean)
     .join(', ');

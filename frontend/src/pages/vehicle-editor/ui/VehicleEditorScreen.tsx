@@ -1,4 +1,5 @@
 import {
+  formatCount,
   unitLabel,
   type Units,
   type VehicleField,
@@ -123,7 +124,7 @@ export function VehicleEditorScreen({
         <View className="px-4 py-2">
           <Banner
             tone="neutral"
-            title={`Saving returns ${undoneCount} optimized ${undoneCount === 1 ? 'route' : 'routes'} to draft`}
+            title={`Saving returns ${formatCount(undoneCount, 'optimized route')} to draft`}
             testID="vehicle-editor-undone"
           />
         </View>

@@ -1,11 +1,4 @@
-import { formatNumber } from '@route-optimizer/core/planning';
-
 const MAX_RANGES = 8;
-
-/** `1 row`, `1,200 rows`. */
-export function counted(count: number, noun: string): string {
-  return `${formatNumber(count)} ${noun}${count === 1 ? '' : 's'}`;
-}
 
 /** `Row 7`, or `Rows 3, 7–9`. The rows are in order. */
 export function namedRows(rows: number[]): string {
