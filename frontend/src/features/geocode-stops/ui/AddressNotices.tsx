@@ -132,7 +132,10 @@ export function AddressNotices({ plan }: NoticeProps): ReactElement {
   const lookup = useGeocodePending(plan);
   return (
     <>
-      <LookupBanner lookup={lookup} testID="address-notices" />
+      {/* A banner for every lookup would move the stops under a finger. The line above Optimize counts them. */}
+      {lookup.offline && (
+        <LookupBanner lookup={lookup} testID="address-notices" />
+      )}
       <AttentionBanner plan={plan} />
       <FarBanners plan={plan} />
       <RepeatBanner plan={plan} />
