@@ -20,6 +20,7 @@ import { Text } from '@/shared/ui/Text';
 import { TextField } from '@/shared/ui/TextField';
 import { TimeField } from '@/shared/ui/TimeField';
 import { Touchable } from '@/shared/ui/Touchable';
+import { startLabel } from '../model/startLabel';
 import { needsReview, problemBadge } from '../model/stopBadges';
 import type { PlaceName, RouteForm } from '../model/useRouteForm';
 
@@ -119,7 +120,7 @@ export function RouteDetails({
         />
       </FieldRow>
       <View>
-        {placeField('start', { label: 'Start address', error: startError })}
+        {placeField('start', { label: startLabel(plan), error: startError })}
         <View className="flex-row flex-wrap items-center justify-between gap-x-3">
           <View className="grow basis-36">
             <CheckRow
