@@ -4,6 +4,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { Button } from '@/shared/ui/Button';
 import { Chip } from '@/shared/ui/Chip';
 import { DateField } from '@/shared/ui/DateField';
 import { Dialog } from '@/shared/ui/Dialog';
@@ -143,6 +144,7 @@ function TagDialog({
         ))}
       </View>
       {found.length === 0 && <Text variant="label">No tag is like that.</Text>}
+      <Button variant="outline" label="Cancel" onPress={() => onPick(null)} />
     </Dialog>
   );
 }
