@@ -10,7 +10,7 @@ export const HEAT = {
   fresh: { hot: 1.5, cold: 0.4 },
   /** From a coarse tour, a beam or the current order. */
   shaped: { hot: 0.8, cold: 0.4 },
-  finalist: { hot: 2.6, cold: 0.5 },
+  finalist: { hot: 1.1, cold: 0.3 },
   winner: { hot: 0.6, cold: 0.05 },
   polish: { hot: 0.25, cold: 0.05 },
   openings: { hot: 3, cold: 0.4 },
@@ -43,10 +43,10 @@ export const TUNING = {
   openingsWork: 3,
   /** The search ends once this many rounds come to the same cost. */
   agreeingRounds: 3,
-  rounds: 3,
-  roundsShare: 0.5,
+  rounds: 5,
+  roundsShare: 0.55,
   overloadedRoundsShare: 0.82,
-  finalists: 1,
+  finalists: 2,
   coarseRoundShare: 0.53,
   /** Each of these three is a share of what the round has left. */
   probeShare: 0.04,
