@@ -1,7 +1,7 @@
 openapi: 3.0.3
 info:
   title: Route Optimizer API
-  version: 0.1.0
+  version: 0.2.0
   description: Geocoding, travel times, street tiles and text recognition for one region. It stores nothing of the user's.
 security:
   - {}
@@ -301,6 +301,8 @@ components:
     Vehicle:
       type: object
       required: [type]
+      # A misspelt limit would send a truck under a low bridge.
+      additionalProperties: false
       properties:
         type: { type: string, enum: [car, van, truck] }
         maxSpeedKmh:

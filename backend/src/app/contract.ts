@@ -67,6 +67,7 @@ function refusal({
 }: ErrorObject): ApiError {
   const path = instancePath.slice(1).replaceAll('/', '.');
   const explanations: Partial<Record<string, string>> = {
+    additionalProperties: `has no field called ${String(params.additionalProperty).slice(0, 40)}`,
     enum: `must be one of ${params.allowedValues?.join(', ')}`,
     format:
       'must be an instant such as 2027-03-02T08:00:00Z, with Z or an offset',

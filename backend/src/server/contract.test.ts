@@ -209,6 +209,12 @@ describe.each([
     ],
     [
       '/matrix',
+      { ...MATRIX, vehicle: { type: 'truck', height: 4 } },
+      400,
+      'vehicle has no field called height',
+    ],
+    [
+      '/matrix',
       { ...MATRIX, departAt: '2027-03-02T08:00:00' },
       400,
       'with Z or an offset',
