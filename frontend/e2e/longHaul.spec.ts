@@ -76,7 +76,12 @@ test('A drag past the limit is undone, and clocks change on the way', async ({
     ratio: 1,
   });
   await page.getByTestId('map-sheet-toggle').hover();
-  await liftStop(page, 2, 1);
+  // So would lifting a row at the lower edge, unless the list is at its end.
+  await page
+    .getByTestId('optimized-route-list')
+    .evaluate((list) => list.scroll({ top: list.scrollHeight }));
+  // A flick, which is above the first row before any frame has it over that row.
+  await liftStop(page, 2, 1, 1);
   await page.mouse.up();
   await expect(page.getByTestId('optimized-route-move')).toContainText(
     /undone.*would make the route (12,4\d\d km|7,7\d\d mi) long/

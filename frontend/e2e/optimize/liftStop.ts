@@ -1,6 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 
-const STEPS = 12;
+const START_PX = 6;
 
 function handleOf(page: Page, position: number): Locator {
   const number = page
@@ -16,7 +16,8 @@ function handleOf(page: Page, position: number): Locator {
 export async function liftStop(
   page: Page,
   from: number,
-  to: number
+  to: number,
+  steps = 12
 ): Promise<void> {
   // Waits for the sheet to come to rest.
   await handleOf(page, from).hover();
@@ -26,11 +27,10 @@ export async function liftStop(
   ];
   await page.mouse.down();
   await page.getByTestId('stop-lifted').waitFor();
-  await page.mouse.move(
-    source.x + source.width / 2,
-    target.y + target.height / 2,
-    { steps: STEPS }
-  );
+  const x = source.x + source.width / 2;
+  // The move that starts the drag does not count towards it.
+  await page.mouse.move(x, source.y + source.height / 2 - START_PX);
+  await page.mouse.move(x, target.y + target.height / 2, { steps });
   await page.evaluate(
     () =>
       new Promise((resolve) =>
