@@ -244,6 +244,26 @@ describe('the budget', () => {
     expect(inside).toBeLessThan(23);
   });
 
+  it.each([0, 1, 20])(
+    'of %i ms ends the search, even if the first route takes it all',
+    (budgetMs) => {
+      fc.assert(
+        fc.property(anyProblem(10, 45), (problem) => {
+          let ms = 0;
+          const search = createSearch(problem, {
+            seed: 1,
+            now: () => (ms += 0.05),
+            budgetMs,
+          });
+          while (!search.runSlice(16) && ms < 500);
+          expect(ms).toBeLessThan(500);
+          checkSolution(problem, search.best());
+        }),
+        { numRuns: 15 }
+      );
+    }
+  );
+
   it('is left unspent once 20 stops have stopped gaining', () => {
     let steps = 0;
     const { cost } = solve(lineProblem(places.slice(0, 20)), {

@@ -92,9 +92,11 @@ export function createSearch(problem: Problem, options: SearchOptions): Search {
         spentMs = before + now() - began;
         if (context) {
           context.isOutOfTime = spentMs >= budgetMs;
-          context.spent = context.isOutOfTime
-            ? 1
-            : Math.max(spentMs / budgetMs, context.tour.work / workLimit);
+          // Work still counts once the time is up, so that every stage reaches its end.
+          context.spent = Math.max(
+            context.isOutOfTime ? 1 : spentMs / budgetMs,
+            context.tour.work / workLimit
+          );
         }
         if (spentMs - before >= ms * TUNING.sliceShare) break;
       }

@@ -34,7 +34,7 @@ export function* optimize(
       yield* searchFixedTimes(
         context,
         current,
-        context.spent + TUNING.openingsGuideShare
+        Math.min(1, context.spent + TUNING.openingsGuideShare)
       )
     );
   } else if (problem.timetable || tour.visits.length < countVisits(problem)) {
