@@ -1,5 +1,5 @@
 import { setMaxListeners } from 'node:events';
-import { ApiError } from '../common';
+import { ApiError, DAY_MS } from '../common';
 import type {
   Bounds,
   LegsRequest,
@@ -21,7 +21,7 @@ import {
   type RoadEngine,
   type RoadReport,
 } from './ports';
-import { DAY_MS, shiftOf } from './shift';
+import { shiftOf } from './shift';
 import {
   hourlyFactors,
   isFlat,

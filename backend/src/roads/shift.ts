@@ -1,8 +1,6 @@
 import { lagMin, zoneAt } from '@route-optimizer/core/planning';
+import { DAY_MS, HOUR_MS } from '../common';
 import type { Point } from '../generated';
-import { HOUR_MS } from './traffic/typicalTraffic';
-
-export const DAY_MS = 24 * HOUR_MS;
 
 const DAY_BEGINS_MS = 6 * HOUR_MS;
 const NIGHT_BEGINS_MS = 20 * HOUR_MS;

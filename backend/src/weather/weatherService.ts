@@ -1,10 +1,9 @@
 import { greatCircleKm } from '@route-optimizer/core/planning';
 import { LRUCache } from 'lru-cache';
-import type { Logger } from '../common';
+import { HOUR_MS, type Logger } from '../common';
 import type { Matrix, Point, Weather } from '../generated';
 import type { Forecaster, ForecastHour } from './ports';
 
-const HOUR_MS = 3_600_000;
 const TIMEOUT_MS = 2000;
 const KEEP_MS = 10 * 60_000;
 /** A silent server is left alone for this long, so that it delays one block of a route and not each. */

@@ -2,11 +2,11 @@ import { readFile } from 'node:fs/promises';
 import axios from 'axios';
 import Papa from 'papaparse';
 import { z } from 'zod';
-import type { Logger } from '../../common';
+import { HOUR_MS, type Logger } from '../../common';
 import type { Bounds } from '../../generated';
 import { contains } from '../contains';
 import type { RoadReport } from '../ports';
-import { HOUR_MS, typicalFactor, type TrafficProfile } from './typicalTraffic';
+import { typicalFactor, type TrafficProfile } from './typicalTraffic';
 
 const POLL_MS = 20_000;
 const TIMEOUT_MS = 10_000;

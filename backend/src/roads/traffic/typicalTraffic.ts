@@ -1,10 +1,9 @@
 import { readFile } from 'node:fs/promises';
 import { lagMin, zoneAt } from '@route-optimizer/core/planning';
 import { z } from 'zod';
-import { SetupError } from '../../common';
+import { HOUR_MS, SetupError } from '../../common';
 import type { Point } from '../../generated';
 
-export const HOUR_MS = 3_600_000;
 /** Two weeks, so that a route of the greatest length meets a change of the clocks at the right hour. */
 const FORECAST_HOURS = 14 * 24;
 
