@@ -54,6 +54,10 @@ test('a stop is checked, saved once, kept whole and removed', async ({
   await expect(field('tag-cold')).toBeVisible();
   await expect(field('tag-fragile')).toBeVisible();
   await field('remove').click();
+  await expect(page.getByTestId('prompt-confirm')).toBeVisible();
+  await page.keyboard.press('Escape');
+  await expect(page.getByTestId('prompt-confirm')).toBeHidden();
+  await field('remove').click();
   await page.getByTestId('prompt-confirm').click();
   await expect(page.getByTestId('route-editor-add')).toBeVisible();
   await expect(page.getByTestId(/^route-editor-stop-/)).toHaveCount(0);

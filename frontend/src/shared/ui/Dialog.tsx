@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 import { DoubleTapShield } from './DoubleTapShield';
 import { Text } from './Text';
+import { useBackKey } from './useBackKey';
 
 interface DialogProps {
   title: string;
@@ -21,6 +22,7 @@ export function Dialog({
   children,
   testID,
 }: DialogProps): ReactElement {
+  useBackKey(onDismiss);
   return (
     <Portal>
       <Modal

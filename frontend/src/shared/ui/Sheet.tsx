@@ -3,13 +3,14 @@ import BottomSheet, {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
-import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { BackHandler, Platform, useWindowDimensions, View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, sizes } from '../config';
 import { DoubleTapShield } from './DoubleTapShield';
 import { Text } from './Text';
+import { useBackKey } from './useBackKey';
 
 interface SheetProps {
   title: string;
@@ -40,14 +41,7 @@ export function Sheet({
 }: SheetProps): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
   const { width } = useWindowDimensions();
-  useEffect(() => {
-    if (Platform.OS !== 'android') return undefined;
-    const listener = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
-      return true;
-    });
-    return () => listener.remove();
-  }, [onClose]);
+  useBackKey(onClose);
   return (
     <Portal>
       <BottomSheet
