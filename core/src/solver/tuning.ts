@@ -42,7 +42,7 @@ export const TUNING = {
   /** Repeating openings need this multiple of it. */
   openingsWork: 3,
   /** The search ends once this many rounds come to the same cost. */
-  agreeingRounds: 3,
+  agreeingRounds: 4,
   rounds: 5,
   roundsShare: 0.55,
   overloadedRoundsShare: 0.82,
