@@ -220,15 +220,21 @@ describe('the limit', () => {
   });
 });
 
-test('an order that waits and fits beats one that finishes sooner over the limit', async () => {
-  // Near first is 9,900 km with a wait of a week. Far first is 10,200 km.
-  const visits = [
-    { ...north(-9600), windowStart: '12:00', windowDate: '2027-03-16' },
-    { ...north(-9900), serviceMin: 240 },
-  ];
-  const { plan } = await optimized(draftPlan({ visits }));
-  expect([order(plan), Math.round(plan.route.totalKm)]).toEqual(['1 2', 9900]);
-});
+test.each([9600, 7400])(
+  'an order that waits at km %i and fits beats one that finishes sooner over the limit',
+  async (nearKm) => {
+    // Near first is 9,900 km with a wait of a week or more. Far first is 10,200 or 12,400 km.
+    const visits = [
+      { ...north(-nearKm), windowStart: '12:00', windowDate: '2027-03-16' },
+      { ...north(-9900), serviceMin: 240 },
+    ];
+    const { plan } = await optimized(draftPlan({ visits }));
+    expect([order(plan), Math.round(plan.route.totalKm)]).toEqual([
+      '1 2',
+      9900,
+    ]);
+  }
+);
 
 describe('splitting', () => {
   async function split(plan: Plan) {

@@ -1,5 +1,5 @@
 import type { Problem } from '../../solver';
-import { exceedsRouteLimit, MAX_ROUTE_KM } from '../limits';
+import { exceedsRouteLimit } from '../limits';
 import type { Plan, Stop } from '../model';
 import type { Link } from '../roads/link';
 import type { PlanningPorts } from '../roads/ports';
@@ -22,8 +22,6 @@ export interface Planned {
 
 /** More new stops than this are no small edit, so the search starts afresh. */
 const WARM_START_ADDITIONS = 10;
-/** Detours that save waiting add up to less than this. */
-const NEAR_LIMIT_KM = 1.2 * MAX_ROUTE_KM;
 
 function nodesWhere({ visits }: Trip, test: (stop: Stop) => boolean): number[] {
   return visits.flatMap((stop, index) => (test(stop) ? [index + 1] : []));
@@ -86,7 +84,7 @@ function kmOf(trip: Trip, table: RoadTable): number {
 
 /**
  * The trip in its best order, with every leg routed. The limit outranks the goal, so an order that
- * goes just over it to save waiting gives way to one that waits and fits.
+ * goes over it to save waiting gives way to one that waits and fits.
  */
 export async function findOrder(
   job: Job,
@@ -96,11 +94,10 @@ export async function findOrder(
   await survey.link.breathe();
   await surveyRoads(job, trip, survey);
   const best = await searchTrip(job, trip, survey);
-  const km = kmOf(best, survey.table);
   const savesWaiting =
     trip.goal === 'finish-sooner' &&
     (trip.hours.kind !== 'none' || trip.visits.some(hasWindow));
-  if (!savesWaiting || !exceedsRouteLimit(km) || km > NEAR_LIMIT_KM)
+  if (!savesWaiting || !exceedsRouteLimit(kmOf(best, survey.table)))
     return best;
   const route = { ...job.plan.route, optimizedAt: null };
   const short = await searchTrip(
