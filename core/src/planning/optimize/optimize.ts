@@ -12,7 +12,7 @@ import { hasWindow } from '../schedule/windows';
 import { type Job, type Outcome, runJob, surveyRoads } from './job';
 import { refuseHopeless } from './lowerBound';
 import { routeEstimates } from './routeLegs';
-import { insertNodes, SEARCH_MS, searchOrder } from './search';
+import { fullBudget, insertNodes, partOf, searchOrder } from './search';
 import { problemWithEstimates, searchWide } from './wideSearch';
 
 export interface Planned {
@@ -22,6 +22,11 @@ export interface Planned {
 
 /** More new stops than this are no small edit, so the search starts afresh. */
 const WARM_START_ADDITIONS = 10;
+/** Searches for an order that fits the limit, each caring less about waiting. */
+const RETRIES = [
+  { waitShare: 0.3, timeShare: 0.4 },
+  { waitShare: 0, timeShare: 0.6 },
+];
 
 function nodesWhere({ visits }: Trip, test: (stop: Stop) => boolean): number[] {
   return visits.flatMap((stop, index) => (test(stop) ? [index + 1] : []));
@@ -49,8 +54,14 @@ async function warmOrder(
   return insertNodes(problem, kept, added, link);
 }
 
-async function searchTrip(job: Job, trip: Trip, survey: Survey): Promise<Trip> {
+async function searchTrip(
+  job: Job,
+  trip: Trip,
+  survey: Survey,
+  timeShare = 1
+): Promise<Trip> {
   const { link } = survey;
+  const budget = partOf(fullBudget(job.searchWork), timeShare);
   link.report('ordering', 0);
   await link.breathe();
   const problem = await problemWithEstimates(trip, survey);
@@ -59,13 +70,9 @@ async function searchTrip(job: Job, trip: Trip, survey: Survey): Promise<Trip> {
     current: await warmOrder(job.plan, trip, problem, link),
   };
   const { order } = survey.table.wide
-    ? await searchWide(trip, problem, starts, job.searchWork, survey)
-    : await searchOrder(
-        problem,
-        starts,
-        { ms: SEARCH_MS, work: job.searchWork },
-        link,
-        (fraction) => link.report('ordering', fraction)
+    ? await searchWide(trip, problem, starts, budget, survey)
+    : await searchOrder(problem, starts, budget, link, (fraction) =>
+        link.report('ordering', fraction)
       );
   const ordered = inOrder(trip, order);
   await routeEstimates(ordered, survey);
@@ -95,19 +102,23 @@ export async function findOrder(
   await surveyRoads(job, trip, survey);
   const best = await searchTrip(job, trip, survey);
   const savesWaiting =
-    trip.goal === 'finish-sooner' &&
+    trip.waitWeight > 0 &&
     (trip.hours.kind !== 'none' || trip.visits.some(hasWindow));
-  if (!savesWaiting || !exceedsRouteLimit(kmOf(best, survey.table)))
-    return best;
+  const fits = (ordered: Trip): boolean =>
+    !exceedsRouteLimit(kmOf(ordered, survey.table));
+  if (!savesWaiting || fits(best)) return best;
   const route = { ...job.plan.route, optimizedAt: null };
-  const short = await searchTrip(
-    { ...job, plan: { ...job.plan, route } },
-    { ...best, goal: 'drive-less' },
-    survey
-  );
-  return exceedsRouteLimit(kmOf(short, survey.table))
-    ? best
-    : { ...short, goal: trip.goal };
+  const { waitWeight } = trip;
+  for (const { waitShare, timeShare } of RETRIES) {
+    const shorter = await searchTrip(
+      { ...job, plan: { ...job.plan, route } },
+      { ...best, waitWeight: waitShare * waitWeight },
+      survey,
+      timeShare
+    );
+    if (fits(shorter)) return { ...shorter, waitWeight };
+  }
+  return best;
 }
 
 /** The plan with the trip's order and times, refused if it is over the limit. */

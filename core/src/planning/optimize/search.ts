@@ -9,7 +9,7 @@ import {
 import type { Link } from '../roads/link';
 
 /** With set-up and timing, a route is on screen within the 3 s of the search's allowance. */
-export const SEARCH_MS = 2850;
+const SEARCH_MS = 2850;
 /** Leaves room in a 16 ms frame for the screen. */
 const SLICE_MS = 12;
 const SEED = 1;
@@ -19,6 +19,17 @@ export interface SearchBudget {
   ms: number;
   /** Replaces the clock, for a result that can be repeated. */
   work?: number;
+}
+
+export function fullBudget(work: number | undefined): SearchBudget {
+  return { ms: SEARCH_MS, work };
+}
+
+export function partOf(
+  { ms, work }: SearchBudget,
+  share: number
+): SearchBudget {
+  return { ms: ms * share, work: work && work * share };
 }
 
 /** The share of the wall clock that the search gets, by how long a pause takes here. */

@@ -9,16 +9,16 @@ import type { Survey } from '../roads/requests';
 import { inOrder, type Trip } from '../schedule/trip';
 import { driveRows, problemOf } from './problem';
 import { routeEstimates } from './routeLegs';
-import { SEARCH_MS, searchOrder } from './search';
+import { partOf, type SearchBudget, searchOrder } from './search';
 
 /**
  * Each round searches, then routes the estimated legs of its result. The first two believe the
  * estimates, to find the long legs worth having. The last marks them up, to settle on routed legs.
  */
 const ROUNDS = [
-  { markUp: 1, ms: 700 },
-  { markUp: 1, ms: 700 },
-  { markUp: 1.05, ms: 1450 },
+  { markUp: 1, share: 0.25 },
+  { markUp: 1, share: 0.25 },
+  { markUp: 1.05, share: 0.5 },
 ];
 const ROWS_PER_BREATH = 8;
 
@@ -56,24 +56,23 @@ export async function searchWide(
   trip: Trip,
   firstProblem: Problem,
   { entered, current }: Pick<SearchOptions, 'current' | 'entered'>,
-  work: number | undefined,
+  budget: SearchBudget,
   survey: Survey
 ): Promise<Solution> {
   const { link } = survey;
-  const totalMs = ROUNDS.reduce((sum, { ms }) => sum + ms, 0);
-  let [spentMs, problem] = [0, firstProblem];
+  let [spent, problem] = [0, firstProblem];
   let best: Solution | undefined;
-  for (const { markUp, ms } of ROUNDS) {
+  for (const { markUp, share } of ROUNDS) {
     if (best) problem = await problemWithEstimates(trip, survey, markUp);
     const starts = { entered: best?.order ?? entered, current };
     const { order } = await searchOrder(
       problem,
       starts,
-      { ms, work: work && (work * ms) / SEARCH_MS },
+      partOf(budget, share),
       link,
-      (fraction) => link.report('ordering', (spentMs + fraction * ms) / totalMs)
+      (fraction) => link.report('ordering', spent + fraction * share)
     );
-    spentMs += ms;
+    spent += share;
     await routeEstimates(inOrder(trip, order), survey);
     const routed = evaluateOrder(problemOf(trip, survey.table), order);
     // The solver has judged the current order against the best so far, and kept it.

@@ -4,7 +4,7 @@ import {
   STATE_LATE_STOPS,
   type Timetable,
 } from '../../solver';
-import type { Rest, RouteGoal } from '../model';
+import type { Rest } from '../model';
 import type { RoadTable } from '../roads/table';
 import { defaultStopDetails } from '../stops';
 import { instantAt, lagMin, type Zone, zoneAt } from '../zones';
@@ -16,10 +16,6 @@ import { createCalendar, GRACE, type Window } from './windows';
 import { createWorkday } from './workday';
 
 export const LATE_WEIGHT = 10;
-const WAIT_WEIGHTS: Record<RouteGoal, number> = {
-  'finish-sooner': 0.5,
-  'drive-less': 0,
-};
 
 /** All that times a trip except its drives, by node, in seconds from its start. */
 export interface Rules {
@@ -87,7 +83,7 @@ export function rulesOf(trip: Trip, table: RoadTable): Rules {
     windows: stops.map((stop, node) => calendar.windowOf(stop, zones[node])),
     paces: lags.map((lag) => paceByLag.get(lag) ?? null),
     duty,
-    waitWeight: WAIT_WEIGHTS[trip.goal],
+    waitWeight: trip.waitWeight,
   };
 }
 

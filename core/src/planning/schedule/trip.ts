@@ -13,6 +13,11 @@ import type {
 import { destinationOf } from '../stops';
 import type { Stint } from './drivingLimits';
 
+const WAIT_WEIGHTS: Record<RouteGoal, number> = {
+  'finish-sooner': 0.5,
+  'drive-less': 0,
+};
+
 /** Where and when the driver sets off for the stops that are left. */
 export interface Origin {
   /** A stop, or the driver's position. */
@@ -28,7 +33,8 @@ export interface Trip {
   visits: Stop[];
   destination: Stop | null;
   routeDate: IsoDate;
-  goal: RouteGoal;
+  /** What a second of waiting costs, in seconds of driving. */
+  waitWeight: number;
   hours: DriverHours;
   stints: Stint[];
 }
@@ -78,7 +84,7 @@ export function tripOf(plan: Plan, hours: DriverHours, origin?: Origin): Trip {
     visits: plan.visits.filter((stop) => stop.status === 'pending'),
     destination: destinationOf(plan),
     routeDate: plan.route.date,
-    goal: plan.route.goal,
+    waitWeight: WAIT_WEIGHTS[plan.route.goal],
     hours,
     stints: stintsBefore(plan, startMs),
   };
