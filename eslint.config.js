@@ -66,7 +66,12 @@ export default defineConfig([
   {
     files: ['frontend/test/**'],
     languageOptions: {
-      globals: { jest: 'readonly', beforeEach: 'readonly', Buffer: 'readonly' },
+      globals: {
+        jest: 'readonly',
+        afterAll: 'readonly',
+        beforeEach: 'readonly',
+        Buffer: 'readonly',
+      },
     },
   },
   {

@@ -25,7 +25,7 @@ export default {
   name: 'Route Optimizer',
   slug: 'route-optimizer',
   scheme: 'routeoptimizer',
-  version: '0.1.0',
+  version: '0.2.0',
   orientation: 'portrait',
   userInterfaceStyle: 'light',
   icon: './assets/icon.png',

@@ -116,7 +116,12 @@ async function draft(name, stops) {
 
 async function optimized(name) {
   const routeId = await draft(name, STOPS);
-  await planRoute(routeId, { kind: 'optimize' }, new AbortController().signal);
+  await planRoute(
+    routeId,
+    { kind: 'optimize' },
+    new AbortController().signal,
+    () => {}
+  );
   const plan = await loadPlan(routeId);
   const lines = planning.legRequestsOf(plan).map((leg) => [
     legKey(leg),
