@@ -10,6 +10,8 @@ export interface Job {
   /** Current speeds and closures, for an engine that can take them. */
   reports: readonly RoadReport[];
   shift: Shift;
+  /** Nobody waits for it, so it may be dropped for other work. */
+  isWarmUp?: boolean;
 }
 
 export type Hop = readonly [from: Point, to: Point];

@@ -23,6 +23,8 @@ interface Slot {
   weights: Weights;
   ready: Promise<void>;
   users: number;
+  /** Stops the weighing. Null once it is over, or once a caller needs it. */
+  drop: AbortController | null;
 }
 
 /**
@@ -100,8 +102,10 @@ export class WeightStore {
     this.slots.delete(key);
     this.slots.set(key, slot);
     slot.users++;
+    if (!job.isWarmUp) slot.drop = null;
     try {
       await slot.ready;
+      slot.drop = null;
       return await work(slot.weights);
     } finally {
       slot.users--;
@@ -117,24 +121,34 @@ export class WeightStore {
     return weights;
   }
 
+  /** Leaves the slot to be overwritten, as its weights are unfinished. */
+  private spoil(key: string, slot: Slot): void {
+    slot.drop?.abort();
+    slot.drop = null;
+    if (this.slots.get(key) === slot)
+      this.slots.set(`spoilt ${this.nextId++}`, slot).delete(key);
+  }
+
   private fill(key: string, job: Job): Slot {
+    for (const [otherKey, other] of this.slots)
+      if (other.drop) this.spoil(otherKey, other);
     const weights = this.vacate();
-    const ready = this.weigh(weights, job).catch((error) => {
-      this.slots.set(`failed ${this.nextId++}`, slot).delete(key);
-      throw error;
-    });
-    const slot = { weights, ready, users: 0 };
+    // Others may be waiting for the same weights, so the weighing goes on when its caller leaves.
+    const drop = new AbortController();
+    const ready = this.weigh(weights, { ...job, signal: drop.signal }).catch(
+      (error) => {
+        this.spoil(key, slot);
+        throw error;
+      }
+    );
+    const slot: Slot = { weights, ready, users: 0, drop };
     return slot;
   }
 
-  private async weigh(
-    weights: Weights,
-    { vehicle, reports, shift, client }: Job
-  ): Promise<void> {
-    // Others may be waiting for the same weights, so this goes on when its caller leaves.
-    const caller = { client, signal: new AbortController().signal };
+  private async weigh(weights: Weights, job: Job): Promise<void> {
+    const { vehicle, reports, shift } = job;
     const feed = this.feeds.get(reports)!;
-    await this.threads.run(caller, async (thread) => {
+    await this.threads.run(job, async (thread) => {
       feed.slowdowns ??= await thread.run('match', reports);
       await thread.run('weighRoads', weights, {
         vehicle,
@@ -146,11 +160,11 @@ export class WeightStore {
     const largestFirst = chunks([...cells], 2).sort(
       (a, b) => b[1] - b[0] - (a[1] - a[0])
     );
-    await this.threads.map(caller, largestFirst, (cell, thread) =>
+    await this.threads.map(job, largestFirst, (cell, thread) =>
       thread.run('weighShortcuts', weights, [cell])
     );
     const between = chunks([0, ...cells, rankOf.length], 2);
-    await this.threads.run(caller, (thread) =>
+    await this.threads.run(job, (thread) =>
       thread.run('weighShortcuts', weights, between)
     );
   }

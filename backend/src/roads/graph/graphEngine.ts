@@ -39,6 +39,7 @@ async function warmUp(
     signal: new AbortController().signal,
     reports: [],
     shift: shiftOf(sample[0], Date.now()),
+    isWarmUp: true,
   };
   setMaxListeners(0, job.signal);
   await engine.table(sample, sample, job);
