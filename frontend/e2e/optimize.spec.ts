@@ -1,12 +1,12 @@
 import type { Page } from '@playwright/test';
 import { liftStop } from './optimize/liftStop';
 import { importOrders, orderFile, reopenRoute } from './optimize/orders';
+import { waitForRaisedSheet } from './optimize/sheet';
 import { expect, test } from './support/app';
 import { fillIn, optimize } from './support/routes';
 
 // The stand-in drives straight at 50 km/h, so 0.075° of latitude takes ten minutes.
 const START = '42, -93';
-const RAISED_SHEET_TOP = 60;
 const ROAD_CALLS = /\/(matrix|legs)$/;
 
 const THREE = orderFile(
@@ -127,17 +127,13 @@ test('The sheet is where it was after another screen, and the route starts', asy
   await optimizeAndWait(page);
   await page.getByTestId('stop-open').first().click();
   await page.getByTestId('map-sheet-toggle').click();
-  const sheetTop = async () =>
-    Math.round(
-      (await page.getByTestId('map-sheet-handle').boundingBox())?.y ?? -1
-    );
-  await expect.poll(sheetTop).toBe(RAISED_SHEET_TOP);
+  await waitForRaisedSheet(page);
 
   await page.getByTestId('stop-edit').click();
   await expect(page.getByTestId('stop-editor-save')).toBeVisible();
   await page.getByTestId('back').filter({ visible: true }).click();
   await page.getByTestId('map-sheet-toggle').hover();
-  await expect.poll(sheetTop).toBe(RAISED_SHEET_TOP);
+  await waitForRaisedSheet(page);
 
   await page.getByTestId('optimized-route-start').click();
   await expect(page).toHaveURL(/\/run$/);

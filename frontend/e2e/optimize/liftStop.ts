@@ -1,4 +1,5 @@
 import type { Locator, Page } from '@playwright/test';
+import { waitForRaisedSheet } from './sheet';
 
 const START_PX = 6;
 
@@ -19,7 +20,7 @@ export async function liftStop(
   to: number,
   steps = 12
 ): Promise<void> {
-  // Waits for the sheet to come to rest.
+  await waitForRaisedSheet(page);
   await handleOf(page, from).hover();
   const [source, target] = [
     (await handleOf(page, from).boundingBox())!,
