@@ -13,4 +13,3 @@ export { readExtract, scanExtract } from './osm/readExtract';
 export { writeExtract, type Extract } from './osm/writeExtract';
 export { SetupError } from './SetupError';
 export { startWorker, startWorkerProcess } from './startWorker';
-export { DAY_MS, HOUR_MS } from './time';

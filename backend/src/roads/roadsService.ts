@@ -1,5 +1,6 @@
 import { setMaxListeners } from 'node:events';
-import { ApiError, DAY_MS } from '../common';
+import { millisecondsInDay } from 'date-fns/constants';
+import { ApiError } from '../common';
 import type {
   Bounds,
   LegsRequest,
@@ -33,7 +34,7 @@ const MAX_OPEN_REQUESTS = 64;
 /** Beyond this a stop is not at the kerb, and its caller is told. */
 const KERBSIDE_METRES = 100;
 /** As long as the longest route lasts. */
-const CLOSURES_AHEAD_MS = 14 * DAY_MS;
+const CLOSURES_AHEAD_MS = 14 * millisecondsInDay;
 const NO_ROAD: RoutedLeg = { minutes: null, km: null, line: null };
 
 export interface RoadsParts {

@@ -1,11 +1,11 @@
 import { lagMin, zoneAt } from '@route-optimizer/core/planning';
-import { DAY_MS, HOUR_MS } from '../common';
+import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 import type { Point } from '../generated';
 
-const DAY_BEGINS_MS = 6 * HOUR_MS;
-const NIGHT_BEGINS_MS = 20 * HOUR_MS;
+const DAY_BEGINS_MS = 6 * millisecondsInHour;
+const NIGHT_BEGINS_MS = 20 * millisecondsInHour;
 /** Later than the night begins, which leaves time to end a leg. */
-const DAY_ENDS_MS = 22 * HOUR_MS;
+const DAY_ENDS_MS = 22 * millisecondsInHour;
 
 /** By the local clock, counted as if it were UTC. */
 export interface Span {
@@ -23,10 +23,14 @@ export type Shift = Span;
 export function shiftOf(place: Point, departMs: number): Shift {
   const wall = departMs - lagMin(departMs, zoneAt(place)) * 60_000;
   const midnight =
-    DAY_MS * Math.floor((wall + DAY_MS - NIGHT_BEGINS_MS) / DAY_MS);
+    millisecondsInDay *
+    Math.floor(
+      (wall + millisecondsInDay - NIGHT_BEGINS_MS) / millisecondsInDay
+    );
   const isDay = wall >= midnight + DAY_BEGINS_MS;
   return {
-    from: midnight + (isDay ? DAY_BEGINS_MS : NIGHT_BEGINS_MS - DAY_MS),
+    from:
+      midnight + (isDay ? DAY_BEGINS_MS : NIGHT_BEGINS_MS - millisecondsInDay),
     until: midnight + DAY_ENDS_MS,
   };
 }

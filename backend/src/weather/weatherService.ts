@@ -1,6 +1,7 @@
 import { greatCircleKm } from '@route-optimizer/core/planning';
+import { millisecondsInHour } from 'date-fns/constants';
 import { LRUCache } from 'lru-cache';
-import { HOUR_MS, type Logger } from '../common';
+import type { Logger } from '../common';
 import type { Matrix, Point, Weather } from '../generated';
 import type { Forecaster, ForecastHour } from './ports';
 
@@ -43,7 +44,7 @@ function outlookOf(
 ): WeatherOutlook {
   const spells = Array.from({ length: hours }, (_, hour) => {
     const code = forecast.find(
-      (entry) => entry.startMs === startMs + hour * HOUR_MS
+      (entry) => entry.startMs === startMs + hour * millisecondsInHour
     )?.code;
     return SLOWDOWNS.find(({ codes }) => codes.includes(code ?? -1));
   });
@@ -100,7 +101,8 @@ export function createWeatherService(
       lat: Math.round(points[0].lat * 10) / 10,
       lon: Math.round(points[0].lon * 10) / 10,
     };
-    const startMs = Math.floor(departMs / HOUR_MS) * HOUR_MS;
+    const startMs =
+      Math.floor(departMs / millisecondsInHour) * millisecondsInHour;
     const key = `${place.lat} ${place.lon} ${startMs}`;
     if (!forecasts.has(key) && Date.now() >= silentUntil)
       forecasts.set(key, ask(key, place, startMs));

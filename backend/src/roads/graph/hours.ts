@@ -1,9 +1,6 @@
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import type { Span } from '../shift';
 import { HOURS_FIELDS, type Graph } from './format';
-
-// Not core's: search threads would load its zone map with them.
-const MINUTE_MS = 60_000;
-const DAY_MS = 24 * 60 * MINUTE_MS;
 
 function holdsOn(
   midnight: number,
@@ -28,12 +25,17 @@ export function spansOf(
   const hours = edges.hours.subarray(HOURS_FIELDS * number);
   const [, firstMinute, lastMinute] = hours;
   // Hours that pass midnight belong to the day on which they begin.
-  const overnight = lastMinute <= firstMinute ? DAY_MS : 0;
-  const dayBefore = DAY_MS * (Math.floor(within.from / DAY_MS) - 1);
+  const overnight = lastMinute <= firstMinute ? millisecondsInDay : 0;
+  const dayBefore =
+    millisecondsInDay * (Math.floor(within.from / millisecondsInDay) - 1);
   const spans: Span[] = [];
-  for (let midnight = dayBefore; midnight < within.until; midnight += DAY_MS) {
-    const from = midnight + firstMinute * MINUTE_MS;
-    const until = midnight + lastMinute * MINUTE_MS + overnight;
+  for (
+    let midnight = dayBefore;
+    midnight < within.until;
+    midnight += millisecondsInDay
+  ) {
+    const from = midnight + firstMinute * millisecondsInMinute;
+    const until = midnight + lastMinute * millisecondsInMinute + overnight;
     if (from < within.until && until > within.from && holdsOn(midnight, hours))
       spans.push({ from, until });
   }

@@ -1,8 +1,9 @@
 import { readFile } from 'node:fs/promises';
 import axios from 'axios';
+import { millisecondsInHour } from 'date-fns/constants';
 import Papa from 'papaparse';
 import { z } from 'zod';
-import { HOUR_MS, type Logger } from '../../common';
+import type { Logger } from '../../common';
 import type { Bounds } from '../../generated';
 import { contains } from '../contains';
 import type { RoadReport } from '../ports';
@@ -13,8 +14,8 @@ const TIMEOUT_MS = 10_000;
 const MAX_BYTES = 5_000_000;
 const MAX_AGE_MS = 15 * 60_000;
 /** How far from now a departure still meets today's jams, and today's closures. */
-const JAM_MS = HOUR_MS;
-const CLOSURE_MS = 12 * HOUR_MS;
+const JAM_MS = millisecondsInHour;
+const CLOSURE_MS = 12 * millisecondsInHour;
 
 const NONE: readonly RoadReport[] = [];
 

@@ -1,7 +1,8 @@
 import { readFile } from 'node:fs/promises';
 import { lagMin, zoneAt } from '@route-optimizer/core/planning';
+import { millisecondsInHour } from 'date-fns/constants';
 import { z } from 'zod';
-import { HOUR_MS, SetupError } from '../../common';
+import { SetupError } from '../../common';
 import type { Point } from '../../generated';
 
 /** Two weeks, so that a route of the greatest length meets a change of the clocks at the right hour. */
@@ -83,6 +84,7 @@ export function hourlyFactors(
   const first = factorIn(profile, zone, departMs);
   return Array.from(
     { length: FORECAST_HOURS },
-    (_, hour) => factorIn(profile, zone, departMs + hour * HOUR_MS) / first
+    (_, hour) =>
+      factorIn(profile, zone, departMs + hour * millisecondsInHour) / first
   );
 }
