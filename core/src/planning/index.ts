@@ -50,6 +50,7 @@ export {
   mapStops,
   type NewStop,
   patched,
+  PLACEMENT_RANKS,
   stopName,
   stopsOf,
 } from './stops';

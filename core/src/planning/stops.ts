@@ -1,5 +1,6 @@
 import { parseCoordinates, pointOf } from './geography';
 import type {
+  Placement,
   Plan,
   Point,
   Stop,
@@ -10,6 +11,13 @@ import type {
 
 /** A stop to add. With coordinates it needs no geocoding. */
 export type NewStop = StopDetails & Partial<StopLocation>;
+
+/** An order obeys Go first and Go last if these never fall along it. */
+export const PLACEMENT_RANKS: Record<Placement, number> = {
+  first: -1,
+  any: 0,
+  last: 1,
+};
 
 export function defaultStopDetails(serviceMin = 0): StopDetails {
   return {

@@ -1,5 +1,5 @@
 import type { Opening, Problem } from '../../solver';
-import type { Placement, Priority } from '../model';
+import type { Priority } from '../model';
 import { indexerOf, type RoadTable } from '../roads/table';
 import { sumOf } from '../schedule/legs';
 import {
@@ -10,9 +10,9 @@ import {
 } from '../schedule/timetable';
 import { placesOf, type Trip } from '../schedule/trip';
 import { DAY, GRACE, HOUR, type Window } from '../schedule/windows';
+import { PLACEMENT_RANKS } from '../stops';
 
 const PRIORITIES: Record<Priority, number> = { high: 1, normal: 0, low: -1 };
-const PLACEMENTS: Record<Placement, number> = { first: -1, any: 0, last: 1 };
 /** Keeps the search off a pair with no road. A result that still uses one is refused. */
 const NO_ROAD_SECONDS = 10 * DAY;
 /** A good tour against the sum of each stop's shortest hop, generously. */
@@ -104,7 +104,11 @@ export function problemOf(
     ),
     close: windows.map(({ close }) => (close === Infinity ? null : close)),
     priority: [0, ...trip.visits.map((stop) => PRIORITIES[stop.priority]), 0],
-    placement: [0, ...trip.visits.map((stop) => PLACEMENTS[stop.placement]), 0],
+    placement: [
+      0,
+      ...trip.visits.map((stop) => PLACEMENT_RANKS[stop.placement]),
+      0,
+    ],
     door: [-1, ...doors, -2],
     lateWeight: LATE_WEIGHT,
     waitWeight: rules.waitWeight,

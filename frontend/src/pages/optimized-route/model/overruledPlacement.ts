@@ -1,6 +1,4 @@
-import type { Stop } from '@route-optimizer/core/planning';
-
-const RANKS = { first: 0, any: 1, last: 2 };
+import { PLACEMENT_RANKS, type Stop } from '@route-optimizer/core/planning';
 
 /** Whether the stop at `index` stands against a Go first or a Go last, its own or another's. */
 export function overruledPlacement(
@@ -9,7 +7,8 @@ export function overruledPlacement(
 ): 'first' | 'last' | null {
   const own = visits[index].placement;
   const passed = visits.find(
-    ({ placement }, at) => (at - index) * (RANKS[placement] - RANKS[own]) < 0
+    ({ placement }, at) =>
+      (at - index) * (PLACEMENT_RANKS[placement] - PLACEMENT_RANKS[own]) < 0
   );
   if (!passed) return null;
   return own === 'first' || passed.placement === 'first' ? 'first' : 'last';
