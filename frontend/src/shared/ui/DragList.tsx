@@ -101,15 +101,14 @@ export function DragList<Row extends { id: string }>({
     IS_WEB ? remeasureNudge(headerHeight, offsets) : 0
   );
 
-  useImperativeHandle(ref, () => {
-    function scrollTo(offset: number): void {
-      list.current?.scrollToOffset({ offset, animated: false });
-    }
-    return {
-      scrollToRows: (offset) => scrollTo(headerHeight + offset),
-      scrollToTop: () => scrollTo(0),
-    };
-  });
+  function scrollTo(offset: number): void {
+    list.current?.scrollToOffset({ offset, animated: false });
+  }
+
+  useImperativeHandle(ref, () => ({
+    scrollToRows: (offset) => scrollTo(headerHeight + offset),
+    scrollToTop: () => scrollTo(0),
+  }));
 
   // On release, and not when the row has settled, so that the result shows at once.
   async function drop(from: number): Promise<void> {
@@ -124,7 +123,7 @@ export function DragList<Row extends { id: string }>({
     if (refusedIndex.current === null) return;
     const offset = headerHeight + offsets[refusedIndex.current];
     refusedIndex.current = null;
-    list.current?.scrollToOffset({ offset, animated: false });
+    scrollTo(offset);
   }
 
   return (
