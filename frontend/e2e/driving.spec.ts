@@ -82,7 +82,10 @@ test('12. delete @acceptance', async ({ page }) => {
   await page.getByTestId(/^routes-list-delete-/).click();
   await page.getByTestId('prompt-confirm').click();
   await expect(page.getByText('Create your first route').first()).toBeVisible();
-  await expect.poll(() => photoFileSizes(page)).toEqual([]);
+  // Listing a folder as it is deleted throws, which would end a poll.
+  await expect(async () => {
+    expect(await photoFileSizes(page)).toEqual([]);
+  }).toPass({ timeout: 20_000 });
 });
 
 test('reopens on the same stop with its half-made proof', async ({ page }) => {
