@@ -14,7 +14,7 @@ const WORKING_DAY_HOURS = 8;
 const LOCAL_KM = 150;
 const LEAVING_HOURS = 2;
 
-/** The share of speed that is lost, by WMO code. docs/travel-times.md has the sources. */
+/** The share of speed that is lost, by WMO code. docs/operator/travel-times.md has the sources. */
 const SLOWDOWNS: {
   kind: Weather['kind'];
   codes: number[];
