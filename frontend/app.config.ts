@@ -27,7 +27,7 @@ export default {
   scheme: 'routeoptimizer',
   version: '0.2.0',
   orientation: 'portrait',
-  userInterfaceStyle: 'light',
+  userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
   ios: {
     bundleIdentifier: APP_ID,
@@ -57,7 +57,14 @@ export default {
   web: { output: 'single', favicon: './assets/badge.png' },
   experiments: { reactCompiler: true },
   plugins: [
-    ['expo-splash-screen', { image: './assets/badge.png', imageWidth: 128 }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/badge.png',
+        imageWidth: 128,
+        dark: { image: './assets/badge.png', backgroundColor: '#1A1A1C' },
+      },
+    ],
     [
       'expo-camera',
       {

@@ -1,11 +1,27 @@
 import type { Config } from 'tailwindcss';
-import { colors, radii, sizes } from './src/shared/config/tokens';
+import plugin from 'tailwindcss/plugin';
+import {
+  palettes,
+  radii,
+  sizes,
+  type Palette,
+} from './src/shared/config/tokens';
 
 function inPoints(values: Record<string, number>): Record<string, string> {
   return Object.fromEntries(
     Object.entries(values).map(([name, value]) => [name, `${value}px`])
   );
 }
+
+function asVariables(palette: Palette): Record<string, string> {
+  return Object.fromEntries(
+    Object.entries(palette).map(([name, value]) => [`--${name}`, value])
+  );
+}
+
+const colors = Object.fromEntries(
+  Object.keys(palettes.light).map((name) => [name, `var(--${name})`])
+);
 
 export default {
   content: ['./src/**/*.tsx'],
@@ -23,4 +39,14 @@ export default {
     colors: { ...colors, transparent: 'transparent' },
     extend: { borderRadius: inPoints(radii), spacing: inPoints(sizes) },
   },
+  plugins: [
+    plugin(({ addBase }) =>
+      addBase({
+        ':root': asVariables(palettes.light),
+        '@media (prefers-color-scheme: dark)': {
+          ':root': asVariables(palettes.dark),
+        },
+      })
+    ),
+  ],
 } satisfies Config;

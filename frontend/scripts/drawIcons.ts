@@ -1,7 +1,7 @@
 // Draws the app's icons into assets/. Run it after changing the mark or the accent colours.
 import path from 'node:path';
 import sharp from 'sharp';
-import { colors } from '../src/shared/config/tokens';
+import { palettes } from '../src/shared/config/tokens';
 
 const SIDE = 1024;
 const MIDDLE = SIDE / 2;
@@ -21,14 +21,14 @@ function mark(scale: number): string {
         <path d="M622 310l42 42 76-84" fill="none" stroke="black" stroke-width="36"/>
       </g>
     </mask>
-    <rect width="${SIDE}" height="${SIDE}" fill="${colors.surface}" mask="url(#mark)"/>`;
+    <rect width="${SIDE}" height="${SIDE}" fill="${palettes.light.surface}" mask="url(#mark)"/>`;
 }
 
 function ground(radius: number): string {
   return `
     <linearGradient id="ground" x1="0" y1="0" x2="1" y2="1">
-      <stop stop-color="${colors.accent}"/>
-      <stop offset="1" stop-color="${colors.action}"/>
+      <stop stop-color="${palettes.light.accent}"/>
+      <stop offset="1" stop-color="${palettes.light.action}"/>
     </linearGradient>
     <rect width="${SIDE}" height="${SIDE}" rx="${radius}" fill="url(#ground)"/>`;
 }

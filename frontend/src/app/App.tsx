@@ -3,12 +3,12 @@ import './theme/browser.css';
 import { NavigationContainer } from '@react-navigation/native';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { hide, preventAutoHideAsync } from 'expo-splash-screen';
-import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactElement } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { PaperProvider } from 'react-native-paper';
+import { Portal } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { useScheme } from '@/shared/config';
 import { queryClient } from '@/shared/lib/queryClient';
 import { noteTouch } from '@/shared/lib/turns';
 import { describeFailure, PromptHost } from '@/shared/ui/prompts';
@@ -18,7 +18,7 @@ import { rememberDrive } from './navigation/resume';
 import { RootNavigator } from './navigation/RootNavigator';
 import { Blocked } from './startup/Blocked';
 import { startUp, type Startup } from './startup/startUp';
-import { navigationTheme, paperTheme } from './theme/themes';
+import { navigationTheme, ThemeProvider } from './theme/ThemeProvider';
 
 void preventAutoHideAsync();
 const starting = startUp();
@@ -35,6 +35,7 @@ function Crashed({ error }: FallbackProps): ReactElement {
 }
 
 function Shell(): ReactElement | null {
+  const scheme = useScheme();
   const [startup, setStartup] = useState<Startup | null>(null);
   useEffect(() => void starting.then(setStartup).then(hide), []);
   if (!startup) return null;
@@ -44,7 +45,7 @@ function Shell(): ReactElement | null {
     );
   return (
     <NavigationContainer
-      theme={navigationTheme}
+      theme={navigationTheme(scheme)}
       linking={linking}
       initialState={startup.firstScreens}
       onStateChange={rememberDrive}
@@ -69,14 +70,16 @@ export function App(): ReactElement {
     >
       <SafeAreaProvider>
         <QueryClientProvider client={queryClient}>
-          <ErrorBoundary FallbackComponent={Crashed}>
-            <PaperProvider theme={paperTheme}>
-              <StatusBar style="dark" />
-              <Shell />
-              <PromptHost />
-              <ToastHost />
-            </PaperProvider>
-          </ErrorBoundary>
+          <ThemeProvider>
+            <ErrorBoundary FallbackComponent={Crashed}>
+              {/* Inside the boundary, so that it catches a fault in a dialog. */}
+              <Portal.Host>
+                <Shell />
+                <PromptHost />
+                <ToastHost />
+              </Portal.Host>
+            </ErrorBoundary>
+          </ThemeProvider>
         </QueryClientProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

@@ -7,7 +7,7 @@ import Settings from 'lucide-react-native/icons/settings';
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { readPlansAhead } from '@/entities/route';
-import { shadows } from '@/shared/config';
+import { shadows, useScheme } from '@/shared/config';
 import { whenCalm } from '@/shared/lib/turns';
 import type { TabParams } from '@/shared/navigation';
 import { DoubleTapShield } from '@/shared/ui/DoubleTapShield';
@@ -32,6 +32,7 @@ export function TabBar({
   navigation,
   insets,
 }: BottomTabBarProps): ReactElement {
+  const scheme = useScheme();
   // What the first taps would otherwise wait for.
   const prepare = useEffectEvent(async () => {
     await readPlansAhead();
@@ -51,7 +52,7 @@ export function TabBar({
         <View className="overflow-hidden rounded-full border border-frost-edge">
           <BlurView
             intensity={70}
-            tint="light"
+            tint={scheme}
             style={StyleSheet.absoluteFill}
           />
           <View role="tablist" className="flex-row bg-frost px-2">

@@ -17,6 +17,7 @@ input {
 }
 
 html {
+  color-scheme: light dark;
   -webkit-tap-highlight-color: transparent;
   -webkit-text-size-adjust: 100%;
 }

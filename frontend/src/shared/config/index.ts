@@ -1,9 +1,13 @@
+export { SchemeContext, useColors, useScheme } from './scheme';
 export {
-  colors,
   fonts,
+  palettes,
   radii,
+  routeColor,
   shadows,
   sizes,
   typeScale,
   type Color,
+  type Palette,
+  type Scheme,
 } from './tokens';

@@ -11,7 +11,7 @@ import { View } from 'react-native';
 import { WebView, type WebViewMessageEvent } from 'react-native-webview';
 import type { Point } from '@route-optimizer/core/planning';
 import { useServerStatus } from '../api';
-import { colors } from '../config';
+import { useColors } from '../config';
 import { Banner } from '../ui/Banner';
 import page from './generated/page.json';
 import world from './generated/world.json';
@@ -69,6 +69,7 @@ function LivePage({
   onPick,
   onFail,
 }: MapCanvasProps & { onFail: () => void }): ReactElement {
+  const colors = useColors();
   const view = useRef<WebView>(null);
   const [isReady, setReady] = useState(false);
   const status = useServerStatus();
@@ -79,6 +80,7 @@ function LivePage({
     return () => clearTimeout(timer);
   }, [isReady, onFail]);
 
+  useMessage(view, isReady && { type: 'colors', colors });
   useMessage(view, isReady && { type: 'insets', insets });
   useMessage(view, isReady && { type: 'pins', pins });
   useMessage(view, isReady && { type: 'select', id: selectedId });

@@ -1,4 +1,5 @@
 import type { Point } from '@route-optimizer/core/planning';
+import type { Palette } from '../config';
 
 /** `stop` and `late` are for a plan; `current`, `done`, `missed` and `upcoming` for a route being driven. */
 export type PinKind =
@@ -45,6 +46,7 @@ export function tileKey({ z, x, y }: TileAddress): string {
 }
 
 export type AppMessage =
+  | { type: 'colors'; colors: Palette }
   | { type: 'pins'; pins: MapPin[] }
   | { type: 'select'; id: string | null }
   /** Encoded polylines with six decimals, in driving order. */

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { colors } from '../config';
+import { useColors } from '../config';
 import { Text } from './Text';
 import { TONES, type Tone } from './tones';
 
@@ -17,6 +17,7 @@ export function Badge({
   lines = 1,
   testID,
 }: BadgeProps): ReactElement {
+  const colors = useColors();
   const { fill, ink } = TONES[tone];
   return (
     <View

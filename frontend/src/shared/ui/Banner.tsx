@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { colors } from '../config';
+import { useColors } from '../config';
 import { Button } from './Button';
 import { Text } from './Text';
 import { TONES, type Tone } from './tones';
@@ -26,6 +26,7 @@ export function Banner({
   action,
   testID,
 }: BannerProps): ReactElement {
+  const colors = useColors();
   const { fill, ink } = TONES[tone];
   return (
     <View

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, View } from 'react-native';
-import { colors, type Color } from '../config';
+import { useColors, type Color } from '../config';
 import { Icon, type Glyph } from './Icon';
-import { steady } from './steady';
 import { Text } from './Text';
 import { useLargeText } from './textSize';
 import { Touchable } from './Touchable';
@@ -30,7 +29,7 @@ interface ButtonProps {
   testID?: string;
 }
 
-export const Button = steady(function Button({
+export function Button({
   label,
   onPress,
   variant = 'primary',
@@ -41,6 +40,7 @@ export const Button = steady(function Button({
   className = '',
   testID,
 }: ButtonProps): ReactElement {
+  const colors = useColors();
   const { frame, ink } = LOOKS[disabled ? 'disabled' : variant];
   const isLargeText = useLargeText();
   return (
@@ -75,4 +75,4 @@ export const Button = steady(function Button({
       )}
     </Touchable>
   );
-});
+}

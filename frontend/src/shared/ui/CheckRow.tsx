@@ -2,7 +2,6 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Icon } from './Icon';
-import { steady } from './steady';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -24,7 +23,7 @@ interface CheckRowProps {
   testID?: string;
 }
 
-export const CheckRow = steady(function CheckRow({
+export function CheckRow({
   label,
   hint,
   checked,
@@ -46,4 +45,4 @@ export const CheckRow = steady(function CheckRow({
       </View>
     </Touchable>
   );
-});
+}

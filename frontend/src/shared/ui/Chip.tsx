@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Icon, type Glyph } from './Icon';
-import { steady } from './steady';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -16,7 +15,7 @@ interface ChipProps {
   testID?: string;
 }
 
-export const Chip = steady(function Chip({
+export function Chip({
   label,
   onPress,
   selected,
@@ -50,4 +49,4 @@ export const Chip = steady(function Chip({
       </View>
     </Touchable>
   );
-});
+}

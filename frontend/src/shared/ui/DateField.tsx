@@ -5,19 +5,20 @@ import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import type { ReactElement } from 'react';
 import { Platform, Text, View } from 'react-native';
-import { colors } from '../config';
+import { useColors } from '../config';
 import type { DateFieldProps } from './dateFieldProps';
 import { Field } from './Field';
-import { inputStyle } from './inputStyle';
-import { steady } from './steady';
+import { useInputStyle } from './useInputStyle';
 import { Touchable } from './Touchable';
 
-export const DateField = steady(function DateField({
+export function DateField({
   value,
   onChange,
   testID,
   ...field
 }: DateFieldProps): ReactElement {
+  const colors = useColors();
+  const look = useInputStyle(Boolean(field.error));
   const picker = {
     value: parseISO(value),
     onValueChange: (_event: unknown, picked: Date) =>
@@ -31,9 +32,7 @@ export const DateField = steady(function DateField({
           testID={testID}
           onPress={() => DateTimePickerAndroid.open(picker)}
         >
-          <Text style={inputStyle(Boolean(field.error))}>
-            {format(picker.value, 'd MMM yyyy')}
-          </Text>
+          <Text style={look}>{format(picker.value, 'd MMM yyyy')}</Text>
         </Touchable>
       ) : (
         <View className="min-h-12 items-start justify-center">
@@ -47,4 +46,4 @@ export const DateField = steady(function DateField({
       )}
     </Field>
   );
-});
+}

@@ -1,16 +1,15 @@
 import type { CSSProperties, ReactElement } from 'react';
 import type { DateFieldProps } from './dateFieldProps';
 import { Field } from './Field';
-import { inputStyle } from './inputStyle';
-import { steady } from './steady';
+import { useInputStyle } from './useInputStyle';
 
-export const DateField = steady(function DateField({
+export function DateField({
   value,
   onChange,
   testID,
   ...field
 }: DateFieldProps): ReactElement {
-  const look = inputStyle(Boolean(field.error));
+  const look = useInputStyle(Boolean(field.error));
   return (
     <Field {...field}>
       <input
@@ -32,4 +31,4 @@ export const DateField = steady(function DateField({
       />
     </Field>
   );
-});
+}

@@ -43,7 +43,7 @@ export function Dialog({
             aria-label={title}
             aria-modal
             testID={testID}
-            className="shrink rounded-dialog bg-surface"
+            className="shrink rounded-dialog border border-hairline bg-surface"
           >
             <ScrollView
               keyboardShouldPersistTaps="handled"

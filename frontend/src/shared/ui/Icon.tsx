@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { memo, type ReactElement } from 'react';
-import { colors, type Color } from '../config';
+import { useColors, type Color } from '../config';
 
 export type Glyph = LucideIcon;
 
@@ -15,5 +15,6 @@ export const Icon = memo(function Icon({
   size = 20,
   color = 'ink',
 }: IconProps): ReactElement {
+  const colors = useColors();
   return <Shape size={size} color={colors[color]} aria-hidden />;
 });

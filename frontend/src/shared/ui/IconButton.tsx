@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { shadows, type Color } from '../config';
 import { Icon, type Glyph } from './Icon';
-import { steady } from './steady';
 import { Touchable } from './Touchable';
 
 interface IconButtonProps {
@@ -10,12 +9,12 @@ interface IconButtonProps {
   label: string;
   onPress: () => void;
   color?: Color;
-  /** A white disc, for use over the map. */
+  /** A disc, for use over the map. */
   floating?: boolean;
   testID?: string;
 }
 
-export const IconButton = steady(function IconButton({
+export function IconButton({
   icon,
   label,
   onPress,
@@ -34,4 +33,4 @@ export const IconButton = steady(function IconButton({
       <Icon glyph={icon} size={22} color={color} />
     </Touchable>
   );
-});
+}

@@ -2,7 +2,6 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Icon, type Glyph } from './Icon';
-import { steady } from './steady';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -15,7 +14,7 @@ interface ListRowProps {
 }
 
 /** One choice in a sheet or a settings list. */
-export const ListRow = steady(function ListRow({
+export function ListRow({
   title,
   detail,
   icon,
@@ -40,4 +39,4 @@ export const ListRow = steady(function ListRow({
       <Icon glyph={ChevronRight} size={18} color="secondary" />
     </Touchable>
   );
-});
+}

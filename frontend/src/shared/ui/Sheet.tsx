@@ -7,7 +7,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, radii, sizes } from '../config';
+import { useColors, radii, sizes } from '../config';
 import { DoubleTapShield } from './DoubleTapShield';
 import { Text } from './Text';
 import { useBackKey } from './useBackKey';
@@ -39,6 +39,7 @@ export function Sheet({
   children,
   testID,
 }: SheetProps): ReactElement {
+  const colors = useColors();
   const { top, bottom } = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   useBackKey(onClose);

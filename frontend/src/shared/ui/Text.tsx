@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import {
-  StyleSheet,
   Text as NativeText,
   type TextProps as NativeTextProps,
 } from 'react-native';
-import { colors, typeScale, type Color } from '../config';
+import { useColors, typeScale, type Color } from '../config';
 import { maxScaleOf } from './textSize';
 
 type TextVariant = keyof typeof typeScale;
@@ -20,14 +19,6 @@ const DEFAULT_COLORS: Partial<Record<TextVariant, Color>> = {
   caption: 'secondary',
 };
 
-// A browser turns these into classes once, and would convert an inline style on every render.
-const VARIANTS = StyleSheet.create({ ...typeScale });
-const INKS = StyleSheet.create(
-  Object.fromEntries(
-    Object.entries(colors).map(([name, color]) => [name, { color }])
-  )
-);
-
 export { MAX_FONT_SCALE } from './textSize';
 
 export function Text({
@@ -36,10 +27,11 @@ export function Text({
   style,
   ...rest
 }: TextProps): ReactElement {
+  const colors = useColors();
   return (
     <NativeText
       maxFontSizeMultiplier={maxScaleOf(typeScale[variant].fontSize)}
-      style={[VARIANTS[variant], INKS[color], style]}
+      style={[typeScale[variant], { color: colors[color] }, style]}
       {...rest}
     />
   );

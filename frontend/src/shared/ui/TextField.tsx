@@ -1,15 +1,14 @@
 import type { ReactElement, Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
-import { colors } from '../config';
+import { useColors } from '../config';
 import { Field, type FieldProps } from './Field';
-import { inputStyle } from './inputStyle';
-import { steady } from './steady';
+import { useInputStyle } from './useInputStyle';
 import { MAX_FONT_SCALE } from './Text';
 
 export type TextFieldProps = FieldProps &
   TextInputProps & { ref?: Ref<TextInput> };
 
-export const TextField = steady(function TextField({
+export function TextField({
   label,
   hint,
   error,
@@ -17,6 +16,8 @@ export const TextField = steady(function TextField({
   style,
   ...input
 }: TextFieldProps): ReactElement {
+  const colors = useColors();
+  const look = useInputStyle(Boolean(error));
   return (
     <Field label={label} hint={hint} error={error} className={className}>
       <TextInput
@@ -24,7 +25,7 @@ export const TextField = steady(function TextField({
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholderTextColor={colors.secondary}
         style={[
-          inputStyle(Boolean(error)),
+          look,
           input.multiline && { minHeight: 88, textAlignVertical: 'top' },
           style,
         ]}
@@ -32,4 +33,4 @@ export const TextField = steady(function TextField({
       />
     </Field>
   );
-});
+}

@@ -9,7 +9,7 @@ export function Signature({ svg }: { svg: string }): ReactElement {
       role="img"
       aria-label="Signature"
       testID="proof-signature"
-      className="flex-1"
+      className="flex-1 rounded-tile bg-paper"
     >
       <SvgXml xml={svg} width="100%" height="100%" />
     </View>

@@ -19,7 +19,7 @@ import {
 } from '@route-optimizer/core/planning';
 import escapeHtml from 'escape-html';
 import { outcomesOf } from '@/entities/proof';
-import { colors } from '@/shared/config';
+import { palettes } from '@/shared/config';
 
 export interface PrintedProof extends Proof {
   /** Data URIs, since a printed page cannot read the app's files. Null for a file that is lost. */
@@ -28,11 +28,11 @@ export interface PrintedProof extends Proof {
 
 const STYLE = `
   @page { margin: 14mm }
-  body { font: 10pt/1.35 system-ui, sans-serif; color: ${colors.ink}; overflow-wrap: anywhere }
+  body { font: 10pt/1.35 system-ui, sans-serif; color: ${palettes.light.ink}; overflow-wrap: anywhere }
   h1 { font-size: 18pt; margin: 0 }
   p { margin: 2pt 0; white-space: pre-wrap }
   table { width: 100%; border-collapse: collapse; margin-top: 10pt }
-  th, td { text-align: left; vertical-align: top; padding: 5pt 8pt 5pt 0; border-bottom: 0.5pt solid ${colors.field} }
+  th, td { text-align: left; vertical-align: top; padding: 5pt 8pt 5pt 0; border-bottom: 0.5pt solid ${palettes.light.field} }
   th, td:not(.wide) { white-space: nowrap }
   tr { break-inside: avoid }
   img { height: 70pt; margin: 4pt 4pt 0 0 }`;

@@ -3,7 +3,7 @@ import { parseISO } from 'date-fns/parseISO';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { colors, type Color } from '@/shared/config';
+import { useColors, type Color } from '@/shared/config';
 import { Card } from '@/shared/ui/Card';
 import { Text } from '@/shared/ui/Text';
 import type { BarRow, HistoryView } from '../model/historyView';
@@ -56,6 +56,7 @@ function DailyBars({
 }: {
   row: BarRow;
 }): ReactElement {
+  const colors = useColors();
   const tallest = key === 'onTimeRate' ? 1 : Math.max(...days);
   const bar = (day: number, height: number): string =>
     `M${day} ${BAR_HEIGHT}v-${height.toFixed(1)}h${BAR_SHARE}V${BAR_HEIGHT}z`;

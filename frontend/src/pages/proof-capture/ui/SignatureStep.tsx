@@ -5,7 +5,7 @@ import SignatureCanvas, {
   type SignatureViewRef,
 } from 'react-native-signature-canvas';
 import type { ProofDraft } from '@/entities/proof';
-import { colors } from '@/shared/config';
+import { palettes } from '@/shared/config';
 import { ActionBar } from '@/shared/ui/ActionBar';
 import { Button } from '@/shared/ui/Button';
 import { Screen } from '@/shared/ui/Screen';
@@ -56,12 +56,12 @@ export function SignatureStep({
         <View
           aria-busy={!loaded}
           testID="signature-pad"
-          className="max-h-[320px] flex-1 overflow-hidden rounded-card border border-field"
+          className="max-h-[320px] flex-1 overflow-hidden rounded-card border border-field bg-paper"
         >
           <SignatureCanvas
             ref={pad}
             imageType="image/svg+xml"
-            penColor={colors.ink}
+            penColor={palettes.light.ink}
             minWidth={1}
             maxWidth={2}
             webStyle={BARE_PAD}
@@ -76,7 +76,7 @@ export function SignatureStep({
           />
           <View
             pointerEvents="none"
-            className="absolute inset-x-6 bottom-14 h-px bg-outline"
+            className="absolute inset-x-6 bottom-14 h-px bg-disabled"
           />
         </View>
         <Text variant="label" className="text-center">

@@ -15,7 +15,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { memo, type ReactElement } from 'react';
 import { Platform, View } from 'react-native';
 import { SwipeToDelete } from '@/features/delete-route';
-import { colors, type Color } from '@/shared/config';
+import { useColors, type Color } from '@/shared/config';
 import { Badge } from '@/shared/ui/Badge';
 import { Icon, type Glyph } from '@/shared/ui/Icon';
 import { IconButton } from '@/shared/ui/IconButton';
@@ -76,6 +76,7 @@ export const RouteCard = memo(function RouteCard({
   onPressRoute,
   onPressDelete,
 }: RouteCardProps): ReactElement {
+  const colors = useColors();
   const { glyph, fill, ink } = TILES[route.status];
   const facts = [
     formatDay(route.date),

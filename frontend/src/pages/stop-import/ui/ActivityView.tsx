@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, View } from 'react-native';
-import { colors } from '@/shared/config';
+import { useColors } from '@/shared/config';
 import { Button } from '@/shared/ui/Button';
 import { Progress } from '@/shared/ui/Progress';
 import { Text } from '@/shared/ui/Text';
@@ -11,6 +11,7 @@ export function ActivityView({
   share,
   onPressCancel,
 }: Activity & { onPressCancel: () => void }): ReactElement {
+  const colors = useColors();
   return (
     <View className="flex-1 justify-center gap-4 px-10 pb-20">
       <Text variant="section" role="heading" className="text-center">

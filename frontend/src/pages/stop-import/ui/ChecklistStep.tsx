@@ -9,7 +9,7 @@ import {
   type TextStyle,
 } from 'react-native';
 import { CheckMark } from '@/shared/ui/CheckRow';
-import { inputStyle } from '@/shared/ui/inputStyle';
+import { useInputStyle } from '@/shared/ui/useInputStyle';
 import { MAX_FONT_SCALE, Text } from '@/shared/ui/Text';
 import { Touchable } from '@/shared/ui/Touchable';
 import { ContinueBar } from './ContinueBar';
@@ -30,6 +30,7 @@ export function ChecklistStep({
   onChange,
   onPressContinue,
 }: ChecklistStepProps): ReactElement {
+  const inputStyle = useInputStyle(false);
   const ticked = entries.filter(({ isAddress }) => isAddress).length;
   function edit(index: number, changes: Partial<ChecklistEntry>): void {
     onChange(
@@ -74,7 +75,7 @@ export function ChecklistStep({
                 }
                 autoCorrect={false}
                 maxFontSizeMultiplier={MAX_FONT_SCALE}
-                style={[inputStyle(false), GROWS_WITH_TEXT]}
+                style={[inputStyle, GROWS_WITH_TEXT]}
                 testID={`stop-import-line-${index}`}
               />
             </View>

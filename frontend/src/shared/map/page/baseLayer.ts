@@ -8,7 +8,7 @@ import {
   type PreparedTile,
   type Zxy,
 } from 'protomaps-leaflet';
-import { colors } from '../../config';
+import type { Palette } from '../../config';
 import { TILE_ZOOMS, type TileSet } from '../messages';
 import { labelRules, paintRules } from './baseStyle';
 import { onAppMessage, send } from './bridge';
@@ -67,17 +67,14 @@ function viewOf(set: TileSet): Pick<View, 'getDisplayTile'> {
   };
 }
 
-export function addBaseLayer(map: LeafletMap): void {
+/** Nothing is drawn until the returned function gives the colours. */
+export function addBaseLayer(map: LeafletMap): (colors: Palette) => void {
   const layer = leafletLayer({
     sources: {},
-    paintRules,
-    labelRules,
-    backgroundColor: colors['map-land'],
     devicePixelRatio: Math.min(devicePixelRatio, MAX_PIXEL_RATIO),
     updateWhenZooming: false,
   });
   layer.views.set('world', viewOf('world')).set('streets', viewOf('streets'));
-  map.addLayer(layer as unknown as GridLayer);
 
   onAppMessage('tile', ({ request, data }) => {
     waiting.get(request)?.(data);
@@ -89,4 +86,12 @@ export function addBaseLayer(map: LeafletMap): void {
     layer.clearLayout();
     layer.redraw();
   });
+  return (colors) => {
+    layer.paintRules = paintRules(colors);
+    layer.labelRules = labelRules(colors);
+    layer.backgroundColor = colors['map-land'];
+    layer.clearLayout();
+    layer.redraw();
+    map.addLayer(layer as unknown as GridLayer);
+  };
 }

@@ -10,7 +10,7 @@ import {
   type LabelRule,
   type PaintRule,
 } from 'protomaps-leaflet';
-import { colors } from '../../config';
+import type { Color, Palette } from '../../config';
 
 type Widths = [zoom: number, width: number][];
 
@@ -21,8 +21,8 @@ const FONT = 'system-ui, sans-serif';
 const ROADS: {
   kind: string;
   widths: Widths;
-  fill: string;
-  edge: string;
+  fill: Color;
+  edge: Color;
   namedFrom: number;
 }[] = [
   {
@@ -31,8 +31,8 @@ const ROADS: {
       [14, 0.8],
       [19, 9],
     ],
-    fill: colors.surface,
-    edge: colors.outline,
+    fill: 'map-road',
+    edge: 'map-road-edge',
     namedFrom: 17,
   },
   {
@@ -42,8 +42,8 @@ const ROADS: {
       [15, 3.5],
       [19, 22],
     ],
-    fill: colors.surface,
-    edge: colors.outline,
+    fill: 'map-road',
+    edge: 'map-road-edge',
     namedFrom: 15,
   },
   {
@@ -53,8 +53,8 @@ const ROADS: {
       [15, 5],
       [19, 26],
     ],
-    fill: colors.surface,
-    edge: colors.outline,
+    fill: 'map-road',
+    edge: 'map-road-edge',
     namedFrom: 14,
   },
   {
@@ -65,8 +65,8 @@ const ROADS: {
       [15, 7],
       [19, 30],
     ],
-    fill: colors.surface,
-    edge: colors.outline,
+    fill: 'map-road',
+    edge: 'map-road-edge',
     namedFrom: 13,
   },
   {
@@ -77,8 +77,8 @@ const ROADS: {
       [15, 7],
       [19, 30],
     ],
-    fill: colors['map-highway'],
-    edge: colors['map-highway-edge'],
+    fill: 'map-highway',
+    edge: 'map-highway-edge',
     namedFrom: 13,
   },
 ];
@@ -119,67 +119,73 @@ function line(
   };
 }
 
-export const paintRules: PaintRule[] = [
-  { ...area('world', 'sea', colors['map-water']), maxzoom: WORLD_UNTIL_ZOOM },
-  { ...area('world', 'land', colors['map-land']), maxzoom: WORLD_UNTIL_ZOOM },
-  {
-    dataSource: 'world',
-    dataLayer: 'border',
-    maxzoom: WORLD_UNTIL_ZOOM,
-    symbolizer: new LineSymbolizer({ color: colors.disabled, width: 0.5 }),
-  },
-  area('streets', 'green', colors['map-green']),
-  area('streets', 'water', colors['map-water']),
-  line('waterway', 'coast', colors['map-water'], [
-    [8, 2],
-    [19, 24],
-  ]),
-  line('waterway', 'river', colors['map-water'], [
-    [9, 1],
-    [19, 18],
-  ]),
-  line('waterway', 'stream', colors['map-water'], [
-    [14, 0.8],
-    [19, 4],
-  ]),
-  line('waterway', 'ferry', colors.disabled, [
-    [9, 0.5],
-    [19, 1],
-  ]),
-  ...ROADS.map(({ kind, edge, widths }) =>
-    line('road', kind, edge, widths, 1.2)
-  ),
-  ...ROADS.map(({ kind, fill, widths }) => line('road', kind, fill, widths)),
-];
+export function paintRules(colors: Palette): PaintRule[] {
+  return [
+    { ...area('world', 'sea', colors['map-water']), maxzoom: WORLD_UNTIL_ZOOM },
+    { ...area('world', 'land', colors['map-land']), maxzoom: WORLD_UNTIL_ZOOM },
+    {
+      dataSource: 'world',
+      dataLayer: 'border',
+      maxzoom: WORLD_UNTIL_ZOOM,
+      symbolizer: new LineSymbolizer({ color: colors.disabled, width: 0.5 }),
+    },
+    area('streets', 'green', colors['map-green']),
+    area('streets', 'water', colors['map-water']),
+    line('waterway', 'coast', colors['map-water'], [
+      [8, 2],
+      [19, 24],
+    ]),
+    line('waterway', 'river', colors['map-water'], [
+      [9, 1],
+      [19, 18],
+    ]),
+    line('waterway', 'stream', colors['map-water'], [
+      [14, 0.8],
+      [19, 4],
+    ]),
+    line('waterway', 'ferry', colors.disabled, [
+      [9, 0.5],
+      [19, 1],
+    ]),
+    ...ROADS.map(({ kind, edge, widths }) =>
+      line('road', kind, colors[edge], widths, 1.2)
+    ),
+    ...ROADS.map(({ kind, fill, widths }) =>
+      line('road', kind, colors[fill], widths)
+    ),
+  ];
+}
 
 /** Earlier rules win the space. */
-export const labelRules: LabelRule[] = [
-  ...PLACES.map(({ kind, font, maxzoom }) => ({
-    dataSource: 'streets',
-    dataLayer: 'place',
-    filter: ofKind(kind),
-    maxzoom,
-    symbolizer: new Padding(
-      12,
-      new CenteredTextSymbolizer({
-        font: `${font} ${FONT}`,
-        fill: colors.secondary,
+export function labelRules(colors: Palette): LabelRule[] {
+  return [
+    ...PLACES.map(({ kind, font, maxzoom }) => ({
+      dataSource: 'streets',
+      dataLayer: 'place',
+      filter: ofKind(kind),
+      maxzoom,
+      symbolizer: new Padding(
+        12,
+        new CenteredTextSymbolizer({
+          font: `${font} ${FONT}`,
+          fill: colors['map-label'],
+          stroke: colors.surface,
+          width: 1.5,
+        })
+      ),
+    })),
+    ...[...ROADS].reverse().map(({ kind, namedFrom }) => ({
+      dataSource: 'streets',
+      dataLayer: 'road',
+      filter: ofKind(kind),
+      minzoom: namedFrom,
+      symbolizer: new LineLabelSymbolizer({
+        font: `500 11px ${FONT}`,
+        fill: colors['map-label'],
         stroke: colors.surface,
-        width: 1.5,
-      })
-    ),
-  })),
-  ...[...ROADS].reverse().map(({ kind, namedFrom }) => ({
-    dataSource: 'streets',
-    dataLayer: 'road',
-    filter: ofKind(kind),
-    minzoom: namedFrom,
-    symbolizer: new LineLabelSymbolizer({
-      font: `500 11px ${FONT}`,
-      fill: colors.secondary,
-      stroke: colors.surface,
-      width: 3,
-      position: LineLabelPlacement.Center,
-    }),
-  })),
-];
+        width: 3,
+        position: LineLabelPlacement.Center,
+      }),
+    })),
+  ];
+}

@@ -1,16 +1,11 @@
 import 'leaflet/dist/leaflet.css';
 import './page.css';
 import { map as createMap } from 'leaflet';
-import { colors } from '../../config';
 import { addBaseLayer } from './baseLayer';
 import { onAppMessage, send } from './bridge';
 import { addCamera } from './camera';
 import { startPicking } from './picker';
 import { addRouteLayer } from './routeLayer';
-
-for (const [name, value] of Object.entries(colors)) {
-  document.body.style.setProperty(`--${name}`, value);
-}
 
 const isStill = matchMedia('(prefers-reduced-motion: reduce)').matches;
 const map = createMap('map', {
@@ -25,7 +20,12 @@ const map = createMap('map', {
   fadeAnimation: !isStill,
 });
 
-addBaseLayer(map);
+const paintBase = addBaseLayer(map);
+onAppMessage('colors', ({ colors }) => {
+  for (const [name, value] of Object.entries(colors))
+    document.body.style.setProperty(`--${name}`, value);
+  paintBase(colors);
+});
 addCamera(map, addRouteLayer(map));
 onAppMessage('pick', () => startPicking(map));
 send({ type: 'ready' });

@@ -4,6 +4,9 @@ body,
   height: 100%;
   margin: 0;
 }
+html {
+  color-scheme: light dark;
+}
 body {
   overflow: hidden;
   font-family: system-ui, sans-serif;
@@ -30,6 +33,13 @@ body {
   font-size: 10px;
   line-height: 14px;
   pointer-events: none;
+}
+
+.road-edge {
+  stroke: var(--surface);
+}
+.road {
+  stroke: var(--accent);
 }
 
 /* The tip of a pin is on its point. */

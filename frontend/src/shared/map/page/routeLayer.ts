@@ -8,7 +8,6 @@ import {
   type Map as LeafletMap,
   type Marker,
 } from 'leaflet';
-import { colors } from '../../config';
 import { decodeLine, middleLongitude, nearestTurn } from '../geometry';
 import type { MapPin } from '../messages';
 import { onAppMessage, send } from './bridge';
@@ -31,12 +30,11 @@ const ABOVE_DOTS = 10_000;
 
 export function addRouteLayer(map: LeafletMap): RouteLayer {
   const edge = polyline([], {
-    color: colors.surface,
+    className: 'road-edge',
     weight: 6,
     interactive: false,
   }).addTo(map);
   const road = polyline([], {
-    color: colors.accent,
     weight: 2.8,
     interactive: false,
     className: 'road',

@@ -13,7 +13,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { colors, radii, shadows, sizes } from '@/shared/config';
+import { useColors, radii, shadows, sizes } from '@/shared/config';
 
 interface SlidingPanelProps {
   heights: [low: number, middle: number, high: number];
@@ -39,7 +39,6 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     width: '100%',
     maxWidth: sizes.column,
-    backgroundColor: colors.surface,
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
   },
@@ -60,6 +59,7 @@ export function SlidingPanel({
   handle,
   children,
 }: SlidingPanelProps): ReactElement {
+  const colors = useColors();
   const restHeight = [low, middle, high][rest];
   const shown = useSharedValue(restHeight);
   useEffect(
@@ -87,7 +87,9 @@ export function SlidingPanel({
     });
 
   return (
-    <Animated.View style={[styles.panel, size]}>
+    <Animated.View
+      style={[styles.panel, { backgroundColor: colors.surface }, size]}
+    >
       <Handle value={handle}>
         <GestureDetector gesture={drag}>
           <View collapsable={false}>

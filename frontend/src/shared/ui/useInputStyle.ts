@@ -1,7 +1,8 @@
 import type { TextStyle } from 'react-native';
-import { colors, fonts, radii } from '../config';
+import { fonts, radii, useColors } from '../config';
 
-export function inputStyle(invalid: boolean): TextStyle {
+export function useInputStyle(invalid: boolean): TextStyle {
+  const colors = useColors();
   return {
     minHeight: 48,
     padding: 12,
