@@ -1,5 +1,5 @@
 const TRANSFORMED =
-  '(jest-)?react-native|@react-native|expo|@expo|@react-navigation|@gorhom|nativewind|standard-navigation';
+  '(jest-)?react-native|@react-native|expo|@expo|@react-navigation|@gorhom|nativewind|standard-navigation|p-(queue|retry|timeout)|is-network-error';
 
 function project(platform) {
   return {

@@ -13,7 +13,7 @@ import {
   SQUARE_UNITS,
   WORLD_REACH,
   type ZoneIndex,
-} from '../src/planning/zoneMap/format';
+} from '../src/time/zoneMap/format';
 
 type Ring = [lon: number, lat: number][];
 
@@ -164,7 +164,7 @@ const world = reduced(
   { south: -lat, west: -lon, height: 2 * lat, width: 2 * lon },
   0
 );
-const folder = new URL('../src/planning/zoneMap/generated/', import.meta.url);
+const folder = new URL('../src/time/zoneMap/generated/', import.meta.url);
 mkdirSync(folder, { recursive: true });
 writeFileSync(
   new URL('zoneMap.json', folder),

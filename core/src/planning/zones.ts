@@ -1,7 +1,7 @@
 import moment from 'moment-timezone';
 import { pointOf } from './geography';
 import type { ClockTime, IsoDate, IsoInstant, StopLocation } from './model';
-import { lookUpZone } from './zoneMap/lookUpZone';
+import { zoneAt as lookUpZone } from '../time';
 
 // Instants are milliseconds since 1970 here. Nothing reads the device's zone or uses Intl.
 

@@ -1,6 +1,6 @@
 import polyline from '@mapbox/polyline';
 import isInRing from 'point-in-polygon';
-import type { Point } from '../model';
+import type { Point } from '../../geo';
 import {
   type BorderSquare,
   type Square,

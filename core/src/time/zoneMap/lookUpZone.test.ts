@@ -1,11 +1,13 @@
 import fc from 'fast-check';
 import { find } from 'geo-tz';
 import { expect, test } from 'vitest';
-import { lagMin } from '../zones';
+import { offsetAt } from '../zones';
 import { lookUpZone } from './lookUpZone';
 
 function hoursAhead(zone) {
-  return [0, 6].map((month) => 0 - lagMin(Date.UTC(2027, month), zone) / 60);
+  return [0, 6].map(
+    (month) => offsetAt(Date.UTC(2027, month) / 1000, zone) / 3600
+  );
 }
 
 test.each([

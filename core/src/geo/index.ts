@@ -1,0 +1,2 @@
+export { formatCoordinates, parseCoordinates } from './coordinates';
+export { greatCircleKm, isSamePoint, type Point, pointKey } from './point';
