@@ -202,6 +202,7 @@ components:
               invalid_request,
               too_large,
               unreadable_image,
+              unsupported_vehicle,
               unauthorized,
               forbidden_origin,
               not_found,
@@ -224,6 +225,16 @@ components:
       properties:
         lat: { type: number, minimum: -90, maximum: 90 }
         lon: { type: number, minimum: -180, maximum: 180 }
+    Door:
+      type: object
+      required: [lat, lon]
+      properties:
+        lat: { type: number, minimum: -90, maximum: 90 }
+        lon: { type: number, minimum: -180, maximum: 180 }
+        street:
+          type: string
+          maxLength: 500
+          description: The address as text. A nearby street that it names serves the point.
     Bounds:
       type: object
       required: [south, west, north, east]
@@ -236,7 +247,7 @@ components:
         }
     Status:
       type: object
-      required: [region, sources]
+      required: [region, sources, capabilities]
       properties:
         region:
           type: object
@@ -260,6 +271,22 @@ components:
               }
             traffic: { $ref: '#/components/schemas/Traffic' }
             weather: { type: boolean }
+        capabilities: { $ref: '#/components/schemas/Capabilities' }
+    Capabilities:
+      type: object
+      required: [fullMatrixKm, pairsPerCall, vehicleRules]
+      properties:
+        fullMatrixKm:
+          type: number
+          nullable: true
+          description: Ask for every pair when all stops lie within this distance of the start. Null means always.
+        pairsPerCall:
+          type: integer
+          description: How many pairs of points one call should ask for
+        vehicleRules:
+          type: array
+          description: The fields of a vehicle that this server obeys
+          items: { type: string }
     Query: { type: string, minLength: 1, maxLength: 500 }
     GeocodeRequest:
       type: object
@@ -301,6 +328,7 @@ components:
     Vehicle:
       type: object
       required: [type]
+      description: A size that is null or absent is the usual one for the type.
       # A misspelt limit would send a truck under a low bridge.
       additionalProperties: false
       properties:
@@ -308,8 +336,25 @@ components:
         maxSpeedKmh:
           { type: integer, nullable: true, minimum: 10, maximum: 250 }
         heightM: { type: number, nullable: true, minimum: 0.5, maximum: 10 }
+        widthM: { type: number, nullable: true, minimum: 0.5, maximum: 8 }
+        lengthM: { type: number, nullable: true, minimum: 1, maximum: 60 }
         weightT: { type: number, nullable: true, minimum: 0.1, maximum: 100 }
+        axles: { type: integer, nullable: true, minimum: 2, maximum: 20 }
+        axleLoadT: { type: number, nullable: true, minimum: 0.05, maximum: 30 }
+        hazmat: { type: boolean, description: It carries dangerous goods }
+        tunnelCode:
+          type: string
+          nullable: true
+          enum: [B, C, D, E, null]
+          description: The ADR tunnel restriction code of the load. It implies hazmat.
         avoidTolls: { type: boolean }
+        avoidFerries: { type: boolean }
+        avoidMotorways: { type: boolean }
+        doorSide:
+          type: string
+          nullable: true
+          enum: [any, busy-roads, always, null]
+          description: Where the door must be on the driving side of a two-way road
     Instant:
       {
         type: string,
@@ -332,12 +377,68 @@ components:
             type: array,
             minItems: 1,
             maxItems: 500,
-            items: { $ref: '#/components/schemas/Point' },
+            items: { $ref: '#/components/schemas/Door' },
           }
         vehicle: { $ref: '#/components/schemas/Vehicle' }
         departAt: { $ref: '#/components/schemas/Instant' }
         sources: { $ref: '#/components/schemas/Indexes' }
         targets: { $ref: '#/components/schemas/Indexes' }
+        approaches:
+          type: boolean
+          description: Answer with approaches, and leave minutes and km empty
+    Approach:
+      type: integer
+      enum: [0, 1]
+      description: The direction in which the vehicle stands at a point. It is stable for a point and a vehicle.
+    ApproachTable:
+      type: object
+      description: >-
+        Base64 of little-endian arrays. The cell from approach a of a source to approach b of a target is
+        (2 * source + a) * (2 * targets) + 2 * target + b. It holds everything from door to door, and is
+        Infinity where no road leads or an approach is not allowed.
+      required: [seconds, metres, urban]
+      properties:
+        seconds:
+          type: string
+          description: Float32. With live reports, without typical traffic or weather.
+        metres: { type: string, description: Float32 }
+        urban:
+          type: string
+          description: Uint8. How urban the leg is, from 0 to 255.
+    TrafficByHour:
+      type: object
+      description: >-
+        Factors on the seconds of empty roads, for each hour from the clock hour of departure. The lists repeat
+        after their end. A leg's factor is rural + (urban - rural) * its urban share.
+      required: [urban, rural]
+      properties:
+        urban: { type: array, items: { type: number } }
+        rural: { type: array, items: { type: number } }
+    Limit:
+      type: object
+      description: What bars a vehicle
+      required: [kind]
+      properties:
+        kind:
+          type: string
+          enum:
+            [
+              height,
+              width,
+              length,
+              weight,
+              axleLoad,
+              axles,
+              hazmat,
+              tunnel,
+              vehicleBan,
+              barrier,
+              ferry,
+              motorway,
+            ]
+        value: { type: number, description: 'Metres, tonnes or axles' }
+        structure: { type: string, enum: [bridge, tunnel, gate] }
+        street: { type: string }
     Table:
       type: array
       description: '[source][target], unrounded, null where no road leads'
@@ -347,7 +448,7 @@ components:
       type: object
       required: [kind, hours]
       properties:
-        kind: { type: string, enum: [rain, fog, snow] }
+        kind: { type: string, enum: [rain, fog, snow, ice, storm] }
         hours:
           {
             type: integer,
@@ -355,10 +456,20 @@ components:
           }
     Matrix:
       type: object
-      required: [minutes, km, weatherFactor, traffic, hourlyFactors, problems]
+      required:
+        [
+          minutes,
+          km,
+          weatherFactor,
+          traffic,
+          hourlyFactors,
+          trafficByHour,
+          problems,
+        ]
       properties:
         minutes: { $ref: '#/components/schemas/Table' }
         km: { $ref: '#/components/schemas/Table' }
+        approaches: { $ref: '#/components/schemas/ApproachTable' }
         weatherFactor:
           {
             type: number,
@@ -370,6 +481,11 @@ components:
           type: array
           items: { type: number }
           description: How typical traffic scales minutes in each hour from the clock hour of departure. The first is 1, and the list repeats after its end.
+        trafficByHour: { $ref: '#/components/schemas/TrafficByHour' }
+        changesAt:
+          type: array
+          description: Each instant in the two weeks from departure at which the timed bans or live reports behind these cells change, in order. Absent when there are none.
+          items: { type: string, format: date-time }
         problems:
           type: array
           items:
@@ -382,9 +498,10 @@ components:
                   type: string,
                   enum: [off_map, far_from_road, no_road, cut_off, toll_only],
                 }
+              limit: { $ref: '#/components/schemas/Limit' }
         roadGaps:
           type: array
-          description: The points that are served from a road more than 100 m away. That last stretch is in neither minutes nor km. Absent when there are none.
+          description: The points that are served from a road more than 100 m away. The time for that last stretch is in the tables. Absent when there are none.
           items:
             type: object
             required: [index, metres]
@@ -422,13 +539,15 @@ components:
             type: object
             required: [from, to, departAt]
             properties:
-              from: { $ref: '#/components/schemas/Point' }
-              to: { $ref: '#/components/schemas/Point' }
+              from: { $ref: '#/components/schemas/Door' }
+              to: { $ref: '#/components/schemas/Door' }
+              fromApproach: { $ref: '#/components/schemas/Approach' }
+              toApproach: { $ref: '#/components/schemas/Approach' }
               departAt: { $ref: '#/components/schemas/Instant' }
     RoutedLeg:
       type: object
-      description: Every field is null where no road leads.
-      required: [minutes, km, line]
+      description: Where no road leads, steps is empty and every other field is null.
+      required: [minutes, km, line, seconds, urban, steps]
       properties:
         minutes:
           {
@@ -443,6 +562,43 @@ components:
             nullable: true,
             description: An encoded polyline with six decimals,
           }
+        seconds:
+          type: number
+          nullable: true
+          description: With live reports, without typical traffic or weather
+        urban:
+          type: integer
+          nullable: true
+          description: How urban the leg is, from 0 to 255
+        steps: { type: array, items: { $ref: '#/components/schemas/Step' } }
+    Step:
+      type: object
+      required: [turn, street, metres, lat, lon]
+      properties:
+        turn:
+          type: string
+          enum:
+            [
+              depart,
+              straight,
+              slight-left,
+              left,
+              sharp-left,
+              slight-right,
+              right,
+              sharp-right,
+              u-turn,
+              roundabout,
+              ferry,
+              walk,
+              arrive,
+            ]
+        street:
+          { type: string, description: 'The street after the turn, or empty' }
+        metres: { type: number, description: The distance to the next step }
+        lat: { type: number }
+        lon: { type: number }
+        exit: { type: integer, description: 'Of a roundabout, counted from 1' }
     TextLine:
       type: object
       required: [text, confidence, left, top, width, height]

@@ -1,7 +1,6 @@
 import { ApiError } from '../common';
 import type { MatrixRequest } from '../generated';
-
-const MAX_SIDE = 202;
+import { MAX_MATRIX_SIDE } from '../roads';
 
 /** The rules of a matrix request that a schema cannot state. */
 export function withinMatrixLimits(request: MatrixRequest): MatrixRequest {
@@ -16,11 +15,11 @@ export function withinMatrixLimits(request: MatrixRequest): MatrixRequest {
   }
   if (
     (sources ?? coordinates).length * (targets ?? coordinates).length >
-    MAX_SIDE ** 2
+    MAX_MATRIX_SIDE ** 2
   ) {
     throw new ApiError(
       'too_large',
-      `One call takes at most ${MAX_SIDE} × ${MAX_SIDE} pairs. Ask in blocks, with sources and targets.`
+      `One call takes at most ${MAX_MATRIX_SIDE} × ${MAX_MATRIX_SIDE} pairs. Ask in blocks, with sources and targets.`
     );
   }
   return request;

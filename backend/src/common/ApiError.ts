@@ -7,6 +7,7 @@ const HTTP_STATUS: Record<Failure['code'], number> = {
   not_found: 404,
   too_large: 413,
   unreadable_image: 422,
+  unsupported_vehicle: 422,
   rate_limited: 429,
   internal: 500,
   busy: 503,

@@ -368,10 +368,10 @@ describe('the index', () => {
       departAt: NIGHT,
     };
     const answers = await Promise.allSettled(
-      Array.from({ length: 70 }, () => adapters.index.matrix(request, STAYING))
+      Array.from({ length: 140 }, () => adapters.index.matrix(request, STAYING))
     );
     expect(answers.filter(({ status }) => status === 'fulfilled')).toHaveLength(
-      64
+      128
     );
     expect(answers.at(-1)).toMatchObject({
       reason: { code: 'busy', status: 503, retryAfterSeconds: 2 },

@@ -1,11 +1,14 @@
-import type { Matrix, Point, Vehicle } from '../generated';
-import type { EngineChoice, Job, Kerb, RoadEngine } from './ports';
+import type { Door, Matrix } from '../generated';
+import type { EngineChoice, Job, Kerb, RoadEngine } from './roadEngine';
+import type { ResolvedVehicle } from './rules';
+import { quickestCell } from './tables';
+import { resolveVehicle } from './vehicles';
 
 export type Problem = Matrix['problems'][number];
 
 export interface Stop {
   index: number;
-  point: Point;
+  point: Door;
   kerb: Kerb;
 }
 
@@ -23,7 +26,10 @@ async function joinedTo(
   ]);
   return stops.filter(
     (stop, at) =>
-      stop === anchor || there.seconds[at] + back.seconds[at] < Infinity
+      stop === anchor ||
+      there.seconds[quickestCell(there, 0, at, stops.length)] +
+        back.seconds[quickestCell(back, at, 0, 1)] <
+        Infinity
   );
 }
 
@@ -50,12 +56,13 @@ export async function findCutOff(
   engineFor: EngineChoice,
   job: Job
 ): Promise<Problem[]> {
-  const main = await mainGroup(stops, engineFor(job.vehicle, job.reports), job);
+  const engine = engineFor(job.vehicle, job.reports);
+  const main = await mainGroup(stops, engine, job);
   const others = stops.filter((stop) => !main.includes(stop));
   if (others.length === 0) return [];
 
   function reachedBy(
-    vehicle: Vehicle,
+    vehicle: ResolvedVehicle,
     reports: Job['reports']
   ): Promise<Stop[]> {
     const eased = { ...job, vehicle, reports };
@@ -65,13 +72,23 @@ export async function findCutOff(
     ? await reachedBy({ ...job.vehicle, avoidTolls: false }, job.reports)
     : [];
   // Where not even a car gets through with every road open, another vehicle is no way out.
-  const byCar = await reachedBy({ type: 'car' }, []);
-  return others.map((stop): Problem => {
-    if (byToll.includes(stop))
-      return { index: stop.index, reason: 'toll_only' };
+  const byCar = await reachedBy(
+    resolveVehicle({ type: 'car', doorSide: 'any' }),
+    []
+  );
+  const limits = await engine.barringLimits?.(
+    main[0].point,
+    others.map(({ point }) => point),
+    job
+  );
+  return others.map((stop, at): Problem => {
+    const { index } = stop;
+    if (byToll.includes(stop)) return { index, reason: 'toll_only' };
+    const limit = limits?.[at];
     return {
-      index: stop.index,
+      index,
       reason: byCar.includes(stop) ? 'cut_off' : 'no_road',
+      ...(limit && { limit }),
     };
   });
 }

@@ -5,7 +5,9 @@ import { createWeatherService, NO_WEATHER, openMeteo } from '../weather';
 import { readGraph } from './graph/format';
 import { createGraphEngine } from './graph/graphEngine';
 import { createOsrmEngine } from './osrm/osrmEngine';
-import type { RoadEngine, RoadReport } from './ports';
+import type { RoadEngine, RoadReport } from './roadEngine';
+import { FULL_CAPABILITIES } from './capabilities';
+import { oneApproach } from './oneApproach';
 import { createRoadsService, type RoadsService } from './roadsService';
 import {
   ESTIMATED_PROFILE,
@@ -34,6 +36,7 @@ export interface RoadsOptions {
 
 export interface Roads extends Pick<RoadsService, 'matrix' | 'legs'> {
   sources: () => Omit<Status['sources'], 'geocoding'>;
+  capabilities: Status['capabilities'];
   close: () => Promise<void>;
 }
 
@@ -44,7 +47,7 @@ async function openEngine(
   { valhallaUrl, speedFeed }: RoadsOptions
 ): Promise<RoadEngine> {
   const graph = valhallaUrl ? null : readGraph(dir);
-  if (graph) return createGraphEngine(graph);
+  if (graph) return oneApproach(createGraphEngine(graph));
   if (speedFeed) {
     throw new SetupError(
       valhallaUrl
@@ -52,9 +55,10 @@ async function openEngine(
         : 'This region is too large to index, so it cannot take a speed feed.'
     );
   }
-  if (valhallaUrl) return createValhallaEngine(remoteValhalla(valhallaUrl));
+  if (valhallaUrl)
+    return oneApproach(createValhallaEngine(remoteValhalla(valhallaUrl)));
   await access(tileDirOf(dir));
-  return createValhallaEngine(await embeddedValhalla(dir));
+  return oneApproach(createValhallaEngine(await embeddedValhalla(dir)));
 }
 
 export async function openRoads(
@@ -74,7 +78,7 @@ export async function openRoads(
     ? await readTrafficProfile(trafficProfile)
     : ESTIMATED_PROFILE;
   const engine = await openEngine(dir, options);
-  const osrmEngine = osrm && createOsrmEngine(osrm.url);
+  const osrmEngine = osrm && oneApproach(createOsrmEngine(osrm.url));
   const feed = speedFeed
     ? new SpeedFeed(speedFeed, bounds, profile, logger)
     : null;
@@ -97,6 +101,7 @@ export async function openRoads(
     profile,
     engineFor,
     reportsAt: (departMs) => feed?.reportsAt(departMs) ?? NO_REPORTS,
+    reportChanges: () => feed?.changes() ?? [],
     weather: weatherUrl
       ? createWeatherService(openMeteo(weatherUrl), logger)
       : async () => NO_WEATHER,
@@ -112,6 +117,7 @@ export async function openRoads(
       traffic: traffic(Date.now()),
       weather: Boolean(weatherUrl),
     }),
+    capabilities: FULL_CAPABILITIES,
     async close() {
       feed?.close();
       await Promise.all([engine.close(), osrmEngine?.close()]);

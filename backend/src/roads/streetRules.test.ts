@@ -393,7 +393,13 @@ describe('typical traffic', () => {
     const night = await drive(roads, trip);
     const rush = await drive(roads, trip, CAR, '2027-03-02T14:00:00Z');
     const { hourlyFactors } = await roads.matrix(
-      { coordinates: [trip.from], vehicle: CAR, departAt: NIGHT },
+      {
+        coordinates: [trip.from, trip.to],
+        sources: [0],
+        targets: [1],
+        vehicle: CAR,
+        departAt: NIGHT,
+      },
       STAYING
     );
     expect(rush.minutes).toBeGreaterThan(night.minutes * 1.1);

@@ -1,4 +1,5 @@
 import type { Vehicle } from '../generated';
+import type { ResolvedVehicle } from './rules';
 
 export interface VehicleSize {
   heightM: number;
@@ -38,4 +39,25 @@ export function vehicleKey(vehicle: Vehicle): string {
     vehicle.maxSpeedKmh,
     vehicle.avoidTolls ?? false,
   ].join();
+}
+
+export function resolveVehicle(vehicle: Vehicle): ResolvedVehicle {
+  const size = sizeOf(vehicle);
+  const axles = vehicle.axles ?? 2;
+  return {
+    ...size,
+    type: vehicle.type,
+    maxSpeedKmh: vehicle.maxSpeedKmh ?? null,
+    widthM: vehicle.widthM ?? size.widthM,
+    lengthM: vehicle.lengthM ?? Math.min(size.lengthM, 10),
+    axles,
+    axleLoadT: vehicle.axleLoadT ?? size.weightT / axles,
+    hazmat: Boolean(vehicle.hazmat || vehicle.tunnelCode),
+    tunnelCode: vehicle.tunnelCode ?? null,
+    avoidTolls: vehicle.avoidTolls ?? false,
+    avoidFerries: vehicle.avoidFerries ?? false,
+    avoidMotorways: vehicle.avoidMotorways ?? false,
+    doorSide:
+      vehicle.doorSide ?? (vehicle.type === 'truck' ? 'always' : 'busy-roads'),
+  };
 }

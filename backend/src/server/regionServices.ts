@@ -67,6 +67,7 @@ export async function openRegionServices(
     status: () => ({
       region: { id, name, bounds, demo: source === DEMO_SOURCE },
       sources: { geocoding: geocoding.source, ...roads.sources() },
+      capabilities: roads.capabilities,
     }),
     tile: tiles.tile,
     geocode: geocoding.geocode,

@@ -25,6 +25,12 @@ const SLOWDOWNS: {
   { kind: 'snow', codes: [71, 77, 85], speedLoss: 0.1 },
   { kind: 'snow', codes: [73], speedLoss: 0.2 },
   { kind: 'snow', codes: [75, 86], speedLoss: 0.4 },
+  { kind: 'ice', codes: [56], speedLoss: 0.2 },
+  { kind: 'ice', codes: [57, 66], speedLoss: 0.3 },
+  { kind: 'ice', codes: [67], speedLoss: 0.4 },
+  { kind: 'storm', codes: [95], speedLoss: 0.1 },
+  { kind: 'storm', codes: [96], speedLoss: 0.15 },
+  { kind: 'storm', codes: [99], speedLoss: 0.25 },
 ];
 
 export type WeatherOutlook = Pick<Matrix, 'weatherFactor' | 'weather'>;

@@ -98,6 +98,8 @@ const TRAFFIC_TEXT: Record<Traffic, string> = {
 const WEATHER_TEXT: Record<WeatherKind, string> = {
   rain: 'Rain',
   fog: 'Fog',
+  ice: 'Freezing rain',
+  storm: 'Thunderstorm',
   snow: 'Snow',
 };
 

@@ -14,7 +14,7 @@ export type RouteStatus = 'draft' | 'optimized' | 'active' | 'completed';
 export type RouteGoal = 'finish-sooner' | 'drive-less';
 
 export type Traffic = 'live' | 'typical' | 'none';
-export type WeatherKind = 'rain' | 'fog' | 'snow';
+export type WeatherKind = 'rain' | 'fog' | 'snow' | 'ice' | 'storm';
 
 /** What a timed route says about itself. */
 export interface RouteReport {

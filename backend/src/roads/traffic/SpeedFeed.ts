@@ -6,8 +6,8 @@ import { z } from 'zod';
 import type { Logger } from '../../common';
 import type { Bounds } from '../../generated';
 import { contains } from '../contains';
-import type { RoadReport } from '../ports';
-import { typicalFactor, type TrafficProfile } from './typicalTraffic';
+import type { RoadReport } from '../roadEngine';
+import { typicalFactors, type TrafficProfile } from './typicalTraffic';
 
 const POLL_MS = 20_000;
 const TIMEOUT_MS = 10_000;
@@ -16,6 +16,7 @@ const MAX_AGE_MS = 15 * 60_000;
 /** How far from now a departure still meets today's jams, and today's closures. */
 const JAM_MS = millisecondsInHour;
 const CLOSURE_MS = 12 * millisecondsInHour;
+const CHANGE_STEP_MS = 5 * 60_000;
 
 const NONE: readonly RoadReport[] = [];
 
@@ -83,6 +84,16 @@ export class SpeedFeed {
     return Math.abs(departMs - now) <= CLOSURE_MS ? this.closures : NONE;
   }
 
+  /** The instants at which today's jams and closures begin and cease to apply to a departure. */
+  changes(): number[] {
+    // Rounded, so that the blocks of one route are told the same instants.
+    const now = CHANGE_STEP_MS * (Math.floor(Date.now() / CHANGE_STEP_MS) + 1);
+    const reaches = this.reportsAt(Date.now()).map(({ speedKmh }) =>
+      speedKmh === 0 ? CLOSURE_MS : JAM_MS
+    );
+    return [...new Set(reaches)].flatMap((ms) => [now - ms, now + ms]);
+  }
+
   close(): void {
     this.closing.abort();
     clearTimeout(this.timer);
@@ -125,12 +136,11 @@ export class SpeedFeed {
       .filter((row) => row !== undefined)
       .map((row) => {
         const from = { lat: row.from_lat, lon: row.from_lon };
-        const speedKmh =
-          row.speed_kmh * typicalFactor(this.profile, from, row.observed_at);
         return {
           from,
           to: { lat: row.to_lat, lon: row.to_lon },
-          speedKmh,
+          speedKmh: row.speed_kmh,
+          typical: typicalFactors(this.profile, from, row.observed_at),
           observedMs: row.observed_at,
         };
       });

@@ -4,9 +4,9 @@ import { join } from 'node:path';
 import { expect, it, onTestFinished } from 'vitest';
 import {
   ESTIMATED_PROFILE,
-  hourlyFactors,
+  trafficByHour,
   readTrafficProfile,
-  typicalFactor,
+  typicalFactors,
 } from './typicalTraffic';
 
 const BERLIN = { lat: 52.52, lon: 13.4 };
@@ -21,17 +21,21 @@ async function profileFile(content: unknown) {
 
 it('reads the hour from the clock of the place', () => {
   const instant = Date.parse('2027-03-02T02:30:00Z');
-  expect(typicalFactor(ESTIMATED_PROFILE, BERLIN, instant)).toBe(1);
-  expect(typicalFactor(ESTIMATED_PROFILE, DELHI, instant)).toBe(1.25);
+  expect(typicalFactors(ESTIMATED_PROFILE, BERLIN, instant).urban).toBe(1);
+  expect(typicalFactors(ESTIMATED_PROFILE, DELHI, instant).urban).toBe(
+    ESTIMATED_PROFILE.urban[2][8]
+  );
 });
 
 it('keeps the rush at 08:00 after the clocks change', () => {
-  const factors = hourlyFactors(
+  const factors = trafficByHour(
     ESTIMATED_PROFILE,
     BERLIN,
     Date.parse('2027-03-27T00:00:00+01:00')
   );
-  expect(factors.slice(54, 57)).toEqual([1.2, 1.25, 1.16]);
+  expect(factors.urban.slice(54, 57)).toEqual(
+    ESTIMATED_PROFILE.urban[1].slice(7, 10)
+  );
 });
 
 it("takes the operator's profile", async () => {
@@ -50,12 +54,12 @@ it("takes the operator's profile", async () => {
     )
   );
   expect(
-    typicalFactor(
+    typicalFactors(
       await readTrafficProfile(path),
       BERLIN,
       Date.parse('2027-03-02T12:00:00Z')
     )
-  ).toBe(1.5);
+  ).toEqual({ urban: 1.5, rural: 1.5 });
 });
 
 it('names what is wrong with a profile', async () => {

@@ -1,15 +1,15 @@
 import { readFile } from 'node:fs/promises';
-import { lagMin, zoneAt } from '@route-optimizer/core/planning';
 import { millisecondsInHour } from 'date-fns/constants';
 import { z } from 'zod';
 import { SetupError } from '../../common';
-import type { Point } from '../../generated';
+import type { Point, TrafficByHour } from '../../generated';
+import { localClockMs } from '../rules';
 
 /** Two weeks, so that a route of the greatest length meets a change of the clocks at the right hour. */
 const FORECAST_HOURS = 14 * 24;
 
 const Day = z.array(z.number().min(0.5).max(5)).length(24);
-const Profile = z.strictObject({
+const Week = z.strictObject({
   sunday: Day,
   monday: Day,
   tuesday: Day,
@@ -18,34 +18,47 @@ const Profile = z.strictObject({
   friday: Day,
   saturday: Day,
 });
+const Profile = Week.extend({ rural: Week.optional() });
 
-/** Drive time over that on empty roads, by day of the week from Sunday and by local hour. */
-export type TrafficProfile = number[][];
+export const DAY_NAMES = Week.keyof().options;
 
-// An estimate of a mid-sized city's week, not a measurement.
-// prettier-ignore
-const WEEKDAY = [1, 1, 1, 1, 1, 1.02, 1.08, 1.2, 1.25, 1.16, 1.11, 1.11, 1.13, 1.13, 1.15, 1.2, 1.26, 1.28, 1.19, 1.1, 1.05, 1.03, 1.02, 1];
-// prettier-ignore
-const SATURDAY = [1, 1, 1, 1, 1, 1, 1, 1.02, 1.04, 1.07, 1.1, 1.13, 1.14, 1.13, 1.12, 1.11, 1.11, 1.1, 1.09, 1.06, 1.04, 1.03, 1.02, 1];
-// prettier-ignore
-const SUNDAY = [1, 1, 1, 1, 1, 1, 1, 1, 1.02, 1.03, 1.05, 1.07, 1.08, 1.08, 1.08, 1.08, 1.08, 1.08, 1.07, 1.05, 1.03, 1.02, 1, 1];
+/** Drive time over that on empty roads, in a city and in open country. */
+export interface TrafficFactors {
+  urban: number;
+  rural: number;
+}
 
-export const ESTIMATED_PROFILE: TrafficProfile = [
-  SUNDAY,
-  WEEKDAY,
-  WEEKDAY,
-  WEEKDAY,
-  WEEKDAY,
-  WEEKDAY,
-  SATURDAY,
-];
+/** Factors by day of the week from Sunday and by local hour. */
+export type TrafficProfile = Record<keyof TrafficFactors, number[][]>;
+
+// A mid-sized city's week. Only a weekday's night and morning were checked against real trips.
+// prettier-ignore
+const WEEKDAY = [1, 1, 1, 1, 1, 1, 1.05, 1.25, 1.55, 1.5, 1.4, 1.35, 1.35, 1.35, 1.4, 1.45, 1.55, 1.6, 1.5, 1.3, 1.15, 1.1, 1.05, 1];
+// prettier-ignore
+const SATURDAY = [1, 1, 1, 1, 1, 1, 1, 1.05, 1.1, 1.15, 1.25, 1.3, 1.3, 1.3, 1.25, 1.25, 1.25, 1.25, 1.2, 1.15, 1.1, 1.05, 1.05, 1];
+// prettier-ignore
+const SUNDAY = [1, 1, 1, 1, 1, 1, 1, 1, 1.05, 1.05, 1.1, 1.15, 1.2, 1.2, 1.2, 1.2, 1.2, 1.2, 1.15, 1.1, 1.05, 1.05, 1, 1];
+const CITY_WEEK = [SUNDAY, ...Array<number[]>(5).fill(WEEKDAY), SATURDAY];
+/** How much of a city's delay a road in open country has. */
+const RURAL_SHARE_OF_DELAY = 0.06;
+
+export const ESTIMATED_PROFILE: TrafficProfile = {
+  urban: CITY_WEEK,
+  rural: CITY_WEEK.map((day) =>
+    day.map((factor) => 1 + RURAL_SHARE_OF_DELAY * (factor - 1))
+  ),
+};
 
 export async function readTrafficProfile(
   path: string
 ): Promise<TrafficProfile> {
   try {
-    const days = Profile.parse(JSON.parse(await readFile(path, 'utf8')));
-    return Profile.keyof().options.map((day) => days[day]);
+    const text = new TextDecoder().decode(await readFile(path));
+    const { rural, ...urban } = Profile.parse(JSON.parse(text));
+    return {
+      urban: DAY_NAMES.map((day) => urban[day]),
+      rural: DAY_NAMES.map((day) => (rural ?? urban)[day]),
+    };
   } catch (error) {
     const reason =
       error instanceof z.ZodError
@@ -57,34 +70,38 @@ export async function readTrafficProfile(
   }
 }
 
-export function isFlat(profile: TrafficProfile): boolean {
-  return profile.every((day) => day.every((factor) => factor === 1));
+export function isFlat({ urban, rural }: TrafficProfile): boolean {
+  return [urban, rural].flat(2).every((factor) => factor === 1);
 }
 
-function factorIn(profile: TrafficProfile, zone: string, ms: number): number {
-  const clock = new Date(ms - lagMin(ms, zone) * 60_000);
-  return profile[clock.getUTCDay()][clock.getUTCHours()];
+/** For a leg whose `urbanShare` runs from 0 in open country to 1 in a city. */
+export function factorFor(
+  { urban, rural }: TrafficFactors,
+  urbanShare: number
+): number {
+  return rural + (urban - rural) * urbanShare;
 }
 
-export function typicalFactor(
-  profile: TrafficProfile,
+export function typicalFactors(
+  { urban, rural }: TrafficProfile,
   place: Point,
   ms: number
-): number {
-  return factorIn(profile, zoneAt(place), ms);
+): TrafficFactors {
+  const clock = new Date(localClockMs(place, ms));
+  const [day, hour] = [clock.getUTCDay(), clock.getUTCHours()];
+  return { urban: urban[day][hour], rural: rural[day][hour] };
 }
 
-/** Each hour's factor over that of the first. */
-export function hourlyFactors(
+export function trafficByHour(
   profile: TrafficProfile,
   place: Point,
   departMs: number
-): number[] {
-  const zone = zoneAt(place);
-  const first = factorIn(profile, zone, departMs);
-  return Array.from(
-    { length: FORECAST_HOURS },
-    (_, hour) =>
-      factorIn(profile, zone, departMs + hour * millisecondsInHour) / first
+): TrafficByHour {
+  const hours = Array.from({ length: FORECAST_HOURS }, (_, hour) =>
+    typicalFactors(profile, place, departMs + hour * millisecondsInHour)
   );
+  return {
+    urban: hours.map(({ urban }) => urban),
+    rural: hours.map(({ rural }) => rural),
+  };
 }

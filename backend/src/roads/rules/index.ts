@@ -1,0 +1,2 @@
+export { instantOfClock, localClockMs, type Span } from './localClock';
+export type { ResolvedVehicle } from './vehicle';
