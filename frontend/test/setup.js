@@ -47,8 +47,7 @@ beforeEach(() => {
   for (const database of databases.values()) {
     const tables = database
       .prepare("SELECT name FROM sqlite_master WHERE type = 'table'")
-      .pluck()
       .all();
-    tables.forEach((table) => database.exec(`DELETE FROM ${table}`));
+    tables.forEach(({ name }) => database.exec(`DELETE FROM ${name}`));
   }
 });

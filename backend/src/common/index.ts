@@ -12,4 +12,10 @@ export {
 export { readExtract, scanExtract } from './osm/readExtract';
 export { writeExtract, type Extract } from './osm/writeExtract';
 export { SetupError } from './SetupError';
+export {
+  isSqliteError,
+  openDatabase,
+  type Database,
+  type Statement,
+} from './sqlite';
 export { startWorker, startWorkerProcess } from './startWorker';

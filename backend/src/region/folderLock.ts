@@ -1,34 +1,28 @@
 import { truncateSync } from 'node:fs';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
-import Database from 'better-sqlite3';
-import { SetupError } from '../common';
+import {
+  SetupError,
+  type Database,
+  isSqliteError,
+  openDatabase,
+} from '../common';
 
 const RETRY_MS = 100;
 
-/** The server's first use of SQLite, whose binary an install may have skipped or made for another Node. */
-function openLock(path: string): Database.Database {
+function tryLock(path: string): Database | undefined {
+  let lock: Database | undefined;
   try {
-    return new Database(path, { timeout: 0 });
+    lock = openDatabase(path, { timeout: 0 });
+    lock.exec('BEGIN EXCLUSIVE');
+    return lock;
   } catch (error) {
-    if (error instanceof Database.SqliteError)
-      throw new SetupError(`${path} does not open: ${error.message}.`);
-    throw new SetupError(
-      'SQLite is not built for this version of Node. Allow the install script of better-sqlite3, and run "npm rebuild better-sqlite3".',
-      { cause: error }
-    );
-  }
-}
-
-function tryLock(path: string): Database.Database | undefined {
-  const lock = openLock(path);
-  try {
-    return lock.exec('BEGIN EXCLUSIVE');
-  } catch (error) {
-    lock.close();
-    const { code } = error as { code?: string };
-    if (code === 'SQLITE_NOTADB') truncateSync(path);
-    else if (code !== 'SQLITE_BUSY') throw error;
+    lock?.close();
+    if (isSqliteError(error, 'notADatabase')) truncateSync(path);
+    else if (!isSqliteError(error, 'busy'))
+      throw new SetupError(
+        `${path} does not open: ${(error as Error).message}. See --cache.`
+      );
     return undefined;
   }
 }

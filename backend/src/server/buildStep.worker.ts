@@ -1,11 +1,21 @@
-import { parentPort, workerData } from 'node:worker_threads';
-import type { StepJob } from './stepInThread';
-import { THREADED_STEPS } from './threadedSteps';
+import { once } from 'node:events';
+import { FORKED_STEPS } from './forkedSteps';
+import type { StepJob, StepReport } from './stepInProcess';
 
-const { name, ...input } = workerData as StepJob;
-await THREADED_STEPS[name].build({
-  ...input,
-  onProgress: (fraction) => parentPort!.postMessage(fraction),
-  // The parent ends the thread instead.
-  signal: new AbortController().signal,
-});
+process.on('disconnect', () => process.exit(1));
+// Ctrl-C reaches every process, and the server ends this one itself.
+process.on('SIGINT', () => {});
+
+const [{ name, ...input }] = (await once(process, 'message')) as [StepJob];
+try {
+  await FORKED_STEPS[name].build({
+    ...input,
+    onProgress: (fraction) => process.send!(fraction satisfies StepReport),
+    signal: new AbortController().signal,
+  });
+  process.exit(0);
+} catch (error) {
+  const { message, stack } = error as Error;
+  const report: StepReport = { ...(error as Error), message, stack };
+  process.send!(report, () => process.exit(1));
+}

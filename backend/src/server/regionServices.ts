@@ -11,7 +11,7 @@ import {
 } from '../region';
 import { openRoads, roadsBuildStep, type RoadsOptions } from '../roads';
 import { openTiles } from '../tiles';
-import { stepInThread } from './stepInThread';
+import { stepInProcess } from './stepInProcess';
 
 export interface RegionOptions
   extends PrepareOptions, Omit<RoadsOptions, 'bounds' | 'logger'> {
@@ -29,8 +29,8 @@ export async function openRegionServices(
     options.region === undefined ? DEMO_SOURCE : await sourceOf(options.region);
   const steps = {
     roads: valhallaUrl ? undefined : roadsBuildStep,
-    addresses: photonUrl ? undefined : stepInThread('addresses'),
-    tiles: stepInThread('tiles'),
+    addresses: photonUrl ? undefined : stepInProcess('addresses'),
+    tiles: stepInProcess('tiles'),
   };
   const { id, name, bounds, dirs } = await prepareRegion(
     source,

@@ -1,9 +1,8 @@
-import Database from 'better-sqlite3';
 import { rmSync } from 'node:fs';
 import path from 'node:path';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { gzipSync } from 'node:zlib';
-import type { BuildInput } from '../common';
+import { type BuildInput, openDatabase } from '../common';
 import { cutTiles } from './cutTiles';
 import { FeatureSpool } from './featureSpool';
 import { readFeatures } from './readFeatures';
@@ -14,7 +13,7 @@ const READING_SHARE = 0.4;
 export async function buildTiles(input: BuildInput): Promise<void> {
   const spoolFile = path.join(input.outputDir, 'features.tmp');
   const spool = new FeatureSpool(spoolFile);
-  const db = new Database(path.join(input.outputDir, TILE_FILE));
+  const db = openDatabase(path.join(input.outputDir, TILE_FILE));
   try {
     await readFeatures(
       {

@@ -1,5 +1,9 @@
-import Database from 'better-sqlite3';
-import type { LonLat } from '../common';
+import {
+  type LonLat,
+  type Database,
+  openDatabase,
+  type Statement,
+} from '../common';
 import { MAX_ZOOM, MIN_ZOOM, type MapFeature } from './mapFeature';
 import { splitIntoCells } from './splitIntoCells';
 
@@ -42,11 +46,11 @@ function thin(line: LonLat[], zoom: number): LonLat[] {
 
 /** Sorts features into cells on disk, so that memory holds one cell however large the region is. */
 export class FeatureSpool {
-  private readonly db: Database.Database;
-  private readonly insert: Database.Statement<[number, number, number, string]>;
+  private readonly db: Database;
+  private readonly insert: Statement;
 
   constructor(file: string) {
-    this.db = new Database(file);
+    this.db = openDatabase(file);
     this.db.exec(`
       PRAGMA journal_mode = OFF;
       PRAGMA synchronous = OFF;
@@ -75,12 +79,12 @@ export class FeatureSpool {
   *cells(): Generator<[cell: Cell, done: number]> {
     this.db.exec('CREATE INDEX piece_cell ON piece (band, x, y); COMMIT');
     const cells = this.db
-      .prepare<[], { band: number; x: number; y: number }>(
+      .prepare<{ band: number; x: number; y: number }>(
         'SELECT DISTINCT band, x, y FROM piece'
       )
       .all();
     const select = this.db
-      .prepare<[number, number, number], string>(
+      .prepare<string>(
         'SELECT feature FROM piece WHERE band = ? AND x = ? AND y = ?'
       )
       .pluck();

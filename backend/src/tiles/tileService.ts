@@ -1,20 +1,20 @@
-import Database from 'better-sqlite3';
 import path from 'node:path';
+import { openDatabase } from '../common';
 
 export const TILE_FILE = 'tiles.sqlite';
 
 export interface TileService {
   /** A gzipped Mapbox vector tile, or null where nothing is mapped. */
-  tile(z: number, x: number, y: number): Buffer | null;
+  tile(z: number, x: number, y: number): Uint8Array | null;
   close(): void;
 }
 
 /** Throws when the folder holds no readable tiles. */
 export function openTiles(dir: string): TileService {
-  const db = new Database(path.join(dir, TILE_FILE), { readonly: true });
+  const db = openDatabase(path.join(dir, TILE_FILE), { readOnly: true });
   try {
     const select = db
-      .prepare<[number, number, number], Buffer>(
+      .prepare<Uint8Array>(
         'SELECT data FROM tile WHERE z = ? AND x = ? AND y = ?'
       )
       .pluck();

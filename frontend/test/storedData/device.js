@@ -1,7 +1,7 @@
 // The app's storage code over a folder that stands for a phone's documents.
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { legRequestsOf, stopsOf } from '@route-optimizer/core/planning';
-import Sqlite from 'better-sqlite3';
+import { DatabaseSync } from '@photostructure/sqlite';
 import { createHash } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
@@ -22,7 +22,7 @@ import { databases } from '../sqlite';
 
 /** Gives the database, for the caller to close. */
 export async function mount(folder, asyncStorage = []) {
-  const database = new Sqlite(path.join(folder, 'routes.db'));
+  const database = new DatabaseSync(path.join(folder, 'routes.db'));
   databases.set('routes.db', database);
   Paths.document = folder;
   for (const [key, value] of asyncStorage)

@@ -1,6 +1,4 @@
-import type { Database } from 'better-sqlite3';
-
-import type { LonLat } from '../../common';
+import type { LonLat, Database } from '../../common';
 import type { Bounds, Point } from '../../generated';
 import { signatureOf } from '../text/tokens';
 import {
@@ -24,8 +22,7 @@ export class ScratchWriter {
   private readonly sql;
 
   constructor(db: Database) {
-    const value = (text: string) =>
-      db.prepare<unknown[], string | null>(text).pluck();
+    const value = (text: string) => db.prepare<string | null>(text).pluck();
     this.sql = {
       addFinding: db.prepare('INSERT INTO findings VALUES (?, ?)'),
       addNeighbour: db.prepare(

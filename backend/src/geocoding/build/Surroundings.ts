@@ -1,8 +1,6 @@
 import { iso1A2Code } from '@rapideditor/country-coder';
 
-import type { Database } from 'better-sqlite3';
-
-import type { LonLat } from '../../common';
+import type { LonLat, Database } from '../../common';
 import type { Point } from '../../generated';
 import type { Locality } from '../indexFormat';
 import { remembered } from '../remembered';
@@ -85,7 +83,7 @@ export class Surroundings {
   constructor(db: Database) {
     const idsIn = (table: string): ((cell: number) => number[]) => {
       const select = db
-        .prepare<object, number>(`SELECT id FROM ${table} WHERE ${IN_CELL}`)
+        .prepare<number>(`SELECT id FROM ${table} WHERE ${IN_CELL}`)
         .pluck();
       return (cell) => {
         const south = Math.floor(cell / CELLS_PER_ROW) * CELL_DEGREES - 90;
@@ -98,7 +96,7 @@ export class Surroundings {
         });
       };
     };
-    const selectArea = db.prepare<[number], { json: string; lines: string }>(
+    const selectArea = db.prepare<{ json: string; lines: string }>(
       'SELECT json, lines FROM areas WHERE id = ?'
     );
     const area = remembered(2000, (id: number): Area => {
@@ -115,7 +113,7 @@ export class Surroundings {
       };
     });
     const selectSettlement = db
-      .prepare<[number], string>('SELECT json FROM settlements WHERE id = ?')
+      .prepare<string>('SELECT json FROM settlements WHERE id = ?')
       .pluck();
     const settlement = remembered(5000, (id: number): PlacedSettlement => {
       const stored = JSON.parse(selectSettlement.get(id)!) as Settlement;
@@ -130,7 +128,7 @@ export class Surroundings {
       settlementIds(cell).map(settlement)
     );
 
-    const selectNeighbours = db.prepare<number[], Neighbour>(
+    const selectNeighbours = db.prepare<Neighbour>(
       'SELECT street, town, postcode, state, lat, lon FROM neighbours WHERE cell BETWEEN ? AND ?'
     );
     this.neighboursOf = remembered(2, (cell: number) =>
@@ -138,7 +136,7 @@ export class Surroundings {
     );
 
     const selectAliases = db
-      .prepare<unknown[], string>(
+      .prepare<string>(
         'SELECT alias FROM aliases WHERE street = ? AND cell BETWEEN ? AND ?'
       )
       .pluck();

@@ -1,9 +1,7 @@
 import { rm } from 'node:fs/promises';
 import { join } from 'node:path';
 
-import Database from 'better-sqlite3';
-
-import type { BuildInput } from '../../common';
+import { type BuildInput, openDatabase } from '../../common';
 import { INDEX_FILE, INDEX_SCHEMA, INDEX_VERSION } from '../indexFormat';
 import { collect } from './collect';
 import { SCRATCH_SCHEMA } from './scratch';
@@ -19,11 +17,10 @@ export async function buildIndex(input: BuildInput): Promise<void> {
     onProgress: (done) => input.onProgress(from + done * (to - from)),
   });
   const scratchPath = join(input.outputDir, 'scratch.sqlite');
-  const db = new Database(join(input.outputDir, INDEX_FILE));
+  const db = openDatabase(join(input.outputDir, INDEX_FILE));
   try {
     db.prepare('ATTACH ? AS scratch').run(scratchPath);
     // A build that fails is thrown away whole, so it needs no journal.
-    db.unsafeMode();
     for (const file of ['main', 'scratch'])
       db.exec(
         `PRAGMA ${file}.journal_mode = OFF; PRAGMA ${file}.synchronous = OFF; PRAGMA ${file}.cache_size = -${CACHE_KIB}`

@@ -1,8 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
 
-import type { Database } from 'better-sqlite3';
-
-import type { BuildInput } from '../../common';
+import type { BuildInput, Database } from '../../common';
 import { postcodeKey, SOURCE } from '../indexFormat';
 import { remembered } from '../remembered';
 import { countryOf } from '../text/countries';
@@ -16,7 +14,7 @@ const PAGE = 2000;
 
 function spotWriter(db: Database): (finding: Finding) => void {
   const surroundings = new Surroundings(db);
-  const id = (sql: string) => db.prepare<unknown[], number>(sql).pluck();
+  const id = (sql: string) => db.prepare<number>(sql).pluck();
   const findName = id('SELECT id FROM names WHERE kind = ? AND text = ?');
   const addName = id(
     'INSERT INTO names (kind, text, lat, lon) VALUES (?, ?, ?, ?) RETURNING id'
@@ -122,11 +120,8 @@ export async function writeSpots(
 ): Promise<void> {
   db.exec('CREATE INDEX scratch.findings_by_cell ON findings (cell)');
   const total =
-    db.prepare<[], number>('SELECT count(*) FROM findings').pluck().get() ?? 0;
-  const page = db.prepare<
-    number[],
-    { cell: number; rowid: number; json: string }
-  >(
+    db.prepare<number>('SELECT count(*) FROM findings').pluck().get() ?? 0;
+  const page = db.prepare<{ cell: number; rowid: number; json: string }>(
     `SELECT cell, rowid, json FROM findings WHERE (cell, rowid) > (?, ?) ORDER BY cell, rowid LIMIT ${PAGE}`
   );
   const write = spotWriter(db);

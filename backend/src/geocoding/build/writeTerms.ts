@@ -1,7 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
 
-import type { Database } from 'better-sqlite3';
-
+import type { Database } from '../../common';
 import type { NameRow } from '../indexFormat';
 import { nameOf } from '../text/names';
 import { withOneLetterLess } from '../text/spelling';
@@ -52,7 +51,7 @@ export async function writeTerms(
   db: Database,
   signal: AbortSignal
 ): Promise<void> {
-  const page = db.prepare<[number], NameRow>(
+  const page = db.prepare<NameRow>(
     `SELECT id, kind, text FROM names WHERE id > ? ORDER BY id LIMIT ${PAGE}`
   );
   const addTerm = db.prepare('INSERT INTO name_terms VALUES (?, ?, ?)');
@@ -79,19 +78,15 @@ export async function writeTerms(
     await setImmediate();
     signal.throwIfAborted();
   }
-  db.table('one_letter_less', {
-    columns: ['slip'],
-    parameters: ['word'],
-    *rows(word) {
-      for (const slip of withOneLetterLess(word as string)) yield [slip];
-    },
-  });
+  db.function('one_letter_less', (word) =>
+    JSON.stringify(withOneLetterLess(word))
+  );
   db.exec(`
     INSERT INTO terms SELECT term, count(*) FROM name_terms GROUP BY term;
     INSERT INTO postings
       SELECT term, mayAnchor AND uses = min(iif(mayAnchor, uses, NULL)) OVER (PARTITION BY name), name
       FROM name_terms JOIN terms USING (term) ORDER BY 1, 2, 3;
     INSERT OR IGNORE INTO slips
-      SELECT slip, term FROM spellings, one_letter_less(spelling) ORDER BY 1, 2;
+      SELECT value, term FROM spellings, json_each(one_letter_less(spelling)) ORDER BY 1, 2;
   `);
 }

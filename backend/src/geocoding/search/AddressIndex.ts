@@ -1,7 +1,6 @@
 import { join } from 'node:path';
 
-import Database from 'better-sqlite3';
-
+import { type Database, openDatabase } from '../../common';
 import type { Point } from '../../generated';
 import {
   INDEX_FILE,
@@ -26,7 +25,7 @@ const SPOT =
 export class AddressIndex implements Gazetteer {
   readonly locality: (id: number) => Locality;
   readonly postcodeUses: (prefix: string) => PostcodeUse[];
-  private readonly db: Database.Database;
+  private readonly db: Database;
   private readonly sql;
   private readonly namesByTerm: (term: string) => NameRow[];
   private readonly namesByPrefix: (prefixAndPoint: string) => NameRow[];
@@ -34,39 +33,36 @@ export class AddressIndex implements Gazetteer {
   private readonly termsLike: (word: string) => string[];
 
   constructor(dir: string) {
-    const db = new Database(join(dir, INDEX_FILE), {
-      readonly: true,
-      fileMustExist: true,
+    const db = openDatabase(join(dir, INDEX_FILE), {
+      readOnly: true,
     });
     this.db = db;
     try {
-      if (db.pragma('user_version', { simple: true }) !== INDEX_VERSION)
+      if (db.prepare('PRAGMA user_version').pluck().get() !== INDEX_VERSION)
         throw new Error(
           'The address index is unfinished or from another version.'
         );
       this.sql = {
-        names: db.prepare<{ term: string }, NameRow>(`
+        names: db.prepare<NameRow>(`
           SELECT id, kind, text FROM postings JOIN names ON id = name WHERE term = :term
           AND anchor >= (SELECT uses > ${RARE_USES} FROM terms WHERE term = :term)`),
-        namesByPrefix: db.prepare<object, NameRow>(`
+        namesByPrefix: db.prepare<NameRow>(`
           SELECT id, kind, text FROM names WHERE id IN (
             SELECT name FROM postings WHERE term BETWEEN :from AND :to LIMIT ${MOST_PREFIX_POSTINGS}
           ) ORDER BY kind = 'place', abs(lat - :lat) + abs(lon - :lon), length(text) LIMIT ${MOST_LOOSE_NAMES}`),
         slips: db
-          .prepare<[string], string>(
+          .prepare<string>(
             'SELECT DISTINCT term FROM slips WHERE slip IN (SELECT value FROM json_each(?))'
           )
           .pluck(),
-        spots: db.prepare<[number, string], Spot>(
-          `${SPOT} WHERE name = ? AND key = ?`
-        ),
-        nearNumbers: db.prepare<object, Spot>(`
+        spots: db.prepare<Spot>(`${SPOT} WHERE name = ? AND key = ?`),
+        nearNumbers: db.prepare<Spot>(`
           ${SPOT} WHERE name = :name AND key > '' AND locality IN (SELECT value FROM json_each(:localities))
           ORDER BY abs(key - :number), key LIMIT :limit`),
         locality: db
-          .prepare<[number], string>('SELECT json FROM localities WHERE id = ?')
+          .prepare<string>('SELECT json FROM localities WHERE id = ?')
           .pluck(),
-        postcode: db.prepare<string[], PostcodeUse>(
+        postcode: db.prepare<PostcodeUse>(
           'SELECT code, town, south, west, north, east FROM postcodes WHERE code BETWEEN ? AND ? LIMIT 2000'
         ),
       };

@@ -1,5 +1,5 @@
 import { databases } from '@test/sqlite';
-import Sqlite from 'better-sqlite3';
+import { DatabaseSync } from '@photostructure/sqlite';
 import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -19,7 +19,7 @@ function quit() {
 
 function launch(...migrations) {
   quit();
-  databases.set('notes.db', new Sqlite(file));
+  databases.set('notes.db', new DatabaseSync(file));
   return defineDatabase('notes.db', migrations);
 }
 

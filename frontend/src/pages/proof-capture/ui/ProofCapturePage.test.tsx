@@ -69,8 +69,8 @@ function storedStatuses() {
     .prepare(
       "SELECT body ->> 'status' FROM stops WHERE body ->> 'kind' = 'visit' ORDER BY body ->> 'sequence'"
     )
-    .pluck()
-    .all();
+    .all()
+    .flatMap(Object.values);
 }
 
 beforeEach(async () => {

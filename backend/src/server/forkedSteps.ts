@@ -1,8 +1,8 @@
 import { geocodingBuildStep } from '../geocoding';
 import { tilesBuildStep } from '../tiles';
 
-/** The steps that compute in JavaScript, and so get a thread each. */
-export const THREADED_STEPS = {
+/** The steps that compute in JavaScript, and so get a process each. */
+export const FORKED_STEPS = {
   addresses: geocodingBuildStep,
   tiles: tilesBuildStep,
 };

@@ -1,0 +1,40 @@
+import { once } from 'node:events';
+import { startWorkerProcess, type BuildInput, type BuildStep } from '../common';
+import { FORKED_STEPS } from './forkedSteps';
+
+export interface StepJob extends Omit<BuildInput, 'onProgress' | 'signal'> {
+  name: keyof typeof FORKED_STEPS;
+}
+
+/** The share that is done, or the fields of the error that ended the step. */
+export type StepReport = number | Partial<Error>;
+
+/** In a process, a step runs beside the others, stops at once and gives all its memory back. */
+export function stepInProcess(name: StepJob['name']): BuildStep {
+  return {
+    version: FORKED_STEPS[name].version,
+    async build({ onProgress, signal, ...input }) {
+      signal.throwIfAborted();
+      const child = startWorkerProcess(
+        new URL('./buildStep.worker.ts', import.meta.url),
+        {}
+      );
+      let failure: Error | undefined;
+      child.on('message', (report: StepReport) => {
+        if (typeof report === 'number') onProgress(report);
+        else failure = Object.assign(new Error(), report);
+      });
+      const stop = (): boolean => child.kill('SIGKILL');
+      signal.addEventListener('abort', stop);
+      child.send({ name, ...input } satisfies StepJob);
+      const [exitCode, killedBy] = await once(child, 'close');
+      signal.removeEventListener('abort', stop);
+      signal.throwIfAborted();
+      if (exitCode !== 0)
+        throw (
+          failure ??
+          new Error(`The ${name} build stopped with ${killedBy ?? exitCode}.`)
+        );
+    },
+  };
+}
