@@ -1,6 +1,6 @@
 import { LRUCache } from 'lru-cache';
 import { UNITS_PER_DEGREE } from '../common';
-import type { Point } from '../generated';
+import type { Door } from '../generated';
 
 const MAX_POINTS = 20_000;
 const KEEP_MS = 5 * 60_000;
@@ -15,12 +15,12 @@ export class PointMemory<T extends object> {
 
   async recall(
     scope: string,
-    points: Point[],
-    find: (unknown: Point[]) => Promise<T[]>
+    points: Door[],
+    find: (unknown: Door[]) => Promise<T[]>
   ): Promise<T[]> {
     const keys = points.map(
-      ({ lat, lon }) =>
-        `${Math.round(lat * UNITS_PER_DEGREE)} ${Math.round(lon * UNITS_PER_DEGREE)} ${scope}`
+      ({ lat, lon, street }) =>
+        `${Math.round(lat * UNITS_PER_DEGREE)} ${Math.round(lon * UNITS_PER_DEGREE)} ${scope} ${street}`
     );
     const answers = keys.map((key) => this.known.get(key));
     const missing = [...answers.keys()].filter((index) => !answers[index]);

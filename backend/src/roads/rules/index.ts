@@ -1,2 +1,38 @@
+// The only place where the tags of roads are read. Every engine gets its rules and times from here.
+export { drivesOnRight } from './country';
+export {
+  gapSeconds,
+  junctionSeconds,
+  nodeSeconds,
+  pullAwaySeconds,
+  turnOnSpotSeconds,
+  walkSeconds,
+  type Junction,
+} from './delays';
+export { inForceAt, spansOf, type InForce } from './hours';
+export {
+  addressStreetOf,
+  mayStop,
+  mayTurnOnSpot,
+  needsDoorSide,
+  streetNamesOf,
+} from './kerb';
 export { instantOfClock, localClockMs, type Span } from './localClock';
-export type { ResolvedVehicle } from './vehicle';
+export { readNode, type NodeRules } from './readNode';
+export { mayEverDrive, readWay, withLength, type WayRules } from './readWay';
+export { rankOf, type RoadClass } from './roadClasses';
+export { verdictAt as nodeVerdict, type Access, type Verdict } from './signs';
+export { countsForDensity, paceKey, speedKmh, urbanShare } from './speeds';
+export {
+  readTurnRestriction,
+  turnVerdict,
+  type TurnBan,
+  type TurnRules,
+} from './turnRestrictions';
+export { toHundredths, type ResolvedVehicle } from './vehicle';
+export {
+  bestNodeVerdict,
+  bestWayVerdict,
+  hoursOf,
+  wayVerdict,
+} from './verdicts';

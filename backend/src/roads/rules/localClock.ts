@@ -1,5 +1,4 @@
-import { lagMin, zoneAt } from '@route-optimizer/core/planning';
-import { millisecondsInMinute } from 'date-fns/constants';
+import { offsetAt, zoneAt } from '@route-optimizer/core/time';
 import type { Point } from '../../generated';
 
 /** By the local clock, counted as if it were UTC. */
@@ -10,7 +9,7 @@ export interface Span {
 
 /** What the clocks of a place show at an instant, counted as if it were UTC. */
 export function localClockMs(place: Point, instantMs: number): number {
-  return instantMs - lagMin(instantMs, zoneAt(place)) * millisecondsInMinute;
+  return instantMs + 1000 * offsetAt(instantMs / 1000, zoneAt(place));
 }
 
 export function instantOfClock(place: Point, clockMs: number): number {
