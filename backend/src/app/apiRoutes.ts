@@ -8,7 +8,7 @@ import type {
   LegsRequest,
   MatrixRequest,
 } from '../generated';
-import { MAX_IMAGE_BYTES } from '../recognition';
+import { MAX_IMAGE_BYTES, serverStopping } from '../recognition';
 import { OPERATIONS, validatorFor, type Operation } from './contract';
 import { withinMatrixLimits } from './matrixLimits';
 import type { Services } from './services';
@@ -69,8 +69,10 @@ async function readImage(request: FastifyRequest): Promise<Buffer> {
   throw new ApiError('invalid_request', expected);
 }
 
-function createHandlers(services: Services): Record<Operation['id'], Handler> {
-  let uploads = 0;
+function createHandlers(
+  services: Services,
+  uploads: Set<AbortController>
+): Record<Operation['id'], Handler> {
   return {
     getStatus: async () => services.status(),
     getTile: async (request, reply) => sendTile(services, request, reply),
@@ -89,18 +91,20 @@ function createHandlers(services: Services): Record<Operation['id'], Handler> {
       ),
     getLegs: ({ body, ip }, reply) =>
       services.legs(body as LegsRequest, whileCallerWaits(reply), ip),
-    async recognizeText(request) {
-      if (uploads >= MAX_UPLOADS_AT_ONCE) {
+    async recognizeText(request, reply) {
+      if (uploads.size >= MAX_UPLOADS_AT_ONCE) {
         throw new ApiError(
           'busy',
           'The server is receiving other images. Try again in a moment.'
         );
       }
-      uploads++;
+      const upload = new AbortController();
+      const signal = AbortSignal.any([upload.signal, whileCallerWaits(reply)]);
+      uploads.add(upload);
       try {
-        return await services.recognize(await readImage(request));
+        return await services.recognize(await readImage(request), signal);
       } finally {
-        uploads--;
+        uploads.delete(upload);
       }
     },
   };
@@ -120,7 +124,12 @@ export async function serveOperations(
       parts: 5,
     },
   });
-  const handlers = createHandlers(services);
+  const uploads = new Set<AbortController>();
+  // Other calls are short enough to finish while the server closes.
+  api.addHook('preClose', async () => {
+    for (const upload of uploads) upload.abort(serverStopping());
+  });
+  const handlers = createHandlers(services, uploads);
   for (const { id, method, url, paramsSchema, bodySchema } of OPERATIONS) {
     const checkParams = paramsSchema && validatorFor(paramsSchema, 'params');
     const checkBody = bodySchema && validatorFor(bodySchema);

@@ -33,6 +33,6 @@ export interface Services {
     signal: AbortSignal,
     client: string
   ) => Promise<RoutedLeg[]>;
-  recognize: (image: Buffer) => Promise<TextLine[]>;
+  recognize: (image: Buffer, signal: AbortSignal) => Promise<TextLine[]>;
   close: () => Promise<void>;
 }

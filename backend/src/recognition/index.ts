@@ -1,5 +1,6 @@
-export { MAX_IMAGE_BYTES } from './prepareImage';
+export { MAX_IMAGE_BYTES } from './checkImage';
 export {
   createRecognitionService,
+  serverStopping,
   type RecognitionService,
 } from './recognitionService';

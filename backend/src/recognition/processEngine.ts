@@ -3,11 +3,6 @@ import { ApiError, startWorkerProcess } from '../common';
 import type { TextLine } from '../generated';
 import type { TextEngine } from './ports';
 
-export interface ReadRequest {
-  image: Buffer;
-  longSide: number;
-}
-
 export type ReadReply =
   { lines: TextLine[] } | { refusal: Pick<ApiError, 'code' | 'message'> };
 
@@ -27,17 +22,16 @@ function start(): ChildProcess {
 
 function replyOf(child: ChildProcess): Promise<ReadReply> {
   return new Promise<ReadReply>((resolve, reject) => {
+    // The error listener outlives the reply, as sending to a stopped process fails later.
     child
+      .removeAllListeners('error')
       .on('message', resolve)
       .on('error', reject)
       .on('exit', (code, signal) =>
         reject(new Error(`The image reader ended with ${signal ?? code}`))
       );
   }).finally(() =>
-    child
-      .removeAllListeners('message')
-      .removeAllListeners('exit')
-      .removeAllListeners('error')
+    child.removeAllListeners('message').removeAllListeners('exit')
   );
 }
 
@@ -47,17 +41,19 @@ function replyOf(child: ChildProcess): Promise<ReadReply> {
  */
 export function createProcessEngine(): TextEngine {
   let child: ChildProcess | undefined;
+  function stop(): void {
+    child?.kill('SIGKILL');
+    child = undefined;
+  }
   return {
-    async read(image, longSide) {
+    stop,
+    async read(image) {
+      if (image.isHeavy) stop();
       if (!child?.connected) child = start();
-      child.send({ image, longSide } satisfies ReadRequest);
+      child.send(image);
       const reply = await replyOf(child);
       if ('lines' in reply) return reply.lines;
       throw new ApiError(reply.refusal.code, reply.refusal.message);
-    },
-    async close() {
-      child?.kill('SIGKILL');
-      child = undefined;
     },
   };
 }

@@ -1,4 +1,4 @@
-import { INK_BELOW } from './tilt';
+import { INK_BELOW } from './marks';
 
 /** Longer than any stroke of a letter, at the size that is read. */
 const MIN_RULE_PX = 250;
