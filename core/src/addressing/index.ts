@@ -22,3 +22,4 @@ export {
   stopsNeedingAttention,
 } from './pendingStops';
 export { textAfterPick } from './pickedText';
+export { isOneEditApart } from './spelling';

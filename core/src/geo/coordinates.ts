@@ -1,15 +1,28 @@
+import { decode } from 'pluscodes';
+import { parseDegrees } from './degrees';
+import { pinsInLink } from './mapLinks';
 import type { Point } from './point';
 
-const COORDINATES =
-  /^\(?([+-]?\d{1,2}(?:\.\d+)?)\s*,\s*([+-]?\d{1,3}(?:\.\d+)?)\)?$/;
+/** A short code needs a town, and a padded one is too coarse for a door. */
+const FULL_PLUS_CODE = /^[2-9C][2-9CFGHJMPQRV][2-9CFGHJMPQRVWX]{6}\+\w{2,7}$/i;
+const LONGEST_TEXT = 2000;
 
-/** Reads `39.42, -76.78`. Any other text is an address. */
+function parsePosition(text: string): Point | null {
+  if (!FULL_PLUS_CODE.test(text)) return parseDegrees(text);
+  const cell = decode(text.toUpperCase());
+  return cell && { lat: cell.latitude, lon: cell.longitude };
+}
+
+/**
+ * Reads `39.42, -76.78`, degrees and minutes, a full plus code, or a `geo:` or map link that
+ * holds one of these. Any other text is an address.
+ */
 export function parseCoordinates(text: string): Point | null {
-  const match = COORDINATES.exec(text.trim());
-  if (!match) return null;
-  const lat = Number(match[1]);
-  const lon = Number(match[2]);
-  return Math.abs(lat) <= 90 && Math.abs(lon) <= 180 ? { lat, lon } : null;
+  if (text.length > LONGEST_TEXT) return null;
+  const trimmed = text.trim();
+  return (
+    (pinsInLink(trimmed) ?? [trimmed]).map(parsePosition).find(Boolean) ?? null
+  );
 }
 
 /** The inverse of `parseCoordinates`, to about a metre. */

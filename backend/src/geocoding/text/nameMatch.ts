@@ -1,5 +1,6 @@
+import { isOneEditApart } from '@route-optimizer/core/addressing';
+
 import { COST, type Name, type Wording } from './names';
-import { isOneEditApart } from './spelling';
 import { hasRole, isLatin, type Token, type Word } from './tokens';
 
 export interface Query {
