@@ -325,6 +325,9 @@ components:
             type: boolean,
             description: A clear match of a house or a named place,
           }
+        readAs:
+          type: string
+          description: The name on the map that a mistyped one was read as
     Vehicle:
       type: object
       required: [type]
