@@ -1,5 +1,5 @@
 import {
-  execFileSync,
+  execFile,
   spawn,
   type ChildProcess,
   type StdioOptions,
@@ -9,6 +9,7 @@ import { existsSync, readdirSync, statSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
+import { promisify } from 'node:util';
 
 export const ROOT = fileURLToPath(new URL('..', import.meta.url));
 export const WEB_DIR = join(ROOT, 'frontend/dist');
@@ -58,20 +59,21 @@ function isBrowserBuildCurrent(): boolean {
 }
 
 /** Exports the app to WEB_DIR if a source file is newer than what is there. */
-export async function updateBrowserBuild(): Promise<void> {
+export async function updateBrowserBuild(signal?: AbortSignal): Promise<void> {
   if (isBrowserBuildCurrent()) return;
   process.stderr.write(
     'Building the app for the browser. The first time takes a minute or two.\n'
   );
-  execFileSync(
+  await promisify(execFile)(
     process.execPath,
     ['--import', 'tsx', 'frontend/scripts/buildMap.ts'],
-    { cwd: ROOT }
+    { cwd: ROOT, signal }
   );
   // All on stderr, since npm pack's own answer is on stdout.
   const expo = runExpo(['export', '--platform', 'web'], {
     stdio: ['ignore', 2, 2],
   });
-  const [code] = await once(expo, 'exit');
+  process.once('exit', () => expo.kill());
+  const [code] = await once(expo, 'exit', { signal });
   if (code !== 0) throw new Error('The browser build failed.');
 }

@@ -53,10 +53,12 @@ async function start(
   { expoPort, ...flags }: ServeFlags & { expoPort: number },
   command: ReturnType<typeof commandWithServeOptions>
 ): Promise<void> {
-  await updateBrowserBuild();
   const signal = stopSignal();
-  const server = await runServer(command, { ...flags, web: WEB_DIR }, signal);
-  if (server.lan)
+  const web = updateBrowserBuild(signal).then(() => WEB_DIR);
+  // The server reports a failure, once its region is safely built.
+  web.catch(() => undefined);
+  const server = await runServer(command, { ...flags, web }, signal);
+  if (flags.lan && server.lan)
     serveToPhones(server.port, expoPort, server.lan.token, signal);
 }
 

@@ -5,7 +5,12 @@ import { ApiError } from '../common';
 
 export type Access =
   | { kind: 'loopback'; allowedOrigins: string[] }
-  | { kind: 'lan'; token: string };
+  | {
+      kind: 'lan';
+      token: string;
+      /** Addresses whose X-Forwarded-For is believed. */
+      proxies?: string;
+    };
 
 /** For each client address. Saving a long route's map takes thousands of tiles. */
 export const CALLS_PER_MINUTE = { tiles: 6000, other: 600 };
@@ -53,6 +58,12 @@ export async function guardServer(
     return;
   }
   app.addHook('onRequest', async ({ headers }) => {
+    // A proxy on this machine would otherwise open the server to everyone, with no token.
+    if (headers['x-forwarded-for'] ?? headers['x-real-ip'] ?? headers.forwarded)
+      throw new ApiError(
+        'forbidden_origin',
+        'Start this server with --behind-proxy to reach it through a proxy.'
+      );
     // A page that points its own name at 127.0.0.1 (DNS rebinding) still sends that name.
     if (!LOOPBACK_HOST.test(headers.host ?? '')) {
       throw new ApiError(

@@ -29,11 +29,11 @@ function whileCallerWaits(reply: FastifyReply): AbortSignal {
   return controller.signal;
 }
 
-function sendTile(
+async function sendTile(
   services: Services,
   request: FastifyRequest,
   reply: FastifyReply
-): FastifyReply {
+): Promise<FastifyReply> {
   const { z, x, y } = request.params as Record<'z' | 'x' | 'y', number>;
   if (Math.max(x, y) >= 2 ** z) {
     throw new ApiError(
@@ -41,7 +41,7 @@ function sendTile(
       `x and y must be below ${2 ** z} at zoom ${z}.`
     );
   }
-  const tile = services.tile(z, x, y);
+  const tile = await services.tile(z, x, y);
   if (!tile) return reply.code(204).send();
   reply.type('application/x-protobuf');
   return request.headers['accept-encoding']?.includes('gzip')
@@ -74,7 +74,10 @@ function createHandlers(
   uploads: Set<AbortController>
 ): Record<Operation['id'], Handler> {
   return {
-    getStatus: async () => services.status(),
+    async getStatus() {
+      await services.checkHealth?.();
+      return services.status();
+    },
     getTile: async (request, reply) => sendTile(services, request, reply),
     geocode: ({ body }, reply) =>
       services.geocode(body as GeocodeRequest, whileCallerWaits(reply)),

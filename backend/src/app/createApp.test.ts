@@ -190,6 +190,40 @@ describe('on a network', () => {
     }
   );
 
+  test.each([
+    ['a named proxy', '127.0.0.1', [599, 599, 598]],
+    ['anyone else', '192.168.1.20', [599, 598, 597]],
+  ])(
+    'forwarded addresses count only from a named proxy: %s',
+    async (_, remoteAddress, expected) => {
+      const { app } = await appWith({
+        access: { ...LAN, proxies: 'loopback' },
+      });
+      const left = [];
+      for (const client of ['192.0.2.1', '192.0.2.2', '192.0.2.3, 192.0.2.1']) {
+        const headers = { 'x-forwarded-for': client };
+        const reply = await app.inject({
+          url: '/status',
+          remoteAddress,
+          headers,
+        });
+        expect(reply.statusCode).toBe(401);
+        left.push(Number(reply.headers['x-ratelimit-remaining']));
+      }
+      expect(left).toEqual(expected);
+    }
+  );
+
+  test('a server without a token refuses calls through a proxy', async () => {
+    const { app } = await appWith();
+    const reply = await app.inject({
+      url: '/status',
+      headers: { 'x-forwarded-for': '192.0.2.1' },
+    });
+    expect(reply.statusCode).toBe(403);
+    expect(reply.json().message).toContain('--behind-proxy');
+  });
+
   test('calls are limited for each client, wrong guesses included and tiles apart', async () => {
     const { app } = await appWith({ access: LAN });
     for (let call = 1; call < CALLS_PER_MINUTE.other; call++)

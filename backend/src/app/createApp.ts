@@ -24,6 +24,7 @@ export async function createApp(options: AppOptions): Promise<FastifyInstance> {
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: RECEIVE_TIMEOUT_MS,
     genReqId: () => randomUUID(),
+    trustProxy: access.kind === 'lan' && access.proxies,
     return503OnClosing: false,
     frameworkErrors: (error, request, reply) =>
       sendFailure(log, error, request, reply),

@@ -12,9 +12,11 @@ import type {
 
 /** What the API is served from. Requests arrive validated, and `signal` fires when the caller leaves. */
 export interface Services {
+  /** Rejects when the server can no longer answer rightly. */
+  checkHealth?: () => Promise<void>;
   status: () => Status;
   /** A gzipped vector tile. */
-  tile: (z: number, x: number, y: number) => Uint8Array | null;
+  tile: (z: number, x: number, y: number) => Promise<Uint8Array | null>;
   geocode: (
     request: GeocodeRequest,
     signal: AbortSignal

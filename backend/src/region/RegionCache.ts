@@ -12,9 +12,9 @@ import {
   writeFile,
 } from 'node:fs/promises';
 import { join } from 'node:path';
-import type { Logger } from '../common';
+import { SetupError, type Logger } from '../common';
 
-const SEAL = 'seal.json';
+export const SEAL = 'seal.json';
 const UNFINISHED = 'unfinished-';
 const KEEP_UNUSED_MS = 7 * 24 * 3600_000;
 
@@ -53,7 +53,7 @@ async function seal(folder: string): Promise<void> {
   await writeFile(join(folder, SEAL), JSON.stringify(files));
 }
 
-async function isIntact(folder: string): Promise<boolean> {
+export async function isIntact(folder: string): Promise<boolean> {
   try {
     const sealed = await readFile(join(folder, SEAL), 'utf8');
     return sealed === JSON.stringify(await listFiles(folder));
@@ -62,11 +62,12 @@ async function isIntact(folder: string): Promise<boolean> {
   }
 }
 
-/** The cached parts of one region, each a folder that appears whole or not at all. Hold its lock. */
+/** The cached parts of one region, each a folder that appears whole or not at all. Hold its lock to write. */
 export class RegionCache {
   constructor(
     private readonly folder: string,
-    private readonly log: Logger
+    private readonly log: Logger,
+    private readonly isWritable: boolean
   ) {}
 
   /** The folder of the part made from `inputs`, built if it is missing or damaged. */
@@ -77,10 +78,10 @@ export class RegionCache {
   ): Promise<string> {
     const dir = this.folderOf(name, inputs);
     if (await isIntact(dir)) {
-      await utimes(dir, new Date(), new Date());
+      if (this.isWritable) await utimes(dir, new Date(), new Date());
       return dir;
     }
-    if (existsSync(dir))
+    if (existsSync(dir) && this.isWritable)
       this.log.warn(
         `The cache is damaged (${name}). Building that part again.`
       );
@@ -94,6 +95,10 @@ export class RegionCache {
     build: (dir: string) => Promise<void>
   ): Promise<string> {
     const dir = this.folderOf(name, inputs);
+    if (!this.isWritable)
+      throw new SetupError(
+        `The region needs building (${name}), but ${this.folder} is read-only. Make it writable, or choose another folder with --cache.`
+      );
     const unfinished = await mkdtemp(join(this.folder, UNFINISHED));
     try {
       await build(unfinished);

@@ -1,3 +1,4 @@
+export { watchCache } from './cacheHealth';
 export {
   prepareRegion,
   type PrepareOptions,

@@ -3,20 +3,27 @@ import {
   SetupError,
   UNITS_PER_DEGREE,
   type BuildInput,
+  type Logger,
 } from '../common';
 import type { Bounds } from '../generated';
+import { TruncationCheck } from './TruncationCheck';
+
+/** Raise it with each new check, so that cached regions are inspected again. */
+export const INSPECTION_VERSION = 2;
 
 const KINDS = ['node', 'way', 'relation'] as const;
 
 /** Reads an extract through, refuses one that no region can be built from, and gives its bounds. */
 export async function inspectExtract(
   input: Pick<BuildInput, 'extractPath' | 'onProgress' | 'signal'>,
-  label: string
+  label: string,
+  log?: Logger
 ): Promise<Bounds> {
   let [south, west, north, east] = [Infinity, Infinity, -Infinity, -Infinity];
   let lastKind = 0;
   let lastId = -Infinity;
   let hasRoads = false;
+  const truncation = new TruncationCheck();
 
   function checkOrder(kind: number, id: number): void {
     if (kind < lastKind || (kind === lastKind && id <= lastId)) {
@@ -33,16 +40,22 @@ export async function inspectExtract(
     await scanExtract(input, {
       position(id, lat, lon) {
         checkOrder(0, id);
+        truncation.addNode(id);
         south = Math.min(south, lat);
         north = Math.max(north, lat);
         west = Math.min(west, lon);
         east = Math.max(east, lon);
       },
-      way({ id, tags }) {
+      node: ({ id }) => truncation.markTagged(id),
+      way({ id, refs, tags }) {
         checkOrder(1, id);
+        truncation.addWay(refs);
         hasRoads ||= tags.highway !== undefined;
       },
-      relation: ({ id }) => checkOrder(2, id),
+      relation({ id }) {
+        checkOrder(2, id);
+        truncation.addRelation();
+      },
     });
   } catch (error) {
     if (error instanceof SetupError || input.signal.aborted) throw error;
@@ -52,6 +65,15 @@ export async function inspectExtract(
   }
   if (!hasRoads || south > north)
     throw new SetupError(`${label} holds no roads.`);
+  const evidence = truncation.evidence();
+  if (evidence)
+    throw new SetupError(
+      `${label} is cut short: ${evidence}. Get a new copy of the extract.`
+    );
+  if (truncation.lacksRelations)
+    log?.warn(
+      `${label} has no relations, so no turn restrictions or boundaries. It may be cut short.`
+    );
   return {
     south: south / UNITS_PER_DEGREE,
     west: west / UNITS_PER_DEGREE,

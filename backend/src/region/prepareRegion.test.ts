@@ -8,13 +8,20 @@ import {
   utimesSync,
   writeFileSync,
 } from 'node:fs';
+import { access } from 'node:fs/promises';
 import { createServer } from 'node:http';
 import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { beforeEach, describe, expect, onTestFinished, test, vi } from 'vitest';
-import { prepareRegion, sourceOf } from '.';
+import { prepareRegion, sourceOf, watchCache } from '.';
 import { writeExtract } from '../common';
+
+// No mode makes a folder read-only for root.
+vi.mock('node:fs/promises', async (original) => {
+  const real = await original();
+  return { ...real, access: vi.fn(real.access) };
+});
 
 const NODES = [
   { id: 1, lat: 47, lon: 9.5, tags: {} },
@@ -58,7 +65,63 @@ function cachedParts() {
 
 const dataOf = (part) => readFileSync(join(part, 'data'), 'utf8');
 
+describe('an extract cut between two blocks', () => {
+  const many = (length, make) =>
+    Array.from({ length }, (_, at) => ({ id: at + 1, ...make(at) }));
+  const nodes = many(50_000, (at) => ({ lat: 47, lon: at / 1e5, tags: {} }));
+  const ways = many(25_000, (at) => ({
+    refs: [2 * at + 1, 2 * at + 2],
+    tags: WAYS[0].tags,
+  }));
+  const relations = many(8000, () => ({
+    members: [],
+    tags: { type: 'route' },
+  }));
+
+  test.each([
+    [{ ways: ways.slice(0, 24_000) }, /cut short.*4% of its nodes/],
+    [{ ways, relations }, /cut short.*full block/],
+  ])('is refused (%#)', async (rest, cause) => {
+    await writeExtract(extract, { nodes, ...rest });
+    await expect(prepare({})).rejects.toThrow(cause);
+  });
+
+  test('is told from a whole one without relations', async () => {
+    await writeExtract(extract, { nodes, ways });
+    expect((await prepare({})).name).toBe('alps');
+  });
+});
+
+describe('damage while serving', () => {
+  test('shows in a changed file', async () => {
+    const { dirs } = await prepare({ a: step() });
+    const health = watchCache(dirs, log);
+    await health.check();
+    writeFileSync(join(dirs.a, 'data'), 'wh');
+    await expect(health.check()).rejects.toThrow(/damaged \(a\). Restart/);
+  });
+
+  test('shows in a failed read, and the next start repairs it', async () => {
+    const a = step();
+    const health = watchCache((await prepare({ a })).dirs, log);
+    const read = () =>
+      Promise.reject(Object.assign(new Error(), { errcode: 11 }));
+    await expect(health.reading('a', read)).rejects.toThrow(/damaged/);
+    await expect(health.check()).rejects.toThrow(/damaged/);
+    await prepare({ a });
+    expect(a.build).toHaveBeenCalledTimes(2);
+  });
+});
+
 describe('the cache', () => {
+  test('serves from a read-only folder, and says so when it must build', async () => {
+    const region = await prepare({ a: step() });
+    access.mockRejectedValueOnce(new Error('EROFS'));
+    expect(await prepare({ a: step() })).toEqual(region);
+    access.mockRejectedValueOnce(new Error('EROFS'));
+    await expect(prepare({ a: step(2) })).rejects.toThrow(/read-only.*--cache/);
+  });
+
   test('builds once, and reports progress only then', async () => {
     const [a, onProgress] = [step(), vi.fn()];
     const first = await prepare({ a }, { onProgress });

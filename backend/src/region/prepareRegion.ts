@@ -1,4 +1,11 @@
-import { mkdir, readFile, stat, writeFile } from 'node:fs/promises';
+import {
+  access,
+  constants,
+  mkdir,
+  readFile,
+  stat,
+  writeFile,
+} from 'node:fs/promises';
 import { basename, join } from 'node:path';
 import {
   SetupError,
@@ -8,7 +15,7 @@ import {
 } from '../common';
 import type { Bounds } from '../generated';
 import { lockFolder } from './folderLock';
-import { inspectExtract } from './inspectExtract';
+import { inspectExtract, INSPECTION_VERSION } from './inspectExtract';
 import { RegionCache, shortHash } from './RegionCache';
 import type { RegionSource } from './regionSource';
 
@@ -80,11 +87,16 @@ async function buildParts<Part extends string>(
   const check = task('check', async (input) => {
     const found = await inspectExtract(
       { ...input, extractPath },
-      basename(extractPath)
+      basename(extractPath),
+      options.log
     );
     await writeFile(join(input.outputDir, BOUNDS_FILE), JSON.stringify(found));
   });
-  const checkDir = await cache.part('check', [size, mtimeMs], check);
+  const checkDir = await cache.part(
+    'check',
+    [size, mtimeMs, INSPECTION_VERSION],
+    check
+  );
   const bounds: Bounds = JSON.parse(
     await readFile(join(checkDir, BOUNDS_FILE), 'utf8')
   );
@@ -134,18 +146,22 @@ export async function prepareRegion<Part extends string>(
       `The cache folder cannot be made: ${error.message}. See --cache.`
     );
   });
+  const isWritable = await access(folder, constants.W_OK).then(
+    () => true,
+    () => false
+  );
+  const cache = new RegionCache(folder, options.log, isWritable);
+  const build = (): Promise<Region<Part>> =>
+    buildParts(cache, source, steps, { ...options, signal });
+  if (!isWritable) return build();
   const unlock = await lockFolder(folder, signal, () =>
     options.log.info(
       'Another process is preparing this region. Waiting for it.'
     )
   );
   try {
-    const cache = new RegionCache(folder, options.log);
     await cache.removeUnfinished();
-    const region = await buildParts(cache, source, steps, {
-      ...options,
-      signal,
-    });
+    const region = await build();
     await cache.removeUnused();
     return region;
   } finally {

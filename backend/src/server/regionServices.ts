@@ -7,6 +7,7 @@ import {
   prepareRegion,
   removeFolder,
   sourceOf,
+  watchCache,
   type PrepareOptions,
 } from '../region';
 import { openRoads, roadsBuildStep, type RoadsOptions } from '../roads';
@@ -63,17 +64,21 @@ export async function openRegionServices(
     openRoads(dir, { ...options, bounds, logger: log })
   );
   const recognition = createRecognitionService();
+  const health = watchCache(dirs, log);
   return {
+    checkHealth: health.check,
     status: () => ({
       region: { id, name, bounds, demo: source === DEMO_SOURCE },
       sources: { geocoding: geocoding.source, ...roads.sources() },
       capabilities: roads.capabilities,
     }),
-    tile: tiles.tile,
-    geocode: geocoding.geocode,
-    geocodeBatch: geocoding.geocodeBatch,
-    matrix: roads.matrix,
-    legs: roads.legs,
+    tile: (...call) => health.reading('tiles', () => tiles.tile(...call)),
+    geocode: (...call) =>
+      health.reading('addresses', () => geocoding.geocode(...call)),
+    geocodeBatch: (...call) =>
+      health.reading('addresses', () => geocoding.geocodeBatch(...call)),
+    matrix: (...call) => health.reading('roads', () => roads.matrix(...call)),
+    legs: (...call) => health.reading('roads', () => roads.legs(...call)),
     recognize: recognition.recognize,
     async close() {
       await Promise.all(

@@ -16,14 +16,18 @@ export interface ServerOptions extends Partial<RegionOptions> {
   port?: number;
   standIn?: boolean;
   lan?: boolean;
+  /** A proxy passes calls on: from this machine, or from these addresses. */
+  behindProxy?: true | string;
   allowOrigin?: string[];
-  webDir?: string;
+  /** A browser build may still be under way while the region is prepared. */
+  webDir?: string | Promise<string>;
 }
 
 export interface RunningServer {
   url: string;
   port: number;
   lan?: LanToken;
+  listensOnNetwork: boolean;
   status: Status;
   close: () => Promise<void>;
 }
@@ -69,19 +73,23 @@ async function drain(app: FastifyInstance): Promise<void> {
 export async function startServer(
   options: ServerOptions = {}
 ): Promise<RunningServer> {
-  const { log = SILENT, webDir } = options;
-  const lan = options.lan ? await lanToken(defaultConfigDir()) : undefined;
+  const { log = SILENT, behindProxy } = options;
+  const proxies = behindProxy === true ? 'loopback' : behindProxy;
+  const lan =
+    options.lan || proxies ? await lanToken(defaultConfigDir()) : undefined;
   const access: Access = lan
-    ? { kind: 'lan', token: lan.token }
+    ? { kind: 'lan', token: lan.token, proxies }
     : { kind: 'loopback', allowedOrigins: options.allowOrigin ?? [] };
   const backend = await openBackend(options, log);
   try {
+    const webDir = await options.webDir;
     const app = await createApp({ ...backend, access, log, webDir });
     const port = await listen(app, options);
     return {
       url: `http://localhost:${port}`,
       port,
       lan,
+      listensOnNetwork: options.lan ?? false,
       status: backend.services.status(),
       async close() {
         await drain(app);

@@ -31,8 +31,10 @@ function toServerError(error: unknown, server: string | undefined): unknown {
   const seconds = BUSY_CODES.includes(data?.code)
     ? Number(headers['retry-after'])
     : NaN;
+  const trace =
+    status >= 500 && data?.traceId ? ` Trace id: ${data.traceId}` : '';
   return new ServerError(
-    `${server} refused: ${data?.message ?? `HTTP ${status}.`}`,
+    `${server} ${status === 500 ? 'failed' : 'refused'}: ${data?.message ?? `HTTP ${status}.`}${trace}`,
     Number.isNaN(seconds) ? null : seconds * 1000
   );
 }

@@ -26,12 +26,12 @@ export function announcement(
   server: RunningServer,
   isTerminal: boolean
 ): string[] {
-  const { url, port, lan } = server;
+  const { url, port, lan, listensOnNetwork } = server;
   if (!lan) return [regionLine(server), `Ready at ${url}`];
   return [
     regionLine(server),
     `Every call needs the token in ${lan.tokenPath}`,
-    ...lanAddresses().map(
+    ...(listensOnNetwork ? lanAddresses() : []).map(
       (address) => `On your network: http://${address}:${port}`
     ),
     `Ready at ${url}${isTerminal ? `/#token=${lan.token}` : ''}`,

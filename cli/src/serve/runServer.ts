@@ -22,7 +22,13 @@ export function stopSignal(): AbortSignal {
 /** Starts the server, says so, and closes it when `signal` fires. A fault ends the process. */
 export async function runServer(
   command: Command,
-  { web, cache, osrmUrl, osrmVehicle, ...flags }: ServeFlags,
+  {
+    web,
+    cache,
+    osrmUrl,
+    osrmVehicle,
+    ...flags
+  }: Omit<ServeFlags, 'web'> & { web?: string | Promise<string> },
   signal: AbortSignal
 ): Promise<RunningServer> {
   // On a large machine V8 lets a heap grow fourfold before it collects, and keeps that memory.

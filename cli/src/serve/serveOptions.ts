@@ -1,3 +1,4 @@
+import { isIP } from 'node:net';
 import { Command, InvalidArgumentError, Option } from 'commander';
 import type { ServerOptions, Vehicle } from '@route-optimizer/backend';
 
@@ -30,6 +31,12 @@ function parseUrl(text: string): string {
   return text;
 }
 
+function parseAddresses(text: string): string {
+  if (!text.split(',').every((address) => isIP(address.trim())))
+    throw new InvalidArgumentError('Give IP addresses, parted by commas.');
+  return text;
+}
+
 function addOrigin(text: string, origins: string[] = []): string[] {
   return [...origins, new URL(parseUrl(text)).origin];
 }
@@ -57,6 +64,11 @@ export function commandWithServeOptions(name: string): Command {
     )
     .option('--port <number>', 'the port to listen on', parsePort, DEFAULT_PORT)
     .option('--lan', 'listen on the network too, and demand a token')
+    .option(
+      '--behind-proxy [addresses]',
+      "demand a token, and take clients' addresses from a proxy on this machine or at these addresses",
+      parseAddresses
+    )
     .option(
       '--allow-origin <origin>',
       'let a page from this origin call the API; may be repeated',
