@@ -28,13 +28,8 @@ export default {
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- the preset has no types
   presets: [require('nativewind/preset')],
   darkMode: 'class',
-  // In a browser these would have every element work out 50 variables and two pseudo-elements.
-  experimental: { optimizeUniversalDefaults: true },
-  corePlugins: {
-    preflight: false,
-    backgroundOpacity: false,
-    borderOpacity: false,
-  },
+  // react-native-web has its own reset.
+  corePlugins: { preflight: false },
   theme: {
     colors: { ...colors, transparent: 'transparent' },
     extend: { borderRadius: inPoints(radii), spacing: inPoints(sizes) },

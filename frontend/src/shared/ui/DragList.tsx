@@ -1,6 +1,5 @@
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import {
-  useDeferredValue,
   useImperativeHandle,
   useRef,
   useState,
@@ -40,8 +39,6 @@ const IS_WEB = Platform.OS === 'web';
 const SCROLLER_STYLE = IS_WEB
   ? ({ position: 'static', transform: 'none' } as ViewStyle)
   : undefined;
-// For the rules in browser.css.
-const SCROLLER_MARK = IS_WEB ? { dataSet: { dragList: true } } : undefined;
 // A browser would take a drag on the handle for a scroll.
 const HANDLE_STYLE = IS_WEB
   ? ({ touchAction: 'none', cursor: 'grab' } as unknown as ViewStyle)
@@ -96,10 +93,6 @@ export function DragList<Row extends { id: string }>({
   const refusedIndex = useRef<number | null>(null);
   const [headerHeight, setHeaderHeight] = useState(0);
   const [refusals, setRefusals] = useState(0);
-  // It lays every row out again, so a move is drawn first.
-  const nudge = useDeferredValue(
-    IS_WEB ? remeasureNudge(headerHeight, offsets) : 0
-  );
 
   function scrollTo(offset: number): void {
     list.current?.scrollToOffset({ offset, animated: false });
@@ -140,7 +133,6 @@ export function DragList<Row extends { id: string }>({
       footer={footer}
     >
       <DraggableFlatList
-        {...SCROLLER_MARK}
         renderItem={renderItem}
         initialNumToRender={initialNumToRender}
         testID={testID}
@@ -165,7 +157,9 @@ export function DragList<Row extends { id: string }>({
         removeClippedSubviews={false}
         containerStyle={{ flex: 1 }}
         style={SCROLLER_STYLE}
-        contentContainerStyle={IS_WEB && { paddingRight: nudge }}
+        contentContainerStyle={
+          IS_WEB && { paddingRight: remeasureNudge(headerHeight, offsets) }
+        }
         ListHeaderComponent={ListHeader}
         ListFooterComponent={ListFooter}
       />
