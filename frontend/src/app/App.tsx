@@ -11,6 +11,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useScheme } from '@/shared/config';
 import { queryClient } from '@/shared/lib/queryClient';
 import { noteTouch } from '@/shared/lib/turns';
+import { DoubleTapShield } from '@/shared/ui/DoubleTapShield';
 import { describeFailure, PromptHost } from '@/shared/ui/prompts';
 import { ToastHost } from '@/shared/ui/toast';
 import { linking } from './navigation/linking';
@@ -78,6 +79,7 @@ export function App(): ReactElement {
                 <PromptHost />
                 <ToastHost />
               </Portal.Host>
+              <DoubleTapShield />
             </ErrorBoundary>
           </ThemeProvider>
         </QueryClientProvider>

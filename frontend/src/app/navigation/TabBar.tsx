@@ -1,5 +1,4 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { useIsFocused } from '@react-navigation/native';
 import { BlurView } from 'expo-blur';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Route from 'lucide-react-native/icons/route';
@@ -10,7 +9,6 @@ import { readPlansAhead } from '@/entities/route';
 import { shadows, useScheme } from '@/shared/config';
 import { whenCalm } from '@/shared/lib/turns';
 import type { TabParams } from '@/shared/navigation';
-import { DoubleTapShield } from '@/shared/ui/DoubleTapShield';
 import { Icon, type Glyph } from '@/shared/ui/Icon';
 import { Text } from '@/shared/ui/Text';
 import { Touchable } from '@/shared/ui/Touchable';
@@ -21,11 +19,6 @@ const GLYPHS: Record<keyof TabParams, Glyph> = {
   History: ChartColumn,
   Settings,
 };
-
-/** The tabs come up where another screen's Save or Done stood. */
-function ShieldOnReturn(): ReactElement | null {
-  return useIsFocused() ? <DoubleTapShield /> : null;
-}
 
 export function TabBar({
   state,
@@ -85,7 +78,6 @@ export function TabBar({
             })}
           </View>
         </View>
-        <ShieldOnReturn />
       </View>
     </View>
   );

@@ -1,7 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
-import { DoubleTapShield } from './DoubleTapShield';
 import { Text } from './Text';
 import { useBackKey } from './useBackKey';
 
@@ -58,7 +57,6 @@ export function Dialog({
           </View>
         </KeyboardAvoidingView>
       </Modal>
-      <DoubleTapShield />
     </Portal>
   );
 }

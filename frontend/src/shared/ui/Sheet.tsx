@@ -8,7 +8,6 @@ import { useWindowDimensions, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useColors, radii, sizes } from '../config';
-import { DoubleTapShield } from './DoubleTapShield';
 import { Text } from './Text';
 import { useBackKey } from './useBackKey';
 
@@ -79,7 +78,6 @@ export function Sheet({
           </View>
         </BottomSheetScrollView>
       </BottomSheet>
-      <DoubleTapShield />
     </Portal>
   );
 }

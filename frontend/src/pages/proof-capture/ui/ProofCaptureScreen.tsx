@@ -8,7 +8,6 @@ import { ProofPhoto, Signature, type ProofDraft } from '@/entities/proof';
 import { ActionBar } from '@/shared/ui/ActionBar';
 import { Banner } from '@/shared/ui/Banner';
 import { Button } from '@/shared/ui/Button';
-import { DoubleTapShield } from '@/shared/ui/DoubleTapShield';
 import { Field } from '@/shared/ui/Field';
 import { Icon, type Glyph } from '@/shared/ui/Icon';
 import { IconButton } from '@/shared/ui/IconButton';
@@ -116,8 +115,6 @@ export function ProofCaptureScreen(
       <ActionBar>
         {problem && <Banner {...problem} testID="proof-problem" />}
         <Button label="Save" onPress={props.onPressSave} testID="proof-save" />
-        {/* Save stands where Deliver, Accept and Take photo stood. */}
-        <DoubleTapShield />
       </ActionBar>
     </Screen>
   );

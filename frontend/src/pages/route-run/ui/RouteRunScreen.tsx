@@ -12,7 +12,6 @@ import { FlatList, View } from 'react-native';
 import { FigureGrid } from '@/entities/proof';
 import { shadows } from '@/shared/config';
 import { Button } from '@/shared/ui/Button';
-import { DoubleTapShield } from '@/shared/ui/DoubleTapShield';
 import { Icon } from '@/shared/ui/Icon';
 import { ListEnds, ListHeader } from '@/shared/ui/ListEnds';
 import { Progress } from '@/shared/ui/Progress';
@@ -213,8 +212,6 @@ export function RouteRunScreen({
           />
         </ListEnds>
       </MapSheet>
-      {/* The next stop takes the same buttons at once. */}
-      <DoubleTapShield key={currentId} />
     </>
   );
 }
