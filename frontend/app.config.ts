@@ -103,8 +103,10 @@ export default {
     [
       'expo-build-properties',
       {
+        // Built with the iOS 27 SDK, an app without scenes stops at launch.
+        ios: { enableSceneSupport: true },
         android: {
-          // The server's address is a setting, and Android cannot allow plain HTTP for local addresses alone.
+          // Android cannot allow this for ranges of addresses, so shared/api/plainHttp.ts keeps it to local ones.
           usesCleartextTraffic: true,
           manifestQueries: {
             intent: ANDROID_NAVIGATION.map((scheme) => ({
@@ -115,6 +117,7 @@ export default {
         },
       },
     ],
+    './plugins/withOwnReleaseKey',
     './plugins/withoutCloudBackup',
     './plugins/withStorageOnOldAndroidOnly',
   ],

@@ -28,7 +28,8 @@ export function runExpo(
   );
   const env = {
     ...Object.fromEntries(inherited),
-    EXPO_OFFLINE: '1',
+    // Offline, Expo counts as signed out, which Expo Go on an iPhone refuses.
+    EXPO_OFFLINE: process.env.EXPO_OFFLINE ?? '1',
     EXPO_NO_TELEMETRY: '1',
     EXPO_NO_DOTENV: '1',
     ...options.env,

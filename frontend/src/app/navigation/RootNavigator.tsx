@@ -42,7 +42,13 @@ function Tabs(): ReactElement {
 
 export function RootNavigator(): ReactElement {
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator
+      screenOptions={{
+        headerShown: false,
+        // From iOS 26 a swipe anywhere would go back, in mid-signature or on a map too. The edge still does.
+        fullScreenGestureEnabled: false,
+      }}
+    >
       <Stack.Screen name="Tabs" component={Tabs} />
       <Stack.Screen name="RouteEditor">
         {screenOf(pages.RouteEditor)}

@@ -29,6 +29,8 @@ export async function readLaunch(): Promise<Launch> {
   const token = new URLSearchParams(hash.slice(1)).get('token');
   // Keeps the token out of the address bar and bookmarks.
   if (token) history.replaceState(null, '', pathname + search);
+  // A browser that is short of space may otherwise evict the routes and their proofs. Some ask the user first.
+  if (isSecureContext) navigator.storage.persist().catch(() => undefined);
   return {
     deepLinked: pathname !== '/',
     token,

@@ -1,5 +1,6 @@
 import { create, type AxiosRequestConfig } from 'axios';
 import { ApiError, toApiError } from './ApiError';
+import { isPublicHttp } from './plainHttp';
 
 const TIMEOUT_MS = 15_000;
 
@@ -32,6 +33,12 @@ export async function request<Body>(
   call: AxiosRequestConfig,
   options?: AxiosRequestConfig
 ): Promise<Body> {
+  if (isPublicHttp(options?.baseURL ?? http.defaults.baseURL ?? '')) {
+    throw new ApiError(
+      'refused',
+      'Nothing was sent, since http:// would show your token and addresses to others. A server outside your own network needs an https:// address.'
+    );
+  }
   const headers = { ...call.headers, ...options?.headers };
   const reply = await http
     .request<Body>({ ...call, ...options, headers })

@@ -1,8 +1,9 @@
 import { useCameraPermissions } from 'expo-camera';
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
 export interface CameraAccess {
+  /** Only the system's settings can allow it now. */
   refused: boolean;
   /** Asks the user if need be. True when the camera may be used. */
   request: () => Promise<boolean>;
@@ -18,7 +19,10 @@ export function useCameraAccess(): CameraAccess {
     return () => listener.remove();
   }, [refresh]);
   return {
-    refused: permission?.status === 'denied',
+    // Android asks again after a first refusal. A browser does not, though expo-camera says that it can.
+    refused:
+      permission?.status === 'denied' &&
+      (!permission.canAskAgain || Platform.OS === 'web'),
     request: async () => (await request()).granted,
   };
 }

@@ -1,8 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Text } from './Text';
 import { useBackKey } from './useBackKey';
+import { useKeyboardTop } from './useKeyboardTop';
 
 interface DialogProps {
   title: string;
@@ -21,6 +23,8 @@ export function Dialog({
   children,
   testID,
 }: DialogProps): ReactElement {
+  const { top } = useSafeAreaInsets();
+  const keyboardTop = useKeyboardTop();
   useBackKey(onDismiss);
   return (
     <Portal>
@@ -28,6 +32,7 @@ export function Dialog({
         visible
         onDismiss={onDismiss}
         overlayAccessibilityLabel="Close"
+        style={keyboardTop ? { maxHeight: keyboardTop - top } : undefined}
         contentContainerStyle={{
           alignSelf: 'center',
           width: 330,
@@ -36,26 +41,24 @@ export function Dialog({
           boxShadow: 'none',
         }}
       >
-        <KeyboardAvoidingView behavior="padding" className="shrink">
-          <View
-            role="dialog"
-            aria-label={title}
-            aria-modal
-            testID={testID}
-            className="shrink rounded-dialog border border-hairline bg-surface"
+        <View
+          role="dialog"
+          aria-label={title}
+          aria-modal
+          testID={testID}
+          className="shrink rounded-dialog border border-hairline bg-surface"
+        >
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={{ gap: 12, padding: 24 }}
           >
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={{ gap: 12, padding: 24 }}
-            >
-              <Text variant="section" role="heading">
-                {title}
-              </Text>
-              {message ? <Text>{message}</Text> : null}
-              {children}
-            </ScrollView>
-          </View>
-        </KeyboardAvoidingView>
+            <Text variant="section" role="heading">
+              {title}
+            </Text>
+            {message ? <Text>{message}</Text> : null}
+            {children}
+          </ScrollView>
+        </View>
       </Modal>
     </Portal>
   );

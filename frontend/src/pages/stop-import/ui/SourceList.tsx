@@ -71,8 +71,7 @@ export function SourceList({
   onPressSettings,
 }: SourceListProps): ReactElement {
   const offered = SOURCES.filter(
-    ({ source }) =>
-      !cameraRefused || (source !== 'camera' && source !== 'library')
+    ({ source }) => !cameraRefused || source !== 'camera'
   );
   const settings = onPressSettings && {
     label: 'Open settings',
@@ -111,7 +110,7 @@ export function SourceList({
         <Banner
           tone="neutral"
           title="No access to the camera"
-          message="Allow it in settings to import from photos."
+          message="Allow it in settings to photograph a list, or choose a photo that you have."
           action={settings}
           testID="stop-import-camera-refused"
         />

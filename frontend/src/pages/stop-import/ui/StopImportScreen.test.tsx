@@ -41,11 +41,19 @@ function Import() {
   );
 }
 
-function start({ camera = 'undetermined', allows = true } = {}) {
+function start({
+  camera = 'undetermined',
+  allows = true,
+  canAskAgain = true,
+} = {}) {
   const request = jest.fn(async () => ({ granted: allows }));
   jest
     .mocked(useCameraPermissions)
-    .mockReturnValue([{ status: camera }, request, jest.fn()] as never);
+    .mockReturnValue([
+      { status: camera, canAskAgain },
+      request,
+      jest.fn(),
+    ] as never);
   jest
     .mocked(requestPermissionsAsync)
     .mockResolvedValue({ granted: allows } as never);
@@ -122,10 +130,17 @@ test('with contacts refused, it says so and the other sources work', async () =>
   expect(await screen.findByText('voice||9 Elm Road')).toBeTruthy();
 });
 
-test('with the camera refused, photo import gives way to a link to settings', () => {
-  start({ camera: 'denied' });
+// As Android's PermissionsService answers until the second refusal.
+test('a camera refused once is asked for again', async () => {
+  const request = start({ camera: 'denied' });
+  await act(async () => press('source-camera'));
+  expect(request).toHaveBeenCalledTimes(1);
+});
+
+test('a camera refused for good gives way to a link to settings, and the gallery stays', () => {
+  start({ camera: 'denied', canAskAgain: false });
   expect(screen.queryByTestId('stop-import-source-camera')).toBeNull();
-  expect(screen.queryByTestId('stop-import-source-library')).toBeNull();
+  expect(screen.getByTestId('stop-import-source-library')).toBeTruthy();
   expect(screen.getByTestId('stop-import-source-file')).toBeTruthy();
   fireEvent.press(screen.getByText('Open settings'));
   expect(openSettings).toHaveBeenCalledTimes(1);
