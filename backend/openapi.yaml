@@ -25,25 +25,26 @@ paths:
     get:
       operationId: getTile
       tags: [region]
-      summary: One street tile
+      summary: One map tile
+      description: Zooms 4 to 14 hold the streets, and 15 only buildings and house numbers.
       parameters:
         - {
             name: z,
             in: path,
             required: true,
-            schema: { type: integer, minimum: 0, maximum: 14 },
+            schema: { type: integer, minimum: 0, maximum: 15 },
           }
         - {
             name: x,
             in: path,
             required: true,
-            schema: { type: integer, minimum: 0, maximum: 16383 },
+            schema: { type: integer, minimum: 0, maximum: 32767 },
           }
         - {
             name: y,
             in: path,
             required: true,
-            schema: { type: integer, minimum: 0, maximum: 16383 },
+            schema: { type: integer, minimum: 0, maximum: 32767 },
           }
       responses:
         '200':

@@ -235,7 +235,7 @@ describe.each([
       413,
       'at most 20 MB',
     ],
-    ['/tiles/15/0/0', undefined, 400, 'z must be <= 14'],
+    ['/tiles/16/0/0', undefined, 400, 'z must be <= 15'],
     ['/tiles/2/4/0', undefined, 400, 'below 4 at zoom 2'],
     ['/elsewhere', undefined, 404, 'no such call'],
   ])(

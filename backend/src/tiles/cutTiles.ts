@@ -4,7 +4,13 @@ import geojsonvt from 'geojson-vt';
 import vtpbf from 'vt-pbf';
 import type { Cell } from './featureSpool';
 import { joinLines } from './joinLines';
-import { isArea, type Layer, type MapFeature } from './mapFeature';
+import {
+  BUILDING_ZOOM,
+  isArea,
+  isPoint,
+  type Layer,
+  type MapFeature,
+} from './mapFeature';
 
 type Traits = Omit<MapFeature, 'parts'>;
 
@@ -21,7 +27,7 @@ function geoJsonOf({ features, band }: Cell): Feature[] {
   const shapes: Feature[] = [];
   const streets = new Map<string, MapFeature>();
   for (const { parts, ...traits } of features) {
-    if (traits.layer === 'place') {
+    if (isPoint(traits.layer)) {
       shapes.push(
         toGeoJson(traits, { type: 'Point', coordinates: parts[0][0] })
       );
@@ -66,8 +72,8 @@ export function* cutTiles(
   const { minZoom, maxZoom } = cell.band;
   const index = geojsonvt(
     { type: 'FeatureCollection', features: geoJsonOf(cell) },
-    // geojson-vt leaves its last zoom unsimplified, so name one beyond ours.
-    { maxZoom: maxZoom + 1, indexMaxZoom: 0, tolerance: TOLERANCE }
+    // geojson-vt leaves its last zoom unsimplified, which only the corners of buildings need.
+    { maxZoom: BUILDING_ZOOM, indexMaxZoom: 0, tolerance: TOLERANCE }
   );
   const waiting: Tile[] = [[cell.x, cell.y, minZoom]];
   for (const tile of waiting) {

@@ -4,7 +4,12 @@ import {
   openDatabase,
   type Statement,
 } from '../common';
-import { MAX_ZOOM, MIN_ZOOM, type MapFeature } from './mapFeature';
+import {
+  BUILDING_ZOOM,
+  MAX_STREET_ZOOM,
+  MIN_ZOOM,
+  type MapFeature,
+} from './mapFeature';
 import { splitIntoCells } from './splitIntoCells';
 
 /** A run of zooms that is cut together, one tile of its first zoom at a time. */
@@ -23,7 +28,8 @@ export interface Cell {
 const BANDS: ZoomBand[] = [
   { minZoom: MIN_ZOOM, maxZoom: 7 },
   { minZoom: 8, maxZoom: 10 },
-  { minZoom: 11, maxZoom: MAX_ZOOM },
+  { minZoom: 11, maxZoom: MAX_STREET_ZOOM },
+  { minZoom: BUILDING_ZOOM, maxZoom: BUILDING_ZOOM },
 ];
 
 /** Points closer than this share of a tile's width cannot be told apart. */
@@ -62,8 +68,9 @@ export class FeatureSpool {
   add(feature: MapFeature): void {
     BANDS.forEach(({ minZoom, maxZoom }, band) => {
       if (feature.minZoom > maxZoom) return;
+      if (minZoom === BUILDING_ZOOM && feature.minZoom < minZoom) return;
       const thinned =
-        maxZoom === MAX_ZOOM
+        maxZoom >= MAX_STREET_ZOOM
           ? feature
           : {
               ...feature,

@@ -3,7 +3,7 @@ import type { BuildStep } from '../common';
 export { openTiles, type TileService } from './tileService';
 
 export const tilesBuildStep: BuildStep = {
-  version: 1,
+  version: 2,
   // Loaded on demand: a start from the cache cuts no tiles.
   build: async (input) => (await import('./buildTiles')).buildTiles(input),
 };

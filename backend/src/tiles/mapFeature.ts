@@ -1,6 +1,7 @@
 import type { LonLat, OsmTags } from '../common';
 
-export type Layer = 'green' | 'water' | 'waterway' | 'road' | 'place';
+export type Layer =
+  'green' | 'water' | 'waterway' | 'road' | 'place' | 'building' | 'number';
 
 export interface FeatureClass {
   layer: Layer;
@@ -10,14 +11,16 @@ export interface FeatureClass {
 
 export interface MapFeature extends FeatureClass {
   name: string;
-  /** One point for a place, one line for a road or waterway, and rings, the outer first, for an area. */
+  /** One point for a place or a house number, one line for a road or waterway, and rings, the outer first, for an area. */
   parts: LonLat[][];
 }
 
 type Kinds = Map<string | undefined, [kind: string, minZoom: number]>;
 
 export const MIN_ZOOM = 4;
-export const MAX_ZOOM = 14;
+export const MAX_STREET_ZOOM = 14;
+/** Buildings and house numbers have these tiles to themselves, so that the streets stay a small download. */
+export const BUILDING_ZOOM = 15;
 
 const ROADS: Kinds = new Map([
   ['motorway', ['highway', MIN_ZOOM]],
@@ -77,6 +80,15 @@ export function classifyPlace(tags: OsmTags): FeatureClass | undefined {
   return tags.name ? lookUp('place', PLACES, tags.place) : undefined;
 }
 
+export function classifyHouseNumber(
+  tags: OsmTags
+): Omit<MapFeature, 'parts'> | undefined {
+  const name = tags['addr:housenumber'];
+  return name
+    ? { layer: 'number', kind: 'number', minZoom: BUILDING_ZOOM, name }
+    : undefined;
+}
+
 export function classifyLine(tags: OsmTags): FeatureClass | undefined {
   if (tags.natural === 'coastline') {
     return { layer: 'waterway', kind: 'coast', minZoom: 7 };
@@ -91,6 +103,9 @@ export function classifyLine(tags: OsmTags): FeatureClass | undefined {
 }
 
 export function classifyArea(tags: OsmTags): FeatureClass | undefined {
+  if (tags.building && tags.building !== 'no') {
+    return { layer: 'building', kind: 'building', minZoom: BUILDING_ZOOM };
+  }
   if (
     tags.natural === 'water' ||
     tags.waterway === 'riverbank' ||
@@ -109,5 +124,9 @@ export function classifyArea(tags: OsmTags): FeatureClass | undefined {
 }
 
 export function isArea(layer: Layer): boolean {
-  return layer === 'water' || layer === 'green';
+  return layer === 'water' || layer === 'green' || layer === 'building';
+}
+
+export function isPoint(layer: Layer): boolean {
+  return layer === 'place' || layer === 'number';
 }

@@ -5,12 +5,14 @@ import {
   type BuildInput,
   type LonLat,
   type OsmRelation,
+  type OsmTags,
 } from '../common';
 import { isClosed, joinLines } from './joinLines';
 import {
   classifyArea,
   classifyLine,
   classifyPlace,
+  classifyHouseNumber,
   type FeatureClass,
   type MapFeature,
 } from './mapFeature';
@@ -51,6 +53,13 @@ function polygonsOf(
   ]);
 }
 
+function middleOf(outline: LonLat[]): LonLat {
+  return [0, 1].map((axis) => {
+    const values = outline.map((point) => point[axis]);
+    return (Math.min(...values) + Math.max(...values)) / 2;
+  }) as LonLat;
+}
+
 /** Reads everything that the map draws. Only the outlines of multipolygons stay in memory meanwhile. */
 export async function readFeatures(
   input: BuildInput,
@@ -67,6 +76,10 @@ export async function readFeatures(
       },
     }
   );
+  function addNumber(tags: OsmTags, outline: LonLat[]): void {
+    const number = classifyHouseNumber(tags);
+    if (number) add({ ...number, parts: [[middleOf(outline)]] });
+  }
   await readExtract(
     {
       ...input,
@@ -75,6 +88,7 @@ export async function readFeatures(
     },
     {
       node({ lat, lon, tags }) {
+        addNumber(tags, [[lon, lat]]);
         const place = classifyPlace(tags);
         if (place)
           add({ ...place, name: tags.name ?? '', parts: [[[lon, lat]]] });
@@ -85,19 +99,25 @@ export async function readFeatures(
           classifyArea(tags),
           outlines.has(id),
         ];
-        const points = line || area || isOutline ? locate() : [];
+        const points =
+          line || area || isOutline || classifyHouseNumber(tags)
+            ? locate()
+            : [];
         if (points.length < 2) return;
         if (isOutline) outlines.set(id, Float64Array.from(points.flat()));
         if (line)
           add({ ...line, name: tags.name ?? tags.ref ?? '', parts: [points] });
-        if (area && isClosed(points))
-          add({ ...area, name: '', parts: [points] });
+        if (!isClosed(points)) return;
+        addNumber(tags, points);
+        if (area) add({ ...area, name: '', parts: [points] });
       },
       relation(relation) {
         const area = areaClassOf(relation);
         if (!area) return;
-        for (const parts of polygonsOf(relation, outlines))
+        for (const parts of polygonsOf(relation, outlines)) {
           add({ ...area, name: '', parts });
+          addNumber(relation.tags, parts[0]);
+        }
       },
     }
   );

@@ -1,7 +1,7 @@
 import { pointToTileFraction, tileToBBOX } from '@mapbox/tilebelt';
 import { clipPolygon, clipPolyline } from 'lineclip';
 import type { LonLat } from '../common';
-import { isArea, type MapFeature } from './mapFeature';
+import { isArea, isPoint, type MapFeature } from './mapFeature';
 
 export interface CellPiece {
   x: number;
@@ -47,7 +47,7 @@ function clip(
   [left, top, right, bottom]: CellRange,
   zoom: number
 ): LonLat[][] {
-  if (feature.layer === 'place') return feature.parts;
+  if (isPoint(feature.layer)) return feature.parts;
   const [west, , , north] = tileToBBOX([left - MARGIN, top - MARGIN, zoom]);
   const [, south, east] = tileToBBOX([right + MARGIN, bottom + MARGIN, zoom]);
   if (!isArea(feature.layer)) {

@@ -73,6 +73,17 @@ function isWater(point, zoom) {
 
 beforeAll(async () => {
   node([10.5, 50.5], { place: 'town', name: 'Müllheim' });
+  node([10.5006, 50.5012], { 'addr:housenumber': '14a' });
+  way(
+    [
+      [10.5001, 50.5011],
+      [10.5003, 50.5011],
+      [10.5003, 50.5012],
+      [10.5001, 50.5012],
+      [10.5001, 50.5011],
+    ],
+    { building: 'house', 'addr:housenumber': '12' }
+  );
   way(
     [
       [10.5, 50.501],
@@ -242,4 +253,22 @@ test('refuses a missing or damaged folder', () => {
     'not a database, though long enough to have a header'
   );
   expect(() => openTiles(root)).toThrow(/not a database/);
+});
+
+test('buildings and house numbers have the closest tiles to themselves', () => {
+  const door = [10.5002, 50.50115];
+  const [house] = featuresAt(door, 15, 'building');
+  const numbers = featuresAt(door, 15, 'number');
+  expect(
+    numbers.map((number) => [
+      number.properties.name,
+      booleanPointInPolygon(number, house),
+    ])
+  ).toEqual([
+    ['14a', false],
+    ['12', true],
+  ]);
+  expect(featuresAt(door, 15, 'road')).toEqual([]);
+  expect(featuresAt(door, 14, 'building')).toEqual([]);
+  expect(featuresAt(door, 14, 'number')).toEqual([]);
 });

@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { AppState, Platform } from 'react-native';
 import { MapCanvas } from './MapCanvas';
 import { loadStreetTile } from './tiles/streetTiles';
 
@@ -105,6 +106,63 @@ test('offers a retry when the page fails, and starts afresh', async () => {
   await pageSays({ type: 'failed' });
   expect(screen.queryByTestId('map')).toBeNull();
   fireEvent.press(screen.getByTestId('map-retry'));
+  await pageSays({ type: 'ready' });
+  expect(mockSent).toContainEqual({ type: 'pins', pins: [PIN] });
+});
+
+test('gives each of several routes its colour, and moves the driver without sending them again', async () => {
+  const routes = [{ color: 'route-2', pins: [PIN], lines: ['ab'] }];
+  render(<MapCanvas routes={routes} highlightedLine="ab" />);
+  await pageSays({ type: 'ready' });
+  const sent = Object.fromEntries(
+    mockSent.map((message) => [message.type, message])
+  );
+  expect(sent.pins.pins).toEqual([{ ...PIN, color: 'route-2' }]);
+  expect(sent.lines.routes).toContainEqual({ color: 'route-2', lines: ['ab'] });
+  expect(sent.highlight.line).toBe('ab');
+
+  mockSent.length = 0;
+  const point = { lat: 52, lon: 13 };
+  screen.rerender(
+    <MapCanvas routes={routes} highlightedLine="ab" position={point} />
+  );
+  expect(mockSent).toEqual([{ type: 'position', point }]);
+});
+
+// Each platform has its own event, and Android's view cannot be used again.
+async function endWebView() {
+  const event = Platform.select({
+    ios: 'contentProcessDidTerminate',
+    android: 'renderProcessGone',
+  });
+  fireEvent(await screen.findByTestId('map'), event, {
+    nativeEvent: { didCrash: false },
+  });
+  mockSent.length = 0;
+}
+
+test('comes back by itself where the pin was when the system ends it, but not over and over', async () => {
+  render(<MapCanvas pins={[PIN]} focus={[PIN]} onPick={jest.fn()} />);
+  await pageSays({ type: 'ready' });
+  await pageSays({ type: 'picked', lat: 52.5, lon: 13.4 });
+  await endWebView();
+  await pageSays({ type: 'ready' });
+  expect(mockSent).toContainEqual({ type: 'pins', pins: [PIN] });
+  expect(mockSent).toContainEqual({
+    type: 'frame',
+    points: [{ lat: 52.5, lon: 13.4 }],
+  });
+  await endWebView();
+  expect(screen.getByTestId('map-retry')).toBeTruthy();
+});
+
+test('ended behind another app, it comes back with this one', async () => {
+  render(<MapCanvas pins={[PIN]} />);
+  AppState.currentState = 'background';
+  await endWebView();
+  expect(screen.queryByTestId('map')).toBeNull();
+  AppState.currentState = 'active';
+  act(() => AppState.addEventListener.mock.lastCall[1]('active'));
   await pageSays({ type: 'ready' });
   expect(mockSent).toContainEqual({ type: 'pins', pins: [PIN] });
 });

@@ -1,5 +1,5 @@
 import { decode } from '@mapbox/polyline';
-import type { Point } from '@route-optimizer/core/planning';
+import type { Point } from '@route-optimizer/core/geo';
 
 const LINE_DECIMALS = 6;
 

@@ -1,3 +1,4 @@
-export { MapCanvas, type MapCanvasProps } from './MapCanvas';
-export type { MapPin, PinKind } from './messages';
+export { MapCanvas } from './MapCanvas';
+export type { MapCanvasProps } from './MapWebView';
+export type { MapPin, MapRoute, PinKind } from './messages';
 export { useOfflineTiles } from './tiles/useOfflineTiles';

@@ -1,5 +1,5 @@
-import type { Point } from '@route-optimizer/core/planning';
-import type { Palette } from '../config';
+import type { Point } from '@route-optimizer/core/geo';
+import type { Color, Palette } from '../config';
 
 /** `stop` and `late` are for a plan; `current`, `done`, `missed` and `upcoming` for a route being driven. */
 export type PinKind =
@@ -19,6 +19,19 @@ export interface MapPin extends Point {
   label: string;
   /** What a screen reader says. */
   title: string;
+  /** Its route's, where a map has several. */
+  color?: Color;
+}
+
+export interface RouteLine {
+  color: Color;
+  /** Encoded polylines with six decimals, in driving order. */
+  lines: string[];
+}
+
+/** One of several routes on a map. */
+export interface MapRoute extends RouteLine {
+  pins: MapPin[];
 }
 
 /** How much of the map's top and bottom is covered, in points. */
@@ -27,7 +40,7 @@ export interface MapInsets {
   bottom: number;
 }
 
-export type TileSet = 'world' | 'streets';
+export type TileSet = 'world' | 'streets' | 'buildings';
 
 export interface TileAddress {
   z: number;
@@ -39,6 +52,7 @@ export interface TileAddress {
 export const TILE_ZOOMS = {
   world: { min: 0, max: 4 },
   streets: { min: 4, max: 14 },
+  buildings: { min: 15, max: 15 },
 } as const;
 
 export function tileKey({ z, x, y }: TileAddress): string {
@@ -49,9 +63,10 @@ export type AppMessage =
   | { type: 'colors'; colors: Palette }
   | { type: 'pins'; pins: MapPin[] }
   | { type: 'select'; id: string | null }
-  /** Encoded polylines with six decimals, in driving order. */
-  | { type: 'lines'; lines: string[] }
-  /** No points means every pin. */
+  | { type: 'lines'; routes: RouteLine[] }
+  | { type: 'highlight'; line: string | null }
+  | { type: 'position'; point: Point | null }
+  /** No points means every pin and line. */
   | { type: 'frame'; points: Point[] }
   | { type: 'insets'; insets: MapInsets }
   | { type: 'pick' }

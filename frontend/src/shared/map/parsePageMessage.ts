@@ -14,8 +14,8 @@ const pageMessage: z.ZodMiniType<PageMessage> = z.discriminatedUnion('type', [
   z.object({
     type: z.literal('tile'),
     request: index,
-    set: z.enum(['world', 'streets']),
-    z: index.check(z.lte(TILE_ZOOMS.streets.max)),
+    set: z.enum(['world', 'streets', 'buildings']),
+    z: index.check(z.lte(TILE_ZOOMS.buildings.max)),
     x: index,
     y: index,
   }),

@@ -1,5 +1,11 @@
 import { toByteArray } from 'base64-js';
-import type { GridLayer, Map as LeafletMap } from 'leaflet';
+import {
+  LineUtil,
+  point,
+  type GridLayer,
+  type LatLng,
+  type Map as LeafletMap,
+} from 'leaflet';
 import {
   leafletLayer,
   PmtilesSource,
@@ -15,6 +21,17 @@ import { onAppMessage, send } from './bridge';
 
 type Archive = ConstructorParameters<typeof PmtilesSource>[0];
 
+export interface BaseLayer {
+  /** Nothing is drawn until the first call. */
+  paint(colors: Palette): void;
+  /** The closest zoom at which a view of this place has something in it. */
+  closestDrawnZoom(place: LatLng): Promise<number>;
+}
+
+/** Close enough for house numbers, and far enough out for coasts and borders. */
+const [DOOR_ZOOM, COUNTRY_ZOOM] = [17, 4];
+/** Under half a phone's width, in points. */
+const IN_VIEW = 150;
 const LEVEL_DIFF = 1;
 const TILE_POINTS = 256 << LEVEL_DIFF;
 /** Three device pixels a point look no sharper than two, and take twice the memory. */
@@ -41,12 +58,18 @@ function archiveOf(set: TileSet): Archive {
   return { getZxy } as unknown as Archive;
 }
 
+function cacheOf(set: TileSet): TileCache {
+  return new TileCache(new PmtilesSource(archiveOf(set), false), TILE_POINTS);
+}
+
+const caches = {
+  world: cacheOf('world'),
+  streets: cacheOf('streets'),
+  buildings: cacheOf('buildings'),
+};
+
 /** Offline, a tile that the device lacks is drawn from the nearest coarser one that it has. */
 function viewOf(set: TileSet): Pick<View, 'getDisplayTile'> {
-  const cache = new TileCache(
-    new PmtilesSource(archiveOf(set), false),
-    TILE_POINTS
-  );
   const { min, max } = TILE_ZOOMS[set];
   return {
     async getDisplayTile(tile: Zxy): Promise<PreparedTile> {
@@ -56,7 +79,9 @@ function viewOf(set: TileSet): Pick<View, 'getDisplayTile'> {
         level--
       ) {
         try {
-          return await new View(cache, level, LEVEL_DIFF).getDisplayTile(tile);
+          return await new View(caches[set], level, LEVEL_DIFF).getDisplayTile(
+            tile
+          );
         } catch {
           isIncomplete = true;
         }
@@ -67,14 +92,67 @@ function viewOf(set: TileSet): Pick<View, 'getDisplayTile'> {
   };
 }
 
-/** Nothing is drawn until the returned function gives the colours. */
-export function addBaseLayer(map: LeafletMap): (colors: Palette) => void {
-  const layer = leafletLayer({
-    sources: {},
-    devicePixelRatio: Math.min(devicePixelRatio, MAX_PIXEL_RATIO),
-    updateWhenZooming: false,
+/** In points at the zoom above `level`. Infinity when the place's tile has no road, or is not to be had. */
+async function distanceToRoad(
+  map: LeafletMap,
+  place: LatLng,
+  level: number
+): Promise<number> {
+  const pixel = map.project(place, level + LEVEL_DIFF);
+  const { x, y } = pixel.divideBy(TILE_POINTS).floor();
+  const inTile = pixel.subtract([x * TILE_POINTS, y * TILE_POINTS]);
+  const tile = await caches.streets.get({ z: level, x, y }).catch(() => null);
+  let least = Infinity;
+  for (const line of tile?.get('road')?.flatMap(({ geom }) => geom) ?? [])
+    for (let index = 1; index < line.length; index++)
+      least = Math.min(
+        least,
+        LineUtil.pointToSegmentDistance(
+          inTile,
+          point(line[index - 1]),
+          point(line[index])
+        )
+      );
+  return least;
+}
+
+async function closestDrawnZoom(
+  map: LeafletMap,
+  place: LatLng
+): Promise<number> {
+  const { min, max } = TILE_ZOOMS.streets;
+  for (let level = max; level >= min; level--) {
+    const distance = await distanceToRoad(map, place, level);
+    if (distance < Infinity)
+      return Math.min(
+        DOOR_ZOOM,
+        Math.floor(level + LEVEL_DIFF + Math.log2(IN_VIEW / distance))
+      );
+  }
+  return COUNTRY_ZOOM;
+}
+
+/** The ground, and the names in a layer of their own, so that no route's line runs over them. */
+export function addBaseLayer(map: LeafletMap): BaseLayer {
+  map.createPane('names');
+  const layers = ['tilePane', 'names'].map((pane) => {
+    const layer = leafletLayer({
+      pane,
+      sources: {},
+      devicePixelRatio: Math.min(devicePixelRatio, MAX_PIXEL_RATIO),
+      updateWhenZooming: false,
+    });
+    for (const set of Object.keys(caches))
+      layer.views.set(set, viewOf(set as TileSet));
+    return layer;
   });
-  layer.views.set('world', viewOf('world')).set('streets', viewOf('streets'));
+  function redraw(): void {
+    for (const layer of layers) {
+      layer.clearLayout();
+      // Leaflet's own redraw asks for tiles at a fractional zoom, which do not exist.
+      (layer as unknown as GridLayer).remove().addTo(map);
+    }
+  }
 
   onAppMessage('tile', ({ request, data }) => {
     waiting.get(request)?.(data);
@@ -83,15 +161,17 @@ export function addBaseLayer(map: LeafletMap): (colors: Palette) => void {
   onAppMessage('retry-tiles', () => {
     if (!isIncomplete) return;
     isIncomplete = false;
-    layer.clearLayout();
-    layer.redraw();
+    redraw();
+    map.fire('tilesretried');
   });
-  return (colors) => {
-    layer.paintRules = paintRules(colors);
-    layer.labelRules = labelRules(colors);
-    layer.backgroundColor = colors['map-land'];
-    layer.clearLayout();
-    layer.redraw();
-    map.addLayer(layer as unknown as GridLayer);
+  return {
+    paint(colors) {
+      const [ground, names] = layers;
+      ground.paintRules = paintRules(colors);
+      ground.backgroundColor = colors['map-land'];
+      names.labelRules = labelRules(colors);
+      redraw();
+    },
+    closestDrawnZoom: (place) => closestDrawnZoom(map, place),
   };
 }

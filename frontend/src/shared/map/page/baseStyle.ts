@@ -16,6 +16,7 @@ type Widths = [zoom: number, width: number][];
 
 /** Closer in, the world's coarse shores would put real streets in the sea. */
 const WORLD_UNTIL_ZOOM = 8;
+const NUMBERS_FROM_ZOOM = 17;
 const FONT = 'system-ui, sans-serif';
 
 const ROADS: {
@@ -131,6 +132,15 @@ export function paintRules(colors: Palette): PaintRule[] {
     },
     area('streets', 'green', colors['map-green']),
     area('streets', 'water', colors['map-water']),
+    {
+      dataSource: 'buildings',
+      dataLayer: 'building',
+      symbolizer: new PolygonSymbolizer({
+        fill: colors['map-building'],
+        stroke: colors['map-land'],
+        width: 0.75,
+      }),
+    },
     line('waterway', 'coast', colors['map-water'], [
       [8, 2],
       [19, 24],
@@ -187,5 +197,17 @@ export function labelRules(colors: Palette): LabelRule[] {
         position: LineLabelPlacement.Center,
       }),
     })),
+    {
+      dataSource: 'buildings',
+      dataLayer: 'number',
+      minzoom: NUMBERS_FROM_ZOOM,
+      symbolizer: new Padding(
+        2,
+        new CenteredTextSymbolizer({
+          font: `400 10px ${FONT}`,
+          fill: colors['map-label'],
+        })
+      ),
+    },
   ];
 }

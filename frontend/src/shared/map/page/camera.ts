@@ -1,8 +1,14 @@
-import type { Point } from '@route-optimizer/core/planning';
+import type { Point } from '@route-optimizer/core/geo';
 import { latLngBounds, type Map as LeafletMap } from 'leaflet';
 import type { MapInsets } from '../messages';
 import { onAppMessage } from './bridge';
-import type { RouteLayer } from './routeLayer';
+import type { LineLayer } from './lineLayer';
+import type { PinLayer } from './pinLayer';
+
+export interface Camera {
+  /** Frames its points from no closer than this zoom. */
+  limitZoom(zoom: number): void;
+}
 
 const STREET_ZOOM = 16;
 /** Room for a pin above its point. The same below, so that a lone point is in the middle, under the picker. */
@@ -15,7 +21,12 @@ export function onGesture(map: LeafletMap, listener: () => void): void {
 }
 
 /** Keeps the chosen points in the strip that nothing covers, until the user moves the map. */
-export function addCamera(map: LeafletMap, route: RouteLayer): void {
+export function addCamera(
+  map: LeafletMap,
+  pins: PinLayer,
+  lines: LineLayer
+): Camera {
+  let maxZoom = STREET_ZOOM;
   let framed: Point[] = [];
   let insets: MapInsets = { top: 0, bottom: 0 };
   let isFollowing = false;
@@ -23,7 +34,9 @@ export function addCamera(map: LeafletMap, route: RouteLayer): void {
 
   function fit(): void {
     const places =
-      framed.length > 0 ? framed.map(route.place) : route.pinPlaces();
+      framed.length > 0
+        ? [...framed.map(pins.place), ...lines.highlightCorners()]
+        : [...pins.pinPlaces(), ...lines.corners()];
     const height = map.getSize().y;
     if (!isFollowing || places.length === 0 || height === 0) return;
     const bottom = Math.min(
@@ -33,7 +46,7 @@ export function addCamera(map: LeafletMap, route: RouteLayer): void {
     map.fitBounds(latLngBounds(places), {
       paddingTopLeft: [MARGIN.side, insets.top + MARGIN.end],
       paddingBottomRight: [MARGIN.side, bottom + MARGIN.end],
-      maxZoom: STREET_ZOOM,
+      maxZoom,
       animate: hasFitted,
     });
     hasFitted = true;
@@ -56,7 +69,7 @@ export function addCamera(map: LeafletMap, route: RouteLayer): void {
   onGesture(map, () => (isFollowing = false));
   // The page can start before its view has a size, and the first size brings no resize event.
   new ResizeObserver(() => map.invalidateSize()).observe(map.getContainer());
-  map.on('resize', fitSoon);
+  map.on('resize routechange', fitSoon);
   onAppMessage('frame', ({ points }) => {
     framed = points;
     isFollowing = true;
@@ -67,4 +80,11 @@ export function addCamera(map: LeafletMap, route: RouteLayer): void {
     document.body.style.setProperty('--covered', `${insets.bottom}px`);
     fitSoon();
   });
+  return {
+    limitZoom(zoom) {
+      if (zoom === maxZoom) return;
+      maxZoom = zoom;
+      fitSoon();
+    },
+  };
 }

@@ -12,6 +12,10 @@
   </head>
   <body>
     <div id="map" role="application" aria-label="Map"></div>
+    <div id="unmapped" role="status" hidden>
+      No streets to show at the pin. It is away from the roads that your server
+      knows, or the map needs a connection.
+    </div>
     <div id="credit">© OpenStreetMap contributors</div>
     <!-- script -->
   </body>

@@ -4,8 +4,9 @@ import { map as createMap } from 'leaflet';
 import { addBaseLayer } from './baseLayer';
 import { onAppMessage, send } from './bridge';
 import { addCamera } from './camera';
+import { addLineLayer } from './lineLayer';
 import { startPicking } from './picker';
-import { addRouteLayer } from './routeLayer';
+import { addPinLayer } from './pinLayer';
 
 const isStill = matchMedia('(prefers-reduced-motion: reduce)').matches;
 const map = createMap('map', {
@@ -20,12 +21,13 @@ const map = createMap('map', {
   fadeAnimation: !isStill,
 });
 
-const paintBase = addBaseLayer(map);
+const base = addBaseLayer(map);
 onAppMessage('colors', ({ colors }) => {
   for (const [name, value] of Object.entries(colors))
     document.body.style.setProperty(`--${name}`, value);
-  paintBase(colors);
+  base.paint(colors);
 });
-addCamera(map, addRouteLayer(map));
-onAppMessage('pick', () => startPicking(map));
+const pins = addPinLayer(map);
+const camera = addCamera(map, pins, addLineLayer(map, pins.place));
+onAppMessage('pick', () => startPicking(map, base, camera));
 send({ type: 'ready' });

@@ -35,16 +35,35 @@ body {
   pointer-events: none;
 }
 
-.road-edge {
+.edge,
+.arrows {
   stroke: var(--surface);
 }
-.road {
-  stroke: var(--accent);
+.road,
+.leg {
+  stroke: currentColor;
+}
+.arrows {
+  fill: currentColor;
+}
+.faded {
+  opacity: 0.4;
+}
+/* Above the lines, and under the pins. */
+.leaflet-names-pane {
+  z-index: 450;
+}
+.driver {
+  box-sizing: border-box;
+  border: 3px solid var(--surface);
+  border-radius: 50%;
+  background: var(--link);
+  box-shadow: 0 0 6px var(--link);
 }
 
 /* The tip of a pin is on its point. */
 .pin {
-  --fill: var(--action);
+  --fill: var(--route, var(--action));
   --edge: var(--surface);
   --mark: var(--surface);
   position: absolute;
@@ -91,7 +110,7 @@ body {
 }
 .pin[data-kind='late'] {
   --fill: var(--late-tint);
-  --edge: var(--late);
+  --edge: var(--route, var(--late));
   --mark: var(--late);
 }
 .pin[data-kind='done'] {
@@ -148,6 +167,21 @@ body {
   border: 1px solid var(--edge);
   border-radius: 50%;
   background: var(--fill);
+}
+
+#unmapped {
+  position: fixed;
+  z-index: 1000;
+  top: 12px;
+  right: 16px;
+  left: 16px;
+  padding: 12px;
+  border-radius: 12px;
+  background: var(--late-tint);
+  color: var(--late);
+  font-size: 13px;
+  line-height: 18px;
+  pointer-events: none;
 }
 
 .picker {

@@ -15,12 +15,14 @@ export function pinElement({
   kind,
   label,
   title,
-}: Pick<MapPin, 'kind' | 'label' | 'title'>): HTMLElement {
+  color,
+}: Pick<MapPin, 'kind' | 'label' | 'title' | 'color'>): HTMLElement {
   const glyph = GLYPHS[kind];
   const element = document.createElement('div');
   element.className = 'pin';
   element.innerHTML = `<svg viewBox="0 0 28 36"><path class="drop" d="${TEARDROP}"/><path class="glyph" d="${glyph ?? ''}"/></svg>`;
   element.dataset.kind = kind;
+  if (color) element.style.setProperty('--route', `var(--${color})`);
   element.setAttribute('role', 'img');
   element.setAttribute('aria-label', title);
   if (!glyph) {

@@ -36,7 +36,11 @@ test('keeps the streets at each of 200 stops over 10,000 km, and the road betwee
   expect(keys.slice(0, 200)).toEqual(stops.map((stop) => keyAt(stop, 14)));
   expect(keys).toContain(keyAt({ lat: 45.05, lon: 0.31 }, 9));
   expect(keys).not.toContain(keyAt({ lat: 45.05, lon: 0.31 }, 14));
-  expect(keys.length).toBeLessThan(2000);
+  // Buildings come last, so that they are the first to go when the route's share runs out.
+  const buildings = keys.filter((key) => key.startsWith('15/'));
+  expect(buildings).toContain(keyAt(stops[7], 15));
+  expect(keys.slice(-buildings.length)).toEqual(buildings);
+  expect(keys.length - buildings.length).toBeLessThan(2000);
 });
 
 test('takes the short way across the 180th meridian', async () => {

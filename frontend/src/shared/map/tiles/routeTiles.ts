@@ -1,5 +1,5 @@
 import { pointToTileFraction } from '@mapbox/tilebelt';
-import type { Point } from '@route-optimizer/core/planning';
+import type { Point } from '@route-optimizer/core/geo';
 import { whenCalm } from '../../lib/turns';
 import { decodeLine } from '../geometry';
 import { TILE_ZOOMS, tileKey, type TileAddress } from '../messages';
@@ -10,6 +10,8 @@ const MAX_ROAD_TILES = 300;
 /** In tiles. Half of one fills a phone's width; the ring of neighbours is for zooms where it is cheap. */
 const STOP_REACH = 0.4;
 const MAX_RINGED_TILES = 16;
+/** In tiles of buildings: about 100 m. */
+const NEIGHBOUR_REACH = 0.1;
 /** The overview goes down to the closest zoom that takes no more tiles than this. */
 const MAX_OVERVIEW_TILES = 50;
 /** Every stop is also kept at these zooms, however far apart they lie. The map enlarges them for those between. */
@@ -98,6 +100,7 @@ export async function tilesForRoute(
     ...cover(stopSpots, TOWN_ZOOM, 0),
     ...roads,
     ...cover(stopSpots, DISTRICT_ZOOM, 0),
+    ...cover(stopSpots, TILE_ZOOMS.buildings.max, NEIGHBOUR_REACH),
   ];
   return [...new Map(tiles.map((tile) => [tileKey(tile), tile])).values()];
 }

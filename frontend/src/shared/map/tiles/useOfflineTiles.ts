@@ -1,4 +1,4 @@
-import type { Point } from '@route-optimizer/core/planning';
+import type { Point } from '@route-optimizer/core/geo';
 import { useQuery } from '@tanstack/react-query';
 import { useServerStatus } from '../../api';
 import { tilesForRoute } from './routeTiles';

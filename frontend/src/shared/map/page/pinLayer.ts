@@ -1,14 +1,13 @@
-import type { Point } from '@route-optimizer/core/planning';
+import type { Point } from '@route-optimizer/core/geo';
 import {
   divIcon,
   latLng,
   marker,
-  polyline,
   type LatLng,
   type Map as LeafletMap,
   type Marker,
 } from 'leaflet';
-import { decodeLine, middleLongitude, nearestTurn } from '../geometry';
+import { middleLongitude, nearestTurn } from '../geometry';
 import type { MapPin } from '../messages';
 import { onAppMessage, send } from './bridge';
 import { declutter } from './declutter';
@@ -20,7 +19,7 @@ interface DrawnPin {
   element: HTMLElement;
 }
 
-export interface RouteLayer {
+export interface PinLayer {
   /** Where a point is drawn, on the copy of the world that the route is on. */
   place(point: Point): LatLng;
   pinPlaces(): LatLng[];
@@ -28,17 +27,13 @@ export interface RouteLayer {
 
 const ABOVE_DOTS = 10_000;
 
-export function addRouteLayer(map: LeafletMap): RouteLayer {
-  const edge = polyline([], {
-    className: 'road-edge',
-    weight: 6,
+export function addPinLayer(map: LeafletMap): PinLayer {
+  const driver = marker([0, 0], {
+    icon: divIcon({ className: 'driver', iconSize: [18, 18] }),
     interactive: false,
-  }).addTo(map);
-  const road = polyline([], {
-    weight: 2.8,
-    interactive: false,
-    className: 'road',
-  }).addTo(map);
+    keyboard: false,
+    zIndexOffset: 3 * ABOVE_DOTS,
+  });
   let drawn = new Map<string, DrawnPin>();
   let selectedId: string | null = null;
   let middle = 0;
@@ -94,11 +89,11 @@ export function addRouteLayer(map: LeafletMap): RouteLayer {
     }
     for (const old of stale.values()) old.marker.remove();
     arrange();
+    map.fire('routechange');
   });
-  onAppMessage('lines', ({ lines }) => {
-    const legs = lines.map((line) => decodeLine(line).map(place));
-    edge.setLatLngs(legs);
-    road.setLatLngs(legs);
+  onAppMessage('position', ({ point }) => {
+    if (point) driver.setLatLng(place(point)).addTo(map);
+    else driver.remove();
   });
 
   return {
