@@ -3,7 +3,7 @@ import type { Bounds } from '../generated';
 export interface BuildInput {
   /** A sorted .osm.pbf that has been read through once without fault. */
   extractPath: string;
-  /** The step's own empty folder. It moves when the region is complete, so store no absolute path. */
+  /** The step's own folder, empty unless it resumes. It moves when the region is complete, so store no absolute path. */
   outputDir: string;
   /** The box around every node of the extract. */
   bounds: Bounds;
@@ -17,5 +17,7 @@ export interface BuildInput {
 export interface BuildStep {
   /** Raise it when the output changes, and cached regions are built again. */
   version: number;
+  /** The step can go on from what a stopped run left in `outputDir`, which is then kept. */
+  resumes?: boolean;
   build: (input: BuildInput) => Promise<void>;
 }

@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import {
-  mkdtemp,
+  mkdir,
   open,
   readdir,
   readFile,
@@ -11,11 +11,12 @@ import {
   utimes,
   writeFile,
 } from 'node:fs/promises';
-import { join } from 'node:path';
+import { basename, join } from 'node:path';
 import { SetupError, type Logger } from '../common';
 
 export const SEAL = 'seal.json';
 const UNFINISHED = 'unfinished-';
+const RESUMABLE = 'resumable-';
 const KEEP_UNUSED_MS = 7 * 24 * 3600_000;
 
 export function shortHash(...values: unknown[]): string {
@@ -74,7 +75,8 @@ export class RegionCache {
   async part(
     name: string,
     inputs: unknown[],
-    build: (dir: string) => Promise<void>
+    build: (dir: string) => Promise<void>,
+    resumes = false
   ): Promise<string> {
     const dir = this.folderOf(name, inputs);
     if (await isIntact(dir)) {
@@ -85,21 +87,26 @@ export class RegionCache {
       this.log.warn(
         `The cache is damaged (${name}). Building that part again.`
       );
-    return this.replacePart(name, inputs, build);
+    return this.replacePart(name, inputs, build, resumes);
   }
 
   /** Builds a part in any case. The old one stays if that fails. */
   async replacePart(
     name: string,
     inputs: unknown[],
-    build: (dir: string) => Promise<void>
+    build: (dir: string) => Promise<void>,
+    resumes = false
   ): Promise<string> {
     const dir = this.folderOf(name, inputs);
     if (!this.isWritable)
       throw new SetupError(
         `The region needs building (${name}), but ${this.folder} is read-only. Make it writable, or choose another folder with --cache.`
       );
-    const unfinished = await mkdtemp(join(this.folder, UNFINISHED));
+    const unfinished = join(
+      this.folder,
+      (resumes ? RESUMABLE : UNFINISHED) + basename(dir)
+    );
+    await mkdir(unfinished, { recursive: true });
     try {
       await build(unfinished);
       await seal(unfinished);
@@ -107,7 +114,7 @@ export class RegionCache {
       await rename(unfinished, dir);
       return dir;
     } finally {
-      await removeFolder(unfinished);
+      if (!resumes) await removeFolder(unfinished);
     }
   }
 

@@ -198,6 +198,23 @@ describe('the cache', () => {
     expect(quick.build).toHaveBeenCalledOnce();
   });
 
+  test('a step that resumes finds what it had written, unless its version has changed', async () => {
+    const found = [];
+    function stopping(version) {
+      async function build({ outputDir }) {
+        found.push(readdirSync(outputDir));
+        writeFileSync(join(outputDir, 'stage'), '');
+        throw new Error('stopped');
+      }
+      return { version, resumes: true, build };
+    }
+    for (const version of [1, 1, 2])
+      await expect(prepare({ a: stopping(version) })).rejects.toThrow(
+        'stopped'
+      );
+    expect(found).toEqual([[], ['stage'], []]);
+  });
+
   test('clears what a killed build left, and parts unused for a week', async () => {
     const { dirs } = await prepare({ a: step(1), b: step() });
     mkdirSync(join(dirname(dirs.a), 'unfinished-killed'));

@@ -116,7 +116,8 @@ async function buildParts<Part extends string>(
         dirs[name] = await cache.part(
           name,
           [size, mtimeMs, step.version],
-          build
+          build,
+          step.resumes
         );
       } catch (error) {
         failure.abort(error);

@@ -1,9 +1,7 @@
-import { access } from 'node:fs/promises';
 import { SetupError, type Logger } from '../common';
 import type { Bounds, Status, Vehicle } from '../generated';
 import { createWeatherService, NO_WEATHER, openMeteo } from '../weather';
-import { readGraph } from './graph/format';
-import { createGraphEngine } from './graph/graphEngine';
+import { openGraphEngine } from './graph/graphEngine';
 import { createOsrmEngine } from './osrm/osrmEngine';
 import type { RoadEngine, RoadReport } from './roadEngine';
 import { FULL_CAPABILITIES } from './capabilities';
@@ -13,8 +11,7 @@ import {
   ESTIMATED_PROFILE,
   readTrafficProfile,
 } from './traffic/typicalTraffic';
-import { tileDirOf } from './valhalla/config';
-import { embeddedValhalla, remoteValhalla } from './valhalla/transports';
+import { remoteValhalla } from './valhalla/transports';
 import { createValhallaEngine } from './valhalla/valhallaEngine';
 import { SpeedFeed } from './traffic/SpeedFeed';
 import { vehicleKey } from './vehicles';
@@ -46,19 +43,12 @@ async function openEngine(
   dir: string,
   { valhallaUrl, speedFeed }: RoadsOptions
 ): Promise<RoadEngine> {
-  const graph = valhallaUrl ? null : readGraph(dir);
-  if (graph) return oneApproach(createGraphEngine(graph));
-  if (speedFeed) {
+  if (!valhallaUrl) return openGraphEngine(dir);
+  if (speedFeed)
     throw new SetupError(
-      valhallaUrl
-        ? 'A speed feed applies to the region’s own roads, so it cannot be used with a remote Valhalla.'
-        : 'This region is too large to index, so it cannot take a speed feed.'
+      'A speed feed applies to the region’s own roads, so it cannot be used with a remote Valhalla.'
     );
-  }
-  if (valhallaUrl)
-    return oneApproach(createValhallaEngine(remoteValhalla(valhallaUrl)));
-  await access(tileDirOf(dir));
-  return oneApproach(createValhallaEngine(await embeddedValhalla(dir)));
+  return oneApproach(createValhallaEngine(remoteValhalla(valhallaUrl)));
 }
 
 export async function openRoads(

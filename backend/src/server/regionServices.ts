@@ -10,7 +10,7 @@ import {
   watchCache,
   type PrepareOptions,
 } from '../region';
-import { openRoads, roadsBuildStep, type RoadsOptions } from '../roads';
+import { openRoads, type RoadsOptions } from '../roads';
 import { openTiles } from '../tiles';
 import { stepInProcess } from './stepInProcess';
 
@@ -29,7 +29,7 @@ export async function openRegionServices(
   const source =
     options.region === undefined ? DEMO_SOURCE : await sourceOf(options.region);
   const steps = {
-    roads: valhallaUrl ? undefined : roadsBuildStep,
+    roads: valhallaUrl ? undefined : stepInProcess('roads'),
     addresses: photonUrl ? undefined : stepInProcess('addresses'),
     tiles: stepInProcess('tiles'),
   };

@@ -12,7 +12,7 @@ export type StepReport = number | Partial<Error>;
 /** In a process, a step runs beside the others, stops at once and gives all its memory back. */
 export function stepInProcess(name: StepJob['name']): BuildStep {
   return {
-    version: FORKED_STEPS[name].version,
+    ...FORKED_STEPS[name],
     async build({ onProgress, signal, ...input }) {
       signal.throwIfAborted();
       const child = startWorkerProcess(

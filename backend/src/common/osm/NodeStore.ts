@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { closeSync, openSync, readSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { UNITS_PER_DEGREE, type LonLat } from './elements';
@@ -31,7 +30,7 @@ export class NodeStore {
     this.ids = new Float64Array(memory);
     this.coordinates = new Int32Array(memory);
     this.pageInSlot = new Int32Array(memoryBytes / PAGE_BYTES);
-    this.spillPath = join(scratchDir, `${randomUUID()}.nodes`);
+    this.spillPath = join(scratchDir, 'spilled.nodes');
   }
 
   add(id: number, lat: number, lon: number): void {

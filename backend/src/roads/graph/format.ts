@@ -1,171 +1,156 @@
-import {
-  closeSync,
-  openSync,
-  readFileSync,
-  readSync,
-  writeFileSync,
-} from 'node:fs';
-import { join } from 'node:path';
-
-export const CAR = 1;
-export const TRUCK = 2;
-export const TOLL = 4;
-/** Only limits tell a van from a car. */
-export const VAN = 8;
-
-export const UNITS_PER_DEGREE = 1e6;
-
-const EDGES = {
-  /** CAR and TRUCK where they may drive, and TOLL. */
-  flags: Uint8Array,
-  metres: Uint32Array,
-  carKmh: Uint8Array,
-  truckKmh: Uint8Array,
-  /** What a second on the edge costs when roads are chosen. */
-  carBias: Float32Array,
-  truckBias: Float32Array,
-  /** Positions in `points`. The first is the greater where the edge runs against its way. */
-  firstPoint: Int32Array,
-  lastPoint: Int32Array,
-  /** Latitude, longitude, latitude… */
-  points: Int32Array,
-  /** A Flatbush index of the edges. */
-  boxes: Uint8Array,
-  /** Records of LIMIT_FIELDS numbers. */
-  limits: Int32Array,
-  /** Records of HOURS_FIELDS numbers. */
-  hours: Int32Array,
-};
+import type { Point } from '../../generated';
+import type { NodeRules, TurnRules, WayRules } from '../rules';
 
 /**
- * Searches run over states. State n is edge n, and further states repeat edges that are driven
- * part of the way through a restriction of several turns.
+ * A segment is the road between two junctions. Segment s has the edges 2s, along its way, and
+ * 2s + 1, against it. A `first…` array marks ranges: item i has first[i] up to first[i + 1].
  */
-const TURNS = {
-  edgeOf: Int32Array,
-  firstOut: Int32Array,
-  from: Int32Array,
-  to: Int32Array,
-  firstIn: Int32Array,
-  incoming: Int32Array,
-  seconds: Float32Array,
-  /** Infinity where the turn is forbidden. */
-  carCost: Float32Array,
-  truckCost: Float32Array,
+export const SCHEMA = {
+  segments: {
+    rule: Int32Array,
+    name: Int32Array,
+    metres: Float32Array,
+    /** From 0 to MOST_URBAN. */
+    urban: Uint8Array,
+    firstPoint: Int32Array,
+    /** Longitude, latitude, longitude… in UNITS_PER_DEGREE. */
+    points: Int32Array,
+    /** A Flatbush index of the segments. */
+    boxes: Uint8Array,
+  },
+  edges: {
+    /** The junction that the edge leaves. */
+    tail: Int32Array,
+    /** On leaving the tail, in 256ths of a circle. */
+    bearing: Uint8Array,
+    /** 1 if some vehicle may drive it at some hour. */
+    isDrivable: Uint8Array,
+  },
+  junctions: {
+    firstExit: Int32Array,
+    exits: Int32Array,
+    /** NONE for a plain junction. */
+    rule: Int32Array,
+    drivesOnRight: Uint8Array,
+  },
+  names: {
+    firstByte: Int32Array,
+    /** UTF-8. The names of one street are parted by line breaks. */
+    bytes: Uint8Array,
+  },
+  addresses: {
+    /** A KDBush index of the mapped addresses. */
+    points: Uint8Array,
+    street: Int32Array,
+  },
+  /**
+   * Searches run over states. State e is edge e, and further states repeat the edges that are
+   * driven part of the way through a restriction with via ways.
+   */
+  restrictions: {
+    /** The edge of each further state, ascending. */
+    viaEdge: Int32Array,
+    /** By state, 1 if it has records. */
+    isRestricted: Uint8Array,
+    /** Records, by ascending `from`: the turn from a state onto an edge. */
+    from: Int32Array,
+    onto: Int32Array,
+    /** The state that the turn leads to. */
+    to: Int32Array,
+    /** The sign that may forbid the turn, or NONE. */
+    sign: Int32Array,
+  },
+  /** Nested dissection of the junctions. Only the build needs it. */
+  dissection: {
+    /** By junction. Every part is a range of positions. */
+    position: Int32Array,
+    /** Where each part is halved, in preorder. */
+    middle: Int32Array,
+  },
+  /** Numbered level by level, from the leaves to the root. */
+  cells: {
+    firstOfLevel: Int32Array,
+    /** By junction. */
+    leafOf: Int32Array,
+    parent: Int32Array,
+    firstChild: Int32Array,
+    firstVertex: Int32Array,
+    innerCount: Int32Array,
+    entryCount: Int32Array,
+    /** A cell's clique has a weight from each entry to each exit, row by row. */
+    firstClique: Int32Array,
+    /** The distinct rules that apply in each leaf. */
+    firstRule: Int32Array,
+    rules: Int32Array,
+  },
+  /**
+   * Each cell is a small contraction hierarchy. Its vertices, by rank, are the states that lie in
+   * it but in none of its children, then those that enter it, then those that leave it.
+   */
+  vertices: {
+    /** For the vertices of leaves. */
+    state: Int32Array,
+    /** By state, its rank in the leaf that holds its tail. */
+    leafRank: Uint16Array,
+    /** For entries and exits. */
+    parentRank: Uint16Array,
+  },
+  /** Arcs from a vertex to higher ranks. */
+  up: { first: Int32Array, rank: Uint16Array },
+  /** Arcs into a vertex from higher ranks. */
+  down: { first: Int32Array, rank: Uint16Array },
+  /** The downward arcs again, listed under the vertex that they leave. */
+  lower: { first: Int32Array, rank: Uint16Array },
 };
 
-const ORDER = {
-  rankOf: Int32Array,
-  stateOf: Int32Array,
-  /** Start and end of each range of ranks that depends on no other. */
-  cells: Int32Array,
+type Schema = typeof SCHEMA;
+type ArrayOf<Type> = Type extends { prototype: infer Array } ? Array : never;
+
+export type Tables = {
+  [Table in keyof Schema]: {
+    [Column in keyof Schema[Table]]: ArrayOf<Schema[Table][Column]>;
+  };
 };
 
-/** The arcs between each rank and higher ones: leaving it on the upward side, arriving on the downward. */
-const SIDE = {
-  first: Int32Array,
-  higher: Int32Array,
-  /** The same arcs, listed under their higher end. */
-  firstBelow: Int32Array,
-  belowArc: Int32Array,
-  belowRank: Int32Array,
+/** What the map says of some ways, nodes or turns. A rule with hours has a place, for its clock. */
+export type Rule = { place?: Point } & (
+  | { kind: 'way'; rules: WayRules }
+  | { kind: 'node'; rules: NodeRules }
+  | { kind: 'turn'; rules: TurnRules }
+);
+
+export const NETWORK_TABLES = [
+  'segments',
+  'edges',
+  'junctions',
+  'names',
+  'addresses',
+  'restrictions',
+] as const;
+export const HIERARCHY_TABLES = [
+  'cells',
+  'vertices',
+  'up',
+  'down',
+  'lower',
+] as const;
+
+export type Network = Pick<Tables, (typeof NETWORK_TABLES)[number]> & {
+  rules: Rule[];
 };
+export type Hierarchy = Pick<Tables, (typeof HIERARCHY_TABLES)[number]>;
+export type Arcs = Tables['up'];
 
-const GRAPH = {
-  edges: EDGES,
-  turns: TURNS,
-  order: ORDER,
-  up: SIDE,
-  down: SIDE,
-};
+/** It holds for every vehicle, every hour and all traffic. */
+export type Graph = Network & Hierarchy;
 
-type ArrayType = (typeof GRAPH.edges)[keyof typeof GRAPH.edges];
-type Arrays<Schema extends Record<string, ArrayType>> = {
-  [Name in keyof Schema]: Schema[Name]['prototype'];
-};
-
-export type Edges = Arrays<typeof EDGES>;
-export type Turns = Arrays<typeof TURNS>;
-export type Order = Arrays<typeof ORDER>;
-export type Side = Arrays<typeof SIDE>;
-
-/** A customizable contraction hierarchy. It holds for every vehicle and all traffic. */
-export interface Graph {
-  edges: Edges;
-  turns: Turns;
-  order: Order;
-  up: Side;
-  down: Side;
-}
-
-/** What a limit is on, as Valhalla numbers it. */
-export const MEASURE = {
-  height: 1,
-  width: 2,
-  length: 3,
-  weight: 4,
-  axleLoad: 5,
-  axles: 9,
-};
-
-/** Stands for a MEASURE where only some vehicles pay a toll. */
-export const TOLL_CHARGED = 100;
+export const NONE = -1;
+export const MOST_URBAN = 15;
 
 /**
- * Edge, MEASURE, the vehicles that it applies to, value in hundredths, 1 if deliveries are exempt,
- * and the number of its record in `hours` or ALWAYS. A ban is a weight limit of 0.
+ * A rule has two signs. On ways and nodes they face along the way (0) and against it (1).
+ * A turn restriction has one for the turn that it names (0) and one for the others (1).
  */
-export const LIMIT_FIELDS = 6;
-export const ALWAYS = -1;
-
-/** A mask of weekdays from Sunday, the first and last minute of the day, and the first and last date as MMDD or YYYYMMDD. */
-export const HOURS_FIELDS = 5;
-
-/** More than any detour costs, so that such a road or turn is taken only where there is no other way. */
-export const LAST_RESORT_COST = 100_000;
-
-/** Byte lengths by file name, and null for a region too large to index. */
-type Manifest = Record<string, number> | null;
-
-const MANIFEST = 'graph.json';
-
-export function writeGraph(dir: string, graph: Graph | null): void {
-  const manifest: Manifest = graph && {};
-  for (const [group, arrays] of Object.entries(graph ?? {})) {
-    for (const [name, array] of Object.entries<Uint8Array>(arrays)) {
-      writeFileSync(join(dir, `${group}.${name}`), array);
-      manifest![`${group}.${name}`] = array.byteLength;
-    }
-  }
-  writeFileSync(join(dir, MANIFEST), JSON.stringify(manifest));
-}
-
-function readShared(path: string, length: number): SharedArrayBuffer {
-  const buffer = new SharedArrayBuffer(length);
-  const file = openSync(path, 'r');
-  try {
-    if (readSync(file, new Uint8Array(buffer)) !== length)
-      throw new Error(`${path} is cut short`);
-    return buffer;
-  } finally {
-    closeSync(file);
-  }
-}
-
-/** Into shared memory, so that threads need no copy. */
-export function readGraph(dir: string): Graph | null {
-  const manifest: Manifest = JSON.parse(
-    readFileSync(join(dir, MANIFEST), 'utf8')
-  );
-  if (!manifest) return null;
-  const groups = Object.entries(GRAPH).map(([group, schema]) => {
-    const arrays = Object.entries<new (buffer: SharedArrayBuffer) => unknown>(
-      schema
-    ).map(([name, Type]) => {
-      const file = `${group}.${name}`;
-      return [name, new Type(readShared(join(dir, file), manifest[file]))];
-    });
-    return [group, Object.fromEntries(arrays)];
-  });
-  return Object.fromEntries(groups);
+export function signOf(rule: number, side: number): number {
+  return 2 * rule + side;
 }

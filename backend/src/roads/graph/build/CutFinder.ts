@@ -1,17 +1,20 @@
-import { groupPositions, type Groups } from './lists';
-import type { Network } from './readNetwork';
+import type { Network } from '../format';
 
-/** The share of a cell's nodes, at each end, that must come to lie on different sides. */
+/** The share of a part's junctions, at each end, that must come to lie on different sides. */
 const END_SHARE = 0.25;
 
-/** Finds the fewest edges that part one end of a cell from the other, by maximum flow. */
+export interface Cut {
+  /** In drivable edges. */
+  size: number;
+  /** The junctions on its near side. */
+  side: Int32Array;
+}
+
+/** Finds the fewest edges that part one end of a line of junctions from the other, by maximum flow. */
 export class CutFinder {
-  /** End 2e of edge e is its tail, and end 2e + 1 its head. */
-  readonly nodeAt: Int32Array;
-  readonly ends: Groups;
-  /** Edges of earlier cuts, which no flow crosses. */
-  readonly removed: Uint8Array;
-  /** How much more may flow into the edge from that end. */
+  /** By segment, its drivable edges. It is 0 once an earlier cut has taken the segment. */
+  readonly capacity: Uint8Array;
+  /** How much more may flow along each edge. */
   private readonly room: Int8Array;
   private readonly reachedIn: Int32Array;
   private readonly reachedBy: Int32Array;
@@ -19,38 +22,29 @@ export class CutFinder {
   private readonly queue: Int32Array;
   private round = 0;
 
-  constructor({
-    tails,
-    heads,
-    nodeCount,
-  }: Pick<Network, 'tails' | 'heads' | 'nodeCount'>) {
-    this.nodeAt = Int32Array.from(
-      { length: 2 * tails.length },
-      (_, end) => (end & 1 ? heads : tails)[end >> 1]
+  constructor(private readonly network: Network) {
+    const { tail, isDrivable } = network.edges;
+    this.capacity = new Uint8Array(tail.length / 2).map(
+      (_, segment) => isDrivable[2 * segment] + isDrivable[2 * segment + 1]
     );
-    this.ends = groupPositions(this.nodeAt, nodeCount);
-    this.removed = new Uint8Array(tails.length);
-    this.room = new Int8Array(this.nodeAt.length);
+    this.room = new Int8Array(tail.length);
     [this.reachedIn, this.reachedBy, this.sinkIn, this.queue] = Array.from(
       { length: 4 },
-      () => new Int32Array(nodeCount)
+      () => new Int32Array(network.junctions.rule.length)
     );
   }
 
-  /** The cut's size and the nodes on its near side, or null unless it is smaller than `bound`. */
-  cut(
-    line: Int32Array,
-    bound: number
-  ): { size: number; side: Int32Array } | null {
-    const { room, removed, sinkIn } = this;
-    const { first, members } = this.ends;
+  /** Null unless the cut is smaller than `bound`. */
+  cut(line: Int32Array, bound: number): Cut | null {
+    const { room, capacity, sinkIn } = this;
+    const { firstExit, exits } = this.network.junctions;
     const endCount = Math.max(1, Math.floor(line.length * END_SHARE));
     const attempt = ++this.round;
     for (let index = 0; index < line.length; index++) {
-      const node = line[index];
-      if (index >= line.length - endCount) sinkIn[node] = attempt;
-      for (let at = first[node]; at < first[node + 1]; at++)
-        room[members[at]] = 1 - removed[members[at] >> 1];
+      const junction = line[index];
+      if (index >= line.length - endCount) sinkIn[junction] = attempt;
+      for (let at = firstExit[junction]; at < firstExit[junction + 1]; at++)
+        room[exits[at]] = capacity[exits[at] >> 1];
     }
     const sources = line.subarray(0, endCount);
     for (let size = 0; size < bound;) {
@@ -66,42 +60,44 @@ export class CutFinder {
     sources: Int32Array,
     attempt: number
   ): { paths: number; reached: number } {
-    const { room, nodeAt, reachedIn, reachedBy, sinkIn, queue } = this;
-    const { first, members } = this.ends;
+    const { room, reachedIn, reachedBy, sinkIn, queue } = this;
+    const { firstExit, exits } = this.network.junctions;
+    const { tail } = this.network.edges;
     const round = ++this.round;
     let reached = 0;
     let paths = 0;
     for (; reached < sources.length; reached++) {
-      const node = sources[reached];
-      queue[reached] = node;
-      reachedIn[node] = round;
-      reachedBy[node] = -1;
+      const junction = sources[reached];
+      queue[reached] = junction;
+      reachedIn[junction] = round;
+      reachedBy[junction] = -1;
     }
     for (let next = 0; next < reached; next++) {
-      const node = queue[next];
-      for (let at = first[node]; at < first[node + 1]; at++) {
-        const end = members[at];
-        const neighbour = nodeAt[end ^ 1];
-        if (room[end] === 0 || reachedIn[neighbour] === round) continue;
+      const junction = queue[next];
+      for (let at = firstExit[junction]; at < firstExit[junction + 1]; at++) {
+        const edge = exits[at];
+        const neighbour = tail[edge ^ 1];
+        if (room[edge] === 0 || reachedIn[neighbour] === round) continue;
         if (sinkIn[neighbour] === attempt) {
-          if (this.send(end)) paths++;
+          while (this.send(edge)) paths++;
           continue;
         }
         reachedIn[neighbour] = round;
-        reachedBy[neighbour] = end;
+        reachedBy[neighbour] = edge;
         queue[reached++] = neighbour;
       }
     }
     return { paths, reached };
   }
 
-  private send(lastEnd: number): boolean {
-    const { room, nodeAt, reachedBy } = this;
-    for (let end = lastEnd; end >= 0; end = reachedBy[nodeAt[end]])
-      if (room[end] === 0) return false;
-    for (let end = lastEnd; end >= 0; end = reachedBy[nodeAt[end]]) {
-      room[end]--;
-      room[end ^ 1]++;
+  private send(lastEdge: number): boolean {
+    const { room, reachedBy } = this;
+    const { tail } = this.network.edges;
+    for (let edge = lastEdge; edge >= 0; edge = reachedBy[tail[edge]])
+      if (room[edge] === 0) return false;
+    for (let edge = lastEdge; edge >= 0; edge = reachedBy[tail[edge]]) {
+      room[edge]--;
+      room[edge ^ 1]++;
     }
     return true;
   }

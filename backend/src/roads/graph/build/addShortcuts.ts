@@ -1,91 +1,85 @@
-import type { Graph, Order, Side, Turns } from '../format';
-import { groupPositions, IntList } from './lists';
+import type { Arcs, Hierarchy, Network } from '../format';
+import { cellAt, ChildEntries, type Cell } from '../hierarchy/Cell';
+import { edgeOf, exitsOf, headOf, stateAfter } from '../topology';
+import { List } from './lists';
+import type { Progress } from './progress';
 
-/** One side of the hierarchy while it grows, rank by rank. */
-class GrowingSide {
+class GrowingArcs {
   readonly first: Int32Array;
-  readonly higher = new IntList();
-  readonly lower = new IntList();
-  /** A linked list of the arcs that end at each rank. */
-  readonly lastBelow: Int32Array;
-  readonly previousBelow = new IntList();
-  private readonly addedFor: Int32Array;
+  readonly ranks = new List<Uint16Array>(Uint16Array);
 
-  constructor(count: number) {
-    this.first = new Int32Array(count + 1);
-    this.lastBelow = new Int32Array(count).fill(-1);
-    this.addedFor = new Int32Array(count).fill(-1);
+  constructor(vertexCount: number) {
+    this.first = new Int32Array(vertexCount + 1);
   }
 
-  add(rank: number, other: number): void {
-    if (other <= rank || this.addedFor[other] === rank) return;
-    this.addedFor[other] = rank;
-    this.higher.push(other);
+  endVertex(vertex: number): void {
+    this.first[vertex + 1] = this.ranks.length;
   }
 
-  /** Adds an arc for every way to a higher rank through a lower one. */
-  addDetours(rank: number, opposite: GrowingSide): void {
-    for (
-      let link = opposite.lastBelow[rank];
-      link >= 0;
-      link = opposite.previousBelow.items[link]
-    ) {
-      const via = opposite.lower.items[link];
-      const { items } = this.higher;
-      for (
-        let arc = this.first[via + 1] - 1;
-        arc >= this.first[via] && items[arc] > rank;
-        arc--
-      )
-        this.add(rank, items[arc]);
-    }
-    const row = this.higher.items
-      .subarray(this.first[rank], this.higher.length)
-      .sort();
-    row.forEach((other, index) => {
-      this.lower.push(rank);
-      this.previousBelow.push(this.lastBelow[other]);
-      this.lastBelow[other] = this.first[rank] + index;
-    });
-    this.first[rank + 1] = this.higher.length;
-  }
-
-  finish(): Side {
-    const higher = this.higher.view();
-    const { first: firstBelow, members: belowArc } = groupPositions(
-      higher,
-      this.lastBelow.length
-    );
-    return {
-      first: this.first,
-      higher,
-      firstBelow,
-      belowArc,
-      belowRank: belowArc.map((arc) => this.lower.items[arc]),
-    };
+  finish(): Arcs {
+    return { first: this.first, rank: this.ranks.view() };
   }
 }
 
 /** Every shortcut that some vehicle or some traffic could need. Weights come later. */
 export function addShortcuts(
-  turns: Turns,
-  { rankOf, stateOf }: Order
-): Pick<Graph, 'up' | 'down'> {
-  const [up, down] = [
-    new GrowingSide(stateOf.length),
-    new GrowingSide(stateOf.length),
-  ];
-  stateOf.forEach((state, rank) => {
-    for (
-      let turn = turns.firstOut[state];
-      turn < turns.firstOut[state + 1];
-      turn++
-    )
-      up.add(rank, rankOf[turns.to[turn]]);
-    for (let at = turns.firstIn[state]; at < turns.firstIn[state + 1]; at++)
-      down.add(rank, rankOf[turns.from[turns.incoming[at]]]);
-    up.addDetours(rank, down);
-    down.addDetours(rank, up);
-  });
-  return { up: up.finish(), down: down.finish() };
+  graph: Network & Pick<Hierarchy, 'cells' | 'vertices'>,
+  onProgress: Progress
+): Pick<Hierarchy, 'up' | 'down' | 'lower'> {
+  const { state, leafRank, parentRank } = graph.vertices;
+  const [up, down, lower] = Array.from(
+    { length: 3 },
+    () => new GrowingArcs(parentRank.length)
+  );
+  const entries = new ChildEntries(graph);
+
+  /** Those one turn away in a leaf, and one child away in any other cell. */
+  function markNeighbours(
+    cell: Cell,
+    rank: number,
+    isReached: Uint8Array
+  ): void {
+    if (cell.isLeaf) {
+      const from = state[cell.firstVertex + rank];
+      for (const edge of exitsOf(graph, headOf(graph, edgeOf(graph, from))))
+        isReached[leafRank[stateAfter(graph, from, edge)]] = 1;
+      return;
+    }
+    const child = entries.childAt(cell, rank);
+    for (let exit = child.firstExit; exit < child.size; exit++)
+      isReached[parentRank[child.firstVertex + exit]] = 1;
+  }
+
+  function contract(cell: Cell): void {
+    const { firstVertex, innerCount, firstExit, size } = cell;
+    const isReached = new Uint8Array(size);
+    const tailsOf = Array.from({ length: size }, (): number[] => []);
+    for (let rank = 0; rank < size; rank++) {
+      if (rank < firstExit) markNeighbours(cell, rank, isReached);
+      for (let other = 0; other < size; other++) {
+        if (!isReached[other]) continue;
+        isReached[other] = 0;
+        if (other < Math.min(rank, innerCount)) {
+          lower.ranks.push(other);
+          tailsOf[other].push(rank);
+          const { items } = up.ranks;
+          const end = up.first[firstVertex + other + 1];
+          for (let arc = up.first[firstVertex + other]; arc < end; arc++)
+            isReached[items[arc]] = 1;
+        } else if (other > rank && rank < innerCount) {
+          up.ranks.push(other);
+        }
+      }
+      up.endVertex(firstVertex + rank);
+      lower.endVertex(firstVertex + rank);
+    }
+    tailsOf.forEach((tails, rank) => {
+      for (const tail of tails) down.ranks.push(tail);
+      down.endVertex(firstVertex + rank);
+    });
+    onProgress((firstVertex + size) / parentRank.length);
+  }
+
+  graph.cells.parent.forEach((_, id) => contract(cellAt(graph, id)));
+  return { up: up.finish(), down: down.finish(), lower: lower.finish() };
 }

@@ -1,67 +1,52 @@
-import Flatbush from 'flatbush';
-import { CAR, TOLL, TRUCK, type Edges, type Graph } from '../format';
-import { addShortcuts } from './addShortcuts';
-import { edgeBias } from './costs';
-import { listTurns } from './listTurns';
-import { orderStates } from './orderStates';
-import { readNetwork, type Network } from './readNetwork';
-import type { Sign } from './readSigns';
+import { SetupError } from '../../../common';
+import { HIERARCHY_TABLES, NETWORK_TABLES } from '../format';
+import {
+  hasTables,
+  loadNetwork,
+  readTables,
+  writeNetwork,
+  writeTables,
+} from '../storage';
+import { buildHierarchy } from './buildHierarchy';
+import { buildNetwork } from './buildNetwork';
+import { dissect } from './dissect';
+import { between, inSteps } from './progress';
+import type { ReadInput } from './readRoads';
 
-function indexBoxes({ firstPoint, lastPoint, points }: Network): Uint8Array {
-  const index = new Flatbush(firstPoint.length, 16, Int32Array);
-  firstPoint.forEach((first, edge) => {
-    let [south, west, north, east] = [Infinity, Infinity, -Infinity, -Infinity];
-    for (
-      let point = Math.min(first, lastPoint[edge]);
-      point <= Math.max(first, lastPoint[edge]);
-      point++
-    ) {
-      south = Math.min(south, points[2 * point]);
-      north = Math.max(north, points[2 * point]);
-      west = Math.min(west, points[2 * point + 1]);
-      east = Math.max(east, points[2 * point + 1]);
-    }
-    index.add(west, south, east, north);
-  });
-  index.finish();
-  return new Uint8Array(index.data);
-}
+const NETWORK_DONE = 0.25;
+const DISSECTION_DONE = 0.85;
 
-function describeEdges(network: Network): Edges {
-  const { edges, firstPoint, lastPoint, points, limits, hours } = network;
-  return {
-    flags: new Uint8Array(
-      edges.map((edge) => edge.access | (edge.isToll ? TOLL : 0))
-    ),
-    metres: new Uint32Array(edges.map((edge) => edge.metres)),
-    carKmh: new Uint8Array(edges.map((edge) => edge.kmh)),
-    truckKmh: new Uint8Array(
-      edges.map((edge) => Math.min(edge.kmh, edge.truckKmh || Infinity))
-    ),
-    carBias: new Float32Array(edges.map((edge) => edgeBias(edge, CAR))),
-    truckBias: new Float32Array(edges.map((edge) => edgeBias(edge, TRUCK))),
-    firstPoint,
-    lastPoint,
-    points,
-    boxes: indexBoxes(network),
-    limits,
-    hours,
-  };
-}
+/** Writes the index in three stages, and skips those that a stopped build has finished. */
+export async function buildGraph(input: ReadInput): Promise<void> {
+  const dir = input.outputDir;
+  const onProgress = inSteps(input.onProgress);
+  const isRead = hasTables(dir, NETWORK_TABLES);
+  const network = isRead
+    ? loadNetwork(dir)
+    : await buildNetwork({
+        ...input,
+        onProgress: between(onProgress, 0, NETWORK_DONE),
+      });
+  if (!network) throw new SetupError('The extract has no road to drive on.');
+  if (!isRead) writeNetwork(dir, network);
 
-/** Null when the tiles hold no road to drive on. */
-export function buildGraph(
-  tileDir: string,
-  signs: Map<number, Sign[]>,
-  onProgress: (fraction: number) => void
-): Graph | null {
-  const network = readNetwork(tileDir, signs);
-  if (network.edges.length === 0) return null;
-  const edges = describeEdges(network);
-  const turns = listTurns(network);
-  onProgress(0.2);
-  const order = orderStates(network, turns.edgeOf, (fraction) =>
-    onProgress(0.2 + 0.6 * fraction)
-  );
-  return { edges, turns, order, ...addShortcuts(turns, order) };
+  if (!hasTables(dir, ['dissection']))
+    writeTables(dir, {
+      dissection: dissect(
+        network,
+        between(onProgress, NETWORK_DONE, DISSECTION_DONE)
+      ),
+    });
+
+  if (!hasTables(dir, HIERARCHY_TABLES)) {
+    const { dissection } = readTables(dir, ['dissection']);
+    writeTables(
+      dir,
+      buildHierarchy(
+        network,
+        dissection,
+        between(onProgress, DISSECTION_DONE, 1)
+      )
+    );
+  }
 }

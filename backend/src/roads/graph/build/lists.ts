@@ -1,20 +1,32 @@
-/** A growing array of integers, outside the garbage collector's heap. */
-export class IntList {
-  items = new Int32Array(1024);
+/** A growing array of numbers, outside the garbage collector's heap. */
+export class List<Items extends Int32Array | Uint16Array | Float64Array> {
+  items: Items;
   length = 0;
+
+  constructor(private readonly Type: new (length: number) => Items) {
+    this.items = new Type(1024);
+  }
 
   push(value: number): void {
     if (this.length === this.items.length) {
-      const grown = new Int32Array(this.length * 2);
+      const grown = new this.Type(this.length * 2);
       grown.set(this.items);
       this.items = grown;
     }
     this.items[this.length++] = value;
   }
 
-  view(): Int32Array {
-    return this.items.subarray(0, this.length);
+  view(): Items {
+    return this.items.subarray(0, this.length) as Items;
   }
+}
+
+export type IntList = List<Int32Array>;
+
+export function intList(...values: number[]): IntList {
+  const list = new List<Int32Array>(Int32Array);
+  for (const value of values) list.push(value);
+  return list;
 }
 
 export interface Groups {
@@ -32,4 +44,11 @@ export function groupPositions(keys: Int32Array, keyCount: number): Groups {
   const members = new Int32Array(keys.length);
   for (let at = 0; at < keys.length; at++) members[next[keys[at]]++] = at;
   return { first, members };
+}
+
+/** The positions of `keys`, by ascending key. */
+export function sortPositions(keys: Int32Array | Float64Array): Int32Array {
+  return new Int32Array(keys.length)
+    .map((_, at) => at)
+    .sort((a, b) => keys[a] - keys[b]);
 }

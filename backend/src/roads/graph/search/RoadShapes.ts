@@ -1,126 +1,81 @@
 import Flatbush from 'flatbush';
+import type { LonLat } from '../../../common';
 import type { Point } from '../../../generated';
-import { UNITS_PER_DEGREE, type Edges } from '../format';
+import type { Network } from '../format';
+import {
+  boxAround,
+  lineOf,
+  lonLatOf,
+  metresAlong,
+  rulerFor,
+} from '../geometry';
 
-const METRES_PER_UNIT = 111_195 / UNITS_PER_DEGREE;
-
-/** A place on an edge. */
-export interface Spot {
-  edge: number;
-  /** From 0 at the edge's start to 1 at its end. */
+/** A place on a segment. */
+export interface Position {
+  segment: number;
+  /** From 0 at the segment's start to 1 at its end. */
   along: number;
 }
 
-export interface NearSpot extends Spot {
+/** The place on a segment that is nearest to a point. */
+export interface Projection extends Position {
   metres: number;
+  /** How far the point lies to the right of the road, looking along the segment. */
+  metresRight: number;
 }
 
-export type LatLon = [number, number];
-
-function lonScale(latUnits: number): number {
-  return Math.cos((latUnits / UNITS_PER_DEGREE) * (Math.PI / 180));
+/** How much of one of its segment's edges lies before a position. */
+export function shareBefore({ along }: Position, edge: number): number {
+  return edge & 1 ? 1 - along : along;
 }
 
-function clamp(share: number): number {
-  return Math.min(1, Math.max(0, share));
+export function edgesAt({ segment }: Position): number[] {
+  return [2 * segment, 2 * segment + 1];
 }
 
 export class RoadShapes {
   private readonly index: Flatbush;
 
-  constructor(private readonly edges: Edges) {
-    this.index = Flatbush.from(edges.boxes.buffer, edges.boxes.byteOffset);
+  constructor(private readonly segments: Network['segments']) {
+    this.index = Flatbush.from(segments.boxes.buffer);
   }
 
-  /** The closest place on every edge within the radius, nearest first. */
-  near(point: Point, radiusMetres: number): NearSpot[] {
-    const [lat, lon] = [
-      point.lat * UNITS_PER_DEGREE,
-      point.lon * UNITS_PER_DEGREE,
+  /** The closest place on every segment within the radius, nearest first. */
+  near(point: Point, radiusMetres: number): Projection[] {
+    const centre = lonLatOf(point);
+    const ruler = rulerFor([centre]);
+    const found: Projection[] = [];
+    for (const segment of this.index.search(
+      ...boxAround(centre, radiusMetres)
+    )) {
+      const line = lineOf(this.segments, segment);
+      const { point: foot, index } = ruler.pointOnLine(line, centre);
+      const metres = ruler.distance(foot, centre);
+      if (metres > radiusMetres) continue;
+      const before = ruler.lineDistance([...line.slice(0, index + 1), foot]);
+      const degrees =
+        ruler.bearing(foot, centre) -
+        ruler.bearing(line[index], line[index + 1]);
+      found.push({
+        segment,
+        along: before && Math.min(1, before / ruler.lineDistance(line)),
+        metres,
+        metresRight: metres * Math.sin((degrees * Math.PI) / 180),
+      });
+    }
+    return found.sort((a, b) => a.metres - b.metres);
+  }
+
+  /** The points of an edge between two shares of its length. */
+  trace(edge: number, from: number, to: number): LonLat[] {
+    const line = lineOf(this.segments, edge >> 1);
+    if (edge & 1) line.reverse();
+    if (from === 0 && to === 1) return line;
+    const ruler = rulerFor(line);
+    const [start, end] = [from, to].map((share) => share * metresAlong(line));
+    return [
+      ruler.along(line, start),
+      ...ruler.lineSliceAlong(start, end, line).slice(1),
     ];
-    const high = radiusMetres / METRES_PER_UNIT;
-    const wide = high / lonScale(lat);
-    return this.index
-      .search(lon - wide, lat - high, lon + wide, lat + high)
-      .map((edge) => this.project(edge, lat, lon))
-      .filter(({ metres }) => metres <= radiusMetres)
-      .sort((a, b) => a.metres - b.metres);
-  }
-
-  /** Appends the edge's points between two shares of its length, leaving out repeats. */
-  trace(edge: number, from: number, to: number, line: LatLon[]): void {
-    const { points, firstPoint, lastPoint } = this.edges;
-    const [first, last] = [firstPoint[edge], lastPoint[edge]];
-    const step = Math.sign(last - first);
-    function degrees(at: number, share: number): number {
-      const onward =
-        share === 0 ? 0 : share * (points[at + 2 * step] - points[at]);
-      return Math.round(points[at] + onward) / UNITS_PER_DEGREE;
-    }
-    function append(point: number, share: number): void {
-      const lat = degrees(2 * point, share);
-      const lon = degrees(2 * point + 1, share);
-      const previous = line[line.length - 1];
-      if (previous?.[0] !== lat || previous[1] !== lon) line.push([lat, lon]);
-    }
-    if (from === 0 && to === 1) {
-      for (let point = first; point !== last; point += step) append(point, 0);
-      append(last, 0);
-      return;
-    }
-    const scale = lonScale(points[2 * first]);
-    const lengths = Array.from(
-      { length: Math.abs(last - first) },
-      (_, index) => {
-        const at = 2 * (first + index * step);
-        return Math.hypot(
-          points[at + 2 * step] - points[at],
-          (points[at + 2 * step + 1] - points[at + 1]) * scale
-        );
-      }
-    );
-    const total = lengths.reduce((sum, length) => sum + length, 0);
-    let passed = 0;
-    lengths.forEach((length, index) => {
-      const [enter, leave] = [from, to].map((share) =>
-        clamp((share * total - passed) / (length || 1))
-      );
-      if (from * total <= passed + length && to * total >= passed) {
-        append(first + index * step, enter);
-        append(first + index * step, leave);
-      }
-      passed += length;
-    });
-  }
-
-  /** Measured along the stored way, so that both directions of a road are exactly as near. */
-  private project(edge: number, lat: number, lon: number): NearSpot {
-    const { points, firstPoint, lastPoint } = this.edges;
-    const start = Math.min(firstPoint[edge], lastPoint[edge]);
-    const end = Math.max(firstPoint[edge], lastPoint[edge]);
-    const scale = lonScale(lat);
-    let nearest = Infinity;
-    let before = 0;
-    let total = 0;
-    for (let at = 2 * start; at < 2 * end; at += 2) {
-      const y = lat - points[at];
-      const x = (lon - points[at + 1]) * scale;
-      const dy = points[at + 2] - points[at];
-      const dx = (points[at + 3] - points[at + 1]) * scale;
-      const squared = dx * dx + dy * dy;
-      const share = squared === 0 ? 0 : clamp((x * dx + y * dy) / squared);
-      const gap = (x - share * dx) ** 2 + (y - share * dy) ** 2;
-      if (gap < nearest) {
-        nearest = gap;
-        before = total + share * Math.sqrt(squared);
-      }
-      total += Math.sqrt(squared);
-    }
-    const along = total === 0 ? 0 : before / total;
-    return {
-      edge,
-      along: start === firstPoint[edge] ? along : 1 - along,
-      metres: Math.sqrt(nearest) * METRES_PER_UNIT,
-    };
   }
 }

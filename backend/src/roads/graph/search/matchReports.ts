@@ -1,8 +1,11 @@
 import FlatQueue from 'flatqueue';
-import type { RoadReport } from '../../ports';
-import type { Graph } from '../format';
-import type { RoadShapes } from './RoadShapes';
-import type { Slowdowns } from './weights';
+import type { Point } from '../../../generated';
+import { reportedKmh, type RoadReport } from '../../roadEngine';
+import type { Slowdowns } from '../costing/Access';
+import { MOST_URBAN, type Network } from '../format';
+import { lonLatOf, metresAlong } from '../geometry';
+import { exitsOf, headOf } from '../topology';
+import { edgesAt, shareBefore, type RoadShapes } from './RoadShapes';
 
 const RADIUS_METRES = 30;
 /** A metre off the road weighs this many metres on it, so that the nearest carriageway wins. */
@@ -11,94 +14,97 @@ const OFFSET_WEIGHT = 3;
 const SPILL_METRES = 5;
 const MAX_ROAD_METRES = 20_000;
 
-interface Step {
-  state: number;
-  /** At the start of the state's edge, so below zero for the first. */
+interface Trail {
+  edge: number;
+  /** At the start of the edge, so below zero for the first. */
   metres: number;
   enteredAt: number;
-  previous: Step | null;
+  previous: Trail | null;
 }
 
 /** The shortest road between a report's ends, as the share of each edge that it covers. */
 function coveredEdges(
-  { edges, turns }: Graph,
+  network: Network,
   shapes: RoadShapes,
   { from, to }: RoadReport
 ): [number, number][] {
-  const ends = new Map(
-    shapes.near(to, RADIUS_METRES).map((spot) => [spot.edge, spot])
-  );
-  const queue = new FlatQueue<Step>();
-  for (const { edge, along, metres } of ends.size > 0
-    ? shapes.near(from, RADIUS_METRES)
-    : []) {
-    const start = OFFSET_WEIGHT * metres - along * edges.metres[edge];
-    queue.push(
-      { state: edge, metres: start, enteredAt: along, previous: null },
-      start
-    );
+  const lengthOf = (edge: number): number => network.segments.metres[edge >> 1];
+  function edgesNear(
+    point: Point
+  ): Map<number, { share: number; offset: number }> {
+    const near = new Map<number, { share: number; offset: number }>();
+    for (const road of shapes.near(point, RADIUS_METRES))
+      for (const edge of edgesAt(road))
+        if (network.edges.isDrivable[edge])
+          near.set(edge, {
+            share: shareBefore(road, edge),
+            offset: OFFSET_WEIGHT * road.metres,
+          });
+    return near;
   }
-  const east = (to.lon - from.lon) * Math.cos((from.lat * Math.PI) / 180);
-  const straight = 111_195 * Math.hypot(to.lat - from.lat, east);
+
+  const ends = edgesNear(to);
+  if (ends.size === 0) return [];
+  const queue = new FlatQueue<Trail>();
+  for (const [edge, { share, offset }] of edgesNear(from)) {
+    const metres = offset - share * lengthOf(edge);
+    queue.push({ edge, metres, enteredAt: share, previous: null }, metres);
+  }
   // Longer roads are ways round, as for a report against a one-way street.
   let bound = Math.min(
-    1.5 * straight + 2 * OFFSET_WEIGHT * RADIUS_METRES,
+    1.5 * metresAlong([lonLatOf(from), lonLatOf(to)]) +
+      2 * OFFSET_WEIGHT * RADIUS_METRES,
     MAX_ROAD_METRES
   );
-  let best: { step: Step; leftAt: number } | undefined;
+  let best: { trail: Trail; leftAt: number } | undefined;
   const settled = new Set<number>();
   for (
-    let step = queue.pop();
-    step && step.metres < bound;
-    step = queue.pop()
+    let trail = queue.pop();
+    trail && trail.metres < bound;
+    trail = queue.pop()
   ) {
-    if (settled.has(step.state)) continue;
-    settled.add(step.state);
-    const edge = turns.edgeOf[step.state];
+    const { edge } = trail;
+    if (settled.has(edge)) continue;
+    settled.add(edge);
     const end = ends.get(edge);
-    if (end && end.along >= step.enteredAt) {
-      const total =
-        step.metres +
-        end.along * edges.metres[edge] +
-        OFFSET_WEIGHT * end.metres;
-      if (total < bound) [bound, best] = [total, { step, leftAt: end.along }];
+    if (end && end.share >= trail.enteredAt) {
+      const total = trail.metres + end.share * lengthOf(edge) + end.offset;
+      if (total < bound) [bound, best] = [total, { trail, leftAt: end.share }];
     }
-    const metres = step.metres + edges.metres[edge];
-    for (
-      let turn = turns.firstOut[step.state];
-      turn < turns.firstOut[step.state + 1];
-      turn++
-    ) {
-      queue.push(
-        { state: turns.to[turn], metres, enteredAt: 0, previous: step },
-        metres
-      );
-    }
+    const metres = trail.metres + lengthOf(edge);
+    for (const onto of exitsOf(network, headOf(network, edge)))
+      if (onto !== (edge ^ 1))
+        queue.push(
+          { edge: onto, metres, enteredAt: 0, previous: trail },
+          metres
+        );
   }
   const covered: [number, number][] = [];
-  for (let step = best?.step ?? null; step; step = step.previous) {
+  for (let trail = best?.trail ?? null; trail; trail = trail.previous)
     covered.push([
-      turns.edgeOf[step.state],
-      (step === best?.step ? best.leftAt : 1) - step.enteredAt,
+      trail.edge,
+      (trail === best?.trail ? best.leftAt : 1) - trail.enteredAt,
     ]);
-  }
   return covered;
 }
 
 export function matchReports(
-  graph: Graph,
+  network: Network,
   shapes: RoadShapes,
   reports: readonly RoadReport[]
 ): Slowdowns {
   const slowdowns: Slowdowns = new Map();
   for (const report of reports) {
-    for (const [edge, share] of coveredEdges(graph, shapes, report)) {
-      const metres = share * Math.max(graph.edges.metres[edge], 1);
+    for (const [edge, share] of coveredEdges(network, shapes, report)) {
+      const metres = share * Math.max(network.segments.metres[edge >> 1], 1);
       if (metres <= SPILL_METRES && share < 0.5) continue;
       const known = slowdowns.get(edge) ?? { share: 0, seconds: 0 };
       slowdowns.set(edge, {
         share: known.share + share,
-        seconds: known.seconds + (3.6 * metres) / report.speedKmh,
+        seconds:
+          known.seconds +
+          (3.6 * metres) /
+            reportedKmh(report, network.segments.urban[edge >> 1] / MOST_URBAN),
       });
     }
   }

@@ -1,0 +1,135 @@
+import { extent, range } from 'd3-array';
+import type { LonLat } from '../../../common';
+import type { Bounds, Point } from '../../../generated';
+import { contains } from '../../contains';
+import { hoursOf, inForceAt, spansOf, type Span } from '../../rules';
+import { signOf, type Rule } from '../format';
+import { metresAlong, rulerFor } from '../geometry';
+import type { Grader, Grades } from './grades';
+
+/** How far a drive may stray from the box round its stops: a fixed way and a share of the box. */
+const STRAY_METRES = 15_000;
+const STRAY_SHARE = 0.2;
+
+/** From this time of the local clock on, the sign has this grade. */
+export interface GradeChange {
+  time: number;
+  sign: number;
+  grade: number;
+}
+
+/** A leg, with the grades of the timed signs that it has been found to meet. */
+export interface TimedLeg {
+  area: Bounds;
+  departMs: number;
+  bans: Map<number, number>;
+}
+
+export function areaAround(
+  points: Point[],
+  marginMetres = STRAY_METRES
+): Bounds {
+  const [west = 0, east = 0] = extent(points, ({ lon }) => lon);
+  const [south = 0, north = 0] = extent(points, ({ lat }) => lat);
+  const diagonal: LonLat[] = [
+    [west, south],
+    [east, north],
+  ];
+  const box = rulerFor(diagonal).bufferBBox(
+    [west, south, east, north],
+    marginMetres + STRAY_SHARE * metresAlong(diagonal)
+  );
+  return { west: box[0], south: box[1], east: box[2], north: box[3] };
+}
+
+/** The signs of a map that change with the hour. */
+export class Timetable {
+  private readonly timedRules: number[];
+
+  constructor(private readonly rules: Rule[]) {
+    this.timedRules = range(rules.length).filter((rule) => rules[rule].place);
+  }
+
+  gradeAt(grader: Grader, sign: number, instantMs: number): number {
+    const { place } = this.rules[sign >> 1];
+    return place
+      ? grader.gradeWhen(sign, inForceAt(place, instantMs))
+      : grader.mildest[sign];
+  }
+
+  /** The signs in the area at that instant, and all others at their mildest. */
+  gradesAt(grader: Grader, area: Bounds, instantMs: number): Grades {
+    const grades = grader.mildest.slice();
+    for (const rule of this.rulesIn(area))
+      for (const sign of [signOf(rule, 0), signOf(rule, 1)])
+        grades[sign] = this.gradeAt(grader, sign, instantMs);
+    return grades;
+  }
+
+  /** In order of time. Signs begin at their mildest, so those in force at the start change then. */
+  changes(grader: Grader, area: Bounds, within: Span): GradeChange[] {
+    return this.rulesIn(area)
+      .flatMap((rule) => this.changesOf(grader, rule, within))
+      .sort((a, b) => a.time - b.time);
+  }
+
+  /** Groups the legs that one set of grades suits, since each set has to be weighed. */
+  shareGrades(
+    grader: Grader,
+    legs: TimedLeg[]
+  ): { grades: Grades; members: number[] }[] {
+    const signs = [...new Set(legs.flatMap(({ bans }) => [...bans.keys()]))];
+    const groups: { agreed: Map<number, number>; members: number[] }[] = [];
+    legs.forEach(({ area, departMs, bans }, index) => {
+      const needs = signs
+        .filter((sign) => bans.has(sign) || this.isIn(area, sign >> 1))
+        .map((sign) => [
+          sign,
+          bans.get(sign) ?? this.gradeAt(grader, sign, departMs),
+        ]);
+      let group = groups.find(({ agreed }) =>
+        needs.every(([sign, grade]) => (agreed.get(sign) ?? grade) === grade)
+      );
+      if (!group) groups.push((group = { agreed: new Map(), members: [] }));
+      for (const [sign, grade] of needs) group.agreed.set(sign, grade);
+      group.members.push(index);
+    });
+    return groups.map(({ agreed, members }) => ({
+      grades: grader.mildest.map((grade, sign) => agreed.get(sign) ?? grade),
+      members,
+    }));
+  }
+
+  private isIn(area: Bounds, rule: number): boolean {
+    return contains(area, this.rules[rule].place!);
+  }
+
+  private rulesIn(area: Bounds): number[] {
+    return this.timedRules.filter((rule) => this.isIn(area, rule));
+  }
+
+  private changesOf(grader: Grader, rule: number, within: Span): GradeChange[] {
+    const { rules, place } = this.rules[rule];
+    const spans = new Map(
+      hoursOf(rules).map((hours) => [hours, spansOf(hours, place!, within)])
+    );
+    const times = [...spans.values()]
+      .flatMap((some) => some.flatMap(({ from, until }) => [from, until]))
+      .filter((time) => time > within.from && time < within.until)
+      .sort((a, b) => a - b);
+    const changes: GradeChange[] = [];
+    for (const sign of [signOf(rule, 0), signOf(rule, 1)]) {
+      let last = grader.mildest[sign];
+      for (const time of [within.from, ...times]) {
+        const grade = grader.gradeWhen(sign, (hours) =>
+          spans
+            .get(hours)!
+            .some(({ from, until }) => from <= time && time < until)
+        );
+        if (grade !== last) changes.push({ time, sign, grade });
+        last = grade;
+      }
+    }
+    return changes;
+  }
+}

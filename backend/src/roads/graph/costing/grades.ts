@@ -1,0 +1,113 @@
+import type { Limit } from '../../../generated';
+import {
+  bestNodeVerdict,
+  bestWayVerdict,
+  nodeVerdict,
+  turnVerdict,
+  wayVerdict,
+  type InForce,
+  type ResolvedVehicle,
+  type Verdict,
+} from '../../rules';
+import type { Rule } from '../format';
+import { PENALTY_POINT } from './weight';
+
+/** What a sign means for one vehicle. A drive pays a penalty wherever the grade rises. */
+export const OPEN = 0;
+/** This vehicle may only serve stops there, while cars drive through. */
+export const ACCESS_ONLY = 1;
+/** Every vehicle may only serve stops there. */
+export const PRIVATE = 2;
+/** Barred at this hour, but not at all hours. */
+export const CLOSED = 3;
+/** Barred even to cars, in a search for what bars a stop. */
+const BLOCKED = 4;
+export const BARRED = 5;
+
+export const ENTRY_PENALTIES = Float64Array.of(0, 1, 1, 64, 1024, Infinity).map(
+  (points) => points * PENALTY_POINT
+);
+
+/** By sign. */
+export type Grades = Uint8Array;
+
+const GRADE_OF_ACCESS = {
+  open: OPEN,
+  'last-resort': ACCESS_ONLY,
+  barred: BARRED,
+};
+
+function verdictOf(
+  rule: Rule,
+  side: number,
+  vehicle: ResolvedVehicle,
+  inForce?: InForce
+): Verdict {
+  switch (rule.kind) {
+    case 'way':
+      return inForce
+        ? wayVerdict(rule.rules, side === 0, vehicle, inForce)
+        : bestWayVerdict(rule.rules, side === 0, vehicle);
+    case 'node':
+      return inForce
+        ? nodeVerdict(rule.rules, vehicle, inForce)
+        : bestNodeVerdict(rule.rules, vehicle);
+    case 'turn': {
+      const clocks = inForce ? [inForce] : [() => false, () => true];
+      const isBarred = clocks.every(
+        (clock) =>
+          turnVerdict(rule.rules, vehicle, clock) ===
+          (side === 0 ? 'no' : 'only')
+      );
+      return { access: isBarred ? 'barred' : 'open' };
+    }
+  }
+}
+
+/** Reads a map's signs for one vehicle. */
+export class Grader {
+  /** Each sign at its mildest hour. */
+  readonly mildest: Grades;
+
+  /** `carGrades` are the mildest grades of an ordinary car, and absent for that car itself. */
+  constructor(
+    private readonly rules: Rule[],
+    readonly vehicle: ResolvedVehicle,
+    private readonly carGrades?: Grades
+  ) {
+    this.mildest = new Uint8Array(2 * rules.length).map((_, sign) =>
+      this.judge(sign)
+    );
+  }
+
+  gradeWhen(sign: number, inForce: InForce): number {
+    return Math.max(
+      this.mildest[sign],
+      Math.min(CLOSED, this.judge(sign, inForce))
+    );
+  }
+
+  limitAt(sign: number): Limit | undefined {
+    if (this.mildest[sign] !== BARRED) return undefined;
+    return verdictOf(this.rules[sign >> 1], sign & 1, this.vehicle).limit;
+  }
+
+  /** Grades under which a drive breaks limits, but as few as it can. */
+  breakingLimits(): Grades {
+    const { mildest, carGrades = mildest } = this;
+    return mildest.map((grade, sign) => {
+      if (!this.limitAt(sign)) return grade;
+      return carGrades[sign] === BARRED ? BLOCKED : CLOSED;
+    });
+  }
+
+  private judge(sign: number, inForce?: InForce): number {
+    const grade =
+      GRADE_OF_ACCESS[
+        verdictOf(this.rules[sign >> 1], sign & 1, this.vehicle, inForce).access
+      ];
+    return grade === ACCESS_ONLY && this.carGrades?.[sign] !== OPEN
+      ? PRIVATE
+      : grade;
+  }
+}

@@ -1,0 +1,90 @@
+import {
+  gapSeconds,
+  mayTurnOnSpot,
+  pullAwaySeconds,
+  turnOnSpotSeconds,
+  walkSeconds,
+} from '../../rules';
+import type { Costing } from '../costing/Costing';
+import { BARRED } from '../costing/grades';
+import { costOf, extentOf, type Weight } from '../costing/weight';
+import { NONE, type Network } from '../format';
+import type { Seeds } from '../hierarchy/UpwardSearch';
+import { statesOf, wayOf } from '../topology';
+import { edgesAt, shareBefore } from './RoadShapes';
+import type { Stop } from './Snapper';
+
+/** The way to a door this near to its road is part of the service time. */
+const DOORSTEP_METRES = 50;
+
+export function weighGap(metres: number): Weight {
+  return { cost: costOf(gapSeconds(metres)), extent: extentOf(metres, 0) };
+}
+
+/** A stop under some conditions. A direction, like an approach, is 0 along its segment and 1 against it. */
+export class Kerbside {
+  /** The directions in which the vehicle may stand. */
+  readonly approaches: number[];
+  /** By direction, the cost of turning on the spot out of it. */
+  readonly turnCosts: Float64Array;
+  readonly turnExtent: number;
+  readonly pullAway: Weight;
+  /** One way between the road and the door. */
+  readonly stretch: Weight;
+  readonly isWalked: boolean;
+
+  constructor(
+    private readonly network: Network,
+    private readonly costing: Costing,
+    readonly stop: Stop
+  ) {
+    const { access, conditions } = costing;
+    const { vehicle } = conditions;
+    const edges = edgesAt(stop);
+    const turn = costing.weigh(edges[0], turnOnSpotSeconds(vehicle));
+    const mayTurn =
+      edges.every((edge) => access.gradeOf(edge) < BARRED) &&
+      mayTurnOnSpot(wayOf(network, edges[0]), vehicle);
+    this.approaches = stop.edges.map((edge) => edge & 1);
+    this.turnCosts = Float64Array.from(edges, (edge) =>
+      mayTurn
+        ? turn.cost + access.penalty(edge, access.gradeOf(edge ^ 1))
+        : Infinity
+    );
+    this.turnExtent = turn.extent;
+    this.pullAway = costing.weigh(edges[0], pullAwaySeconds(vehicle));
+    this.isWalked = stop.island === NONE && stop.metres > DOORSTEP_METRES;
+    this.stretch = this.isWalked
+      ? { cost: costOf(walkSeconds(stop.metres - DOORSTEP_METRES)), extent: 0 }
+      : weighGap(stop.island === NONE ? 0 : stop.metres);
+  }
+
+  /** By direction, the drives to the states after the next junction. */
+  departures(): Seeds[] {
+    const { costing, stop } = this;
+    return edgesAt(stop).map((edge) => {
+      const count = this.isUsed(edge)
+        ? costing.findTurns(edge, 1 - shareBefore(stop, edge))
+        : 0;
+      return costing.turns
+        .slice(0, count)
+        .map(({ state, cost, extent }) => ({ state, cost, extent }));
+    });
+  }
+
+  /** By direction, the drives from the junction before. */
+  arrivals(): Seeds[] {
+    const { network, costing, stop } = this;
+    return edgesAt(stop).map((edge) => {
+      if (!this.isUsed(edge)) return [];
+      const { cost, extent } = costing.along(edge, shareBefore(stop, edge));
+      return statesOf(network, edge).map((state) => ({ state, cost, extent }));
+    });
+  }
+
+  private isUsed(edge: number): boolean {
+    return (
+      this.stop.edges.includes(edge) || this.turnCosts[edge & 1] < Infinity
+    );
+  }
+}

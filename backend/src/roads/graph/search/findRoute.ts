@@ -1,0 +1,100 @@
+import { cross, least } from 'd3-array';
+import { cellOf, type Approach } from '../../roadEngine';
+import type { Weight } from '../costing/weight';
+import { NONE } from '../format';
+import { manyToMany } from '../hierarchy/manyToMany';
+import type { Metric } from '../hierarchy/Metric';
+import { unpack } from '../hierarchy/unpack';
+import { UpwardSearch } from '../hierarchy/UpwardSearch';
+import { edgeOf } from '../topology';
+import { DoorToDoor, liesAhead, staysOffRoad } from './DoorToDoor';
+import { Kerbside } from './Kerbside';
+import { shareBefore } from './RoadShapes';
+import type { Stop } from './Snapper';
+
+export interface Leg {
+  from: Stop;
+  to: Stop;
+  /** The best one when absent. */
+  fromApproach?: Approach;
+  toApproach?: Approach;
+}
+
+/** The part of an edge that is driven, between two shares of its length. */
+export interface Traversal {
+  state: number;
+  edge: number;
+  start: number;
+  end: number;
+}
+
+export interface Route extends Weight {
+  from: Kerbside;
+  to: Kerbside;
+  /** A turn on the spot at a stop is a traversal of no length. None when no road is driven. */
+  traversals: Traversal[];
+}
+
+function standingAt(stop: Stop, direction: number): Traversal {
+  const edge = 2 * stop.segment + direction;
+  const share = shareBefore(stop, edge);
+  return { state: edge, edge, start: share, end: share };
+}
+
+function allowed({ approaches }: Kerbside, wanted?: Approach): number[] {
+  return approaches.filter((approach) => approach === (wanted ?? approach));
+}
+
+/** The drive behind a cell of the table, edge by edge. */
+export function findRoute(metric: Metric, leg: Leg): Route | null {
+  const { graph, costing } = metric;
+  const from = new Kerbside(graph, costing, leg.from);
+  const to = new Kerbside(graph, costing, leg.to);
+  const sources = from
+    .departures()
+    .map((seeds) => new UpwardSearch(metric, 'up', seeds));
+  const targets = to
+    .arrivals()
+    .map((seeds) => new UpwardSearch(metric, 'down', seeds));
+  const drives = manyToMany(sources, targets);
+  const choices = cross(
+    allowed(from, leg.fromApproach),
+    allowed(to, leg.toApproach),
+    (first, last) => {
+      const joined = new DoorToDoor(costing, [from], [to], drives);
+      joined.join(0, 0, first, last);
+      return { first, last, joined };
+    }
+  );
+  const best = least(choices, ({ joined }) => joined.cost);
+  if (!best || best.joined.cost === Infinity) return null;
+
+  const { cost, extent, leaving, arriving } = best.joined;
+  if (leg.from.island !== NONE && staysOffRoad(leg.from, leg.to))
+    return { from, to, cost, extent, traversals: [] };
+  const onward =
+    leaving === arriving && liesAhead(leg.from, leg.to, leaving)
+      ? []
+      : unpack(
+          metric,
+          sources[leaving],
+          targets[arriving],
+          drives.cost[cellOf(0, 0, 1, leaving, arriving)]
+        );
+  const traversals = [2 * leg.from.segment + leaving, ...onward].map(
+    (state, at): Traversal => {
+      const edge = edgeOf(graph, state);
+      const start = at === 0 ? shareBefore(leg.from, edge) : 0;
+      return {
+        state,
+        edge,
+        start,
+        end: at === onward.length ? shareBefore(leg.to, edge) : 1,
+      };
+    }
+  );
+  if (leaving !== best.first)
+    traversals.unshift(standingAt(leg.from, best.first));
+  if (arriving !== best.last) traversals.push(standingAt(leg.to, best.last));
+  return { from, to, cost, extent, traversals };
+}
