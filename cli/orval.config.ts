@@ -4,7 +4,7 @@ export default defineConfig({
   cli: {
     input: {
       target: '../backend/openapi.yaml',
-      filters: { tags: ['geocoding', 'roads'] },
+      filters: { tags: ['geocoding', 'region', 'roads'] },
     },
     output: {
       client: 'axios-functions',

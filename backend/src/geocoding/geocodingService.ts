@@ -1,7 +1,4 @@
-import {
-  formatCoordinates,
-  parseCoordinates,
-} from '@route-optimizer/core/planning';
+import { formatCoordinates, parseCoordinates } from '@route-optimizer/core/geo';
 
 import type {
   GeocodeBatchRequest,

@@ -3,7 +3,8 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 import { locationFrom } from '@route-optimizer/core/addressing';
-import { greatCircleKm, pointOf } from '@route-optimizer/core/planning';
+import { greatCircleKm } from '@route-optimizer/core/geo';
+import { pointOf } from '@route-optimizer/core/model';
 import Papa from 'papaparse';
 import { describe, expect, it, onTestFinished } from 'vitest';
 
@@ -35,7 +36,9 @@ describe.skipIf(!process.env.SHARED_DIR)('real extracts', () => {
       });
       service.close();
 
-      const found = lists.map((list) => pointOf(locationFrom(list)));
+      const found = lists.map((list) =>
+        pointOf({ location: locationFrom(list) })
+      );
       const wrong = rows.filter(
         ({ lat, lon }, at) =>
           found[at] &&

@@ -1,6 +1,6 @@
 import { cp, truncate } from 'node:fs/promises';
 import { join } from 'node:path';
-import { greatCircleKm } from '@route-optimizer/core/planning';
+import { greatCircleKm } from '@route-optimizer/core/geo';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { drawDemoTown } from '../demo';
 import { openRoads } from './openRoads';

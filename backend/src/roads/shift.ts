@@ -1,4 +1,4 @@
-import { lagMin, zoneAt } from '@route-optimizer/core/planning';
+import { offsetAt, zoneAt } from '@route-optimizer/core/time';
 import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 import type { Point } from '../generated';
 
@@ -21,7 +21,7 @@ export type Shift = Span;
 
 /** A day's departures share one shift, so that its legs agree with its matrix. A night's goes on through the next day. */
 export function shiftOf(place: Point, departMs: number): Shift {
-  const wall = departMs - lagMin(departMs, zoneAt(place)) * 60_000;
+  const wall = departMs + offsetAt(departMs / 1000, zoneAt(place)) * 1000;
   const midnight =
     millisecondsInDay *
     Math.floor(

@@ -1,4 +1,4 @@
-import { fromUserUnits } from '@route-optimizer/core/planning';
+import { fromUserUnits } from '@route-optimizer/core/model';
 import {
   afterAll,
   afterEach,

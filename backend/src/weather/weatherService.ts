@@ -1,4 +1,4 @@
-import { greatCircleKm } from '@route-optimizer/core/planning';
+import { greatCircleKm } from '@route-optimizer/core/geo';
 import { millisecondsInHour } from 'date-fns/constants';
 import { LRUCache } from 'lru-cache';
 import type { Logger } from '../common';

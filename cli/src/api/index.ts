@@ -3,8 +3,8 @@ import {
   setImmediate as yieldTurn,
 } from 'node:timers/promises';
 import type { AddressSources } from '@route-optimizer/core/addressing';
-import type { PlanningPorts } from '@route-optimizer/core/planning';
-import { geocodeBatch, getLegs, getMatrix } from './generated';
+import type { PlanningPorts } from '@route-optimizer/core/travel';
+import { geocodeBatch, getLegs, getMatrix, getStatus } from './generated';
 import { ServerError } from './request';
 
 export { ServerError };
@@ -21,10 +21,11 @@ export function connect(
   return {
     geocodeBatch: (queries, near) =>
       geocodeBatch({ queries, near: near ?? undefined }, options),
+    getStatus: (signal) => getStatus({ ...options, signal }),
     getMatrix: (request, signal) => getMatrix(request, { ...options, signal }),
     getLegs: (request, signal) => getLegs(request, { ...options, signal }),
-    retryAfterMs: (error) =>
-      error instanceof ServerError ? error.retryAfterMs : null,
+    faultOf: (error) =>
+      error instanceof ServerError ? error.fault : { kind: 'no-connection' },
     now: Date.now,
     pause: (ms) => (ms > 0 ? sleep(ms) : yieldTurn()),
   };

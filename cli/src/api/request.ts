@@ -1,3 +1,4 @@
+import type { CallFault } from '@route-optimizer/core/travel';
 import axios, { type AxiosRequestConfig, isAxiosError } from 'axios';
 
 const TIMEOUT_MS = 15_000;
@@ -10,8 +11,7 @@ const http = axios.create({ timeout: TIMEOUT_MS });
 export class ServerError extends Error {
   constructor(
     message: string,
-    /** Set when the server is only busy. */
-    readonly retryAfterMs: number | null = null
+    readonly fault: CallFault = { kind: 'server-error' }
   ) {
     super(message);
   }
@@ -21,7 +21,8 @@ function toServerError(error: unknown, server: string | undefined): unknown {
   if (!isAxiosError(error)) return error;
   if (!error.response)
     return new ServerError(
-      `${server} did not answer (${error.message || error.code}).`
+      `${server} did not answer (${error.message || error.code}).`,
+      { kind: 'no-connection' }
     );
   const { status, data, headers } = error.response;
   if (data?.code === 'unauthorized')
@@ -35,7 +36,9 @@ function toServerError(error: unknown, server: string | undefined): unknown {
     status >= 500 && data?.traceId ? ` Trace id: ${data.traceId}` : '';
   return new ServerError(
     `${server} ${status === 500 ? 'failed' : 'refused'}: ${data?.message ?? `HTTP ${status}.`}${trace}`,
-    Number.isNaN(seconds) ? null : seconds * 1000
+    Number.isNaN(seconds)
+      ? undefined
+      : { kind: 'busy', retryAfterMs: seconds * 1000 }
   );
 }
 

@@ -134,7 +134,7 @@ test.each([
   [
     'Address\n"-33.9, 18.4"\n',
     [...START, '--return'],
-    'the limit is 10,000 km. Split it',
+    '-33.9, 18.4 is 9,620 km from the other stops',
   ],
   [
     `Address\n${'1 Oak Street\n'.repeat(203)}`,
@@ -167,15 +167,15 @@ test('names a server that is another program, or is gone', async () => {
 });
 
 test.each([
-  ['busy', 2000],
-  ['upstream_down', null],
-])('a 503 for %s is waited for: %s', async (code, waitMs) => {
+  ['busy', { kind: 'busy', retryAfterMs: 2000 }],
+  ['upstream_down', { kind: 'server-error' }],
+])('a 503 for %s is the fault %o', async (code, fault) => {
   const { url } = await serving(503, JSON.stringify({ code }), {
     'retry-after': '2',
   });
   const ports = connect(url);
-  expect(await ports.geocodeBatch(['x'], null).catch(ports.retryAfterMs)).toBe(
-    waitMs
+  expect(await ports.geocodeBatch(['x'], null).catch(ports.faultOf)).toEqual(
+    fault
   );
 });
 
@@ -206,7 +206,7 @@ describe.skipIf(!process.env.SHARED_DIR)('in Baltimore', () => {
     expect(stops.filter((stop) => stop.roadGapM)).toHaveLength(47);
     expect(err.match(/ m from the road\.$/gm)).toHaveLength(47);
     expect(err).toContain(
-      'Row 3: "3702 Julian Court, Randallstown, MD 21133" is 260 m from the road.'
+      'Row 3: "3702 Julian Court, Randallstown, MD 21133": 260 m from the road.'
     );
     expect(new Set(stops.map((stop) => stop.externalId)).size).toBe(200);
     expect(stops.filter((stop) => stop.late)).toEqual([]);

@@ -1,15 +1,17 @@
 import { ImportError, type CodePage } from '@route-optimizer/core/importing';
 import {
   BUILT_IN_VEHICLES,
-  isClockTime,
-  isIsoDate,
-  type VehicleType,
-} from '@route-optimizer/core/planning';
+  type Departure,
+  type VehicleProfile,
+} from '@route-optimizer/core/model';
+import { isClockTime, isIsoDate } from '@route-optimizer/core/time';
 import { Command, InvalidArgumentError, Option } from 'commander';
 import { connect, ServerError } from '../api';
 import { encodingOption } from '../read';
-import { type Departure, PlanRefusal, planOrders } from './planOrders';
+import { PlanRefusal, planOrders } from './planOrders';
 import { asJson, asTable, printable } from './printPlan';
+import { vehicleOption } from './vehicleOption';
+import { writeGpx } from './writeGpx';
 
 interface Options {
   server: string;
@@ -17,7 +19,9 @@ interface Options {
   start?: string;
   depart: Departure;
   return?: true;
-  vehicle: VehicleType;
+  vehicle?: VehicleProfile[];
+  evenDays?: true;
+  gpx?: string;
   encoding?: CodePage;
   json?: true;
 }
@@ -61,16 +65,21 @@ export function planCommand(): Command {
       parseDeparture
     )
     .option('--return', 'end at the start')
-    .addOption(
-      new Option('--vehicle <type>', 'the built-in profile')
-        .choices(Object.keys(BUILT_IN_VEHICLES))
-        .default('car')
+    .addOption(vehicleOption())
+    .option(
+      '--even-days',
+      'with several vehicles, make their days even rather than drive least'
+    )
+    .option(
+      '--gpx <file>',
+      'also write the doors and the roads between them as GPX'
     )
     .addOption(encodingOption())
     .option('--json', 'print JSON in place of a table')
     .action(async (file: string, options: Options, command: Command) => {
       const { writeOut, writeErr } = command.configureOutput();
       try {
+        const server = connect(options.server, options.token);
         const planned = await planOrders(
           {
             file,
@@ -78,15 +87,19 @@ export function planCommand(): Command {
             start: options.start,
             ...options.depart,
             returnToStart: options.return ?? false,
-            vehicle: BUILT_IN_VEHICLES[options.vehicle],
+            vehicles: options.vehicle ?? [BUILT_IN_VEHICLES.car],
+            fleetGoal: options.evenDays ? 'even-days' : 'least-driving',
           },
-          connect(options.server, options.token),
+          server,
           (warning) => writeErr?.(`${printable(warning)}\n`)
         );
+        if (options.gpx) await writeGpx(options.gpx, planned, server);
         writeOut?.(`${options.json ? asJson(planned) : asTable(planned)}\n`);
       } catch (error) {
         if (error instanceof ServerError)
-          command.error(`Needs connection: ${printable(error.message)}`);
+          command.error(
+            `${error.fault.kind === 'no-connection' ? 'Needs connection: ' : ''}${printable(error.message)}`
+          );
         if (error instanceof ImportError || error instanceof PlanRefusal)
           command.error(error.message.split('\n').map(printable).join('\n'));
         throw error;

@@ -1,52 +1,56 @@
 import { randomUUID } from 'node:crypto';
+import { basename } from 'node:path';
 import {
   type AddressSources,
   geocodePlan,
   stopsNeedingAttention,
 } from '@route-optimizer/core/addressing';
 import {
+  addStops,
+  createPlan,
+  DEFAULT_SERVICE_MIN,
+  type Departure,
+  type EditContext,
+  MAX_LENGTH,
+  MAX_VISITS,
+  type Plan,
+  setStart,
+  type Stop,
+  stopsOf,
+  type TimedPlan,
+  type VehicleProfile,
+} from '@route-optimizer/core/model';
+import {
+  type FleetGoal,
+  optimizePlan,
+  sharePlan,
+} from '@route-optimizer/core/planning';
+import type { PlanningPorts } from '@route-optimizer/core/travel';
+import {
+  describeFailure,
+  METRIC,
+  roadNoticesAt,
+} from '@route-optimizer/core/wording';
+import {
   type Reading,
   toNewStop,
   type CodePage,
 } from '@route-optimizer/core/importing';
-import {
-  addStops,
-  type ClosedRoads,
-  closedRoadsOf,
-  createPlan,
-  DEFAULT_SERVICE_MIN,
-  describeFailure,
-  describeRoadGap,
-  type EditContext,
-  MAX_LENGTH,
-  MAX_VISITS,
-  optimizePlan,
-  type Plan,
-  type PlanningPorts,
-  type RoadGaps,
-  roadGapsOf,
-  type RouteFields,
-  setStart,
-  type Stop,
-  stopsOf,
-  type VehicleProfile,
-} from '@route-optimizer/core/planning';
 import { readOrders } from '../read';
-
-export type Departure = Pick<RouteFields, 'date' | 'departTime'>;
 
 interface PlanRequest extends Departure {
   file: string;
   encoding?: CodePage;
   start?: string;
   returnToStart: boolean;
-  vehicle: VehicleProfile;
+  vehicles: VehicleProfile[];
+  fleetGoal: FleetGoal;
 }
 
-export interface PlannedOrders {
-  plan: Plan;
-  roadGaps: RoadGaps;
-  closedRoads: ClosedRoads;
+export interface PlannedRoute {
+  vehicle: VehicleProfile;
+  /** Null for a vehicle that is not needed. */
+  plan: TimedPlan | null;
 }
 
 export class PlanRefusal extends Error {}
@@ -77,15 +81,19 @@ function draftOf(
       `${request.file} has ${stops.length} stops, and a route holds at most ${MAX_VISITS}. Move ${stops.length - MAX_VISITS} to another file.`
     );
   const empty = createPlan(
-    { ...request, name: request.file, vehicleProfileId: request.vehicle.id },
+    {
+      ...request,
+      name: basename(request.file),
+      vehicleProfileId: request.vehicles[0].id,
+    },
     context
   );
   const visits = stops.map((stop) => toNewStop(stop, DEFAULT_SERVICE_MIN));
   return addStops(setStart(empty, start, context), visits, context).plan;
 }
 
-function describeUnresolved(stop: Stop): string {
-  const matches = stop.suggestions
+function describeUnresolved({ location }: Stop): string {
+  const matches = (location.status === 'ambiguous' ? location.suggestions : [])
     .slice(0, SUGGESTIONS_SHOWN)
     .map(({ address }) => `"${address}"`);
   return matches.length > 0
@@ -98,7 +106,7 @@ export async function planOrders(
   request: PlanRequest,
   server: PlanningPorts & AddressSources,
   warn: (warning: string) => void
-): Promise<PlannedOrders> {
+): Promise<PlannedRoute[]> {
   const context = { now: new Date().toISOString(), newId: randomUUID };
   const reading = await readOrders(request.file, request.encoding);
   const draft = draftOf(request, reading, context);
@@ -123,30 +131,36 @@ export async function planOrders(
       )
     );
 
-  const outcome = await optimizePlan(
-    { plan, vehicle: request.vehicle, table: null },
-    server
-  );
-  if (outcome.kind !== 'planned')
-    throw new PlanRefusal(describeFailure(outcome, plan, 'km'));
+  for (const stop of stopsOf(plan))
+    if (stop.location.status === 'ok' && stop.location.readAs)
+      warn(`${cite(stop)} was read as ${stop.location.readAs}.`);
 
-  const roadGaps = roadGapsOf(plan, outcome.table);
-  for (const stop of stopsOf(plan)) {
-    const metres = roadGaps.get(stop.id);
-    if (metres) warn(`${cite(stop)} is ${describeRoadGap(metres, 'km')}.`);
-  }
-  if (roadGaps.size > 0)
+  const { vehicles, fleetGoal: goal } = request;
+  const job = { plan, vehicle: vehicles[0], table: null };
+  const outcome = await (vehicles.length === 1
+    ? optimizePlan(job, server)
+    : sharePlan({ ...job, vehicles, goal, newId: randomUUID }, server));
+  if (outcome.kind !== 'planned' && outcome.kind !== 'shared')
+    throw new PlanRefusal(describeFailure(outcome, plan, 'km'));
+  const plans =
+    outcome.kind === 'planned'
+      ? [outcome.plan]
+      : outcome.routes.map((route) => route?.plan ?? null);
+  const schedules = plans.flatMap((timed) => timed?.schedule ?? []);
+  for (const stop of stopsOf(plan))
+    for (const notice of new Set(
+      schedules.flatMap((schedule) =>
+        roadNoticesAt(stop.id, schedule, request.date, METRIC)
+      )
+    ))
+      warn(`${cite(stop)}: ${notice}.`);
+  if (schedules.some(({ roadGaps }) => roadGaps.length > 0))
     warn(
-      'The map has no usable road that comes closer, and that last stretch is not in the times. Allow for it in the service time, or give a place to stop as "lat, lon".'
+      'The map has no usable road that comes closer, so the times allow for going the rest slowly or on foot.'
     );
-  const closedRoads = closedRoadsOf(outcome.plan, outcome.table);
-  for (const stop of stopsOf(plan)) {
-    const notice = closedRoads.get(stop.id);
-    if (notice) warn(`${cite(stop)}: ${notice}.`);
-  }
-  if (closedRoads.size > 0)
+  if (schedules.some(({ closedRoads }) => closedRoads.length > 0))
     warn(
-      'A ban at certain hours keeps this vehicle out when it is due there. Leave at another time, or give the stop a window when its road is open.'
+      'A ban at certain hours keeps this vehicle out when it is due there. Leave at another time, or move the window into the open hours.'
     );
-  return { plan: outcome.plan, roadGaps, closedRoads };
+  return vehicles.map((vehicle, index) => ({ vehicle, plan: plans[index] }));
 }

@@ -8,20 +8,17 @@ import {
   locatedAt,
   type NewStop,
   setStart,
-  setStopLocation,
-} from '../planning';
+} from '../model';
+import { addressKey } from './corrections';
+import { locateAddresses, locationFrom } from './locate';
+import { farStops, repeatedOrders } from './oddStops';
 import {
-  addressKey,
   applyAnswers,
-  farStops,
   geocodePlan,
-  locateAddresses,
   locatePending,
-  locationFrom,
   pendingStops,
-  repeatedOrders,
   stopsNeedingAttention,
-} from './index';
+} from './pendingStops';
 
 let ids = 0;
 const context = {

@@ -1,4 +1,4 @@
-import type { Point } from '../planning';
+import type { Point } from '../geo';
 
 /** Where the user said an address is, by `addressKey`. */
 export type Corrections = ReadonlyMap<string, Point>;

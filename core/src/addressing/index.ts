@@ -2,22 +2,15 @@ export { addressKey, type Corrections } from './corrections';
 export {
   type AddressSources,
   type Answers,
-  type GeocodeBatch,
   knownAnswers,
   locateAddresses,
   locationFrom,
 } from './locate';
-export {
-  type FarStop,
-  farStops,
-  type RepeatedOrder,
-  repeatedOrders,
-} from './oddStops';
+export { farStops, repeatedOrders } from './oddStops';
 export {
   anchorOf,
   applyAnswers,
   geocodePlan,
-  locatePending,
   pendingStops,
   stopsNeedingAttention,
 } from './pendingStops';

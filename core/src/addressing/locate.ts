@@ -1,10 +1,5 @@
-import {
-  locatedAt,
-  parseCoordinates,
-  type Point,
-  type StopLocation,
-  type Suggestion,
-} from '../planning';
+import { parseCoordinates, type Point } from '../geo';
+import { locatedAt, type StopLocation, type Suggestion } from '../model';
 import { addressKey, type Corrections } from './corrections';
 
 /** Gives one list of suggestions for each query, or rejects when the server cannot be asked. */
@@ -27,9 +22,10 @@ const MAX_QUERY_LENGTH = 500;
 /** Only a lone exact suggestion is accepted. Anything else is for the user to pick. */
 export function locationFrom(suggestions: Suggestion[]): StopLocation {
   if (suggestions.length === 1 && suggestions[0].exact)
-    return locatedAt(suggestions[0]);
-  const geocodeStatus = suggestions.length > 0 ? 'ambiguous' : 'failed';
-  return { lat: null, lon: null, geocodeStatus, suggestions };
+    return { ...locatedAt(suggestions[0]), readAs: suggestions[0].readAs };
+  return suggestions.length > 0
+    ? { status: 'ambiguous', suggestions }
+    : { status: 'failed' };
 }
 
 /** What needs no server: coordinates, remembered corrections and text that cannot be an address. */

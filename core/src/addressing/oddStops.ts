@@ -1,10 +1,5 @@
-import {
-  greatCircleKm,
-  type Plan,
-  pointOf,
-  type Stop,
-  stopsOf,
-} from '../planning';
+import { greatCircleKm } from '../geo';
+import { median, type Plan, pointOf, type Stop, stopsOf } from '../model';
 import { addressKey } from './corrections';
 
 export interface FarStop {
@@ -23,17 +18,13 @@ const FAR_TIMES_SPREAD = 4;
 const FAR_MIN_PLACES = 4;
 const SAME_DOOR_KM = 0.02;
 
-function median(values: number[]): number {
-  return [...values].sort((a, b) => a - b)[Math.floor((values.length - 1) / 2)];
-}
-
 /**
  * Visits whose nearest neighbour is several times further away than the route's own spread, so
  * that a town round flags a stop in the next county and a continental tour flags nothing.
  */
 export function farStops(plan: Plan): FarStop[] {
   const located = stopsOf(plan).flatMap((stop) => {
-    const point = stop.geocodeStatus === 'ok' ? pointOf(stop) : null;
+    const point = pointOf(stop);
     return point ? [{ stop, ...point }] : [];
   });
   if (located.length < FAR_MIN_PLACES) return [];
@@ -59,14 +50,14 @@ function orderKey(stop: Stop): string {
   const id = stop.externalId.trim().toLowerCase();
   return JSON.stringify(
     id
-      ? [id]
+      ? [id, stop.task]
       : [
           addressKey(stop.address),
           addressKey(stop.label),
           stop.note.trim(),
-          stop.windowStart,
-          stop.windowEnd,
-          stop.windowDate,
+          stop.hours,
+          stop.task,
+          stop.load,
         ]
   );
 }

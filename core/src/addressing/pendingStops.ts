@@ -1,12 +1,14 @@
+import type { Point } from '../geo';
 import {
+  canEditStop,
   type EditContext,
+  editStop,
   type Plan,
-  type Point,
   pointOf,
-  setStopLocation,
+  roadProblemOf,
   type Stop,
   stopsOf,
-} from '../planning';
+} from '../model';
 import { type AddressSources, type Answers, locateAddresses } from './locate';
 
 type Now = Pick<EditContext, 'now'>;
@@ -14,14 +16,16 @@ type Now = Pick<EditContext, 'now'>;
 /** The queue. A start that has no address yet is not in it. */
 export function pendingStops(plan: Plan): Stop[] {
   return stopsOf(plan).filter(
-    (stop) => stop.geocodeStatus === 'pending' && stop.address.trim() !== ''
+    (stop) =>
+      stop.location.status === 'pending' &&
+      stop.address.trim() !== '' &&
+      canEditStop(plan, stop.id)
   );
 }
 
 /** A point of the route to rank suggestions by: the start, or the first stop that is located. */
 export function anchorOf(plan: Plan): Point | null {
-  const located = stopsOf(plan).find((stop) => stop.geocodeStatus === 'ok');
-  return located ? pointOf(located) : null;
+  return stopsOf(plan).map(pointOf).find(Boolean) ?? null;
 }
 
 /** Answers go by text, so one for a stop that has since been edited or pinned is dropped. */
@@ -29,7 +33,7 @@ export function applyAnswers(plan: Plan, answers: Answers, context: Now): Plan {
   return pendingStops(plan).reduce((current, stop) => {
     const location = answers.get(stop.address);
     return location
-      ? setStopLocation(current, stop.id, location, context)
+      ? editStop(current, stop.id, { location }, context)
       : current;
   }, plan);
 }
@@ -54,9 +58,10 @@ export async function geocodePlan(
 /** Stops that block Optimize until the user picks, retypes, pins or removes them. */
 export function stopsNeedingAttention(plan: Plan): Stop[] {
   return stopsOf(plan).filter(
-    ({ geocodeStatus, roadProblem }) =>
-      geocodeStatus === 'ambiguous' ||
-      geocodeStatus === 'failed' ||
-      roadProblem !== null
+    (stop) =>
+      canEditStop(plan, stop.id) &&
+      (stop.location.status === 'ambiguous' ||
+        stop.location.status === 'failed' ||
+        roadProblemOf(stop) !== null)
   );
 }

@@ -1,13 +1,21 @@
-import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
-import { dateOf, type IsoDate, type Route, shiftDate } from '../planning';
-import type { TalliedRoute } from './tally';
+import { sumOf } from '../model';
+import {
+  dateOf,
+  HOUR,
+  type IsoDate,
+  MINUTE,
+  type Seconds,
+  shiftDate,
+  timeOf,
+} from '../time';
+import type { RouteTally, TalliedRoute } from './tally';
 
 export interface Totals {
   routes: number;
   delivered: number;
   failed: number;
   km: number;
-  driveHours: number;
+  drive: Seconds;
   /** From 0 to 1, or null when no attempted stop had a window. */
   onTimeRate: number | null;
   /** Attempted stops per hour between Start and completion, or null under a minute of work. */
@@ -20,29 +28,26 @@ export interface DayTotals {
 }
 
 /** The local day on which a route was completed, which need not be the day it was planned for. */
-export function dayDriven(route: Route): IsoDate {
-  return route.completedAt ? dateOf(route.completedAt) : route.date;
+export function dayDriven({ route, tally }: TalliedRoute): IsoDate {
+  return tally.completedAt ? dateOf(tally.completedAt) : route.date;
 }
 
 export function totalsOf(routes: readonly TalliedRoute[]): Totals {
-  function sum(figure: (row: TalliedRoute) => number): number {
-    return routes.reduce((total, row) => total + figure(row), 0);
-  }
+  const sum = (figure: (row: TalliedRoute) => number): number =>
+    sumOf(routes, figure);
   const delivered = sum(({ tally }) => tally.delivered);
   const failed = sum(({ tally }) => tally.failed);
   const timed = sum(({ tally }) => tally.timed);
-  const workedMs = sum(({ route }) => timeWorkedMs(route));
+  const worked = sum(({ tally }) => timeWorked(tally));
   return {
     routes: routes.length,
     delivered,
     failed,
-    km: sum(({ route }) => route.totalKm),
-    driveHours: sum(({ route }) => route.driveMin) / 60,
+    km: sum(({ tally }) => tally.km),
+    drive: sum(({ tally }) => tally.drive),
     onTimeRate: timed > 0 ? sum(({ tally }) => tally.onTime) / timed : null,
     stopsPerHour:
-      workedMs >= millisecondsInMinute
-        ? (delivered + failed) / (workedMs / millisecondsInHour)
-        : null,
+      worked >= MINUTE ? (delivered + failed) / (worked / HOUR) : null,
   };
 }
 
@@ -54,7 +59,7 @@ export function dailyTotals(
 ): DayTotals[] {
   const byDay = new Map<IsoDate, TalliedRoute[]>();
   for (const row of routes) {
-    const day = dayDriven(row.route);
+    const day = dayDriven(row);
     byDay.set(day, [...(byDay.get(day) ?? []), row]);
   }
   const days: DayTotals[] = [];
@@ -64,7 +69,7 @@ export function dailyTotals(
   return days;
 }
 
-function timeWorkedMs({ startedAt, completedAt }: Route): number {
+function timeWorked({ startedAt, completedAt }: RouteTally): Seconds {
   if (!startedAt || !completedAt) return 0;
-  return Math.max(0, Date.parse(completedAt) - Date.parse(startedAt));
+  return Math.max(0, timeOf(completedAt) - timeOf(startedAt));
 }

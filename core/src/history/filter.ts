@@ -1,6 +1,6 @@
 import Fuse from 'fuse.js';
 
-import type { IsoDate } from '../planning';
+import type { IsoDate } from '../time';
 import { dayDriven } from './analytics';
 import type { TalliedRoute } from './tally';
 
@@ -19,9 +19,9 @@ export function completedRoutes<Row extends TalliedRoute>(
   const wanted = tag?.toLowerCase();
   return routes
     .filter(({ route, tally }) => {
-      const day = dayDriven(route);
+      const day = dayDriven({ route, tally });
       return (
-        route.status === 'completed' &&
+        tally.status === 'completed' &&
         (from === null || day >= from) &&
         (to === null || day <= to) &&
         (wanted === undefined ||
@@ -30,7 +30,7 @@ export function completedRoutes<Row extends TalliedRoute>(
     })
     .map((row) => ({
       row,
-      at: Date.parse(row.route.completedAt ?? row.route.updatedAt),
+      at: Date.parse(row.tally.completedAt ?? row.route.updatedAt),
     }))
     .sort((a, b) => b.at - a.at)
     .map(({ row }) => row);

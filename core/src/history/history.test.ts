@@ -1,36 +1,36 @@
 import Papa from 'papaparse';
 import { describe, expect, it } from 'vitest';
 import { draftPlan } from '../planningFixtures';
-import {
-  completedRoutes,
-  csvHeader,
-  csvRows,
-  dailyTotals,
-  findTags,
-  tagsInUse,
-  tallyOf,
-  totalsOf,
-} from '.';
+import { csvHeader, csvRows } from '../wording';
+import { dailyTotals, totalsOf } from './analytics';
+import { completedRoutes, findTags, tagsInUse } from './filter';
+import { tallyOf } from './tally';
 
-function finished(day, stops, route = {}) {
-  const plan = draftPlan({ visits: stops.map(() => ({})) });
+function finished(day, stops) {
+  const plan = draftPlan({ visits: stops });
+  const at = `${day}T23:30:00-05:00`;
+  const events = stops.map(
+    (
+      { status = 'delivered', onTime = null, completedAt = at, leg = null },
+      index
+    ) => ({
+      kind: 'attempt',
+      stopId: plan.visits[index].id,
+      status,
+      onTime,
+      completedAt,
+      arrival: { at, leg },
+    })
+  );
+  const completion = { at, finishAt: at, finalLeg: { km: 30, drive: 2700 } };
   return {
     ...plan,
-    route: {
-      ...plan.route,
-      status: 'completed',
-      totalKm: 30,
-      driveMin: 45,
+    record: {
       startedAt: `${day}T21:30:00-05:00`,
-      completedAt: `${day}T23:30:00-05:00`,
-      ...route,
+      numbers: {},
+      events,
+      completion,
     },
-    visits: plan.visits.map((stop, index) => ({
-      ...stop,
-      status: 'delivered',
-      sequence: index + 1,
-      ...stops[index],
-    })),
   };
 }
 const rowOf = (plan) => ({ route: plan.route, tally: tallyOf(plan) });
@@ -58,7 +58,7 @@ describe('analytics', () => {
       delivered: 5,
       failed: 1,
       km: 60,
-      driveHours: 1.5,
+      drive: 5400,
       onTimeRate: 0.75,
       stopsPerHour: 1.5,
     });
@@ -119,7 +119,7 @@ describe('the CSV file', () => {
       address: 'Müllerstraße 1, "Hof"',
       lon: -76.5,
       completedAt: '2027-03-26T22:05:09-05:00',
-      leg: { km: 16.09344, driveMin: 12 },
+      leg: { km: 16.09344, drive: 720 },
     };
     expect(
       exported(stop, { recipientName: 'Ada', signatureSvg: '<svg/>' }, 'mi')

@@ -1,7 +1,22 @@
-import type { Plan, Route, StopStatus } from '../planning';
+import {
+  departureOf,
+  type Drive,
+  type Plan,
+  type Route,
+  type RouteStatus,
+  routeTotalsOf,
+  stateOf,
+  statusOf,
+  type StopStatus,
+} from '../model';
+import type { IsoInstant } from '../time';
 
-/** What lists and analytics need to know of a route's stops, so that they never read the stops. */
-export interface RouteTally {
+/** What lists and analytics need to know of a route, so that they never read its stops. */
+export interface RouteTally extends Drive {
+  status: RouteStatus;
+  departAt: IsoInstant;
+  startedAt: IsoInstant | null;
+  completedAt: IsoInstant | null;
   visits: number;
   /** Delivered, failed or skipped. */
   done: number;
@@ -21,21 +36,33 @@ export interface TalliedRoute {
   tally: RouteTally;
 }
 
-export function tallyOf({ visits }: Plan): RouteTally {
+export function tallyOf(plan: Plan): RouteTally {
+  const { visits, record } = plan;
+  const states = visits.map(({ id }) => stateOf(plan, id));
+  const verdicts = states.map((state) =>
+    'onTime' in state ? state.onTime : null
+  );
+  const { km, drive } = routeTotalsOf(plan);
   function countOf(status: StopStatus): number {
-    return visits.filter((stop) => stop.status === status).length;
+    return states.filter((state) => state.status === status).length;
   }
   const delivered = countOf('delivered');
   const failed = countOf('failed');
   const skipped = countOf('skipped');
   return {
+    status: statusOf(plan),
+    departAt: departureOf(plan),
+    startedAt: record?.startedAt ?? null,
+    completedAt: record?.completion?.at ?? null,
+    km,
+    drive,
     visits: visits.length,
     done: delivered + failed + skipped,
     delivered,
     failed,
     skipped,
-    timed: visits.filter((stop) => stop.onTime !== null).length,
-    onTime: visits.filter((stop) => stop.onTime === true).length,
+    timed: verdicts.filter((onTime) => onTime !== null).length,
+    onTime: verdicts.filter(Boolean).length,
     tags: [...new Set(visits.flatMap((stop) => stop.tags))],
   };
 }

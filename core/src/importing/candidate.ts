@@ -1,14 +1,21 @@
 import {
-  clockFromMinutes,
+  between,
   defaultStopDetails,
   detailsOf,
+  type Hours,
+  locatedAt,
   MAX_LENGTH,
   MAX_TAGS,
-  minutesFromClock,
   type NewStop,
   type StopDetails,
-  type TimeWindow,
-} from '../planning';
+} from '../model';
+import {
+  clockAfter,
+  type ClockTime,
+  type IsoDate,
+  MINUTE,
+  sinceMidnight,
+} from '../time';
 
 const TEXT_FIELDS = {
   address: 'address',
@@ -55,11 +62,21 @@ export interface Warning {
 
 export type Warn = (code: WarningCode, message: string) => void;
 
+export interface ImportedWindow {
+  windowStart: ClockTime | null;
+  windowEnd: ClockTime | null;
+  windowDate: IsoDate | null;
+  windowEndsNextDay: boolean;
+}
+
 /** A stop as it was read, before the user adds it. */
-export interface Candidate extends Omit<
-  StopDetails,
-  'serviceMin' | 'placement' | 'windowDaily'
-> {
+export interface Candidate
+  extends
+    ImportedWindow,
+    Pick<
+      StopDetails,
+      'address' | 'label' | 'externalId' | 'priority' | 'tags' | 'note'
+    > {
   row: number;
   /** Null means the default from Settings. */
   serviceMin: number | null;
@@ -88,10 +105,23 @@ export function toNewStop(
   const details = detailsOf({
     ...defaultStopDetails(),
     ...candidate,
-    ...storedEnd(candidate),
+    hours: hoursOf(candidate),
     serviceMin,
   });
-  return { ...details, lat: candidate.lat, lon: candidate.lon };
+  const { lat, lon } = candidate;
+  return lat === null || lon === null
+    ? details
+    : { ...details, location: locatedAt({ lat, lon }) };
+}
+
+function hoursOf(candidate: Candidate): Hours {
+  const window = { ...candidate, ...storedEnd(candidate) };
+  const hours = between(
+    window.windowStart,
+    window.windowEnd,
+    window.windowEndsNextDay ? 1 : 0
+  );
+  return hours.kind === 'once' ? { ...hours, date: window.windowDate } : hours;
 }
 
 /** Files write an end of 24:00, or one equal to the start. A stop holds neither. */
@@ -99,13 +129,13 @@ function storedEnd({
   windowStart,
   windowEnd,
   windowEndsNextDay,
-}: Candidate): Partial<TimeWindow> {
+}: Candidate): Partial<ImportedWindow> {
   if (windowStart === null)
     return windowEnd === '24:00' ? { windowEnd: '23:59' } : {};
   const isInstant = windowStart === windowEnd && !windowEndsNextDay;
   if (!isInstant && windowEnd !== '24:00') return {};
   const end = isInstant
-    ? clockFromMinutes(minutesFromClock(windowStart) + 1)
+    ? clockAfter(sinceMidnight(windowStart) + MINUTE)
     : '00:00';
   return { windowEnd: end, windowEndsNextDay: end <= windowStart };
 }

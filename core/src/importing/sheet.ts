@@ -1,4 +1,4 @@
-import { MAX_LENGTH } from '../planning';
+import { MAX_LENGTH } from '../model';
 
 /** A table as text. Time and date cells are written as `09:30` and `2027-03-10 09:30`. */
 export interface Sheet {

@@ -108,6 +108,8 @@ export const DEFAULT_LIMITS: Record<
 
 /** The driven axle of a two-axle lorry carries 11.5 of its 18 t, the most that the EU allows. */
 const HEAVIEST_AXLE = { share: 11.5 / 18, mostT: 11.5 };
+/** Gives 18 t two axles, 26 t three and 44 t five. */
+const MEAN_AXLE_T = 9;
 
 /** The part of a profile that goes to the server, with every default filled in. */
 export function resolveLimits(
@@ -117,6 +119,16 @@ export function resolveLimits(
 ): ResolvedLimits {
   const defaults = DEFAULT_LIMITS[vehicle.type];
   const weightT = vehicle.weightT ?? defaults.weightT;
+  const axles =
+    vehicle.axles ??
+    Math.max(
+      defaults.axles,
+      Math.ceil(weightT / Math.min(MEAN_AXLE_T, vehicle.axleLoadT ?? Infinity))
+    );
+  const heaviestT = Math.min(
+    HEAVIEST_AXLE.mostT,
+    weightT * HEAVIEST_AXLE.share
+  );
   const tunnelCode = vehicle.tunnelCode ?? null;
   return {
     type: vehicle.type,
@@ -125,13 +137,10 @@ export function resolveLimits(
     widthM: vehicle.widthM ?? defaults.widthM,
     lengthM: vehicle.lengthM ?? defaults.lengthM,
     weightT,
-    axles: vehicle.axles ?? defaults.axles,
+    axles,
     axleLoadT:
       vehicle.axleLoadT ??
-      Math.min(
-        HEAVIEST_AXLE.mostT,
-        Math.round(weightT * HEAVIEST_AXLE.share * 10) / 10
-      ),
+      Math.ceil(Math.max(heaviestT, weightT / axles) * 10 - 1e-9) / 10,
     doorSide: vehicle.doorSide ?? defaults.doorSide,
     hazmat: vehicle.hazmat === true || tunnelCode !== null,
     tunnelCode,

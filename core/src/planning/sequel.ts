@@ -1,36 +1,76 @@
-import { type EditContext, editRoute, returnToDraft } from './editing';
-import type { Drive, IsoDate, IsoInstant, Plan } from './model';
-import { clockOf, dateOf, localInstant, MINUTE_MS, zoneAt } from './zones';
+import {
+  callsAhead,
+  departureOf,
+  destinationOf,
+  type EditContext,
+  type Leg,
+  type Place,
+  type Plan,
+  returnToDraft,
+  routeTotalsOf,
+  serviceOf,
+  setStart,
+  stateOf,
+  type Stint,
+  type Stop,
+  zoneOf,
+} from '../model';
+import { stintsDriven } from '../schedule';
+import {
+  clockOf,
+  dateOf,
+  instantIn,
+  type IsoDate,
+  type IsoInstant,
+  MINUTE,
+  type Seconds,
+  timeOf,
+} from '../time';
 
-// A sequel is a later part of a split route. It leaves when the part before it ends, with the same driver.
+// A sequel is a later part of a split route. It leaves where and when the part before it ends, with the same driver.
 
-function secondsOf(instant: IsoInstant): number {
-  return Math.round(Date.parse(instant) / 1000);
+type Now = Pick<EditContext, 'now'>;
+
+/** The drives up to a timed route's finish: as they were driven, and then as they are planned. */
+function stintsOf(plan: Plan): Stint[] {
+  const stints = stintsDriven(plan).map((stint) =>
+    stint.doneAt < Infinity ? stint : { ...stint, doneAt: stint.arrivedAt }
+  );
+  let leftAt = Math.max(
+    timeOf(plan.record?.startedAt ?? departureOf(plan)),
+    ...stints.map(({ doneAt }) => doneAt)
+  );
+  function reach({ drive }: Leg, at: IsoInstant, work: Seconds): void {
+    stints.push({
+      leftAt,
+      drive,
+      arrivedAt: timeOf(at),
+      doneAt: timeOf(at) + work,
+    });
+    leftAt = timeOf(at) + work;
+  }
+  for (const { stop, call } of callsAhead(plan))
+    reach(call.leg, call.eta, stop.kind === 'visit' ? serviceOf(stop) : 0);
+  const completion = plan.record?.completion;
+  if (completion?.finalLeg) reach(completion.finalLeg, completion.finishAt, 0);
+  return stints;
 }
 
-/** The drives up to a timed route's finish: as they were driven, or else as they are planned. */
-function drivesOf({ route, visits }: Plan): Drive[] {
-  const drives = [...(route.follows?.drives ?? [])];
-  let leftAt = secondsOf(route.startedAt ?? route.departAt);
-  const finish = {
-    leg: route.finalLeg,
-    eta: route.finishAt,
-    serviceMin: 0,
-    arrivedAt: null,
-    completedAt: null,
-  };
-  for (const stop of [...visits, finish]) {
-    const arrival = stop.arrivedAt ?? stop.eta;
-    if (!stop.leg || !arrival) continue;
-    const arrivedAt = secondsOf(arrival);
-    const doneAt = stop.completedAt
-      ? secondsOf(stop.completedAt)
-      : arrivedAt + stop.serviceMin * 60;
-    const drive = Math.round(stop.leg.driveMin * 60);
-    drives.push({ leftAt, drive, arrivedAt, doneAt });
-    leftAt = doneAt;
-  }
-  return drives;
+/** Where a route leaves its vehicle. */
+export function lastPlaceOf(plan: Plan): Stop {
+  const reached = plan.visits.filter(
+    ({ id }) => stateOf(plan, id).status !== 'skipped'
+  );
+  return destinationOf(plan) ?? reached.pop() ?? plan.start;
+}
+
+/** A stop's place, without its work. */
+export function placeAt({
+  address,
+  label,
+  location,
+}: Stop): Place & { label: string } {
+  return { address, label, location };
 }
 
 /** The day on which the windows count that were entered without a date. */
@@ -39,25 +79,39 @@ export function plainWindowDateOf({ route }: Plan): IsoDate {
 }
 
 /** Makes `plan` leave when `previous` ends, with the hours that its driver has worked by then. */
-export function followOn(
-  plan: Plan,
-  previous: Plan,
-  context: Pick<EditContext, 'now'>
-): Plan {
-  const { id: routeId, finishAt } = previous.route;
+export function followOn(plan: Plan, previous: Plan, context: Now): Plan {
+  const { finishAt } = routeTotalsOf(previous);
   if (finishAt === null) return plan;
-  const departAt = localInstant(
-    Math.ceil(Date.parse(finishAt) / MINUTE_MS) * MINUTE_MS,
-    zoneAt(plan.start)
+  const departAt = instantIn(
+    Math.ceil(timeOf(finishAt) / MINUTE) * MINUTE,
+    zoneOf(plan)
   );
   const windowDate = plainWindowDateOf(plan.route.follows ? plan : previous);
-  const follows = { routeId, finishAt, windowDate, drives: drivesOf(previous) };
-  const moved = editRoute(
-    { ...plan, route: { ...plan.route, follows } },
-    { date: dateOf(departAt), departTime: clockOf(departAt) },
-    context
-  );
-  return returnToDraft(moved, context);
+  const follows = {
+    routeId: previous.route.id,
+    finishAt,
+    windowDate,
+    drives: stintsOf(previous),
+  };
+  const route = {
+    ...plan.route,
+    follows,
+    date: dateOf(departAt),
+    departTime: clockOf(departAt),
+  };
+  return returnToDraft({ ...plan, route }, context);
+}
+
+/** Moves a sequel's start along with the end of the part before it, unless it has left or was given another start. */
+export function rejoin(
+  sequel: Plan,
+  oldEnd: Stop,
+  newEnd: Stop,
+  context: Now
+): Plan {
+  return !sequel.record && sequel.start.address === oldEnd.address
+    ? setStart(sequel, placeAt(newEnd), context)
+    : sequel;
 }
 
 /** The finish of `previous`, if that has moved since `plan` was made to follow it. */
@@ -65,10 +119,10 @@ export function movedFinishOf(
   previous: Plan,
   { route: { follows } }: Plan
 ): IsoInstant | null {
-  const { finishAt } = previous.route;
+  const { finishAt } = routeTotalsOf(previous);
   return follows &&
     finishAt &&
-    Math.abs(Date.parse(finishAt) - Date.parse(follows.finishAt)) >= MINUTE_MS
+    Math.abs(timeOf(finishAt) - timeOf(follows.finishAt)) >= MINUTE
     ? finishAt
     : null;
 }

@@ -1,25 +1,36 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { completedRoutes, dailyTotals, tallyOf, totalsOf } from '../history';
-import { BUILT_IN_VEHICLES } from '../planning';
-import { draftPlan, north, optimized } from '../planningFixtures';
-import { advance, currentStop, isOpen, undo, undoStepOf } from '.';
+import {
+  ANY_TIME,
+  between,
+  BUILT_IN_VEHICLES,
+  departureOf,
+  pointOf,
+  repeatedDaily,
+  routeTotalsOf,
+  statusOf,
+} from '../model';
+import { advance } from './actions';
+import { currentStop, isOpen } from './progress';
+import { undo, undoStepOf } from './undo';
+import { draftPlan, north, optimized, visitsOf } from '../planningFixtures';
 
 const visit = fc
   .record({
     km: fc.integer({ min: -40, max: 40 }),
     serviceMin: fc.integer({ min: 0, max: 30 }),
-    window: fc.constantFrom(
-      {},
-      { windowEnd: '09:00' },
-      { windowStart: '10:00', windowEnd: '14:00' },
-      { windowStart: '08:00', windowEnd: '12:00', windowDaily: true }
+    hours: fc.constantFrom(
+      ANY_TIME,
+      between(null, '09:00'),
+      between('10:00', '14:00'),
+      repeatedDaily(between('08:00', '12:00'))
     ),
   })
-  .map(({ km, serviceMin, window }) => ({
+  .map(({ km, serviceMin, hours }) => ({
     ...north(km),
     serviceMin,
-    ...window,
+    hours,
   }));
 
 const step = fc.record({
@@ -60,7 +71,7 @@ const sum = (numbers) => numbers.reduce((total, value) => total + value, 0);
 
 async function drive({ sketch, steps }, check = () => {}) {
   let { plan, table } = await optimized(draftPlan(sketch));
-  let clock = Date.parse(plan.route.departAt);
+  let clock = Date.parse(departureOf(plan));
   const closing = { kind: 'finish-early', target: null, minutes: 1 };
   for (const { kind, target, minutes } of [
     { kind: 'start', target: null, minutes: 0 },
@@ -92,29 +103,28 @@ it('keeps the state rules through any actions', async () => {
   await fc.assert(
     fc.asyncProperty(run, async (script) => {
       await drive(script, (before, action, after) => {
-        if (before.route.status === 'completed')
-          return expect(after).toBe(before);
-        expect(after.route.status).toBe(
-          after.visits.some(isOpen) ? 'active' : 'completed'
+        if (statusOf(before) === 'completed') return expect(after).toBe(before);
+        expect(statusOf(after)).toBe(
+          visitsOf(after).some(isOpen) ? 'active' : 'completed'
         );
         expect(
-          after.visits
+          visitsOf(after)
             .map(
               ({ status }) => ({ pending: 'p', arrived: 'a' })[status] ?? 'd'
             )
             .join('')
         ).toMatch(/^d*a?p*$/);
         expect(after.visits).toHaveLength(before.visits.length);
-        for (const old of before.visits) {
-          const stop = after.visits.find(({ id }) => id === old.id);
-          expect(stop.sequence).toBe(old.sequence);
-          if (!isOpen(old)) expect(stop).toBe(old);
+        for (const old of visitsOf(before)) {
+          const stop = visitsOf(after).find(({ id }) => id === old.id);
+          expect(stop.number).toBe(old.number);
+          if (!isOpen(old)) expect(stop).toEqual(old);
           if (action.kind === 'finish-early' && isOpen(old))
             expect(stop.status).toBe('skipped');
           else
             expect([old.status, ...MOVES[old.status]]).toContain(stop.status);
           if (['delivered', 'failed'].includes(stop.status))
-            expect(Date.parse(stop.arrivedAt)).toBeLessThanOrEqual(
+            expect(Date.parse(stop.arrival.at)).toBeLessThanOrEqual(
               Date.parse(stop.completedAt)
             );
         }
@@ -132,7 +142,7 @@ it('undoes any action exactly, from a step that has been stored as text', async 
             after,
             JSON.parse(JSON.stringify(undoStepOf(before, action, after)))
           )
-        ).toStrictEqual(before);
+        ).toEqual(before);
       });
     }),
     { numRuns: 40 }
@@ -147,13 +157,18 @@ it('gives History the sums over its routes, and each route the distance driven',
         const plans = await Promise.all(scripts.map((script) => drive(script)));
         const kmNorth = ({ lat }) =>
           (lat - north(0).lat) / (north(1).lat - north(0).lat);
-        for (const { route, start, visits } of plans) {
+        for (const plan of plans) {
+          const { route, start, record } = plan;
           const path = [
             start,
-            ...visits.filter((stop) => stop.arrivedAt),
-            ...(route.returnToStart && !route.finishedEarly ? [start] : []),
-          ].map(kmNorth);
-          expect(route.totalKm).toBeCloseTo(
+            ...visitsOf(plan).filter((stop) => stop.arrival),
+            ...(route.returnToStart && !record.completion.isEarly
+              ? [start]
+              : []),
+          ]
+            .map(pointOf)
+            .map(kmNorth);
+          expect(routeTotalsOf(plan).km).toBeCloseTo(
             sum(path.slice(1).map((km, index) => Math.abs(km - path[index]))),
             2
           );
@@ -162,13 +177,13 @@ it('gives History the sums over its routes, and each route the distance driven',
           plans.map((plan) => ({ route: plan.route, tally: tallyOf(plan) })),
           { from: null, to: null, tag: null }
         );
-        const stops = plans.flatMap((plan) => plan.visits);
+        const stops = plans.flatMap(visitsOf);
         const expected = {
           routes: plans.length,
           delivered: stops.filter((stop) => stop.status === 'delivered').length,
           failed: stops.filter((stop) => stop.status === 'failed').length,
-          km: sum(plans.map(({ route }) => route.totalKm)),
-          driveHours: sum(plans.map(({ route }) => route.driveMin)) / 60,
+          km: sum(plans.map((plan) => routeTotalsOf(plan).km)),
+          drive: sum(plans.map((plan) => routeTotalsOf(plan).drive)),
         };
         const days = dailyTotals(rows, '2027-03-01', '2027-03-12');
         for (const [figure, value] of Object.entries(expected)) {

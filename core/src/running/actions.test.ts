@@ -1,12 +1,24 @@
 import { describe, expect, it } from 'vitest';
 import {
   addStops,
+  between,
   BUILT_IN_VEHICLES,
   defaultStopDetails,
   editStop,
-} from '../planning';
-import { draftPlan, north, optimized, testContext } from '../planningFixtures';
-import { advance, canUndo, currentStop, undo, undoStepOf } from '.';
+  locatedAt,
+  routeTotalsOf,
+  statusOf,
+} from '../model';
+import { advance } from './actions';
+import { currentStop } from './progress';
+import { canUndo, undo, undoStepOf } from './undo';
+import {
+  draftPlan,
+  north,
+  optimized,
+  testContext,
+  visitsOf,
+} from '../planningFixtures';
 
 /** Stops lie 5, 10 and 15 km north of the depot, at a minute a kilometre, with 10 minutes of service. */
 async function runOf(sketch = {}, visits = [{}, {}, {}]) {
@@ -30,7 +42,10 @@ async function runOf(sketch = {}, visits = [{}, {}, {}]) {
       run.plan = advance(run.plan, action, context);
       return run;
     },
-    etas: () => run.plan.visits.map((stop) => stop.eta?.slice(11, 16) ?? null),
+    etas: () =>
+      visitsOf(run.plan).map(
+        ({ eta, arrival }) => (eta ?? arrival?.servedAt)?.slice(11, 16) ?? null
+      ),
   };
   return run;
 }
@@ -53,8 +68,8 @@ describe('ETAs', () => {
       '09:19',
       '09:34',
     ]);
-    expect(run.plan.visits[0]).toMatchObject({
-      arrivedAt: '2027-03-02T09:12:00+01:00',
+    expect(visitsOf(run.plan)[0]).toMatchObject({
+      arrival: { at: '2027-03-02T09:12:00+01:00' },
       completedAt: '2027-03-02T09:14:00+01:00',
     });
   });
@@ -62,12 +77,12 @@ describe('ETAs', () => {
   it('drive past a skipped stop', async () => {
     const run = (await runOf()).act('start', '09:00').act('skip', '09:00');
     expect(run.etas()).toEqual([null, '09:10', '09:25']);
-    expect(run.plan.visits[1].leg.km).toBeCloseTo(10);
+    expect(visitsOf(run.plan)[1].leg.km).toBeCloseTo(10);
   });
 
   it('wait for the window of a stop reached early', async () => {
     const run = await runOf({}, [
-      { windowStart: '10:00', placement: 'first' },
+      { hours: between('10:00', null), placement: 'first' },
       {},
     ]);
     expect(run.act('start', '09:00').act('arrive', '09:05').etas()).toEqual([
@@ -81,14 +96,14 @@ describe('doing a stop next', () => {
   it('changes the order and keeps the numbers', async () => {
     const run = (await runOf()).act('start', '09:00');
     run.act('do-next', '09:00', { stopId: run.plan.visits[2].id });
-    expect(run.plan.visits.map((stop) => stop.sequence)).toEqual([3, 1, 2]);
+    expect(visitsOf(run.plan).map(({ number }) => number)).toEqual([3, 1, 2]);
     expect(run.etas()).toEqual(['09:15', '09:35', '09:50']);
   });
 
   it('waits for the stop that the driver stands at', async () => {
     const run = (await runOf()).act('start', '09:00').act('arrive', '09:05');
     run.act('do-next', '09:06', { stopId: run.plan.visits[2].id });
-    expect(run.plan.visits.map((stop) => stop.sequence)).toEqual([1, 3, 2]);
+    expect(visitsOf(run.plan).map(({ number }) => number)).toEqual([1, 3, 2]);
   });
 });
 
@@ -102,13 +117,9 @@ describe('a window of 09:00 to 09:30', () => {
   ])(
     'reached at %s and left at %s is on time: %s',
     async (arrival, leaving, onTime) => {
-      const run = await runOf({}, [
-        { windowStart: '09:00', windowEnd: '09:30' },
-      ]);
-      expect(
-        run.act('start', '08:00').act('arrive', arrival).act('deliver', leaving)
-          .plan.visits[0].onTime
-      ).toBe(onTime);
+      const run = await runOf({}, [{ hours: between('09:00', '09:30') }]);
+      run.act('start', '08:00').act('arrive', arrival).act('deliver', leaving);
+      expect(visitsOf(run.plan)[0].onTime).toBe(onTime);
     }
   );
 });
@@ -124,16 +135,15 @@ describe('completion', () => {
       .act('start', '09:00')
       .act('deliver', '09:05')
       .act('fail', '09:20', { reason: ' Closed ' });
-    expect(run.plan.route.status).toBe('active');
-    const { route, visits } = run.act('skip', '09:21').plan;
-    expect(route).toMatchObject({
-      status: 'completed',
-      finishedEarly: false,
+    expect(statusOf(run.plan)).toBe('active');
+    const { plan } = run.act('skip', '09:21');
+    expect(plan.record.completion.isEarly).toBe(false);
+    expect(routeTotalsOf(plan)).toMatchObject({
       finishAt: '2027-03-02T09:31:00+01:00',
-      serviceMin: 20,
+      service: 1200,
+      km: expect.closeTo(20),
     });
-    expect(route.totalKm).toBeCloseTo(20);
-    expect(visits[1].failReason).toBe('Closed');
+    expect(visitsOf(plan)[1].reason).toBe('Closed');
   });
 
   it('leaves out the way back after Finish early', async () => {
@@ -142,21 +152,21 @@ describe('completion', () => {
       {},
       {},
     ]);
-    const { route, visits } = run
+    const plan = run
       .act('start', '09:00')
       .act('deliver', '09:05')
       .act('finish-early', '09:06').plan;
-    expect(visits.map((stop) => stop.status)).toEqual([
+    expect(visitsOf(plan).map((stop) => stop.status)).toEqual([
       'delivered',
       'skipped',
       'skipped',
     ]);
-    expect(route).toMatchObject({
-      finishedEarly: true,
+    expect(plan.record.completion).toMatchObject({
+      isEarly: true,
       finalLeg: null,
       finishAt: '2027-03-02T09:06:00+01:00',
     });
-    expect(route.totalKm).toBeCloseTo(5);
+    expect(routeTotalsOf(plan).km).toBeCloseTo(5);
   });
 });
 
@@ -177,7 +187,13 @@ it('goes on timing the others after a stop that was added offline', async () => 
   const run = (await runOf()).act('start', '09:00');
   run.plan = addStops(
     run.plan,
-    [{ ...defaultStopDetails(), address: 'New', ...north(2) }],
+    [
+      {
+        ...defaultStopDetails(),
+        address: 'New',
+        location: locatedAt(north(2)),
+      },
+    ],
     testContext('new')
   ).plan;
   run.act('do-next', '09:00', { stopId: 'new-1' }).act('deliver', '09:02');

@@ -5,7 +5,13 @@ export {
   type NavigationLink,
   navigationLinks,
 } from './navigationLinks';
-export { currentStop, isOpen, lastReached, originOf } from './progress';
+export {
+  currentStop,
+  isOpen,
+  lastReached,
+  openVisits,
+  originOf,
+} from './progress';
 export {
   EMPTY_PROOF_ENTRY,
   hasInk,

@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { browserLink, navigationLinks } from '.';
+import { browserLink, navigationLinks } from './navigationLinks';
 
 const point = { lat: 39.2904, lon: -76.6122 };
 const urls = (device) =>

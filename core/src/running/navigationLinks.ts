@@ -1,4 +1,4 @@
-import type { Point } from '../planning';
+import type { Point } from '../geo';
 
 export type NavigationAppId = 'system' | 'google' | 'waze' | 'sygic' | 'osmand';
 export type DeviceKind = 'ios' | 'android' | 'web';

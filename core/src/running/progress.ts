@@ -1,39 +1,81 @@
-import { millisecondsInMinute } from 'date-fns/constants';
+import { greatCircleKm, type Point } from '../geo';
 import {
-  type IsoInstant,
-  type Origin,
+  type Approach,
+  findStop,
+  legDrivenTo,
   type Plan,
+  pointOf,
+  serviceOf,
+  stateOf,
+  statusOf,
   type Stop,
-} from '../planning';
+  type StopStatus,
+} from '../model';
+import type { Origin } from '../schedule';
+import { type IsoInstant, timeOf } from '../time';
 
 // A running route keeps its visits in three groups: those handled, in the order of handling, then
 // at most one arrived stop, then the pending ones.
 
-export function isOpen({ status }: Stop): boolean {
+/** A position this near the last stop is still that stop. */
+const SAME_PLACE_KM = 0.05;
+
+export function isOpen({ status }: { status: StopStatus }): boolean {
   return status === 'pending' || status === 'arrived';
 }
 
-export function currentStop({ route, visits }: Plan): Stop | null {
-  return route.status === 'active' ? (visits.find(isOpen) ?? null) : null;
+export function openVisits(plan: Plan): Stop[] {
+  return plan.visits.filter(({ id }) => isOpen(stateOf(plan, id)));
 }
 
-/** Where the vehicle last stood. A stop added offline has no roads yet, so it does not count. */
-export function lastReached({ start, visits }: Plan): Stop {
-  return (
-    visits
-      .filter((stop) => stop.arrivedAt !== null && stop.leg !== null)
-      .at(-1) ?? start
-  );
+export function currentStop(plan: Plan): Stop | null {
+  return statusOf(plan) === 'active' ? (openVisits(plan)[0] ?? null) : null;
 }
 
-/** Where and when the drive to the pending stops begins: after the service, if one is under way. */
-export function originOf(plan: Plan, now: IsoInstant): Origin {
-  const serving = plan.visits.find((stop) => stop.status === 'arrived');
-  const freeAt = serving
-    ? Date.parse(serving.eta ?? now) + serving.serviceMin * millisecondsInMinute
-    : 0;
+/** Where and how the vehicle last stood. A stop added offline has no roads yet, so it does not count. */
+export function lastReached(plan: Plan): Pick<Origin, 'point' | 'approach'> {
+  const event = plan.record?.events.filter(legDrivenTo).pop();
+  if (!event) return { point: pointOf(plan.start) };
   return {
-    from: lastReached(plan),
-    at: new Date(Math.max(Date.parse(now), freeAt)).toISOString(),
+    point:
+      event.kind === 'attempt'
+        ? pointOf(findStop(plan, event.stopId) ?? plan.start)
+        : event.point,
+    approach: lastApproach(plan),
   };
+}
+
+/** A second parcel at one door has a leg of no length, and leaves the vehicle as the first did. */
+function lastApproach({ record }: Plan): Approach | undefined {
+  const moves = record?.events
+    .map(legDrivenTo)
+    .filter((leg) => leg && (leg.routing || leg.km > 0));
+  return moves?.pop()?.routing?.toApproach;
+}
+
+/**
+ * Where and when the drive to the pending stops begins: after the service if one is under way, and
+ * otherwise at the driver's `position`, where that is given.
+ */
+export function originOf(
+  plan: Plan,
+  now: IsoInstant,
+  position?: Point | null
+): Origin {
+  const last = lastReached(plan);
+  const stop = currentStop(plan);
+  const state = stop && stateOf(plan, stop.id);
+  if (stop && state?.status === 'arrived')
+    return {
+      ...last,
+      at: Math.max(
+        timeOf(now),
+        timeOf(state.arrival.servedAt) + serviceOf(stop)
+      ),
+    };
+  return position &&
+    last.point &&
+    greatCircleKm(position, last.point) > SAME_PLACE_KM
+    ? { point: position, drivenFrom: last.point, at: timeOf(now) }
+    : { ...last, at: timeOf(now) };
 }

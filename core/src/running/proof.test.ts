@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { EMPTY_PROOF_ENTRY, provesDelivery } from '.';
+import { EMPTY_PROOF_ENTRY, provesDelivery } from './proof';
 
 it.each([
   [{}, false],

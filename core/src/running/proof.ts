@@ -1,4 +1,4 @@
-import type { Proof } from '../planning';
+import type { Proof } from '../model';
 
 export const MAX_PROOF_PHOTOS = 3;
 

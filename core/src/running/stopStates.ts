@@ -1,75 +1,77 @@
-import { millisecondsInMinute } from 'date-fns/constants';
 import {
-  hasWindow,
-  type IsoDate,
-  type IsoInstant,
-  localInstant,
+  type Arrival,
+  type Attempt,
+  type Plan,
+  stateOf,
   type Stop,
-  windowAround,
-  zoneAt,
-} from '../planning';
+  zoneOf,
+} from '../model';
+import { wholeMinutes, windowAround } from '../schedule';
+import { instantIn, type IsoInstant, type Seconds, timeOf } from '../time';
 
 /** An instant written on the stop's own clock. */
-export function stampAt(stop: Stop, ms: number): IsoInstant {
-  return localInstant(Math.floor(ms / 1000) * 1000, zoneAt(stop));
+function stampAt(plan: Plan, stop: Stop, time: Seconds): IsoInstant {
+  return instantIn(time, zoneOf(plan, stop));
 }
 
-/** From here on `eta` is when service can begin, and the lateness is the real one. */
-export function arrived(stop: Stop, routeDate: IsoDate, now: number): Stop {
-  if (stop.status === 'arrived') return stop;
-  const { opensAt, closesAt } = windowAround(stop, routeDate, now);
-  const servedAt = Math.max(now, opensAt ?? now);
-  const lateMin = Math.max(
-    0,
-    Math.floor((now - (closesAt ?? now)) / millisecondsInMinute)
-  );
+function arrivalAt(
+  plan: Plan,
+  stop: Stop,
+  now: Seconds,
+  isTapped: boolean
+): Arrival {
+  const state = stateOf(plan, stop.id);
+  if (state.status === 'arrived') return state.arrival;
+  const { opensAt, closesAt } = windowAround(plan, stop, now);
   return {
-    ...stop,
+    at: stampAt(plan, stop, now),
+    isTapped,
+    servedAt: stampAt(plan, stop, Math.max(now, opensAt)),
+    lateBy: wholeMinutes(Math.max(0, now - closesAt)),
+    leg: plan.schedule?.calls[stop.id]?.leg ?? null,
+  };
+}
+
+export function arrived(plan: Plan, stop: Stop, now: Seconds): Attempt {
+  return {
+    kind: 'attempt',
+    stopId: stop.id,
     status: 'arrived',
-    arrivedAt: stampAt(stop, now),
-    eta: stampAt(stop, servedAt),
-    waitMin: Math.round((servedAt - now) / millisecondsInMinute),
-    late: lateMin > 0,
-    lateMin,
+    arrival: arrivalAt(plan, stop, now, true),
   };
 }
 
 /** Delivered, or failed when there is a reason. Both imply arrival. */
 export function attempted(
+  plan: Plan,
   stop: Stop,
-  failReason: string | null,
-  routeDate: IsoDate,
-  now: number
-): Stop {
-  const reached = arrived(stop, routeDate, now);
-  // A driver who comes early is on time by waiting for the window, but not by leaving before it.
-  const { opensAt } = windowAround(
-    stop,
-    routeDate,
-    Date.parse(reached.arrivedAt ?? stampAt(stop, now))
-  );
+  now: Seconds,
+  reason?: string
+): Attempt {
+  const arrival = arrivalAt(plan, stop, now, false);
   return {
-    ...reached,
-    status: failReason === null ? 'delivered' : 'failed',
-    failReason,
-    completedAt: stampAt(stop, now),
-    onTime: hasWindow(stop) ? !reached.late && now >= (opensAt ?? now) : null,
+    kind: 'attempt',
+    stopId: stop.id,
+    ...(reason === undefined
+      ? { status: 'delivered' }
+      : { status: 'failed', reason }),
+    arrival,
+    completedAt: stampAt(plan, stop, now),
+    // A driver who comes early is on time by waiting for the window, but not by leaving before it.
+    onTime:
+      stop.hours.kind === 'any'
+        ? null
+        : arrival.lateBy === 0 && now >= timeOf(arrival.servedAt),
   };
 }
 
-/** The leg stays only if it was driven. */
-export function skipped(stop: Stop, now: number): Stop {
-  const unreached = {
-    leg: null,
-    eta: null,
-    waitMin: 0,
-    late: false,
-    lateMin: 0,
-  };
+export function skipped(plan: Plan, stop: Stop, now: Seconds): Attempt {
+  const state = stateOf(plan, stop.id);
   return {
-    ...stop,
-    ...(stop.arrivedAt === null && unreached),
+    kind: 'attempt',
+    stopId: stop.id,
     status: 'skipped',
-    completedAt: stampAt(stop, now),
+    arrival: state.status === 'arrived' ? state.arrival : null,
+    completedAt: stampAt(plan, stop, now),
   };
 }

@@ -1,4 +1,5 @@
-import type { IsoInstant, Plan } from '../planning';
+import type { Plan } from '../model';
+import type { IsoInstant } from '../time';
 import type { RunAction } from './actions';
 
 /** The way back from the last action. It is plain JSON, so it can be stored. */

@@ -1,12 +1,18 @@
 // Routes under way and completed, for tests, previews and benchmarks.
 import {
+  between,
   BUILT_IN_VEHICLES,
+  departureOf,
   type Plan,
+  pointOf,
   type Proof,
-  type RoadTable,
-} from '../planning';
-import { BERLIN, type PlanSketch } from '../planningFixtures';
+  serviceOf,
+  stateOf,
+} from '../model';
 import { advance, currentStop, type RunAction } from '../running';
+import { instantIn, timeOf } from '../time';
+import { RoadTable } from '../travel';
+import { BERLIN, type PlanSketch } from '../planningFixtures';
 
 const TAGS = ['fragile', 'cold', 'cash', 'return', 'bulky'];
 
@@ -20,7 +26,7 @@ export function parcelRound(stopCount: number): PlanSketch {
     lon: BERLIN.lon + 0.03 * Math.cos(index * 11),
     serviceMin: 2,
     tags: [TAGS[index % TAGS.length]],
-    ...(index % 4 === 0 && { windowStart: '08:00', windowEnd: '14:00' }),
+    ...(index % 4 === 0 && { hours: between('08:00', '14:00') }),
   }));
   return { returnToStart: true, visits };
 }
@@ -31,7 +37,7 @@ export function driven(
   stopCount = Infinity
 ): Plan {
   const roads = { vehicle: BUILT_IN_VEHICLES.car, table };
-  const { departAt } = plan.route;
+  const departAt = departureOf(plan);
   let current = advance(plan, { kind: 'start' }, { ...roads, now: departAt });
   for (let done = 0; done < stopCount; done++) {
     const stop = currentStop(current);
@@ -40,28 +46,32 @@ export function driven(
       done % 25 === 1
         ? { kind: 'fail', stopId: stop.id, reason: 'Closed' }
         : { kind: 'deliver', stopId: stop.id };
-    const leftAt = Date.parse(stop.eta ?? departAt) + stop.serviceMin * 60_000;
+    const leftAt =
+      timeOf(current.schedule?.calls[stop.id]?.eta ?? departAt) +
+      serviceOf(stop);
     current = advance(current, action, {
       ...roads,
-      now: new Date(leftAt).toISOString(),
+      now: instantIn(leftAt, 'UTC'),
     });
   }
   return current;
 }
 
 /** A proof with a comment for each delivered stop. */
-export function proofsOf({ route, visits }: Plan): Proof[] {
-  return visits
-    .filter(({ status }) => status === 'delivered')
-    .map(({ id, completedAt, lat, lon }) => ({
-      id,
-      stopId: id,
+export function proofsOf(plan: Plan): Proof[] {
+  return plan.visits.flatMap((stop) => {
+    const state = stateOf(plan, stop.id);
+    if (state.status !== 'delivered') return [];
+    return {
+      id: stop.id,
+      stopId: stop.id,
+      attempt: 1,
       photoUris: [],
       signatureSvg: null,
       recipientName: '',
       comment: 'At the door',
-      capturedAt: completedAt ?? route.departAt,
-      lat,
-      lon,
-    }));
+      capturedAt: state.completedAt,
+      position: pointOf(stop),
+    };
+  });
 }

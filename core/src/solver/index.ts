@@ -1,13 +1,25 @@
-export { checkSolution, evaluateOrder } from './checker';
-export { InvalidProblemError, InvalidSolutionError } from './errors';
-export { bestInsertion } from './insertion';
+export { checkSolution } from './problem/checker';
+export { InvalidProblemError, InvalidSolutionError, type SolutionFault } from './problem/errors';
+export { depotNode, endNode } from './problem/nodes';
+export { evaluateRoutes } from './problem/price';
+export { findBrokenRule } from './problem/rules';
 export {
+  NO_ROAD,
   STATE_COST,
   STATE_ETA,
   STATE_LATE_STOPS,
+  type DriveTable,
+  type Load,
   type Opening,
+  type Pair,
   type Problem,
+  type Routes,
   type Solution,
   type Timetable,
-} from './problem';
-export { createSearch, type Search, type SearchOptions } from './search';
+  type Vehicle,
+  type Visit,
+} from './problem/types';
+export { createRandom, pick, shuffle, type Random } from './random';
+export { bestInsertion } from './search/insertion';
+export { placeReloads } from './search/reloadPlaces';
+export { createSearch, type Search, type SearchOptions } from './search/search';

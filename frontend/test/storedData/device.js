@@ -1,6 +1,8 @@
 // The app's storage code over a folder that stands for a phone's documents.
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { legRequestsOf, stopsOf } from '@route-optimizer/core/planning';
+import { routeTotalsOf, stopsOf } from '@route-optimizer/core/model';
+import { routeLegsOf } from '@route-optimizer/core/planning';
+import { itineraryOf, METRIC } from '@route-optimizer/core/wording';
 import { DatabaseSync } from '@photostructure/sqlite';
 import { createHash } from 'node:crypto';
 import { readFileSync } from 'node:fs';
@@ -10,11 +12,7 @@ import { loadPlan, routesQuery } from '@/entities/route';
 import { getSettings } from '@/entities/settings';
 import { getVehicle } from '@/entities/vehicle';
 import { readCorrections } from '@/features/geocode-stops/api/corrections';
-import {
-  editionOf,
-  legKey,
-  loadRoadLines,
-} from '@/features/optimize-route/api/roadLines';
+import { legKey, loadRoadLines } from '@/features/optimize-route/api/roadLines';
 import { loadRoadTable } from '@/features/optimize-route/api/roadTable';
 import { readRouteRecord, routeFiles, userDatabase } from '@/shared/storage';
 import { Paths } from '../fileSystem';
@@ -45,7 +43,7 @@ async function photoHash(routeId, name) {
 async function contentsOf({ route, tally }) {
   const plan = await loadPlan(route.id);
   const { vehicle, table } = await roadsOf(plan);
-  const lines = await loadRoadLines(route.id, editionOf(route, vehicle));
+  const lines = await loadRoadLines(route.id);
   const proofs = await readProofs(route.id);
   const drafts = await Promise.all(
     stopsOf(plan).map(({ id }) => readDraft(route.id, id))
@@ -64,12 +62,38 @@ async function contentsOf({ route, tally }) {
     plan,
     tally,
     vehicle,
+    rows: itineraryOf(plan, METRIC).stops.map(
+      ({
+        id,
+        number,
+        status,
+        call,
+        leg,
+        isLate,
+        arrivedAt,
+        completedAt,
+        onTime,
+        failReason,
+      }) => ({
+        id,
+        number,
+        status,
+        call,
+        leg,
+        isLate,
+        arrivedAt,
+        completedAt,
+        onTime,
+        failReason,
+      })
+    ),
+    totals: routeTotalsOf(plan),
     table: table && {
-      ...table,
-      minutes: table.minutes.join(),
-      km: table.km.join(),
+      ...table.facts,
+      seconds: table.cells.seconds.join(),
+      metres: table.cells.metres.join(),
     },
-    lines: legRequestsOf(plan).map((leg) => lines[legKey(leg)] ?? null),
+    lines: routeLegsOf(plan).flatMap((leg) => lines[legKey(leg)]?.line ?? []),
     proofs,
     drafts: drafts.filter(({ comment }) => comment),
     photos: await Promise.all(photos.map((name) => photoHash(route.id, name))),

@@ -3,7 +3,21 @@
 /* global __dirname, expect, test */
 import { encode } from '@mapbox/polyline';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import * as planning from '@route-optimizer/core/planning';
+import { fakePorts } from '@route-optimizer/core/planningFixtures';
+import { greatCircleKm } from '@route-optimizer/core/geo';
+import {
+  addStops,
+  between,
+  BUILT_IN_VEHICLES,
+  createPlan,
+  DEFAULT_WORKDAY,
+  defaultStopDetails,
+  locatedAt,
+  setEnd,
+  setStart,
+  statusOf,
+} from '@route-optimizer/core/model';
+import { routeLegsOf } from '@route-optimizer/core/planning';
 import { currentStop, EMPTY_PROOF_ENTRY } from '@route-optimizer/core/running';
 import { execFileSync } from 'node:child_process';
 import { mkdirSync, writeFileSync } from 'node:fs';
@@ -15,11 +29,7 @@ import { loadVehicles, storeVehicle } from '@/entities/vehicle';
 import { recordAction } from '@/features/advance-run';
 import { rememberCorrection } from '@/features/geocode-stops/api/corrections';
 import { planningPorts } from '@/features/optimize-route/api/planningPorts';
-import {
-  editionOf,
-  legKey,
-  saveRoadLines,
-} from '@/features/optimize-route/api/roadLines';
+import { legKey, saveRoadLines } from '@/features/optimize-route/api/roadLines';
 import { planRoute } from '@/features/optimize-route/model/planRoute';
 import { userDatabase } from '@/shared/storage';
 import appConfig from '../../app.config';
@@ -32,17 +42,17 @@ const FOLDER = path.join(__dirname, appConfig.version);
 const SIGNATURE =
   '<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 300 150"><path d="M 20,90 C 80,10 140,140 280,50" stroke="#222" fill="none"/></svg>';
 const VEHICLE = {
-  ...planning.BUILT_IN_VEHICLES.van,
+  ...BUILT_IN_VEHICLES.van,
   id: 'chilled',
   name: 'Chilled van',
   heightM: 2.9,
   avoidTolls: true,
-  hours: planning.DEFAULT_WORKDAY,
+  hours: DEFAULT_WORKDAY,
 };
 
 const at = (address, lat, lon) => ({
   address,
-  ...planning.locatedAt({ lat, lon }),
+  location: locatedAt({ lat, lon }),
 });
 const STOPS = [
   {
@@ -53,29 +63,19 @@ const STOPS = [
   },
   {
     ...at('1 Mill Lane', 52.51, 13.4),
-    windowStart: '08:00',
-    windowEnd: '09:00',
+    hours: between('08:00', '09:00'),
+    phone: '+49 30 555 0100',
+    load: { weightKg: 12.5, volumeM3: 0, parcels: 2 },
+    extras: [{ name: 'Gate', value: '0042' }],
     priority: 'high',
   },
   { ...at('2 Mill Lane', 52.525, 13.41), note: 'Ring twice\n受付へ 📦' },
 ];
 
 /** A road is as long as the straight line, at 30 km/h. */
-async function getMatrix({ coordinates, sources, targets }) {
-  const pick = (indexes) =>
-    indexes?.map((index) => coordinates[index]) ?? coordinates;
-  const km = pick(sources).map((from) =>
-    pick(targets).map((to) => planning.greatCircleKm(from, to))
-  );
-  const minutes = km.map((row) => row.map((length) => length * 2));
-  return {
-    km,
-    minutes,
-    problems: [],
-    traffic: 'typical',
-    hourlyFactors: [1, 1.1],
-    weatherFactor: 1,
-  };
+function road(from, to) {
+  const km = greatCircleKm(from, to);
+  return { km, minutes: km * 2 };
 }
 
 async function draft(name, stops) {
@@ -86,14 +86,14 @@ async function draft(name, stops) {
     departTime: '08:00',
     vehicleProfileId: VEHICLE.id,
   };
-  let plan = planning.createPlan(fields, context);
-  plan = planning.setStart(plan, at('Depot', 52.5, 13.4), context);
-  plan = planning.setEnd(plan, at('Home', 52.55, 13.42), context);
+  let plan = createPlan(fields, context);
+  plan = setStart(plan, at('Depot', 52.5, 13.4), context);
+  plan = setEnd(plan, at('Home', 52.55, 13.42), context);
   const visits = stops.map((stop) => ({
-    ...planning.defaultStopDetails(5),
+    ...defaultStopDetails(5),
     ...stop,
   }));
-  plan = planning.addStops(plan, visits, context).plan;
+  plan = addStops(plan, visits, context).plan;
   const routeId = plan.route.id;
   const counts = { rowCount: stops.length, acceptedCount: stops.length };
   const batch = {
@@ -123,18 +123,17 @@ async function optimized(name) {
     () => {}
   );
   const plan = await loadPlan(routeId);
-  const lines = planning.legRequestsOf(plan).map((leg) => [
+  const lines = routeLegsOf(plan).map((leg) => [
     legKey(leg),
-    encode(
-      [leg.from, leg.to].map(({ lat, lon }) => [lat, lon]),
-      6
-    ),
+    {
+      steps: [],
+      line: encode(
+        [leg.from, leg.to].map(({ lat, lon }) => [lat, lon]),
+        6
+      ),
+    },
   ]);
-  await saveRoadLines(
-    routeId,
-    editionOf(plan.route, VEHICLE),
-    Object.fromEntries(lines)
-  );
+  await saveRoadLines(routeId, Object.fromEntries(lines));
   return routeId;
 }
 
@@ -147,8 +146,8 @@ async function act(routeId, action, entry) {
       id: newId(),
       stopId,
       capturedAt: now,
-      lat: 52.51,
-      lon: 13.4,
+      attempt: 1,
+      position: { lat: 52.51, lon: 13.4 },
       ...entry,
     },
     draft: { ...entry, signatureStrokes: null },
@@ -182,7 +181,12 @@ test(`writes the stored data of release ${appConfig.version}`, async () => {
     now: new Date('2027-03-02T07:00:00Z'),
     advanceTimers: true,
   });
-  planningPorts.getMatrix = getMatrix;
+  const { getStatus, getMatrix } = fakePorts({
+    road,
+    traffic: 'typical',
+    hourlyFactors: [1, 1.1],
+  });
+  Object.assign(planningPorts, { getStatus, getMatrix });
   const database = await mount(FOLDER);
 
   await saveSettings({
@@ -197,7 +201,7 @@ test(`writes the stored data of release ${appConfig.version}`, async () => {
 
   await draft('Draft', [
     ...STOPS,
-    { address: '9 Lost Road', geocodeStatus: 'failed' },
+    { address: '9 Lost Road', location: { status: 'failed' } },
   ]);
   await optimized('Optimized');
 
@@ -243,5 +247,5 @@ test(`writes the stored data of release ${appConfig.version}`, async () => {
   database.close();
   databases.clear();
   for (const [name, { plan }] of Object.entries(contents.routes))
-    expect(plan.route.status).toBe(name.toLowerCase());
+    expect(statusOf(plan)).toBe(name.toLowerCase());
 });

@@ -1,4 +1,4 @@
-import { greatCircleKm } from '@route-optimizer/core/planning';
+import { greatCircleKm } from '@route-optimizer/core/geo';
 
 import type { Point } from '../../generated';
 import { SETTLEMENT_REACH_KM } from './mapTags';

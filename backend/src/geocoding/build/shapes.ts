@@ -1,4 +1,4 @@
-import { greatCircleKm } from '@route-optimizer/core/planning';
+import { greatCircleKm } from '@route-optimizer/core/geo';
 
 import type { LonLat } from '../../common';
 import type { Bounds, Point } from '../../generated';

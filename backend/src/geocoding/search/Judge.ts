@@ -1,4 +1,4 @@
-import { greatCircleKm } from '@route-optimizer/core/planning';
+import { greatCircleKm } from '@route-optimizer/core/geo';
 
 import { type Locality, postcodeKey, type Spot } from '../indexFormat';
 import { remembered } from '../remembered';

@@ -1,4 +1,4 @@
-import { greatCircleKm } from '@route-optimizer/core/planning';
+import { greatCircleKm } from '@route-optimizer/core/geo';
 
 import { findName } from '../text/nameMatch';
 import { COST } from '../text/names';

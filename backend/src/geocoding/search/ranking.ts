@@ -1,4 +1,4 @@
-import { greatCircleKm } from '@route-optimizer/core/planning';
+import { greatCircleKm } from '@route-optimizer/core/geo';
 
 import type { Suggestion } from '../../generated';
 import { formatAddress } from '../formatAddress';

@@ -2,7 +2,7 @@ import { mkdir, mkdtemp, rename, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import polyline from '@mapbox/polyline';
-import { greatCircleKm } from '@route-optimizer/core/planning';
+import { greatCircleKm } from '@route-optimizer/core/geo';
 import { expect } from 'vitest';
 import type { Bounds, Point, Vehicle } from '../../generated';
 import { roadsBuildStep } from '../buildRoads';

@@ -1,4 +1,4 @@
-import { greatCircleKm } from '@route-optimizer/core/planning';
+import { greatCircleKm } from '@route-optimizer/core/geo';
 import { z } from 'zod';
 import type { Point, Vehicle } from '../../generated';
 import { blocksOf, chunks, joinBlocks } from '../blocks';

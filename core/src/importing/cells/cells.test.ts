@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { validateStop } from '../../planning';
+import { validateStop } from '../../model';
 import { findAmbiguities } from '../columns/ambiguities';
 import { toNewStop } from '../candidate';
 import { suggestLayout } from '../columns/layout';

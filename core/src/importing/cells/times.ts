@@ -1,10 +1,11 @@
 import {
-  isIsoDate,
-  minutesFromClock,
-  shiftDate,
   type ClockTime,
+  isIsoDate,
   type IsoDate,
-} from '../../planning';
+  MINUTE,
+  shiftDate,
+  sinceMidnight,
+} from '../../time';
 import { folded } from '../sheet';
 
 export type DateOrder = 'day-first' | 'month-first';
@@ -231,8 +232,8 @@ function inEndsHalf(
     !/p\.? ?m?\.?$/.test(endText)
   )
     return start;
-  const later = minutesFromClock(start.time) + DAY_MIN / 2;
-  return later < minutesFromClock(end)
+  const later = sinceMidnight(start.time) / MINUTE + DAY_MIN / 2;
+  return later < sinceMidnight(end) / MINUTE
     ? { ...start, time: clockAt(later) }
     : start;
 }

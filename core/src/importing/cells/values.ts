@@ -1,9 +1,5 @@
-import {
-  MAX_SERVICE_MIN,
-  parseCoordinates,
-  type Point,
-  type Priority,
-} from '../../planning';
+import { parseCoordinates, type Point } from '../../geo';
+import { MAX_SERVICE_MIN, type Priority } from '../../model';
 import type { Warn } from '../candidate';
 import { folded } from '../sheet';
 

@@ -1,10 +1,5 @@
-import {
-  type ClockTime,
-  daysBetween,
-  minutesFromClock,
-  type TimeWindow,
-} from '../../planning';
-import type { Warn } from '../candidate';
+import { type ClockTime, daysBetween, MINUTE, sinceMidnight } from '../../time';
+import type { ImportedWindow, Warn } from '../candidate';
 import {
   clockAt,
   hasDate,
@@ -15,8 +10,6 @@ import {
   type Moment,
   type MomentRange,
 } from './times';
-
-type ImportedWindow = Omit<TimeWindow, 'windowDaily'>;
 
 interface WindowCells {
   start: string;
@@ -102,7 +95,7 @@ function inWorkingDay(
 ): Moment | null {
   if (!start?.time || !end?.time || !/[^\d:.][1-9](?:[:.]\d\d)?$/.test(written))
     return end;
-  const later = clockAt(minutesFromClock(end.time) + 12 * 60);
+  const later = clockAt(sinceMidnight(end.time) / MINUTE + 12 * 60);
   const isMeant =
     end.time < start.time &&
     start.time < '13:00' &&
@@ -182,7 +175,7 @@ function joinEnds(
     start?.date && end?.date ? daysBetween(start.date, end.date) : null;
   const length =
     windowStart && windowEnd
-      ? minutesFromClock(windowEnd) - minutesFromClock(windowStart)
+      ? sinceMidnight(windowEnd) / MINUTE - sinceMidnight(windowStart) / MINUTE
       : null;
 
   if (days === 1 && length !== null && length <= 0)

@@ -1,4 +1,4 @@
-import { parseCoordinates } from '../../planning';
+import { parseCoordinates } from '../../geo';
 import { hasStreet, looksLikeAddress } from '../cells/address';
 import type { Header } from './headers';
 import type { Columns } from './layout';

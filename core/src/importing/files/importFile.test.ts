@@ -4,7 +4,7 @@ import iconv from 'iconv-lite';
 import Papa from 'papaparse';
 import { describe, expect, test } from 'vitest';
 import { utils } from 'xlsx';
-import { validateStop } from '../../planning';
+import { validateStop } from '../../model';
 import { toNewStop } from '../candidate';
 import { ImportError } from '../importError';
 import { importFile, openFile } from './importFile';

@@ -1,4 +1,4 @@
-import { formatNumber, type ImportSource } from '../../planning';
+import { formatNumber, type ImportSource } from '../../model';
 import type { Reading } from '../candidate';
 import {
   CODE_PAGES,

@@ -1,4 +1,5 @@
-import { defaultStopDetails, parseCoordinates } from '../../planning';
+import { parseCoordinates } from '../../geo';
+import { defaultStopDetails } from '../../model';
 import type { Reading, Warning } from '../candidate';
 import {
   addressLine,

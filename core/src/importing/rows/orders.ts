@@ -1,4 +1,4 @@
-import { MAX_LENGTH, MAX_TAGS } from '../../planning';
+import { MAX_LENGTH, MAX_TAGS } from '../../model';
 import {
   checkTexts,
   type Candidate,

@@ -1,4 +1,4 @@
-import { parseCoordinates } from '../../planning';
+import { parseCoordinates } from '../../geo';
 import type { Candidate, Reading, Warn, Warning } from '../candidate';
 import { looksLikeAddress } from '../cells/address';
 import { firstDataRow, headerScore, headersOf } from '../columns/headerRow';

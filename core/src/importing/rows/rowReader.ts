@@ -1,4 +1,4 @@
-import { formatCoordinates, parseCoordinates } from '../../planning';
+import { formatCoordinates, parseCoordinates } from '../../geo';
 import {
   addressKey,
   isAddressPart,

@@ -1,114 +1,147 @@
+import { refresh, retime } from '../evaluation/cost';
+import { addedExcess, weighRoughly } from '../evaluation/loads';
+import { mayFollow } from '../evaluation/order';
+import { priorityOfInsertion } from '../evaluation/priority';
+import type { Gap, Route, Site } from '../evaluation/site';
+import { priceDelay, timeRoughly } from '../evaluation/timing';
+import { insertBehind, type Tour } from '../evaluation/tour';
+import { NO_ROAD } from '../problem/types';
 import type { Random } from '../random';
-import type { Site } from '../tour/site';
-import { link, noteChange, type Tour } from '../tour/tour';
-import { TUNING } from '../tuning';
+import { T } from '../tuning';
 
-/** Links a removed site in at its cheapest place. Times and running sums are left to the caller. */
-export function insert(tour: Tour, site: Site, random: Random): void {
-  const before = cheapestPlace(tour, site, (random() * TUNING.blinkGap) | 0);
-  const after = before.next;
-  link(tour, before, site);
-  link(tour, site, after);
-  site.removed = false;
-  site.place = before.place;
+/** The cheapest way found to insert a site. */
+export interface Spot {
+  before: Site | null;
+  cost: number;
+  /** The part of the cost that is not driving or priority. */
+  penalty: number;
+  /** So many better spots from now, one is passed over for variety. */
+  blink: number;
+}
+
+/** The approach of a removed site that makes the shorter drive behind `before`. */
+export function approachBehind(site: Site, before: Site): number {
+  const { rows } = before.route.roads;
+  const { row } = before;
+  const onward = before.next.place;
+  const place = site.place & ~1;
+  return row[place + 1] + rows[place + 1][onward] < row[place] + rows[place][onward] ? place + 1 : place;
+}
+
+/** All that a removed site adds behind `before`, but for its load. */
+export function priceInsertion(tour: Tour, site: Site, before: Site, limit: number): number {
+  const place = tour.isTwoWay ? approachBehind(site, before) : site.place;
+  const driveIn = before.row[place];
+  const driveOut = before.route.roads.rows[place][before.next.place];
+  let cost = driveIn + driveOut - before.drive;
+  tour.work += 150;
+  if (tour.isPrioritised) cost += priorityOfInsertion(site, before);
+  if (cost - tour.waitWeight * before.route.wait >= limit) return Infinity;
+  return cost + priceTime(tour, site, before, driveIn, driveOut);
+}
+
+export function priceTime(tour: Tour, site: Site, before: Site, driveIn: number, driveOut: number): number {
+  tour.work += 250;
+  if (driveIn + driveOut >= NO_ROAD) return Infinity;
+  const cost = tour.isTimed ? priceDelay(tour, site, before, driveIn, driveOut) : 0;
+  if (tour.longestDayWeight === 0) return cost;
+  const over = before.route.end.busy + driveIn + site.service + driveOut - before.drive - tour.longestDay;
+  return over > 0 ? cost + tour.longestDayWeight * over : cost;
+}
+
+/** Improves `spot` from a list of gaps. A gap is priced in full only if its detour leaves it a chance. */
+function tryGaps(tour: Tour, site: Site, first: Gap | null, spot: Spot, isAlongRoute: boolean): void {
+  const { isTwoWay, isPrioritised, isRanked, waitWeight } = tour;
+  const { service, slope, size } = site;
+  const isLoaded = site.holds.length > 0;
+  const place = site.place & ~1;
+  const close = site.spans === null ? site.span.close : Infinity;
+  let route: Route | null = null;
+  let { row } = site;
+  let otherRow = row;
+  let wait = 0;
+  let least = spot.cost;
+  let count = 2;
+  for (let gap = first; gap !== null; gap = gap.further) {
+    let before = gap.site;
+    if (before.isRemoved) continue;
+    if (!gap.isBehind) before = before.prev;
+    if (before.route !== route) {
+      route = before.route;
+      row = route.roads.rows[place];
+      if (isTwoWay) otherRow = route.roads.rows[place + 1];
+      wait = waitWeight > 0 ? route.wait : 0;
+    }
+    count++;
+    const onward = before.next.place;
+    let driveIn = before.row[place];
+    let driveOut = row[onward];
+    if (isTwoWay && before.row[place + 1] + otherRow[onward] < driveIn + driveOut) {
+      driveIn = before.row[place + 1];
+      driveOut = otherRow[onward];
+    }
+    const detour = driveIn + driveOut - before.drive;
+    const cost = isPrioritised ? detour + route.priorityUnit * (slope * before.served + size * (route.end.slopeSum - before.slopeSum)) : detour;
+    if ((wait > 0 ? cost - waitWeight * (detour + service < wait ? detour + service : wait) : cost) >= least) continue;
+    if (before === spot.before || (isRanked && !mayFollow(site, before))) continue;
+    let penalty = 0;
+    if (isLoaded) {
+      tour.work += 150;
+      const excess = addedExcess(tour, site, before);
+      if (excess > 0 && cost + (penalty = tour.loadWeight * excess) >= least) continue;
+    }
+    penalty += priceTime(tour, site, before, driveIn, driveOut);
+    if (cost + penalty < least) {
+      if (--spot.blink === 0) continue;
+      spot.before = before;
+      spot.cost = least = cost + penalty;
+      spot.penalty = penalty;
+    } else if (isAlongRoute && before.pressure === 0 && tour.lateWeight * (before.leave - close) > least && before.leave > close) break;
+  }
+  tour.work += (isTwoWay ? 150 : 110) * count;
+}
+
+/** The cheapest spot beside the site's neighbours or the depot, or anywhere if those are dear. */
+export function findSpot(tour: Tour, site: Site, random: Random): Spot {
+  const { routes } = tour;
+  const spot: Spot = { before: null, cost: Infinity, penalty: Infinity, blink: (random() * T.blink) | 0 };
+  tryGaps(tour, site, site.nearGaps, spot, false);
+  if (tour.hasTrips) {
+    const { rows } = routes[0].roads;
+    if (random() < T.depotShare || rows[0][site.place] < T.depotNear * spot.cost) {
+      for (let at = 0; at < routes.length; at++) tryGaps(tour, site, routes[at].start.gap, spot, true);
+      return spot;
+    }
+  }
+  if (site.slope === 0 && (spot.penalty <= 0 || spot.penalty < T.scanShare * spot.cost)) return spot;
+  for (let at = 0; at < routes.length; at++) {
+    let from = routes[at].start;
+    if (site.spans === null && spot.before?.route === from.route) {
+      // Any earlier, the wait for the site to open would make others too late.
+      const latest = site.span.open - spot.cost / tour.lateWeight;
+      if (latest > 0) for (from = spot.before; from.position > 0 && from.latest >= latest; ) from = from.prev;
+    }
+    tryGaps(tour, site, from.gap, spot, true);
+  }
+  return spot;
+}
+
+/** Inserts a site that serves stops, and updates as little as the next insertion needs. */
+export function insertRoughly(tour: Tour, before: Site, site: Site): void {
+  const { route } = before;
+  insertBehind(tour, before, site, tour.isTwoWay ? approachBehind(site, before) : site.place);
+  tour.work += 900;
+  site.served = before.served;
   site.slopeSum = before.slopeSum;
-  noteChange(tour, before, after);
+  if (tour.isOrdered || site.holds.length > 0) weighRoughly(tour, site);
+  if (tour.isTimed) timeRoughly(site);
 }
 
-/**
- * Tries the places beside the site's neighbours, passing over the one numbered `blink` for variety.
- * A place is timed only if its detour alone would beat the best so far.
- */
-function cheapestPlace(tour: Tour, site: Site, blink: number): Site {
-  const { prioritised } = tour;
-  const { row, id, slope, size } = site;
-  const driveWeight = 1 - tour.waitWeight;
-  let best = tour.start;
-  let bestCost = Infinity;
-  let cost = 0;
-  for (let arc = site.predecessors; arc !== null; arc = arc.further) {
-    const before = arc.site;
-    if (before.removed) continue;
-    cost = driveWeight * (arc.drive + row[before.next.id] - before.drive);
-    if (prioritised) cost += slope * before.place - size * before.slopeSum;
-    if (cost < bestCost) {
-      cost += priceDelay(tour, site, before);
-      if (cost < bestCost && --blink !== 0) {
-        best = before;
-        bestCost = cost;
-      }
-    }
+/** Retiming costs more than inserting, so it waits until the delay matters against the windows' width. */
+export function catchUp(tour: Tour, route: Route): void {
+  if (tour.longestDayWeight > 0) refresh(tour);
+  else if (route.delay > tour.harmlessDelay) {
+    if (tour.isPrioritised || tour.isOrdered || tour.loadScales.length > 0) retime(tour, route);
+    else refresh(tour);
   }
-  for (let arc = site.successors; arc !== null; arc = arc.further) {
-    const after = arc.site;
-    const before = after.prev;
-    if (after.removed) continue;
-    cost = driveWeight * (before.row[id] + arc.drive - before.drive);
-    if (prioritised) cost += slope * before.place - size * before.slopeSum;
-    if (cost < bestCost) {
-      cost += priceDelay(tour, site, before);
-      if (cost < bestCost && --blink !== 0) {
-        best = before;
-        bestCost = cost;
-      }
-    }
-  }
-  tour.work += 1500;
-  if (slope === 0 && bestCost < Infinity) {
-    const lateCost = priceDelay(tour, site, best, 0);
-    if (lateCost === 0 || lateCost < TUNING.scanAboveLateShare * bestCost)
-      return best;
-  }
-  return scanTour(tour, site, best, bestCost);
-}
-
-/** Lateness or priority may favour a place far from the neighbours, so this looks along the whole span of the site's window. */
-function scanTour(tour: Tour, site: Site, best: Site, bestCost: number): Site {
-  const { start, end, lateWeight } = tour;
-  const { row, id, slope, size, open, close } = site;
-  const driveWeight = 1 - tour.waitWeight;
-  let before = open > site.service ? best : start;
-  while (before !== start && lateWeight * (open - before.latest) <= bestCost)
-    before = before.prev;
-  const firstPlace = before.place;
-  for (; before !== end; before = before.next) {
-    let cost =
-      driveWeight * (before.row[id] + row[before.next.id] - before.drive) +
-      slope * before.place -
-      size * before.slopeSum;
-    if (cost < bestCost) {
-      cost += priceDelay(tour, site, before);
-      if (cost < bestCost) {
-        best = before;
-        bestCost = cost;
-      }
-    }
-    if (lateWeight * (before.leave - close) > bestCost && before.pressure < 1)
-      break;
-  }
-  tour.work += 90 * (before.place - firstPlace) + 200;
-  return best;
-}
-
-/** The lateness and waiting that `site` adds behind `before`, or Infinity if it may not go there. */
-function priceDelay(
-  tour: Tour,
-  site: Site,
-  before: Site,
-  waitWeight = tour.waitWeight
-): number {
-  const after = before.next;
-  tour.work += 130;
-  if (tour.ranked && (before.rank > site.rank || after.rank < site.rank))
-    return Infinity;
-  if (!tour.timed) return 0;
-  let time = before.leave + before.row[site.id] + site.service;
-  if (time < site.open) time = site.open;
-  let late = time > site.close ? (time - site.close) * site.deadlines : 0;
-  time += site.row[after.id] + after.service;
-  if (time <= after.leave) return tour.lateWeight * late;
-  late += after.pressure * (time - after.leave);
-  if (time > after.latest) late += time - after.latest;
-  const overrun = waitWeight * (time + after.remaining - tour.end.leave);
-  return tour.lateWeight * late + (overrun > 0 ? overrun : 0);
 }

@@ -1,48 +1,53 @@
+import { refresh } from '../evaluation/cost';
+import type { Site } from '../evaluation/site';
+import type { Tour } from '../evaluation/tour';
 import { shuffle, type Random } from '../random';
-import type { Site } from '../tour/site';
-import { renumber } from '../tour/sums';
-import { retime } from '../tour/timing';
-import { enqueue, type Tour } from '../tour/tour';
-import { insert } from './insert';
+import { T } from '../tuning';
+import { catchUp, findSpot, insertRoughly } from './insert';
+import { findPairSpot } from './insertPair';
+import { dropIdleReloads, findNewTrip, insertReload } from './reloads';
 
-/** Puts the removed sites back in random order, and queues the ends of every new arc. */
+/** Puts the removed sites back one by one, each where it costs least. */
 export function recreate(tour: Tour, removed: Site[], random: Random): void {
   shuffle(removed, random);
-  if (tour.timed) insertInTime(tour, removed, random);
-  else
-    for (let index = 0; index < removed.length; index++)
-      insert(tour, removed[index], random);
-  const { changedFrom, changedTo } = tour;
-  renumber(tour, changedFrom, changedTo);
-  for (let site = changedFrom; site !== changedTo; site = site.next) {
-    if (site.next !== site.keptNext && site.next.keptNext !== site) {
-      enqueue(tour, site);
-      enqueue(tour, site.next);
-    }
+  if (tour.hasTrips && random() < T.sorted) {
+    const { row } = tour.routes[0].start;
+    const isByLoad = tour.loadScales.length > 0 && random() < T.byLoad;
+    removed.sort(isByLoad ? (a, b) => b.holds[0].drop - a.holds[0].drop : (a, b) => row[b.place] - row[a.place]);
+    tour.work += 400 * removed.length;
   }
-  tour.work +=
-    20 * (changedTo.place - changedFrom.place) + 250 * removed.length;
+  refresh(tour);
+  for (let at = 0, last = removed.length - 1; at <= last; at++) {
+    const site = removed[at];
+    if (site.isRemoved && insertCheapest(tour, site, random) && at < last) catchUp(tour, site.route);
+  }
+  dropIdleReloads(tour);
+  if (tour.unplaced.length > 0 || removed.some(isRemoved)) tour.unplaced = tour.visits.filter(isRemoved);
 }
 
-/** Retiming costs more than inserting, so it waits until the delay matters against the windows' width. */
-function insertInTime(tour: Tour, removed: Site[], random: Random): void {
-  let delay = Infinity;
-  for (let index = 0; index < removed.length; index++) {
-    if (delay > tour.harmlessDelay) {
-      retime(tour, tour.changedFrom, tour.changedTo);
-      delay = 0;
-    }
-    const site = removed[index];
-    insert(tour, site, random);
-    const { prev, next } = site;
-    const ready = prev.leave + prev.drive + site.service;
-    const step = site.drive + next.service;
-    site.leave = ready < site.open ? site.open : ready;
-    site.latest =
-      next.latest - step < site.close ? next.latest - step : site.close;
-    site.pressure = next.pressure;
-    site.remaining = next.remaining + step;
-    if (site.leave + step > next.leave) delay += site.leave + step - next.leave;
+const isRemoved = (site: Site): boolean => site.isRemoved;
+
+/** Inserts a site, with the other half of its pair, on a trip of its own if that is cheapest. False if it fits nowhere. */
+export function insertCheapest(tour: Tour, site: Site, random: Random): boolean {
+  const { partner } = site;
+  if (partner === null) {
+    const spot = findSpot(tour, site, random);
+    const before = spot.penalty > 0 && tour.canReload ? (openTrip(tour, site, spot.cost) ?? spot.before) : spot.before;
+    if (before !== null) insertRoughly(tour, before, site);
+    return before !== null;
   }
-  retime(tour, tour.changedFrom, tour.changedTo);
+  if (!site.isPickup) return insertCheapest(tour, partner, random);
+  if (site.rank > partner.rank || site.stage * partner.stage < 0) return false;
+  const { beforePickup, beforeDelivery } = findPairSpot(tour, site, partner, random);
+  const before = beforePickup ?? (partner.stage < 0 ? null : openTrip(tour, site, Infinity));
+  if (before === null) return false;
+  insertRoughly(tour, before, site);
+  insertRoughly(tour, beforeDelivery === beforePickup ? site : beforeDelivery!, partner);
+  refresh(tour);
+  return true;
+}
+
+function openTrip(tour: Tour, site: Site, limit: number): Site | null {
+  const before = findNewTrip(tour, site, limit);
+  return before && insertReload(tour, before);
 }

@@ -1,83 +1,57 @@
+import type { Site } from '../evaluation/site';
+import { link, markStale, remove, unseat, type Tour } from '../evaluation/tour';
 import { pick, type Random } from '../random';
-import type { Site } from '../tour/site';
-import { link, noteChange, type Tour } from '../tour/tour';
-import { TUNING } from '../tuning';
+import { T } from '../tuning';
 
-/** Takes out a few strings of consecutive sites that have something in common. */
-export function ruin(tour: Tour, random: Random): Site[] {
+/** Takes out a few strings of consecutive sites, around `seed` and sites that have something in common with it. */
+export function ruin(tour: Tour, seed: Site, random: Random): Site[] {
   const removed: Site[] = [];
-  const isLate = tour.late > tour.epsilon && random() < lateSeedShare(tour);
-  const seed = isLate ? pickLate(tour, random) : pick(tour.visits, random);
-  let strings = 1 + ((random() * TUNING.maxStrings) | 0);
+  let strings = 1 + ((random() * T.strings) | 0);
   let related = seed.nearby;
-  if (seed.slope !== 0 && random() < TUNING.samePriorityShare) {
+  if (seed.slope !== 0 && random() < T.samePriority) {
     related = nearestOfSamePriority(tour, seed);
-    strings += TUNING.samePriorityStrings;
+    strings += 2;
   }
   tour.work += 600 * strings;
-  removeString(tour, seed, random, removed);
-  for (
-    let tries = 2 * strings;
-    strings > 1 && tries > 0 && related.length > 0;
-    tries--
-  ) {
-    const site = pick(related, random);
-    if (site.removed) continue;
+  if (seed.isRemoved) removed.push(seed);
+  else removeString(tour, seed, random, removed);
+  for (let tries = 2 * strings; strings > 1 && tries > 0 && related.length > 0; tries--) {
+    let site = pick(related, random);
+    if (T.hop && site.isRemoved && site.nearby.length > 0) site = pick(site.nearby, random);
+    if (site.isRemoved) continue;
     removeString(tour, site, random, removed);
     strings--;
   }
-  tour.work += 150 * removed.length;
+  if (tour.isOrdered) {
+    for (const { partner } of removed.slice()) {
+      if (partner === null || partner.isRemoved) continue;
+      remove(tour, partner);
+      removed.push(partner);
+    }
+  }
+  tour.work += 200 * removed.length;
   return removed;
 }
 
 /** Such stops are worth a lap of their own only if several move at once. */
-function nearestOfSamePriority(tour: Tour, { row, slope }: Site): Site[] {
+function nearestOfSamePriority(tour: Tour, { place, slope }: Site): Site[] {
+  const row = tour.routes[0].roads.rows[place];
   tour.work += 60 * tour.visits.length;
   return tour.visits
     .filter((site) => site.slope * slope > 0)
-    .sort((a, b) => row[a.id] - row[b.id] || a.id - b.id)
-    .slice(0, TUNING.samePriorityNeighbours);
+    .sort((a, b) => row[a.place] - row[b.place] || a.place - b.place)
+    .slice(0, 6);
 }
 
-function lateSeedShare({ late, lateWeight, drive }: Tour): number {
-  const isStubborn =
-    lateWeight >= TUNING.stubbornLateWeight &&
-    late < TUNING.overloadedLateness * drive;
-  return isStubborn ? TUNING.stubbornLateSeedShare : TUNING.lateSeedShare;
-}
-
-function pickLate(tour: Tour, random: Random): Site {
-  const { start, end } = tour;
-  let share = random() * tour.late;
-  let site = start.next;
-  while (site.next !== end && (share -= site.late) > 0) site = site.next;
-  tour.work += 20 * site.place;
-  return site;
-}
-
-function removeString(
-  tour: Tour,
-  around: Site,
-  random: Random,
-  removed: Site[]
-): void {
-  const { start, end } = tour;
-  let length = 1 + ((random() * TUNING.maxStringLength) | 0);
+function removeString(tour: Tour, around: Site, random: Random, removed: Site[]): void {
+  let length = 1 + ((random() * (around.partner ? T.pairLength : T.length)) | 0);
   let site = around;
-  for (
-    let back = (random() * length) | 0;
-    back > 0 && site.prev !== start;
-    back--
-  )
-    site = site.prev;
+  for (let back = (random() * length) | 0; back > 0 && site.prev.size > 0; back--) site = site.prev;
   const before = site.prev;
-  for (; length > 0 && site !== end; length--, site = site.next) {
-    tour.drive -= site.drive;
-    tour.late -= site.late;
-    site.drive = site.late = 0;
-    site.removed = true;
+  for (; length > 0 && site.size > 0; length--, site = site.next) {
+    unseat(tour, site);
     removed[removed.length] = site;
   }
+  markStale(before, site);
   link(tour, before, site);
-  noteChange(tour, before, site);
 }

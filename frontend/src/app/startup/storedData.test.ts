@@ -8,6 +8,7 @@ import {
 } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { expectedOfFormat1 } from '@test/storedData/format1';
 import appConfig from '../../../app.config';
 
 jest.mock('expo-file-system', () => jest.requireActual('@test/fileSystem'));
@@ -16,6 +17,7 @@ jest.mock('./launch', () => ({ readLaunch: async () => ({}) }));
 
 const STORED_DATA = path.join(__dirname, '../../../test/storedData');
 const RELEASES = readdirSync(STORED_DATA).filter((name) => /^\d/.test(name));
+const FORMAT_1 = ['0.1.0', '0.2.0'];
 const VERSION_OFFSET = 60;
 
 let folder;
@@ -54,7 +56,9 @@ test.each(RELEASES)(
       '@test/storedData/device'
     );
     const written = jsonIn('contents.json');
-    expect(await readContents()).toMatchObject(written);
+    expect(await readContents()).toMatchObject(
+      FORMAT_1.includes(release) ? expectedOfFormat1(written) : written
+    );
 
     const { reorderPlan } = jest.requireActual(
       '@route-optimizer/core/planning'
@@ -66,15 +70,18 @@ test.each(RELEASES)(
     // The last stop is 4.45 km from the start, which takes 8.9 minutes on the stored roads.
     const move = { stopId: Optimized.plan.visits[2].id, toIndex: 0 };
     const now = Optimized.plan.route.updatedAt;
-    const [first] = reorderPlan(Optimized.plan, move, {
+    const {
+      visits: [first],
+      schedule,
+    } = reorderPlan(Optimized.plan, move, {
       ...(await roadsOf(Optimized.plan)),
       now,
-    }).plan.visits;
-    expect(first).toMatchObject({
+    }).plan;
+    expect({ ...first, ...schedule.calls[first.id] }).toMatchObject({
       address: '3 Mühlenweg',
       leg: {
         km: expect.closeTo(4.45, 2),
-        driveMin: expect.closeTo(8.9, 1),
+        drive: 534,
         estimated: false,
       },
     });
@@ -85,7 +92,7 @@ test.each(RELEASES)(
     await deleteRoute(Completed.plan.route.id);
 
     const { routes } = await readContents();
-    expect(routes.Active.plan.visits.map(({ status }) => status)).toEqual([
+    expect(routes.Active.rows.map(({ status }) => status)).toEqual([
       'delivered',
       'skipped',
       'pending',

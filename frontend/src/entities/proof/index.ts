@@ -9,7 +9,6 @@ export {
   type ProofDraft,
 } from './api/proofStore';
 export { keepPhoto, photoThumbnail } from './api/photos';
-export { outcomesOf, type Outcome } from './model/outcome';
 export { FigureGrid } from './ui/FigureGrid';
 export { ProofPhoto } from './ui/ProofPhoto';
 export { Signature } from './ui/Signature';

@@ -8,6 +8,7 @@ export {
   savePlans,
   type PlanWriter,
 } from './api/planStore';
+export { storeImportBatch } from './api/importBatches';
 export { readPlansAhead } from './api/readAhead';
 export { useRoutes } from './model/useRoutes';
 export { PlanGate } from './ui/PlanGate';

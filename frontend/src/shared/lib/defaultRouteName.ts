@@ -1,4 +1,4 @@
-import type { IsoDate } from '@route-optimizer/core/planning';
+import type { IsoDate } from '@route-optimizer/core/time';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 

@@ -1,4 +1,5 @@
 import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+import PQueue from 'p-queue';
 import { connectionTo, type Connection } from './connection';
 
 export interface Database {
@@ -13,28 +14,33 @@ export interface Database {
   ): Promise<Result>;
 }
 
+/** SQL, and where that cannot do it all, a function that then rewrites the rows. */
+type Migration =
+  string | { sql: string; convert: (connection: Connection) => Promise<void> };
+
 export class NewerDatabaseError extends Error {}
 
 /** Opens on first use. Migration N takes the file from version N to N + 1. */
 export function defineDatabase(
   fileName: string,
-  migrations: readonly string[]
+  migrations: readonly Migration[]
 ): Database {
   let opened: { file: SQLiteDatabase; connection: Connection } | null = null;
-  let queue: Promise<unknown> = Promise.resolve();
+  const queue = new PQueue({ concurrency: 1 });
 
   function enqueue<Result>(
     task: (connection: Connection, file: SQLiteDatabase) => Promise<Result>
   ): Promise<Result> {
-    const result = queue.then(async () => {
-      if (!opened) {
-        const file = await openMigrated(fileName, migrations);
-        opened = { file, connection: connectionTo(file) };
-      }
-      return task(opened.connection, opened.file);
-    });
-    queue = result.catch(() => undefined);
-    return result;
+    return queue.add(
+      async () => {
+        if (!opened) {
+          const file = await openMigrated(fileName, migrations);
+          opened = { file, connection: connectionTo(file) };
+        }
+        return task(opened.connection, opened.file);
+      },
+      { throwOnTimeout: true }
+    );
   }
 
   return {
@@ -50,7 +56,7 @@ export function defineDatabase(
 
 async function openMigrated(
   fileName: string,
-  migrations: readonly string[]
+  migrations: readonly Migration[]
 ): Promise<SQLiteDatabase> {
   const connection = await openDatabaseAsync(fileName);
   const stored = await connection.getFirstAsync<{ user_version: number }>(
@@ -67,13 +73,14 @@ async function openMigrated(
     'PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON'
   );
   if (version < migrations.length) {
-    const steps = [
-      ...migrations.slice(version),
-      `PRAGMA user_version = ${migrations.length}`,
-    ];
-    await inTransaction(connection, () =>
-      connection.execAsync(steps.join(';'))
-    );
+    await inTransaction(connection, async () => {
+      for (const step of migrations.slice(version)) {
+        await connection.execAsync(typeof step === 'string' ? step : step.sql);
+        if (typeof step !== 'string')
+          await step.convert(connectionTo(connection));
+      }
+      await connection.execAsync(`PRAGMA user_version = ${migrations.length}`);
+    });
   }
   return connection;
 }

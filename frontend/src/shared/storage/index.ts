@@ -1,5 +1,10 @@
 export type { Connection } from './connection';
 export { defineDatabase, NewerDatabaseError } from './database';
 export { routeFiles } from './routeFiles';
-export { readRouteRecord, writeRouteRecord } from './routeRecords';
+export {
+  readRouteJson,
+  readRouteRecord,
+  writeRouteJson,
+  writeRouteRecord,
+} from './routeRecords';
 export { userDatabase } from './userDatabase';

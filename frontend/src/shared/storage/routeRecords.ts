@@ -32,3 +32,27 @@ export async function writeRouteRecord(
         [name, value, routeId]
       ));
 }
+
+export async function readRouteJson<Value>(
+  connection: Connection,
+  routeId: string,
+  name: string
+): Promise<Value | null> {
+  return JSON.parse(
+    (await readRouteRecord<string>(connection, routeId, name)) ?? 'null'
+  );
+}
+
+export function writeRouteJson(
+  connection: Connection,
+  routeId: string,
+  name: string,
+  value: object | null
+): Promise<void> {
+  return writeRouteRecord(
+    connection,
+    routeId,
+    name,
+    value && JSON.stringify(value)
+  );
+}

@@ -1,4 +1,5 @@
 import { defineDatabase } from './database';
+import { convertToFormat2, FORMAT_2_TABLES } from './format2/migrate';
 
 // A released migration never changes: add another. Each `body` is its record as JSON.
 const MIGRATIONS = [
@@ -32,6 +33,7 @@ const MIGRATIONS = [
   CREATE TABLE doomed_folders (route_id TEXT PRIMARY KEY);
   CREATE TABLE vehicles (id TEXT PRIMARY KEY, body TEXT NOT NULL);
   CREATE TABLE address_corrections (key TEXT PRIMARY KEY, body TEXT NOT NULL)`,
+  { sql: FORMAT_2_TABLES, convert: convertToFormat2 },
 ];
 
 /** Everything that the user has made. */

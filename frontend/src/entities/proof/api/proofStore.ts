@@ -1,4 +1,5 @@
-import type { Point, Proof } from '@route-optimizer/core/planning';
+import type { Point } from '@route-optimizer/core/geo';
+import type { Proof } from '@route-optimizer/core/model';
 import {
   EMPTY_PROOF_ENTRY,
   type ProofEntry,
@@ -77,7 +78,7 @@ export function saveDraft(
 export async function readProofs(routeId: string): Promise<Proof[]> {
   const rows = await userDatabase.read((connection) =>
     connection.getAllAsync<{ body: string }>(
-      'SELECT proofs.body FROM stops JOIN proofs ON proofs.stop_id = stops.id WHERE stops.route_id = ?',
+      'SELECT proofs.body FROM stops JOIN proofs ON proofs.stop_id = stops.id WHERE stops.route_id = ? ORDER BY attempt',
       [routeId]
     )
   );
@@ -91,8 +92,8 @@ export async function commitProof(
   proof: Proof
 ): Promise<void> {
   await connection.runAsync(
-    'INSERT INTO proofs (stop_id, body) VALUES (?, ?)',
-    [proof.stopId, JSON.stringify(proof)]
+    'INSERT INTO proofs (stop_id, attempt, body) VALUES (?, ?, ?)',
+    [proof.stopId, proof.attempt, JSON.stringify(proof)]
   );
   await writeRouteRecord(connection, routeId, draftName(proof.stopId), null);
 }
@@ -104,7 +105,10 @@ export async function reopenProof(
   stopId: string,
   draft: ProofDraft
 ): Promise<void> {
-  await connection.runAsync('DELETE FROM proofs WHERE stop_id = ?', [stopId]);
+  await connection.runAsync(
+    'DELETE FROM proofs WHERE stop_id = ? AND attempt = (SELECT max(attempt) FROM proofs WHERE stop_id = ?)',
+    [stopId, stopId]
+  );
   await writeRouteRecord(
     connection,
     routeId,
@@ -121,7 +125,7 @@ export async function locateProof(
   await userDatabase.write((connection) =>
     connection.runAsync(
       `UPDATE proofs SET body = json_patch(body, ?) WHERE stop_id = ? AND body ->> 'id' = ?`,
-      [JSON.stringify({ lat, lon }), stopId, id]
+      [JSON.stringify({ position: { lat, lon } }), stopId, id]
     )
   );
 }

@@ -1,4 +1,4 @@
-import type { Figure } from '@route-optimizer/core/history';
+import type { Figure } from '@route-optimizer/core/wording';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Text } from '@/shared/ui/Text';

@@ -1,11 +1,6 @@
-import { tallyOf, type TalliedRoute } from '@route-optimizer/core/history';
-import {
-  stopsOf,
-  type Plan,
-  type Route,
-  type Stop,
-} from '@route-optimizer/core/planning';
-import type { Connection } from '@/shared/storage';
+import { type TalliedRoute, tallyOf } from '@route-optimizer/core/history';
+import type { Plan, Route, Stop } from '@route-optimizer/core/model';
+import { writeRouteJson, type Connection } from '@/shared/storage';
 
 // Stops cross to and from SQLite as one JSON text, since each row and parameter costs a native call.
 
@@ -17,27 +12,33 @@ export async function selectPlan(
     body: string;
     visit_ids: string;
     stops: string;
+    schedule: string | null;
+    record: string | null;
   }>(
-    `SELECT body, visit_ids, (SELECT group_concat(body) FROM stops WHERE route_id = routes.id) AS stops
+    `SELECT body, visit_ids, (SELECT group_concat(body) FROM stops WHERE route_id = routes.id) AS stops,
+       (SELECT value FROM route_records WHERE route_id = routes.id AND name = 'schedule') AS schedule,
+       (SELECT value FROM route_records WHERE route_id = routes.id AND name = 'record') AS record
      FROM routes WHERE id = ?`,
     [routeId]
   );
   if (!row) return null;
   const route: Route = JSON.parse(row.body);
-  const stops = new Map(
-    (JSON.parse(`[${row.stops}]`) as Stop[]).map((stop) => [stop.id, stop])
-  );
-  function stopWith(id: string): Stop {
-    const stop = stops.get(id);
+  const stops: Stop[] = JSON.parse(`[${row.stops}]`);
+  const byId = new Map(stops.map((stop) => [stop.id, stop]));
+  function present(stop: Stop | undefined): Stop {
     if (!stop)
       throw new Error(`A stop of "${route.name}" is missing from storage.`);
     return stop;
   }
   return {
     route,
-    start: stopWith(route.startStopId),
-    visits: (JSON.parse(row.visit_ids) as string[]).map(stopWith),
-    end: route.endStopId === null ? null : stopWith(route.endStopId),
+    start: present(stops.find(({ kind }) => kind === 'start')),
+    visits: (JSON.parse(row.visit_ids) as string[]).map((id) =>
+      present(byId.get(id))
+    ),
+    end: stops.find(({ kind }) => kind === 'end') ?? null,
+    schedule: JSON.parse(row.schedule ?? 'null'),
+    record: JSON.parse(row.record ?? 'null'),
   };
 }
 
@@ -50,7 +51,11 @@ export async function selectRoutes(
   return JSON.parse(`[${row?.routes ?? ''}]`);
 }
 
-/** Writes only the stops that are not the same objects as in `before`, and gives the route as lists show it. */
+function storedStopsOf({ start, visits, end }: Plan): Stop[] {
+  return end ? [start, ...visits, end] : [start, ...visits];
+}
+
+/** Writes only the parts that are not the same objects as in `before`, and gives the route as lists show it. */
 export async function storePlan(
   connection: Connection,
   before: Plan | null,
@@ -58,8 +63,8 @@ export async function storePlan(
 ): Promise<TalliedRoute> {
   const tally = tallyOf(plan);
   const routeId = plan.route.id;
-  const stops = stopsOf(plan);
-  const stored = new Set(before && stopsOf(before));
+  const stops = storedStopsOf(plan);
+  const stored = new Set(before && storedStopsOf(before));
   await connection.runAsync(
     `INSERT INTO routes VALUES (?, ?, ?, ?) ON CONFLICT (id) DO UPDATE
      SET body = excluded.body, tally = excluded.tally, visit_ids = excluded.visit_ids`,
@@ -86,5 +91,20 @@ export async function storePlan(
       [routeId, JSON.stringify(changed)]
     );
   }
+  for (const part of ['schedule', 'record'] as const)
+    if (plan[part] !== (before?.[part] ?? null))
+      await writeRouteJson(connection, routeId, part, plan[part]);
   return { route: plan.route, tally };
+}
+
+/** The later parts of a split route that follow this one. */
+export async function selectSequelIds(
+  connection: Connection,
+  routeId: string
+): Promise<string[]> {
+  const rows = await connection.getAllAsync<{ id: string }>(
+    `SELECT id FROM routes WHERE body ->> '$.follows.routeId' = ?`,
+    [routeId]
+  );
+  return rows.map(({ id }) => id);
 }

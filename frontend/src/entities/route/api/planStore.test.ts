@@ -6,7 +6,7 @@ import {
   moveStop,
   removeStop,
   setEnd,
-} from '@route-optimizer/core/planning';
+} from '@route-optimizer/core/model';
 import fc from 'fast-check';
 import { queryClient } from '@/shared/lib/queryClient';
 import {

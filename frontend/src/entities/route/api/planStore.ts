@@ -1,5 +1,6 @@
 import type { TalliedRoute } from '@route-optimizer/core/history';
-import type { EditContext, Plan } from '@route-optimizer/core/planning';
+import type { EditContext, Plan, Stop } from '@route-optimizer/core/model';
+import { lastPlaceOf, rejoin } from '@route-optimizer/core/planning';
 import {
   notifyManager,
   queryOptions,
@@ -8,7 +9,12 @@ import {
 import { randomUUID } from 'expo-crypto';
 import { queryClient } from '@/shared/lib/queryClient';
 import { routeFiles, userDatabase, type Connection } from '@/shared/storage';
-import { selectPlan, selectRoutes, storePlan } from './planRows';
+import {
+  selectPlan,
+  selectRoutes,
+  selectSequelIds,
+  storePlan,
+} from './planRows';
 
 export const routesQuery = queryOptions({
   queryKey: ['routes'],
@@ -81,6 +87,7 @@ export function savePlans<Result>(
   const shows: (() => void)[] = [];
   return userDatabase.write(
     (connection) => {
+      const context = editContext();
       const loaded = new Map<string, Plan | null>();
       async function load(routeId: string): Promise<Plan | null> {
         if (!loaded.has(routeId))
@@ -93,10 +100,18 @@ export function savePlans<Result>(
         const listed = await storePlan(connection, before, plan);
         loaded.set(plan.route.id, plan);
         shows.push(() => publish(plan.route.id, { plan, listed }));
+        if (before) await rejoinSequels(lastPlaceOf(before), lastPlaceOf(plan));
+      }
+      async function rejoinSequels(oldEnd: Stop, newEnd: Stop): Promise<void> {
+        if (oldEnd === newEnd) return;
+        for (const id of await selectSequelIds(connection, newEnd.routeId)) {
+          const sequel = await load(id);
+          if (sequel) await put(rejoin(sequel, oldEnd, newEnd, context));
+        }
       }
       return task({
         connection,
-        context: editContext(),
+        context,
         load,
         put,
         onCommit: (show) => void shows.push(show),
@@ -130,7 +145,7 @@ export async function deleteRoute(routeId: string): Promise<void> {
     async (connection) => {
       await connection.runAsync('DELETE FROM routes WHERE id = ?', [routeId]);
       await connection.runAsync(
-        'INSERT OR IGNORE INTO doomed_folders VALUES (?)',
+        'INSERT OR IGNORE INTO pending_deletions VALUES (?)',
         [routeId]
       );
     },
@@ -141,15 +156,15 @@ export async function deleteRoute(routeId: string): Promise<void> {
 
 /** Removes the photos of deleted routes. It runs at start-up too, for a deletion that was cut short. */
 export async function finishDeletions(): Promise<void> {
-  const doomed = await userDatabase.read((connection) =>
+  const pending = await userDatabase.read((connection) =>
     connection.getAllAsync<{ route_id: string }>(
-      'SELECT route_id FROM doomed_folders'
+      'SELECT route_id FROM pending_deletions'
     )
   );
-  for (const { route_id: routeId } of doomed) {
+  for (const { route_id: routeId } of pending) {
     await routeFiles.removeFolder(routeId);
     await userDatabase.write((connection) =>
-      connection.runAsync('DELETE FROM doomed_folders WHERE route_id = ?', [
+      connection.runAsync('DELETE FROM pending_deletions WHERE route_id = ?', [
         routeId,
       ])
     );

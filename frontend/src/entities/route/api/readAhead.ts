@@ -9,8 +9,8 @@ export async function readPlansAhead(): Promise<void> {
   // The Routes list meets the same fault, and reports it.
   const routes = await queryClient.ensureQueryData(routesQuery).catch(() => []);
   const likeliest = routes
+    .filter(({ tally }) => tally.status !== 'completed')
     .map(({ route }) => route)
-    .filter(({ status }) => status !== 'completed')
     .sort((a, b) => Date.parse(b.updatedAt) - Date.parse(a.updatedAt))
     .slice(0, ROUTES_AHEAD);
   for (const { id } of likeliest) {

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import type { Plan } from '@route-optimizer/core/planning';
+import type { Plan } from '@route-optimizer/core/model';
 import { useQuery } from '@tanstack/react-query';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { memo, type ReactElement } from 'react';

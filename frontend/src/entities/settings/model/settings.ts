@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { DEFAULT_SERVICE_MIN } from '@route-optimizer/core/planning';
+import { DEFAULT_SERVICE_MIN } from '@route-optimizer/core/model';
 import { z } from 'zod/mini';
 import { create } from 'zustand';
 import { connectTo, type ServerAccess } from '@/shared/api';
@@ -10,6 +10,7 @@ const STORAGE_KEY = 'settings';
 // A value that cannot be read falls back alone, and the others are kept.
 const settingsSchema = z.object({
   units: z.catch(z.enum(['km', 'mi']), 'km'),
+  clock: z.catch(z.enum(['24h', '12h']), '24h'),
   defaultVehicleId: z.catch(z.string(), 'car'),
   defaultServiceMin: z.catch(z.int(), DEFAULT_SERVICE_MIN),
   navApp: z.catch(

@@ -1,7 +1,7 @@
 import {
   BUILT_IN_VEHICLES,
   type VehicleProfile,
-} from '@route-optimizer/core/planning';
+} from '@route-optimizer/core/model';
 import { create } from 'zustand';
 import { userDatabase, type Connection } from '@/shared/storage';
 

@@ -1,10 +1,11 @@
-import type { Proof, RoadData } from '@route-optimizer/core/planning';
+import type { Proof } from '@route-optimizer/core/model';
 import {
   advance,
+  type RunAction,
   undo,
   undoStepOf,
-  type RunAction,
 } from '@route-optimizer/core/running';
+import type { RoadData } from '@route-optimizer/core/schedule';
 import { commitProof, reopenProof, type ProofDraft } from '@/entities/proof';
 import { changePlan } from '@/entities/route';
 import { userDatabase } from '@/shared/storage';

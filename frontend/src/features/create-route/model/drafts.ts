@@ -1,10 +1,10 @@
 import {
   createPlan,
-  repeatPlan,
   type EditContext,
   type Plan,
+  repeatPlan,
   type RouteFields,
-} from '@route-optimizer/core/planning';
+} from '@route-optimizer/core/model';
 import { format } from 'date-fns/format';
 import { roundToNearestMinutes } from 'date-fns/roundToNearestMinutes';
 import { savePlans } from '@/entities/route';

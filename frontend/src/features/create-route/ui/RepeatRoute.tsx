@@ -1,4 +1,4 @@
-import type { Plan, Stop } from '@route-optimizer/core/planning';
+import { type Plan, stateOf, type Stop } from '@route-optimizer/core/model';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useOneAtATime } from '@/shared/lib/useOneAtATime';
@@ -11,7 +11,9 @@ import { repeatRoute } from '../model/drafts';
 export function RepeatRoute({ plan }: { plan: Plan }): ReactElement {
   const navigation = useAppNavigation();
   const [, exclusively] = useOneAtATime();
-  const left = plan.visits.filter(({ status }) => status !== 'delivered');
+  const left = plan.visits.filter(
+    ({ id }) => stateOf(plan, id).status !== 'delivered'
+  );
 
   async function open(visits: Stop[]): Promise<void> {
     const routeId = await repeatRoute({ ...plan, visits });

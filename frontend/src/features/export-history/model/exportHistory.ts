@@ -1,5 +1,5 @@
-import { csvHeader, csvRows } from '@route-optimizer/core/history';
-import type { Units } from '@route-optimizer/core/planning';
+import type { Units } from '@route-optimizer/core/model';
+import { csvHeader, csvRows } from '@route-optimizer/core/wording';
 import { readProofs } from '@/entities/proof';
 import { loadPlan } from '@/entities/route';
 import { assertUnlocked } from '@/shared/entitlements';

@@ -1,5 +1,5 @@
 import { addressKey, type Corrections } from '@route-optimizer/core/addressing';
-import type { Point } from '@route-optimizer/core/planning';
+import type { Point } from '@route-optimizer/core/geo';
 import { queryOptions } from '@tanstack/react-query';
 import { queryClient } from '@/shared/lib/queryClient';
 import { userDatabase } from '@/shared/storage';

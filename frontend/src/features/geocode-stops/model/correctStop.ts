@@ -1,16 +1,14 @@
 import { addressKey } from '@route-optimizer/core/addressing';
+import { parseCoordinates, type Point } from '@route-optimizer/core/geo';
 import {
   editStop,
   findStop,
   locatedAt,
-  parseCoordinates,
   type Plan,
-  type Point,
   pointOf,
-  setStopLocation,
   type Stop,
   stopsOf,
-} from '@route-optimizer/core/planning';
+} from '@route-optimizer/core/model';
 import { changePlan } from '@/entities/route';
 import { forgetCorrection, rememberCorrection } from '../api/corrections';
 
@@ -32,7 +30,7 @@ async function rememberFirstText(stop: Stop, point: Point): Promise<void> {
 export async function rememberRetyped(plan: Plan): Promise<void> {
   for (const stopId of [...retyped.keys()]) {
     const stop = findStop(plan, stopId);
-    const point = stop?.geocodeStatus === 'ok' ? pointOf(stop) : null;
+    const point = stop && pointOf(stop);
     if (stop && point) await rememberFirstText(stop, point);
   }
 }
@@ -43,15 +41,15 @@ export async function correctStop(stop: Stop, point: Point): Promise<void> {
   await changePlan(stop.routeId, (plan, context) =>
     stopsOf(plan)
       .filter(
-        ({ id, address, geocodeStatus }) =>
+        ({ id, address, location }) =>
           id === stop.id ||
-          (geocodeStatus !== 'ok' &&
+          (location.status !== 'ok' &&
             address !== '' &&
             addressKey(address) === key)
       )
       .reduce(
         (current, { id }) =>
-          setStopLocation(current, id, locatedAt(point), context),
+          editStop(current, id, { location: locatedAt(point) }, context),
         plan
       )
   );
@@ -65,16 +63,11 @@ export async function lookUpAgain(
   stops: Stop[]
 ): Promise<void> {
   for (const stop of stops)
-    if (stop.geocodeStatus === 'ok') await forgetCorrection(stop.address);
+    if (stop.location.status === 'ok') await forgetCorrection(stop.address);
   await changePlan(routeId, (plan, context) =>
     stops.reduce(
       (current, { id }) =>
-        setStopLocation(
-          current,
-          id,
-          { lat: null, lon: null, geocodeStatus: 'pending', suggestions: [] },
-          context
-        ),
+        editStop(current, id, { location: { status: 'pending' } }, context),
       plan
     )
   );
@@ -88,18 +81,23 @@ export async function retypeStop(
 ): Promise<void> {
   if (address === stop.address) {
     if (point) await correctStop(stop, point);
-    else if (stop.geocodeStatus !== 'ok')
+    else if (stop.location.status !== 'ok')
       await lookUpAgain(stop.routeId, [stop]);
     return;
   }
   // An address that was found is a real one, and must not come to mean another.
-  if (stop.geocodeStatus !== 'ok')
+  if (stop.location.status !== 'ok')
     retyped.set(stop.id, {
       from: retyped.get(stop.id)?.from ?? stop.address,
       to: address,
     });
   await changePlan(stop.routeId, (plan, context) =>
-    editStop(plan, stop.id, { address, ...point }, context)
+    editStop(
+      plan,
+      stop.id,
+      { address, location: point && locatedAt(point) },
+      context
+    )
   );
   if (point) await rememberFirstText({ ...stop, address }, point);
 }

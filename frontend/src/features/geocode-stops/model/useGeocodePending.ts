@@ -3,7 +3,7 @@ import {
   applyAnswers,
   pendingStops,
 } from '@route-optimizer/core/addressing';
-import type { Plan } from '@route-optimizer/core/planning';
+import type { Plan } from '@route-optimizer/core/model';
 import { useEffect } from 'react';
 import { changePlan } from '@/entities/route';
 import { attempt } from '@/shared/ui/prompts';

@@ -38,7 +38,7 @@ it('asks once, and only about what has no correction', async () => {
   const { result } = lookUp(['1 High St', 'old mill', '2 High St']);
   await waitFor(() => expect(result.current.busy).toBe(false));
   expect(
-    [...result.current.answers].map(([text, { lat }]) => [text, lat])
+    [...result.current.answers].map(([text, { point }]) => [text, point.lat])
   ).toEqual([
     ['old mill', 5],
     ['1 High St', 1],
@@ -58,7 +58,7 @@ it('applies corrections offline, and the rest on Retry', async () => {
   server.mockResolvedValue([at(2)]);
   act(() => result.current.retry());
   await waitFor(() =>
-    expect(result.current.answers.get('1 High St')?.lat).toBe(2)
+    expect(result.current.answers.get('1 High St')?.point.lat).toBe(2)
   );
   expect(result.current).toMatchObject({ offline: false, busy: false });
 });

@@ -1,5 +1,5 @@
 import type { Answers } from '@route-optimizer/core/addressing';
-import type { Point } from '@route-optimizer/core/planning';
+import type { Point } from '@route-optimizer/core/geo';
 import { useMemo, useState } from 'react';
 import { type LookupState, useLookup } from './useLookup';
 

@@ -3,7 +3,7 @@ import {
   knownAnswers,
   locateAddresses,
 } from '@route-optimizer/core/addressing';
-import type { Point } from '@route-optimizer/core/planning';
+import type { Point } from '@route-optimizer/core/geo';
 import { configure, useNetInfo } from '@react-native-community/netinfo';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { geocodeBatch } from '@/shared/api';

@@ -1,8 +1,5 @@
-import {
-  parseCoordinates,
-  type Point,
-  type Suggestion,
-} from '@route-optimizer/core/planning';
+import { parseCoordinates, type Point } from '@route-optimizer/core/geo';
+import type { Suggestion } from '@route-optimizer/core/model';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { geocode } from '@/shared/api';

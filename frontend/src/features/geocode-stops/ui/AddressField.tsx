@@ -1,9 +1,6 @@
 import { textAfterPick } from '@route-optimizer/core/addressing';
-import {
-  MAX_LENGTH,
-  type Point,
-  type Suggestion,
-} from '@route-optimizer/core/planning';
+import type { Point } from '@route-optimizer/core/geo';
+import { MAX_LENGTH, type Suggestion } from '@route-optimizer/core/model';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { useServerStatus } from '@/shared/api';

@@ -3,12 +3,8 @@ import {
   repeatedOrders,
   stopsNeedingAttention,
 } from '@route-optimizer/core/addressing';
-import {
-  formatDistance,
-  type Plan,
-  removeStop,
-  stopName,
-} from '@route-optimizer/core/planning';
+import { type Plan, removeStop, stopName } from '@route-optimizer/core/model';
+import { formatDistance } from '@route-optimizer/core/wording';
 import { type ReactElement, useMemo } from 'react';
 import { changePlan } from '@/entities/route';
 import { useSettings } from '@/entities/settings';
@@ -72,7 +68,7 @@ function FarBanners({ plan }: NoticeProps): ReactElement[] {
 
 function RepeatBanner({ plan }: NoticeProps): ReactElement | null {
   const repeats = useMemo(() => repeatedOrders(plan), [plan]);
-  if (repeats.length === 0 || plan.route.status === 'active') return null;
+  if (repeats.length === 0 || plan.record) return null;
   const [{ stop, original }] = repeats;
   const [kept, repeated] = [original, stop].map(
     (visit) => plan.visits.indexOf(visit) + 1

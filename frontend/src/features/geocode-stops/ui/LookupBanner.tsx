@@ -1,4 +1,4 @@
-import { formatCount } from '@route-optimizer/core/planning';
+import { formatCount } from '@route-optimizer/core/model';
 import type { ReactElement } from 'react';
 import { Banner } from '@/shared/ui/Banner';
 import type { LookupState } from '../model/useLookup';

@@ -1,4 +1,4 @@
-import type { Suggestion } from '@route-optimizer/core/planning';
+import type { Suggestion } from '@route-optimizer/core/model';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';

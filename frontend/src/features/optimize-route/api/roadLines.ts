@@ -1,72 +1,49 @@
-import {
-  fetchLines,
-  limitsOf,
-  type LegRequest,
-  type Route,
-  type VehicleProfile,
-} from '@route-optimizer/core/planning';
-import {
-  readRouteRecord,
-  userDatabase,
-  writeRouteRecord,
-} from '@/shared/storage';
+import type { VehicleProfile } from '@route-optimizer/core/model';
+import { fetchLines, type RouteLeg } from '@route-optimizer/core/planning';
+import type { RoutedLeg } from '@route-optimizer/core/travel';
+import { readRouteJson, userDatabase, writeRouteJson } from '@/shared/storage';
 import { planningPorts } from './planningPorts';
 
-/** Encoded polylines by leg, null where no road leads. */
-export type RoadLines = Record<string, string | null>;
+/** The line is an encoded polyline, and null where no road leads. */
+export type RoadLine = Pick<RoutedLeg, 'line' | 'steps'>;
+/** By `legKey`. */
+export type RoadLines = Record<string, RoadLine | undefined>;
 
 const RECORD = 'road-lines';
 /** Legs of earlier orders that are kept, so that undoing a move needs no connection. */
 const SPARE_LEGS = 30;
 
-export function legKey({ from, to }: LegRequest): string {
-  return `${from.lat},${from.lon}>${to.lat},${to.lon}`;
+/** Names all that decides the road between two points, so that a line is shown only with its own times. */
+export function legKey({ from, to, routing }: RouteLeg): string {
+  return [
+    `${from.lat},${from.lon}>${to.lat},${to.lon}`,
+    ...Object.values(routing ?? {}),
+  ].join('/');
 }
 
-/** Names what decides the road between two points. Lines of another edition are not shown. */
-export function editionOf(route: Route, vehicle: VehicleProfile): string {
-  return JSON.stringify([
-    limitsOf(vehicle),
-    route.departAt,
-    route.report?.traffic === 'live' && route.optimizedAt,
-  ]);
-}
-
-export async function loadRoadLines(
-  routeId: string,
-  edition: string
-): Promise<RoadLines> {
-  const text = await userDatabase.read((connection) =>
-    readRouteRecord<string>(connection, routeId, RECORD)
+export async function loadRoadLines(routeId: string): Promise<RoadLines> {
+  return (
+    (await userDatabase.read((connection) =>
+      readRouteJson<RoadLines>(connection, routeId, RECORD)
+    )) ?? {}
   );
-  const stored =
-    text === null
-      ? null
-      : (JSON.parse(text) as { edition: string; lines: RoadLines });
-  return stored?.edition === edition ? stored.lines : {};
 }
 
 export function saveRoadLines(
   routeId: string,
-  edition: string,
   lines: RoadLines
 ): Promise<void> {
   return userDatabase.write((connection) =>
-    writeRouteRecord(
-      connection,
-      routeId,
-      RECORD,
-      JSON.stringify({ edition, lines })
-    )
+    writeRouteJson(connection, routeId, RECORD, lines)
   );
 }
 
 /** `known` with the lines of the legs that it lacks, as many as the server gave. */
 export async function completeRoadLines(
   known: RoadLines,
-  legs: LegRequest[],
+  legs: RouteLeg[],
   vehicle: VehicleProfile,
-  signal: AbortSignal
+  signal?: AbortSignal
 ): Promise<RoadLines> {
   const needed = new Set(legs.map(legKey));
   const spares = Object.keys(known).filter((key) => !needed.has(key));
@@ -78,7 +55,8 @@ export async function completeRoadLines(
       vehicle,
       legs: missing,
       signal,
-      onLine: (line, index) => (lines[legKey(missing[index])] = line),
+      onLeg: ({ line, steps }, index) =>
+        (lines[legKey(missing[index])] = { line, steps }),
     },
     planningPorts
   );

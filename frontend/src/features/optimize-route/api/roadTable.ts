@@ -1,8 +1,4 @@
-import {
-  packRoadTable,
-  unpackRoadTable,
-  type RoadTable,
-} from '@route-optimizer/core/planning';
+import { RoadTable } from '@route-optimizer/core/travel';
 import type { PlanWriter } from '@/entities/route';
 import {
   readRouteRecord,
@@ -23,7 +19,7 @@ export function loadRoadTable(routeId: string): Promise<RoadTable | null> {
         routeId,
         RECORD
       );
-      latest = { routeId, table: bytes && unpackRoadTable(bytes) };
+      latest = { routeId, table: bytes && RoadTable.decode(bytes) };
     }
     return latest.table;
   });
@@ -35,10 +31,5 @@ export function writeRoadTable(
   table: RoadTable | null
 ): Promise<void> {
   onCommit(() => (latest = { routeId, table }));
-  return writeRouteRecord(
-    connection,
-    routeId,
-    RECORD,
-    table && packRoadTable(table)
-  );
+  return writeRouteRecord(connection, routeId, RECORD, table && table.encode());
 }

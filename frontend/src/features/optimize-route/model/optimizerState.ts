@@ -1,9 +1,6 @@
-import type {
-  Failure,
-  Origin,
-  Plan,
-  Progress,
-} from '@route-optimizer/core/planning';
+import type { Failure, Plan } from '@route-optimizer/core/model';
+import type { Origin } from '@route-optimizer/core/schedule';
+import type { Progress } from '@route-optimizer/core/travel';
 import { create } from 'zustand';
 
 export type PlanRequest = {
@@ -11,6 +8,8 @@ export type PlanRequest = {
   origin?: (plan: Plan) => Origin;
   /** An edit that is kept only if the route can be planned with it. */
   edit?: (plan: Plan) => Plan;
+  /** Asked before the result is stored. */
+  confirm?: (before: Plan, after: Plan) => Promise<boolean>;
 } & (
   | { kind: 'insert'; stopIds: string[] }
   | { kind: 'optimize' | 'retime' | 'split' }

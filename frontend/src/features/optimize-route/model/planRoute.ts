@@ -1,16 +1,19 @@
 import {
+  markRoadProblems,
+  type Plan,
+  statusOf,
+} from '@route-optimizer/core/model';
+import {
   fetchRoads,
   insertStops,
-  markRoadProblems,
+  type Job,
   optimizePlan,
+  type Outcome,
+  type Planned,
   retimePlan,
   splitPlan,
-  type Job,
-  type Outcome,
-  type Plan,
-  type Planned,
-  type RoadTable,
 } from '@route-optimizer/core/planning';
+import { RoadTable } from '@route-optimizer/core/travel';
 import { randomUUID } from 'expo-crypto';
 import { changePlan, loadPlan } from '@/entities/route';
 import { getVehicle } from '@/entities/vehicle';
@@ -29,6 +32,9 @@ type PlanResult =
   | { kind: 'planned'; routeCount: number }
   | { kind: 'cancelled' }
   | { kind: 'failed'; setback: Setback; basis: Plan };
+
+/** The background fetches under way, by route. */
+const prefetches = new Map<string, Promise<Outcome<{ kind: 'ready' }>>>();
 
 function perform(
   request: PlanRequest,
@@ -85,7 +91,7 @@ async function keepFindings(
         ? markRoadProblems(current, problems)
         : current,
     async (writer) => {
-      if (plan.route.status === 'draft')
+      if (statusOf(plan) === 'draft')
         await writeRoadTable(writer, plan.route.id, outcome.table);
     }
   );
@@ -110,7 +116,7 @@ async function keepResult(
         current.route.name === name
           ? first
           : { ...first, route: { ...first.route, name: current.route.name } };
-      return markRoadProblems(renamed, []);
+      return renamed;
     },
     async (writer) => {
       if (!holds) return;
@@ -132,9 +138,14 @@ export function planRoute(
   /** Runs as the result is shown, so that a screen which it leaves does not draw it first. */
   onStored: () => void
 ): Promise<PlanResult> {
-  return inTurn(routeId, async () => {
+  const fetching = prefetches.get(routeId);
+  return inTurn(routeId, async (): Promise<PlanResult> => {
     const job = await loadJob(routeId, signal);
     if (!job) return { kind: 'cancelled' };
+    // The user has already waited out that fetch, so a silent server is not waited for twice.
+    const fetched = await fetching?.catch(() => null);
+    if (fetched?.kind === 'no-connection')
+      return { kind: 'failed', setback: fetched, basis: job.plan };
     reportProgress(routeId, { step: 'roads', fraction: 0 });
     const outcome = await perform(request, {
       ...job,
@@ -149,6 +160,8 @@ export function planRoute(
     }
     if (signal.aborted) return { kind: 'cancelled' };
     const plans = outcome.kind === 'split' ? outcome.plans : [outcome.plan];
+    if (request.confirm && !(await request.confirm(job.plan, plans[0])))
+      return { kind: 'cancelled' };
     if (await keepResult(job, plans, outcome.table, onStored))
       return { kind: 'planned', routeCount: plans.length };
     // The screen that asked for new times asks again for the changed route.
@@ -168,7 +181,11 @@ export function prefetchRoads(
 ): Promise<void> {
   return inTurn(routeId, async () => {
     const job = await loadJob(routeId, signal);
-    if (job?.plan.route.status === 'draft')
-      await keepFindings(job, await fetchRoads(job, planningPorts));
+    if (!job || statusOf(job.plan) !== 'draft') return;
+    const fetching = fetchRoads(job, planningPorts).finally(() =>
+      prefetches.delete(routeId)
+    );
+    prefetches.set(routeId, fetching);
+    await keepFindings(job, await fetching);
   });
 }

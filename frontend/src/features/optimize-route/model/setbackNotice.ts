@@ -1,9 +1,10 @@
 import {
-  describeFailure,
   formatCount,
   type Plan,
+  statusOf,
   type Units,
-} from '@route-optimizer/core/planning';
+} from '@route-optimizer/core/model';
+import { describeFailure } from '@route-optimizer/core/wording';
 import type { Setback } from './optimizerState';
 
 type Remedy = { label: string } & (
@@ -47,7 +48,7 @@ export function describeSetback(
         title: 'Too long for one route',
         message,
         remedy:
-          plan.route.status === 'active'
+          statusOf(plan) === 'active'
             ? undefined
             : { kind: 'split', label: 'Split it for me' },
       };
@@ -67,6 +68,26 @@ export function describeSetback(
         message,
         remedy: fix(setback.stopIds[0]),
       };
+    case 'server-error':
+      return { title: 'The server cannot plan this route', message };
+    case 'far-stops':
+      return {
+        title: 'Far from the other stops',
+        message,
+        remedy: fix(setback.stopIds[0]),
+      };
+    case 'too-big':
+      return {
+        title: 'Too much for the vehicle',
+        message,
+        remedy: fix(setback.stopIds[0]),
+      };
+    case 'no-room':
+      return { title: 'Not everything fits', message };
+    case 'overload':
+    case 'not-collected':
+    case 'not-aboard':
+      return { title: 'The loads do not allow this order', message };
     case 'blocked':
       return {
         title: 'Not ready to optimize',

@@ -1,9 +1,12 @@
 import {
-  limitsOf,
+  departureOf,
   optimizeBlocker,
-  stopsOf,
   type Plan,
-} from '@route-optimizer/core/planning';
+  pointOf,
+  resolveLimits,
+  statusOf,
+  stopsOf,
+} from '@route-optimizer/core/model';
 import { useEffect, useMemo } from 'react';
 import { useVehicle } from '@/entities/vehicle';
 import { prefetchRoads } from './planRoute';
@@ -17,11 +20,11 @@ export function useRoadPrefetch(plan: Plan): void {
   const vehicle = useVehicle(plan.route.vehicleProfileId);
   // What the road data depends on: neither the order nor the details of a stop.
   const need = useMemo(() => {
-    if (plan.route.status !== 'draft' || optimizeBlocker(plan)) return null;
-    const places = stopsOf(plan).map(({ lat, lon }) => `${lat},${lon}`);
+    if (statusOf(plan) !== 'draft' || optimizeBlocker(plan)) return null;
+    const places = stopsOf(plan).map((stop) => JSON.stringify(pointOf(stop)));
     return JSON.stringify([
-      limitsOf(vehicle),
-      plan.route.departAt,
+      resolveLimits(vehicle),
+      departureOf(plan),
       places.sort(),
     ]);
   }, [plan, vehicle]);

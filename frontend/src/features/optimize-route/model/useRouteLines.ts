@@ -1,18 +1,21 @@
-import {
-  legRequestsOf,
-  type Plan,
-  type VehicleProfile,
-} from '@route-optimizer/core/planning';
+import type { Plan, VehicleProfile } from '@route-optimizer/core/model';
+import { routeLegsOf } from '@route-optimizer/core/planning';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useOfflineTiles } from '@/shared/map';
 import {
   completeRoadLines,
-  editionOf,
+  type RoadLine,
   legKey,
   loadRoadLines,
   saveRoadLines,
 } from '../api/roadLines';
+
+interface RouteLines {
+  lines: string[];
+  /** The first leg still to drive that leads to a stop. */
+  ahead: (stopId: string) => RoadLine | undefined;
+}
 
 const RETRY_MS = 10_000;
 
@@ -20,17 +23,16 @@ const RETRY_MS = 10_000;
  * The roads of a timed route, to draw. They are fetched when missing, and kept on the device
  * with the streets around them. Offline, a leg that a move has just made is left undrawn.
  */
-export function useRouteLines(plan: Plan, vehicle: VehicleProfile): string[] {
+export function useRouteLines(plan: Plan, vehicle: VehicleProfile): RouteLines {
   const queryClient = useQueryClient();
   const routeId = plan.route.id;
-  const edition = editionOf(plan.route, vehicle);
-  const legs = useMemo(() => legRequestsOf(plan), [plan]);
+  const legs = useMemo(() => routeLegsOf(plan), [plan]);
   const path = useMemo(() => legs.map(legKey).join(' '), [legs]);
 
-  const storedKey = ['road-lines', routeId, edition];
+  const storedKey = ['road-lines', routeId];
   const { data: known } = useQuery({
     queryKey: storedKey,
-    queryFn: () => loadRoadLines(routeId, edition),
+    queryFn: () => loadRoadLines(routeId),
     gcTime: 0,
   });
   const found = useMemo(
@@ -49,13 +51,13 @@ export function useRouteLines(plan: Plan, vehicle: VehicleProfile): string[] {
       if (signal.aborted || Object.keys(lines).every((key) => key in known!))
         return null;
       queryClient.setQueryData(storedKey, lines);
-      await saveRoadLines(routeId, edition, lines);
+      await saveRoadLines(routeId, lines);
       return null;
     },
   });
 
   const lines = useMemo(
-    () => found.filter((line) => typeof line === 'string'),
+    () => found.flatMap((road) => road?.line ?? []),
     [found]
   );
   const stops = useMemo(
@@ -63,5 +65,12 @@ export function useRouteLines(plan: Plan, vehicle: VehicleProfile): string[] {
     [legs]
   );
   useOfflineTiles(path, stops, isIncomplete ? [] : lines);
-  return lines;
+  return useMemo(
+    () => ({
+      lines,
+      ahead: (stopId) =>
+        found[legs.findIndex(({ aheadTo }) => aheadTo === stopId)],
+    }),
+    [lines, found, legs]
+  );
 }

@@ -1,9 +1,9 @@
+import { type Plan, statusOf } from '@route-optimizer/core/model';
 import {
-  askAboutOpeningHours,
   stopsWithPlainWindows,
   treatWindowsAsOpeningHours,
-  type Plan,
 } from '@route-optimizer/core/planning';
+import { askAboutOpeningHours } from '@route-optimizer/core/wording';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, useWindowDimensions } from 'react-native';
 import { changePlan } from '@/entities/route';
@@ -66,7 +66,7 @@ export function OptimizeStatusView({
   // Racing to windows that closed days ago can double a route's length.
   const offersOpeningHours =
     remedy?.kind === 'split' &&
-    plan.route.status === 'draft' &&
+    statusOf(plan) === 'draft' &&
     stopsWithPlainWindows(plan).length > 0;
   async function repeatDaily(): Promise<void> {
     await changePlan(routeId, treatWindowsAsOpeningHours);

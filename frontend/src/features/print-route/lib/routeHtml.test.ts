@@ -1,16 +1,13 @@
-import { BUILT_IN_VEHICLES } from '@route-optimizer/core/planning';
+import { BUILT_IN_VEHICLES } from '@route-optimizer/core/model';
+import { advance } from '@route-optimizer/core/running';
+import { METRIC } from '@route-optimizer/core/wording';
 import {
   draftPlan,
   fakePorts,
   north,
   optimized,
 } from '@route-optimizer/core/planningFixtures';
-import { advance } from '@route-optimizer/core/running';
 import { routeHtml } from './routeHtml';
-
-jest.mock('@/entities/proof', () =>
-  jest.requireActual('@/entities/proof/model/outcome')
-);
 
 const MARKUP = '<img src=x onerror="alert(1)">';
 
@@ -21,7 +18,7 @@ test('a driver’s rests are printed before the stop that they delay', async () 
     fakePorts(),
     { vehicle }
   );
-  expect(routeHtml(plan, [], 'km')).toMatch(
+  expect(routeHtml(plan, [], METRIC)).toMatch(
     /Break 12:30–13:15 · 45 min.*Stop 1/s
   );
 });
@@ -37,10 +34,10 @@ test('a completed route is dated by the day and the year that it was driven', as
   const done = advance(
     started,
     { kind: 'deliver', stopId: plan.visits[0].id },
-    context
+    { ...context, now: '2027-03-04T12:40:00Z' }
   );
-  expect(routeHtml(done, [], 'km')).toMatch(
-    /<p>Thu 4 Mar 2027 · 1 stop.*<p>Start \d\d:\d\d/s
+  expect(routeHtml(done, [], METRIC)).toMatch(
+    /<p>Thu 4 Mar 2027 · 1 stop.*<p>Start 13:00.*<p>Finish 13:40.*<td>13:40</s
   );
 });
 
@@ -61,10 +58,9 @@ test('users’ text stays text', async () => {
     comment: MARKUP,
     signatureSvg: '<svg onload="x"/>',
     photos: [],
-    lat: null,
-    lon: null,
+    position: null,
   };
-  const html = routeHtml(plan, [proof], 'km');
+  const html = routeHtml(plan, [proof], METRIC);
   expect(html).not.toMatch(/<img src=x|<svg/);
   expect(html.match(/&lt;img src=x/g)).toHaveLength(9);
 });
@@ -73,8 +69,8 @@ test('gives ETAs and distances in the user’s units, and names a lost photo', a
   const { plan } = await optimized(draftPlan({ visits: [{}] }));
   const html = routeHtml(
     plan,
-    [{ stopId: plan.visits[0].id, photos: [null], lat: null, lon: null }],
-    'mi'
+    [{ stopId: plan.visits[0].id, photos: [null], position: null }],
+    { ...METRIC, units: 'mi' }
   );
   expect(html).toMatch(/<td>08:05<\/td>\s*<td>3.1 mi<\/td>/);
   expect(html).toContain('A photo could not be read.');

@@ -1,24 +1,24 @@
-import { dayDriven, routeFiguresOf } from '@route-optimizer/core/history';
+import { formatCoordinates } from '@route-optimizer/core/geo';
 import {
-  describeRest,
   destinationOf,
-  formatCoordinates,
   formatCount,
-  formatDistance,
-  formatFullDay,
-  formatDuration,
-  formatEta,
-  formatWindow,
-  pointOf,
-  type IsoInstant,
-  type Leg,
   type Plan,
   type Proof,
-  type Stop,
-  type Units,
-} from '@route-optimizer/core/planning';
+  routeTotalsOf,
+  statusOf,
+} from '@route-optimizer/core/model';
+import {
+  formatDistance,
+  formatDuration,
+  formatFullDay,
+  formatLoad,
+  type Formats,
+  itineraryOf,
+  type ItineraryRow,
+  routeFiguresOf,
+  type StopRow,
+} from '@route-optimizer/core/wording';
 import escapeHtml from 'escape-html';
-import { outcomesOf } from '@/entities/proof';
 import { palettes } from '@/shared/config';
 
 export interface PrintedProof extends Proof {
@@ -47,7 +47,7 @@ function image(uri: string, alt: string): string {
 }
 
 function proofHtml(proof: PrintedProof): string {
-  const position = pointOf(proof);
+  const { position } = proof;
   return [
     line(
       proof.recipientName && `Received by ${proof.recipientName}`,
@@ -66,54 +66,53 @@ function proofHtml(proof: PrintedProof): string {
   ].join('');
 }
 
+function interludesHtml({ interludes }: ItineraryRow): string {
+  return interludes
+    .map(
+      ({ text }) =>
+        `<tr><td></td><td colspan="4"><i>${escapeHtml(text)}</i></td></tr>`
+    )
+    .join('');
+}
+
 /** The route on paper: the plan to drive by, or once it is completed, what happened and its proofs. */
 export function routeHtml(
   plan: Plan,
   proofs: readonly PrintedProof[],
-  units: Units
+  formats: Formats
 ): string {
-  const { route, start, visits } = plan;
-  const isCompleted = route.status === 'completed';
-  const destination = destinationOf(plan);
-  const day = dayDriven(route);
-  const timeOf = (instant: IsoInstant | null): string =>
-    instant ? formatEta(instant, day) : '';
+  const { units } = formats;
+  const { name } = plan.route;
+  const isCompleted = statusOf(plan) === 'completed';
+  const { day, start, stops, finish } = itineraryOf(plan, formats);
+  const { km, drive, service } = routeTotalsOf(plan);
   const totals = isCompleted
     ? routeFiguresOf(plan, units).map(({ label, text }) => `${label}: ${text}`)
     : [
-        formatDistance(route.totalKm, units),
-        `${formatDuration(route.driveMin)} driving`,
-        `${formatDuration(route.serviceMin)} at stops`,
+        formatDistance(km, units),
+        `${formatDuration(drive)} driving`,
+        `${formatDuration(service)} at stops`,
       ];
 
-  /** Rests are planned and not recorded, so a completed route has none. */
-  function restsHtml(leg: Leg | null): string {
-    return (isCompleted ? [] : (leg?.rests ?? []))
-      .map(
-        (rest) =>
-          `<tr><td></td><td colspan="4"><i>${describeRest(rest)}</i></td></tr>`
-      )
-      .join('');
-  }
-
-  function rowHtml(stop: Stop): string {
-    const proof = proofs.find(({ stopId }) => stopId === stop.id);
+  function rowHtml(row: StopRow): string {
+    const { stop, leg } = row;
+    const own = proofs.filter(({ stopId }) => stopId === stop.id);
     const outcome = line(
-      ...outcomesOf(stop).map(({ label }) => label),
-      stop.failReason
+      ...row.badges.map(({ label }) => label),
+      row.failReason
     );
-    return `${restsHtml(stop.leg)}<tr><td><b>${stop.sequence ?? ''}</b></td>
-      <td class="wide"><b>${line(stop.label, stop.address)}</b>${line(stop.externalId, ...stop.tags, stop.note)}${outcome}${proof ? proofHtml(proof) : ''}</td>
-      <td>${escapeHtml(formatWindow(stop) ?? '')}</td>
-      <td>${timeOf(stop.arrivedAt ?? stop.eta)}</td>
-      <td>${stop.leg ? formatDistance(stop.leg.km, units) : ''}</td></tr>`;
+    return `${interludesHtml(row)}<tr><td><b>${row.number}</b></td>
+      <td class="wide"><b>${line(stop.label, stop.address)}</b>${line(stop.externalId, formatLoad(stop.load, units), ...stop.tags, stop.note)}${outcome}${own.map(proofHtml).join('')}</td>
+      <td>${escapeHtml(row.hours ?? '')}</td>
+      <td>${row.time.text}</td>
+      <td>${leg ? `${leg.estimated ? 'about ' : ''}${formatDistance(leg.km, units)}` : ''}</td></tr>`;
   }
 
-  return `<!doctype html><html lang="en"><meta charset="utf-8"><title>${escapeHtml(route.name)}</title><style>${STYLE}</style>
-    <h1>${escapeHtml(route.name)}</h1>
-    ${line(formatFullDay(day), formatCount(visits.length, 'stop'), ...totals)}
-    ${line(`Start ${timeOf(route.startedAt ?? route.departAt)}`, start.address)}
-    ${line(`Finish ${timeOf(route.finishAt)}`, route.finalLeg && destination?.address)}
-    <table><thead><tr><th>No.</th><th>Stop</th><th>Window</th><th>${isCompleted ? 'Arrived' : 'ETA'}</th><th>Drive</th></tr></thead>
-    <tbody>${visits.map(rowHtml).join('')}${restsHtml(route.finalLeg)}</tbody></table></html>`;
+  return `<!doctype html><html lang="en"><meta charset="utf-8"><title>${escapeHtml(name)}</title><style>${STYLE}</style>
+    <h1>${escapeHtml(name)}</h1>
+    ${line(formatFullDay(day), formatCount(stops.length, 'stop'), ...totals)}
+    ${line(`Start ${start.time.text}`, plan.start.address)}
+    ${line(`Finish ${finish.time.text}`, finish.leg && destinationOf(plan)?.address)}
+    <table><thead><tr><th>No.</th><th>Stop</th><th>Window</th><th>${isCompleted ? 'Done' : 'ETA'}</th><th>Drive</th></tr></thead>
+    <tbody>${interludesHtml(start)}${stops.map(rowHtml).join('')}${interludesHtml(finish)}</tbody></table></html>`;
 }

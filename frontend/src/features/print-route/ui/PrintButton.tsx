@@ -1,4 +1,4 @@
-import type { Plan } from '@route-optimizer/core/planning';
+import type { Plan } from '@route-optimizer/core/model';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Printer from 'lucide-react-native/icons/printer';
 import type { ReactElement } from 'react';
@@ -15,7 +15,7 @@ export function PrintButton({
   plan: Plan;
   floating?: boolean;
 }): ReactElement {
-  const { units } = useSettings();
+  const formats = useSettings();
   const [busy, exclusively] = useOneAtATime();
   return (
     <IconButton
@@ -24,7 +24,7 @@ export function PrintButton({
       floating={floating}
       onPress={() =>
         void exclusively(() =>
-          attempt(() => printRoute(plan, units), 'Could not print')
+          attempt(() => printRoute(plan, formats), 'Could not print')
         )
       }
       testID="print-route"

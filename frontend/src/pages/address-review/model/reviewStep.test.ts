@@ -2,12 +2,12 @@ import {
   addStops,
   createPlan,
   defaultStopDetails,
+  editStop,
   locatedAt,
   mapStops,
   type NewStop,
   removeStop,
-  setStopLocation,
-} from '@route-optimizer/core/planning';
+} from '@route-optimizer/core/model';
 import { reviewStep, stopHeading } from './reviewStep';
 import { troubleOf } from './trouble';
 
@@ -37,11 +37,15 @@ function planOf(stops: Partial<NewStop>[]) {
   ).plan;
 }
 
+function barred(stop, reason) {
+  return { ...stop, location: { ...stop.location, roadProblem: { reason } } };
+}
+
 const plan = planOf([
-  { geocodeStatus: 'failed', label: 'Pat', externalId: 'A1' },
-  { lat: 1, lon: 1 },
-  { geocodeStatus: 'ambiguous', suggestions: [guess] },
-  { geocodeStatus: 'failed' },
+  { location: { status: 'failed' }, label: 'Pat', externalId: 'A1' },
+  { location: locatedAt(guess) },
+  { location: { status: 'ambiguous', suggestions: [guess] } },
+  { location: { status: 'failed' } },
 ]);
 
 describe('reviewStep', () => {
@@ -60,7 +64,7 @@ describe('reviewStep', () => {
   });
 
   it('moves on, not back to a skipped stop, when one is settled or removed', () => {
-    const settled = setStopLocation(plan, 'c', locatedAt(guess), now);
+    const settled = editStop(plan, 'c', { location: locatedAt(guess) }, now);
     expect(reviewStep(settled, ['c', 'd'])).toMatchObject({
       stop: { id: 'd' },
       left: 2,
@@ -75,10 +79,10 @@ describe('reviewStep', () => {
       stop: { id: 'a' },
       nextId: null,
     });
-    const located = planOf([{ lat: 1, lon: 1 }]);
+    const located = planOf([{ location: locatedAt(guess) }]);
     expect(reviewStep(located, [])).toEqual({ kind: 'done' });
     const cutOff = mapStops(located, (stop) =>
-      stop.id === 'a' ? { ...stop, roadProblem: 'cut_off' } : stop
+      stop.id === 'a' ? barred(stop, 'cut_off') : stop
     );
     expect(reviewStep(cutOff, [])).toMatchObject({ stop: { id: 'a' } });
   });
@@ -92,26 +96,17 @@ describe('troubleOf', () => {
     [failed, 'Not found in Vaduz', false],
     [ambiguous, 'No exact match in Vaduz', false],
     [
-      { ...ambiguous, suggestions: [exact, exact] },
+      {
+        ...ambiguous,
+        location: { status: 'ambiguous', suggestions: [exact, exact] },
+      },
       'Several places match',
       false,
     ],
-    [{ ...located, roadProblem: 'off_map' as const }, 'Outside Vaduz', false],
-    [
-      { ...located, roadProblem: 'far_from_road' as const },
-      'Far from any road',
-      false,
-    ],
-    [
-      { ...located, roadProblem: 'cut_off' as const },
-      'No road for this vehicle',
-      true,
-    ],
-    [
-      { ...located, roadProblem: 'toll_only' as const },
-      'Only reached by a toll road',
-      true,
-    ],
+    [barred(located, 'off_map'), 'Outside Vaduz', false],
+    [barred(located, 'far_from_road'), 'Far from any road', false],
+    [barred(located, 'cut_off'), 'No road for this vehicle', true],
+    [barred(located, 'toll_only'), 'Only reached by a toll road', true],
   ])('names the reason %#', (stop, title, vehicleMatters) => {
     expect(troubleOf(stop, 'Vaduz')).toMatchObject({ title, vehicleMatters });
   });

@@ -1,10 +1,11 @@
 import { stopsNeedingAttention } from '@route-optimizer/core/addressing';
 import {
   findStop,
+  numberOf,
   type Plan,
   type Stop,
   stopsOf,
-} from '@route-optimizer/core/planning';
+} from '@route-optimizer/core/model';
 
 export type ReviewStep =
   | { kind: 'done' }
@@ -29,7 +30,7 @@ export function reviewStep(
   const isOpen = (stop: Stop | null): stop is Stop =>
     stop !== null &&
     (troubled.includes(stop) ||
-      (stop.geocodeStatus === 'pending' && stop.address !== ''));
+      (stop.location.status === 'pending' && stop.address !== ''));
   const stop =
     preferredIds.map((id) => (id ? findStop(plan, id) : null)).find(isOpen) ??
     troubled.at(0) ??
@@ -52,7 +53,7 @@ export function reviewStep(
 export function stopHeading(plan: Plan, stop: Stop): string {
   const place =
     stop.kind === 'visit'
-      ? `Stop ${stop.sequence !== null && plan.route.status === 'active' ? stop.sequence : plan.visits.indexOf(stop) + 1}`
+      ? `Stop ${numberOf(plan, stop.id)}`
       : stop.kind === 'start'
         ? 'Start'
         : 'End';

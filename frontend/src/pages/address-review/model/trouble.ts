@@ -1,4 +1,4 @@
-import type { RoadProblem, Stop } from '@route-optimizer/core/planning';
+import type { RoadProblem, Stop } from '@route-optimizer/core/model';
 
 /** What is wrong with a stop, and the way out. */
 export interface Trouble {
@@ -8,7 +8,10 @@ export interface Trouble {
   vehicleMatters: boolean;
 }
 
-const ROAD_TROUBLES: Record<RoadProblem, (region: string) => Trouble> = {
+const ROAD_TROUBLES: Record<
+  RoadProblem['reason'],
+  (region: string) => Trouble
+> = {
   off_map: (region) => ({
     title: `Outside ${region}`,
     message:
@@ -41,21 +44,23 @@ const ROAD_TROUBLES: Record<RoadProblem, (region: string) => Trouble> = {
 
 /** Null while the stop is being looked up. `regionName` is unknown until the server has answered. */
 export function troubleOf(
-  stop: Stop,
+  { location }: Stop,
   regionName: string | undefined
 ): Trouble | null {
   const region = regionName ?? "the server's region";
-  if (stop.geocodeStatus === 'pending') return null;
-  if (stop.geocodeStatus === 'ok')
-    return stop.roadProblem && ROAD_TROUBLES[stop.roadProblem](region);
-  if (stop.geocodeStatus === 'failed')
+  if (location.status === 'pending') return null;
+  if (location.status === 'ok')
+    return location.roadProblem
+      ? ROAD_TROUBLES[location.roadProblem.reason](region)
+      : null;
+  if (location.status === 'failed')
     return {
       title: `Not found in ${region}`,
       message:
         'It is misspelt, not on the map yet, or outside the region that this server covers.',
       vehicleMatters: false,
     };
-  return stop.suggestions.filter(({ exact }) => exact).length > 1
+  return location.suggestions.filter(({ exact }) => exact).length > 1
     ? {
         title: 'Several places match',
         message: 'Pick the one that you mean.',

@@ -7,7 +7,7 @@ import {
   removeStop,
   type Stop,
   stopName,
-} from '@route-optimizer/core/planning';
+} from '@route-optimizer/core/model';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { type ReactElement, useState } from 'react';
 import { changePlan, PlanGate } from '@/entities/route';
@@ -112,7 +112,7 @@ function Review({
     );
 
   const unresolved = stopsNeedingAttention(plan).filter(
-    ({ geocodeStatus }) => geocodeStatus !== 'ok'
+    ({ location }) => location.status !== 'ok'
   );
   return (
     <Screen
@@ -155,7 +155,7 @@ function Review({
           stop.kind === 'start' ? undefined : () => act(() => remove(stop))
         }
         onPressLookUpAll={
-          stop.geocodeStatus === 'failed' && unresolved.length > 1
+          stop.location.status === 'failed' && unresolved.length > 1
             ? () => act(() => lookUpAgain(routeId, unresolved))
             : undefined
         }

@@ -1,4 +1,4 @@
-import type { Point } from '@route-optimizer/core/planning';
+import type { Point } from '@route-optimizer/core/geo';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { AddressField } from '@/features/geocode-stops';

@@ -1,4 +1,4 @@
-import type { Stop } from '@route-optimizer/core/planning';
+import { locatedAt, type StopLocation } from '@route-optimizer/core/model';
 import { draftPlan, north } from '@route-optimizer/core/planningFixtures';
 import type { ReactElement } from 'react';
 import type { PreviewStates } from '@/shared/lib/previewState';
@@ -18,9 +18,9 @@ const SUGGESTIONS = ['Springfield', 'Chatham', 'Rochester'].map(
 
 function ignore(): void {}
 
-function screen(changes: Partial<Stop>): ReactElement {
+function screen(location: StopLocation): ReactElement {
   const [visit] = draftPlan({ visits: [{ address: ADDRESS }] }).visits;
-  const stop = { ...visit, ...changes };
+  const stop = { ...visit, location };
   return (
     <Screen title="3 to check" onPressBack={ignore}>
       <StopReview
@@ -32,17 +32,19 @@ function screen(changes: Partial<Stop>): ReactElement {
         onPressPin={ignore}
         onPressVehicle={ignore}
         onPressRemove={ignore}
-        onPressLookUpAll={stop.geocodeStatus === 'failed' ? ignore : undefined}
+        onPressLookUpAll={
+          stop.location.status === 'failed' ? ignore : undefined
+        }
       />
     </Screen>
   );
 }
 
 export const states: PreviewStates = {
-  ambiguous: () =>
-    screen({ geocodeStatus: 'ambiguous', suggestions: SUGGESTIONS }),
-  'not-found': () => screen({ geocodeStatus: 'failed' }),
-  'cut-off': () => screen({ roadProblem: 'cut_off' }),
+  ambiguous: () => screen({ status: 'ambiguous', suggestions: SUGGESTIONS }),
+  'not-found': () => screen({ status: 'failed' }),
+  'cut-off': () =>
+    screen({ ...locatedAt(north(1)), roadProblem: { reason: 'cut_off' } }),
   retyping: () => (
     <Screen title="Stop 4" onPressBack={ignore}>
       <RetypeForm

@@ -1,8 +1,9 @@
 import {
   pointOf,
+  roadProblemOf,
   type Stop,
   type Suggestion,
-} from '@route-optimizer/core/planning';
+} from '@route-optimizer/core/model';
 import MapPinIcon from 'lucide-react-native/icons/map-pin';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash-2';
@@ -35,13 +36,17 @@ interface StopReviewProps {
 
 const MAP_SHARE_OF_WINDOW = 0.22;
 
+function matchesOf({ location }: Stop): Suggestion[] {
+  return location.status === 'ambiguous' ? location.suggestions : [];
+}
+
 function pinsOf(stop: Stop): MapPin[] {
-  const point = stop.geocodeStatus === 'ok' ? pointOf(stop) : null;
+  const point = pointOf(stop);
   if (point)
     return [
       { ...point, id: stop.id, kind: 'late', label: '!', title: stop.address },
     ];
-  return stop.suggestions.map(({ lat, lon, address }, index) => ({
+  return matchesOf(stop).map(({ lat, lon, address }, index) => ({
     lat,
     lon,
     id: `${index}`,
@@ -89,7 +94,7 @@ export function StopReview({
         </View>
         {trouble ? (
           <Banner
-            tone={stop.geocodeStatus === 'ambiguous' ? 'late' : 'danger'}
+            tone={stop.location.status === 'ambiguous' ? 'late' : 'danger'}
             title={trouble.title}
             message={trouble.message}
             action={
@@ -115,7 +120,7 @@ export function StopReview({
           </View>
         )}
         <View>
-          {stop.suggestions.map((suggestion, index) => (
+          {matchesOf(stop).map((suggestion, index) => (
             <SuggestionRow
               key={index}
               suggestion={suggestion}
@@ -138,7 +143,7 @@ export function StopReview({
       <ActionBar>
         <View className="flex-row gap-2">
           <Button
-            variant={stop.geocodeStatus === 'failed' ? 'primary' : 'outline'}
+            variant={stop.location.status === 'failed' ? 'primary' : 'outline'}
             icon={Pencil}
             label="Retype"
             onPress={onPressRetype}
@@ -146,9 +151,9 @@ export function StopReview({
             testID="address-review-retype"
           />
           <Button
-            variant={stop.roadProblem ? 'primary' : 'outline'}
+            variant={roadProblemOf(stop) ? 'primary' : 'outline'}
             icon={MapPinIcon}
-            label={stop.geocodeStatus === 'ok' ? 'Move pin' : 'Drop a pin'}
+            label={stop.location.status === 'ok' ? 'Move pin' : 'Drop a pin'}
             onPress={onPressPin}
             className="flex-1"
             testID="address-review-pin"

@@ -2,16 +2,16 @@ import { tallyOf } from '@route-optimizer/core/history';
 import { draftPlan } from '@route-optimizer/core/planningFixtures';
 import { historyViewOf } from './historyView';
 
-function completedOn(day, totalKm) {
+function completedOn(day, km) {
   const plan = draftPlan();
   return {
-    route: {
-      ...plan.route,
+    route: plan.route,
+    tally: {
+      ...tallyOf(plan),
       status: 'completed',
-      totalKm,
+      km,
       completedAt: `${day}T12:00:00+01:00`,
     },
-    tally: tallyOf(plan),
   };
 }
 

@@ -2,17 +2,16 @@ import {
   completedRoutes,
   dailyTotals,
   dayDriven,
-  figuresOf,
-  totalsOf,
-  type Figure,
   type TalliedRoute,
+  totalsOf,
 } from '@route-optimizer/core/history';
+import type { Units } from '@route-optimizer/core/model';
 import {
   daysBetween,
-  shiftDate,
   type IsoDate,
-  type Units,
-} from '@route-optimizer/core/planning';
+  shiftDate,
+} from '@route-optimizer/core/time';
+import { type Figure, figuresOf } from '@route-optimizer/core/wording';
 
 export type Period =
   | { kind: 'week' | 'month' | 'all' }
@@ -64,7 +63,7 @@ export function historyViewOf(
   const { from, to } = rangeOf(period, today);
   const routes = completedRoutes(all, { from, to, tag });
   if (routes.length === 0) return null;
-  const driven = routes.map(({ route }) => dayDriven(route)).sort();
+  const driven = routes.map(dayDriven).sort();
   const [earliest, latest] = [driven[0], driven[driven.length - 1]];
   const weekBefore = shiftDate(today, 1 - PERIOD_DAYS.week);
   const start = from ?? (earliest < weekBefore ? earliest : weekBefore);

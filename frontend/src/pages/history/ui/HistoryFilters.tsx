@@ -1,5 +1,5 @@
 import { findTags } from '@route-optimizer/core/history';
-import type { IsoDate } from '@route-optimizer/core/planning';
+import type { IsoDate } from '@route-optimizer/core/time';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';

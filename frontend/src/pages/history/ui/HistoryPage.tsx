@@ -24,7 +24,7 @@ export function HistoryPage(): ReactElement {
   });
   const today = format(new Date(), 'yyyy-MM-dd');
   const completed = useMemo(
-    () => rows?.filter(({ route }) => route.status === 'completed') ?? [],
+    () => rows?.filter(({ tally }) => tally.status === 'completed') ?? [],
     [rows]
   );
   const tags = useMemo(() => tagsInUse(completed), [completed]);

@@ -1,9 +1,9 @@
 import {
   tagsInUse,
-  tallyOf,
   type TalliedRoute,
+  tallyOf,
 } from '@route-optimizer/core/history';
-import { shiftDate } from '@route-optimizer/core/planning';
+import { shiftDate } from '@route-optimizer/core/time';
 import {
   draftPlan,
   optimized,

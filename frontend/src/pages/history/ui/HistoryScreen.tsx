@@ -1,10 +1,10 @@
 import { dayDriven, type TalliedRoute } from '@route-optimizer/core/history';
+import type { Units } from '@route-optimizer/core/model';
 import {
   formatDistance,
   formatDuration,
   formatFullDay,
-  type Units,
-} from '@route-optimizer/core/planning';
+} from '@route-optimizer/core/wording';
 import CalendarSearch from 'lucide-react-native/icons/calendar-search';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import type { ReactElement, ReactNode } from 'react';
@@ -116,7 +116,7 @@ function RouteRow({
   units: Units;
   onPress: () => void;
 }): ReactElement {
-  const day = formatFullDay(dayDriven(route));
+  const day = formatFullDay(dayDriven({ route, tally }));
   return (
     <Card
       onPress={onPress}
@@ -129,8 +129,8 @@ function RouteRow({
       <Text variant="label">
         {[
           day,
-          formatDistance(route.totalKm, units),
-          formatDuration(route.driveMin),
+          formatDistance(tally.km, units),
+          formatDuration(tally.drive),
         ].join(' · ')}
       </Text>
       <View className="mt-1 flex-row flex-wrap gap-1">

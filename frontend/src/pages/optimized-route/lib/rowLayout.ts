@@ -1,4 +1,4 @@
-import type { Approach, StopRow } from '../model/itinerary';
+import type { ItineraryRow, StopRow } from '@route-optimizer/core/wording';
 
 type Badge = StopRow['badges'][number];
 
@@ -75,7 +75,7 @@ export function badgeLinesOf(
 }
 
 export function approachHeight(
-  { interludes, drive }: Approach,
+  { interludes, drive }: Pick<ItineraryRow, 'interludes' | 'drive'>,
   metrics: RowMetrics
 ): number {
   return (

@@ -1,4 +1,4 @@
-import { PLACEMENT_RANKS, type Stop } from '@route-optimizer/core/planning';
+import { PLACEMENT_RANKS, type Stop } from '@route-optimizer/core/model';
 
 /** Whether the stop at `index` stands against a Go first or a Go last, its own or another's. */
 export function overruledPlacement(

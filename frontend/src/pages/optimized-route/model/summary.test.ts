@@ -1,8 +1,5 @@
-import {
-  BUILT_IN_VEHICLES,
-  closedRoadsOf,
-  roadGapsOf,
-} from '@route-optimizer/core/planning';
+import { between, BUILT_IN_VEHICLES } from '@route-optimizer/core/model';
+import { METRIC } from '@route-optimizer/core/wording';
 import {
   draftPlan,
   fakePorts,
@@ -13,7 +10,7 @@ import { describeChange, summaryOf } from './summary';
 
 async function summarize(visits, roads = {}) {
   const { plan } = await optimized(draftPlan({ visits }), fakePorts(roads));
-  return summaryOf(plan, BUILT_IN_VEHICLES.car, 'km');
+  return summaryOf(plan, BUILT_IN_VEHICLES.car, METRIC);
 }
 
 test('gives the totals, the saving and the conditions used', async () => {
@@ -47,7 +44,7 @@ test('gives the totals, the saving and the conditions used', async () => {
 test('admits a longer drive that a window forces', async () => {
   const summary = await summarize([
     { ...north(10), serviceMin: 60 },
-    { ...north(30), windowEnd: '08:35' },
+    { ...north(30), hours: between(null, '08:35') },
   ]);
   expect(summary.savings).toEqual({
     text: '20.0 km and 20 min more than the order entered',
@@ -57,7 +54,9 @@ test('admits a longer drive that a window forces', async () => {
 });
 
 test('warns of a stop that no order reaches in time', async () => {
-  const summary = await summarize([{ ...north(45), windowEnd: '08:30' }]);
+  const summary = await summarize([
+    { ...north(45), hours: between(null, '08:30') },
+  ]);
   expect(summary.punctuality.label).toBe('1 late');
   expect(summary.advice).toMatchObject([
     {
@@ -68,11 +67,15 @@ test('warns of a stop that no order reaches in time', async () => {
 });
 
 test('offers a later departure, opening hours and rests', async () => {
-  const waiting = await summarize([{ ...north(10), windowStart: '10:00' }]);
+  const waiting = await summarize([
+    { ...north(10), hours: between('10:00', null) },
+  ]);
   expect(waiting.advice).toMatchObject([
     { kind: 'leave-later', actionLabel: 'Leave at 09:50' },
   ]);
-  const long = await summarize([{ ...north(1200), windowEnd: '17:00' }]);
+  const long = await summarize([
+    { ...north(1200), hours: between(null, '17:00') },
+  ]);
   expect(long.advice.map(({ kind }) => kind)).toEqual([
     'opening-hours',
     'late',
@@ -82,19 +85,19 @@ test('offers a later departure, opening hours and rests', async () => {
 
 test.each([
   [
-    { km: 2.44, driveMin: 6, finishMin: 6, lateStops: 1 },
+    { km: 2.44, drive: 360, finish: 360, lateStops: 1 },
     '+2.4 km · +6 min driving · 1 more stop late',
   ],
   [
-    { km: -1, driveMin: -2, finishMin: 30, lateStops: -2 },
+    { km: -1, drive: -120, finish: 1800, lateStops: -2 },
     '−1.0 km · −2 min driving · finish 30 min later · 2 fewer stops late',
   ],
   [
-    { km: 3, driveMin: 4, finishMin: 0, lateStops: 0 },
+    { km: 3, drive: 240, finish: 0, lateStops: 0 },
     '+3.0 km · +4 min driving · same finish',
   ],
   [
-    { km: 0.01, driveMin: 0.1, finishMin: 0.1, lateStops: 0 },
+    { km: 0.01, drive: 6, finish: 6, lateStops: 0 },
     'No change in distance or time',
   ],
 ])('words the cost of a move: %j', (change, words) => {
@@ -112,41 +115,28 @@ test.each([
       index,
       metres: 200 + 100 * index,
     }));
-    const { plan, table } = await optimized(
+    const { plan } = await optimized(
       draftPlan({ visits: [north(1), north(2)] }),
       fakePorts({ roadGaps })
     );
     expect(
-      summaryOf(
-        plan,
-        BUILT_IN_VEHICLES.car,
-        'mi',
-        null,
-        roadGapsOf(plan, table)
-      ).advice
+      summaryOf(plan, BUILT_IN_VEHICLES.car, { ...METRIC, units: 'mi' }).advice
     ).toMatchObject([{ kind: 'road-gaps', title }]);
   }
 );
 
 test('tells of a stop that is due while its road is closed', async () => {
-  const draft = draftPlan({ visits: [north(1), north(2)] });
+  const draft = draftPlan({
+    visits: [north(1), { ...north(2), hours: between('08:00', '10:00') }],
+  });
   const [from, until] = ['00:00', '19:00'].map(
     (time) => `${draft.route.date}T${time}`
   );
-  const { plan, table } = await optimized(
+  const { plan } = await optimized(
     draft,
     fakePorts({ closures: [{ index: 2, from, until }] })
   );
-  expect(
-    summaryOf(
-      plan,
-      BUILT_IN_VEHICLES.car,
-      'km',
-      null,
-      new Map(),
-      closedRoadsOf(plan, table)
-    ).advice
-  ).toMatchObject([
+  expect(summaryOf(plan, BUILT_IN_VEHICLES.car, METRIC).advice).toMatchObject([
     {
       title: '1 stop is behind a closed road',
       message: expect.stringContaining('until 19:00'),

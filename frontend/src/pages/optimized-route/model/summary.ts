@@ -1,24 +1,31 @@
 import {
+  formatCount,
+  hasEstimatedLegs,
+  lateVisits,
+  type Plan,
+  routeTotalsOf,
+  type TimedPlan,
+  type Units,
+  type VehicleProfile,
+} from '@route-optimizer/core/model';
+import {
+  movedFinishOf,
+  offersFor,
+  type PlanChange,
+} from '@route-optimizer/core/planning';
+import { MINUTE } from '@route-optimizer/core/time';
+import {
   askAboutOpeningHours,
   describeConditions,
-  formatCount,
+  formatClock,
   formatDay,
   formatDistance,
   formatDuration,
   formatEta,
   formatRoadGap,
-  hasEstimatedLegs,
-  hasWindow,
-  movedFinishOf,
-  offersFor,
-  savingsOf,
-  type ClosedRoads,
-  type Plan,
-  type PlanChange,
-  type RoadGaps,
-  type Units,
-  type VehicleProfile,
-} from '@route-optimizer/core/planning';
+  type Formats,
+  roadNoticesAt,
+} from '@route-optimizer/core/wording';
 import type { Tone } from '@/shared/ui/tones';
 
 export type AdviceKind =
@@ -55,11 +62,13 @@ export interface Summary {
 }
 
 /** Less than these would read as "0.0 km" or "0 min". */
-const NOTICEABLE = { km: 0.1, minutes: 0.5 };
+const NOTICEABLE = { km: 0.1, time: MINUTE / 2 };
 
-function describeSavings(plan: Plan, units: Units): Summary['savings'] {
-  const saved = savingsOf(plan);
-  if (!saved) return null;
+function describeSavings(plan: TimedPlan, units: Units): Summary['savings'] {
+  const { entered } = plan.schedule;
+  if (!entered) return null;
+  const { km, drive } = routeTotalsOf(plan);
+  const saved = { km: entered.km - km, drive: entered.drive - drive };
   const amounts = [
     {
       amount: saved.km,
@@ -67,9 +76,9 @@ function describeSavings(plan: Plan, units: Units): Summary['savings'] {
       text: formatDistance(Math.abs(saved.km), units),
     },
     {
-      amount: saved.driveMin,
-      least: NOTICEABLE.minutes,
-      text: formatDuration(Math.abs(saved.driveMin)),
+      amount: saved.drive,
+      least: NOTICEABLE.time,
+      text: formatDuration(Math.abs(saved.drive)),
     },
   ];
   const [less, more] = [1, -1].map((sign) =>
@@ -91,11 +100,14 @@ function describeSavings(plan: Plan, units: Units): Summary['savings'] {
   };
 }
 
-function lateAdvice({ route, visits }: Plan): Advice | null {
-  const late = visits.filter((stop) => stop.late);
+function lateAdvice(plan: TimedPlan): Advice | null {
+  const { calls, outOfReachIds } = plan.schedule;
+  const late = lateVisits(plan);
   if (late.length === 0) return null;
-  const worst = formatDuration(Math.max(...late.map((stop) => stop.lateMin)));
-  const hopeless = route.report?.outOfReachIds.length ?? 0;
+  const worst = formatDuration(
+    Math.max(...late.map(({ id }) => calls[id]?.lateBy ?? 0))
+  );
+  const hopeless = outOfReachIds.length;
   const which =
     late.length === 1
       ? 'It'
@@ -119,56 +131,66 @@ function subjectOf({ start, end }: Plan, stopId: string): string {
   return stopId === end?.id ? 'The end' : '1 stop';
 }
 
-function closedRoadAdvice(plan: Plan, closed: ClosedRoads): Advice[] {
-  if (closed.size === 0) return [];
-  const [[firstId, notice]] = closed;
+function closedRoadAdvice(plan: TimedPlan, formats: Formats): Advice[] {
+  const closed = plan.schedule.closedRoads;
+  if (closed.length === 0) return [];
+  const firstId = closed[0].stopId;
+  const [notice] = roadNoticesAt(
+    firstId,
+    plan.schedule,
+    plan.route.date,
+    formats
+  );
   return [
     {
       kind: 'closed-roads',
       tone: 'late',
       title:
-        closed.size === 1
+        closed.length === 1
           ? `${subjectOf(plan, firstId)} is behind a closed road`
-          : `${closed.size} stops are behind closed roads`,
-      message: `${closed.size === 1 ? notice : 'They are closed when you are due'}. Leave at another time, or set a window for the open hours.`,
+          : `${closed.length} stops are behind closed roads`,
+      message: `${closed.length === 1 ? notice : 'They are closed when you are due'}. Leave at another time, or move the window into the open hours.`,
       actionLabel: 'Show',
     },
   ];
 }
 
-function roadGapAdvice(plan: Plan, gaps: RoadGaps, units: Units): Advice[] {
-  if (gaps.size === 0) return [];
-  const [[farthestId, metres]] = gaps;
+function roadGapAdvice(plan: TimedPlan, units: Units): Advice[] {
+  const gaps = plan.schedule.roadGaps;
+  if (gaps.length === 0) return [];
+  const [{ stopId: farthestId, metres }] = gaps;
   const gap = formatRoadGap(metres, units);
   return [
     {
       kind: 'road-gaps',
       tone: 'late',
       title:
-        gaps.size === 1
+        gaps.length === 1
           ? `${subjectOf(plan, farthestId)} is ${gap} from the road`
-          : `${gaps.size} stops are up to ${gap} from the road`,
+          : `${gaps.length} stops are up to ${gap} from the road`,
       message:
-        'The map has no usable road that comes closer, so the times leave that stretch out. Edit a stop to move its pin or allow more time.',
+        'The map has no usable road that comes closer, so the times allow for going the rest slowly or on foot. Edit a stop to move its pin.',
       actionLabel: 'Show',
     },
   ];
 }
 
 function adviceFor(
-  plan: Plan,
+  plan: TimedPlan,
   vehicle: VehicleProfile,
+  formats: Formats,
   previous?: Plan | null
 ): Advice[] {
   const offers = offersFor(plan, vehicle);
-  const later = plan.route.report?.laterDepartTime;
+  const { laterDepartTime } = plan.schedule;
+  const later = laterDepartTime && formatClock(laterDepartTime, formats);
   const movedFinish = previous && movedFinishOf(previous, plan);
   // Causes come before the lateness that they bring.
   const advice: (Advice | null | false)[] = [
     !!movedFinish && {
       kind: 'follow-on',
       tone: 'late',
-      title: `The part before now ends ${formatEta(movedFinish, '')}`,
+      title: `The part before now ends ${formatEta(movedFinish, '', formats)}`,
       message: 'Leave then, and carry on from its driving hours?',
       actionLabel: 'Leave then',
     },
@@ -200,17 +222,17 @@ function adviceFor(
 
 /** `previous` is the part before this one of a split route. */
 export function summaryOf(
-  plan: Plan,
+  plan: TimedPlan,
   vehicle: VehicleProfile,
-  units: Units,
-  previous?: Plan | null,
-  gaps: RoadGaps = new Map(),
-  closed: ClosedRoads = new Map()
+  formats: Formats,
+  previous?: Plan | null
 ): Summary {
-  const { route, visits } = plan;
+  const { route, visits, schedule } = plan;
+  const { units } = formats;
+  const totals = routeTotalsOf(plan);
   const about = hasEstimatedLegs(plan) ? 'about ' : '';
-  const lateCount = visits.filter((stop) => stop.late).length;
-  const onTime = visits.some(hasWindow)
+  const lateCount = lateVisits(plan).length;
+  const onTime = visits.some(({ hours }) => hours.kind !== 'any')
     ? { label: 'All on time', tone: 'done' as const }
     : null;
   return {
@@ -226,41 +248,37 @@ export function summaryOf(
       {
         name: 'distance',
         label: 'Distance',
-        value: about + formatDistance(route.totalKm, units),
+        value: about + formatDistance(totals.km, units),
       },
       {
         name: 'drive',
         label: 'Driving',
-        value: about + formatDuration(route.driveMin),
+        value: about + formatDuration(totals.drive),
       },
       {
         name: 'service',
         label: 'Service',
-        value: formatDuration(route.serviceMin),
+        value: formatDuration(totals.service),
       },
       {
         name: 'finish',
         label: 'Finish',
-        value: route.finishAt
-          ? about + formatEta(route.finishAt, route.date)
-          : '–',
+        value: about + formatEta(schedule.finish.eta, route.date, formats),
       },
     ],
     savings: describeSavings(plan, units),
-    conditions: route.report
-      ? describeConditions(route.report).join(' · ')
-      : '',
+    conditions: describeConditions(schedule).join(' · '),
     advice: [
-      ...closedRoadAdvice(plan, closed),
-      ...adviceFor(plan, vehicle, previous),
-      ...roadGapAdvice(plan, gaps, units),
+      ...closedRoadAdvice(plan, formats),
+      ...adviceFor(plan, vehicle, formats, previous),
+      ...roadGapAdvice(plan, units),
     ],
   };
 }
 
 /** What a move costs: `+2.4 km · +6 min driving · 1 more stop late`. */
 export function describeChange(
-  { km, driveMin, finishMin, lateStops }: PlanChange,
+  { km, drive, finish, lateStops }: PlanChange,
   units: Units
 ): string {
   function sign(amount: number): string {
@@ -269,12 +287,12 @@ export function describeChange(
   const parts = [
     Math.abs(km) >= NOTICEABLE.km &&
       sign(km) + formatDistance(Math.abs(km), units),
-    Math.abs(driveMin) >= NOTICEABLE.minutes &&
-      `${sign(driveMin)}${formatDuration(Math.abs(driveMin))} driving`,
-    Math.abs(finishMin - driveMin) >= 1 &&
-      (Math.abs(finishMin) < NOTICEABLE.minutes
+    Math.abs(drive) >= NOTICEABLE.time &&
+      `${sign(drive)}${formatDuration(Math.abs(drive))} driving`,
+    Math.abs(finish - drive) >= MINUTE &&
+      (Math.abs(finish) < NOTICEABLE.time
         ? 'same finish'
-        : `finish ${formatDuration(Math.abs(finishMin))} ${finishMin > 0 ? 'later' : 'sooner'}`),
+        : `finish ${formatDuration(Math.abs(finish))} ${finish > 0 ? 'later' : 'sooner'}`),
     lateStops !== 0 &&
       `${formatCount(Math.abs(lateStops), lateStops > 0 ? 'more stop' : 'fewer stop')} late`,
   ];

@@ -1,13 +1,14 @@
 import {
-  comparePlans,
-  describeRefusedMove,
-  hasEstimatedLegs,
-  reorderPlan,
   type Failure,
+  hasEstimatedLegs,
   type Plan,
-  type RoadData,
+  statusOf,
+  type TimedPlan,
   type Units,
-} from '@route-optimizer/core/planning';
+} from '@route-optimizer/core/model';
+import { comparePlans, reorderPlan } from '@route-optimizer/core/planning';
+import type { RoadData } from '@route-optimizer/core/schedule';
+import { describeRefusedMove } from '@route-optimizer/core/wording';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { changePlan } from '@/entities/route';
 import {
@@ -24,12 +25,12 @@ interface Move {
   stopId: string;
   fromIndex: number;
   toIndex: number;
-  before: Plan;
+  before: TimedPlan;
 }
 
 interface ManualOrder {
   /** With the last move in it, also while that is still being saved. */
-  plan: Plan;
+  plan: TimedPlan;
   lastMove: MoveBarProps | null;
   move: (stopId: string, toIndex: number) => boolean;
   /** For when the order is replaced, and the moves can no longer be undone. */
@@ -38,12 +39,12 @@ interface ManualOrder {
 
 /** Moves stops by hand, offline too, and undoes the moves one by one. */
 export function useManualOrder(
-  stored: Plan,
+  stored: TimedPlan,
   roads: RoadData,
   units: Units,
   optimizer: Optimizer
 ): ManualOrder {
-  const [unsaved, setUnsaved] = useState<Plan | null>(null);
+  const [unsaved, setUnsaved] = useState<TimedPlan | null>(null);
   const [moves, setMoves] = useState<Move[]>([]);
   const [refusal, setRefusal] = useState<string | null>(null);
   const plan = unsaved ?? stored;
@@ -56,7 +57,7 @@ export function useManualOrder(
   async function save(next: Plan): Promise<void> {
     const isSaved = await attempt(() =>
       changePlan(next.route.id, (current) =>
-        current.route.status === 'optimized' ? next : current
+        statusOf(current) === 'optimized' ? next : current
       )
     );
     if (!isSaved) forget();
@@ -65,6 +66,13 @@ export function useManualOrder(
 
   function refuse(failure: Failure): void {
     setRefusal(describeRefusedMove(failure, plan, units));
+  }
+
+  function show(next: TimedPlan): void {
+    setRefusal(null);
+    setUnsaved(next);
+    // After the new times have been drawn.
+    requestAnimationFrame(() => setTimeout(save, 0, next));
   }
 
   function place(stopId: string, toIndex: number): boolean {
@@ -77,10 +85,7 @@ export function useManualOrder(
       refuse(outcome);
       return false;
     }
-    setRefusal(null);
-    setUnsaved(outcome.plan);
-    // After the new times have been drawn.
-    requestAnimationFrame(() => setTimeout(save, 0, outcome.plan));
+    show(outcome.plan);
     return true;
   }
 
@@ -98,8 +103,9 @@ export function useManualOrder(
 
   const last = moves.at(-1);
   function undo(): void {
-    if (last && place(last.stopId, last.fromIndex))
-      setMoves(moves.slice(0, -1));
+    if (!last) return;
+    show(last.before);
+    setMoves(moves.slice(0, -1));
   }
 
   // On a route too wide for a full table, a move can make legs that still have to be routed.

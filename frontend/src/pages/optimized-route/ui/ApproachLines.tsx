@@ -1,17 +1,19 @@
+import type { ItineraryRow } from '@route-optimizer/core/wording';
 import Coffee from 'lucide-react-native/icons/coffee';
 import Globe from 'lucide-react-native/icons/globe';
 import Moon from 'lucide-react-native/icons/moon';
+import PackagePlus from 'lucide-react-native/icons/package-plus';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Icon } from '@/shared/ui/Icon';
 import { Text } from '@/shared/ui/Text';
 import type { RowMetrics } from '../lib/rowLayout';
-import type { Approach } from '../model/itinerary';
 
 const MARKS = {
   break: { glyph: Coffee, color: 'done' },
   daily: { glyph: Moon, color: 'done' },
   weekly: { glyph: Moon, color: 'done' },
+  reload: { glyph: PackagePlus, color: 'ink' },
   clocks: { glyph: Globe, color: 'body' },
 } as const;
 
@@ -41,7 +43,7 @@ export function ApproachLines({
   approach,
   metrics,
 }: {
-  approach: Approach;
+  approach: Pick<ItineraryRow, 'interludes' | 'drive'>;
   metrics: RowMetrics;
 }): ReactElement {
   return (

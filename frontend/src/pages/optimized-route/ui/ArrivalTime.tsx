@@ -1,10 +1,10 @@
+import type { TimeText } from '@route-optimizer/core/wording';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Text } from '@/shared/ui/Text';
-import type { Arrival } from '../model/itinerary';
 
 interface ArrivalTimeProps {
-  arrival: Arrival;
+  arrival: TimeText;
   isLate?: boolean;
   /** Puts the day before the time, and not under it. */
   isInline?: boolean;

@@ -1,9 +1,15 @@
 import { CommonActions, useIsFocused } from '@react-navigation/native';
 import {
   editRoute,
+  isTimed,
+  type Plan,
+  type RouteStatus,
+  statusOf,
+  type TimedPlan,
+} from '@route-optimizer/core/model';
+import {
   followOn,
   treatWindowsAsOpeningHours,
-  type Plan,
 } from '@route-optimizer/core/planning';
 import { advance } from '@route-optimizer/core/running';
 import { useQuery } from '@tanstack/react-query';
@@ -40,11 +46,12 @@ export function OptimizedRoutePage({
 }
 
 function ByStatus({ plan }: { plan: Plan }): ReactElement {
-  const { status, optimizedAt, vehicleProfileId } = plan.route;
+  const status = statusOf(plan);
+  const { optimizedAt, vehicleProfileId } = plan.route;
   const { hours } = useVehicle(vehicleProfileId);
   // Saving the driver's hours returns the route to draft, and who asked for rests wants them planned.
   const [restsAskedOf, setRestsAskedOf] = useState<string | null>();
-  if (status === 'optimized')
+  if (status === 'optimized' && isTimed(plan))
     return (
       <TimedRoute
         stored={plan}
@@ -59,13 +66,17 @@ function ByStatus({ plan }: { plan: Plan }): ReactElement {
     return (
       <PlanningRests plan={plan} onGiveUp={() => setRestsAskedOf(undefined)} />
     );
-  return <MoveOn route={plan.route} />;
+  return <MoveOn routeId={plan.route.id} status={status} />;
 }
 
 /** An edit has returned the route to draft, or it has been started: either has another screen. */
 function MoveOn({
-  route: { id: routeId, status },
-}: Pick<Plan, 'route'>): ReactElement {
+  routeId,
+  status,
+}: {
+  routeId: string;
+  status: RouteStatus;
+}): ReactElement {
   const navigation = useAppNavigation();
   const isFocused = useIsFocused();
   useEffect(() => {
@@ -93,12 +104,12 @@ function TimedRoute({
   stored,
   onAskForRests,
 }: {
-  stored: Plan;
+  stored: TimedPlan;
   onAskForRests: () => void;
 }): ReactElement {
   const { id: routeId, optimizedAt, vehicleProfileId, follows } = stored.route;
   const navigation = useAppNavigation();
-  const { units } = useSettings();
+  const formats = useSettings();
   const vehicle = useVehicle(vehicleProfileId);
   const { data: table = null } = useQuery({
     queryKey: ['road-table', routeId, optimizedAt],
@@ -114,10 +125,10 @@ function TimedRoute({
   const { plan, lastMove, move, forget } = useManualOrder(
     stored,
     { vehicle, table },
-    units,
+    formats.units,
     optimizer
   );
-  const lines = useRouteLines(useDeferredValue(plan), vehicle);
+  const { lines } = useRouteLines(useDeferredValue(plan), vehicle);
 
   function accept(offer: Offer): void {
     if (offer === 'rests') {
@@ -129,10 +140,9 @@ function TimedRoute({
       if (offer === 'opening-hours')
         return treatWindowsAsOpeningHours(current, context);
       if (offer === 'follow-on') return followOn(current, previous!, context);
-      const { report, departTime } = current.route;
       return editRoute(
         current,
-        { departTime: report?.laterDepartTime ?? departTime },
+        { departTime: current.schedule?.laterDepartTime ?? undefined },
         context
       );
     }
@@ -151,9 +161,8 @@ function TimedRoute({
     <OptimizedRouteScreen
       plan={plan}
       previous={previous}
-      table={table}
       vehicle={vehicle}
-      units={units}
+      formats={formats}
       lines={lines}
       lastMove={lastMove}
       printButton={<PrintButton floating plan={plan} />}

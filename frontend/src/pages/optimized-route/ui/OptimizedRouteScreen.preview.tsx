@@ -1,7 +1,9 @@
 import {
+  between,
   BUILT_IN_VEHICLES,
   type VehicleProfile,
-} from '@route-optimizer/core/planning';
+} from '@route-optimizer/core/model';
+import { METRIC } from '@route-optimizer/core/wording';
 import {
   BERLIN,
   draftPlan,
@@ -56,7 +58,7 @@ function Sample({
     <OptimizedRouteScreen
       plan={plan}
       vehicle={vehicle}
-      units="km"
+      formats={METRIC}
       lines={NO_LINES}
       lastMove={lastMove ?? null}
       onMove={() => false}
@@ -86,16 +88,13 @@ const FULL: PlanSketch = {
 
 const LATE: PlanSketch = {
   visits: [
-    { ...north(45), windowEnd: '08:30', priority: 'high' },
-    { ...north(50), windowStart: '11:00' },
+    { ...north(45), hours: between(null, '08:30'), priority: 'high' },
+    { ...north(50), hours: between('11:00', null) },
   ],
 };
 
 const HAUL: PlanSketch = {
-  visits: [
-    north(400),
-    { ...north(900), windowStart: '08:00', windowEnd: '17:00' },
-  ],
+  visits: [north(400), { ...north(900), hours: between('08:00', '17:00') }],
 };
 
 export const states: PreviewStates = {

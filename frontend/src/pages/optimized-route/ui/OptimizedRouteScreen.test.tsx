@@ -1,4 +1,5 @@
-import { BUILT_IN_VEHICLES } from '@route-optimizer/core/planning';
+import { between, BUILT_IN_VEHICLES } from '@route-optimizer/core/model';
+import { METRIC } from '@route-optimizer/core/wording';
 import {
   draftPlan,
   north,
@@ -35,7 +36,7 @@ async function show(visits = [north(30), north(10), north(20)]) {
     <OptimizedRouteScreen
       plan={plan}
       vehicle={BUILT_IN_VEHICLES.car}
-      units="km"
+      formats={METRIC}
       lines={[]}
       lastMove={null}
       {...calls}
@@ -103,7 +104,7 @@ test('lets a screen reader move a stop', async () => {
 test('leads from the late warning to the stop', async () => {
   const { plan } = await show([
     north(10),
-    { ...north(45), windowEnd: '08:30' },
+    { ...north(45), hours: between(null, '08:30') },
   ]);
   expect(screen.getByText('15 min late, even if first')).toBeTruthy();
   fireEvent.press(screen.getByTestId('optimized-route-late-action'));

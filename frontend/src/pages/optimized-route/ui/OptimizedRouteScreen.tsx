@@ -1,13 +1,12 @@
 import {
   findStop,
-  pointOf,
-  closedRoadsOf,
-  roadGapsOf,
+  lateVisits,
   type Plan,
-  type RoadTable,
-  type Units,
+  pointOf,
+  type TimedPlan,
   type VehicleProfile,
-} from '@route-optimizer/core/planning';
+} from '@route-optimizer/core/model';
+import { type Formats, itineraryOf } from '@route-optimizer/core/wording';
 import {
   useDeferredValue,
   useLayoutEffect,
@@ -23,7 +22,6 @@ import { Badge } from '@/shared/ui/Badge';
 import { MoveDialog } from '@/shared/ui/MoveDialog';
 import { Text } from '@/shared/ui/Text';
 import { MapSheet, planPins } from '@/widgets/route-map';
-import { itineraryOf } from '../model/itinerary';
 import { summaryOf, type AdviceKind } from '../model/summary';
 import { MoveBar, type MoveBarProps } from './MoveBar';
 import type { StopActions } from './StopCard';
@@ -36,12 +34,11 @@ export interface OptimizedRouteScreenProps extends Pick<
   StopActions,
   'onMove' | 'onPressEditStop'
 > {
-  plan: Plan;
+  plan: TimedPlan;
   /** The part before this one of a split route. */
   previous?: Plan | null;
-  table?: RoadTable | null;
   vehicle: VehicleProfile;
-  units: Units;
+  formats: Formats;
   lines: string[];
   lastMove: MoveBarProps | null;
   /** Floats over the map. */
@@ -55,9 +52,8 @@ export interface OptimizedRouteScreenProps extends Pick<
 export function OptimizedRouteScreen({
   plan,
   previous,
-  table = null,
   vehicle,
-  units,
+  formats,
   lines,
   lastMove,
   printButton,
@@ -75,15 +71,10 @@ export function OptimizedRouteScreen({
   // After a move, the times are drawn before the map.
   const mapped = useDeferredValue(plan);
   const pins = useMemo(() => planPins(mapped), [mapped]);
-  const gaps = useMemo(() => roadGapsOf(plan, table), [plan, table]);
-  const closed = useMemo(() => closedRoadsOf(plan, table), [plan, table]);
-  const itinerary = useMemo(
-    () => itineraryOf(plan, units, gaps, closed),
-    [plan, units, gaps, closed]
-  );
+  const itinerary = useMemo(() => itineraryOf(plan, formats), [plan, formats]);
   const summary = useMemo(
-    () => summaryOf(plan, vehicle, units, previous, gaps, closed),
-    [plan, vehicle, units, previous, gaps, closed]
+    () => summaryOf(plan, vehicle, formats, previous),
+    [plan, vehicle, formats, previous]
   );
   const focused = focusId === null ? null : findStop(plan, focusId);
   const focus = focused && pointOf(focused);
@@ -127,10 +118,11 @@ export function OptimizedRouteScreen({
   }
 
   function follow(advice: AdviceKind): void {
-    if (advice === 'road-gaps') showNext([...gaps.keys()]);
-    else if (advice === 'closed-roads') showNext([...closed.keys()]);
-    else if (advice === 'late')
-      showNext(plan.visits.filter((stop) => stop.late).map(({ id }) => id));
+    if (advice === 'road-gaps')
+      showNext(plan.schedule.roadGaps.map(({ stopId }) => stopId));
+    else if (advice === 'closed-roads')
+      showNext(plan.schedule.closedRoads.map(({ stopId }) => stopId));
+    else if (advice === 'late') showNext(lateVisits(plan).map(({ id }) => id));
     else onPressOffer(advice);
   }
 
@@ -178,7 +170,7 @@ export function OptimizedRouteScreen({
       {lastMove && <MoveBar {...lastMove} />}
       {moving && (
         <MoveDialog
-          row={moving}
+          row={{ name: moving.name, position: moving.number }}
           stopCount={plan.visits.length}
           onDismiss={() => setMovingId(null)}
           onMove={(toIndex) => {

@@ -1,4 +1,4 @@
-import type { Plan } from '@route-optimizer/core/planning';
+import type { Plan } from '@route-optimizer/core/model';
 import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
 import {
   OptimizeStatus,

@@ -1,3 +1,4 @@
+import type { StopRow, TimeText } from '@route-optimizer/core/wording';
 import { createContext, memo, use, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { shallow } from 'zustand/shallow';
@@ -8,7 +9,6 @@ import { DragHandle, MOVE_ACTIONS } from '@/shared/ui/DragList';
 import { Text } from '@/shared/ui/Text';
 import { Touchable } from '@/shared/ui/Touchable';
 import { badgeLinesOf, cardHeight, type RowMetrics } from '../lib/rowLayout';
-import type { Arrival, StopRow } from '../model/itinerary';
 import { ApproachLines } from './ApproachLines';
 import { ArrivalTime } from './ArrivalTime';
 
@@ -30,19 +30,32 @@ interface StopCardProps {
 }
 
 type CardProps = Omit<StopCardProps, 'row'> & {
-  row: Omit<StopRow, keyof Arrival>;
+  row: Pick<
+    StopRow,
+    | 'id'
+    | 'number'
+    | 'name'
+    | 'detail'
+    | 'isLate'
+    | 'badges'
+    | 'interludes'
+    | 'drive'
+  >;
 };
 
 // A move changes every later time, and little else. The time comes by context, so that it alone is redrawn.
-const RowArrival = createContext<Arrival>({ clock: '', note: '' });
+const RowArrival = createContext<TimeText>({ text: '', clock: '', note: '' });
 
 export function StopCard({
-  row: { clock, note, ...row },
+  row: { time, id, number, name, detail, isLate, badges, interludes, drive },
   ...rest
 }: StopCardProps): ReactElement {
   return (
-    <RowArrival value={{ clock, note }}>
-      <Card row={row} {...rest} />
+    <RowArrival value={time}>
+      <Card
+        row={{ id, number, name, detail, isLate, badges, interludes, drive }}
+        {...rest}
+      />
     </RowArrival>
   );
 }
@@ -66,7 +79,7 @@ const Card = memo(function Card({
   onLift,
   actions,
 }: CardProps): ReactElement {
-  const { id, position } = row;
+  const { id, number: position } = row;
   const { isStacked } = metrics;
   const edge = isLifted
     ? 'border-accent'

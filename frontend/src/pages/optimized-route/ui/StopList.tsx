@@ -1,3 +1,4 @@
+import type { Itinerary, StopRow } from '@route-optimizer/core/wording';
 import {
   useCallback,
   useImperativeHandle,
@@ -12,7 +13,6 @@ import { DragList, type DragListHandle } from '@/shared/ui/DragList';
 import { MAX_FONT_SCALE } from '@/shared/ui/Text';
 import { useLargeText } from '@/shared/ui/textSize';
 import { approachHeight, metricsFor, rowOffsets } from '../lib/rowLayout';
-import type { Itinerary, StopRow } from '../model/itinerary';
 import { ApproachLines, DayHeading } from './ApproachLines';
 import { StopCard, type StopActions } from './StopCard';
 import { TerminusRow } from './TerminusRow';
@@ -39,7 +39,7 @@ export function StopList({
   actions,
   ref,
 }: StopListProps): ReactElement {
-  const { firstDay, start, stops, finish } = itinerary;
+  const { start, stops, finish } = itinerary;
   const list = useRef<DragListHandle>(null);
   const { fontScale, width } = useWindowDimensions();
   const isStacked = useLargeText();
@@ -89,7 +89,9 @@ export function StopList({
       header={
         <View className="gap-2 px-4">
           {summary}
-          {firstDay && <DayHeading text={firstDay} metrics={metrics} />}
+          {start.interludes.map(({ text }) => (
+            <DayHeading key={text} text={text} metrics={metrics} />
+          ))}
           <TerminusRow kind="start" terminus={start} />
         </View>
       }

@@ -1,3 +1,4 @@
+import type { Itinerary } from '@route-optimizer/core/wording';
 import Flag from 'lucide-react-native/icons/flag';
 import House from 'lucide-react-native/icons/house';
 import type { ReactElement } from 'react';
@@ -5,7 +6,6 @@ import { View } from 'react-native';
 import { Icon } from '@/shared/ui/Icon';
 import { Text } from '@/shared/ui/Text';
 import { useLargeText } from '@/shared/ui/textSize';
-import type { Itinerary } from '../model/itinerary';
 import { ArrivalTime } from './ArrivalTime';
 
 interface TerminusRowProps {
@@ -39,7 +39,7 @@ export function TerminusRow({
       </View>
       {!isStacked && name}
       <ArrivalTime
-        arrival={terminus}
+        arrival={terminus.time}
         isInline={isStacked}
         testID={`optimized-route-${kind}-time`}
       />

@@ -1,10 +1,10 @@
+import type { Point } from '@route-optimizer/core/geo';
 import {
   type Plan,
-  type Point,
   pointOf,
   type Stop,
   stopsOf,
-} from '@route-optimizer/core/planning';
+} from '@route-optimizer/core/model';
 import type { Status } from '@/shared/api';
 
 /** What the map shows first: the stop, else its best guess, else the route, else the region. */
@@ -13,7 +13,9 @@ export function firstView(
   stop: Stop,
   bounds: Status['region']['bounds'] | undefined
 ): Point[] {
-  const own = pointOf(stop) ?? stop.suggestions.at(0);
+  const own =
+    pointOf(stop) ??
+    (stop.location.status === 'ambiguous' && stop.location.suggestions[0]);
   if (own) return [{ lat: own.lat, lon: own.lon }];
   const others = stopsOf(plan).flatMap((other) => pointOf(other) ?? []);
   if (others.length > 0 || !bounds) return others;

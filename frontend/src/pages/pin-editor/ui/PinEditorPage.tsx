@@ -1,4 +1,4 @@
-import { findStop, type Plan, type Stop } from '@route-optimizer/core/planning';
+import { findStop, type Plan, type Stop } from '@route-optimizer/core/model';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { type ReactElement, useState } from 'react';
 import { PlanGate } from '@/entities/route';
@@ -22,8 +22,7 @@ function StopPin({ plan, stop }: { plan: Plan; stop: Stop }): ReactElement {
   const bounds = useServerStatus().data?.region.bounds;
   // The map must not jump when another stop is located meanwhile.
   const [opened] = useState({ plan, stop });
-  const canReset =
-    useIsCorrected(stop.address) && plan.route.status !== 'active';
+  const canReset = useIsCorrected(stop.address) && !plan.record;
 
   function saveAndLeave(save: () => Promise<void>): void {
     void exclusively(async () => {
@@ -34,7 +33,7 @@ function StopPin({ plan, stop }: { plan: Plan; stop: Stop }): ReactElement {
   return (
     <PinEditorScreen
       address={stop.address}
-      isLocated={opened.stop.geocodeStatus === 'ok'}
+      isLocated={opened.stop.location.status === 'ok'}
       firstView={firstView(opened.plan, opened.stop, bounds)}
       busy={busy}
       onSave={(point) => saveAndLeave(() => correctStop(stop, point))}

@@ -1,4 +1,4 @@
-import { formatCoordinates, type Point } from '@route-optimizer/core/planning';
+import { formatCoordinates, type Point } from '@route-optimizer/core/geo';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { MapCanvas } from '@/shared/map';

@@ -1,6 +1,10 @@
-import { BUILT_IN_VEHICLES } from '@route-optimizer/core/planning';
-import { draftPlan, optimized } from '@route-optimizer/core/planningFixtures';
+import {
+  BUILT_IN_VEHICLES,
+  departureOf,
+  stateOf,
+} from '@route-optimizer/core/model';
 import { advance } from '@route-optimizer/core/running';
+import { draftPlan, optimized } from '@route-optimizer/core/planningFixtures';
 import { renderInApp } from '@test/render';
 import { databases } from '@test/sqlite';
 import {
@@ -15,6 +19,8 @@ import { Paths } from 'expo-file-system';
 import { openSettings } from 'expo-linking';
 import { readDraft, readProofs, saveDraft } from '@/entities/proof';
 import { savePlans } from '@/entities/route';
+import { selectPlan } from '@/entities/route/api/planRows';
+import { userDatabase } from '@/shared/storage';
 import { ProofCapturePage } from './ProofCapturePage';
 
 jest.mock('expo-camera', () => ({ useCameraPermissions: jest.fn() }));
@@ -63,14 +69,11 @@ const type = (comment) =>
 const save = () =>
   act(async () => fireEvent.press(screen.getByTestId('proof-save')));
 
-function storedStatuses() {
-  return databases
-    .get('routes.db')
-    .prepare(
-      "SELECT body ->> 'status' FROM stops WHERE body ->> 'kind' = 'visit' ORDER BY body ->> 'sequence'"
-    )
-    .all()
-    .flatMap(Object.values);
+async function storedStatuses() {
+  const plan = await userDatabase.read((connection) =>
+    selectPlan(connection, routeId)
+  );
+  return plan.visits.map(({ id }) => stateOf(plan, id).status);
 }
 
 beforeEach(async () => {
@@ -79,7 +82,7 @@ beforeEach(async () => {
   const active = advance(
     plan,
     { kind: 'start' },
-    { vehicle: BUILT_IN_VEHICLES.car, table, now: plan.route.departAt }
+    { vehicle: BUILT_IN_VEHICLES.car, table, now: departureOf(plan) }
   );
   await savePlans(({ put }) => put(active));
   routeId = active.route.id;
@@ -96,7 +99,7 @@ test('a refused camera hides photos and links to settings, and a comment still d
   await save();
   await waitFor(() => expect(currentScreen().name).toBe('RouteRun'));
   expect(await readProofs(routeId)).toMatchObject([
-    { stopId, comment: 'In the porch', lat: null },
+    { stopId, comment: 'In the porch', position: null },
   ]);
 });
 
@@ -110,7 +113,7 @@ test('a name and a comment of spaces are no proof', async () => {
   expect(
     screen.getByText('Add a photo, a signature or a comment')
   ).toBeTruthy();
-  expect(storedStatuses()).toEqual(['pending', 'pending']);
+  expect(await storedStatuses()).toEqual(['pending', 'pending']);
 });
 
 test('a double tap saves once', async () => {
@@ -124,7 +127,7 @@ test('a double tap saves once', async () => {
   await waitFor(() => expect(currentScreen().name).toBe('RouteRun'));
   expect(screen.queryByTestId('prompt')).toBeNull();
   expect(await readProofs(routeId)).toHaveLength(1);
-  expect(storedStatuses()).toEqual(['delivered', 'pending']);
+  expect(await storedStatuses()).toEqual(['delivered', 'pending']);
 });
 
 test('a full disk leaves the stop undelivered, and the proof ready for another try', async () => {
@@ -138,14 +141,14 @@ test('a full disk leaves the stop undelivered, and the proof ready for another t
   database.exec('DROP TRIGGER full_disk');
   expect(await screen.findByText('The stop is not delivered yet')).toBeTruthy();
   expect(screen.getByText(/no space left/)).toBeTruthy();
-  expect(storedStatuses()).toEqual(['pending', 'pending']);
+  expect(await storedStatuses()).toEqual(['pending', 'pending']);
   expect(await readProofs(routeId)).toEqual([]);
   expect((await readDraft(routeId, stopId)).comment).toBe('In the porch');
 
   await act(async () => fireEvent.press(screen.getByTestId('prompt-confirm')));
   await save();
   await waitFor(() => expect(currentScreen().name).toBe('RouteRun'));
-  expect(storedStatuses()).toEqual(['delivered', 'pending']);
+  expect(await storedStatuses()).toEqual(['delivered', 'pending']);
 });
 
 test('a photo still shows after the app’s folder has moved', async () => {

@@ -1,12 +1,15 @@
 import { usePreventRemove } from '@react-navigation/native';
+import type { Point } from '@route-optimizer/core/geo';
 import {
+  attemptsAt,
   findStop,
-  stopName,
+  numberOf,
   type Plan,
-  type Point,
   type Proof,
+  stateOf,
   type Stop,
-} from '@route-optimizer/core/planning';
+  stopName,
+} from '@route-optimizer/core/model';
 import { isOpen, provesDelivery } from '@route-optimizer/core/running';
 import { useQuery } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
@@ -115,7 +118,7 @@ function Capture({
   );
 
   // Leaves a screen that was restored after a kill in the moment of saving.
-  const isSettled = !isOpen(stop);
+  const isSettled = !isOpen(stateOf(plan, stop.id));
   useEffect(() => {
     if (isSettled) navigation.popTo('RouteRun', { routeId });
   }, [isSettled, navigation, routeId]);
@@ -125,13 +128,14 @@ function Capture({
     const proof: Proof = {
       id: randomUUID(),
       stopId: stop.id,
+      attempt:
+        attemptsAt(plan, stop.id).filter((made) => !isOpen(made)).length + 1,
       photoUris: draft.photoUris,
       signatureSvg: draft.signatureSvg,
       recipientName: draft.recipientName.trim(),
       comment: draft.comment.trim(),
       capturedAt: new Date().toISOString(),
-      lat: position.current?.lat ?? null,
-      lon: position.current?.lon ?? null,
+      position: position.current,
     };
     const roads = {
       vehicle,
@@ -148,7 +152,7 @@ function Capture({
     )
       return;
     navigation.popTo('RouteRun', { routeId });
-    if (proof.lat === null)
+    if (proof.position === null)
       void attempt(() => locateLater(proof), 'Could not save the position');
   }
 
@@ -173,7 +177,7 @@ function Capture({
     <ProofCaptureScreen
       routeId={routeId}
       stop={{
-        title: [stop.sequence, stopName(stop)].filter(Boolean).join(' · '),
+        title: `${numberOf(plan, stop.id)} · ${stopName(stop)}`,
         detail: [stop.label && stop.address, stop.externalId]
           .filter(Boolean)
           .join(' · '),

@@ -14,7 +14,7 @@ export function RouteDetailPage({
   routeId,
 }: ScreenParams['RouteDetail']): ReactElement {
   const navigation = useAppNavigation();
-  const { units } = useSettings();
+  const formats = useSettings();
   const proofs = useQuery({
     queryKey: ['proofs', routeId],
     queryFn: () => readProofs(routeId),
@@ -33,7 +33,7 @@ export function RouteDetailPage({
         <RouteDetailScreen
           plan={plan}
           proofs={proofs.data ?? []}
-          units={units}
+          formats={formats}
           banner={banner}
           headerAction={<PrintButton plan={plan} />}
           actions={<RepeatRoute plan={plan} />}

@@ -1,3 +1,4 @@
+import { METRIC } from '@route-optimizer/core/wording';
 import { draftPlan, optimized } from '@route-optimizer/core/planningFixtures';
 import {
   driven,
@@ -21,7 +22,7 @@ function Sample({ stops }: { stops: number }): ReactElement {
     <RouteDetailScreen
       plan={plan}
       proofs={proofsOf(plan)}
-      units="km"
+      formats={METRIC}
       banner={null}
       headerAction={null}
       actions={<RepeatRoute plan={plan} />}

@@ -1,12 +1,11 @@
-import { dayDriven, routeFiguresOf } from '@route-optimizer/core/history';
+import type { Plan, Proof } from '@route-optimizer/core/model';
 import {
-  clockOf,
-  formatEta,
   formatFullDay,
-  type Plan,
-  type Proof,
-  type Units,
-} from '@route-optimizer/core/planning';
+  type Formats,
+  type Itinerary,
+  itineraryOf,
+  routeFiguresOf,
+} from '@route-optimizer/core/wording';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { FlatList, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -20,7 +19,7 @@ import { StopRecord } from './StopRecord';
 interface RouteDetailScreenProps {
   plan: Plan;
   proofs: Proof[];
-  units: Units;
+  formats: Formats;
   banner: ReactNode;
   headerAction: ReactNode;
   /** Shown under the totals. */
@@ -28,17 +27,14 @@ interface RouteDetailScreenProps {
   onPressBack: () => void;
 }
 
-function spanOf({ route }: Plan): string {
-  const { startedAt, completedAt, finishedEarly } = route;
-  if (!startedAt || !completedAt) return formatFullDay(route.date);
-  const day = dayDriven(route);
-  return `${formatFullDay(day)} · ${formatEta(startedAt, day)} to ${clockOf(completedAt)}${finishedEarly ? ' · finished early' : ''}`;
+function spanOf({ record }: Plan, { day, start, finish }: Itinerary): string {
+  return `${formatFullDay(day)} · ${start.time.text} to ${finish.time.text}${record?.completion?.isEarly ? ' · finished early' : ''}`;
 }
 
 export function RouteDetailScreen({
   plan,
   proofs,
-  units,
+  formats,
   banner,
   headerAction,
   actions,
@@ -46,6 +42,7 @@ export function RouteDetailScreen({
 }: RouteDetailScreenProps): ReactElement {
   const { bottom } = useSafeAreaInsets();
   const [enlarged, setEnlarged] = useState<string | null>(null);
+  const itinerary = itineraryOf(plan, formats);
   const proofOf = new Map(proofs.map((proof) => [proof.stopId, proof]));
   return (
     <Screen
@@ -55,12 +52,13 @@ export function RouteDetailScreen({
       testID="route-detail"
     >
       <FlatList
-        data={plan.visits}
+        data={itinerary.stops}
         renderItem={({ item }) => (
           <StopRecord
-            stop={item}
+            row={item}
             proof={proofOf.get(item.id)}
-            routeDate={dayDriven(plan.route)}
+            day={itinerary.day}
+            formats={formats}
             onPressPhoto={setEnlarged}
           />
         )}
@@ -73,8 +71,8 @@ export function RouteDetailScreen({
         ListHeaderComponent={
           <View className="gap-2">
             {banner}
-            <Text variant="label">{spanOf(plan)}</Text>
-            <FigureGrid figures={routeFiguresOf(plan, units)} />
+            <Text variant="label">{spanOf(plan, itinerary)}</Text>
+            <FigureGrid figures={routeFiguresOf(plan, formats.units)} />
             {actions}
           </View>
         }

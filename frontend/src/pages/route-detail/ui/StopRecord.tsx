@@ -1,73 +1,67 @@
+import { formatCoordinates } from '@route-optimizer/core/geo';
+import type { Proof } from '@route-optimizer/core/model';
+import type { IsoDate } from '@route-optimizer/core/time';
 import {
-  formatCoordinates,
   formatEta,
-  formatWindow,
-  pointOf,
-  stopName,
-  type IsoDate,
-  type Proof,
-  type Stop,
-} from '@route-optimizer/core/planning';
+  type Formats,
+  type StopRow,
+} from '@route-optimizer/core/wording';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { outcomesOf, ProofPhoto, Signature } from '@/entities/proof';
+import { ProofPhoto, Signature } from '@/entities/proof';
 import { Badge } from '@/shared/ui/Badge';
 import { Card } from '@/shared/ui/Card';
 import { Text } from '@/shared/ui/Text';
 import { Touchable } from '@/shared/ui/Touchable';
 
 interface StopRecordProps {
-  stop: Stop;
+  row: StopRow;
   proof: Proof | undefined;
-  routeDate: IsoDate;
+  day: IsoDate;
+  formats: Formats;
   onPressPhoto: (name: string) => void;
 }
 
 export function StopRecord({
-  stop,
+  row,
   proof,
-  routeDate,
+  day,
+  formats,
   onPressPhoto,
 }: StopRecordProps): ReactElement {
-  const position = proof && pointOf(proof);
-  const facts = [
-    stop.label && stop.address,
-    stop.externalId,
-    formatWindow(stop),
-    ...stop.tags,
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  const position = proof?.position;
   const record = [
-    stop.arrivedAt && `Arrived ${formatEta(stop.arrivedAt, routeDate)}`,
+    row.arrivedAt && `Arrived ${formatEta(row.arrivedAt, day, formats)}`,
     proof?.recipientName && `Received by ${proof.recipientName}`,
     position && `Recorded at ${formatCoordinates(position)}`,
   ]
     .filter(Boolean)
     .join(' · ');
-  const remark = stop.failReason ?? proof?.comment;
+  const remark = row.failReason ?? proof?.comment;
   return (
-    <Card className="mt-3 gap-2" testID={`route-detail-stop-${stop.sequence}`}>
+    <Card className="mt-3 gap-2" testID={`route-detail-stop-${row.number}`}>
       <View className="gap-0.5">
         <View className="flex-row gap-2">
           <Text variant="title" color="secondary">
-            {stop.sequence ?? '+'}
+            {row.number}
           </Text>
           <Text variant="title" className="flex-1">
-            {stopName(stop)}
+            {row.name}
           </Text>
-          {stop.arrivedAt && stop.completedAt && (
+          {row.arrivedAt && (
             <Text variant="strong" color="body">
-              {formatEta(stop.completedAt, routeDate)}
+              {row.time.text}
             </Text>
           )}
         </View>
-        {facts ? <Text variant="label">{facts}</Text> : null}
+        <Text variant="label">{row.detail}</Text>
       </View>
       <View className="flex-row flex-wrap gap-1">
-        {outcomesOf(stop).map((outcome) => (
-          <Badge key={outcome.label} {...outcome} />
-        ))}
+        {row.badges
+          .filter(({ topic }) => topic !== 'request')
+          .map(({ label, tone }) => (
+            <Badge key={label} label={label} tone={tone} />
+          ))}
       </View>
       {proof && (proof.photoUris.length > 0 || proof.signatureSvg !== null) && (
         <View className="flex-row flex-wrap gap-2">
@@ -79,7 +73,7 @@ export function StopRecord({
               className="size-[88px]"
             >
               <ProofPhoto
-                routeId={stop.routeId}
+                routeId={row.stop.routeId}
                 name={name}
                 label={`Photo ${index + 1}`}
               />

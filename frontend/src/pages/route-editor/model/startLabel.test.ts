@@ -1,3 +1,4 @@
+import { locatedAt } from '@route-optimizer/core/model';
 import { draftPlan } from '@route-optimizer/core/planningFixtures';
 import { startLabel } from './startLabel';
 
@@ -10,12 +11,9 @@ test.each([
   ['no known place', null, null, 'Start address'],
 ])('seen from New York in winter, a start in %s', (_, lat, lon, label) => {
   jest.spyOn(Date.prototype, 'getTimezoneOffset').mockReturnValue(300);
-  const { route, start, ...rest } = draftPlan();
-  expect(
-    startLabel({
-      ...rest,
-      route: { ...route, departAt: '2027-01-05T08:00:00Z' },
-      start: { ...start, lat, lon },
-    })
-  ).toBe(label);
+  const plan = draftPlan({ date: '2027-01-05' });
+  const location = lat ? locatedAt({ lat, lon }) : { status: 'pending' };
+  expect(startLabel({ ...plan, start: { ...plan.start, location } })).toBe(
+    label
+  );
 });

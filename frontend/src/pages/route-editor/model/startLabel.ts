@@ -1,18 +1,20 @@
 import {
-  formatDuration,
-  lagMin,
-  pointOf,
-  zoneAt,
+  departureOf,
   type Plan,
-} from '@route-optimizer/core/planning';
+  pointOf,
+  zoneOf,
+} from '@route-optimizer/core/model';
+import { MINUTE, offsetAt } from '@route-optimizer/core/time';
+import { formatDuration } from '@route-optimizer/core/wording';
 
 /** Departure is by the start's clock, so a start in another time zone says so. */
-export function startLabel({ route, start }: Plan): string {
-  const departure = new Date(route.departAt);
-  const behindMin = pointOf(start)
-    ? lagMin(departure.getTime(), zoneAt(start)) - departure.getTimezoneOffset()
+export function startLabel(plan: Plan): string {
+  const departure = new Date(departureOf(plan));
+  const ahead = pointOf(plan.start)
+    ? offsetAt(departure.getTime() / 1000, zoneOf(plan)) +
+      departure.getTimezoneOffset() * MINUTE
     : 0;
-  if (behindMin === 0) return 'Start address';
-  const side = behindMin > 0 ? 'behind' : 'ahead of';
-  return `Start address · ${formatDuration(Math.abs(behindMin))} ${side} your clock`;
+  if (ahead === 0) return 'Start address';
+  const side = ahead < 0 ? 'behind' : 'ahead of';
+  return `Start address · ${formatDuration(Math.abs(ahead))} ${side} your clock`;
 }

@@ -1,9 +1,10 @@
 import {
-  formatWindow,
   type GeocodeStatus,
   type RoadProblem,
+  roadProblemOf,
   type Stop,
-} from '@route-optimizer/core/planning';
+} from '@route-optimizer/core/model';
+import { formatHours, type Formats } from '@route-optimizer/core/wording';
 import type { Tone } from '@/shared/ui/tones';
 
 export interface StopBadge {
@@ -18,7 +19,7 @@ const UNRESOLVED: Record<GeocodeStatus, StopBadge | null> = {
   failed: { label: 'Not found', tone: 'danger' },
 };
 
-const ROAD_PROBLEMS: Record<RoadProblem, string> = {
+const ROAD_PROBLEMS: Record<RoadProblem['reason'], string> = {
   off_map: 'Outside the map',
   far_from_road: 'Far from any road',
   no_road: 'No road leads here',
@@ -27,9 +28,9 @@ const ROAD_PROBLEMS: Record<RoadProblem, string> = {
 };
 
 export function problemBadge(stop: Stop): StopBadge | null {
-  if (stop.roadProblem)
-    return { label: ROAD_PROBLEMS[stop.roadProblem], tone: 'danger' };
-  return stop.address === '' ? null : UNRESOLVED[stop.geocodeStatus];
+  const problem = roadProblemOf(stop);
+  if (problem) return { label: ROAD_PROBLEMS[problem.reason], tone: 'danger' };
+  return stop.address === '' ? null : UNRESOLVED[stop.location.status];
 }
 
 /** Whether the stop waits for the user, and not just for the server. */
@@ -38,9 +39,9 @@ export function needsReview(stop: Stop): boolean {
 }
 
 /** What binds the optimizer at this stop, in one line. */
-export function describeTerms(stop: Stop): string {
+export function describeTerms(stop: Stop, formats: Formats): string {
   return [
-    formatWindow(stop),
+    formatHours(stop.hours, formats),
     stop.priority === 'high' && 'High priority',
     stop.priority === 'low' && 'Low priority',
     stop.placement !== 'any' && `Goes ${stop.placement}`,

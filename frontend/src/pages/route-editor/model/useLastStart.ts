@@ -1,8 +1,8 @@
 import {
-  pointOf,
   type Plan,
+  pointOf,
   type Suggestion,
-} from '@route-optimizer/core/planning';
+} from '@route-optimizer/core/model';
 import { useQuery } from '@tanstack/react-query';
 import { loadPlan, routesQuery } from '@/entities/route';
 import { queryClient } from '@/shared/lib/queryClient';
@@ -13,7 +13,7 @@ async function lastStartBefore(routeId: string): Promise<Suggestion | null> {
     .filter(({ route, tally }) => route.id !== routeId && tally.visits > 0)
     .sort((a, b) => b.route.createdAt.localeCompare(a.route.createdAt));
   const start = last && (await loadPlan(last.route.id))?.start;
-  const point = start?.geocodeStatus === 'ok' && pointOf(start);
+  const point = start && pointOf(start);
   return point ? { ...point, address: start.address, exact: true } : null;
 }
 

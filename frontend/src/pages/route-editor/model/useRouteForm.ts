@@ -1,17 +1,17 @@
 import { useFocusEffect } from '@react-navigation/native';
+import { formatCoordinates } from '@route-optimizer/core/geo';
 import {
-  editRoute,
-  formatCoordinates,
-  setEnd,
-  setStart,
-  validateRoute,
   type EditContext,
+  editRoute,
   type FieldErrors,
   type Place,
   type Plan,
   type RouteFields,
+  setEnd,
+  setStart,
   type Suggestion,
-} from '@route-optimizer/core/planning';
+  validateRoute,
+} from '@route-optimizer/core/model';
 import { useCallback, useMemo, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 import { changePlan, editContext } from '@/entities/route';

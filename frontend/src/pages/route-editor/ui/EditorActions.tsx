@@ -1,4 +1,4 @@
-import type { OptimizeBlocker } from '@route-optimizer/core/planning';
+import type { OptimizeBlocker } from '@route-optimizer/core/model';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';

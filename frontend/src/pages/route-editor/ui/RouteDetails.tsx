@@ -1,11 +1,12 @@
 import { anchorOf } from '@route-optimizer/core/addressing';
 import {
+  locatedAt,
   MAX_LENGTH,
   type Plan,
   type RouteGoal,
   type Stop,
   type VehicleProfile,
-} from '@route-optimizer/core/planning';
+} from '@route-optimizer/core/model';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -72,7 +73,12 @@ export function RouteDetails({
           near={anchorOf(plan)}
           lastUsed={name === 'start' ? form.lastStart : null}
           onChangeText={(text) => form.type(name, text)}
-          onPick={(place) => form.pick(name, place)}
+          onPick={(place) =>
+            form.pick(name, {
+              address: place.address,
+              location: locatedAt(place),
+            })
+          }
           testID={`route-editor-${name}`}
         />
         {stop && problem && (

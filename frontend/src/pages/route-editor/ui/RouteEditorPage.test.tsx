@@ -1,4 +1,4 @@
-import { markRoadProblems } from '@route-optimizer/core/planning';
+import { markRoadProblems } from '@route-optimizer/core/model';
 import { draftPlan } from '@route-optimizer/core/planningFixtures';
 import { renderInApp } from '@test/render';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
@@ -21,17 +21,18 @@ async function open(plan) {
 const field = (name) => screen.getByTestId(`route-editor-${name}`);
 
 test('badges every stop with a problem, and says why Optimize is off', async () => {
-  const unplaced = { lat: null, lon: null };
   const plan = draftPlan({
     visits: [
-      { ...unplaced, geocodeStatus: 'ambiguous' },
-      { ...unplaced, geocodeStatus: 'failed' },
+      { location: { status: 'ambiguous', suggestions: [] } },
+      { location: { status: 'failed' } },
       {},
       {},
     ],
   });
   await open(
-    markRoadProblems(plan, [{ stopId: plan.visits[2].id, reason: 'toll_only' }])
+    markRoadProblems(plan, [
+      { stopId: plan.visits[2].id, problem: { reason: 'toll_only' } },
+    ])
   );
   expect(
     screen.getAllByTestId('visit-problem').map(({ props }) => props.children)

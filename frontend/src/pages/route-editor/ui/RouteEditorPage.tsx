@@ -1,5 +1,12 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { moveStop, type Plan, type Stop } from '@route-optimizer/core/planning';
+import { tallyOf } from '@route-optimizer/core/history';
+import {
+  moveStop,
+  type Plan,
+  type RouteStatus,
+  statusOf,
+  type Stop,
+} from '@route-optimizer/core/model';
 import { useCallback, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { changePlan, PlanGate } from '@/entities/route';
@@ -23,8 +30,8 @@ export function RouteEditorPage({
   return (
     <PlanGate routeId={routeId}>
       {(plan) =>
-        plan.route.startedAt ? (
-          <AlreadyStarted route={plan.route} />
+        plan.record ? (
+          <AlreadyStarted routeId={routeId} status={statusOf(plan)} />
         ) : (
           <Editor plan={plan} />
         )
@@ -35,8 +42,12 @@ export function RouteEditorPage({
 
 /** An old link can lead here, but a route that has been driven is no longer a plan. */
 function AlreadyStarted({
-  route: { id: routeId, status },
-}: Pick<Plan, 'route'>): ReactElement {
+  routeId,
+  status,
+}: {
+  routeId: string;
+  status: RouteStatus;
+}): ReactElement {
   const navigation = useAppNavigation();
   useFocusEffect(
     useCallback(
@@ -101,7 +112,10 @@ function Editor({ plan }: { plan: Plan }): ReactElement {
       onPressOptimize={() => optimizer.run()}
       onPressResult={showResult}
       onPressDelete={() =>
-        void askToDelete(form.edited.route, () => navigation.popToTop())
+        void askToDelete(
+          { route: form.edited.route, tally: tallyOf(plan) },
+          () => navigation.popToTop()
+        )
       }
       onPressBack={() => navigation.goBack()}
     />

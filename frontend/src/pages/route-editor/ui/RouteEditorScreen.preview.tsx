@@ -1,10 +1,11 @@
 import {
+  between,
   BUILT_IN_VEHICLES,
   MAX_VISITS,
-  setStart,
   type NewStop,
   type Plan,
-} from '@route-optimizer/core/planning';
+  setStart,
+} from '@route-optimizer/core/model';
 import { draftPlan, NOW } from '@route-optimizer/core/planningFixtures';
 import type { ReactElement } from 'react';
 import type { PreviewStates } from '@/shared/lib/previewState';
@@ -15,9 +16,9 @@ const LONG_ADDRESS =
   'Rue du Faubourg Saint-Antoine, Bâtiment C, troisième étage, 75011 Paris';
 const KINDS: Partial<NewStop>[] = [
   { label: 'Boulangerie et Pâtisserie des Quatre Saisons', priority: 'high' },
-  { windowStart: '09:00', windowEnd: '11:30', tags: ['fragile', 'chilled'] },
-  { geocodeStatus: 'failed', lat: null, lon: null },
-  { label: 'Clinic', geocodeStatus: 'ambiguous', lat: null, lon: null },
+  { hours: between('09:00', '11:30'), tags: ['fragile', 'chilled'] },
+  { location: { status: 'failed' } },
+  { label: 'Clinic', location: { status: 'ambiguous', suggestions: [] } },
   { address: '4 Mill Lane', externalId: 'A-1042', placement: 'last' },
 ];
 
@@ -41,16 +42,13 @@ function Editor({ plan }: { plan: Plan }): ReactElement {
   );
 }
 
-function optimizedTrip(): Plan {
-  const plan = draftPlan({ returnToStart: true, visits: [{}, {}, {}] });
-  return { ...plan, route: { ...plan.route, status: 'optimized' } };
-}
-
 export const states: PreviewStates = {
   empty: () => (
     <Editor plan={setStart(draftPlan(), { address: '' }, { now: NOW })} />
   ),
-  optimized: () => <Editor plan={optimizedTrip()} />,
+  'round-trip': () => (
+    <Editor plan={draftPlan({ returnToStart: true, visits: [{}, {}, {}] })} />
+  ),
   full: () => (
     <Editor
       plan={draftPlan({

@@ -1,12 +1,12 @@
 import {
-  MAX_VISITS,
   formatCount,
+  MAX_VISITS,
   optimizeBlocker,
-  stopName,
   type Plan,
   type Stop,
+  stopName,
   type VehicleProfile,
-} from '@route-optimizer/core/planning';
+} from '@route-optimizer/core/model';
 import MapIcon from 'lucide-react-native/icons/map';
 import Trash from 'lucide-react-native/icons/trash';
 import {
@@ -143,7 +143,7 @@ export function RouteEditorScreen({
       onPressBack={onPressBack}
       headerAction={
         <>
-          {plan.route.status === 'optimized' && (
+          {plan.schedule && (
             <Button
               compact
               variant="outline"

@@ -1,6 +1,7 @@
-import { stopName, type Stop } from '@route-optimizer/core/planning';
+import { type Stop, stopName } from '@route-optimizer/core/model';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { useSettings } from '@/entities/settings';
 import { shadows } from '@/shared/config';
 import { Badge } from '@/shared/ui/Badge';
 import { DragHandle, MOVE_ACTIONS } from '@/shared/ui/DragList';
@@ -40,6 +41,7 @@ export const VisitRow = memo(function VisitRow({
   onPressStop,
   onMove,
 }: VisitRowProps): ReactElement {
+  const formats = useSettings();
   const problem = problemBadge(stop);
   const edge = isHighlighted
     ? 'border-2 border-danger'
@@ -106,7 +108,7 @@ export const VisitRow = memo(function VisitRow({
           <View className="flex-row items-center gap-2">
             {problem && <Badge {...problem} testID="visit-problem" />}
             <Text variant="caption" numberOfLines={1} className="flex-1">
-              {describeTerms(stop)}
+              {describeTerms(stop, formats)}
             </Text>
           </View>
         </Touchable>

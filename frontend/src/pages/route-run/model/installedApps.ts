@@ -1,8 +1,8 @@
-import type { Point } from '@route-optimizer/core/planning';
+import type { Point } from '@route-optimizer/core/geo';
 import {
-  navigationLinks,
   type DeviceKind,
   type NavigationLink,
+  navigationLinks,
 } from '@route-optimizer/core/running';
 import { canOpenURL } from 'expo-linking';
 import { Platform } from 'react-native';

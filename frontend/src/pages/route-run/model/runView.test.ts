@@ -1,16 +1,13 @@
-import { BUILT_IN_VEHICLES } from '@route-optimizer/core/planning';
+import { BUILT_IN_VEHICLES, departureOf } from '@route-optimizer/core/model';
+import { advance } from '@route-optimizer/core/running';
+import { METRIC } from '@route-optimizer/core/wording';
 import {
   draftPlan,
   fakePorts,
   north,
   optimized,
 } from '@route-optimizer/core/planningFixtures';
-import { advance } from '@route-optimizer/core/running';
 import { runViewOf } from './runView';
-
-jest.mock('@/entities/proof', () =>
-  jest.requireActual('@/entities/proof/model/outcome')
-);
 
 test('the drive home keeps its rests after the last stop, unless the route is cut short', async () => {
   const vehicle = { ...BUILT_IN_VEHICLES.truck, hours: { kind: 'eu' } };
@@ -20,13 +17,16 @@ test('the drive home keeps its rests after the last stop, unless the route is cu
     { vehicle }
   );
   const at = (now) => ({ vehicle, table, now });
-  const { id: stopId, eta } = plan.visits[0];
-  const started = advance(plan, { kind: 'start' }, at(plan.route.departAt));
+  const stopId = plan.visits[0].id;
+  const { eta } = plan.schedule.calls[stopId];
+  const started = advance(plan, { kind: 'start' }, at(departureOf(plan)));
   const restsAfter = (action) =>
-    runViewOf(advance(started, action, at(eta)), 'km').destination.rests;
+    runViewOf(advance(started, action, at(eta)), METRIC).destination.interludes;
 
-  const oneBreak = [expect.stringMatching(/^Break .* 45 min$/)];
-  expect(runViewOf(started, 'km').destination.rests).toEqual(oneBreak);
+  const oneBreak = [
+    { kind: 'break', text: expect.stringMatching(/^Break .* 45 min$/) },
+  ];
+  expect(runViewOf(started, METRIC).destination.interludes).toEqual(oneBreak);
   expect(restsAfter({ kind: 'deliver', stopId })).toEqual(oneBreak);
   expect(restsAfter({ kind: 'finish-early' })).toEqual([]);
 });

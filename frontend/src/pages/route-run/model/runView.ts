@@ -1,61 +1,31 @@
-import { routeFiguresOf, type Figure } from '@route-optimizer/core/history';
 import {
-  dateOf,
-  describeRest,
-  closedRoadsOf,
-  describeRoadGap,
+  callsAhead,
   destinationOf,
-  formatDistance,
-  formatEta,
-  formatLeg,
-  formatWindow,
-  roadGapsOf,
-  stopName,
-  type IsoInstant,
-  type Leg,
+  numberOf,
   type Plan,
-  type RoadTable,
-  type Stop,
-  type Units,
-} from '@route-optimizer/core/planning';
+  sumOf,
+} from '@route-optimizer/core/model';
 import {
-  currentStop,
   isOpen,
+  type RunAction,
   type UndoStep,
 } from '@route-optimizer/core/running';
-import { outcomesOf, type Outcome } from '@/entities/proof';
+import {
+  type Figure,
+  formatDistance,
+  type Formats,
+  itineraryOf,
+  type ItineraryRow,
+  routeFiguresOf,
+  type StopRow,
+} from '@route-optimizer/core/wording';
 
-export interface StopRow {
-  id: string;
-  number: string;
-  status: Stop['status'];
-  name: string;
-  detail: string;
-  /** The ETA, or the real time once there is one. */
-  time: string;
-  badges: Outcome[];
-  /** The breaks and nights due on the way there. */
-  rests: string[];
-}
-
-export interface CurrentStop extends StopRow {
-  timeLabel: string;
-  drive: string;
-  externalId: string;
-  window: string | null;
-  note: string;
-}
-
-export interface Destination {
-  name: string;
-  /** Empty after an early finish, which plans no drive there. */
-  time: string;
-  rests: string[];
+export interface Destination extends ItineraryRow {
   action: string;
 }
 
 export type RunPhase =
-  | { kind: 'driving'; stop: CurrentStop }
+  | { kind: 'driving'; stop: StopRow }
   /** The last open stop was removed in the editor. */
   | { kind: 'emptied' }
   | { kind: 'completed'; figures: Figure[] };
@@ -72,7 +42,10 @@ export interface RunView {
   destination: Destination | null;
 }
 
-const UNDO_NAMES = {
+const UNDO_NAMES: Record<RunAction['kind'], string> = {
+  start: 'start',
+  reload: 'reload',
+  'finish-early': 'early finish',
   arrive: 'arrival at',
   deliver: 'delivery of',
   fail: 'failure of',
@@ -80,117 +53,37 @@ const UNDO_NAMES = {
   'do-next': 'move of',
 };
 
-/** A day's worth: a drive of a week has a dozen. */
-const RESTS_SHOWN = 3;
-
-function restsOn(leg: Leg | null): string[] {
-  const rests = leg?.rests ?? [];
-  return rests.length <= RESTS_SHOWN + 1
-    ? rests.map(describeRest)
-    : [
-        ...rests.slice(0, RESTS_SHOWN).map(describeRest),
-        `${rests.length - RESTS_SHOWN} more rests on the way`,
-      ];
-}
-
-export function runViewOf(
-  plan: Plan,
-  units: Units,
-  table: RoadTable | null = null
-): RunView {
-  const { route, visits } = plan;
-  const handled = visits.filter((stop) => !isOpen(stop)).reverse();
-  const current = currentStop(plan);
-  const destination = destinationOf(plan);
-  // A route may be driven on another day than it was planned for.
-  const day = dateOf(route.startedAt ?? route.departAt);
-  const timeOf = (instant: IsoInstant | null): string =>
-    instant ? formatEta(instant, day) : '–';
-
-  function rowOf(stop: Stop): StopRow {
-    const time = timeOf(stop.completedAt ?? stop.arrivedAt ?? stop.eta);
-    return {
-      id: stop.id,
-      number: String(stop.sequence ?? '+'),
-      status: stop.status,
-      name: stopName(stop),
-      detail: [
-        stop.failReason,
-        isOpen(stop) && formatWindow(stop),
-        stop.label && stop.address,
-        stop.externalId,
-      ]
-        .filter(Boolean)
-        .join(' · '),
-      time:
-        stop.status === 'pending' && stop.leg?.estimated
-          ? `about ${time}`
-          : time,
-      badges: outcomesOf(stop),
-      rests: stop.status === 'pending' ? restsOn(stop.leg) : [],
-    };
-  }
-
-  function cardOf(stop: Stop): CurrentStop {
-    const { leg, status } = stop;
-    const priority: Outcome[] =
-      stop.priority === 'high'
-        ? [{ label: 'High priority', tone: 'danger' }]
-        : [];
-    const metres = roadGapsOf(plan, table).get(stop.id);
-    const roadNotices = [
-      closedRoadsOf(plan, table).get(stop.id),
-      metres && describeRoadGap(metres, units),
-    ].flatMap((label): Outcome[] => (label ? [{ label, tone: 'late' }] : []));
-    return {
-      ...rowOf(stop),
-      detail: stop.label ? stop.address : '',
-      badges: [
-        ...outcomesOf(stop),
-        ...roadNotices,
-        ...priority,
-        ...stop.tags.map((label): Outcome => ({ label, tone: 'neutral' })),
-      ],
-      timeLabel: status === 'arrived' ? 'Here since' : 'ETA',
-      drive: (status === 'pending' && formatLeg(leg, units)) || '',
-      externalId: stop.externalId,
-      window: formatWindow(stop),
-      note: stop.note,
-    };
-  }
+export function runViewOf(plan: Plan, formats: Formats): RunView {
+  const { route, record } = plan;
+  const { stops, finish } = itineraryOf(plan, formats);
+  const handled = stops.filter((row) => !isOpen(row)).reverse();
+  const [current, ...upcoming] = stops.filter(isOpen);
 
   function phase(): RunPhase {
-    if (current) return { kind: 'driving', stop: cardOf(current) };
-    return route.status === 'completed'
-      ? { kind: 'completed', figures: routeFiguresOf(plan, units) }
-      : { kind: 'emptied' };
+    if (record?.completion)
+      return {
+        kind: 'completed',
+        figures: routeFiguresOf(plan, formats.units),
+      };
+    return current ? { kind: 'driving', stop: current } : { kind: 'emptied' };
   }
 
-  const legsLeft = [
-    ...visits
-      .filter((stop) => stop.status === 'pending')
-      .map((stop) => stop.leg),
-    route.finalLeg,
-  ];
-  const kmLeft = legsLeft.reduce((km, leg) => km + (leg?.km ?? 0), 0);
-  const ending = route.finishedEarly ? 'Finished early' : 'Route completed';
+  const kmLeft = sumOf(callsAhead(plan), ({ call }) => call.leg.km);
+  const ending = record?.completion?.isEarly
+    ? 'Finished early'
+    : 'Route completed';
   return {
     title: route.name,
-    summary:
-      route.status === 'completed'
-        ? ending
-        : `${formatDistance(kmLeft, units)} left · finish ${timeOf(route.finishAt)}`,
+    summary: record?.completion
+      ? ending
+      : `${formatDistance(kmLeft, formats.units)} left · finish ${finish.time.text}`,
     done: handled.length,
-    total: visits.length,
+    total: stops.length,
     phase: phase(),
-    upcoming: visits
-      .filter((stop) => isOpen(stop) && stop !== current)
-      .map(rowOf),
-    handled: handled.map(rowOf),
-    destination: destination && {
-      name: `${route.returnToStart ? 'Back at' : 'End at'} ${stopName(destination)}`,
-      time: route.finalLeg ? timeOf(route.finishAt) : '',
-      rests: restsOn(route.finalLeg),
+    upcoming,
+    handled,
+    destination: destinationOf(plan) && {
+      ...finish,
       action: route.returnToStart ? 'Navigate back' : 'Navigate to the end',
     },
   };
@@ -198,8 +91,8 @@ export function runViewOf(
 
 /** `delivery of stop 3` */
 export function undoNameOf({ action, before }: UndoStep): string {
-  if (!('stopId' in action))
-    return action.kind === 'finish-early' ? 'early finish' : 'start';
-  const stop = before.visits.find(({ id }) => id === action.stopId);
-  return `${UNDO_NAMES[action.kind]} ${stop?.sequence ? `stop ${stop.sequence}` : 'the new stop'}`;
+  const name = UNDO_NAMES[action.kind];
+  return 'stopId' in action
+    ? `${name} stop ${numberOf(before, action.stopId)}`
+    : name;
 }

@@ -1,11 +1,14 @@
 import { useIsFocused } from '@react-navigation/native';
+import type { Point } from '@route-optimizer/core/geo';
 import {
   hasEstimatedLegs,
-  type Origin,
+  pendingVisits,
   type Plan,
-  type Point,
-} from '@route-optimizer/core/planning';
+  pointOf,
+  statusOf,
+} from '@route-optimizer/core/model';
 import { originOf } from '@route-optimizer/core/running';
+import type { Origin } from '@route-optimizer/core/schedule';
 import { useEffect, useRef } from 'react';
 import { useOptimizer, type Optimizer } from '@/features/optimize-route';
 import { freshPosition } from '@/shared/lib/freshPosition';
@@ -21,8 +24,7 @@ interface Replanning {
 const POSITION_WAIT_MS = 4000;
 
 function originNow(plan: Plan, position: Point | null = null): Origin {
-  const origin = originOf(plan, new Date().toISOString());
-  return position ? { ...origin, from: position } : origin;
+  return originOf(plan, new Date().toISOString(), position);
 }
 
 /** Re-optimizes on request, and by itself finds roads for stops that were added or moved on the way. */
@@ -34,16 +36,16 @@ export function useReplanning(plan: Plan): Replanning {
   const isFocused = useIsFocused();
   const { run } = optimizer;
 
-  const pending = plan.visits.filter((stop) => stop.status === 'pending');
-  const isLocated = pending.every((stop) => stop.geocodeStatus === 'ok');
-  const untimed = pending.filter((stop) => stop.eta === null);
+  const pending = pendingVisits(plan);
+  const isLocated = pending.every(pointOf);
+  const untimed = pending.filter(({ id }) => !plan.schedule?.calls[id]);
   const needsRoads =
-    plan.route.status === 'active' &&
+    statusOf(plan) === 'active' &&
     isLocated &&
     (untimed.length > 0 || hasEstimatedLegs(plan));
   // Each need is tried once. After a failure the driver has the Retry button.
   const need = needsRoads
-    ? JSON.stringify(untimed.map(({ id, lat, lon }) => [id, lat, lon]))
+    ? JSON.stringify(untimed.map((stop) => [stop.id, pointOf(stop)]))
     : null;
   const tried = useRef<string | null>(null);
   useEffect(() => {

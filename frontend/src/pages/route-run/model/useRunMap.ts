@@ -1,9 +1,9 @@
 import {
   destinationOf,
-  pointOf,
   type Plan,
+  pointOf,
   type VehicleProfile,
-} from '@route-optimizer/core/planning';
+} from '@route-optimizer/core/model';
 import { currentStop, lastReached } from '@route-optimizer/core/running';
 import { useDeferredValue, useMemo } from 'react';
 import { useRouteLines } from '@/features/optimize-route';
@@ -17,14 +17,15 @@ export function useRunMap(
   onPressPin: (stopId: string) => void
 ): MapCanvasProps {
   const plan = useDeferredValue(newest);
-  const lines = useRouteLines(plan, vehicle);
+  const { lines } = useRouteLines(plan, vehicle);
   return useMemo(() => {
     const current = currentStop(plan);
+    const target = current ?? destinationOf(plan);
     return {
       pins: planPins(plan, current?.id),
       lines,
-      focus: [lastReached(plan), current ?? destinationOf(plan)].flatMap(
-        (stop) => (stop && pointOf(stop)) ?? []
+      focus: [lastReached(plan).point, target && pointOf(target)].filter(
+        (point) => point !== null
       ),
       onPressPin,
     };

@@ -1,3 +1,5 @@
+import { stopName } from '@route-optimizer/core/model';
+import type { StopRow } from '@route-optimizer/core/wording';
 import Clock from 'lucide-react-native/icons/clock';
 import Hash from 'lucide-react-native/icons/hash';
 import Route from 'lucide-react-native/icons/route';
@@ -8,16 +10,18 @@ import { Icon, type Glyph } from '@/shared/ui/Icon';
 import { Text } from '@/shared/ui/Text';
 import { useLargeText } from '@/shared/ui/textSize';
 import { Touchable } from '@/shared/ui/Touchable';
-import type { CurrentStop } from '../model/runView';
-import { RestLines } from './RestLines';
+import { Interludes } from './Interludes';
 
 export function CurrentStopCard({
-  stop,
+  row,
   onPress,
 }: {
-  stop: CurrentStop;
+  row: StopRow;
   onPress: () => void;
 }): ReactElement {
+  const { stop } = row;
+  const hasArrived = row.status === 'arrived';
+  const badges = [...row.badges, ...stop.tags.map((label) => ({ label }))];
   const isStacked = useLargeText();
   const place = (
     <View className={isStacked ? '' : 'min-h-10 flex-1 justify-center'}>
@@ -27,10 +31,10 @@ export function CurrentStopCard({
         aria-live="polite"
         testID="route-run-name"
       >
-        {stop.name}
+        {stopName(stop)}
       </Text>
-      {stop.detail ? (
-        <Text testID="route-run-address">{stop.detail}</Text>
+      {stop.label ? (
+        <Text testID="route-run-address">{stop.address}</Text>
       ) : null}
     </View>
   );
@@ -45,30 +49,32 @@ export function CurrentStopCard({
           <Text
             variant="section"
             color="surface"
-            aria-label={`Stop ${stop.number}`}
+            aria-label={`Stop ${row.number}`}
             testID="route-run-number"
           >
-            {stop.number}
+            {row.number}
           </Text>
         </View>
         {isStacked ? <View className="flex-1" /> : place}
         <View className={`items-end ${isStacked ? 'shrink' : 'max-w-[35%]'}`}>
           <Text variant="section" className="text-right" testID="route-run-eta">
-            {stop.time}
+            {row.time.text}
           </Text>
-          <Text variant="caption">{stop.timeLabel}</Text>
+          <Text variant="caption">{hasArrived ? 'Here since' : 'ETA'}</Text>
         </View>
       </View>
       {isStacked && place}
       <View className="flex-row flex-wrap gap-x-4 gap-y-1">
-        {stop.window ? <Fact icon={Clock} text={stop.window} /> : null}
+        {row.hours ? <Fact icon={Clock} text={row.hours} /> : null}
         {stop.externalId ? <Fact icon={Hash} text={stop.externalId} /> : null}
-        {stop.drive ? <Fact icon={Route} text={stop.drive} /> : null}
+        {row.drive && !hasArrived ? (
+          <Fact icon={Route} text={row.drive} />
+        ) : null}
       </View>
-      <RestLines rests={stop.rests} />
-      {stop.badges.length > 0 && (
+      <Interludes interludes={row.interludes} />
+      {badges.length > 0 && (
         <View className="flex-row flex-wrap gap-1">
-          {stop.badges.map((badge, index) => (
+          {badges.map((badge, index) => (
             <Badge key={index} {...badge} />
           ))}
         </View>

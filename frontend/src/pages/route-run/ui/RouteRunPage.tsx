@@ -2,14 +2,15 @@ import {
   destinationOf,
   findStop,
   MAX_VISITS,
-  pointOf,
+  pendingVisits,
   type Plan,
+  pointOf,
   type Stop,
-} from '@route-optimizer/core/planning';
+} from '@route-optimizer/core/model';
 import {
   canUndo,
   currentStop,
-  isOpen,
+  openVisits,
   type RunAction,
 } from '@route-optimizer/core/running';
 import { useQuery } from '@tanstack/react-query';
@@ -49,21 +50,15 @@ export function RouteRunPage({
 function Run({ plan }: { plan: Plan }): ReactElement {
   const routeId = plan.route.id;
   const navigation = useAppNavigation();
-  const { units } = useSettings();
+  const formats = useSettings();
   const vehicle = useVehicle(plan.route.vehicleProfileId);
   const lookup = useGeocodePending(plan);
   const { optimizer, isLocating, reoptimize } = useReplanning(plan);
   const { navigateTo, chooser } = useNavigationHandOff(vehicle.type);
   const record = useUndoRecord(routeId);
   const [overlay, setOverlay] = useState<Overlay>(null);
-  const { data: table } = useQuery({
-    queryKey: ['road-table', routeId, plan.route.optimizedAt],
-    queryFn: () => loadRoadTable(routeId),
-  });
-  const view = useMemo(
-    () => runViewOf(plan, units, table),
-    [plan, units, table]
-  );
+  const view = useMemo(() => runViewOf(plan, formats), [plan, formats]);
+  const open = openVisits(plan);
   const current = currentStop(plan);
   const showStop = useCallback(
     (stopId: string) => setOverlay({ kind: 'stop', stopId }),
@@ -97,7 +92,7 @@ function Run({ plan }: { plan: Plan }): ReactElement {
   }
 
   async function finish(): Promise<void> {
-    const left = plan.visits.filter(isOpen).length;
+    const left = open.length;
     const message = `${left === 1 ? 'The stop that is left' : `The ${left} stops that are left`} will be marked as skipped.`;
     if (
       left === 0 ||
@@ -139,9 +134,8 @@ function Run({ plan }: { plan: Plan }): ReactElement {
     },
   };
 
-  const unresolved = plan.visits.find(
-    (stop) =>
-      isOpen(stop) && ['ambiguous', 'failed'].includes(stop.geocodeStatus)
+  const unresolved = open.find(({ location }) =>
+    ['ambiguous', 'failed'].includes(location.status)
   );
   const banner = (
     <>
@@ -163,10 +157,8 @@ function Run({ plan }: { plan: Plan }): ReactElement {
       <OptimizeStatus plan={plan} optimizer={optimizer} />
     </>
   );
-  const chosen =
-    overlay &&
-    plan.visits.find((stop) => stop.id === overlay.stopId && isOpen(stop));
-  const nextPending = plan.visits.find((stop) => stop.status === 'pending');
+  const chosen = overlay && open.find((stop) => stop.id === overlay.stopId);
+  const nextPending = pendingVisits(plan)[0];
   const close = (): void => setOverlay(null);
 
   return (

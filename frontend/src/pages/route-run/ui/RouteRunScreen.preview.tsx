@@ -1,5 +1,6 @@
 import { draftPlan, optimized } from '@route-optimizer/core/planningFixtures';
 import { currentStop } from '@route-optimizer/core/running';
+import { METRIC } from '@route-optimizer/core/wording';
 import { driven, parcelRound } from '@route-optimizer/core/runningFixtures';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
@@ -29,7 +30,7 @@ function Sample({
   if (!plan) return <Skeleton />;
   return (
     <RouteRunScreen
-      view={runViewOf(plan, 'km')}
+      view={runViewOf(plan, METRIC)}
       map={{ pins: planPins(plan, currentStop(plan)?.id), lines: [] }}
       undoName={done > 0 ? `delivery of stop ${done}` : null}
       banner={null}

@@ -1,3 +1,4 @@
+import type { StopRow } from '@route-optimizer/core/wording';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import {
   useDeferredValue,
@@ -18,7 +19,7 @@ import { Progress } from '@/shared/ui/Progress';
 import { Text } from '@/shared/ui/Text';
 import { Touchable } from '@/shared/ui/Touchable';
 import { MapSheet } from '@/widgets/route-map';
-import type { Destination, RunView, StopRow } from '../model/runView';
+import type { Destination, RunView } from '../model/runView';
 import { CurrentStopCard } from './CurrentStopCard';
 import { DestinationRow } from './DestinationRow';
 import { RunControls, type RunControlActions } from './RunControls';
@@ -58,7 +59,7 @@ function itemsOf({ upcoming, handled, destination, phase }: RunView): Item[] {
           ...rows.map((row) => ({ kind: 'stop' as const, ...row })),
         ];
   const end: Item[] =
-    destination && (phase.kind === 'driving' || destination.time !== '')
+    destination && (phase.kind === 'driving' || destination.leg)
       ? [{ kind: 'end', id: 'end', ...destination }]
       : [];
   return [
@@ -143,7 +144,7 @@ export function RouteRunScreen({
         <>
           {phase.kind === 'driving' && (
             <CurrentStopCard
-              stop={phase.stop}
+              row={phase.stop}
               onPress={() => actions.onPressStop(phase.stop.id)}
             />
           )}

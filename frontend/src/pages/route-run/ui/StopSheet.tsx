@@ -1,4 +1,4 @@
-import { stopName, type Stop } from '@route-optimizer/core/planning';
+import { type Stop, stopName } from '@route-optimizer/core/model';
 import ArrowUpToLine from 'lucide-react-native/icons/arrow-up-to-line';
 import Navigation from 'lucide-react-native/icons/navigation';
 import Pencil from 'lucide-react-native/icons/pencil';

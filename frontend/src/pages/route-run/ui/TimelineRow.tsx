@@ -1,3 +1,4 @@
+import type { StopRow } from '@route-optimizer/core/wording';
 import Check from 'lucide-react-native/icons/check';
 import Minus from 'lucide-react-native/icons/minus';
 import X from 'lucide-react-native/icons/x';
@@ -8,8 +9,7 @@ import { Card } from '@/shared/ui/Card';
 import { Icon } from '@/shared/ui/Icon';
 import { Text } from '@/shared/ui/Text';
 import { useLargeText } from '@/shared/ui/textSize';
-import type { StopRow } from '../model/runView';
-import { RestLines } from './RestLines';
+import { Interludes } from './Interludes';
 
 const MARKS = {
   delivered: { glyph: Check, fill: 'bg-done-mark' },
@@ -29,6 +29,9 @@ export const TimelineRow = memo(function TimelineRow({
     row.status === 'pending' || row.status === 'arrived'
       ? null
       : MARKS[row.status];
+  const badges = row.badges.filter(
+    ({ topic }) => topic === 'status' || topic === 'timing'
+  );
   const isStacked = useLargeText();
   const name = (
     <Text
@@ -54,7 +57,7 @@ export const TimelineRow = memo(function TimelineRow({
         )}
       </View>
       <View className="flex-1 gap-2 py-1">
-        <RestLines rests={row.rests} />
+        <Interludes interludes={row.interludes} />
         <Card
           onPress={row.status === 'pending' ? () => onPress(row.id) : undefined}
           className="gap-1 !rounded-control !p-3"
@@ -66,28 +69,27 @@ export const TimelineRow = memo(function TimelineRow({
             </Text>
             {!isStacked && name}
             <Text variant="strong" color="body" className="shrink text-right">
-              {row.time}
+              {row.time.text}
             </Text>
           </View>
           {isStacked && name}
-          {(row.detail !== '' || row.badges.length > 0) && (
-            <View
-              className={
-                isStacked ? 'items-start gap-1' : 'flex-row items-center gap-1'
-              }
+
+          <View
+            className={
+              isStacked ? 'items-start gap-1' : 'flex-row items-center gap-1'
+            }
+          >
+            {badges.map((badge) => (
+              <Badge key={badge.label} {...badge} />
+            ))}
+            <Text
+              variant="label"
+              numberOfLines={isStacked ? 2 : 1}
+              className={isStacked ? '' : 'flex-1'}
             >
-              {row.badges.map((badge) => (
-                <Badge key={badge.label} {...badge} />
-              ))}
-              <Text
-                variant="label"
-                numberOfLines={isStacked ? 2 : 1}
-                className={isStacked ? '' : 'flex-1'}
-              >
-                {row.detail}
-              </Text>
-            </View>
-          )}
+              {row.failReason ?? row.detail}
+            </Text>
+          </View>
         </Card>
       </View>
     </View>

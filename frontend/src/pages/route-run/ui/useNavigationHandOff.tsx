@@ -1,4 +1,5 @@
-import type { Point, VehicleType } from '@route-optimizer/core/planning';
+import type { Point } from '@route-optimizer/core/geo';
+import type { VehicleType } from '@route-optimizer/core/model';
 import {
   browserLink,
   type NavigationLink,

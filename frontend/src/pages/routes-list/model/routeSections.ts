@@ -1,5 +1,5 @@
 import type { TalliedRoute } from '@route-optimizer/core/history';
-import type { RouteStatus } from '@route-optimizer/core/planning';
+import type { RouteStatus } from '@route-optimizer/core/model';
 import { isUntouched } from './untouchedDrafts';
 
 export interface RouteSection {
@@ -25,7 +25,7 @@ export function routeSections(routes: TalliedRoute[]): RouteSection[] {
   return Object.entries(GROUPS)
     .map(([key, statuses]) => ({
       key,
-      data: listed.filter(({ route }) => statuses.includes(route.status)),
+      data: listed.filter(({ tally }) => statuses.includes(tally.status)),
     }))
     .filter(({ data }) => data.length > 0);
 }

@@ -1,4 +1,4 @@
-import type { Route } from '@route-optimizer/core/planning';
+import type { Route } from '@route-optimizer/core/model';
 import { deleteRoute, loadPlan, routesQuery } from '@/entities/route';
 import { queryClient } from '@/shared/lib/queryClient';
 

@@ -1,12 +1,10 @@
 import type { TalliedRoute } from '@route-optimizer/core/history';
 import {
   formatCount,
-  formatDay,
-  formatDistance,
-  type Route,
   type RouteStatus,
   type Units,
-} from '@route-optimizer/core/planning';
+} from '@route-optimizer/core/model';
+import { formatDay, formatDistance } from '@route-optimizer/core/wording';
 import Check from 'lucide-react-native/icons/check';
 import Navigation from 'lucide-react-native/icons/navigation';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -24,8 +22,8 @@ import { Text } from '@/shared/ui/Text';
 import { Touchable } from '@/shared/ui/Touchable';
 
 export interface RouteActions {
-  onPressRoute: (route: Route) => void;
-  onPressDelete: (route: Route) => void;
+  onPressRoute: (listed: TalliedRoute) => void;
+  onPressDelete: (listed: TalliedRoute) => void;
 }
 
 interface RouteCardProps extends TalliedRoute, RouteActions {
@@ -40,9 +38,9 @@ const TILES: Record<RouteStatus, { glyph: Glyph; fill: Color; ink: Color }> = {
 };
 const DELETE_ACTION = [{ name: 'delete', label: 'Delete' }];
 
-function Outcome({ route, tally }: TalliedRoute): ReactElement | null {
-  if (route.status === 'draft') return null;
-  if (route.status === 'active')
+function Outcome({ tally }: Pick<TalliedRoute, 'tally'>): ReactElement | null {
+  if (tally.status === 'draft') return null;
+  if (tally.status === 'active')
     return (
       <View className="mt-1 flex-row items-center gap-2">
         <View className="flex-1">
@@ -56,7 +54,7 @@ function Outcome({ route, tally }: TalliedRoute): ReactElement | null {
     );
   return (
     <View className="mt-1 flex-row flex-wrap gap-1">
-      {route.status === 'optimized' ? (
+      {tally.status === 'optimized' ? (
         <Badge label="Optimized" tone="done" />
       ) : (
         <Badge label={`${tally.delivered} delivered`} tone="done" />
@@ -77,28 +75,28 @@ export const RouteCard = memo(function RouteCard({
   onPressDelete,
 }: RouteCardProps): ReactElement {
   const colors = useColors();
-  const { glyph, fill, ink } = TILES[route.status];
+  const { glyph, fill, ink } = TILES[tally.status];
   const facts = [
     formatDay(route.date),
     formatCount(tally.visits, 'stop'),
-    route.status !== 'draft' && formatDistance(route.totalKm, units),
+    tally.status !== 'draft' && formatDistance(tally.km, units),
   ];
   return (
     <View className="pb-2">
       <SwipeToDelete
-        onPressDelete={() => onPressDelete(route)}
+        onPressDelete={() => onPressDelete({ route, tally })}
         testID={`routes-list-delete-${route.id}`}
       >
         {(isSwiped) => (
           <View
-            className={`flex-row items-center rounded-card border bg-surface ${route.status === 'active' ? 'border-accent' : 'border-hairline'}`}
+            className={`flex-row items-center rounded-card border bg-surface ${tally.status === 'active' ? 'border-accent' : 'border-hairline'}`}
           >
             <Touchable
               className="flex-1 flex-row items-center gap-3 p-3"
               disabled={isSwiped}
               accessibilityActions={DELETE_ACTION}
-              onAccessibilityAction={() => onPressDelete(route)}
-              onPress={() => onPressRoute(route)}
+              onAccessibilityAction={() => onPressDelete({ route, tally })}
+              onPress={() => onPressRoute({ route, tally })}
               testID={`routes-list-route-${route.id}`}
             >
               <View
@@ -112,7 +110,7 @@ export const RouteCard = memo(function RouteCard({
                   {route.name}
                 </Text>
                 <Text variant="label">{facts.filter(Boolean).join(' · ')}</Text>
-                <Outcome route={route} tally={tally} />
+                <Outcome tally={tally} />
               </View>
             </Touchable>
             {/* A browser has no custom actions for a screen reader, and a mouse does not think to swipe. */}
@@ -122,7 +120,7 @@ export const RouteCard = memo(function RouteCard({
                   icon={Trash}
                   color="field"
                   label={`Delete ${route.name}`}
-                  onPress={() => !isSwiped && onPressDelete(route)}
+                  onPress={() => !isSwiped && onPressDelete({ route, tally })}
                   testID={`routes-list-trash-${route.id}`}
                 />
               </View>

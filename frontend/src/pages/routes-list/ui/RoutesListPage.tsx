@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import type { Route } from '@route-optimizer/core/planning';
+import type { TalliedRoute } from '@route-optimizer/core/history';
 import { useCallback, type ReactElement } from 'react';
 import { useRoutes } from '@/entities/route';
 import { useSettings } from '@/entities/settings';
@@ -32,8 +32,10 @@ export function RoutesListPage(): ReactElement {
   );
 
   const open = useCallback(
-    ({ id, status }: Route) =>
-      navigation.navigate(SCREEN_BY_STATUS[status], { routeId: id }),
+    ({ route, tally }: TalliedRoute) =>
+      navigation.navigate(SCREEN_BY_STATUS[tally.status], {
+        routeId: route.id,
+      }),
     [navigation]
   );
 

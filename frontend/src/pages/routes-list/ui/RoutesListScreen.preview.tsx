@@ -1,5 +1,6 @@
-import { tallyOf, type TalliedRoute } from '@route-optimizer/core/history';
-import { shiftDate, type RouteStatus } from '@route-optimizer/core/planning';
+import { type TalliedRoute, tallyOf } from '@route-optimizer/core/history';
+import type { RouteStatus } from '@route-optimizer/core/model';
+import { shiftDate } from '@route-optimizer/core/time';
 import { draftPlan } from '@route-optimizer/core/planningFixtures';
 import type { PreviewStates } from '@/shared/lib/previewState';
 import { RoutesListScreen } from './RoutesListScreen';
@@ -31,11 +32,11 @@ function manyRoutes(): TalliedRoute[] {
         id: `route-${index}`,
         name: NAMES[index % NAMES.length],
         date: shiftDate(plan.route.date, -index),
-        status,
-        totalKm: 84.2 + 1100 * (index % 2),
       },
       tally: {
         ...tallyOf(plan),
+        status,
+        km: 84.2 + 1100 * (index % 2),
         visits: 200,
         ...(status === 'active' && { done: 74, delivered: 74 }),
         ...(status === 'completed' && {

@@ -3,7 +3,7 @@ import {
   formatNumber,
   MAX_VISITS,
   type Units,
-} from '@route-optimizer/core/planning';
+} from '@route-optimizer/core/model';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Plus from 'lucide-react-native/icons/plus';
 import RouteIcon from 'lucide-react-native/icons/route';

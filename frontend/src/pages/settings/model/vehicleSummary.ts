@@ -1,16 +1,18 @@
 import {
   formatNumber,
+  type Quantity,
+  resolveLimits,
   toUserUnits,
   unitLabel,
-  type Quantity,
   type Units,
   type VehicleProfile,
-} from '@route-optimizer/core/planning';
+} from '@route-optimizer/core/model';
 
 const HOURS = {
   none: null,
   eu: 'EU hours',
   us: 'US hours',
+  'us-60': 'US hours',
   workday: 'Own working day',
 };
 
@@ -23,10 +25,11 @@ export function vehicleSummary(vehicle: VehicleProfile, units: Units): string {
     const text = rounded < 1000 ? rounded : formatNumber(rounded);
     return `${text} ${unitLabel(quantity, units)}`;
   }
+  const limits = resolveLimits(vehicle);
   const parts = [
-    amount(vehicle.maxSpeedKmh, 'speed'),
-    amount(vehicle.heightM, 'height'),
-    amount(vehicle.weightT, 'weight'),
+    amount(limits.maxSpeedKmh, 'speed'),
+    amount(limits.heightM, 'height'),
+    amount(limits.weightT, 'weight'),
     vehicle.avoidTolls && 'No tolls',
     HOURS[vehicle.hours.kind],
   ];

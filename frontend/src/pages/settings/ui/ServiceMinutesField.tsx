@@ -1,7 +1,4 @@
-import {
-  defaultStopDetails,
-  validateStop,
-} from '@route-optimizer/core/planning';
+import { defaultStopDetails, validateStop } from '@route-optimizer/core/model';
 import { useState, type ReactElement } from 'react';
 import { typedNumber } from '@/shared/lib/typedNumber';
 import { TextField } from '@/shared/ui/TextField';

@@ -1,4 +1,4 @@
-import { BUILT_IN_VEHICLES } from '@route-optimizer/core/planning';
+import { BUILT_IN_VEHICLES } from '@route-optimizer/core/model';
 import type { ReactElement } from 'react';
 import type { PreviewStates } from '@/shared/lib/previewState';
 import type { Connection } from '../model/useServerForm';
@@ -14,6 +14,7 @@ function screen(connection: Connection): ReactElement {
       settings={{
         ...SERVER,
         units: 'mi',
+        clock: '12h',
         defaultVehicleId: 'van',
         defaultServiceMin: 5,
         navApp: 'other',

@@ -1,7 +1,7 @@
-import type { VehicleProfile } from '@route-optimizer/core/planning';
+import type { VehicleProfile } from '@route-optimizer/core/model';
 import {
-  navigationLinks,
   type DeviceKind,
+  navigationLinks,
 } from '@route-optimizer/core/running';
 import Car from 'lucide-react-native/icons/car';
 import Plus from 'lucide-react-native/icons/plus';

@@ -1,9 +1,10 @@
 import {
   addStops,
   editStop,
+  locatedAt,
   MAX_VISITS,
   type Stop,
-} from '@route-optimizer/core/planning';
+} from '@route-optimizer/core/model';
 import { changePlan } from '@/entities/route';
 import { retypeStop } from '@/features/geocode-stops';
 import { stopOfForm, type StopForm } from '../model/stopForm';
@@ -15,7 +16,10 @@ export async function saveNewStop(
   form: StopForm
 ): Promise<void> {
   await changePlan(routeId, (before, context) => {
-    const input = { ...stopOfForm(form), ...form.picked };
+    const input = {
+      ...stopOfForm(form),
+      location: form.picked ? locatedAt(form.picked) : undefined,
+    };
     const { plan, dropped } = addStops(before, [input], context);
     if (dropped.length > 0) throw new Error(FULL_ROUTE);
     return plan;

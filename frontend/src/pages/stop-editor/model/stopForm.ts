@@ -1,8 +1,11 @@
+import type { Point } from '@route-optimizer/core/geo';
 import {
+  between,
   detailsOf,
-  type Point,
+  repeatedDaily,
   type StopDetails,
-} from '@route-optimizer/core/planning';
+} from '@route-optimizer/core/model';
+import type { IsoDate } from '@route-optimizer/core/time';
 import { typedNumber } from '@/shared/lib/typedNumber';
 
 type TypedField = 'windowStart' | 'windowEnd' | 'serviceMin';
@@ -10,6 +13,9 @@ type TypedField = 'windowStart' | 'windowEnd' | 'serviceMin';
 /** A stop as it is being typed. */
 export interface StopForm
   extends Omit<StopDetails, TypedField>, Record<TypedField, string> {
+  windowDate: IsoDate | null;
+  windowDaily: boolean;
+  windowEndsNextDay: boolean;
   /** Typed but not yet a chip. Saving keeps it. */
   newTag: string;
   /** The suggestion picked for the address as it now reads. */
@@ -17,10 +23,15 @@ export interface StopForm
 }
 
 export function formOfStop(stop: StopDetails): StopForm {
+  const { hours } = stop;
+  const window = hours.kind === 'any' ? null : hours.windows[0];
   return {
     ...detailsOf(stop),
-    windowStart: stop.windowStart ?? '',
-    windowEnd: stop.windowEnd ?? '',
+    windowStart: window?.start ?? '',
+    windowEnd: window?.end ?? '',
+    windowDate: hours.kind === 'once' ? hours.date : null,
+    windowDaily: hours.kind === 'weekly',
+    windowEndsNextDay: window?.endsAfterDays === 1,
     serviceMin: String(stop.serviceMin),
     newTag: '',
     picked: null,
@@ -37,18 +48,21 @@ export function withTags(tags: string[], typed: string): string[] {
 }
 
 export function stopOfForm(form: StopForm): StopDetails {
-  const hasWindow = form.windowStart !== '' || form.windowEnd !== '';
+  const hours = between(
+    form.windowStart || null,
+    form.windowEnd || null,
+    form.windowEnd && form.windowEndsNextDay ? 1 : 0
+  );
   return detailsOf({
     ...form,
     address: form.address.trim(),
     label: form.label.trim(),
     externalId: form.externalId.trim(),
     note: form.note.trim(),
-    windowStart: form.windowStart || null,
-    windowEnd: form.windowEnd || null,
-    windowDate: hasWindow ? form.windowDate : null,
-    windowDaily: hasWindow && form.windowDaily,
-    windowEndsNextDay: form.windowEnd !== '' && form.windowEndsNextDay,
+    hours:
+      form.windowDaily || hours.kind !== 'once'
+        ? repeatedDaily(hours)
+        : { ...hours, date: form.windowDate },
     serviceMin: typedNumber(form.serviceMin),
     tags: withTags(form.tags, form.newTag),
   });

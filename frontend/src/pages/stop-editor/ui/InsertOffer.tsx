@@ -1,4 +1,4 @@
-import { stopName, type Plan, type Stop } from '@route-optimizer/core/planning';
+import { type Plan, type Stop, stopName } from '@route-optimizer/core/model';
 import RouteIcon from 'lucide-react-native/icons/route';
 import type { ReactElement } from 'react';
 import { LookupBanner, useGeocodePending } from '@/features/geocode-stops';
@@ -18,13 +18,13 @@ export function InsertOffer({
   stop: Stop;
 }): ReactElement {
   const navigation = useAppNavigation();
-  const { id: stopId, routeId, geocodeStatus } = stop;
+  const { id: stopId, routeId, location } = stop;
   const lookup = useGeocodePending(plan);
   const optimizer = useOptimizer(routeId, () =>
     navigation.popTo('OptimizedRoute', { routeId })
   );
   const needsReview =
-    geocodeStatus === 'failed' || geocodeStatus === 'ambiguous';
+    location.status === 'failed' || location.status === 'ambiguous';
   return (
     <Screen title="Stop added" onPressBack={navigation.goBack}>
       <ScreenScroll>
@@ -53,7 +53,7 @@ export function InsertOffer({
           ) : (
             <Button
               label="Insert at its best place"
-              disabled={geocodeStatus !== 'ok'}
+              disabled={location.status !== 'ok'}
               onPress={() =>
                 optimizer.run({ kind: 'insert', stopIds: [stopId] })
               }

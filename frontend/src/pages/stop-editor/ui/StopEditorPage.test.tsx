@@ -1,11 +1,9 @@
-import {
-  addStops,
-  createPlan,
-  defaultStopDetails,
-} from '@route-optimizer/core/planning';
+import { statusOf } from '@route-optimizer/core/model';
+import { draftPlan } from '@route-optimizer/core/planningFixtures';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { storeAs } from '@test/plans';
 import { renderInApp } from '@test/render';
-import { editContext, loadPlan, savePlans } from '@/entities/route';
+import { loadPlan } from '@/entities/route';
 import { StopEditorPage } from './StopEditorPage';
 
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
@@ -18,20 +16,8 @@ const type = (input, text) =>
   act(async () => fireEvent.changeText(input, text));
 
 async function open({ count = 1, status = 'draft', edit = false } = {}) {
-  const empty = createPlan(
-    {
-      name: 'Monday',
-      date: '2027-03-01',
-      departTime: '08:00',
-      vehicleProfileId: 'car',
-    },
-    editContext()
-  );
-  const stop = { ...defaultStopDetails(), address: '4 Oak St', lat: 1, lon: 2 };
-  const { plan } = addStops(empty, Array(count).fill(stop), editContext());
-  await savePlans(({ put }) =>
-    put({ ...plan, route: { ...plan.route, status } })
-  );
+  const visits = Array(count).fill({ address: '4 Oak St', lat: 52.6 });
+  const plan = await storeAs(status, draftPlan({ visits }));
   const routeId = plan.route.id;
   const stopId = edit ? plan.visits[0].id : undefined;
   const app = renderInApp(<StopEditorPage routeId={routeId} stopId={stopId} />);
@@ -50,12 +36,12 @@ test('a double tap on the road adds one stop, and the route stays active', async
   fireEvent.press(field('save'));
   fireEvent.press(field('save'));
   await reaches('Tabs');
-  const { route, visits } = await stored();
-  expect(route.status).toBe('active');
-  expect(visits.slice(1)).toMatchObject([
+  const plan = await stored();
+  expect(statusOf(plan)).toBe('active');
+  expect(plan.visits.slice(1)).toMatchObject([
     {
       address: '9 Elm St',
-      geocodeStatus: 'pending',
+      location: { status: 'pending' },
       serviceMin: 5,
       tags: ['Cold', 'gate'],
     },
@@ -66,7 +52,7 @@ test('saving an untouched stop keeps the route optimized', async () => {
   const { stored, reaches } = await open({ status: 'optimized', edit: true });
   fireEvent.press(field('save'));
   await reaches('Tabs');
-  expect((await stored()).route.status).toBe('optimized');
+  expect(statusOf(await stored())).toBe('optimized');
 });
 
 test('an edit returns the route to draft and keeps the pin', async () => {
@@ -75,8 +61,8 @@ test('an edit returns the route to draft and keeps the pin', async () => {
   fireEvent.press(field('save'));
   await reaches('Tabs');
   expect(await stored()).toMatchObject({
-    route: { status: 'draft' },
-    visits: [{ serviceMin: 12, lat: 1, lon: 2 }],
+    schedule: null,
+    visits: [{ serviceMin: 12, location: { point: { lat: 52.6 } } }],
   });
 });
 
@@ -86,7 +72,7 @@ test('a new address is saved before its pin is moved', async () => {
   fireEvent.press(field('move-pin'));
   await reaches('PinEditor');
   expect((await stored()).visits).toMatchObject([
-    { address: '9 Elm St', lat: null },
+    { address: '9 Elm St', location: { status: 'pending' } },
   ]);
 });
 

@@ -3,12 +3,13 @@ import {
   defaultStopDetails,
   findStop,
   MAX_VISITS,
+  type Plan,
   removeStop,
+  statusOf,
+  type Stop,
   stopName,
   validateStop,
-  type Plan,
-  type Stop,
-} from '@route-optimizer/core/planning';
+} from '@route-optimizer/core/model';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { useState, type ReactElement } from 'react';
 import { changePlan, PlanGate } from '@/entities/route';
@@ -40,7 +41,7 @@ function Editor({
   onSaved,
   onAddAnother,
 }: EditorProps): ReactElement {
-  const { id: routeId, date, status } = plan.route;
+  const { id: routeId, date } = plan.route;
   const navigation = useAppNavigation();
   const { defaultServiceMin } = useSettings();
   const saved = stop ?? defaultStopDetails(defaultServiceMin);
@@ -82,7 +83,7 @@ function Editor({
   }
 
   // On the road a stop is skipped instead, so that the record stays whole.
-  const canRemove = stop && stop.kind !== 'start' && status !== 'active';
+  const canRemove = stop && stop.kind !== 'start' && !plan.record;
   return (
     <StopEditorScreen
       stop={stop}
@@ -128,7 +129,7 @@ function StopEditing({
   const [opened] = useState(plan);
   const [offersInsert, setOffersInsert] = useState(false);
   const [addedCount, setAddedCount] = useState(0);
-  if (opened.route.status === 'completed')
+  if (statusOf(opened) === 'completed')
     return (
       <Refusal
         title="This route is completed"
@@ -159,12 +160,12 @@ function StopEditing({
       plan={plan}
       stop={null}
       onAddAnother={
-        opened.route.status === 'draft' && hasRoomForTwo
+        statusOf(opened) === 'draft' && hasRoomForTwo
           ? () => setAddedCount(addedCount + 1)
           : undefined
       }
       onSaved={
-        opened.route.status === 'optimized'
+        statusOf(opened) === 'optimized'
           ? () => setOffersInsert(true)
           : undefined
       }

@@ -1,7 +1,4 @@
-import {
-  defaultStopDetails,
-  validateStop,
-} from '@route-optimizer/core/planning';
+import { defaultStopDetails, validateStop } from '@route-optimizer/core/model';
 import type { ComponentProps, ReactElement } from 'react';
 import type { PreviewStates } from '@/shared/lib/previewState';
 import { formOfStop, stopOfForm } from '../model/stopForm';
@@ -46,8 +43,7 @@ export const states: PreviewStates = {
       stop: {
         kind: 'visit',
         address: ADDRESS,
-        geocodeStatus: 'failed',
-        roadProblem: null,
+        location: { status: 'failed' },
       },
       form: {
         ...EMPTY,

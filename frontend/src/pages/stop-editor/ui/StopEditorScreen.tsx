@@ -1,10 +1,11 @@
+import type { Point } from '@route-optimizer/core/geo';
 import {
-  ROAD_PROBLEM_TEXT,
-  type Point,
+  roadProblemOf,
   type Stop,
   type StopDetails,
   type StopKind,
-} from '@route-optimizer/core/planning';
+} from '@route-optimizer/core/model';
+import { describeRoadProblem } from '@route-optimizer/core/wording';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactElement } from 'react';
 import { AddressField } from '@/features/geocode-stops';
@@ -23,16 +24,11 @@ const TITLES: Record<StopKind, string> = {
 
 const FIELD_NAMES: Partial<Record<keyof StopDetails, string>> = {
   externalId: 'ID',
-  windowStart: 'window start',
-  windowEnd: 'window end',
-  windowDate: 'window date',
+  hours: 'window',
   serviceMin: 'service minutes',
 };
 
-type SavedStop = Pick<
-  Stop,
-  'kind' | 'address' | 'geocodeStatus' | 'roadProblem'
->;
+type SavedStop = Pick<Stop, 'kind' | 'address' | 'location'>;
 
 interface StopEditorScreenProps extends VisitFieldsProps {
   /** Null while a stop is being added. */
@@ -48,13 +44,18 @@ interface StopEditorScreenProps extends VisitFieldsProps {
   onPressRemove?: () => void;
 }
 
-function problemOf({ geocodeStatus, roadProblem }: SavedStop): string | null {
-  if (geocodeStatus === 'failed') return 'This address was not found';
-  if (geocodeStatus === 'ambiguous') return 'This address is not certain';
-  return roadProblem && ROAD_PROBLEM_TEXT[roadProblem];
+function problemOf(stop: SavedStop): string | null {
+  const roadProblem = roadProblemOf(stop);
+  if (stop.location.status === 'failed') return 'This address was not found';
+  if (stop.location.status === 'ambiguous')
+    return 'This address is not certain';
+  return (
+    roadProblem && describeRoadProblem({ reason: roadProblem.reason }, 'km')
+  );
 }
 
-function wayOutOf({ roadProblem }: SavedStop): string {
+function wayOutOf(stop: SavedStop): string {
+  const roadProblem = roadProblemOf(stop)?.reason;
   if (roadProblem === 'toll_only')
     return 'Allow tolls for the vehicle in Settings, move the pin or remove the stop.';
   return roadProblem === 'cut_off'

@@ -1,9 +1,9 @@
 import {
-  MAX_SERVICE_MIN,
   type FieldErrors,
-  type IsoDate,
+  MAX_SERVICE_MIN,
   type StopDetails,
-} from '@route-optimizer/core/planning';
+} from '@route-optimizer/core/model';
+import type { IsoDate } from '@route-optimizer/core/time';
 import type { ReactElement } from 'react';
 import { ChoiceField } from '@/shared/ui/ChoiceField';
 import { FieldRow } from '@/shared/ui/FieldRow';

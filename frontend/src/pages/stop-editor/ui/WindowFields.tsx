@@ -1,8 +1,5 @@
-import type {
-  FieldErrors,
-  IsoDate,
-  TimeWindow,
-} from '@route-optimizer/core/planning';
+import type { FieldErrors } from '@route-optimizer/core/model';
+import type { IsoDate } from '@route-optimizer/core/time';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { CheckRow } from '@/shared/ui/CheckRow';
@@ -20,7 +17,7 @@ const DAYS = [
 
 interface WindowFieldsProps {
   form: StopForm;
-  errors: FieldErrors<keyof TimeWindow>;
+  errors: FieldErrors<'hours'>;
   routeDate: IsoDate;
   onChange: (changes: Partial<StopForm>) => void;
 }
@@ -38,14 +35,14 @@ export function WindowFields({
         <TimeField
           label="Window start"
           value={form.windowStart}
-          error={errors.windowStart}
+
           onChangeText={(windowStart) => onChange({ windowStart })}
           testID="stop-editor-window-start"
         />
         <TimeField
           label="Window end"
           value={form.windowEnd}
-          error={errors.windowEnd}
+          error={errors.hours}
           onChangeText={(windowEnd) => onChange({ windowEnd })}
           testID="stop-editor-window-end"
         />
@@ -78,7 +75,7 @@ export function WindowFields({
             <DateField
               label="Window date"
               value={form.windowDate}
-              error={errors.windowDate}
+
               onChange={(windowDate) => onChange({ windowDate })}
               testID="stop-editor-window-date"
             />

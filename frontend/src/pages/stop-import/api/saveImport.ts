@@ -1,4 +1,4 @@
-import { changePlan } from '@/entities/route';
+import { changePlan, storeImportBatch } from '@/entities/route';
 import {
   applyImport,
   type ImportChoice,
@@ -19,12 +19,7 @@ export async function saveImport(
     },
     async ({ connection, put }) => {
       for (const plan of imported.plans.slice(1)) await put(plan);
-      for (const batch of imported.batches) {
-        await connection.runAsync(
-          'INSERT INTO import_batches (id, route_id, body) VALUES (?, ?, ?)',
-          [batch.id, batch.routeId, JSON.stringify(batch)]
-        );
-      }
+      for (const batch of imported.batches) await storeImportBatch(connection, batch);
     }
   );
   return imported;

@@ -5,7 +5,7 @@ import {
   defaultStopDetails,
   locatedAt,
   setStart,
-} from '@route-optimizer/core/planning';
+} from '@route-optimizer/core/model';
 import { namedRows } from '../lib/namedRows';
 import { applyImport } from './selection';
 
@@ -56,8 +56,12 @@ test('a row that is left out makes room for the next, and what was found is kept
   );
   expect(plans.map(({ visits }) => visits.slice(198))).toMatchObject([
     [
-      { address: '1 Oak Street', lat: 2, geocodeStatus: 'ok', serviceMin: 7 },
-      { address: '3 Oak Street', geocodeStatus: 'pending' },
+      {
+        address: '1 Oak Street',
+        location: { point: { lat: 2 } },
+        serviceMin: 7,
+      },
+      { address: '3 Oak Street', location: { status: 'pending' } },
     ],
   ]);
   expect({ added, dropped }).toEqual({ added: 2, dropped: 7 });
@@ -94,7 +98,7 @@ test('the depot becomes the start only of a route that has none', () => {
   };
   expect(
     applyImport(planWith(0), withDepot, context).plans[0].start
-  ).toMatchObject({ address: '1 Yard Road', geocodeStatus: 'pending' });
+  ).toMatchObject({ address: '1 Yard Road', location: { status: 'pending' } });
   const started = setStart(planWith(0), { address: 'Home' }, context);
   expect(applyImport(started, withDepot, context).plans[0].start.address).toBe(
     'Home'

@@ -5,16 +5,16 @@ import {
 } from '@route-optimizer/core/importing';
 import {
   addStops,
-  MAX_VISITS,
-  overflowPlans,
-  setStart,
   type EditContext,
   type ImportBatch,
   type ImportSource,
+  MAX_VISITS,
   type NewStop,
+  overflowPlans,
   type Plan,
+  setStart,
   type StopLocation,
-} from '@route-optimizer/core/planning';
+} from '@route-optimizer/core/model';
 
 /** A year's orders should not become hundreds of routes with one tick. */
 const MAX_OVERFLOW = 5 * MAX_VISITS;
@@ -80,7 +80,7 @@ export function applyImport(
   function newStop(candidate: Candidate): NewStop {
     const stop = toNewStop(candidate, defaultServiceMin);
     return candidate.lat === null
-      ? { ...stop, ...locations.get(candidate.address) }
+      ? { ...stop, location: locations.get(candidate.address) }
       : stop;
   }
   function batch(routeId: string, acceptedCount: number): ImportBatch {
@@ -103,7 +103,7 @@ export function applyImport(
   const started = start
     ? setStart(
         plan,
-        { address: start.address, lat: start.lat, lon: start.lon },
+        { address: start.address, location: toNewStop(start, 0).location },
         context
       )
     : plan;

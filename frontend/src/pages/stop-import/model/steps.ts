@@ -11,7 +11,7 @@ import {
   type Sheet,
   type Spellings,
 } from '@route-optimizer/core/importing';
-import type { ImportSource } from '@route-optimizer/core/planning';
+import type { ImportSource } from '@route-optimizer/core/model';
 import type { ContactAddress } from './contacts';
 
 export type TextSource = Extract<ImportSource, 'paste' | 'voice'>;

@@ -9,7 +9,7 @@ import {
   type CodePage,
   type ListEntry,
 } from '@route-optimizer/core/importing';
-import type { ImportSource } from '@route-optimizer/core/planning';
+import type { ImportSource } from '@route-optimizer/core/model';
 import { getStringAsync } from 'expo-clipboard';
 import { useEffect, useRef, useState } from 'react';
 import { Platform } from 'react-native';

@@ -1,4 +1,4 @@
-import { formatCount } from '@route-optimizer/core/planning';
+import { formatCount } from '@route-optimizer/core/model';
 import type { ChecklistEntry } from '@route-optimizer/core/importing';
 import type { ReactElement } from 'react';
 import {

@@ -1,4 +1,4 @@
-import { formatCount } from '@route-optimizer/core/planning';
+import { formatCount } from '@route-optimizer/core/model';
 import Contact from 'lucide-react-native/icons/contact';
 import { useMemo, useState, type ReactElement } from 'react';
 import { FlatList, View } from 'react-native';

@@ -1,5 +1,6 @@
+import { toNewStop } from '@route-optimizer/core/importing';
 import { anchorOf } from '@route-optimizer/core/addressing';
-import { pointOf, type Plan } from '@route-optimizer/core/planning';
+import { locationFor, type Plan, pointOf } from '@route-optimizer/core/model';
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { useLocatedAddresses } from '@/features/geocode-stops';
 import { useOneAtATime } from '@/shared/lib/useOneAtATime';
@@ -34,7 +35,10 @@ export function ImportPreview({
     [selection]
   );
   const near = useMemo(
-    () => anchorOf(plan) ?? (reading.start && pointOf(reading.start)),
+    () =>
+      anchorOf(plan) ??
+      (reading.start &&
+        pointOf({ location: locationFor(toNewStop(reading.start, 0)) })),
     [plan, reading]
   );
   const {

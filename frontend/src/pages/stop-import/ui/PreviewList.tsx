@@ -1,5 +1,5 @@
 import type { Candidate } from '@route-optimizer/core/importing';
-import { formatCount, type StopLocation } from '@route-optimizer/core/planning';
+import { formatCount, type StopLocation } from '@route-optimizer/core/model';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { useMemo, type ReactElement } from 'react';
 import { FlatList } from 'react-native';
@@ -42,8 +42,7 @@ export function PreviewList({
         : 'dropped';
     if (lat !== null) return 'ok';
     return (
-      locations.get(address)?.geocodeStatus ??
-      (onPressRetry ? 'waiting' : 'pending')
+      locations.get(address)?.status ?? (onPressRetry ? 'waiting' : 'pending')
     );
   }
 

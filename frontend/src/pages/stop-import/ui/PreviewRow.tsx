@@ -1,10 +1,9 @@
 import { toNewStop, type Candidate } from '@route-optimizer/core/importing';
-import {
-  formatWindow,
-  type GeocodeStatus,
-} from '@route-optimizer/core/planning';
+import type { GeocodeStatus } from '@route-optimizer/core/model';
+import { formatHours, type Formats } from '@route-optimizer/core/wording';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { useSettings } from '@/entities/settings';
 import { Badge } from '@/shared/ui/Badge';
 import { CheckMark } from '@/shared/ui/CheckRow';
 import { Text } from '@/shared/ui/Text';
@@ -32,11 +31,11 @@ interface PreviewRowProps {
   onToggle: (row: number) => void;
 }
 
-function detailsOf(stop: Candidate): string {
+function detailsOf(stop: Candidate, formats: Formats): string {
   const { externalId, serviceMin, priority, tags, note } = stop;
   return [
     externalId,
-    formatWindow(toNewStop(stop, 0)),
+    formatHours(toNewStop(stop, 0).hours, formats),
     serviceMin !== null && `${serviceMin} min`,
     priority !== 'normal' && `${priority} priority`,
     ...tags,
@@ -53,7 +52,7 @@ export const PreviewRow = memo(function PreviewRow({
   onToggle,
 }: PreviewRowProps): ReactElement {
   const isTicked = status !== 'left-out';
-  const details = detailsOf(stop);
+  const details = detailsOf(stop, useSettings());
   return (
     <Touchable
       role="checkbox"

@@ -3,7 +3,7 @@ import {
   formatCount,
   formatNumber,
   MAX_VISITS,
-} from '@route-optimizer/core/planning';
+} from '@route-optimizer/core/model';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Banner } from '@/shared/ui/Banner';

@@ -1,5 +1,5 @@
 import { usePreventRemove } from '@react-navigation/native';
-import { formatCount, type Plan } from '@route-optimizer/core/planning';
+import { formatCount, type Plan } from '@route-optimizer/core/model';
 import { openSettings } from 'expo-linking';
 import { useRef, type ReactElement } from 'react';
 import { Platform } from 'react-native';

@@ -1,5 +1,5 @@
 import { readEntries, type Reading } from '@route-optimizer/core/importing';
-import { locatedAt } from '@route-optimizer/core/planning';
+import { locatedAt } from '@route-optimizer/core/model';
 import { BERLIN, draftPlan } from '@route-optimizer/core/planningFixtures';
 import type { ReactElement } from 'react';
 import type { PreviewStates } from '@/shared/lib/previewState';

@@ -1,18 +1,18 @@
+import type { TalliedRoute } from '@route-optimizer/core/history';
 import {
   noteVehicleChange,
-  type Route,
   type VehicleProfile,
-} from '@route-optimizer/core/planning';
+} from '@route-optimizer/core/model';
 import { routesQuery, savePlans } from '@/entities/route';
 import { loadVehicles, storeVehicle } from '@/entities/vehicle';
 import { queryClient } from '@/shared/lib/queryClient';
 import { changesRouting } from '../model/vehicleForm';
 
-function awaitsVehicle(route: Route, vehicleId: string): boolean {
-  return (
-    route.vehicleProfileId === vehicleId &&
-    (route.status === 'draft' || route.status === 'optimized')
-  );
+function awaitsVehicle(
+  { route, tally }: TalliedRoute,
+  vehicleId: string
+): boolean {
+  return route.vehicleProfileId === vehicleId && tally.startedAt === null;
 }
 
 /** Routes planned for the old limits return to draft in the same transaction. */
@@ -25,8 +25,9 @@ export async function saveVehicle(
     : [];
   await savePlans(async ({ connection, context, load, put }) => {
     await storeVehicle(connection, vehicle);
-    for (const { route } of routes) {
-      const plan = awaitsVehicle(route, vehicle.id) && (await load(route.id));
+    for (const listed of routes) {
+      const plan =
+        awaitsVehicle(listed, vehicle.id) && (await load(listed.route.id));
       if (plan) await put(noteVehicleChange(plan, context));
     }
   });

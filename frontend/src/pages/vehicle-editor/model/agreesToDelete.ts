@@ -1,4 +1,4 @@
-import type { VehicleProfile } from '@route-optimizer/core/planning';
+import type { VehicleProfile } from '@route-optimizer/core/model';
 import { confirm } from '@/shared/ui/prompts';
 import { routesOf } from '../api/deleteVehicle';
 
@@ -7,7 +7,7 @@ export async function agreesToDelete(
   vehicle: VehicleProfile
 ): Promise<boolean> {
   const open = (await routesOf(vehicle)).filter(
-    ({ status }) => status !== 'completed'
+    ({ tally }) => tally.status !== 'completed'
   );
   if (open.length === 0)
     return confirm({
@@ -18,7 +18,7 @@ export async function agreesToDelete(
   const others = open.length > 1 ? ` and ${open.length - 1} more` : '';
   await confirm({
     title: 'This vehicle is in use',
-    message: `It is the vehicle of “${open[0].name}”${others}. Finish each such route or give it another vehicle, then delete this one.`,
+    message: `It is the vehicle of “${open[0].route.name}”${others}. Finish each such route or give it another vehicle, then delete this one.`,
     confirmLabel: 'OK',
     cancelLabel: null,
   });

@@ -1,7 +1,7 @@
-import { BUILT_IN_VEHICLES } from '@route-optimizer/core/planning';
+import { BUILT_IN_VEHICLES, DEFAULT_LIMITS } from '@route-optimizer/core/model';
 import { formOfVehicle, vehicleOfForm } from './vehicleForm';
 
-const { truck } = BUILT_IN_VEHICLES;
+const truck = { ...BUILT_IN_VEHICLES.truck, ...DEFAULT_LIMITS.truck };
 
 test('a truck is shown in mph, feet and pounds, and saved back exactly', () => {
   const form = formOfVehicle(truck, 'mi');

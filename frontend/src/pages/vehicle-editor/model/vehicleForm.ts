@@ -1,15 +1,15 @@
 import {
   DEFAULT_WORKDAY,
+  type DriverHours,
   fromUserUnits,
   patched,
-  toUserUnits,
-  type DriverHours,
   type Quantity,
+  toUserUnits,
   type Units,
   type VehicleField,
   type VehicleProfile,
   type VehicleType,
-} from '@route-optimizer/core/planning';
+} from '@route-optimizer/core/model';
 import { typedNumber } from '@/shared/lib/typedNumber';
 
 export const QUANTITIES = {
@@ -21,7 +21,10 @@ export const QUANTITIES = {
 export type Limit = keyof typeof QUANTITIES;
 
 /** A profile as it is being typed, in the user's units. */
-export interface VehicleForm extends Record<VehicleField, string> {
+export interface VehicleForm extends Record<
+  Limit | 'name' | 'dayStart' | 'dayEnd' | 'lunchAt' | 'lunchMin',
+  string
+> {
   type: VehicleType;
   avoidTolls: boolean;
   hours: DriverHours['kind'];

@@ -1,4 +1,4 @@
-import type { FieldErrors, VehicleField } from '@route-optimizer/core/planning';
+import type { FieldErrors, VehicleField } from '@route-optimizer/core/model';
 import type { ReactElement } from 'react';
 import { ChoiceField } from '@/shared/ui/ChoiceField';
 import { FieldRow } from '@/shared/ui/FieldRow';
@@ -15,7 +15,7 @@ const RULES = [
 
 const AID = 'This is a planning aid, not a record of compliance.';
 
-const HINTS: Record<VehicleForm['hours'], string> = {
+const HINTS: Partial<Record<VehicleForm['hours'], string>> = {
   none: 'No breaks or nights are planned.',
   eu: `A 45-minute break after 4.5 hours of driving, and 11 hours of rest after 9. ${AID}`,
   us: `A 30-minute break after 8 hours of driving, and 10 hours of rest after 11. ${AID}`,

@@ -1,5 +1,7 @@
-import { BUILT_IN_VEHICLES, createPlan } from '@route-optimizer/core/planning';
+import { BUILT_IN_VEHICLES, statusOf } from '@route-optimizer/core/model';
+import { draftPlan } from '@route-optimizer/core/planningFixtures';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { storeAs } from '@test/plans';
 import { renderInApp } from '@test/render';
 import { editContext, loadPlan, savePlans } from '@/entities/route';
 import { getSettings, saveSettings } from '@/entities/settings';
@@ -9,12 +11,9 @@ import { VehicleEditorPage } from './VehicleEditorPage';
 beforeEach(() => loadVehicles());
 
 async function savedRoute(vehicleProfileId, status) {
-  const plan = createPlan(
-    { name: 'Run', date: '2027-03-01', departTime: '08:00', vehicleProfileId },
-    editContext()
-  );
-  await savePlans(({ put }) =>
-    put({ ...plan, route: { ...plan.route, status } })
+  const plan = await storeAs(
+    status,
+    draftPlan({ vehicleProfileId, visits: [{}] }, editContext())
   );
   return plan.route.id;
 }
@@ -30,7 +29,7 @@ async function statusesAfterTyping(field, text) {
   fireEvent.press(screen.getByTestId('vehicle-editor-save'));
   await waitFor(() => expect(app.currentScreen().name).toBe('Tabs'));
   const plans = await Promise.all(ids.map(loadPlan));
-  return plans.map(({ route }) => route.status);
+  return plans.map(statusOf);
 }
 
 test('a new limit returns only this vehicle’s optimized routes to draft', async () => {
@@ -70,10 +69,7 @@ test('a deleted vehicle leaves its completed routes and the default to the built
   await waitFor(() => expect(app.currentScreen().name).toBe('Tabs'));
   expect(getVehicle('old')).toBeUndefined();
   expect(getSettings().defaultVehicleId).toBe('truck');
-  expect((await loadPlan(routeId)).route).toMatchObject({
-    status: 'completed',
-    vehicleProfileId: 'truck',
-  });
+  expect((await loadPlan(routeId)).route.vehicleProfileId).toBe('truck');
 });
 
 test('a vehicle with a route still to drive is kept', async () => {

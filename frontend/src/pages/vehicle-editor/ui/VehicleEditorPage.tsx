@@ -1,7 +1,7 @@
 import {
   BUILT_IN_VEHICLES,
   validateVehicle,
-} from '@route-optimizer/core/planning';
+} from '@route-optimizer/core/model';
 import { randomUUID } from 'expo-crypto';
 import { useState, type ReactElement } from 'react';
 import { useRoutes } from '@/entities/route';
@@ -37,8 +37,8 @@ export function VehicleEditorPage({
     reroutes || vehicle.name !== before.name
   );
   const optimized = (useRoutes().data ?? []).filter(
-    ({ route }) =>
-      route.status === 'optimized' && route.vehicleProfileId === before.id
+    ({ route, tally }) =>
+      tally.status === 'optimized' && route.vehicleProfileId === before.id
   );
 
   function save(): void {

@@ -1,8 +1,8 @@
 import {
   BUILT_IN_VEHICLES,
-  validateVehicle,
   type Units,
-} from '@route-optimizer/core/planning';
+  validateVehicle,
+} from '@route-optimizer/core/model';
 import type { ReactElement } from 'react';
 import type { PreviewStates } from '@/shared/lib/previewState';
 import {

@@ -3,7 +3,7 @@ import {
   unitLabel,
   type Units,
   type VehicleField,
-} from '@route-optimizer/core/planning';
+} from '@route-optimizer/core/model';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Banner } from '@/shared/ui/Banner';
@@ -23,7 +23,7 @@ const TYPES = [
   { value: 'truck', label: 'Truck' },
 ] as const;
 
-const FIELD_NAMES: Record<VehicleField, string> = {
+const FIELD_NAMES: Partial<Record<VehicleField, string>> = {
   name: 'name',
   ...QUANTITIES,
   dayStart: 'day’s start',
@@ -61,7 +61,7 @@ export function VehicleEditorScreen({
     return (
       <TextField
         label={`${name} (${unitLabel(QUANTITIES[limit], units)})`}
-        placeholder="No limit"
+        placeholder="Usual for its type"
         hint={hint}
         className={limit === 'maxSpeedKmh' ? '' : 'flex-1'}
         inputMode={limit === 'maxSpeedKmh' ? 'numeric' : 'decimal'}
@@ -131,7 +131,7 @@ export function VehicleEditorScreen({
       )}
       <SaveBar
         label="Save"
-        faults={faulty.map((field) => FIELD_NAMES[field])}
+        faults={faulty.map((field) => FIELD_NAMES[field] ?? field)}
         busy={busy}
         onPress={onPressSave}
         testID="vehicle-editor-save"

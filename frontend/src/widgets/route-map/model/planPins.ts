@@ -1,10 +1,13 @@
+import { isSamePoint } from '@route-optimizer/core/geo';
 import {
+  numberOf,
+  type Plan,
   pointOf,
+  stateOf,
+  type Stop,
   stopName,
   stopsOf,
-  type Plan,
-  type Stop,
-} from '@route-optimizer/core/planning';
+} from '@route-optimizer/core/model';
 import type { MapPin, PinKind } from '@/shared/map';
 
 const STATUS_KINDS = {
@@ -15,15 +18,11 @@ const STATUS_KINDS = {
   skipped: 'missed',
 } as const;
 
-function kindOf(
-  stop: Stop,
-  isDriven: boolean,
-  currentId: string | null
-): PinKind {
+function kindOf(stop: Stop, plan: Plan, currentId: string | null): PinKind {
   if (stop.kind !== 'visit') return stop.kind;
   if (stop.id === currentId) return 'current';
-  if (isDriven) return STATUS_KINDS[stop.status];
-  return stop.late ? 'late' : 'stop';
+  if (plan.record) return STATUS_KINDS[stateOf(plan, stop.id).status];
+  return plan.schedule?.calls[stop.id]?.lateBy ? 'late' : 'stop';
 }
 
 /** A pin for each located stop, with the same number as its row. Once the route has started they show its progress. */
@@ -31,21 +30,20 @@ export function planPins(
   plan: Plan,
   currentId: string | null = null
 ): MapPin[] {
-  const isDriven = plan.route.startedAt !== null;
-  const last = plan.visits.at(-1);
+  const last = plan.visits.map(pointOf).at(-1);
   return stopsOf(plan).flatMap((stop) => {
     const point = pointOf(stop);
     const hidesLastStop =
-      stop.kind === 'end' && stop.lat === last?.lat && stop.lon === last.lon;
+      stop.kind === 'end' && point && last && isSamePoint(point, last);
     if (!point || hidesLastStop) return [];
-    const label = String(stop.sequence ?? '');
+    const label = stop.kind === 'visit' ? String(numberOf(plan, stop.id)) : '';
     const role = { start: 'Start', end: 'End', visit: `Stop ${label}` }[
       stop.kind
     ];
     return {
       ...point,
       id: stop.id,
-      kind: kindOf(stop, isDriven, currentId),
+      kind: kindOf(stop, plan, currentId),
       label,
       title: `${role}, ${stopName(stop)}`,
     };

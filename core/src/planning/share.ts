@@ -1,0 +1,183 @@
+import {
+  emptyCopyOf,
+  partName,
+  pointOf,
+  resolveLimits,
+  type TimedPlan,
+  type VehicleProfile,
+} from '../model';
+import { createLegTimer, GRACE, inOrder, type Trip } from '../schedule';
+import { timeOf } from '../time';
+import { type PlanningPorts, RoadTable } from '../travel';
+import {
+  completeTable,
+  type Job,
+  type JobRoads,
+  nowOf,
+  type Outcome,
+  refuseUnreachable,
+  runJob,
+  tableFor,
+} from './job';
+import { refuseLeftOut, refuseOversized } from './loading';
+import { settlePart } from './parts';
+import { problemOf, type TripDrives } from './problem';
+import { budgetOf, drivesOf, searchRoutes } from './search';
+import type { Problem } from '../solver';
+
+export const MAX_FLEET = 10;
+
+export type FleetGoal = NonNullable<Problem['goal']>;
+
+export interface ShareJob extends Job {
+  /** The same profile may stand more than once. */
+  vehicles: readonly VehicleProfile[];
+  goal: FleetGoal;
+  newId: () => string;
+}
+
+export interface SharedRoute {
+  plan: TimedPlan;
+  table: RoadTable;
+}
+
+// Of one Optimize's time: sharing ends within 10 s, and each try of a fleet's size within 1 s.
+const SHARE_TIME = 3.3;
+const TRIAL_TIME = 0.3;
+
+/** Each vehicle's roads. Those with the same limits share a table. */
+async function roadsOfFleet(
+  job: ShareJob,
+  trip: Trip,
+  own: JobRoads
+): Promise<JobRoads[]> {
+  const keyOf = (vehicle: VehicleProfile): string =>
+    JSON.stringify(resolveLimits(vehicle));
+  const byLimits = new Map([[keyOf(job.vehicle), own]]);
+  const fleet: JobRoads[] = [];
+  for (const vehicle of job.vehicles) {
+    const itsJob = { ...job, vehicle };
+    const roads = byLimits.get(keyOf(vehicle)) ?? {
+      client: own.client,
+      table: tableFor(itsJob, timeOf(nowOf(own.client))),
+    };
+    byLimits.set(keyOf(vehicle), roads);
+    if (!fleet.includes(roads))
+      await completeTable(itsJob, { ...trip, visits: [] }, roads);
+    fleet.push(roads);
+  }
+  // A stop that one vehicle cannot reach goes to another.
+  const beyondAll = trip.visits.filter((stop) =>
+    fleet.every(
+      ({ table }) => !table.quickest(trip.origin.point, pointOf(stop))
+    )
+  );
+  refuseUnreachable({ ...trip, visits: beyondAll }, fleet[0].table);
+  return fleet;
+}
+
+/** `Van`, or `Van 2` where the fleet has several of that name. */
+function labelOf(vehicles: readonly VehicleProfile[], index: number): string {
+  const { name } = vehicles[index];
+  const count = (some: readonly VehicleProfile[]): number =>
+    some.filter((other) => other.name === name).length;
+  return count(vehicles) > 1
+    ? `${name} ${count(vehicles.slice(0, index + 1))}`
+    : name;
+}
+
+/**
+ * Shares a route's visits among vehicles, as ordinary routes in the vehicles' order, with null for
+ * one that is not needed. The first keeps the route's id.
+ */
+export function sharePlan(
+  job: ShareJob,
+  ports: PlanningPorts
+): Promise<Outcome<{ kind: 'shared'; routes: (SharedRoute | null)[] }>> {
+  const { plan, vehicles } = job;
+  return runJob(job, ports, async function (trip, own) {
+    const { client } = own;
+    refuseOversized(trip, vehicles);
+    const fleet = await roadsOfFleet(job, trip, own);
+    const drives: TripDrives[] = [];
+    for (const roads of fleet) {
+      const known =
+        drives[fleet.indexOf(roads)] ?? (await drivesOf(trip, roads));
+      drives.push({
+        ...known,
+        trip: { ...trip, vehicle: vehicles[drives.length] },
+      });
+    }
+    const solution = await searchRoutes(
+      { ...problemOf(drives), goal: job.goal },
+      {},
+      budgetOf(job, SHARE_TIME),
+      client,
+      (fraction) => client.report('ordering', fraction)
+    );
+    refuseLeftOut(trip, solution.routes.flat());
+
+    const context = { now: nowOf(client), newId: job.newId };
+    const fleetId = plan.route.fleetId ?? job.newId();
+    const routes: (SharedRoute | null)[] = [];
+    for (const nodes of solution.routes) {
+      const index = routes.length;
+      if (nodes.length === 0) {
+        routes.push(null);
+        continue;
+      }
+      const shell = routes.some(Boolean)
+        ? emptyCopyOf(plan, {}, context)
+        : plan;
+      const route = {
+        ...shell.route,
+        fleetId,
+        name: partName(plan.route, labelOf(vehicles, index)),
+        vehicleProfileId: vehicles[index].id,
+      };
+      const part = await settlePart(
+        plan,
+        { ...shell, route },
+        inOrder(drives[index].trip, nodes),
+        fleet[index]
+      );
+      routes.push({ plan: part, table: fleet[index].table });
+    }
+    return { kind: 'shared' as const, routes };
+  });
+}
+
+/**
+ * How many vehicles like the route's own would carry every load and be on time wherever one can be.
+ * Null when ten would not.
+ */
+export function countVehiclesNeeded(
+  job: Job,
+  ports: PlanningPorts
+): Promise<Outcome<{ kind: 'counted'; count: number | null }>> {
+  return runJob(job, ports, async function (trip, roads) {
+    refuseOversized(trip, [job.vehicle]);
+    await completeTable(job, trip, roads);
+    const problem = problemOf([await drivesOf(trip, roads)]);
+    const timeLegs = createLegTimer(trip, roads.table);
+    const outOfReach = trip.visits.filter(
+      (_, index) => timeLegs([index + 1])[0].late > GRACE
+    ).length;
+    for (let count = 2; count <= MAX_FLEET; count++) {
+      const { unplaced, lateStops } = await searchRoutes(
+        { ...problem, vehicles: Array(count).fill(problem.vehicles[0]) },
+        {},
+        budgetOf(job, TRIAL_TIME),
+        roads.client,
+        (fraction) =>
+          roads.client.report(
+            'ordering',
+            (count - 2 + fraction) / (MAX_FLEET - 1)
+          )
+      );
+      if (unplaced.length === 0 && lateStops <= outOfReach)
+        return { kind: 'counted' as const, count };
+    }
+    return { kind: 'counted' as const, count: null };
+  });
+}

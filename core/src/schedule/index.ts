@@ -1,0 +1,14 @@
+export { createLegTimer, nodesToEnd, roadsOf, type TimedLeg } from './legs';
+export { GRACE, windowAround } from './openings';
+export { wholeMinutes } from './report';
+export { type Rules, rulesOf } from './rules';
+export { type RoadData, withSchedule } from './schedule';
+export { createTimetable, type DriveTimes, LATE_WEIGHT } from './timetable';
+export {
+  inOrder,
+  nodesInOrder,
+  type Origin,
+  stintsDriven,
+  type Trip,
+  tripOf,
+} from './trip';

@@ -1,0 +1,81 @@
+import { NO_ROAD } from '../problem/types';
+import { weigh } from './loads';
+import { isInOrder } from './order';
+import { sumPriorities } from './priority';
+import type { Route } from './site';
+import { timeBackwards, timeForwards } from './timing';
+import type { Tour } from './tour';
+
+/** Gains below this are rounding. */
+export const EPSILON = 1e-4;
+
+/** What the search minimizes: the cost at its own prices of lateness and excess, less a constant. */
+export function costOf(tour: Tour): number {
+  const { routes } = tour;
+  let cost = 0;
+  let late = 0;
+  let excess = 0;
+  let longestDay = 0;
+  for (let at = routes.length - 1; at >= 0; at--) {
+    const route = routes[at];
+    if (!route.isMeasured) measure(tour, route);
+    const { end } = route;
+    if (end.position === 1) continue;
+    cost += route.cost;
+    late += route.late;
+    excess += route.excess;
+    if (end.busy > longestDay) longestDay = end.busy;
+  }
+  tour.cost = cost += tour.longestDayWeight * longestDay;
+  tour.late = late;
+  tour.excess = excess;
+  tour.longestDay = longestDay;
+  tour.work += 70 * routes.length + 100;
+  return cost + tour.lateWeight * late + (excess > 0 ? tour.loadWeight * excess : 0);
+}
+
+/** Brings all that the moves read up to date, and gives the cost. */
+export function refresh(tour: Tour): number {
+  const cost = costOf(tour);
+  const { routes } = tour;
+  for (let at = routes.length - 1; at >= 0; at--) {
+    const route = routes[at];
+    if (!route.isStale) continue;
+    if (tour.isTimed) timeBackwards(tour, route);
+    route.isStale = false;
+    route.delay = 0;
+  }
+  return cost;
+}
+
+/** Brings only a route's times up to date. */
+export function retime(tour: Tour, route: Route): void {
+  sumDrives(tour, route);
+  timeForwards(tour, route);
+  timeBackwards(tour, route);
+  route.delay = 0;
+}
+
+function measure(tour: Tour, route: Route): void {
+  sumDrives(tour, route);
+  if (tour.isTimed) timeForwards(tour, route);
+  if (tour.loadScales.length > 0) weigh(tour, route);
+  const drive = route.end.busy - route.service;
+  const priority = tour.isPrioritised ? sumPriorities(tour, route) : 0;
+  const isSound = (!tour.isOrdered || isInOrder(tour, route)) && drive < NO_ROAD;
+  route.cost = isSound ? drive + tour.waitWeight * route.wait + priority : Infinity;
+  route.isMeasured = true;
+}
+
+function sumDrives(tour: Tour, { end, staleFrom }: Route): void {
+  let { position, busy, skewSum } = staleFrom;
+  for (let site = staleFrom; site !== end; ) {
+    busy += site.drive;
+    skewSum += site.skew;
+    site = site.next;
+    site.position = ++position;
+    site.busy = busy += site.service;
+    site.skewSum = skewSum;
+  }
+  tour.work += 50 * (position - staleFrom.position) + 150;
+}

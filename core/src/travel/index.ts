@@ -1,0 +1,29 @@
+export {
+  approachAt,
+  APPROACHES,
+  FULLY_URBAN,
+  indexAt,
+  placeOf,
+  type Road,
+} from './Cells';
+export { type Hop, RoadTable } from './RoadTable';
+export {
+  type Client,
+  createClient,
+  type JobControls,
+  type Progress,
+  SLICE_MS,
+} from './client';
+export { doorOf, fetchLegs } from './legs';
+export {
+  type CallFault,
+  type Capabilities,
+  type Closure,
+  type Door,
+  type LegRequest,
+  type LegsRequest,
+  type Matrix,
+  type MatrixRequest,
+  type PlanningPorts,
+  type RoutedLeg,
+} from './ports';

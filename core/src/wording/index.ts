@@ -1,0 +1,32 @@
+export { roadNoticesAt, type StopBadge } from './badges';
+export { csvHeader, csvRows } from './csv';
+export {
+  describeFailure,
+  describeRefusedMove,
+  describeRoadProblem,
+} from './failures';
+export { type Figure, figuresOf, routeFiguresOf } from './figures';
+export {
+  describeConditions,
+  describeLoads,
+  formatClock,
+  formatDay,
+  formatDistance,
+  formatDuration,
+  formatEta,
+  formatFullDay,
+  formatLoad,
+  formatRoadGap,
+  type Formats,
+  METRIC,
+} from './format';
+export { gpxOf, type Track } from './gpx';
+export { askAboutOpeningHours, formatHours } from './hours';
+export {
+  type Interlude,
+  type Itinerary,
+  itineraryOf,
+  type ItineraryRow,
+  type StopRow,
+  type TimeText,
+} from './itinerary';
