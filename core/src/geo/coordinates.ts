@@ -1,7 +1,11 @@
-import { decode } from 'pluscodes';
+import * as plusCodes from 'pluscodes';
 import { parseDegrees } from './degrees';
 import { pinsInLink } from './mapLinks';
 import type { Point } from './point';
+
+// Node sees this package's exports only under `default`, and Metro only by name.
+const { decode, expand }: typeof plusCodes =
+  Reflect.get(plusCodes, 'default') ?? plusCodes;
 
 /** A short code needs a town, and a padded one is too coarse for a door. */
 const FULL_PLUS_CODE = /^[2-9C][2-9CFGHJMPQRV][2-9CFGHJMPQRVWX]{6}\+\w{2,7}$/i;
@@ -23,6 +27,16 @@ export function parseCoordinates(text: string): Point | null {
   return (
     (pinsInLink(trimmed) ?? [trimmed]).map(parsePosition).find(Boolean) ?? null
   );
+}
+
+/** A short plus code, such as `MJ24+36`, repeats every degree. This is the one nearest to `near`. */
+export function parseShortPlusCode(code: string, near: Point): Point | null {
+  // The library expands only codes with two signs after the plus.
+  const full = expand(code.toUpperCase().slice(0, 7), {
+    latitude: near.lat,
+    longitude: near.lon,
+  });
+  return full ? parsePosition(full.slice(0, 4) + code) : null;
 }
 
 /** The inverse of `parseCoordinates`, to about a metre. */

@@ -1,2 +1,7 @@
-export { formatCoordinates, parseCoordinates } from './coordinates';
+export {
+  formatCoordinates,
+  parseCoordinates,
+  parseShortPlusCode,
+} from './coordinates';
+export { pinsInLink } from './mapLinks';
 export { greatCircleKm, isSamePoint, type Point, pointKey } from './point';
