@@ -3,6 +3,7 @@ import {
   LineUtil,
   point,
   type GridLayer,
+  type GridLayerOptions,
   type LatLng,
   type Map as LeafletMap,
 } from 'leaflet';
@@ -16,7 +17,7 @@ import {
 } from 'protomaps-leaflet';
 import type { Palette } from '../../config';
 import { TILE_ZOOMS, type TileSet } from '../messages';
-import { labelRules, paintRules } from './baseStyle';
+import { buildingRules, labelRules, paintRules } from './baseStyle';
 import { onAppMessage, send } from './bridge';
 
 type Archive = ConstructorParameters<typeof PmtilesSource>[0];
@@ -132,22 +133,31 @@ async function closestDrawnZoom(
   return COUNTRY_ZOOM;
 }
 
-/** The ground, and the names in a layer of their own, so that no route's line runs over them. */
-export function addBaseLayer(map: LeafletMap): BaseLayer {
-  map.createPane('names');
-  const layers = ['tilePane', 'names'].map((pane) => {
-    const layer = leafletLayer({
-      pane,
-      sources: {},
-      devicePixelRatio: Math.min(devicePixelRatio, MAX_PIXEL_RATIO),
-      updateWhenZooming: false,
-    });
-    for (const set of Object.keys(caches))
-      layer.views.set(set, viewOf(set as TileSet));
-    return layer;
+function layerOf(
+  sets: TileSet[],
+  options?: GridLayerOptions
+): ReturnType<typeof leafletLayer> {
+  const layer = leafletLayer({
+    ...options,
+    sources: {},
+    devicePixelRatio: Math.min(devicePixelRatio, MAX_PIXEL_RATIO),
+    updateWhenZooming: false,
   });
+  for (const set of sets) layer.views.set(set, viewOf(set));
+  return layer;
+}
+
+export function addBaseLayer(map: LeafletMap): BaseLayer {
+  const ground = layerOf(['world', 'streets']);
+  // Apart, so that on a weak signal the stored streets do not wait for them.
+  const buildings = layerOf(['buildings'], {
+    minZoom: TILE_ZOOMS.buildings.min + LEVEL_DIFF,
+  });
+  map.createPane('names');
+  const names = layerOf(['streets'], { pane: 'names' });
+
   function redraw(): void {
-    for (const layer of layers) {
+    for (const layer of [ground, buildings, names]) {
       layer.clearLayout();
       // Leaflet's own redraw asks for tiles at a fractional zoom, which do not exist.
       (layer as unknown as GridLayer).remove().addTo(map);
@@ -166,7 +176,7 @@ export function addBaseLayer(map: LeafletMap): BaseLayer {
   });
   return {
     paint(colors) {
-      const [ground, names] = layers;
+      Object.assign(buildings, buildingRules(colors));
       ground.paintRules = paintRules(colors);
       ground.backgroundColor = colors['map-land'];
       names.labelRules = labelRules(colors);

@@ -132,15 +132,6 @@ export function paintRules(colors: Palette): PaintRule[] {
     },
     area('streets', 'green', colors['map-green']),
     area('streets', 'water', colors['map-water']),
-    {
-      dataSource: 'buildings',
-      dataLayer: 'building',
-      symbolizer: new PolygonSymbolizer({
-        fill: colors['map-building'],
-        stroke: colors['map-land'],
-        width: 0.75,
-      }),
-    },
     line('waterway', 'coast', colors['map-water'], [
       [8, 2],
       [19, 24],
@@ -197,17 +188,38 @@ export function labelRules(colors: Palette): LabelRule[] {
         position: LineLabelPlacement.Center,
       }),
     })),
-    {
-      dataSource: 'buildings',
-      dataLayer: 'number',
-      minzoom: NUMBERS_FROM_ZOOM,
-      symbolizer: new Padding(
-        2,
-        new CenteredTextSymbolizer({
-          font: `400 10px ${FONT}`,
-          fill: colors['map-label'],
-        })
-      ),
-    },
   ];
+}
+
+export function buildingRules(colors: Palette): {
+  paintRules: PaintRule[];
+  labelRules: LabelRule[];
+} {
+  return {
+    paintRules: [
+      {
+        dataSource: 'buildings',
+        dataLayer: 'building',
+        symbolizer: new PolygonSymbolizer({
+          fill: colors['map-building'],
+          stroke: colors['map-land'],
+          width: 0.75,
+        }),
+      },
+    ],
+    labelRules: [
+      {
+        dataSource: 'buildings',
+        dataLayer: 'number',
+        minzoom: NUMBERS_FROM_ZOOM,
+        symbolizer: new Padding(
+          2,
+          new CenteredTextSymbolizer({
+            font: `400 10px ${FONT}`,
+            fill: colors['map-label'],
+          })
+        ),
+      },
+    ],
+  };
 }
