@@ -32,7 +32,12 @@ export default {
   corePlugins: { preflight: false },
   theme: {
     colors: { ...colors, transparent: 'transparent' },
-    extend: { borderRadius: inPoints(radii), spacing: inPoints(sizes) },
+    extend: {
+      // NativeWind's width of this name would give `border-hairline`, our colour, four edges on a phone.
+      borderWidth: { hairline: undefined as never },
+      borderRadius: inPoints(radii),
+      spacing: inPoints(sizes),
+    },
   },
   plugins: [
     plugin(({ addBase }) =>

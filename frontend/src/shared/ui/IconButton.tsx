@@ -27,7 +27,7 @@ export function IconButton({
       aria-label={label}
       onPress={() => onPress()}
       testID={testID}
-      className={`size-touch items-center justify-center rounded-full ${floating ? 'bg-surface' : ''}`}
+      className={`size-touch items-center justify-center rounded-full ${floating ? 'border border-hairline bg-surface' : ''}`}
       style={floating ? shadows.floating : undefined}
     >
       <Icon glyph={icon} size={22} color={color} />
