@@ -1,6 +1,7 @@
 export {
   addStops,
   canEditStop,
+  canRemoveStop,
   createPlan,
   doubted,
   type EditContext,
@@ -123,6 +124,7 @@ export {
   type StopKind,
   stopName,
 } from './stops';
+export { searchTextOf, searchWordsOf, stopMatcher } from './stopSearch';
 export {
   formatCount,
   formatNumber,
