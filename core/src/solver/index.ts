@@ -1,5 +1,9 @@
 export { checkSolution } from './problem/checker';
-export { InvalidProblemError, InvalidSolutionError, type SolutionFault } from './problem/errors';
+export {
+  InvalidProblemError,
+  InvalidSolutionError,
+  type SolutionFault,
+} from './problem/errors';
 export { depotNode, endNode } from './problem/nodes';
 export { evaluateRoutes } from './problem/price';
 export { findBrokenRule } from './problem/rules';

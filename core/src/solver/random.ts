@@ -24,3 +24,12 @@ export function shuffle<Item>(items: Item[], random: Random): void {
     items[last] = item;
   }
 }
+
+/** By node, a random whole number. Two sets of nodes with the same sum of keys are the same set. */
+export const NODE_KEYS: readonly number[] = drawKeys(256);
+
+function drawKeys(count: number): number[] {
+  const random = createRandom(0);
+  const half = (): number => Math.floor(random() * 2 ** 22);
+  return Array.from({ length: count }, () => half() * 2 ** 22 + half());
+}

@@ -1,4 +1,4 @@
-import { T } from '../tuning';
+import { TUNING } from '../tuning';
 import { endNode, openingsOf } from '../problem/nodes';
 import { longestDayWeight } from '../problem/price';
 import type { Rules } from '../problem/rules';
@@ -7,18 +7,22 @@ import type { Roads } from './roads';
 import { createSite, NEVER, type Route, type Site, type Span } from './site';
 import { keep, link, seat, type Tour } from './tour';
 
-/** A tour of empty routes, with a site for each group of nodes. */
+/** A tour of empty routes, for these sites. */
 export function createTour(rules: Rules, roads: Roads[], visits: Site[]): Tour {
   const { problem, dimensions, partners } = rules;
   const siteOf = new Array<Site>(endNode(problem));
-  for (const site of visits) for (const node of site.members) siteOf[node] = site;
-  for (const site of visits) site.partner = siteOf[partners[site.members[0]] ?? 0] ?? null;
-  const routes = problem.vehicles.map((vehicle, at) => createRoute(rules, vehicle, roads[at]));
+  for (const site of visits)
+    for (const node of site.members) siteOf[node] = site;
+  for (const site of visits)
+    site.partner = siteOf[partners[site.members[0]] ?? 0] ?? null;
+  const routes = problem.vehicles.map((vehicle, at) =>
+    createRoute(rules, vehicle, roads[at])
+  );
   const canReload =
     problem.vehicles.some((vehicle) => vehicle.reload !== undefined) &&
     (dimensions.length > 0 || visits.some((site) => site.stage > 0));
   const tour: Tour = {
-    problem,
+    rules,
     routes,
     visits,
     siteOf,
@@ -40,11 +44,12 @@ export function createTour(rules: Rules, roads: Roads[], visits: Site[]): Tour {
     late: 0,
     excess: 0,
     longestDay: 0,
+    weighted: 0,
     lateWeight: problem.lateWeight,
     loadWeight: Infinity,
     waitWeight: problem.waitWeight,
     longestDayWeight: longestDayWeight(problem),
-    harmlessDelay: T.harmless * narrowWidth(visits),
+    harmlessDelay: TUNING.harmlessDelayShare * narrowWidth(visits),
     touched: null,
     queue: null,
     work: 0,
@@ -59,11 +64,58 @@ export function createTour(rules: Rules, roads: Roads[], visits: Site[]): Tour {
   return tour;
 }
 
-function createRoute({ problem, dimensions }: Rules, vehicle: Vehicle, roads: Roads): Route {
+/** An empty tour with the same sites, but for their neighbours. */
+export function copyTour({ rules, routes, visits }: Tour): Tour {
+  const sites = visits.map((site) => {
+    const copy = createSite(site.members, 0);
+    const {
+      service,
+      isTimed,
+      span,
+      spans,
+      deadlines,
+      slope,
+      size,
+      rank,
+      stage,
+      isPickup,
+    } = site;
+    const holds = site.holds.map((hold) => ({ ...hold }));
+    return Object.assign(copy, {
+      service,
+      isTimed,
+      span,
+      spans,
+      deadlines,
+      slope,
+      size,
+      rank,
+      stage,
+      isPickup,
+      holds,
+    });
+  });
+  const copy = createTour(
+    rules,
+    routes.map((route) => route.roads),
+    sites
+  );
+  copy.work = 4000 * sites.length;
+  return copy;
+}
+
+function createRoute(
+  { problem, dimensions }: Rules,
+  vehicle: Vehicle,
+  roads: Roads
+): Route {
   const start = createSite([0], dimensions.length);
   const end = createSite([endNode(problem)], dimensions.length);
   const capacity = dimensions.map((at) => vehicle.capacity?.[at] ?? Infinity);
-  dimensions.forEach((dimension, at) => (start.holds[at].collect = vehicle.carried?.[dimension] ?? 0));
+  dimensions.forEach(
+    (dimension, at) =>
+      (start.holds[at].collect = vehicle.carried?.[dimension] ?? 0)
+  );
   start.rank = -2;
   end.rank = 2;
   setHours(problem, end);
@@ -88,7 +140,11 @@ function createRoute({ problem, dimensions }: Rules, vehicle: Vehicle, roads: Ro
 }
 
 /** The site that serves these nodes, in this order, at the place of the first. */
-export function createVisit({ problem, cargo, dimensions, pickups }: Rules, members: number[]): Site {
+export function createVisit(
+  { problem, cargo, dimensions, pickups }: Rules,
+  members: number[],
+  hop = 0
+): Site {
   const site = createSite(members, dimensions.length);
   for (const node of members) {
     const { priority = 0, placement = 0, goods } = problem.visits[node - 1];
@@ -102,27 +158,34 @@ export function createVisit({ problem, cargo, dimensions, pickups }: Rules, memb
       site.holds[at].collect += cargo[node].collect[dimension];
     });
   }
-  setHours(problem, site);
+  setHours(problem, site, hop);
   return site;
 }
 
 /** Sets the service, and the openings in which all members can be served one after another. */
-function setHours(problem: Problem, site: Site): void {
+function setHours(problem: Problem, site: Site, hop = 0): void {
   let spans = site.trueSpans;
   for (const node of site.members) {
     const own = openingsOf(problem, node);
-    const service = Math.round(problem.visits[node - 1]?.service ?? 0);
+    const service =
+      Math.round(problem.visits[node - 1]?.service ?? 0) +
+      (node === site.members[0] ? 0 : hop);
     const joined: Span[] = [];
     const join = (span: Span, { open, close }: (typeof own)[number]): void => {
       joined.push({
         open: whole(Math.max(span.open, open) + service),
         close: whole(Math.min(span.close, close) + service),
         until: NEVER,
+        pause: 0,
       });
     };
     for (const span of spans) {
       for (const opening of own)
-        if (opening.open <= span.close && opening.close >= span.open - site.service) join(span, opening);
+        if (
+          opening.open <= span.close &&
+          opening.close >= span.open - site.service
+        )
+          join(span, opening);
     }
     if (joined.length === 0) join(spans[0], own[0]);
     spans = joined;
@@ -140,7 +203,9 @@ function whole(time: number): number {
 
 function loadScale(visits: Site[], dimension: number): number {
   const loads = visits
-    .map(({ holds }) => Math.max(holds[dimension].drop, holds[dimension].collect))
+    .map(({ holds }) =>
+      Math.max(holds[dimension].drop, holds[dimension].collect)
+    )
     .filter((amount) => amount > 0);
   return loads.length / loads.reduce((sum, amount) => sum + amount, 0) || 1;
 }

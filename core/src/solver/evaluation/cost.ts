@@ -7,7 +7,9 @@ import { timeBackwards, timeForwards } from './timing';
 import type { Tour } from './tour';
 
 /** Gains below this are rounding. */
-export const EPSILON = 1e-4;
+export const EPSILON = 0.01;
+const UNPLACED_COST = 1e11;
+const OVERLOAD_COST = 1e14;
 
 /** What the search minimizes: the cost at its own prices of lateness and excess, less a constant. */
 export function costOf(tour: Tour): number {
@@ -31,7 +33,36 @@ export function costOf(tour: Tour): number {
   tour.excess = excess;
   tour.longestDay = longestDay;
   tour.work += 70 * routes.length + 100;
-  return cost + tour.lateWeight * late + (excess > 0 ? tour.loadWeight * excess : 0);
+  return (tour.weighted =
+    cost +
+    tour.lateWeight * late +
+    (excess > 0 ? tour.loadWeight * excess : 0));
+}
+
+export function unplacedCost({ unplaced }: Tour): number {
+  return unplaced.length === 0
+    ? 0
+    : UNPLACED_COST * unplaced.reduce((sum, site) => sum + site.size, 0);
+}
+
+/**
+ * Ranks tours as results, lowest first: within capacity, then by the stops left out, then by the cost
+ * at the problem's own late weight. A figure of `toBeat` or more may be too low.
+ */
+export function meritOf(tour: Tour, toBeat = Infinity): number {
+  costOf(tour);
+  const merit =
+    tour.cost +
+    tour.rules.problem.lateWeight * tour.late +
+    unplacedCost(tour) +
+    (tour.excess > 0 ? OVERLOAD_COST : 0);
+  if (merit >= toBeat || tour.late === 0) return merit;
+  tour.work += 40 * tour.visits.length;
+  // A site that overstays an opening would in truth wait for the next.
+  return tour.visits.reduce(
+    (sum, { late, span }) => (late > 0 ? sum + span.pause : sum),
+    merit
+  );
 }
 
 /** Brings all that the moves read up to date, and gives the cost. */
@@ -62,14 +93,17 @@ function measure(tour: Tour, route: Route): void {
   if (tour.loadScales.length > 0) weigh(tour, route);
   const drive = route.end.busy - route.service;
   const priority = tour.isPrioritised ? sumPriorities(tour, route) : 0;
-  const isSound = (!tour.isOrdered || isInOrder(tour, route)) && drive < NO_ROAD;
-  route.cost = isSound ? drive + tour.waitWeight * route.wait + priority : Infinity;
+  const isSound =
+    (!tour.isOrdered || isInOrder(tour, route)) && drive < NO_ROAD;
+  route.cost = isSound
+    ? drive + tour.waitWeight * route.wait + priority
+    : Infinity;
   route.isMeasured = true;
 }
 
 function sumDrives(tour: Tour, { end, staleFrom }: Route): void {
   let { position, busy, skewSum } = staleFrom;
-  for (let site = staleFrom; site !== end; ) {
+  for (let site = staleFrom; site !== end;) {
     busy += site.drive;
     skewSum += site.skew;
     site = site.next;

@@ -3,16 +3,33 @@ import type { Hold, Route, Site } from './site';
 import type { Tour } from './tour';
 
 /** The highest load of a trip made of a beginning that ends with `before`, and an ending that begins with `after`. */
-function peakOf(before: Hold, drop: number, collect: number, after: Hold): number {
+function peakOf(
+  before: Hold,
+  drop: number,
+  collect: number,
+  after: Hold
+): number {
   const early = before.peakBefore + drop + after.toDrop;
   const later = before.collected + collect + after.peakAfter;
   return early > later ? early : later;
 }
 
-const EMPTY: Hold = { drop: 0, collect: 0, collected: 0, peakBefore: 0, toDrop: 0, peakAfter: 0 };
+const EMPTY: Hold = {
+  drop: 0,
+  collect: 0,
+  collected: 0,
+  peakBefore: 0,
+  toDrop: 0,
+  peakAfter: 0,
+};
 
 /** The rule of capacity: by how many typical stops' loads a peak is too high. */
-function excessOf(tour: Tour, route: Route, dimension: number, peak: number): number {
+function excessOf(
+  tour: Tour,
+  route: Route,
+  dimension: number,
+  peak: number
+): number {
   const over = peak - route.capacity[dimension];
   return over > LOAD_ROUNDING / 2 ? over * tour.loadScales[dimension] : 0;
 }
@@ -22,7 +39,11 @@ export function weighTrip(tour: Tour, head: Site): Site {
   let site = head;
   head.excess = 0;
   head.isUnweighed = false;
-  for (let dimension = tour.loadScales.length - 1; dimension >= 0; dimension--) {
+  for (
+    let dimension = tour.loadScales.length - 1;
+    dimension >= 0;
+    dimension--
+  ) {
     let hold = head.holds[dimension];
     let collected = hold.collect;
     let peak = (hold.collected = hold.peakBefore = collected);
@@ -58,7 +79,8 @@ export function weigh(tour: Tour, route: Route): void {
   const { reloads } = tour;
   for (let at = reloads.length - 1; at >= 0; at--) {
     const reload = reloads[at];
-    if (reload.route === route && !reload.isRemoved) route.excess += reload.excess;
+    if (reload.route === route && !reload.isRemoved)
+      route.excess += reload.excess;
   }
 }
 
@@ -66,13 +88,22 @@ export function weigh(tour: Tour, route: Route): void {
 export function addedExcess(tour: Tour, site: Site, before: Site): number {
   const { trip, route, next } = before;
   let excess = 0;
-  for (let dimension = tour.loadScales.length - 1; dimension >= 0; dimension--) {
+  for (
+    let dimension = tour.loadScales.length - 1;
+    dimension >= 0;
+    dimension--
+  ) {
     const { drop, collect } = site.holds[dimension];
     let peak = trip.holds[dimension].peakAfter + drop + collect;
     if (peak <= route.capacity[dimension]) continue;
     if (tour.collects) {
       if (trip.isUnweighed) weighTrip(tour, trip);
-      peak = peakOf(before.holds[dimension], drop, collect, next.size > 0 ? next.holds[dimension] : EMPTY);
+      peak = peakOf(
+        before.holds[dimension],
+        drop,
+        collect,
+        next.size > 0 ? next.holds[dimension] : EMPTY
+      );
     }
     excess += excessOf(tour, route, dimension, peak);
   }
@@ -84,9 +115,18 @@ export function weighRoughly(tour: Tour, site: Site): void {
   const trip = (site.trip = site.prev.trip);
   trip.isUnweighed = true;
   trip.excess = 0;
-  for (let dimension = tour.loadScales.length - 1; dimension >= 0; dimension--) {
+  for (
+    let dimension = tour.loadScales.length - 1;
+    dimension >= 0;
+    dimension--
+  ) {
     const { drop, collect } = site.holds[dimension];
-    trip.excess += excessOf(tour, site.route, dimension, (trip.holds[dimension].peakAfter += drop + collect));
+    trip.excess += excessOf(
+      tour,
+      site.route,
+      dimension,
+      (trip.holds[dimension].peakAfter += drop + collect)
+    );
   }
 }
 
@@ -94,9 +134,44 @@ export function weighRoughly(tour: Tour, site: Site): void {
 export function excessOfParting(tour: Tour, before: Site): number {
   const { route, next } = before;
   let excess = -before.trip.excess;
-  for (let dimension = tour.loadScales.length - 1; dimension >= 0; dimension--) {
-    if (before.size > 0) excess += excessOf(tour, route, dimension, before.holds[dimension].peakBefore);
-    if (next.size > 0) excess += excessOf(tour, route, dimension, next.holds[dimension].peakAfter);
+  for (
+    let dimension = tour.loadScales.length - 1;
+    dimension >= 0;
+    dimension--
+  ) {
+    if (before.size > 0)
+      excess += excessOf(
+        tour,
+        route,
+        dimension,
+        before.holds[dimension].peakBefore
+      );
+    if (next.size > 0)
+      excess += excessOf(
+        tour,
+        route,
+        dimension,
+        next.holds[dimension].peakAfter
+      );
+  }
+  return excess;
+}
+
+/** The excess of a trip that follows one weighed trip up to `before`, and another from `after` on. */
+export function excessOfJoining(tour: Tour, before: Site, after: Site): number {
+  let excess = 0;
+  for (
+    let dimension = tour.loadScales.length - 1;
+    dimension >= 0;
+    dimension--
+  ) {
+    const peak = peakOf(
+      before.holds[dimension],
+      0,
+      0,
+      after.size > 0 ? after.holds[dimension] : EMPTY
+    );
+    excess += excessOf(tour, before.route, dimension, peak);
   }
   return excess;
 }
@@ -105,9 +180,20 @@ export function excessOfParting(tour: Tour, before: Site): number {
 export function excessCarrying(tour: Tour, pickup: Site, before: Site): number {
   const { route, next } = before;
   let excess = 0;
-  for (let dimension = tour.loadScales.length - 1; dimension >= 0; dimension--) {
-    const aboard = before.holds[dimension].collected + (next.size > 0 ? next.holds[dimension].toDrop : 0);
-    excess += excessOf(tour, route, dimension, aboard + pickup.holds[dimension].collect);
+  for (
+    let dimension = tour.loadScales.length - 1;
+    dimension >= 0;
+    dimension--
+  ) {
+    const aboard =
+      before.holds[dimension].collected +
+      (next.size > 0 ? next.holds[dimension].toDrop : 0);
+    excess += excessOf(
+      tour,
+      route,
+      dimension,
+      aboard + pickup.holds[dimension].collect
+    );
   }
   return excess;
 }
@@ -115,6 +201,8 @@ export function excessCarrying(tour: Tour, pickup: Site, before: Site): number {
 /** Whether a site fits in an empty vehicle. */
 export function fitsAlone(tour: Tour, site: Site, route: Route): boolean {
   return site.holds.every(
-    ({ drop, collect }, dimension) => excessOf(tour, route, dimension, peakOf(EMPTY, drop, collect, EMPTY)) === 0
+    ({ drop, collect }, dimension) =>
+      excessOf(tour, route, dimension, peakOf(EMPTY, drop, collect, EMPTY)) ===
+      0
   );
 }

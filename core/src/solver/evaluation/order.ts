@@ -1,26 +1,32 @@
 import type { Route, Site } from './site';
 import type { Tour } from './tour';
 
-/** The rules of placements, pairs and goods. It also gives each site its trip, and each reload its rank. */
+/** The rules of placements, pairs and goods. It also gives each site its trip and its open pairs. */
 export function isInOrder(tour: Tour, route: Route): boolean {
   const { start, end } = route;
   let isSound = true;
   let { rank } = start;
   let trip = start;
+  let openPairs = 0;
   for (let site = start.next; site !== end; site = site.next) {
     if (site.isReload) {
-      (trip = site).rank = rank;
+      trip = site;
       continue;
     }
     const { partner } = site;
     site.trip = trip;
-    if (site.rank < rank || site.stage === (trip === start ? 1 : -1)) isSound = false;
+    if (site.rank < rank || site.stage === (trip === start ? 1 : -1))
+      isSound = false;
     if (
       partner !== null &&
       !site.isPickup &&
-      (partner.route !== route || partner.position > site.position || partner.trip !== trip)
+      (partner.route !== route ||
+        partner.position > site.position ||
+        partner.trip !== trip)
     )
       isSound = false;
+    if (partner !== null) openPairs += site.isPickup ? 1 : -1;
+    site.openPairs = openPairs;
     rank = site.rank;
   }
   tour.work += 70 * end.position;
@@ -29,7 +35,9 @@ export function isInOrder(tour: Tour, route: Route): boolean {
 
 /** Whether its placement and its goods let a removed site go behind `before`. */
 export function mayFollow(site: Site, before: Site): boolean {
-  return hasRankFor(site, before) && site.stage !== (before.trip.isReload ? -1 : 1);
+  return (
+    hasRankFor(site, before) && site.stage !== (before.trip.isReload ? -1 : 1)
+  );
 }
 
 export function hasRankFor({ rank }: Site, before: Site): boolean {
@@ -39,13 +47,21 @@ export function hasRankFor({ rank }: Site, before: Site): boolean {
   return before.rank <= rank && rank <= after.rank;
 }
 
-/** Whether a pair is collected from `first` to `middle` and delivered from `from` to `last`, so that their order must stay. */
-export function joinsPair(tour: Tour, first: Site, middle: Site, from: Site, last: Site): boolean {
-  for (let site = middle; site !== first.prev; site = site.prev) {
+/** Whether the run behind `from`, up to `last`, may go ahead of the run behind `before`, up to `middle`, in one trip. */
+export function mayRearrange(
+  tour: Tour,
+  before: Site,
+  middle: Site,
+  from: Site,
+  last: Site
+): boolean {
+  if (before.next.rank !== last.rank) return false;
+  if (tour.rules.pickups.size === 0) return true;
+  for (let site = middle; site !== before; site = site.prev) {
     tour.work += 40;
     if (!site.isPickup) continue;
     const { position } = site.partner!;
-    if (position >= from.position && position <= last.position) return true;
+    if (position > from.position && position <= last.position) return false;
   }
-  return false;
+  return true;
 }

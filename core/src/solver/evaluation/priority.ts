@@ -6,7 +6,7 @@ import type { Tour } from './tour';
 export function sumPriorities(tour: Tour, route: Route): number {
   const { end, staleFrom } = route;
   let { slopeSum, served, prioritySum } = staleFrom;
-  for (let site = staleFrom; site !== end; ) {
+  for (let site = staleFrom; site !== end;) {
     site = site.next;
     const { slope, size } = site;
     if (slope !== 0) {
@@ -19,14 +19,19 @@ export function sumPriorities(tour: Tour, route: Route): number {
   }
   tour.work += 45 * (end.position - staleFrom.position);
   // One vehicle will serve every stop, however many are out of its route just now.
-  const count = tour.routes.length > 1 ? served : tour.problem.visits.length;
+  const count =
+    tour.routes.length > 1 ? served : tour.rules.problem.visits.length;
   route.priorityUnit = count > 1 ? PRIORITY_COST / (count - 1) : 0;
   return (route.priorityUnit * prioritySum) / 2;
 }
 
 export function priorityOfInsertion(site: Site, before: Site): number {
   const { route } = before;
-  return route.priorityUnit * (site.slope * before.served + site.size * (route.end.slopeSum - before.slopeSum));
+  return (
+    route.priorityUnit *
+    (site.slope * before.served +
+      site.size * (route.end.slopeSum - before.slopeSum))
+  );
 }
 
 /** The change if the run behind `middle`, up to `last`, goes ahead of the run behind `before`. */
@@ -42,6 +47,7 @@ export function priorityOfSwap(before: Site, middle: Site, last: Site): number {
 export function priorityOfReversal(before: Site, last: Site): number {
   return (
     before.route.priorityUnit *
-    ((last.slopeSum - before.slopeSum) * (before.served + last.served - 1) - (last.prioritySum - before.prioritySum))
+    ((last.slopeSum - before.slopeSum) * (before.served + last.served - 1) -
+      (last.prioritySum - before.prioritySum))
   );
 }

@@ -19,7 +19,9 @@ export function* readRoads(problem: Problem): Steps<Roads[]> {
   for (const vehicle of problem.vehicles) {
     const like = problem.vehicles.findIndex(
       ({ drive, approaches, pace }) =>
-        drive === vehicle.drive && approaches === vehicle.approaches && pace === vehicle.pace
+        drive === vehicle.drive &&
+        approaches === vehicle.approaches &&
+        pace === vehicle.pace
     );
     all.push(all[like] ?? (yield* roadsOf(problem, vehicle)));
   }
@@ -40,19 +42,34 @@ function* roadsOf(problem: Problem, vehicle: Vehicle): Steps<Roads> {
     row[end] = Math.min(row[end], row[end + 1]);
     if (from % 8 === 0) yield;
   }
-  const outset = (rows[0] = rows[0].map((time, to) => Math.min(time, rows[1][to])));
+  const outset = (rows[0] = rows[0].map((time, to) =>
+    Math.min(time, rows[1][to])
+  ));
   // A vehicle that serves no stop stays where it is.
   outset[end] = 0;
-  const isAllowed = (place: number): boolean => outset[place] < NO_ROAD && rows[place][end] < NO_ROAD;
-  return { rows, twins: rows.map((_, place) => (isAllowed(place ^ 1) ? place ^ 1 : place)) };
+  const isAllowed = (place: number): boolean =>
+    outset[place] < NO_ROAD && rows[place][end] < NO_ROAD;
+  return {
+    rows,
+    twins: rows.map((_, place) => (isAllowed(place ^ 1) ? place ^ 1 : place)),
+  };
 }
 
-function copyRow(source: ArrayLike<number>, row: Int32Array, from: number, places: number, stride: number, pace: number): void {
+function copyRow(
+  source: ArrayLike<number>,
+  row: Int32Array,
+  from: number,
+  places: number,
+  stride: number,
+  pace: number
+): void {
   const longest = NO_ROAD / Math.max(1, pace);
   for (let to = 2, at = 2 / stride; to < places; to += stride, at++) {
     const time = source[at];
-    if (time > 0 && time < longest && time === +time) row[to] = time * pace + 0.5;
+    if (time > 0 && time < longest && time === +time)
+      row[to] = time * pace + 0.5;
     else if (time === 0) row[to] = 0;
-    else if (time !== Infinity && to >> 1 !== from >> 1) validateDrive(time, from >> 1, to >> 1);
+    else if (time !== Infinity && to >> 1 !== from >> 1)
+      validateDrive(time, from >> 1, to >> 1);
   }
 }

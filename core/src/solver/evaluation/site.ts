@@ -23,6 +23,8 @@ export interface Span {
   open: number;
   close: number;
   until: number;
+  /** From its close to the next opening, or 0 if it is the last. */
+  pause: number;
 }
 
 /** A site's load in one dimension, with that of its trip up to it and from it on. */
@@ -98,13 +100,15 @@ export interface Site {
   excess: number;
   isUnweighed: boolean;
 
-  /** Placement: a route's ranks never fall. A reload takes that of the site before it. */
+  /** Placement: a route's ranks never fall. */
   rank: number;
   /** −1 if served on the first trip only, 1 if on a later one only. */
   stage: number;
   /** The other half of its pair. */
   partner: Site | null;
   isPickup: boolean;
+  /** The pairs that are aboard on leaving. */
+  openPairs: number;
   isReload: boolean;
 
   /** The problem's nodes, in serving order. */
@@ -157,7 +161,7 @@ const NO_ROW = new Int32Array(0);
 /** A removed site with no rules. */
 export function createSite(members: number[], dimensions: number): Site {
   const unlinked = null as never;
-  const span = { open: -NEVER, close: NEVER, until: NEVER };
+  const span = { open: -NEVER, close: NEVER, until: NEVER, pause: 0 };
   const site: Site = {
     next: unlinked,
     prev: unlinked,
@@ -204,6 +208,7 @@ export function createSite(members: number[], dimensions: number): Site {
     stage: 0,
     partner: null,
     isPickup: false,
+    openPairs: 0,
     isReload: false,
     members,
     successors: null,

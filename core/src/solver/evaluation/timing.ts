@@ -2,17 +2,20 @@ import { NEVER, type Route, type Site, type Span } from './site';
 import type { Tour } from './tour';
 
 /** What `serve` found besides the time. One shared record spares the hot loops an allocation. */
-const call = { span: { open: 0, close: 0, until: 0 } as Span, late: 0 };
+export const outcome = {
+  span: { open: 0, close: 0, until: 0, pause: 0 } as Span,
+  late: 0,
+};
 
 /** The rule of windows. Gives the time of leaving a site that, if open, could be left at `ready`. */
-function serve(site: Site, ready: number): number {
+export function serve(site: Site, ready: number): number {
   const { spans } = site;
   let { span } = site;
   if (spans !== null && (ready > span.until || ready < span.open))
-    for (let at = 0; (span = spans[at]).until < ready && ++at < spans.length; );
+    for (let at = 0; (span = spans[at]).until < ready && ++at < spans.length;);
   const leave = ready < span.open ? span.open : ready;
-  call.span = span;
-  call.late = leave > span.close ? (leave - span.close) * site.deadlines : 0;
+  outcome.span = span;
+  outcome.late = leave > span.close ? (leave - span.close) * site.deadlines : 0;
   return leave;
 }
 
@@ -31,10 +34,10 @@ export function timeForwards(tour: Tour, route: Route): void {
       continue;
     }
     const leave = serve(site, site.busy + wait);
-    if (call.late !== site.late || call.span !== site.span) {
-      route.late += call.late - site.late;
-      site.late = call.late;
-      site.span = call.span;
+    if (outcome.late !== site.late || outcome.span !== site.span) {
+      route.late += outcome.late - site.late;
+      site.late = outcome.late;
+      site.span = outcome.span;
       if (site.position > last) route.staleTo = site;
     } else if (leave === site.leave && site.position >= last) break;
     site.leave = leave;
@@ -47,7 +50,10 @@ export function timeForwards(tour: Tour, route: Route): void {
 }
 
 /** Recomputes what a delay at each site would cost, from the stale sites back until it rejoins the old values. */
-export function timeBackwards(tour: Tour, { start, end, staleFrom, staleTo }: Route): void {
+export function timeBackwards(
+  tour: Tour,
+  { start, end, staleFrom, staleTo }: Route
+): void {
   const first = staleFrom.position;
   let site = staleTo;
   const { next } = site;
@@ -66,7 +72,12 @@ export function timeBackwards(tour: Tour, { start, end, staleFrom, staleTo }: Ro
         pressure = 0;
         slack = span.open - busy;
       }
-      if (site.position <= first && site.latest === slack + busy && site.pressure === pressure) break;
+      if (
+        site.position <= first &&
+        site.latest === slack + busy &&
+        site.pressure === pressure
+      )
+        break;
       nextTimed = site;
       tour.work += 55;
     }
@@ -76,22 +87,35 @@ export function timeBackwards(tour: Tour, { start, end, staleFrom, staleTo }: Ro
   tour.work += 45 * (staleTo.position - site.position) + 100;
 }
 
+export function waitAhead(site: Site): number {
+  return site.route.wait - site.leave + site.busy;
+}
+
 /** The waiting and lateness that a removed site adds behind `before`, between these two drives. */
-export function priceDelay(tour: Tour, site: Site, before: Site, driveIn: number, driveOut: number): number {
+export function priceDelay(
+  tour: Tour,
+  site: Site,
+  before: Site,
+  driveIn: number,
+  driveOut: number
+): number {
   const after = before.next;
   const ready = before.leave + driveIn + site.service;
   let leave = ready;
   let late = 0;
   if (site.isTimed) {
     leave = serve(site, ready);
-    late = call.late;
+    late = outcome.late;
   }
   const delay = leave + driveOut - before.leave - before.drive;
   const overdue = leave + driveOut + after.service - after.latest;
   late += after.pressure * delay;
   if (overdue > 0) late += overdue < delay ? overdue : delay;
-  const waitAhead = before.route.wait - before.leave + before.busy;
-  return tour.lateWeight * late + tour.waitWeight * (leave - ready - (delay < waitAhead ? delay : waitAhead));
+  const wait = waitAhead(before);
+  return (
+    tour.lateWeight * late +
+    tour.waitWeight * (leave - ready - (delay < wait ? delay : wait))
+  );
 }
 
 /** Gives a site that was just inserted times that will do until its route is retimed. */
@@ -100,53 +124,11 @@ export function timeRoughly(site: Site): void {
   const step = site.drive + next.service;
   site.leave = serve(site, prev.leave + prev.drive + site.service);
   site.busy = site.leave - prev.leave + prev.busy;
-  site.latest = next.latest - step < call.span.close || call.late > 0 ? next.latest - step : call.span.close;
-  site.pressure = next.pressure + (call.late > 0 ? site.deadlines : 0);
-  if (site.leave + step > next.leave) route.delay += site.leave + step - next.leave;
-}
-
-/** A move's new order of one route, timed run by run without changing the route. */
-export interface Trial {
-  /** The drive times from the last site so far, and when it is left. */
-  row: Int32Array;
-  leave: number;
-  /** The lateness added so far, and how much of it no gain can repay. */
-  late: number;
-  hopeless: number;
-}
-
-/** Drives on to `first` and along the route to `last`, backwards if so told. False once the move is hopeless. */
-export function driveRun(tour: Tour, trial: Trial, first: Site, last: Site, isBackwards: boolean): boolean {
-  let site = first;
-  let time = trial.leave + trial.row[isBackwards ? first.twin : first.place] + first.service;
-  for (;;) {
-    tour.work += 150;
-    if (site.isTimed) {
-      time = serve(site, time);
-      if ((trial.late += call.late - site.late) > trial.hopeless && time > site.leave) return false;
-    }
-    if (site === last) break;
-    const from = site;
-    if (isBackwards) {
-      site = from.prevTimed.position > last.position ? from.prevTimed : last;
-      time += from.busy - from.service + from.skewSum - (site.busy - site.service + site.skewSum) ;
-    } else {
-      site = from.nextTimed.position < last.position ? from.nextTimed : last;
-      time += site.busy - from.busy;
-    }
-  }
-  trial.row = isBackwards ? last.twinRow : last.row;
-  trial.leave = time;
-  return true;
-}
-
-/** At least what waiting and lateness change by, if the trial rejoins its route at `after` with this change in driving. */
-export function priceRejoining(tour: Tour, trial: Trial, after: Site, driveChange: number): number {
-  const { route } = after;
-  const leave = serve(after, trial.leave + trial.row[after.place] + after.service);
-  const delay = leave - after.leave;
-  const late = trial.late + after.pressure * delay + (leave > after.latest ? leave - after.latest : 0);
-  const waitAhead = route.wait - after.leave + after.busy;
-  const overrun = waitAhead === 0 || delay > waitAhead ? delay - waitAhead : 0;
-  return tour.lateWeight * late + tour.waitWeight * (overrun - driveChange);
+  site.latest =
+    next.latest - step < outcome.span.close || outcome.late > 0
+      ? next.latest - step
+      : outcome.span.close;
+  site.pressure = next.pressure + (outcome.late > 0 ? site.deadlines : 0);
+  if (site.leave + step > next.leave)
+    route.delay += site.leave + step - next.leave;
 }

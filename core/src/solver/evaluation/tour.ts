@@ -1,9 +1,9 @@
-import type { Problem } from '../problem/types';
+import type { Rules } from '../problem/rules';
 import { createSite, type Route, type Site } from './site';
 
 /** The routes of all vehicles, as the moves change them. A rule that the problem does not use costs no time. */
 export interface Tour {
-  problem: Problem;
+  rules: Rules;
   routes: Route[];
   /** The sites that serve stops. */
   visits: Site[];
@@ -37,6 +37,8 @@ export interface Tour {
   late: number;
   excess: number;
   longestDay: number;
+  /** The cost with both, at the search's own prices. */
+  weighted: number;
 
   /** The search's own prices of lateness and excess. */
   lateWeight: number;
@@ -65,8 +67,10 @@ function touch(tour: Tour, site: Site): void {
 /** Says that the sites between these two, which stay, are about to change. */
 export function markStale(from: Site, to: Site): void {
   const { route } = from;
-  if (!route.isStale || from.position < route.staleFrom.position) route.staleFrom = from;
-  if (!route.isStale || to.position > route.staleTo.position) route.staleTo = to;
+  if (!route.isStale || from.position < route.staleFrom.position)
+    route.staleFrom = from;
+  if (!route.isStale || to.position > route.staleTo.position)
+    route.staleTo = to;
   route.isStale = true;
   route.isMeasured = false;
 }
@@ -80,15 +84,25 @@ export function link(tour: Tour, from: Site, to: Site): void {
 }
 
 /** Gives a site its approach and a stale route. Linking it is left to the caller. */
-export function seat(tour: Tour, site: Site, route: Route, place: number): void {
+export function seat(
+  tour: Tour,
+  site: Site,
+  route: Route,
+  place: number
+): void {
   if (!site.isRemoved) unseat(tour, site);
   else if (!site.isTouched) touch(tour, site);
-  const { rows, twins } = route.roads;
   if (site.isReload) site.service = Math.round(route.vehicle.reload ?? 0);
   route.service += site.service;
   site.route = route;
   site.isRemoved = false;
   site.position = route.staleFrom.position;
+  site.trip = site.isReload ? site : route.start;
+  face(site, place);
+}
+
+export function face(site: Site, place: number): void {
+  const { rows, twins } = site.route.roads;
   site.row = rows[(site.place = place)];
   site.twinRow = rows[(site.twin = twins[place])];
 }
@@ -100,12 +114,17 @@ export function unseat(tour: Tour, site: Site): void {
   route.late -= site.late;
   site.late = 0;
   site.isRemoved = true;
-  // A descent then takes it for a site of another route.
+  // A descent then takes it for a site of another trip.
   site.route = null as never;
-  site.prev = site;
+  site.prev = site.trip = site;
 }
 
-export function insertBehind(tour: Tour, before: Site, site: Site, place: number): void {
+export function insertBehind(
+  tour: Tour,
+  before: Site,
+  site: Site,
+  place: number
+): void {
   const after = before.next;
   markStale(before, after);
   seat(tour, site, before.route, place);
@@ -151,7 +170,11 @@ export function revert(tour: Tour): void {
     const route = site.keptRoute;
     if (route === null) {
       if (!site.isRemoved) unseat(tour, site);
-    } else if (site.isRemoved || route !== site.route || site.keptPlace !== site.place)
+    } else if (
+      site.isRemoved ||
+      route !== site.route ||
+      site.keptPlace !== site.place
+    )
       seat(tour, site, route, site.keptPlace);
   }
   for (let site = first; site !== null; site = site.nextTouched) {
@@ -167,7 +190,8 @@ export function layoutOf(tour: Tour): Layout {
   tour.work += 50 * tour.visits.length;
   return tour.routes.map(({ start, end }) => {
     const places: number[] = [];
-    for (let site = start.next, at = 0; site !== end; site = site.next) places[at++] = site.place;
+    for (let site = start.next, at = 0; site !== end; site = site.next)
+      places[at++] = site.place;
     return places;
   });
 }
@@ -176,14 +200,16 @@ export function layoutOf(tour: Tour): Layout {
 export function load(tour: Tour, layout: Layout): void {
   for (const { start, end } of tour.routes) {
     markStale(start, end);
-    for (let site = start.next; site !== end; site = site.next) unseat(tour, site);
+    for (let site = start.next; site !== end; site = site.next)
+      unseat(tour, site);
     link(tour, start, end);
   }
   layout.forEach((places, index) => {
     const { end } = tour.routes[index];
     for (const place of places) {
       const site = tour.siteOf[place >> 1] ?? spareReload(tour);
-      if (site.isRemoved) insertBehind(tour, end.prev, site, 2 * site.members[0] + (place & 1));
+      if (site.isRemoved)
+        insertBehind(tour, end.prev, site, 2 * site.members[0] + (place & 1));
     }
   });
   tour.unplaced = tour.visits.filter((site) => site.isRemoved);

@@ -7,7 +7,7 @@ import { priceDelay, timeRoughly } from '../evaluation/timing';
 import { insertBehind, type Tour } from '../evaluation/tour';
 import { NO_ROAD } from '../problem/types';
 import type { Random } from '../random';
-import { T } from '../tuning';
+import { TUNING } from '../tuning';
 
 /** The cheapest way found to insert a site. */
 export interface Spot {
@@ -25,11 +25,19 @@ export function approachBehind(site: Site, before: Site): number {
   const { row } = before;
   const onward = before.next.place;
   const place = site.place & ~1;
-  return row[place + 1] + rows[place + 1][onward] < row[place] + rows[place][onward] ? place + 1 : place;
+  return row[place + 1] + rows[place + 1][onward] <
+    row[place] + rows[place][onward]
+    ? place + 1
+    : place;
 }
 
 /** All that a removed site adds behind `before`, but for its load. */
-export function priceInsertion(tour: Tour, site: Site, before: Site, limit: number): number {
+export function priceInsertion(
+  tour: Tour,
+  site: Site,
+  before: Site,
+  limit: number
+): number {
   const place = tour.isTwoWay ? approachBehind(site, before) : site.place;
   const driveIn = before.row[place];
   const driveOut = before.route.roads.rows[place][before.next.place];
@@ -40,17 +48,37 @@ export function priceInsertion(tour: Tour, site: Site, before: Site, limit: numb
   return cost + priceTime(tour, site, before, driveIn, driveOut);
 }
 
-export function priceTime(tour: Tour, site: Site, before: Site, driveIn: number, driveOut: number): number {
+export function priceTime(
+  tour: Tour,
+  site: Site,
+  before: Site,
+  driveIn: number,
+  driveOut: number
+): number {
   tour.work += 250;
   if (driveIn + driveOut >= NO_ROAD) return Infinity;
-  const cost = tour.isTimed ? priceDelay(tour, site, before, driveIn, driveOut) : 0;
+  const cost = tour.isTimed
+    ? priceDelay(tour, site, before, driveIn, driveOut)
+    : 0;
   if (tour.longestDayWeight === 0) return cost;
-  const over = before.route.end.busy + driveIn + site.service + driveOut - before.drive - tour.longestDay;
+  const over =
+    before.route.end.busy +
+    driveIn +
+    site.service +
+    driveOut -
+    before.drive -
+    tour.longestDay;
   return over > 0 ? cost + tour.longestDayWeight * over : cost;
 }
 
 /** Improves `spot` from a list of gaps. A gap is priced in full only if its detour leaves it a chance. */
-function tryGaps(tour: Tour, site: Site, first: Gap | null, spot: Spot, isAlongRoute: boolean): void {
+function tryGaps(
+  tour: Tour,
+  site: Site,
+  first: Gap | null,
+  spot: Spot,
+  isAlongRoute: boolean
+): void {
   const { isTwoWay, isPrioritised, isRanked, waitWeight } = tour;
   const { service, slope, size } = site;
   const isLoaded = site.holds.length > 0;
@@ -76,27 +104,52 @@ function tryGaps(tour: Tour, site: Site, first: Gap | null, spot: Spot, isAlongR
     const onward = before.next.place;
     let driveIn = before.row[place];
     let driveOut = row[onward];
-    if (isTwoWay && before.row[place + 1] + otherRow[onward] < driveIn + driveOut) {
+    if (
+      isTwoWay &&
+      before.row[place + 1] + otherRow[onward] < driveIn + driveOut
+    ) {
       driveIn = before.row[place + 1];
       driveOut = otherRow[onward];
     }
     const detour = driveIn + driveOut - before.drive;
-    const cost = isPrioritised ? detour + route.priorityUnit * (slope * before.served + size * (route.end.slopeSum - before.slopeSum)) : detour;
-    if ((wait > 0 ? cost - waitWeight * (detour + service < wait ? detour + service : wait) : cost) >= least) continue;
-    if (before === spot.before || (isRanked && !mayFollow(site, before))) continue;
+    const cost = isPrioritised
+      ? detour +
+        route.priorityUnit *
+          (slope * before.served +
+            size * (route.end.slopeSum - before.slopeSum))
+      : detour;
+    if (
+      (wait > 0
+        ? cost -
+          waitWeight * (detour + service < wait ? detour + service : wait)
+        : cost) >= least
+    )
+      continue;
+    if (before === spot.before || (isRanked && !mayFollow(site, before)))
+      continue;
     let penalty = 0;
     if (isLoaded) {
       tour.work += 150;
       const excess = addedExcess(tour, site, before);
-      if (excess > 0 && cost + (penalty = tour.loadWeight * excess) >= least) continue;
+      if (excess > 0 && cost + (penalty = tour.loadWeight * excess) >= least) {
+        if (isAlongRoute && !tour.collects && penalty >= least)
+          while (gap.site.next.size > 0) gap = gap.further!;
+        continue;
+      }
     }
     penalty += priceTime(tour, site, before, driveIn, driveOut);
     if (cost + penalty < least) {
-      if (--spot.blink === 0) continue;
+      if (--spot.blink === 0 && spot.before !== null) continue;
       spot.before = before;
       spot.cost = least = cost + penalty;
       spot.penalty = penalty;
-    } else if (isAlongRoute && before.pressure === 0 && tour.lateWeight * (before.leave - close) > least && before.leave > close) break;
+    } else if (
+      isAlongRoute &&
+      before.pressure === 0 &&
+      tour.lateWeight * (before.leave - close) > least &&
+      before.leave > close
+    )
+      break;
   }
   tour.work += (isTwoWay ? 150 : 110) * count;
 }
@@ -104,22 +157,37 @@ function tryGaps(tour: Tour, site: Site, first: Gap | null, spot: Spot, isAlongR
 /** The cheapest spot beside the site's neighbours or the depot, or anywhere if those are dear. */
 export function findSpot(tour: Tour, site: Site, random: Random): Spot {
   const { routes } = tour;
-  const spot: Spot = { before: null, cost: Infinity, penalty: Infinity, blink: (random() * T.blink) | 0 };
+  const spot: Spot = {
+    before: null,
+    cost: Infinity,
+    penalty: Infinity,
+    blink: (random() * TUNING.blinkGap) | 0,
+  };
   tryGaps(tour, site, site.nearGaps, spot, false);
-  if (tour.hasTrips) {
-    const { rows } = routes[0].roads;
-    if (random() < T.depotShare || rows[0][site.place] < T.depotNear * spot.cost) {
-      for (let at = 0; at < routes.length; at++) tryGaps(tour, site, routes[at].start.gap, spot, true);
-      return spot;
-    }
-  }
-  if (site.slope === 0 && (spot.penalty <= 0 || spot.penalty < T.scanShare * spot.cost)) return spot;
+  const isDear =
+    site.slope !== 0 ||
+    (spot.penalty > 0 && spot.penalty >= TUNING.scanAboveShare * spot.cost);
+  if (!isDear && !(tour.hasTrips && random() < TUNING.scanShare)) return spot;
   for (let at = 0; at < routes.length; at++) {
     let from = routes[at].start;
+    if (
+      from.next === from.route.end &&
+      at > 0 &&
+      routes[at - 1].start.next.size === 0 &&
+      routes[at - 1].capacity[0] === from.route.capacity[0]
+    )
+      continue;
+    if (site.holds.length > 0 && !tour.collects && !tour.canReload) {
+      tour.work += 150;
+      if (tour.loadWeight * addedExcess(tour, site, from) >= spot.cost)
+        continue;
+    }
     if (site.spans === null && spot.before?.route === from.route) {
       // Any earlier, the wait for the site to open would make others too late.
       const latest = site.span.open - spot.cost / tour.lateWeight;
-      if (latest > 0) for (from = spot.before; from.position > 0 && from.latest >= latest; ) from = from.prev;
+      if (latest > 0)
+        for (from = spot.before; from.position > 0 && from.latest >= latest;)
+          from = from.prev;
     }
     tryGaps(tour, site, from.gap, spot, true);
   }
@@ -129,7 +197,12 @@ export function findSpot(tour: Tour, site: Site, random: Random): Spot {
 /** Inserts a site that serves stops, and updates as little as the next insertion needs. */
 export function insertRoughly(tour: Tour, before: Site, site: Site): void {
   const { route } = before;
-  insertBehind(tour, before, site, tour.isTwoWay ? approachBehind(site, before) : site.place);
+  insertBehind(
+    tour,
+    before,
+    site,
+    tour.isTwoWay ? approachBehind(site, before) : site.place
+  );
   tour.work += 900;
   site.served = before.served;
   site.slopeSum = before.slopeSum;
@@ -141,7 +214,8 @@ export function insertRoughly(tour: Tour, before: Site, site: Site): void {
 export function catchUp(tour: Tour, route: Route): void {
   if (tour.longestDayWeight > 0) refresh(tour);
   else if (route.delay > tour.harmlessDelay) {
-    if (tour.isPrioritised || tour.isOrdered || tour.loadScales.length > 0) retime(tour, route);
+    if (tour.isPrioritised || tour.isOrdered || tour.loadScales.length > 0)
+      retime(tour, route);
     else refresh(tour);
   }
 }

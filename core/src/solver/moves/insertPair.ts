@@ -4,7 +4,7 @@ import { mayFollow } from '../evaluation/order';
 import type { Site } from '../evaluation/site';
 import type { Tour } from '../evaluation/tour';
 import type { Random } from '../random';
-import { T } from '../tuning';
+import { TUNING } from '../tuning';
 import { approachBehind, priceInsertion, priceTime } from './insert';
 
 export interface PairSpot {
@@ -15,10 +15,19 @@ export interface PairSpot {
 }
 
 /** One pass along each trip carries the best pickup so far, and tries the delivery behind it. */
-export function findPairSpot(tour: Tour, pickup: Site, delivery: Site, random: Random): PairSpot {
-  const spot: PairSpot = { beforePickup: null, beforeDelivery: null, cost: Infinity };
+export function findPairSpot(
+  tour: Tour,
+  pickup: Site,
+  delivery: Site,
+  random: Random
+): PairSpot {
+  const spot: PairSpot = {
+    beforePickup: null,
+    beforeDelivery: null,
+    cost: Infinity,
+  };
   const isFree = !tour.isRanked;
-  let blink = (random() * T.blink) | 0;
+  let blink = (random() * TUNING.blinkGap) | 0;
   refresh(tour);
   for (const { start, end, roads } of tour.routes) {
     let collectAt: Site | null = null;
@@ -34,8 +43,9 @@ export function findPairSpot(tour: Tour, pickup: Site, delivery: Site, random: R
       const mayDeliver = isFree || mayFollow(delivery, before);
       const carried = collectCost + carryCost;
       if (mayDeliver && carried < spot.cost) {
-        const cost = carried + priceInsertion(tour, delivery, before, spot.cost - carried);
-        if (cost < spot.cost && --blink !== 0) {
+        const cost =
+          carried + priceInsertion(tour, delivery, before, spot.cost - carried);
+        if (cost < spot.cost && (--blink !== 0 || spot.beforePickup === null)) {
           spot.beforePickup = collectAt;
           spot.beforeDelivery = before;
           spot.cost = cost;
@@ -50,8 +60,12 @@ export function findPairSpot(tour: Tour, pickup: Site, delivery: Site, random: R
         carryCost = loadCost;
       }
       if (!mayDeliver) continue;
-      const together = loadCost + priceTogether(tour, pickup, delivery, before, roads.rows);
-      if (together < spot.cost && --blink !== 0) {
+      const together =
+        loadCost + priceTogether(tour, pickup, delivery, before, roads.rows);
+      if (
+        together < spot.cost &&
+        (--blink !== 0 || spot.beforePickup === null)
+      ) {
         spot.beforePickup = spot.beforeDelivery = before;
         spot.cost = together;
       }
@@ -61,7 +75,13 @@ export function findPairSpot(tour: Tour, pickup: Site, delivery: Site, random: R
 }
 
 /** Prices the delivery with the pickup as part of the drive to it, and the pickup with the delivery as part of the drive on. */
-function priceTogether(tour: Tour, pickup: Site, delivery: Site, before: Site, rows: Int32Array[]): number {
+function priceTogether(
+  tour: Tour,
+  pickup: Site,
+  delivery: Site,
+  before: Site,
+  rows: Int32Array[]
+): number {
   const from = approachBehind(pickup, before);
   const to = approachBehind(delivery, before);
   const driveIn = before.row[from];
@@ -69,10 +89,25 @@ function priceTogether(tour: Tour, pickup: Site, delivery: Site, before: Site, r
   const driveOut = rows[to][before.next.place];
   tour.work += 400;
   return (
-    driveIn + between + driveOut - before.drive +
+    driveIn +
+    between +
+    driveOut -
+    before.drive +
     Math.max(
-      priceTime(tour, pickup, before, driveIn, between + delivery.service + driveOut),
-      priceTime(tour, delivery, before, driveIn + pickup.service + between, driveOut)
+      priceTime(
+        tour,
+        pickup,
+        before,
+        driveIn,
+        between + delivery.service + driveOut
+      ),
+      priceTime(
+        tour,
+        delivery,
+        before,
+        driveIn + pickup.service + between,
+        driveOut
+      )
     )
   );
 }

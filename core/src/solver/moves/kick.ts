@@ -2,56 +2,44 @@ import { costOf } from '../evaluation/cost';
 import type { Site } from '../evaluation/site';
 import { remove, type Tour } from '../evaluation/tour';
 import { pick, type Random } from '../random';
-import { T } from '../tuning';
+import { TUNING } from '../tuning';
+import { exchangeTails, lastOfTrip } from './exchangeTails';
 import { recreate } from './recreate';
 import { partTrip } from './reloads';
+import { reverseRun } from './reverseRun';
 import { ruin } from './ruin';
-import { exchangeRuns, reverseRun, swapRuns } from './runs';
+import { swapRuns } from './swapRuns';
 
-/** Throws the tour out of its local optimum. */
-export function kick(tour: Tour, random: Random): number {
+/**
+ * Throws the tour out of its local optimum: sometimes by a long move, and then by ruining and recreating
+ * the surroundings. Gives false, with the tour left to be reverted, once the cost is past `hopeless`.
+ */
+export function kick(tour: Tour, random: Random, hopeless: number): boolean {
+  let seed = pick(
+    tour.unplaced.length > 0 && random() < 0.5 ? tour.unplaced : tour.visits,
+    random
+  );
   tour.work += 1500;
-  let kind = 0;
-  let seed = pick(tour.unplaced.length > 0 && random() < 0.5 ? tour.unplaced : tour.visits, random);
-  if (!seed.isRemoved) {
-    if (tour.hasTrips) {
-      if (random() < T.cross) kind = crossTrips(tour, seed, random);
-      else if (random() < T.reload && seed.trip.isReload) {
-        const reload = seed.trip;
-        if (!reload.isRemoved) {
-          kind = 4;
-          if (reload.next.size > 0) seed = reload.next;
-          const { route } = reload;
-          remove(tour, reload);
-          const removed = ruin(tour, seed, random);
-          partTrip(tour, route);
-          recreate(tour, removed, random);
-          return kind;
-        }
-      }
-    } else if (!tour.isOrdered && random() < (tour.isTimed ? T.timedBridge : T.bridge) && bridge(tour, seed, random)) return 1;
-    if (kind === 0 && random() < T.turn) {
-      costOf(tour);
-      const other = pick(seed.nearby, random);
-      if (other && !other.isRemoved && other.route === seed.route) {
-        if (seed.position < other.position) reverseRun(tour, seed, other); else reverseRun(tour, other, seed);
-        kind = 5;
-      }
-    }
-  }
-  if (kind === 0 && tour.late > 0 && random() < T.lateSeed) {
-    costOf(tour);
-    const late = tour.visits.filter((site) => site.late > 0);
-    tour.work += 40 * tour.visits.length;
-    if (late.length > 0) seed = pick(late, random);
-  }
-  recreate(tour, ruin(tour, seed, random), random);
-  return kind;
-}
+  if (seed.isRemoved || seed.nearby.length === 0)
+    return recreate(tour, ruin(tour, seed, random), random, hopeless);
 
-function lastOfTrip(site: Site): Site {
-  while (site.next.size > 0) site = site.next;
-  return site;
+  if (tour.canReload && random() < TUNING.reloadShare) {
+    const { route } = seed;
+    const head = headOfTrip(seed);
+    seed = head.next;
+    if (head.isReload) remove(tour, head);
+    const removed = ruin(tour, seed, random);
+    partTrip(tour, route);
+    return recreate(tour, removed, random, hopeless);
+  }
+  if (tour.hasTrips) {
+    if (random() < TUNING.crossShare) crossTrips(tour, seed, random);
+    else if (random() < TUNING.reloadShare) exchangeTrips(tour, seed, random);
+  } else if (tour.isTimed || tour.isOrdered) {
+    if (random() < TUNING.turnShare) turn(tour, seed, random);
+  } else if (random() < TUNING.bridgeShare && bridge(tour, seed, random))
+    return true;
+  return recreate(tour, ruin(tour, seed, random), random, hopeless);
 }
 
 function headOfTrip(site: Site): Site {
@@ -59,25 +47,42 @@ function headOfTrip(site: Site): Site {
   return site;
 }
 
-/** 2-opt*: `site` drives on to a neighbour in another trip, and the two trips exchange their tails. */
-function crossTrips(tour: Tour, site: Site, random: Random): number {
-  costOf(tour);
+function reverseTrip(tour: Tour, site: Site): void {
   const head = headOfTrip(site);
-  if (random() < T.whole) {
-    const otherHead = pick(tour.reloads.concat(tour.routes.map((route) => route.start)), random);
-    if (otherHead.isRemoved) return 0;
-    if (otherHead === head || random() < 0.5) reverseRun(tour, head, lastOfTrip(head));
-    if (otherHead !== head) exchangeRuns(tour, head, lastOfTrip(head), otherHead, lastOfTrip(otherHead));
-    return 3;
-  }
-  for (let tries = 0; tries < 4 && site.nearby.length > 0; tries++) {
+  reverseRun(tour, head, lastOfTrip(head));
+}
+
+/** Has `site` drive on to a neighbour in another trip, and through that trip in either direction. */
+function crossTrips(tour: Tour, site: Site, random: Random): void {
+  const head = headOfTrip(site);
+  for (let tries = 0; tries < 4; tries++) {
     const other = pick(site.nearby, random);
-    if (other.isRemoved || (other.route === site.route && (!tour.canReload || other.trip === head))) continue;
-    if (random() < T.flip) reverseRun(tour, headOfTrip(other), lastOfTrip(other));
-    exchangeRuns(tour, site, lastOfTrip(site), other.prev, lastOfTrip(other));
-    return 2;
+    tour.work += 800;
+    if (other.isRemoved || headOfTrip(other) === head) continue;
+    if (random() < 0.3) reverseTrip(tour, other);
+    return exchangeTails(tour, site, other.prev);
   }
-  return 0;
+}
+
+/** Gives the site's whole trip another turn in the day, another vehicle or the other direction. */
+function exchangeTrips(tour: Tour, site: Site, random: Random): void {
+  const head = headOfTrip(site);
+  const other = pick(
+    tour.reloads.concat(tour.routes.map((route) => route.start)),
+    random
+  );
+  const staysPut = other === head || other.isRemoved;
+  if (staysPut || random() < 0.5) reverseTrip(tour, site);
+  if (!staysPut) exchangeTails(tour, head, other);
+}
+
+/** Drives the loop from a site to its neighbour backwards. */
+export function turn(tour: Tour, site: Site, random: Random): void {
+  const other = pick(site.nearby, random);
+  if (other.route !== site.route) return;
+  costOf(tour);
+  if (site.position < other.position) reverseRun(tour, site, other);
+  else reverseRun(tour, other.prev, site);
 }
 
 /** The double bridge: cuts the route at four nearby places and drives the three runs in the opposite order. */
@@ -87,7 +92,8 @@ function bridge(tour: Tour, seed: Site, random: Random): boolean {
   for (let tries = 0; cuts.length < 4 && tries < 8; tries++) {
     const cut = random() < 0.5 ? site : site.prev;
     if (!site.isRemoved && !cuts.includes(cut)) cuts.push(cut);
-    for (let hop = 0; hop < 3 && site.nearby.length > 0; hop++) site = pick(site.nearby, random);
+    for (let hop = 0; hop < 3 && site.nearby.length > 0; hop++)
+      site = pick(site.nearby, random);
   }
   tour.work += 4000;
   if (cuts.length < 4) return false;

@@ -1,50 +1,85 @@
-import { refresh } from '../evaluation/cost';
+import { costOf, refresh } from '../evaluation/cost';
 import type { Site } from '../evaluation/site';
 import type { Tour } from '../evaluation/tour';
 import { shuffle, type Random } from '../random';
-import { T } from '../tuning';
+import { TUNING } from '../tuning';
 import { catchUp, findSpot, insertRoughly } from './insert';
 import { findPairSpot } from './insertPair';
 import { dropIdleReloads, findNewTrip, insertReload } from './reloads';
 
-/** Puts the removed sites back one by one, each where it costs least. */
-export function recreate(tour: Tour, removed: Site[], random: Random): void {
+/** Puts the removed sites back one by one, each where it costs least. Gives up, with false, once the cost is past `hopeless`. */
+export function recreate(
+  tour: Tour,
+  removed: Site[],
+  random: Random,
+  hopeless: number
+): boolean {
   shuffle(removed, random);
-  if (tour.hasTrips && random() < T.sorted) {
+  if (tour.hasTrips && random() < TUNING.sortedShare) {
     const { row } = tour.routes[0].start;
-    const isByLoad = tour.loadScales.length > 0 && random() < T.byLoad;
-    removed.sort(isByLoad ? (a, b) => b.holds[0].drop - a.holds[0].drop : (a, b) => row[b.place] - row[a.place]);
+    const isByLoad = tour.loadScales.length > 0 && random() < 0.5;
+    removed.sort(
+      isByLoad
+        ? (a, b) => b.holds[0].drop - a.holds[0].drop
+        : (a, b) => row[b.place] - row[a.place]
+    );
     tour.work += 400 * removed.length;
   }
-  refresh(tour);
+  let cost = refresh(tour);
+  let isWhole = tour.unplaced.length === 0;
   for (let at = 0, last = removed.length - 1; at <= last; at++) {
     const site = removed[at];
-    if (site.isRemoved && insertCheapest(tour, site, random) && at < last) catchUp(tour, site.route);
+    if (cost > hopeless) return false;
+    if (!site.isRemoved) continue;
+    cost += insertCheapest(tour, site, random);
+    if (site.isRemoved) isWhole = false;
+    else if (at < last) catchUp(tour, site.route);
   }
   dropIdleReloads(tour);
-  if (tour.unplaced.length > 0 || removed.some(isRemoved)) tour.unplaced = tour.visits.filter(isRemoved);
+  if (!isWhole) tour.unplaced = tour.visits.filter((site) => site.isRemoved);
+  return cost <= hopeless && costOf(tour) <= hopeless;
 }
 
-const isRemoved = (site: Site): boolean => site.isRemoved;
-
-/** Inserts a site, with the other half of its pair, on a trip of its own if that is cheapest. False if it fits nowhere. */
-export function insertCheapest(tour: Tour, site: Site, random: Random): boolean {
+/**
+ * Inserts a site, with the other half of its pair, on a trip of its own if that is cheapest. Gives
+ * about the least that this cost. A site that fits nowhere stays removed.
+ */
+export function insertCheapest(tour: Tour, site: Site, random: Random): number {
   const { partner } = site;
-  if (partner === null) {
-    const spot = findSpot(tour, site, random);
-    const before = spot.penalty > 0 && tour.canReload ? (openTrip(tour, site, spot.cost) ?? spot.before) : spot.before;
-    if (before !== null) insertRoughly(tour, before, site);
-    return before !== null;
-  }
-  if (!site.isPickup) return insertCheapest(tour, partner, random);
-  if (site.rank > partner.rank || site.stage * partner.stage < 0) return false;
-  const { beforePickup, beforeDelivery } = findPairSpot(tour, site, partner, random);
-  const before = beforePickup ?? (partner.stage < 0 ? null : openTrip(tour, site, Infinity));
-  if (before === null) return false;
-  insertRoughly(tour, before, site);
-  insertRoughly(tour, beforeDelivery === beforePickup ? site : beforeDelivery!, partner);
+  if (partner !== null)
+    return site.isPickup
+      ? insertPair(tour, site, partner, random)
+      : insertPair(tour, partner, site, random);
+  const { before, cost, penalty } = findSpot(tour, site, random);
+  const reload =
+    penalty > 0 && tour.canReload ? openTrip(tour, site, cost) : null;
+  if (reload ?? before) insertRoughly(tour, (reload ?? before)!, site);
+  return before && !reload ? cost : 0;
+}
+
+function insertPair(
+  tour: Tour,
+  pickup: Site,
+  delivery: Site,
+  random: Random
+): number {
+  if (pickup.rank > delivery.rank) return 0;
+  const { beforePickup, beforeDelivery, cost } = findPairSpot(
+    tour,
+    pickup,
+    delivery,
+    random
+  );
+  const before = beforePickup ?? openTrip(tour, pickup, Infinity);
+  if (before === null) return 0;
+  insertRoughly(tour, before, pickup);
+  insertRoughly(
+    tour,
+    beforeDelivery === beforePickup ? pickup : beforeDelivery!,
+    delivery
+  );
   refresh(tour);
-  return true;
+  return beforePickup ? cost : 0;
 }
 
 function openTrip(tour: Tour, site: Site, limit: number): Site | null {

@@ -2,7 +2,12 @@ import { refresh } from '../evaluation/cost';
 import { excessOfParting, fitsAlone } from '../evaluation/loads';
 import { hasRankFor } from '../evaluation/order';
 import { NEVER, type Route, type Site } from '../evaluation/site';
-import { insertBehind, remove, spareReload, type Tour } from '../evaluation/tour';
+import {
+  insertBehind,
+  remove,
+  spareReload,
+  type Tour,
+} from '../evaluation/tour';
 import { approachBehind, priceInsertion, priceTime } from './insert';
 
 export function insertReload(tour: Tour, before: Site): Site {
@@ -13,23 +18,34 @@ export function insertReload(tour: Tour, before: Site): Site {
 }
 
 /** The end of the trip after which a new trip for a removed site costs least, if that is below `limit`. */
-export function findNewTrip(tour: Tour, site: Site, limit: number): Site | null {
+export function findNewTrip(
+  tour: Tour,
+  site: Site,
+  limit: number
+): Site | null {
   const depot = spareReload(tour);
   let best: Site | null = null;
   if (site.stage < 0) return null;
-  for (const ending of tour.reloads.concat(tour.routes.map((route) => route.end))) {
+  for (const ending of tour.reloads.concat(
+    tour.routes.map((route) => route.end)
+  )) {
     const { route, prev: before } = ending;
     tour.work += 600;
     if (ending.isRemoved || route.vehicle.reload === undefined) continue;
-    if (!hasRankFor(site, before) || !hasRankFor(site.partner ?? site, before)) continue;
+    if (!hasRankFor(site, before) || !hasRankFor(site.partner ?? site, before))
+      continue;
     const { rows } = route.roads;
     const via = approachBehind(depot, before);
     const place = approachBehind(site, before);
     const driveIn = before.row[via] + rows[via][place];
-    const driveOut = rows[place][ending.place];
+    const last = site.partner ? approachBehind(site.partner, before) : place;
+    const driveOut =
+      (last === place ? 0 : rows[place][last]) + rows[last][ending.place];
     const detour = driveIn + driveOut - before.drive;
     if (detour >= limit || !fitsAlone(tour, site, route)) continue;
-    const cost = detour + priceTime(tour, site, before, driveIn + route.vehicle.reload, driveOut);
+    const cost =
+      detour +
+      priceTime(tour, site, before, driveIn + route.vehicle.reload, driveOut);
     if (cost < limit) [best, limit] = [before, cost];
   }
   return best;
@@ -37,16 +53,16 @@ export function findNewTrip(tour: Tour, site: Site, limit: number): Site | null 
 
 /** Adds a reload to an overloaded route, where it gains most, if it gains. */
 export function partTrip(tour: Tour, route: Route): void {
+  if (route.vehicle.reload === undefined) return;
   const reload = spareReload(tour);
-  reload.service = Math.round(route.vehicle.reload ?? 0);
+  reload.service = Math.round(route.vehicle.reload);
   refresh(tour);
   let best: Site | null = null;
   let least = 0;
-  let openPairs = 0;
   for (let before = route.start; before !== route.end; before = before.next) {
-    if (before.partner !== null) openPairs += before.isPickup ? 1 : -1;
-    if (openPairs > 0 || before.trip.excess === 0) continue;
-    const relief = Math.min(tour.loadWeight, NEVER) * excessOfParting(tour, before);
+    if (before.openPairs > 0 || before.trip.excess === 0) continue;
+    const relief =
+      Math.min(tour.loadWeight, NEVER) * excessOfParting(tour, before);
     const cost = relief + priceInsertion(tour, reload, before, least - relief);
     tour.work += 200;
     if (cost >= least) continue;

@@ -1,23 +1,29 @@
 import type { Site } from '../evaluation/site';
 import { link, markStale, remove, unseat, type Tour } from '../evaluation/tour';
 import { pick, type Random } from '../random';
-import { T } from '../tuning';
+import { TUNING } from '../tuning';
 
 /** Takes out a few strings of consecutive sites, around `seed` and sites that have something in common with it. */
 export function ruin(tour: Tour, seed: Site, random: Random): Site[] {
   const removed: Site[] = [];
-  let strings = 1 + ((random() * T.strings) | 0);
+  let strings = 1 + ((random() * TUNING.mostStrings) | 0);
   let related = seed.nearby;
-  if (seed.slope !== 0 && random() < T.samePriority) {
+  if (seed.slope !== 0 && random() < TUNING.samePriorityShare) {
     related = nearestOfSamePriority(tour, seed);
     strings += 2;
   }
   tour.work += 600 * strings;
   if (seed.isRemoved) removed.push(seed);
   else removeString(tour, seed, random, removed);
-  for (let tries = 2 * strings; strings > 1 && tries > 0 && related.length > 0; tries--) {
-    let site = pick(related, random);
-    if (T.hop && site.isRemoved && site.nearby.length > 0) site = pick(site.nearby, random);
+  // The room that is freed may do for sites that had none.
+  for (let left = Math.min(tour.unplaced.length, 2 * strings); left > 0; left--)
+    removed.push(pick(tour.unplaced, random));
+  for (
+    let tries = 2 * strings;
+    strings > 1 && tries > 0 && related.length > 0;
+    tries--
+  ) {
+    const site = pick(related, random);
     if (site.isRemoved) continue;
     removeString(tour, site, random, removed);
     strings--;
@@ -43,10 +49,20 @@ function nearestOfSamePriority(tour: Tour, { place, slope }: Site): Site[] {
     .slice(0, 6);
 }
 
-function removeString(tour: Tour, around: Site, random: Random, removed: Site[]): void {
-  let length = 1 + ((random() * (around.partner ? T.pairLength : T.length)) | 0);
+function removeString(
+  tour: Tour,
+  around: Site,
+  random: Random,
+  removed: Site[]
+): void {
+  let length = 1 + ((random() * TUNING.mostStringLength) | 0);
   let site = around;
-  for (let back = (random() * length) | 0; back > 0 && site.prev.size > 0; back--) site = site.prev;
+  for (
+    let back = (random() * length) | 0;
+    back > 0 && site.prev.size > 0;
+    back--
+  )
+    site = site.prev;
   const before = site.prev;
   for (; length > 0 && site.size > 0; length--, site = site.next) {
     unseat(tour, site);

@@ -1,7 +1,10 @@
 import type { DriveTable } from './types';
 
 /** The places of these nodes that make the drive shortest. Ties go to the lower approach, from the last node back. */
-export function chooseApproaches(nodes: readonly number[], drive: DriveTable): number[] {
+export function chooseApproaches(
+  nodes: readonly number[],
+  drive: DriveTable
+): number[] {
   const places = new Array<number>(nodes.length);
   let first = 0;
   let second = 0;
@@ -17,7 +20,11 @@ export function chooseApproaches(nodes: readonly number[], drive: DriveTable): n
     first = b < a ? b : a;
     second = d < c ? d : c;
   }
-  for (let at = nodes.length - 1, approach = second < first ? 1 : 0; at >= 0; at--) {
+  for (
+    let at = nodes.length - 1, approach = second < first ? 1 : 0;
+    at >= 0;
+    at--
+  ) {
     const origins = places[at];
     places[at] = 2 * nodes[at] + approach;
     approach = (origins >> approach) & 1;

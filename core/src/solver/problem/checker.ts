@@ -9,7 +9,10 @@ const RELATIVE_TOLERANCE = 1e-9;
 export function checkSolution(problem: Problem, solution: Solution): void {
   const broken = findBrokenRule(problem, solution.routes);
   if (broken) throw broken;
-  const { cost, lateStops, unplaced } = evaluateRoutes(problem, solution.routes);
+  const { cost, lateStops, unplaced } = evaluateRoutes(
+    problem,
+    solution.routes
+  );
   if (unplaced.join() !== solution.unplaced.join()) {
     throw new InvalidSolutionError(
       'stop_lost',
@@ -17,7 +20,8 @@ export function checkSolution(problem: Problem, solution: Solution): void {
       unplaced
     );
   }
-  const agrees = Math.abs(cost - solution.cost) <= RELATIVE_TOLERANCE * Math.max(1, cost);
+  const agrees =
+    Math.abs(cost - solution.cost) <= RELATIVE_TOLERANCE * Math.max(1, cost);
   if (!agrees || lateStops !== solution.lateStops) {
     throw new InvalidSolutionError(
       'wrong_cost',

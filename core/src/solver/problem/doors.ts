@@ -57,9 +57,13 @@ function splitDoor(
     const group = groups.find(
       (other) =>
         placementOf(problem, other.members[0]) === placementOf(problem, node) &&
-        (!goods || other.members.every((member) => (visit(member).goods ?? goods) === goods)) &&
+        (!goods ||
+          other.members.every(
+            (member) => (visit(member).goods ?? goods) === goods
+          )) &&
         overlap(other, own).length > 0 &&
-        (!isLimited || fitTogether(problem, [...other.members, node].map(visit)))
+        (!isLimited ||
+          fitTogether(problem, [...other.members, node].map(visit)))
     );
     if (group) {
       group.shared = overlap(group, own);

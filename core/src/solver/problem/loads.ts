@@ -28,13 +28,20 @@ export function cargoOf({ visits, pairs = [] }: Problem): Cargo[] {
   }));
   for (const { from, to, load } of pairs) {
     cargo[from].collect = sumOfLoads([cargo[from].collect, load]);
-    cargo[to].collect = sumOfLoads([cargo[to].collect, load.map((amount) => -amount)]);
+    cargo[to].collect = sumOfLoads([
+      cargo[to].collect,
+      load.map((amount) => -amount),
+    ]);
   }
   return cargo;
 }
 
 /** The dimensions in which some vehicle could be overloaded. */
-export function dimensionsOf({ visits, vehicles, pairs = [] }: Problem): number[] {
+export function dimensionsOf({
+  visits,
+  vehicles,
+  pairs = [],
+}: Problem): number[] {
   const total = sumOfLoads([
     ...visits.map((visit) => visit.drop),
     ...visits.map((visit) => visit.collect),

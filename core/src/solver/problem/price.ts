@@ -40,7 +40,11 @@ export function evaluateRoutes(problem: Problem, routes: Routes): Solution {
   return solutionOf(problem, routes, prices);
 }
 
-export function solutionOf(problem: Problem, routes: Routes, prices: RoutePrice[]): Solution {
+export function solutionOf(
+  problem: Problem,
+  routes: Routes,
+  prices: RoutePrice[]
+): Solution {
   const placed = new Set(routes.flat());
   return {
     routes: routes.map((route) => [...route]),
@@ -62,7 +66,11 @@ export function longestDayWeight({ goal, vehicles }: Problem): number {
 }
 
 /** What a stop's priority costs at `index` among a route's `count` visits. */
-export function priorityCost(priority: number | undefined, index: number, count: number): number {
+export function priorityCost(
+  priority: number | undefined,
+  index: number,
+  count: number
+): number {
   if (!priority) return 0;
   const share = count > 1 ? index / (count - 1) : 0;
   return PRIORITY_COST * (priority > 0 ? share : 1 - share);
@@ -74,8 +82,14 @@ export function createMeter(problem: Problem, vehicle: Vehicle): Meter {
   const table = approaches ?? vehicle.drive ?? [];
   const shift = approaches ? 0 : 1;
   const depot = depotNode(problem);
-  const service = [0, ...visits.map((visit) => visit.service), 0, vehicle.reload ?? 0];
-  const timetable = vehicle.timetable ?? fixedTimetable(problem, service, drive);
+  const service = [
+    0,
+    ...visits.map((visit) => visit.service),
+    0,
+    vehicle.reload ?? 0,
+  ];
+  const timetable =
+    vehicle.timetable ?? fixedTimetable(problem, service, drive);
 
   function drive(from: number, to: number): number {
     const time = table[from >> shift][to >> shift];
@@ -84,7 +98,9 @@ export function createMeter(problem: Problem, vehicle: Vehicle): Meter {
 
   function placesOf(route: readonly number[]): number[] {
     const nodes = [0].concat(route, endNode(problem));
-    return approaches ? chooseApproaches(nodes, approaches) : nodes.map((node) => 2 * node);
+    return approaches
+      ? chooseApproaches(nodes, approaches)
+      : nodes.map((node) => 2 * node);
   }
 
   function price(route: readonly number[]): RoutePrice {
@@ -102,7 +118,11 @@ export function createMeter(problem: Problem, vehicle: Vehicle): Meter {
       total.work += pace * time + service[to >> 1];
       if (time === NO_ROAD) total.gaps++;
       if (to >> 1 <= visits.length)
-        total.cost += priorityCost(visits[(to >> 1) - 1].priority, served++, count);
+        total.cost += priorityCost(
+          visits[(to >> 1) - 1].priority,
+          served++,
+          count
+        );
     }
     total.cost += state[STATE_COST];
     total.lateStops = state[STATE_LATE_STOPS];
@@ -113,7 +133,11 @@ export function createMeter(problem: Problem, vehicle: Vehicle): Meter {
 }
 
 /** The clock of a vehicle that has no timetable of its own. */
-function fixedTimetable(problem: Problem, service: number[], drive: Meter['drive']): Timetable {
+function fixedTimetable(
+  problem: Problem,
+  service: number[],
+  drive: Meter['drive']
+): Timetable {
   const { lateWeight, waitWeight } = problem;
   const openings = service.map((_, node) => openingsOf(problem, node));
   return {
@@ -131,7 +155,8 @@ function fixedTimetable(problem: Problem, service: number[], drive: Meter['drive
       const eta = arrival < open ? open : arrival;
       const late = eta > close ? eta - close : 0;
       state[STATE_ETA] = eta;
-      state[STATE_COST] += leg + waitWeight * (eta - arrival) + lateWeight * late;
+      state[STATE_COST] +=
+        leg + waitWeight * (eta - arrival) + lateWeight * late;
       if (late > 0) state[STATE_LATE_STOPS]++;
     },
   };

@@ -1,6 +1,12 @@
 import { groupByDoor } from './doors';
 import { InvalidSolutionError, type SolutionFault } from './errors';
-import { cargoOf, dimensionsOf, LOAD_ROUNDING, sumOfLoads, type Cargo } from './loads';
+import {
+  cargoOf,
+  dimensionsOf,
+  LOAD_ROUNDING,
+  sumOfLoads,
+  type Cargo,
+} from './loads';
 import { depotNode, partnersOf, placementOf } from './nodes';
 import type { Problem, Routes, Vehicle } from './types';
 
@@ -29,7 +35,8 @@ export interface TripCheck {
 }
 
 const MESSAGES = {
-  wrong_routes: 'There must be one route for each vehicle, of visits and reloads',
+  wrong_routes:
+    'There must be one route for each vehicle, of visits and reloads',
   stop_repeated: 'A stop may be served only once',
   placement_broken: 'Go-first stops must come first, and go-last stops last',
   door_split: 'Stops that share a door must stay together',
@@ -51,7 +58,10 @@ export function rulesOf(problem: Problem): Rules {
 }
 
 /** The first hard rule that the routes break. They may leave visits out. */
-export function findBrokenRule(problem: Problem, routes: Routes): InvalidSolutionError | null {
+export function findBrokenRule(
+  problem: Problem,
+  routes: Routes
+): InvalidSolutionError | null {
   const breach = findBreach(rulesOf(problem), routes);
   if (!breach) return null;
   const { fault, nodes } = breach;
@@ -71,26 +81,33 @@ export function findBreach(rules: Rules, routes: Routes): Breach | null {
 }
 
 function findStrayNode(problem: Problem, routes: Routes): Breach | null {
-  if (routes.length !== problem.vehicles.length) return { fault: 'wrong_routes', nodes: [] };
+  if (routes.length !== problem.vehicles.length)
+    return { fault: 'wrong_routes', nodes: [] };
   const depot = depotNode(problem);
   const seen = new Uint8Array(depot);
   for (const node of routes.flat()) {
     if (node === depot) continue;
-    if (!problem.visits[node - 1]) return { fault: 'wrong_routes', nodes: [node] };
+    if (!problem.visits[node - 1])
+      return { fault: 'wrong_routes', nodes: [node] };
     if (seen[node]++ > 0) return { fault: 'stop_repeated', nodes: [node] };
   }
   return null;
 }
 
 /** Capacity, pairs, reloads and where the goods are. */
-export function findLoadBreach(rules: Rules, vehicle: Vehicle, route: readonly number[]): Breach | null {
+export function findLoadBreach(
+  rules: Rules,
+  vehicle: Vehicle,
+  route: readonly number[]
+): Breach | null {
   const depot = depotNode(rules.problem);
   let trip = checkTrip(rules, vehicle, true);
   for (const node of route) {
     const breach = node === depot ? trip.finish() : trip.serve(node);
     if (breach) return breach;
     if (node !== depot) continue;
-    if (vehicle.reload === undefined) return { fault: 'reload_not_allowed', nodes: [] };
+    if (vehicle.reload === undefined)
+      return { fault: 'reload_not_allowed', nodes: [] };
     trip = checkTrip(rules, vehicle, false);
   }
   return trip.finish();
@@ -111,7 +128,8 @@ export function checkTrip(
       const partner = partners[node];
       if (partner && pickups.has(node)) open.push(node);
       else if (partner) {
-        if (!open.includes(partner)) return { fault: 'pair_broken', nodes: [partner, node] };
+        if (!open.includes(partner))
+          return { fault: 'pair_broken', nodes: [partner, node] };
         open.splice(open.indexOf(partner), 1);
       }
       for (const at of dimensions) {
@@ -124,16 +142,25 @@ export function checkTrip(
       return null;
     },
     finish: () =>
-      open.length > 0 ? { fault: 'pair_broken', nodes: [open[0], partners[open[0]]!] } : null,
+      open.length > 0
+        ? { fault: 'pair_broken', nodes: [open[0], partners[open[0]]!] }
+        : null,
   };
 }
 
-function findMisplaced(problem: Problem, route: readonly number[]): Breach | null {
+function findMisplaced(
+  problem: Problem,
+  route: readonly number[]
+): Breach | null {
   const visits = route.filter((node) => node !== depotNode(problem));
   const at = visits.findIndex(
-    (node, index) => index > 0 && placementOf(problem, visits[index - 1]) > placementOf(problem, node)
+    (node, index) =>
+      index > 0 &&
+      placementOf(problem, visits[index - 1]) > placementOf(problem, node)
   );
-  return at < 0 ? null : { fault: 'placement_broken', nodes: visits.slice(at - 1, at + 1) };
+  return at < 0
+    ? null
+    : { fault: 'placement_broken', nodes: visits.slice(at - 1, at + 1) };
 }
 
 function findSplitDoor({ doors }: Rules, routes: Routes): Breach | null {
@@ -141,7 +168,9 @@ function findSplitDoor({ doors }: Rules, routes: Routes): Breach | null {
   const nodes = routes.flatMap((route) => [...route, 0]);
   const split = doors.find((group) => {
     if (group.length === 1) return false;
-    const held = group.map((node) => nodes.indexOf(node)).filter((index) => index >= 0);
+    const held = group
+      .map((node) => nodes.indexOf(node))
+      .filter((index) => index >= 0);
     return Math.max(...held) - Math.min(...held) >= held.length;
   });
   return split ? { fault: 'door_split', nodes: split } : null;

@@ -15,8 +15,11 @@ it.each([
 const sound = lineProblem([1, 2]);
 const [{ drive }] = sound.vehicles;
 const withVehicle = (change) => ({ vehicles: [{ drive, ...change }] });
-const withDrive = (time) => withVehicle({ drive: drive.with(1, [60, 0, time, 0, 60]) });
-const withVisit = (change) => ({ visits: [{ service: 0, ...change }, { service: 0 }] });
+const withDrive = (time) =>
+  withVehicle({ drive: drive.with(1, [60, 0, time, 0, 60]) });
+const withVisit = (change) => ({
+  visits: [{ service: 0, ...change }, { service: 0 }],
+});
 const withWindow = (open, close) => withVisit({ openings: [{ open, close }] });
 
 it.each([
@@ -46,11 +49,20 @@ it.each([
   ['bad_value', { waitWeight: Number.MAX_VALUE }],
   ['too_many_stops', lineProblem(Array(201).fill(1))],
 ])('refuses %s (%#)', (fault, change) => {
-  expect(() => solve({ ...sound, ...change })).toThrow(expect.objectContaining({ fault }));
+  expect(() => solve({ ...sound, ...change })).toThrow(
+    expect.objectContaining({ fault })
+  );
 });
 
 it('refuses a bad drive time again at every later call', () => {
-  const search = createSearch({ ...sound, ...withDrive(-1) }, { seed: 1, now: () => 0 });
-  for (const call of [() => search.runSlice(16), () => search.runSlice(16), () => search.best()])
+  const search = createSearch(
+    { ...sound, ...withDrive(-1) },
+    { seed: 1, now: () => 0 }
+  );
+  for (const call of [
+    () => search.runSlice(16),
+    () => search.runSlice(16),
+    () => search.best(),
+  ])
     expect(call).toThrow('The drive from node 1 to node 2 is negative');
 });

@@ -19,22 +19,34 @@ function refuse(fault: ProblemFault, message: string): never {
 export function validateProblem(problem: Problem): void {
   const { visits, vehicles, endOpenings } = problem;
   if (visits.length > MAX_VISITS)
-    refuse('too_many_stops', `A problem holds at most ${MAX_VISITS} stops, not ${visits.length}`);
+    refuse(
+      'too_many_stops',
+      `A problem holds at most ${MAX_VISITS} stops, not ${visits.length}`
+    );
   if (vehicles.length === 0 || vehicles.length > MAX_VEHICLES)
-    refuse('wrong_size', `A problem has 1 to ${MAX_VEHICLES} vehicles, not ${vehicles.length}`);
+    refuse(
+      'wrong_size',
+      `A problem has 1 to ${MAX_VEHICLES} vehicles, not ${vehicles.length}`
+    );
   for (const weight of [problem.lateWeight, problem.waitWeight]) {
     if (!Number.isFinite(weight) || weight < 0 || weight > MAX_WEIGHT)
-      refuse('bad_value', `A weight must be from 0 to ${MAX_WEIGHT}, not ${weight}`);
+      refuse(
+        'bad_value',
+        `A weight must be from 0 to ${MAX_WEIGHT}, not ${weight}`
+      );
   }
   // Stops with the same opening hours often share one long list.
   const checked = new Set<Visit['openings']>();
   visits.forEach((visit, index) => {
     validateVisit(visit, index + 1);
-    if (visit.openings && !checked.has(visit.openings)) validateOpenings(visit.openings, index + 1);
+    if (visit.openings && !checked.has(visit.openings))
+      validateOpenings(visit.openings, index + 1);
     checked.add(visit.openings);
   });
   if (endOpenings) validateOpenings(endOpenings, endNode(problem));
-  vehicles.forEach((vehicle, index) => validateVehicle(problem, vehicle, `vehicle ${index + 1}`));
+  vehicles.forEach((vehicle, index) =>
+    validateVehicle(problem, vehicle, `vehicle ${index + 1}`)
+  );
   validatePairs(problem);
 }
 
@@ -47,21 +59,34 @@ function validateVisit(visit: Visit, node: number): void {
   validateTime(visit.service, `The service time of node ${node}`);
   for (const rank of [visit.priority ?? 0, visit.placement ?? 0]) {
     if (rank !== 0 && rank !== 1 && rank !== -1)
-      refuse('bad_value', `The priority and placement of node ${node} must be -1, 0 or 1, not ${rank}`);
+      refuse(
+        'bad_value',
+        `The priority and placement of node ${node} must be -1, 0 or 1, not ${rank}`
+      );
   }
   validateLoad(visit.drop, `The drop of node ${node}`);
   validateLoad(visit.collect, `The collection of node ${node}`);
 }
 
-function validateVehicle(problem: Problem, vehicle: Vehicle, name: string): void {
+function validateVehicle(
+  problem: Problem,
+  vehicle: Vehicle,
+  name: string
+): void {
   const { approaches, reload, pace = 1 } = vehicle;
   const nodes = depotNode(problem) + (reload === undefined ? 0 : 1);
   const size = approaches ? 2 * nodes : nodes;
   const table = approaches ?? vehicle.drive ?? [];
   if (table.length < size || table.some((row) => !(row?.length >= size)))
-    refuse('wrong_size', `The drive times of ${name} must be ${size} rows of ${size}`);
+    refuse(
+      'wrong_size',
+      `The drive times of ${name} must be ${size} rows of ${size}`
+    );
   if (!(pace > 0 && pace <= MAX_PACE))
-    refuse('bad_value', `The pace of ${name} must be above 0 and at most ${MAX_PACE}, not ${pace}`);
+    refuse(
+      'bad_value',
+      `The pace of ${name} must be above 0 and at most ${MAX_PACE}, not ${pace}`
+    );
   if (reload !== undefined) validateTime(reload, `The reload time of ${name}`);
   validateLoad(vehicle.capacity, `The capacity of ${name}`, Infinity);
   validateLoad(vehicle.carried, `The load carried by ${name}`);
@@ -72,25 +97,43 @@ function validatePairs({ visits, pairs = [] }: Problem): void {
   for (const { from, to, load } of pairs) {
     for (const node of [from, to]) {
       const visit = visits[node - 1];
-      if (!visit || paired.has(node) || visit.drop?.some(Boolean) || visit.collect?.some(Boolean))
-        refuse('bad_value', `The pair of nodes ${from} and ${to} must join two visits that have no other pair or load`);
+      if (
+        !visit ||
+        paired.has(node) ||
+        visit.goods ||
+        visit.drop?.some(Boolean) ||
+        visit.collect?.some(Boolean)
+      )
+        refuse(
+          'bad_value',
+          `The pair of nodes ${from} and ${to} must join two visits that have no other pair or load`
+        );
       paired.add(node);
     }
     validateLoad(load, `The load from node ${from} to node ${to}`);
   }
 }
 
-function validateLoad(load: Load | undefined, subject: string, most = Number.MAX_SAFE_INTEGER): void {
+function validateLoad(
+  load: Load | undefined,
+  subject: string,
+  most = Number.MAX_SAFE_INTEGER
+): void {
   if (!load) return;
-  const isAmount = (amount: number): boolean => typeof amount === 'number' && amount >= 0 && amount <= most;
+  const isAmount = (amount: number): boolean =>
+    typeof amount === 'number' && amount >= 0 && amount <= most;
   if (load.length > DIMENSIONS.length || !load.every(isAmount))
-    refuse('bad_value', `${subject} must be up to ${DIMENSIONS.length} amounts of 0 or more, not ${load.join(', ')}`);
+    refuse(
+      'bad_value',
+      `${subject} must be up to ${DIMENSIONS.length} amounts of 0 or more, not ${load.join(', ')}`
+    );
 }
 
 function validateTime(time: number, subject: string): void {
   if (!Number.isFinite(time)) refuse('missing_time', `${subject} is missing`);
   if (time < 0) refuse('negative_time', `${subject} is negative`);
-  if (time > MAX_DURATION) refuse('huge_time', `${subject} is over ${MAX_DURATION}`);
+  if (time > MAX_DURATION)
+    refuse('huge_time', `${subject} is over ${MAX_DURATION}`);
 }
 
 /** A window may lie before departure, so its ends may be negative. */
@@ -105,7 +148,15 @@ function validateOpenings(openings: readonly Opening[], node: number): void {
         (index === 0 || open >= openings[index - 1].open)
     );
   if (!sound)
-    refuse('bad_window', `The window of node ${node} must open before it closes, and its openings be in time order`);
-  if (openings.some(({ open, close }) => open > MAX_MOMENT || close < -MAX_MOMENT))
-    refuse('huge_time', `The window of node ${node} is over ${MAX_MOMENT} from departure`);
+    refuse(
+      'bad_window',
+      `The window of node ${node} must open before it closes, and its openings be in time order`
+    );
+  if (
+    openings.some(({ open, close }) => open > MAX_MOMENT || close < -MAX_MOMENT)
+  )
+    refuse(
+      'huge_time',
+      `The window of node ${node} is over ${MAX_MOMENT} from departure`
+    );
 }

@@ -1,92 +1,118 @@
-import { costOf, EPSILON } from '../evaluation/cost';
+import { costOf, EPSILON, meritOf, unplacedCost } from '../evaluation/cost';
 import { NEVER } from '../evaluation/site';
-import { keep, layoutOf, revert, routesOf, type Layout, type Tour } from '../evaluation/tour';
-import { descend, enqueueChanges } from '../moves/descent';
+import { keep, layoutOf, revert, type Tour } from '../evaluation/tour';
+import { descend } from '../moves/descent';
 import { kick } from '../moves/kick';
+import { enqueueChanges } from '../moves/queue';
 import { STEP_WORK, type Steps } from '../steps';
-import { T } from '../tuning';
-import { offer, type Context } from './context';
+import { TUNING, type Heat } from '../tuning';
+import type { Context } from './context';
+import { createSplicer, draftOf, type Draft } from './draft';
 
-/** A tour that was met, with its cost on the fixed times at the problem's own late weight. */
-export interface Draft {
-  layout: Layout;
-  cost: number;
+const LEAST_WEIGHT = 0.025;
+
+/** How much longer the tour's drives are than the shortest from each site: the scale of its choices. */
+export function meanDetour({ visits }: Tour): number {
+  let sum = 1;
+  for (let at = 0; at < visits.length; at++) {
+    const { isRemoved, drive, successors } = visits[at];
+    if (!isRemoved && successors && drive > successors.drive)
+      sum += drive - successors.drive;
+  }
+  return sum / (visits.length + 1);
 }
 
-/** Ranks a draft behind all that serve one more stop. */
-const UNPLACED_COST = 1e11;
-
-export function unplacedCost({ unplaced }: Tour): number {
-  return unplaced.length === 0 ? 0 : UNPLACED_COST * unplaced.reduce((sum, site) => sum + site.size, 0);
-}
-
-export function draftCost(tour: Tour): number {
-  return tour.excess > 0 ? 1e14 + tour.excess : tour.cost + tour.problem.lateWeight * tour.late + unplacedCost(tour);
-}
-
-function missedCost(tour: Tour): number {
-  if (tour.late === 0) return 0;
-  tour.work += 40 * tour.visits.length;
-  return tour.visits.reduce((sum, { late, span }) => late > 0 && span.until < NEVER ? sum + (span.until - span.close) / T.tolerance : sum, 0);
-}
-
-export function meanDetour(tour: Tour): number {
-  const sites = tour.visits.filter((site) => !site.isRemoved);
-  return sites.reduce((sum, site) => sum + Math.max(0, site.drive - (site.successors?.drive ?? 0)), 1) / (sites.length + 1);
+/** Gives the temperature, in mean detours, at any moment from now to `until`. */
+export function coolFrom(
+  context: Context,
+  until: number,
+  { hot, cold }: Heat
+): () => number {
+  const began = context.spent;
+  return () =>
+    hot * (cold / hot) ** ((context.spent - began) / (until - began));
 }
 
 /** Simulated annealing from the loaded tour until `until` of the budget is spent. Gives the best tour met. */
-export function* anneal(context: Context, until: number, hot: number, cold: number): Steps<Draft> {
+export function* anneal(
+  context: Context,
+  until: number,
+  heat: Heat
+): Steps<Draft> {
   const { tour, random, problem } = context;
-  const began = context.spent;
+  const heatNow = coolFrom(context, until, heat);
+  const spliceInto = createSplicer(tour);
   const detour = meanDetour(tour);
-  costOf(tour);
-  let best = { layout: layoutOf(tour), cost: draftCost(tour) + missedCost(tour) };
-  let { late, excess } = tour;
-  let cost = tour.cost + unplacedCost(tour);
-  let lateStreak = 0;
-  let loadStreak = 0;
-  let loadWeight = detour * T.firstLoad;
-  const S = ((globalThis as any).S ??= { it: 0, desc: 0, acc: 0, same: 0, k: [0,0,0,0,0,0,0,0], ka: [0,0,0,0,0,0,0,0] });
-  tour.lateWeight = Math.min(problem.lateWeight, T.firstLate);
+  let best = draftOf(tour);
+  let { cost, late, excess } = tour;
+  let unplaced = unplacedCost(tour);
+  let accepted = 0;
+  let loadWeight = TUNING.firstLoadWeight * detour;
+  tour.lateWeight = Math.min(problem.lateWeight, TUNING.firstLateWeight);
   while (context.spent < until) {
     // Where lateness dwarfs the driving, so do the differences between tours.
-    const temperature =
-      (detour + (T.lateHeat * tour.lateWeight * late) / tour.visits.length) * hot * (cold / hot) ** ((context.spent - began) / (until - began));
-    for (const pauseAt = tour.work + STEP_WORK; tour.work < pauseAt; ) {
-      tour.loadWeight = tour.unplaced.length > 0 && excess === 0 ? Infinity : loadWeight;
-      const now = cost + tour.lateWeight * late + loadWeight * excess;
-      const limit = now - temperature * Math.log(1 - random());
-      const kind = kick(tour, random);
-      S.it++; S.k[kind]++;
-      const unplaced = unplacedCost(tour);
-      let tried = costOf(tour) + unplaced;
-      if (T.descend && Math.abs(tried - now) > EPSILON && (tried < limit + T.doubt * detour || kind === 1)) {
-        S.desc++;
-        enqueueChanges(tour);
-        while (!descend(tour, false)) yield;
-        tried = costOf(tour) + unplaced;
+    const scale =
+      detour +
+      (TUNING.latenessHeat * tour.lateWeight * late) / tour.visits.length;
+    const temperature = scale * heatNow();
+    for (const pauseAt = tour.work + STEP_WORK; tour.work < pauseAt;) {
+      // An overload would make room for any unplaced stop.
+      tour.loadWeight = unplaced > 0 && excess === 0 ? Infinity : loadWeight;
+      const before = cost + tour.lateWeight * late + loadWeight * excess;
+      const limit = before - temperature * Math.log(1 - random());
+      const hopeless =
+        unplaced > 0 ? Number.MAX_VALUE : limit + TUNING.descentHope * scale;
+      if (kick(tour, random, hopeless) && costOf(tour) < Infinity) {
+        if (Math.abs(tour.weighted - before) > EPSILON) {
+          enqueueChanges(tour);
+          while (!descend(tour, false)) yield;
+        }
+        if (meritOf(tour, best.merit) < best.merit - EPSILON)
+          best = draftOf(tour);
+        if (tour.weighted + (unplacedCost(tour) - unplaced) <= limit) {
+          keep(tour);
+          ({ cost, late, excess } = tour);
+          unplaced = unplacedCost(tour);
+          if (
+            Math.abs(tour.weighted - before) > EPSILON &&
+            !tour.hasTrips &&
+            ++accepted % TUNING.spliceGap < 1
+          )
+            best = spliceInto(best, layoutOf(tour));
+        }
       }
-      if (draftCost(tour) < best.cost - EPSILON) {
-        const found = draftCost(tour) + missedCost(tour);
-        if (found < best.cost) best = { layout: layoutOf(tour), cost: found };
-      }
-      if (tried <= limit) {
-        if (Math.abs(tried - now) > EPSILON) { S.acc++; S.ka[kind]++; } else S.same++;
-        keep(tour);
-        cost = tour.cost + unplaced;
-        late = tour.late;
-        excess = tour.excess;
-      } else revert(tour);
-      lateStreak = late > 0 ? lateStreak + 1 : 0;
-      const weight = tour.lateWeight * (lateStreak > 20 ? T.urgent : lateStreak > 0 ? T.rise : T.fall);
-      if (weight >= 0.025) tour.lateWeight = weight < problem.lateWeight ? weight : problem.lateWeight;
-      loadStreak = excess > 0 ? loadStreak + 1 : 0;
-      const lw = loadWeight * (excess > 0 ? T.loadRise : T.loadFall);
-      if (lw > 0.02 * detour && lw < NEVER) loadWeight = lw;
+      revert(tour);
+      tour.lateWeight = adapted(
+        tour.lateWeight,
+        late,
+        problem.lateWeight,
+        TUNING.rise,
+        TUNING.fall
+      );
+      loadWeight = adapted(
+        loadWeight,
+        excess,
+        NEVER,
+        TUNING.loadRise,
+        TUNING.loadFall
+      );
     }
+    context.unpriced = { tour, layout: best.layout };
     yield;
   }
   tour.lateWeight = problem.lateWeight;
+  context.unpriced = null;
   return best;
+}
+
+/** Late and overloaded tours are the bridges between sound ones, so a weight moves until about half of the tours break its rule. */
+function adapted(
+  weight: number,
+  breach: number,
+  most: number,
+  rise: number,
+  fall: number
+): number {
+  const next = weight * (breach > 0 ? 1 + rise : 1 - fall);
+  return next > most ? most : next < LEAST_WEIGHT ? weight : next;
 }

@@ -1,9 +1,12 @@
-import { NEVER } from '../evaluation/site';
+import { NEVER, type Site, type Span } from '../evaluation/site';
 import type { Tour } from '../evaluation/tour';
 import { openingsOf } from '../problem/nodes';
 import { STATE_ETA } from '../problem/types';
-import { T } from '../tuning';
+import type { Steps } from '../steps';
+import { TUNING } from '../tuning';
 import type { Context } from './context';
+
+const FEW_OPENINGS = 2;
 
 /** A moment of the best route on both clocks. */
 interface Mark {
@@ -12,42 +15,73 @@ interface Mark {
 }
 
 /**
- * Moves every opening to where the moves' fixed times meet it. Rush hours and rests make the true
- * clock drift from them, by much the same on any good route. The tour must be loaded afterwards.
+ * Gives every site the openings that the moves work with, as the best routes suggest. The tour must be
+ * loaded afterwards.
  */
-export function alignOpenings(context: Context, tour: Tour): void {
+export function* alignOpenings(context: Context, tour: Tour): Steps {
   if (!tour.isTimed) return;
-  const routes = context.best?.routes ?? [];
-  const marks = routes.map((route, vehicle) => markRoute(context, vehicle, route));
+  const { routes } = context.best;
+  const marks = routes.map((route, vehicle) =>
+    markRoute(context, vehicle, route)
+  );
+  const finish =
+    Math.max(...marks.map((own) => own[own.length - 1].real)) || Infinity;
   const vehicleOf: number[] = [];
-  routes.forEach((route, vehicle) => route.forEach((node) => (vehicleOf[node] = vehicle)));
-  const sites = tour.routes.map((route) => route.end).concat(tour.visits);
-  sites.forEach((site, index) => {
-    if (!site.isTimed) return;
-    const { service, trueSpans } = site;
-    const own = marks[site.size > 0 ? vehicleOf[site.members[0]] : index] ?? [];
-    const shift = (leave: number): number =>
-      Math.abs(leave) < NEVER ? Math.round(toFixed(own, leave - service) + service) | 0 : leave;
-    const spans = trueSpans.map((span, at) => {
-      const close = shift(span.close);
-      const reopens = at + 1 < trueSpans.length ? shift(trueSpans[at + 1].open) : NEVER;
-      return {
-        open: shift(span.open),
-        close,
-        until: reopens < NEVER ? (close + T.tolerance * Math.max(0, reopens - close)) | 0 : NEVER,
-      };
-    });
-    site.span = spans[0];
-    site.spans = spans.length > 1 ? spans : null;
-    tour.work += 2000 * spans.length;
-  });
+  routes.forEach((route, vehicle) =>
+    route.forEach((node) => (vehicleOf[node] = vehicle))
+  );
+  tour.routes.forEach(({ end }, vehicle) =>
+    alignSite(end, marks[vehicle], finish)
+  );
+  for (const site of tour.visits) {
+    if (!site.isTimed) continue;
+    alignSite(site, marks[vehicleOf[site.members[0]] ?? 0], finish);
+    tour.work += 4000;
+    yield;
+  }
 }
 
-function markRoute({ problem, meters }: Context, index: number, route: number[]): Mark[] {
-  const { timetable, pace = 1, reload = 0 } = problem.vehicles[index];
-  if (!timetable) return [];
-  const { placesOf, drive } = meters[index];
-  const places = placesOf(route);
+/**
+ * Rush hours and rests make the true clock drift from the fixed times, by much the same on any good
+ * route, so each opening moves by that drift. Openings after the finish are left out.
+ */
+function alignSite(site: Site, marks: Mark[], finish: number): void {
+  const { service, trueSpans } = site;
+  const shift = (leave: number): number =>
+    Math.abs(leave) < NEVER
+      ? Math.round(toFixed(marks, leave - service) + service) | 0
+      : leave;
+  const met = trueSpans.filter(
+    (span, at) => at === 0 || span.open - service <= finish
+  );
+  const spans = met.map((span, at): Span => {
+    const open = shift(span.open);
+    const close = shift(span.close);
+    const pause = Math.max(0, (trueSpans[at + 1]?.open ?? -NEVER) - span.close);
+    // Over many days, any change shifts all later stops, and each simply takes the opening that it meets.
+    if (met.length > FEW_OPENINGS && at + 1 < met.length)
+      return { open, close: NEVER, until: close, pause };
+    // Otherwise a close guides the moves like a deadline, which they may overstay for a while at a price.
+    const reopens = shift(span.close + pause);
+    return {
+      open,
+      close,
+      until: (close + TUNING.overstayShare * (reopens - close)) | 0,
+      pause,
+    };
+  });
+  site.span = spans[0];
+  site.spans = spans.length > 1 ? spans : null;
+}
+
+function markRoute(
+  { problem, meters }: Context,
+  vehicle: number,
+  route: number[]
+): Mark[] {
+  const { pace = 1, reload = 0 } = problem.vehicles[vehicle];
+  const { timetable, placesOf, drive } = meters[vehicle];
+  const places = route.length > 0 ? placesOf(route) : [];
   const state = new Float64Array(timetable.stateSize);
   const marks = [{ real: 0, fixed: 0 }];
   timetable.start(state);
@@ -57,9 +91,19 @@ function markRoute({ problem, meters }: Context, index: number, route: number[])
     timetable.advance(state, from, to);
     const real = state[STATE_ETA];
     const last = marks[leg - 1];
-    const service = leg > 1 ? (problem.visits[(from >> 1) - 1]?.service ?? reload) : 0;
-    const hasWaited = openingsOf(problem, to >> 1).some(({ open }) => open === real);
-    marks.push({ real, fixed: last.fixed + (hasWaited ? real - last.real : service + pace * drive(from, to)) });
+    const service =
+      leg > 1 ? (problem.visits[(from >> 1) - 1]?.service ?? reload) : 0;
+    const hasWaited = openingsOf(problem, to >> 1).some(
+      ({ open }) => open === real
+    );
+    marks.push({
+      real,
+      fixed:
+        last.fixed +
+        (hasWaited
+          ? real - last.real
+          : service + Math.round(pace * drive(from, to))),
+    });
   }
   return marks;
 }
@@ -68,7 +112,8 @@ function toFixed(marks: Mark[], real: number): number {
   let low = 0;
   let high = marks.length - 1;
   if (high < 1 || real <= 0) return real;
-  if (real >= marks[high].real) return real + marks[high].fixed - marks[high].real;
+  if (real >= marks[high].real)
+    return real + marks[high].fixed - marks[high].real;
   while (high - low > 1) {
     const middle = (low + high) >> 1;
     if (marks[middle].real <= real) low = middle;

@@ -7,8 +7,11 @@ const MOST_PLANS = 5040;
 
 /** Whether the problem has so few plans that all can be priced. */
 export function isTiny({ problem, tour, best }: Context): boolean {
-  const choices = problem.vehicles.length + (best?.unplaced.length ? 1 : 0);
-  const plans = problem.visits.reduce((count, _, placed) => count * (placed + choices) * (tour.canReload ? 2 : 1), 1);
+  const choices = problem.vehicles.length + (best.unplaced.length ? 1 : 0);
+  const plans = problem.visits.reduce(
+    (count, _, placed) => count * (placed + choices) * (tour.canReload ? 2 : 1),
+    1
+  );
   return plans <= MOST_PLANS;
 }
 
@@ -19,10 +22,14 @@ export function* tryEveryPlan(context: Context): Steps {
   const routes = problem.vehicles.map((): number[] => []);
 
   function* place(node: number, unplaced: number): Steps {
-    const best = context.best!;
-    if (unplaced > best.unplaced.length || context.isOutOfTime) return;
+    const { best } = context;
+    if (unplaced > best.unplaced.length) return;
     if (node > problem.visits.length) {
-      if (unplaced < best.unplaced.length || trueCost(context, routes) < best.cost) offer(context, routes);
+      if (
+        unplaced < best.unplaced.length ||
+        trueCost(context, routes) < best.cost
+      )
+        offer(context, routes);
       return;
     }
     for (const call of tour.canReload ? [[node], [depot, node]] : [[node]]) {

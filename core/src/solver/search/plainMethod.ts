@@ -1,17 +1,39 @@
 import type { Site } from '../evaluation/site';
-import type { Tour } from '../evaluation/tour';
+import { layoutOf, routesOf, type Tour } from '../evaluation/tour';
 import type { Steps } from '../steps';
-import { offer, trueCost, type Context } from './context';
+import { layoutOfRoutes, offer, trueCost, type Context } from './context';
+import { complete, settle } from './starts';
+
+/** Up to this many sites, 2-opt runs on the true clock. */
+const TRUE_CLOCK_SITES = 40;
+
+/** Nearest-neighbour and 2-opt, for one trip. It sets a floor under the search. */
+export function* runPlainMethod(context: Context): Steps {
+  const { tour } = context;
+  if (tour.hasTrips || context.rules.pickups.size > 0) return;
+  const order = yield* nearestNeighbour(tour);
+  if (order.length <= TRUE_CLOCK_SITES) return yield* runTwoOpt(context, order);
+  yield* complete(context, layoutOfRoutes(context, asRoutes(order)));
+  yield* settle(tour);
+  offer(context, routesOf(tour, layoutOf(tour)));
+}
+
+function asRoutes(sites: Site[]): number[][] {
+  return [sites.flatMap((site) => site.members)];
+}
 
 /** Always on to the nearest site that its placement allows. */
-export function* nearestNeighbour({ routes, visits }: Tour): Steps<Site[]> {
+function* nearestNeighbour({ routes, visits }: Tour): Steps<Site[]> {
   const { rows } = routes[0].roads;
   const order: Site[] = [];
   const left = visits.slice();
-  for (let place = 0; left.length > 0; ) {
+  for (let place = 0; left.length > 0;) {
     const row = rows[place];
     const [site] = left.splice(indexOfNearest(left, row), 1);
-    place = row[site.place | 1] < row[site.place & ~1] ? site.place | 1 : site.place & ~1;
+    place =
+      row[site.place | 1] < row[site.place & ~1]
+        ? site.place | 1
+        : site.place & ~1;
     order.push(site);
     yield;
   }
@@ -33,25 +55,27 @@ function indexOfNearest(sites: Site[], row: Int32Array): number {
   return nearest;
 }
 
-/**
- * 2-opt with every reversal priced on the true clock. On a short route it sets a floor under the
- * search, whose moves trust the fixed times and near neighbours.
- */
-export function* runTwoOpt(context: Context, start: Site[]): Steps {
-  const routesOf = (sites: Site[]): number[][] => [sites.flatMap((site) => site.members)];
+/** Prices every reversal in full, where the moves trust the fixed times and near neighbours. */
+function* runTwoOpt(context: Context, start: Site[]): Steps {
   let order = start;
-  let cost = trueCost(context, routesOf(order));
-  for (let hasGained = true; hasGained && !context.isOutOfTime; ) {
+  let cost = trueCost(context, asRoutes(order));
+  for (let hasGained = true; hasGained;) {
     hasGained = false;
     for (let first = 0; first < order.length; first++) {
-      for (let last = first + 1; order[last]?.rank === order[first].rank; last++) {
+      for (
+        let last = first + 1;
+        order[last]?.rank === order[first].rank;
+        last++
+      ) {
         const tried = order.slice();
-        for (let at = first; at <= last; at++) tried[at] = order[first + last - at];
-        const triedCost = trueCost(context, routesOf(tried));
-        if (triedCost < cost) [order, cost, hasGained] = [tried, triedCost, true];
+        for (let at = first; at <= last; at++)
+          tried[at] = order[first + last - at];
+        const triedCost = trueCost(context, asRoutes(tried));
+        if (triedCost < cost)
+          [order, cost, hasGained] = [tried, triedCost, true];
       }
       yield;
     }
   }
-  offer(context, routesOf(order));
+  offer(context, asRoutes(order));
 }

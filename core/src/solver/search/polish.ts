@@ -1,40 +1,58 @@
-import { costOf, EPSILON } from '../evaluation/cost';
-import { keep, layoutOf, load, revert, routesOf, type Layout } from '../evaluation/tour';
+import { costOf, EPSILON, unplacedCost } from '../evaluation/cost';
+import { keep, layoutOf, load, revert, routesOf } from '../evaluation/tour';
 import { kick } from '../moves/kick';
-import type { Routes } from '../problem/types';
+import { nudge } from '../moves/nudge';
 import { STEP_WORK, type Steps } from '../steps';
-import { meanDetour } from './anneal';
-import { offer, trueCost, type Context } from './context';
+import { HEAT, TUNING } from '../tuning';
+import { coolFrom, meanDetour } from './anneal';
+import { layoutOfRoutes, offer, trueCost, type Context } from './context';
 
-export function layoutOfRoutes({ meters }: Context, routes: Routes): Layout {
-  return routes.map((route, vehicle) => meters[vehicle].placesOf(route).slice(1, -1));
-}
+/** The weight of the latest change in the running mean of the fixed times' error. */
+const ERROR_MEMORY = 0.05;
 
-export function* polish(context: Context): Steps {
+/**
+ * Anneals the best routes against the true clock. The fixed times only suggest changes, and rule out
+ * those that cost more than their own usual error could explain.
+ */
+export function* polish(context: Context, until: number): Steps {
   const { tour, random } = context;
-  load(tour, layoutOfRoutes(context, context.best!.routes));
-  const detour = meanDetour(tour);
-  const began = context.spent;
+  load(tour, layoutOfRoutes(context, context.best.routes));
   tour.loadWeight = Infinity;
+  const heatNow = coolFrom(context, until, HEAT.polish);
+  const detour = meanDetour(tour);
+  const unplaced = unplacedCost(tour);
   let fixed = costOf(tour);
-  let cost = context.best!.cost;
-  while (context.spent < 1) {
-    const temperature = detour * 0.25 * 0.2 ** ((context.spent - began) / (1 - began));
-    for (const pauseAt = tour.work + STEP_WORK; tour.work < pauseAt; ) {
-      kick(tour, random);
-      const tried = costOf(tour);
-      if (tried < Infinity && Math.abs(tried - fixed) > EPSILON && tour.unplaced.length <= tour.keptUnplaced.length) {
-        const routes = routesOf(tour, layoutOf(tour));
-        const real = trueCost(context, routes);
-        tour.work += 700 * tour.visits.length;
-        if (real < cost - temperature * Math.log(1 - random())) {
-          if (real < context.best!.cost) offer(context, routes);
-          keep(tour);
-          [fixed, cost] = [tried, real];
-        }
-      }
-      revert(tour);
-    }
+  let real = context.best.cost;
+  let error = detour;
+
+  function attempt(allowed: number): void {
+    const hopeless = fixed + allowed + TUNING.clockDoubt * error;
+    const hasMoved =
+      random() < 0.5 ? kick(tour, random, hopeless) : nudge(tour, random);
+    if (!hasMoved || costOf(tour) > hopeless || unplacedCost(tour) !== unplaced)
+      return;
+    if (Math.abs(tour.weighted - fixed) < EPSILON) return;
+    const routes = routesOf(tour, layoutOf(tour));
+    const tried = trueCost(context, routes);
+    tour.work += 900 * tour.visits.length;
+    if (tried === Infinity) return;
+    error +=
+      ERROR_MEMORY * (Math.abs(tried - real - tour.weighted + fixed) - error);
+    if (tried > real + allowed) return;
+    if (tried < context.best.cost) offer(context, routes);
+    keep(tour);
+    fixed = tour.weighted;
+    real = tried;
+  }
+
+  while (context.spent < until) {
+    const temperature = detour * heatNow();
+    for (
+      const pauseAt = tour.work + STEP_WORK;
+      tour.work < pauseAt;
+      revert(tour)
+    )
+      attempt(-temperature * Math.log(1 - random()));
     yield;
   }
 }

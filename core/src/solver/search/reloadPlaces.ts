@@ -12,7 +12,11 @@ interface Departure {
 }
 
 /** Puts reloads into a fixed order of visits where they cost least (Beasley's split). Null if no reloads make it fit. */
-export function placeReloads(problem: Problem, order: readonly number[], vehicleIndex = 0): number[] | null {
+export function placeReloads(
+  problem: Problem,
+  order: readonly number[],
+  vehicleIndex = 0
+): number[] | null {
   validateProblem(problem);
   const rules = rulesOf(problem);
   const vehicle = problem.vehicles[vehicleIndex];
@@ -22,19 +26,30 @@ export function placeReloads(problem: Problem, order: readonly number[], vehicle
   const { timetable, placesOf, drive } = createMeter(problem, vehicle);
   const depot = depotNode(problem);
   const [start, ...places] = placesOf(order);
-  const doors = order.map((node) => rules.doors.find((door) => door.includes(node)));
+  const doors = order.map((node) =>
+    rules.doors.find((door) => door.includes(node))
+  );
   // By the number of visits served. The last has reached the end.
   const best: (Departure | undefined)[] = [];
 
-  function endTrip({ route }: Departure, first: number, served: number, reached: Float64Array): void {
+  function endTrip(
+    { route }: Departure,
+    first: number,
+    served: number,
+    reached: Float64Array
+  ): void {
     const from = places[served - 1] ?? start;
     const onward = places[served];
-    const via = (place: number): number => drive(from, place) + drive(place, onward);
+    const via = (place: number): number =>
+      drive(from, place) + drive(place, onward);
     const isLast = served === order.length;
-    const place = isLast ? onward : 2 * depot + (via(2 * depot + 1) < via(2 * depot) ? 1 : 0);
+    const place = isLast
+      ? onward
+      : 2 * depot + (via(2 * depot + 1) < via(2 * depot) ? 1 : 0);
     spare.set(reached);
     timetable.advance(spare, from, place);
-    if (spare[STATE_COST] >= (best[served]?.state[STATE_COST] ?? Infinity)) return;
+    if (spare[STATE_COST] >= (best[served]?.state[STATE_COST] ?? Infinity))
+      return;
     best[served] = {
       route: route.concat(order.slice(first, served), isLast ? [] : depot),
       state: spare.slice(),
@@ -46,8 +61,13 @@ export function placeReloads(problem: Problem, order: readonly number[], vehicle
     const trip = checkTrip(rules, vehicle, departure.route.length === 0);
     const state = departure.state.slice();
     for (let at = first; at < order.length && !trip.serve(order[at]); at++) {
-      timetable.advance(state, at === first ? departure.place : places[at - 1], places[at]);
-      if (doors[at] !== doors[at + 1] && !trip.finish()) endTrip(departure, first, at + 1, state);
+      timetable.advance(
+        state,
+        at === first ? departure.place : places[at - 1],
+        places[at]
+      );
+      if (doors[at] !== doors[at + 1] && !trip.finish())
+        endTrip(departure, first, at + 1, state);
     }
   }
 

@@ -1,14 +1,15 @@
 import { createTour, createVisit } from '../evaluation/build';
 import { readRoads } from '../evaluation/roads';
+import { routesOf } from '../evaluation/tour';
 import { InvalidProblemError } from '../problem/errors';
-import { createMeter } from '../problem/price';
+import { createMeter, evaluateRoutes } from '../problem/price';
 import { rulesOf } from '../problem/rules';
 import type { Problem, Routes, Solution } from '../problem/types';
 import { validateProblem } from '../problem/validate';
 import { createRandom } from '../random';
 import type { Steps } from '../steps';
-import { T } from '../tuning';
-import { offer, priceIfAllowed, type Context } from './context';
+import { TUNING } from '../tuning';
+import { betterOf, offer, priceIfAllowed, type Context } from './context';
 import { findFirstRoutes } from './starts';
 import { optimize } from './strategy';
 
@@ -47,7 +48,8 @@ const WARM_UP_SHARE = 0.1;
 export function createSearch(problem: Problem, options: SearchOptions): Search {
   validateProblem(problem);
   const { now, budgetWork = Infinity } = options;
-  const budgetMs = options.budgetMs ?? (budgetWork < Infinity ? Infinity : DEFAULT_BUDGET_MS);
+  const budgetMs =
+    options.budgetMs ?? (budgetWork < Infinity ? Infinity : DEFAULT_BUDGET_MS);
   if (!(budgetMs >= 0 && budgetWork >= 0)) {
     throw new InvalidProblemError('bad_value', 'A budget must be 0 or more');
   }
@@ -92,17 +94,25 @@ export function createSearch(problem: Problem, options: SearchOptions): Search {
         step();
         spentMs = before + now() - began;
         if (context) {
-          context.isOutOfTime = spentMs >= budgetMs;
-          const time = context.isOutOfTime ? 1 : spentMs / budgetMs;
-          context.spent = Math.max(Math.min(time, 2 * (time - WARM_UP_SHARE)), context.tour.work / workLimit);
+          const time = spentMs < budgetMs ? spentMs / budgetMs : 1;
+          done ||= time === 1;
+          context.spent = Math.max(
+            Math.min(time, 2 * (time - WARM_UP_SHARE)),
+            context.tour.work / workLimit
+          );
         }
         if (spentMs - before >= ms * SLICE_SHARE) break;
       }
       return done;
     },
     best() {
-      while (!context?.best) step();
-      return current && !isWorthChanging(current, context.best) ? current : context.best;
+      while (!context) step();
+      // A round's tour stays out of the search's own best, so that asking for it changes no result.
+      const { best, unpriced } = context;
+      const shown = unpriced
+        ? betterOf(context, best, routesOf(unpriced.tour, unpriced.layout))
+        : best;
+      return current && !isWorthChanging(current, shown) ? current : shown;
     },
     progress: () => (done ? 1 : Math.min(1, context?.spent ?? 0)),
   };
@@ -120,19 +130,25 @@ export function* prepare(problem: Problem, seed: number): Steps<Context> {
   return {
     problem,
     rules,
-    roads,
     meters: problem.vehicles.map((vehicle) => createMeter(problem, vehicle)),
     random: createRandom(seed),
     tour: createTour(rules, roads, sites),
-    best: null,
+    best: evaluateRoutes(
+      problem,
+      problem.vehicles.map(() => [])
+    ),
+    unpriced: null,
     spent: 0,
-    isOutOfTime: false,
   };
 }
 
 /** More work than this gains next to nothing. */
 function enoughWork({ tour }: Context): number {
-  return T.enough * (tour.visits.length + 2) ** 2.5;
+  return (
+    (tour.hasTrips ? 2 : 1) *
+    TUNING.enoughWork *
+    (tour.visits.length + 12) ** 2.5
+  );
 }
 
 function isWorthChanging(current: Solution, best: Solution): boolean {
