@@ -9,9 +9,6 @@ export { evaluateRoutes } from './problem/price';
 export { findBrokenRule } from './problem/rules';
 export {
   NO_ROAD,
-  STATE_COST,
-  STATE_ETA,
-  STATE_LATE_STOPS,
   type DriveTable,
   type Load,
   type Opening,
@@ -19,7 +16,6 @@ export {
   type Problem,
   type Routes,
   type Solution,
-  type Timetable,
   type Vehicle,
   type Visit,
 } from './problem/types';

@@ -1,15 +1,17 @@
 import fc from 'fast-check';
 
-import { createMeter } from './problem/price';
 import {
   STATE_COST,
   STATE_ETA,
   STATE_LATE_STOPS,
+  type Timetable,
+} from '../schedule';
+import { createMeter } from './problem/price';
+import {
   type Opening,
   type Pair,
   type Problem,
   type Solution,
-  type Timetable,
   type Vehicle,
   type Visit,
 } from './problem/types';

@@ -1,15 +1,17 @@
-import { chooseApproaches } from './approaches';
+import {
+  chooseApproaches,
+  STATE_COST,
+  STATE_ETA,
+  STATE_LATE_STOPS,
+  type Timetable,
+} from '../../schedule';
 import { depotNode, endNode, openingsOf, visitNodes } from './nodes';
 import {
   NO_ROAD,
   PRIORITY_COST,
-  STATE_COST,
-  STATE_ETA,
-  STATE_LATE_STOPS,
   type Problem,
   type Routes,
   type Solution,
-  type Timetable,
   type Vehicle,
 } from './types';
 
@@ -99,7 +101,7 @@ export function createMeter(problem: Problem, vehicle: Vehicle): Meter {
   function placesOf(route: readonly number[]): number[] {
     const nodes = [0].concat(route, endNode(problem));
     return approaches
-      ? chooseApproaches(nodes, approaches)
+      ? chooseApproaches(nodes, drive)
       : nodes.map((node) => 2 * node);
   }
 

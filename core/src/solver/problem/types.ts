@@ -1,3 +1,5 @@
+import type { Timetable } from '../../schedule';
+
 /**
  * Node 0 is the start, nodes 1 to n are the visits, n + 1 is the end (a column of zeros for an open
  * route) and n + 2 is the depot, where a vehicle reloads. Times count from departure, all in one
@@ -69,26 +71,8 @@ export interface Vehicle {
   reload?: number;
   /** On a running route, what was collected earlier. It stays to the next reload or the end. */
   carried?: Load;
-  /** The true clock, where it differs from the table and the openings. It decides the result. */
+  /** The true clock, where it differs from the table and the openings. It decides the result. Without `approaches`, its places are all of approach 0. */
   timetable?: Timetable;
-}
-
-/** Slots of a timetable's state. Slots past these belong to the timetable. */
-export const STATE_ETA = 0;
-/** Driving, waiting and lateness so far. Priority and the goal are left to the solver. */
-export const STATE_COST = 1;
-export const STATE_LATE_STOPS = 2;
-
-/** Times a route one leg at a time, for rules such as hourly traffic and drivers' rests. */
-export interface Timetable {
-  stateSize: number;
-  /** Writes the state at departure. */
-  start(state: Float64Array): void;
-  /**
-   * Serves `from` (reloads, at the depot), drives to `to` and waits for it to open. Both are places,
-   * always of approach 0 for a vehicle without `approaches`.
-   */
-  advance(state: Float64Array, from: number, to: number): void;
 }
 
 /** For each vehicle, its nodes in driving order without the start and the end. The depot is a reload. */

@@ -1,7 +1,7 @@
+import { STATE_ETA } from '../../schedule';
 import { NEVER, type Site, type Span } from '../evaluation/site';
 import type { Tour } from '../evaluation/tour';
 import { openingsOf } from '../problem/nodes';
-import { STATE_ETA } from '../problem/types';
 import type { Steps } from '../steps';
 import { TUNING } from '../tuning';
 import type { Context } from './context';

@@ -1,3 +1,4 @@
+import { STATE_COST } from '../../schedule';
 import { InvalidProblemError } from '../problem/errors';
 import { depotNode, placementOf } from '../problem/nodes';
 import {
@@ -9,7 +10,6 @@ import {
 } from '../problem/price';
 import { findLoadBreach, rulesOf, type Rules } from '../problem/rules';
 import {
-  STATE_COST,
   type Problem,
   type Routes,
   type Solution,

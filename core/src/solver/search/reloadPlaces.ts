@@ -1,7 +1,8 @@
+import { STATE_COST } from '../../schedule';
 import { depotNode } from '../problem/nodes';
 import { createMeter } from '../problem/price';
 import { checkTrip, findLoadBreach, rulesOf } from '../problem/rules';
-import { STATE_COST, type Problem } from '../problem/types';
+import { type Problem } from '../problem/types';
 import { validateProblem } from '../problem/validate';
 
 /** The cheapest way found to stand, loaded, before one of the order's visits. */
