@@ -3,7 +3,6 @@ import { excessOfJoining } from '../evaluation/loads';
 import type { Site } from '../evaluation/site';
 import { link, markStale, seat, type Tour } from '../evaluation/tour';
 import { beginTrial, priceRejoining } from '../evaluation/trial';
-import { TUNING } from '../tuning';
 import { enqueueDrive, hasGained } from './queue';
 
 export function lastOfTrip(site: Site): Site {
@@ -74,7 +73,6 @@ function mayExchange(tour: Tour, a: Site, b: Site): boolean {
 
 /** Has `a` drive on to a nearer neighbour in another trip. */
 export function tryExchanges(tour: Tour, a: Site): boolean {
-  if (TUNING.noExchange) return false;
   for (
     let arc = a.successors;
     arc !== null && arc.drive < a.drive;

@@ -196,7 +196,6 @@ export function findSpot(tour: Tour, site: Site, random: Random): Spot {
 
 /** Inserts a site that serves stops, and updates as little as the next insertion needs. */
 export function insertRoughly(tour: Tour, before: Site, site: Site): void {
-  const { route } = before;
   insertBehind(
     tour,
     before,
