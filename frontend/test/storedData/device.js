@@ -8,7 +8,7 @@ import { createHash } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { readDraft, readProofs } from '@/entities/proof';
-import { loadPlan, routesQuery } from '@/entities/route';
+import { loadPlan, routesQuery, loadRoadTable } from '@/entities/route';
 import { getSettings } from '@/entities/settings';
 import { getVehicle } from '@/entities/vehicle';
 import { readCorrections } from '@/features/geocode-stops/api/corrections';

@@ -10,5 +10,6 @@ export {
 } from './api/planStore';
 export { storeImportBatch } from './api/importBatches';
 export { readPlansAhead } from './api/readAhead';
+export { loadRoadTable, writeRoadTable } from './api/roadTable';
 export { useRoutes } from './model/useRoutes';
 export { PlanGate } from './ui/PlanGate';

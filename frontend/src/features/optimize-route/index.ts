@@ -1,4 +1,3 @@
-export { loadRoadTable } from './api/roadTable';
 export {
   onSetback,
   useOptimizerState,

@@ -1,5 +1,5 @@
 import type { Failure, Plan } from '@route-optimizer/core/model';
-import type { Origin } from '@route-optimizer/core/schedule';
+import type { Origin, RoadData } from '@route-optimizer/core/schedule';
 import type { Progress } from '@route-optimizer/core/travel';
 import { create } from 'zustand';
 
@@ -8,8 +8,8 @@ export type PlanRequest = {
   origin?: (plan: Plan) => Origin;
   /** An edit that is kept only if the route can be planned with it. */
   edit?: (plan: Plan) => Plan;
-  /** Asked before the result is stored. */
-  confirm?: (before: Plan, after: Plan) => Promise<boolean>;
+  /** Gives what to store: the plan found, or another on the same roads. */
+  choose?: (before: Plan, found: Plan, roads: RoadData) => Promise<Plan>;
 } & (
   | { kind: 'insert'; stopIds: string[] }
   | { kind: 'optimize' | 'retime' | 'split' }

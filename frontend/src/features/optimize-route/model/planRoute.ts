@@ -15,11 +15,15 @@ import {
 } from '@route-optimizer/core/planning';
 import { RoadTable } from '@route-optimizer/core/travel';
 import { randomUUID } from 'expo-crypto';
-import { changePlan, loadPlan } from '@/entities/route';
+import {
+  changePlan,
+  loadPlan,
+  loadRoadTable,
+  writeRoadTable,
+} from '@/entities/route';
 import { getVehicle } from '@/entities/vehicle';
 import { nextTurn } from '@/shared/lib/turns';
 import { planningPorts } from '../api/planningPorts';
-import { loadRoadTable, writeRoadTable } from '../api/roadTable';
 import { isSameBasis } from './basis';
 import {
   reportProgress,
@@ -160,8 +164,11 @@ export function planRoute(
     }
     if (signal.aborted) return { kind: 'cancelled' };
     const plans = outcome.kind === 'split' ? outcome.plans : [outcome.plan];
-    if (request.confirm && !(await request.confirm(job.plan, plans[0])))
-      return { kind: 'cancelled' };
+    if (request.choose)
+      plans[0] = await request.choose(job.plan, plans[0], {
+        vehicle: job.vehicle,
+        table: outcome.table,
+      });
     if (await keepResult(job, plans, outcome.table, onStored))
       return { kind: 'planned', routeCount: plans.length };
     // The screen that asked for new times asks again for the changed route.

@@ -20,11 +20,15 @@ import {
   type ReactElement,
 } from 'react';
 import { View } from 'react-native';
-import { changePlan, loadPlan, PlanGate } from '@/entities/route';
+import {
+  changePlan,
+  loadPlan,
+  loadRoadTable,
+  PlanGate,
+} from '@/entities/route';
 import { useSettings } from '@/entities/settings';
 import { useVehicle } from '@/entities/vehicle';
 import {
-  loadRoadTable,
   OptimizeStatus,
   useOptimizer,
   useRouteLines,

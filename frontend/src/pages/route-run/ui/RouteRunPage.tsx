@@ -16,7 +16,7 @@ import {
 import { useQuery } from '@tanstack/react-query';
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { draftQuery } from '@/entities/proof';
-import { PlanGate } from '@/entities/route';
+import { loadRoadTable, PlanGate } from '@/entities/route';
 import { useSettings } from '@/entities/settings';
 import { useVehicle } from '@/entities/vehicle';
 import {
@@ -26,7 +26,7 @@ import {
   useUndoRecord,
 } from '@/features/advance-run';
 import { LookupBanner, useGeocodePending } from '@/features/geocode-stops';
-import { loadRoadTable, OptimizeStatus } from '@/features/optimize-route';
+import { OptimizeStatus } from '@/features/optimize-route';
 import { useAppNavigation, type ScreenParams } from '@/shared/navigation';
 import { Banner } from '@/shared/ui/Banner';
 import { attempt, confirm } from '@/shared/ui/prompts';

@@ -1,10 +1,10 @@
 import { RoadTable } from '@route-optimizer/core/travel';
-import type { PlanWriter } from '@/entities/route';
 import {
   readRouteRecord,
   userDatabase,
   writeRouteRecord,
 } from '@/shared/storage';
+import type { PlanWriter } from './planStore';
 
 const RECORD = 'road-table';
 
