@@ -56,6 +56,7 @@ test('prints the stops, the depot, the skipped count and the warnings', async ()
     ],
     start: '1 Yard Road',
     skipped: 1,
+    skippedRows: [4],
     warnings: [
       { row: 3, message: '"soon" is not a time, so the window has no end.' },
     ],
@@ -65,15 +66,15 @@ test('prints the stops, the depot, the skipped count and the warnings', async ()
 test('says how it read a file that is not Unicode, and takes another encoding', async () => {
   const file = saved(
     'polish.csv',
-    Buffer.from('Name,Address,Phone\nKami\xf1ski,5 Oak Street,555', 'latin1')
+    Buffer.from('Name,Address,Gate\nKami\xf1ski,5 Oak Street,555', 'latin1')
   );
   expect((await read(file)).notices).toEqual([
     expect.stringContaining('read as Western European: Kamiñski.'),
-    'Columns not read: Phone.',
+    'Kept with each stop, and not used for planning: Gate.',
   ]);
   expect(await read(file, '--encoding', 'windows-1250')).toMatchObject({
     stops: [{ label: 'Kamiński' }],
-    notices: ['Columns not read: Phone.'],
+    notices: ['Kept with each stop, and not used for planning: Gate.'],
   });
 });
 
@@ -108,7 +109,7 @@ describe.skipIf(!samples)('sample order files', () => {
       )
     );
     const result = await read(join(samples!, name));
-    expect(result.stops).toEqual(
+    expect(result.stops).toMatchObject(
       expected.stops.map(
         ({ addressParts, ...fields }: { addressParts: string[] }) => ({
           ...fields,

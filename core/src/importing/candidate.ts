@@ -1,26 +1,23 @@
 import {
-  between,
   defaultStopDetails,
   detailsOf,
-  type Hours,
   locatedAt,
   MAX_LENGTH,
   MAX_TAGS,
+  MAX_WINDOW_DAYS,
+  type Hours,
   type NewStop,
   type StopDetails,
+  type TimeWindow,
 } from '../model';
-import {
-  clockAfter,
-  type ClockTime,
-  type IsoDate,
-  MINUTE,
-  sinceMidnight,
-} from '../time';
+import { clockAfter, MINUTE, sinceMidnight, type IsoDate } from '../time';
 
 const TEXT_FIELDS = {
   address: 'address',
   label: 'label',
   externalId: 'ID',
+  phone: 'phone number',
+  shipment: 'shipment key',
   note: 'note',
 };
 
@@ -37,6 +34,11 @@ type WarningCode =
   | 'bad_service'
   | 'service_capped'
   | 'bad_priority'
+  | 'bad_load'
+  | 'bad_task'
+  | 'half_pair'
+  | 'second_depot'
+  | 'split_line'
   | 'bad_coordinates'
   | 'cancelled_order'
   | 'same_address'
@@ -62,37 +64,40 @@ export interface Warning {
 
 export type Warn = (code: WarningCode, message: string) => void;
 
-export interface ImportedWindow {
-  windowStart: ClockTime | null;
-  windowEnd: ClockTime | null;
-  windowDate: IsoDate | null;
-  windowEndsNextDay: boolean;
-}
-
-/** A stop as it was read, before the user adds it. */
-export interface Candidate
-  extends
-    ImportedWindow,
-    Pick<
-      StopDetails,
-      'address' | 'label' | 'externalId' | 'priority' | 'tags' | 'note'
-    > {
+/** A stop as it was read, before the user adds it. Its windows end as they were written. */
+export interface Candidate extends Omit<
+  StopDetails,
+  'serviceMin' | 'placement'
+> {
+  /** Several stops may come from one row. */
   row: number;
+  /** The further rows that are part of it: items of the order, or lines of the address. */
+  joinedRows: number[];
+  /** The day that the row names, with or without a window. */
+  date: IsoDate | null;
   /** Null means the default from Settings. */
   serviceMin: number | null;
   lat: number | null;
   lon: number | null;
 }
 
-/** What any source gives the preview. */
+/** A row that is no order of its own. */
+export interface LeftOutRow {
+  row: number;
+  reason: 'remark' | 'header' | 'unticked' | 'second_depot' | 'skipped_order';
+  text: string;
+}
+
+/** What any source gives the preview. Each row with content, but for the header, is in one of the first four fields. */
 export interface Reading {
   stops: Candidate[];
   /** The row that the file marks as the depot. */
   start: Candidate | null;
-  /** Orders without an address. Blank, title, total and further item rows are not among them. */
+  /** Orders without an address. */
   skippedRows: number[];
+  leftOut: LeftOutRow[];
   warnings: Warning[];
-  /** What concerns the source as a whole, such as the rows that were taken for titles. */
+  /** What concerns the source as a whole, such as the rows that were left out. */
   notices: string[];
 }
 
@@ -101,43 +106,31 @@ export function toNewStop(
   candidate: Candidate,
   defaultServiceMin: number
 ): NewStop {
-  const serviceMin = candidate.serviceMin ?? defaultServiceMin;
+  const { hours, lat, lon } = candidate;
   const details = detailsOf({
     ...defaultStopDetails(),
     ...candidate,
-    hours: hoursOf(candidate),
-    serviceMin,
+    hours:
+      hours.kind === 'any'
+        ? hours
+        : ({ ...hours, windows: hours.windows.map(storable) } as Hours),
+    serviceMin: candidate.serviceMin ?? defaultServiceMin,
   });
-  const { lat, lon } = candidate;
   return lat === null || lon === null
     ? details
     : { ...details, location: locatedAt({ lat, lon }) };
 }
 
-function hoursOf(candidate: Candidate): Hours {
-  const window = { ...candidate, ...storedEnd(candidate) };
-  const hours = between(
-    window.windowStart,
-    window.windowEnd,
-    window.windowEndsNextDay ? 1 : 0
-  );
-  return hours.kind === 'once' ? { ...hours, date: window.windowDate } : hours;
-}
-
 /** Files write an end of 24:00, or one equal to the start. A stop holds neither. */
-function storedEnd({
-  windowStart,
-  windowEnd,
-  windowEndsNextDay,
-}: Candidate): Partial<ImportedWindow> {
-  if (windowStart === null)
-    return windowEnd === '24:00' ? { windowEnd: '23:59' } : {};
-  const isInstant = windowStart === windowEnd && !windowEndsNextDay;
-  if (!isInstant && windowEnd !== '24:00') return {};
-  const end = isInstant
-    ? clockAfter(sinceMidnight(windowStart) + MINUTE)
-    : '00:00';
-  return { windowEnd: end, windowEndsNextDay: end <= windowStart };
+function storable(window: TimeWindow): TimeWindow {
+  const { start, end, endsAfterDays } = window;
+  if (end === '24:00')
+    return start === null || endsAfterDays === MAX_WINDOW_DAYS
+      ? { ...window, end: '23:59' }
+      : { ...window, end: '00:00', endsAfterDays: endsAfterDays + 1 };
+  if (start === null || start !== end || endsAfterDays > 0) return window;
+  const later = clockAfter(sinceMidnight(start) + MINUTE);
+  return { ...window, end: later, endsAfterDays: Number(later < start) };
 }
 
 /** Cuts texts that are longer than a stop can hold, and says so. Also names letters that an earlier program broke. */

@@ -7,6 +7,8 @@ export interface Sheet {
   rows: string[][];
   /** The numbers of the rows that a workbook hides or filters out. */
   hiddenRows?: Set<number>;
+  /** The workbook was saved with this sheet in front. */
+  isActive?: boolean;
 }
 
 /** More than any field keeps, so that cutting still gets its warning, and little enough for any pattern. */
@@ -56,16 +58,39 @@ export function filledCells(row: string[]): string[] {
   return row.map(cellLine).filter(Boolean);
 }
 
+/** False for a row that is empty or only a rule. One that says `n/a` is still a row. */
+export function hasContent(row: string[]): boolean {
+  return row.some((cell) => cellLine(cell) || /^[^`]*[a-z]/i.test(cell));
+}
+
 export function widthOf(rows: string[][]): number {
   return rows.reduce((width, row) => Math.max(width, row.length), 0);
 }
+
+/** Those that Unicode does not part into a letter and an accent. */
+const PLAIN_LETTERS: Record<string, string> = {
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  ı: 'i',
+  ς: 'σ',
+  '³': '3',
+};
 
 /** Lower case without accents, so that `Straße`, `STRASSE` and `strasse` compare equal. */
 export function folded(text: string): string {
   const lower = text.toLowerCase();
   if (/^[ -~]*$/.test(lower)) return lower;
   return lower
-    .replace(/ß/g, 'ss')
+    .replace(/[ßæœøłđıς³]/g, (letter) => PLAIN_LETTERS[letter])
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '');
+}
+
+/** The folded words of a table that is written with spaces between them. */
+export function wordsIn(table: string): string[] {
+  return folded(table).split(/\s+/);
 }

@@ -39,6 +39,9 @@ export {
   MAX_SERVICE_MIN,
   MAX_TAGS,
   MAX_VISITS,
+  MAX_LOAD,
+  MAX_WINDOW_DAYS,
+  MAX_WINDOWS,
 } from './limits';
 export {
   addLoad,
@@ -123,6 +126,7 @@ export {
   type StopDetails,
   type StopKind,
   stopName,
+  type StopTask,
 } from './stops';
 export { searchTextOf, searchWordsOf, stopMatcher } from './stopSearch';
 export {

@@ -2,24 +2,28 @@ import { greaterLoad, type Load } from './load';
 import type { Stop } from './stops';
 
 /** Goods that are collected at one visit and delivered at another. */
-export interface Shipment {
-  collection: Stop;
-  delivery: Stop;
+export interface Shipment<Visit = Stop> {
+  collection: Visit;
+  delivery: Visit;
   load: Load;
 }
 
 /** `unmatched` has the visits whose key is not that of exactly one collection and one delivery. */
-export function shipmentsOf(visits: readonly Stop[]): {
-  pairs: Shipment[];
-  unmatched: Stop[][];
+export function shipmentsOf<
+  Visit extends Pick<Stop, 'shipment' | 'task' | 'load'>,
+>(
+  visits: readonly Visit[]
+): {
+  pairs: Shipment<Visit>[];
+  unmatched: Visit[][];
 } {
-  const byKey = new Map<string, Stop[]>();
+  const byKey = new Map<string, Visit[]>();
   for (const stop of visits) {
     const key = stop.shipment && stop.shipment.trim().toLowerCase();
-    if (key) byKey.set(key, [...(byKey.get(key) ?? []), stop]);
+    if (key && !byKey.get(key)?.push(stop)) byKey.set(key, [stop]);
   }
-  const pairs: Shipment[] = [];
-  const unmatched: Stop[][] = [];
+  const pairs: Shipment<Visit>[] = [];
+  const unmatched: Visit[][] = [];
   for (const stops of byKey.values()) {
     const collection = stops.find(({ task }) => task === 'collection');
     const delivery = stops.find(({ task }) => task === 'delivery');

@@ -1,34 +1,34 @@
-import type { Header } from '../columns/headers';
-import type { AddressPart, Meaning } from '../columns/knownHeaders';
 import { cellText, folded } from '../sheet';
 
-const LOCALITY: AddressPart[] = [
-  'district',
-  'city',
-  'state',
-  'postcode',
-  'country',
-];
-export const ADDRESS_PARTS: AddressPart[] = [
+const LINES = [
   'fullAddress',
   'line1',
   'houseNumber',
   'houseSuffix',
+  'flat',
   'line2',
   'line3',
   'line4',
   'line5',
-  ...LOCALITY,
-];
+] as const;
+const LOCALITY = ['district', 'city', 'state', 'postcode', 'country'] as const;
+export const ADDRESS_PARTS = [...LINES, ...LOCALITY];
+export type AddressPart = (typeof ADDRESS_PARTS)[number];
 
+/** Where these are used, the house number comes first. */
 const STREET_WORD =
-  /\b(?:st|street|rd|road|ave?|avenue|blvd|boulevard|dr|drive|ln|lane|way|ct|court|pl|place|sq|square|ter|terrace|cir|circle|pkwy|parkway|hwy|highway|pike|trail|loop|close|crescent|row|mews|walk|rise|parade|quay|grove|gardens|alley|plaza|broadway|rue|rua|via|calle|avenida)\b/;
+  /\b(?:st|street|rd|road|ave?|avenue|blvd|boulevard|dr|drive|ln|lane|way|ct|court|pl|place|sq|square|ter|terrace|cir|circle|pkwy|parkway|hwy|highway|pike|trail|loop|close|crescent|row|mews|walk|rise|parade|quay|grove|gardens|alley|plaza|broadway|rue|quai|impasse|chemin)\b/;
+/** And here it follows the street. */
+const STREET_OPENING =
+  /(?:^|[ ,])(?:rua|travessa|estrada|alameda|praca|largo|calle|avenida|avda|paseo|carrera|carrer|camino|via|viale|corso|piazza|vicolo|ul|ulica|aleja|strada|utca|улица|ул|проспект|пр-т|переулок|шоссе|вулиця|вул)[ .,]/;
 const STREET_ENDING =
-  /(?:strasse|str\.?|weg|platz|gasse|allee|ring|damm|ufer|steig|markt|straat|laan)\.? ?\d/;
+  /(?:strasse|str\.?|weg|platz|gasse|allee|ring|damm|ufer|steig|markt|straat|laan|gracht|plein|kade|gatan|vagen|gade|vej|veien|gata|katu)\.? ?\d/;
+/** `Alameda, CA 94501` is no street. */
+const TOWN_AND_ZIP = /[^\d,]+,? [a-z]{2},? \d{5}.*$/;
 const POSTCODE =
   /\b[A-Z]{2},? \d{5}\b|\b[A-Z]{1,2}\d[A-Z\d]? ?\d[A-Z]{2}\b|\b[A-Z]\d[A-Z] ?\d[A-Z]\d\b/;
 const POSTCODE_AND_TOWN =
-  /(?:^|, )(?:[A-Z]{1,2}-)?\d{4,5}(?:-\d{3}| ?[A-Z]{2})? ([A-ZÀ-Þ][^\d,]+)\D*$/;
+  /(?:^|, )(?:[A-Z]{1,2}-)?(?:\d{4,5}(?:-\d{3}| ?[A-Z]{2})?|\d\d-\d{3}|\d{3} \d\d) ([A-ZÀ-ÞĀ-Ž][^\d,]+)\D*$/;
 
 export function hasPostcode(text: string): boolean {
   if (POSTCODE.test(text)) return true;
@@ -43,8 +43,16 @@ export function hasPostcode(text: string): boolean {
 export function hasStreet(text: string): boolean {
   const plain = folded(text);
   return (
-    (/\d/.test(plain) && STREET_WORD.test(plain)) || STREET_ENDING.test(plain)
+    /\d/.test(plain) &&
+    (STREET_WORD.test(plain) ||
+      STREET_ENDING.test(plain) ||
+      STREET_OPENING.test(plain.replace(TOWN_AND_ZIP, '')))
   );
+}
+
+/** A street's name, with or without a number. */
+export function namesStreet(text: string): boolean {
+  return hasStreet(`${text} 1`);
 }
 
 export function looksLikeAddress(text: string): boolean {
@@ -56,19 +64,15 @@ export function looksLikeAddress(text: string): boolean {
   );
 }
 
-export function isAddressPart(meaning: Meaning | null): meaning is AddressPart {
+export function isAddressPart(meaning: string | null): meaning is AddressPart {
   return ADDRESS_PARTS.includes(meaning as AddressPart);
-}
-
-/** Columns with the same key make up one address. Shops mix `Street 1` with `Ship City`. */
-export function addressKey({ party, group }: Header): string {
-  return `${party === 'unnamed' ? 'recipient' : party} ${group}`;
 }
 
 export interface AddressColumn {
   column: number;
-  /** Null for a column that the user chose and whose header says nothing. */
-  part: AddressPart | null;
+  part: AddressPart;
+  /** Its header is not English, which hints at the order of the parts. */
+  isTranslated?: boolean;
 }
 
 export interface AddressText {
@@ -91,12 +95,15 @@ const NOT_A_PLACE =
   /^(?:|0|tbd|tba|tbc|none|unknown|unbekannt|folgt|same(?: as above)?|ditto|-?["〃]-?|''|s\. ?o\.|(?:local )?pick ?-?up|collection|(?:selbst)?abholung|see e-?mail|ebay:?\w{7}|[^\s@]+@\S+)$/i;
 const POSTCODE_AFTER_CITY =
   /^(?:us|usa|united states.*|can?|canada|gbr?|uk|united kingdom|aus?|australia|nz|new zealand|ie|ireland)$/i;
+const NUMBER_FIRST_STREET =
+  /^(?:rue|avenue|boulevard|bd|quai|impasse|chemin|place|allee|route|cours|square|passage)\b/;
+const NUMBER_FIRST_COUNTRY = /^(?:fra?|france|lux?|luxembourg)$/i;
 const FIVE_DIGIT_POSTCODES =
   /^(?:us|usa|united states.*|deu?|germany|deutschland|fra?|france|esp?|spain|ita?|italy)$/i;
 const STATES_WITH_ZERO_ZIPS =
   /^(?:ct|ma|me|nh|nj|ri|vt|pr|vi|connecticut|massachusetts|maine|new hampshire|new jersey|rhode island|vermont|puerto rico)$/i;
 
-/** Writes one address from its columns as its country does. A state or a country alone is no address. */
+/** Writes one address as its country does, from columns in the order of `ADDRESS_PARTS`. A state or a country alone is no address. */
 export function joinAddress(
   row: string[],
   columns: AddressColumn[]
@@ -106,14 +113,17 @@ export function joinAddress(
   for (const { column, part } of columns) {
     const text = addressLine(row[column]);
     if (NOT_A_PLACE.test(text)) continue;
-    if (part && (part === 'houseNumber' || LOCALITY.includes(part)))
-      parts[part] = text;
+    if (part === 'houseNumber' || LOCALITY.some((name) => name === part))
+      parts[part] = parts[part] ? `${parts[part]}, ${text}` : text;
     else if (
       part === 'houseSuffix' &&
       parts.houseNumber &&
       /^[a-z]$/i.test(text)
     )
       parts.houseNumber += text;
+    // A bare number after the house's would read as another house.
+    else if (part === 'flat' && /^\d+[a-z]?$/i.test(text))
+      lines.push(`Apt ${text}`);
     else if (!lines.some((line) => `, ${line},`.includes(`, ${text},`)))
       lines.push(text);
   }
@@ -131,13 +141,28 @@ export function joinAddress(
   if (hasFiveDigits && /^\d{8,9}$/.test(parts.postcode ?? ''))
     parts.postcode = parts.postcode?.padStart(9, '0').replace(/\d{4}$/, '-$&');
 
+  const line = folded(lines[0] ?? '');
   const continental = country
     ? !POSTCODE_AFTER_CITY.test(country)
-    : !parts.state &&
-      /^(?:[A-Z]{1,2}-)?\d{4}/.test(parts.postcode ?? '') &&
-      !STREET_WORD.test(folded(lines[0] ?? ''));
-  if (parts.houseNumber && lines.length > 0)
-    lines[0] = withHouseNumber(lines[0], parts.houseNumber, continental);
+    : columns.some(({ isTranslated }) => isTranslated) ||
+      (!parts.state &&
+        /^(?:[A-Z]{1,2}-)?\d{4}/.test(parts.postcode ?? '') &&
+        !STREET_WORD.test(line));
+  if (parts.houseNumber && lines.length > 0) {
+    const isNumberFirst = continental
+      ? NUMBER_FIRST_COUNTRY.test(country) ||
+        (!country &&
+          (NUMBER_FIRST_STREET.test(line) ||
+            STREET_WORD.test(line.replace(/^\S+/, ''))))
+      : !STREET_ENDING.test(`${line} 1`) &&
+        Boolean(
+          country ||
+          parts.state ||
+          STREET_WORD.test(line) ||
+          !STREET_OPENING.test(line)
+        );
+    lines[0] = withHouseNumber(lines[0], parts.houseNumber, isNumberFirst);
+  }
 
   const street = lines.join(', ');
   const { district, city, state, postcode } = withoutRepeats(street, parts);
@@ -162,14 +187,12 @@ function spaced(first: string | undefined, second: string | undefined): string {
 function withHouseNumber(
   street: string,
   houseNumber: string,
-  continental: boolean
+  isNumberFirst: boolean
 ): string {
   const number = houseNumber.replace(/\.0+$/, '');
   if (street.startsWith(`${number} `) || street.endsWith(` ${number}`))
     return street;
-  return continental || STREET_ENDING.test(folded(`${street} 1`))
-    ? `${street} ${number}`
-    : `${number} ${street}`;
+  return isNumberFirst ? `${number} ${street}` : `${street} ${number}`;
 }
 
 /** Drops the parts that a full address already ends with, but not York after `12 York Road`. */

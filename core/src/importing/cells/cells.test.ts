@@ -3,7 +3,12 @@ import { validateStop } from '../../model';
 import { findAmbiguities } from '../columns/ambiguities';
 import { toNewStop } from '../candidate';
 import { suggestLayout } from '../columns/layout';
-import { readSheet } from '../rows/readSheet';
+import { readSheet as readRows } from '../rows/readSheet';
+import { spelledOut } from '../testFiles';
+
+async function readSheet(...input: Parameters<typeof readRows>) {
+  return spelledOut(await readRows(...input));
+}
 
 function sheetOf(headers: string[], ...rows: string[][]) {
   return {
@@ -105,16 +110,20 @@ test.each([
   [{ Window: '9pm-5' }, 'window_ends_next_day'],
   [{ 'Delivery date': '03/25/2027, 9:00 AM' }, 'bad_time'],
   [{ Name: 'MÃ¼ller' }, 'garbled_text'],
-  [
-    { 'TW from': '8', 'TW to': '10', 'TW2 from': '14', 'TW2 to': '16' },
-    'unread_column',
-  ],
   [{ Window: '10:00' }, 'bad_time'],
-  [{ Window: '8-10, 14-16' }, 'bad_time'],
+  [{ Window: '8-10, or ring' }, 'bad_time'],
+  [{ Hours: 'first Tuesday of the month 9-12' }, 'bad_time'],
   [{ From: '2027-03-25T09:00:00Z' }, 'time_zone'],
-  [{ From: '2027-03-25 09:00', To: '2027-03-28 10:00' }, 'bad_time'],
+  [{ From: '2027-03-25 09:00', To: '2027-03-24 10:00' }, 'bad_time'],
   [{ Duration: '#REF!' }, 'error_cell'],
   [{ Duration: 'quick' }, 'bad_service'],
+  [{ Duration: 'n/a' }, 'bad_service'],
+  [{ Service: 'N/A' }, 'bad_service'],
+  [{ Weight: '-4' }, 'bad_load'],
+  [{ Weight: 'heavy' }, 'bad_load'],
+  [{ Weight: '3 stone' }, 'bad_load'],
+  [{ Poids: '1.200' }, 'bad_load'],
+  [{ Parcels: '1.5' }, 'bad_load'],
   [{ ID: '4.1E+12' }, 'rounded_id'],
   [{ Notes: 'x'.repeat(2001) }, 'too_long'],
   [{ Lat: '42.1', Lon: '' }, 'bad_coordinates'],
@@ -135,6 +144,7 @@ test.each([
   [{ 'Duration (h)': '0.5' }, 30],
   [{ service_time_sec: '600' }, 10],
   [{ Duration: '90 s' }, 2],
+  [{ Service: '1E+01' }, 10],
 ])('reads the service time %o', async (cells, serviceMin) => {
   expect(await read(cells)).toMatchObject({ serviceMin, codes: [] });
 });
@@ -156,18 +166,39 @@ test.each([
 test.each([
   [
     { From: '23:30', To: '24:00' },
-    { windowEnd: '00:00', windowEndsNextDay: true },
+    { end: '00:00', endsAfterDays: 1 },
   ],
-  [{ To: '24:00' }, { windowEnd: '23:59', windowEndsNextDay: false }],
+  [{ To: '24:00' }, { end: '23:59', endsAfterDays: 0 }],
   [
     { From: '10:00', To: '10:00' },
-    { windowEnd: '10:01', windowEndsNextDay: false },
+    { end: '10:01', endsAfterDays: 0 },
   ],
 ])('stores the window %o', async (cells, stored) => {
   expect(toNewStop(await read(cells), 5)).toMatchObject({
-    ...stored,
+    hours: { windows: [stored] },
     serviceMin: 5,
   });
+});
+
+test.each([
+  [{ 'Weight kg': '10.1' }, { weightKg: 10.1 }],
+  [{ 'Weight (lbs)': '1,200' }, { weightKg: 544.311 }],
+  [{ weight_g: '750' }, { weightKg: 0.75 }],
+  [{ 'Gewicht (t)': '1,25' }, { weightKg: 1250 }],
+  [{ 'Weight kg': '8 oz' }, { weightKg: 0.227 }],
+  [{ Weight: '2', 'Weight unit': 'LB' }, { weightKg: 0.907 }],
+  [{ 'Вес, кг': '1 200,5' }, { weightKg: 1200.5 }],
+  [{ 'Load (kg)': '40' }, { weightKg: 40, parcels: 0 }],
+  [
+    { KG: '3', 'm³': '0.2', Colli: '2' },
+    { weightKg: 3, volumeM3: 0.2, parcels: 2 },
+  ],
+  [{ 'Volume (l)': '45' }, { volumeM3: 0.045 }],
+  [{ 'Volume (cu ft)': '10' }, { volumeM3: 0.283 }],
+  [{ 'No. of parcels': '3 boxes' }, { parcels: 3 }],
+  [{ Product: 'Eggs', Quantity: '12' }, { parcels: 0 }],
+])('reads the load %o', async (cells, load) => {
+  expect(await read(cells)).toMatchObject({ load, codes: [] });
 });
 
 describe('a column of dates', () => {

@@ -1,7 +1,7 @@
 import { parseCoordinates, type Point } from '../../geo';
 import { MAX_SERVICE_MIN, type Priority } from '../../model';
 import type { Warn } from '../candidate';
-import { folded } from '../sheet';
+import { cellLine, folded, wordsIn } from '../sheet';
 
 export type PriorityOrder = 'smallest-first' | 'largest-first';
 
@@ -27,10 +27,10 @@ export function isDegrees(value: string): boolean {
 
 const AMOUNT = '(\\d+(?:[.,]\\d+)?)';
 const WORDED_DURATION = new RegExp(
-  `^(?:pt)?(?:${AMOUNT} ?(?:h|hrs?|hours?|std|stunden?)\\.? ?)?(?:${AMOUNT} ?(?:m|mins?|minutes?|minuten?|'|$)\\.? ?)?(?:${AMOUNT} ?(?:s|secs?|seconds?|sek|sekunden)\\.?)?$`
+  `^(?:pt)?(?:${AMOUNT} ?(?:h|hrs?|hours?|std|stunden?)\\.? ?)?(?:${AMOUNT} ?(?:m|mins?|minutes?|minuten?|minut[oi]s?|minut|мин|минут|'|$)\\.? ?)?(?:${AMOUNT} ?(?:s|secs?|seconds?|sek|sekunden)\\.?)?$`
 );
 
-function parseMinutes(text: string, unitMin: number): number | null {
+export function parseMinutes(text: string, unitMin: number): number | null {
   const plain = parseNumber(text);
   if (plain !== null) return plain < 0 ? null : plain * unitMin;
   const parts =
@@ -44,10 +44,12 @@ function parseMinutes(text: string, unitMin: number): number | null {
 }
 
 export function readServiceMin(
-  text: string,
+  cell: string | undefined,
   unitMin: number,
   warn: Warn
 ): number | null {
+  // Elsewhere this stands for an empty cell. Here it may as well mean no time at all.
+  const text = /^\s*n\/a\s*$/i.test(cell ?? '') ? 'n/a' : cellLine(cell);
   if (!text) return null;
   const minutes = parseMinutes(text, unitMin);
   if (minutes === null) {
@@ -69,14 +71,17 @@ export function readServiceMin(
 
 const PRIORITY_WORDS: [RegExp, Priority][] = [
   [
-    /^(?:h|hi|high|highest|very high|c|critical|urgent|rush|express|asap|top|important|vip|yes|y|true|x|!+|hoch|dringend|eilig|wichtig|ja|wahr)$/,
+    /^(?:h|hi|high|highest|very high|c|critical|urgent|rush|express|asap|top|important|vip|yes|y|true|x|!+|hoch|dringend|eilig|wichtig|ja|wahr|haute|elevee|alta|urgente|hoog|wysoki|pilne|vysoka|hog|hoj|hoy|высокии|срочно)$/,
     'high',
   ],
   [
-    /^(?:m|med|medium|n|normal|standard|regular|default|auto|none|no|false|mittel|nein|falsch)$/,
+    /^(?:m|med|medium|n|normal|standard|regular|default|auto|none|no|false|mittel|nein|falsch|normale|moyenne|media|normaal|normalny|sredni|обычныи|среднии)$/,
     'normal',
   ],
-  [/^(?:l|lo|low|lowest|very low|niedrig|gering|tief)$/, 'low'],
+  [
+    /^(?:l|lo|low|lowest|very low|niedrig|gering|tief|basse|faible|baja|baixa|bassa|laag|niski|nizka|lag|lav|низкии)$/,
+    'low',
+  ],
 ];
 
 export function parsePriorityWord(text: string): Priority | null {
@@ -182,10 +187,33 @@ export function readPoint(
   return null;
 }
 
-export function marksDepot(text: string, isFlagColumn: boolean): boolean {
-  return (
-    isFlagColumn
-      ? /^(?:1|1\.0|x|y|yes|true|ja|wahr|depot)$/i
-      : /^(?:depot|start|origin|lager)$/i
-  ).test(text);
+const YES = wordsIn('1 1.0 x y yes true ja wahr oui vrai sí sim tak ano да');
+const NO = wordsIn(
+  '0 0.0 n no false nein falsch non faux não nee nie ne nej нет'
+);
+
+export function isYes(text: string): boolean {
+  return YES.includes(folded(text));
+}
+
+export function isNo(text: string): boolean {
+  return NO.includes(folded(text));
+}
+
+export function isRoundedId(id: string): boolean {
+  return /^\d(?:[.,]\d+)?E\+\d+$/i.test(id);
+}
+
+/** Gives '' for a word that only stands in for an ID. */
+export function readId(id: string, warn: Warn): string {
+  if (isRoundedId(id))
+    warn(
+      'rounded_id',
+      `A spreadsheet has rounded the ID to ${id}. Export it again with the column as text.`
+    );
+  return /^(?:n\.?a\.?|nil|none|unknown|pending|new|tb[acd]|k\. ?a\.|s\/n)$/i.test(
+    id
+  )
+    ? ''
+    : id.replace(/^(\d+)\.0$/, '$1');
 }

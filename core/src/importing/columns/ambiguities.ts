@@ -1,7 +1,7 @@
-import { firstDataRow, headersOf } from './headerRow';
-import type { Layout } from './layout';
+import { firstDataRow, headersOf, sampleRows } from './headerRow';
+import type { Layout } from './fields';
 import { cellLine, type Sheet } from '../sheet';
-import { dateOrderOf, type DateOrder } from '../cells/times';
+import { dateOrderOf, type DateOrder } from '../hours/moments';
 import { parsePriorityNumber } from '../cells/values';
 
 /** What a sheet's values leave open, for the mapping step to ask about. */
@@ -14,6 +14,23 @@ interface Ambiguities {
   priorityNumbers: { smallest: number; largest: number } | null;
   /** A column such as `Date`, which may be the day of the windows or of the order. */
   vagueDateColumn: number | null;
+}
+
+/** Whether some weight is a bare number, with no unit in a header either. */
+export function lacksWeightUnit(
+  sheet: Sheet,
+  { headerRow, columns }: Layout
+): boolean {
+  const [column] = columns.weightKg;
+  const headers = headersOf(sheet, headerRow);
+  return (
+    column !== undefined &&
+    !headers[column]?.unit &&
+    !headers.some(({ meaning }) => meaning === 'weightUnit') &&
+    sampleRows(sheet, headerRow).some((row) =>
+      /\d$/.test(cellLine(row[column]))
+    )
+  );
 }
 
 export function findAmbiguities(

@@ -1,7 +1,7 @@
 import { cellLine, filledCells, widthOf, type Sheet } from '../sheet';
-import { headersOf } from './headerRow';
-import type { Meaning } from './knownHeaders';
-import { sampleRows, type Layout } from './layout';
+import { collectionColumns } from './columnsByHeader';
+import type { Layout } from './fields';
+import { headersOf, sampleRows } from './headerRow';
 
 export interface ColumnSummary {
   /** Its header, or `Column C`. */
@@ -17,12 +17,23 @@ export function summarizeColumns(
   const header = headerRow === null ? [] : sheet.rows[headerRow];
   const sample = sampleRows(sheet, headerRow);
   return Array.from({ length: widthOf([header, ...sample]) }, (_, column) => ({
-    title: cellLine(header[column]) || `Column ${columnLetters(column)}`,
+    title: columnTitle(sheet, headerRow, column),
     samples: [...new Set(filledCells(sample.map((row) => row[column])))].slice(
       0,
       3
     ),
   }));
+}
+
+export function columnTitle(
+  { rows }: Sheet,
+  headerRow: number | null,
+  column: number
+): string {
+  return (
+    cellLine(rows[headerRow ?? -1]?.[column]) ||
+    `Column ${columnLetters(column)}`
+  );
 }
 
 function columnLetters(column: number): string {
@@ -32,25 +43,30 @@ function columnLetters(column: number): string {
     : columnLetters(Math.floor(column / 26) - 1) + letter;
 }
 
-const READ_WITHOUT_A_FIELD: (Meaning | null)[] = [
-  'depot',
-  'orderStatus',
-  'cancelled',
-];
-
-/** The columns that hold values and have no effect. */
-export function unreadColumns(
+export function usedColumns(
   sheet: Sheet,
   { headerRow, columns }: Layout
-): (ColumnSummary & { column: number })[] {
+): Set<number> {
   const headers = headersOf(sheet, headerRow);
-  const used = new Set(Object.values(columns).flat());
-  return summarizeColumns(sheet, headerRow)
+  const collection =
+    columns.collectFrom.length > 0 ? collectionColumns(headers, columns) : {};
+  return new Set([
+    ...[columns, collection].flatMap((each) =>
+      Object.values<number[]>(each).flat()
+    ),
+    ...headers
+      .filter(({ meaning }) => meaning === 'depot' || meaning === 'weightUnit')
+      .map(({ index }) => index),
+  ]);
+}
+
+/** The columns that hold values and feed no field. Stops keep them as they are. */
+export function otherColumns(
+  sheet: Sheet,
+  layout: Layout
+): (ColumnSummary & { column: number })[] {
+  const used = usedColumns(sheet, layout);
+  return summarizeColumns(sheet, layout.headerRow)
     .map((summary, column) => ({ ...summary, column }))
-    .filter(
-      ({ samples, column }) =>
-        samples.length > 0 &&
-        !used.has(column) &&
-        !READ_WITHOUT_A_FIELD.includes(headers[column]?.meaning)
-    );
+    .filter(({ samples, column }) => samples.length > 0 && !used.has(column));
 }

@@ -1,10 +1,16 @@
 import { parseCoordinates } from '../../geo';
-import { hasStreet, looksLikeAddress } from '../cells/address';
-import type { Header } from './headers';
-import type { Columns } from './layout';
-import { cellLine, filledCells, widthOf } from '../sheet';
-import { parseMoment, parseRange } from '../cells/times';
+import { hasStreet, looksLikeAddress, namesStreet } from '../cells/address';
 import { isDegrees, parsePriorityWord } from '../cells/values';
+import { parseMoment } from '../hours/moments';
+import { parseOpenings } from '../hours/openingHours';
+import { cellLine, filledCells, widthOf } from '../sheet';
+import {
+  holdsHouseNumbers,
+  holdsPostcodes,
+  withHouseNumbers,
+} from './addressParts';
+import type { Columns } from './fields';
+import { isFree, type Header } from './headers';
 
 /** Lines of a plain list, which a CSV parser has cut at the commas inside each address. */
 function isPlainList(sample: string[][]): boolean {
@@ -22,7 +28,7 @@ function isClock(value: string): boolean {
 }
 
 function isWindow(value: string): boolean {
-  return /:|[ap]m|uhr/i.test(value) && parseRange(value, null) !== null;
+  return /:|[ap]m|uhr/i.test(value) && parseOpenings(value, null) !== null;
 }
 
 function isPlaceName(value: string): boolean {
@@ -35,20 +41,12 @@ function isPlaceName(value: string): boolean {
 
 function isLocality(value: string): boolean {
   const isCode =
-    /^(?:\D{2,25} )?(?:\d{4,5}(?:-\d{3,4})?|[A-Z]{1,2}\d[A-Z\d]? ?\d[A-Z][A-Z\d])(?: \D{2,30})?$/.test(
+    /^(?:\D{2,25} )?(?:\d{4,6}(?:-\d{3,4})?|\d\d-\d{3}|\d{3} \d\d|[A-Z]{1,2}\d[A-Z\d]? ?\d[A-Z][A-Z\d])(?: \D{2,30})?$/.test(
       value
     );
   const isUnit =
     /^(?:apt|unit|suite|ste|flat|#)\.? ?\w{1,5}$|^\d{1,3} ?[a-z]$/i.test(value);
   return (isCode && !isClock(value)) || isUnit || isPlaceName(value);
-}
-
-/** A billing or sender's column is never guessed to hold the stop. */
-function isFree(header: Header | undefined): boolean {
-  return (
-    !header ||
-    (!header.meaning && header.party !== 'payer' && header.party !== 'sender')
-  );
 }
 
 /** Fills in what the headers left open, for a sheet whose headers name no address or that has none. */
@@ -104,15 +102,22 @@ export function columnsByContent(
     (value) => parseCoordinates(value) !== null
   );
   const filled = everyColumn.filter((column) => values[column].length > 0);
-  const hasHouseNumbers =
-    street.length === 0
-      ? filled.find(
-          (column) => share(column, (value) => hasStreet(`${value} 1`)) > 0.5
-        )
-      : undefined;
+  const hasPostcodes = filled.some((column) => holdsPostcodes(sample, column));
+  const open = filled.filter((column) => free.has(column));
+  const bareStreet =
+    street.length > 0
+      ? undefined
+      : (open.find((column) => share(column, namesStreet) > 0.5) ??
+        open.find(
+          (column) =>
+            hasPostcodes &&
+            share(column, isPlaceName) > 0.5 &&
+            holdsHouseNumbers(sample, column + 1) &&
+            !holdsPostcodes(sample, column + 1)
+        ));
   const first =
     street[0] ??
-    hasHouseNumbers ??
+    bareStreet ??
     (filled.length === 1 && headers.length === 0 ? filled[0] : undefined);
   columns.address = first === undefined ? [] : [first];
   if (first !== undefined) {
@@ -125,7 +130,7 @@ export function columnsByContent(
           !/(?:apt|unit|suite|flat)\W*\w+$/i.test(value)
       ) > 0.5;
     for (const next of filled.filter((column) => column > first && !isWhole)) {
-      const isNumber = next === first + 1 && hasHouseNumbers !== undefined;
+      const isNumber = next === first + 1 && bareStreet !== undefined;
       if (
         take(
           [],
@@ -136,6 +141,8 @@ export function columnsByContent(
         break;
       columns.address.push(next);
     }
+    columns.address = withHouseNumbers(columns.address, sample, headers);
+    for (const column of columns.address) free.delete(column);
   }
 
   columns.window = take(named.window, isWindow);
@@ -180,11 +187,23 @@ export function withUnnamedStreet(
     meanings.includes('fullAddress')
   )
     return address;
-  const street = headers.findIndex(
-    (header, column) =>
-      isFree(header) &&
-      sample.filter((row) => hasStreet(cellLine(row[column]))).length >=
-        sample.length / 2
+  const free = headers.flatMap((header, column) =>
+    isFree(header) ? [column] : []
   );
-  return street < 0 ? address : [street, ...address];
+  function holds(column: number, test: (value: string) => boolean): boolean {
+    return (
+      sample.filter((row) => test(cellLine(row[column]))).length >=
+      sample.length / 2
+    );
+  }
+  const street =
+    free.find((column) => holds(column, hasStreet)) ??
+    free.find((column) => holds(column, namesStreet)) ??
+    free.find(
+      (column) =>
+        holds(column, isPlaceName) &&
+        holdsHouseNumbers(sample, column + 1) &&
+        !holdsPostcodes(sample, column + 1)
+    );
+  return street === undefined ? address : [street, ...address];
 }

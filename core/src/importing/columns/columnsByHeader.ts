@@ -1,8 +1,8 @@
-import { ADDRESS_PARTS, addressKey, isAddressPart } from '../cells/address';
-import { WEAK_RANK, type Header, type Party } from './headers';
+import { ADDRESS_PARTS, isAddressPart } from '../cells/address';
+import type { Columns } from './fields';
+import { addressKey, WEAK_RANK, type Header, type Party } from './headers';
 import type { Meaning } from './knownHeaders';
-import type { Columns } from './layout';
-import { hasStreetColumn, sampledColumns, type Column } from './sampledColumns';
+import { hasStreetColumn, type Column } from './sampledColumns';
 
 const PARTY_ORDER: Party[] = [
   'recipient',
@@ -10,25 +10,42 @@ const PARTY_ORDER: Party[] = [
   'home',
   'work',
   'other',
+  'pickup',
   'payer',
   'sender',
 ];
 
-export function columnsByHeader(
-  headers: Header[],
-  sample: string[][]
-): Columns {
-  const all = sampledColumns(headers, sample).sort(byPreference);
+/** Beside a column of items, these count the items. */
+const ITEM_COUNT =
+  /^(?:q|cantidad|menge$|anzahl$|aa?ntall?$|ilosc$|количество$)/;
+
+export function columnsByHeader(headers: Column[]): Columns {
+  const all = [...headers].sort(byPreference);
   const address = addressColumns(all);
+  const owner = all.find(({ index }) => index === address[0]);
   const usable = all.filter(
     (column) =>
-      column.party !== 'sender' && !locatesAnother(column, headers[address[0]])
+      (column.party === owner?.party ||
+        (column.party !== 'sender' && column.party !== 'pickup')) &&
+      !locatesAnother(column, owner)
   );
   function best(meaning: Meaning): number[] {
     return usable
       .filter((column) => column.meaning === meaning)
       .slice(0, 1)
       .map(({ index }) => index);
+  }
+  /** The best column, and those for a second window or another weekday. */
+  function series(meaning: Meaning): number[] {
+    const columns = usable.filter((column) => column.meaning === meaning);
+    const [plain] = columns.filter(({ isCounted }) => !isCounted);
+    return columns
+      .filter(
+        ({ isCounted, key, party }) =>
+          isCounted || (key === plain.key && party === plain.party)
+      )
+      .map(({ index }) => index)
+      .sort((a, b) => a - b);
   }
   const hasEnds = usable.some(
     ({ meaning, values }) =>
@@ -40,9 +57,9 @@ export function columnsByHeader(
     address,
     label: labelColumns(usable),
     externalId: best('externalId'),
-    windowStart: best('windowStart'),
-    windowEnd: best('windowEnd'),
-    window: hasEnds ? [] : best('window'),
+    windowStart: series('windowStart'),
+    windowEnd: series('windowEnd'),
+    window: hasEnds ? [] : series('window'),
     date: best('deliveryDate'),
     serviceMin: best('service'),
     priority: best('priority'),
@@ -51,8 +68,64 @@ export function columnsByHeader(
       .filter(({ meaning }) => meaning === 'note')
       .map(({ index }) => index)
       .sort((a, b) => a - b),
+    phone: usable
+      .filter(({ meaning }) => meaning === 'phone')
+      .map(({ index }) => index),
+    task: [...best('task'), ...best('collectionFlag')].slice(0, 1),
+    shipment: best('shipment'),
+    collectFrom: owner?.party === 'pickup' ? [] : collectionAddress(all),
+    weightKg: best('weight'),
+    volumeM3: best('volume'),
+    parcels: usable
+      .filter(
+        ({ meaning, key }) =>
+          meaning === 'parcels' &&
+          !(ITEM_COUNT.test(key) && best('item').length > 0)
+      )
+      .slice(0, 1)
+      .map(({ index }) => index),
     lat: hasPair ? best('lat') : best('coordinates'),
     lon: hasPair ? best('lon') : [],
+  };
+}
+
+/** Where goods are collected on the way. One address for all rows is the depot instead. */
+function collectionAddress(all: Column[]): number[] {
+  const parts = oneAddress(all.filter(({ party }) => party === 'pickup'));
+  const varies = parts.some(({ values }) => new Set(values).size > 1);
+  return hasStreetColumn(parts) && varies
+    ? parts.map(({ index }) => index)
+    : [];
+}
+
+/** The columns of the collection in a row that holds both ends of a shipment. */
+export function collectionColumns(
+  headers: Column[],
+  columns: Columns
+): Columns {
+  const {
+    collectFrom: address,
+    externalId,
+    date,
+    weightKg,
+    volumeM3,
+    parcels,
+    priority,
+    tags,
+  } = columns;
+  const own = columnsByHeader(
+    headers.filter(({ party }) => party === 'pickup')
+  );
+  return {
+    ...own,
+    address,
+    externalId,
+    date,
+    weightKg,
+    volumeM3,
+    parcels,
+    priority,
+    tags,
   };
 }
 
@@ -122,6 +195,7 @@ function addressColumns(all: Column[]): number[] {
             group: '',
           }))
         : [],
+      of('pickup'),
       of('payer'),
       of('sender'),
     ].find(hasStreetColumn) ?? delivery;
@@ -185,6 +259,7 @@ function labelColumns(usable: Column[]): number[] {
   for (const parties of [
     ['recipient'],
     ['unnamed', 'work'],
+    ['pickup', 'sender'],
     ['payer'],
   ] satisfies Party[][]) {
     const [name, first, last] = (
@@ -195,8 +270,17 @@ function labelColumns(usable: Column[]): number[] {
       first &&
       !last &&
       !name?.values.some((value) => value.includes(first.values[0]));
-    const person =
-      first && (last || isSurname) ? [first, last ?? name] : [name ?? last];
+    // And `Nombre` or `Nome` beside a surname is the first name.
+    const isForename =
+      last &&
+      !first &&
+      name?.isTranslated &&
+      !name.values[0].includes(last.values[0]);
+    const person = isForename
+      ? [name, last]
+      : first && (last || isSurname)
+        ? [first, last ?? name]
+        : [name ?? last];
     const company = find('company', ['recipient', ...parties]);
     const columns = [...person, company].flatMap(
       (column) => column?.index ?? []

@@ -277,14 +277,14 @@ const EXPORTS: Record<string, [string[], object[]]> = {
     [{ address: '14 Quill Lane, Amherst', externalId: '7' }],
   ],
   'headers in unknown words': [
-    ['Asiakas,Osoite', `Orla,"${US}"`],
+    ['Mteja,Anwani', `Orla,"${US}"`],
     [{ address: US, label: 'Orla', row: 2 }],
   ],
   'no header': [
     ['A1,Orla Penwick,14 Quill Lane,Apt 3,Amherst,MA,01002,09:00,11:00'],
     [
       {
-        address: '14 Quill Lane, Apt 3, Amherst, MA, 01002',
+        address: '14 Quill Lane, Apt 3, Amherst, MA 01002',
         externalId: 'A1',
         label: 'Orla Penwick',
         windowEnd: '11:00',
@@ -298,11 +298,11 @@ const EXPORTS: Record<string, [string[], object[]]> = {
     ],
     [
       {
-        address: 'Drosselweg 12a, 01067, Dresden',
+        address: 'Drosselweg 12a, 01067 Dresden',
         label: 'Mürbel',
         windowEnd: '12:00',
       },
-      { address: 'Am Anger 3, 01445, Radebeul' },
+      { address: 'Am Anger 3, 01445 Radebeul' },
     ],
   ],
   'a street under an unknown header': [

@@ -5,8 +5,8 @@ import {
   knownHeader,
   likelyHeader,
   withSecondAddress,
-  type Header,
 } from './headers';
+import { sampledColumns, type Column } from './sampledColumns';
 
 /** How far down a header row is looked for. */
 export const HEADER_SEARCH_ROWS = 30;
@@ -15,17 +15,39 @@ export function firstDataRow(headerRow: number | null): number {
   return headerRow === null ? 0 : headerRow + 1;
 }
 
-const headersByRow = new WeakMap<string[], Header[]>();
+const SAMPLE_ROWS = 100;
 
-export function headersOf({ rows }: Sheet, headerRow: number | null): Header[] {
+export function sampleRows(
+  { rows }: Sheet,
+  headerRow: number | null
+): string[][] {
+  const sample: string[][] = [];
+  for (
+    let index = firstDataRow(headerRow);
+    index < rows.length && sample.length < SAMPLE_ROWS;
+    index++
+  ) {
+    if (rows[index].some(cellLine)) sample.push(rows[index]);
+  }
+  return sample;
+}
+
+const headersByRow = new WeakMap<string[], Column[]>();
+
+/** What each header means, given the values under it. */
+export function headersOf(sheet: Sheet, headerRow: number | null): Column[] {
+  const { rows } = sheet;
   if (headerRow === null) return [];
   const row = rows[headerRow];
   const headers =
     headersByRow.get(row) ??
-    confirmedByEachOther(
-      withSecondAddress(
-        withGroupTitles(row, rows[headerRow - 1] ?? []).map(likelyHeader)
-      )
+    sampledColumns(
+      confirmedByEachOther(
+        withSecondAddress(
+          withGroupTitles(row, rows[headerRow - 1] ?? []).map(likelyHeader)
+        )
+      ),
+      sampleRows(sheet, headerRow)
     );
   headersByRow.set(row, headers);
   return headers;
@@ -114,7 +136,9 @@ function wordsAboveNumbers([first, ...below]: string[][]): number | null {
     titles.length > 2 && titles.every((title) => /^\D+(?:\d\D*)?$/.test(title));
   const isAboveNumbers = titles.some((_, column) => {
     const values = filledCells(below.map((row) => row[column]));
-    return values.length > 0 && values.every((value) => /^\d{3,}$/.test(value));
+    return (
+      values.length > 0 && values.every((value) => /^\d[\d -]{2,}$/.test(value))
+    );
   });
   return isWords && isAboveNumbers ? 0 : null;
 }

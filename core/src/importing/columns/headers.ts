@@ -1,12 +1,23 @@
 import Fuse from 'fuse.js';
+import type { Weekday } from '../../time';
 import { isAddressPart } from '../cells/address';
 import {
   KNOWN_HEADERS,
   PARTY_PREFIXES,
+  NUMBER_WORDS,
   PARTY_WORDS,
+  RECIPIENT_WORDS,
   type Meaning,
 } from './knownHeaders';
-import { cellLine, folded } from '../sheet';
+import { cellLine, wordsIn } from '../sheet';
+import {
+  headerWords,
+  unitIn,
+  weekdayIn,
+  withoutCounting,
+  withoutFiller,
+} from './headerWords';
+import { TRANSLATED_HEADERS } from './translatedHeaders';
 
 export type Party = keyof typeof PARTY_WORDS | 'unnamed';
 
@@ -19,8 +30,13 @@ export interface Header {
   party: Party;
   /** Tells a row's addresses apart: the 2 in `Address 2 - Street`, the `depot` in `Depot City`. */
   group: string;
-  /** For a duration: how many minutes one unit of the column is. */
-  unitMin: number;
+  /** The `kg` of `Weight (kg)`. */
+  unit: string;
+  /** One of several windows or phone numbers: `Window 2 start`, `Monday`. */
+  isCounted?: boolean;
+  weekday?: Weekday | null;
+  /** Neither English nor German. */
+  isTranslated?: boolean;
 }
 
 type Match = Pick<Header, 'meaning' | 'key' | 'rank'> & Partial<Header>;
@@ -32,7 +48,7 @@ export const UNKNOWN_HEADER: Header = {
   rank: 0,
   party: 'unnamed',
   group: '',
-  unitMin: 1,
+  unit: '',
 };
 
 /** The group of `City 2` and its like. */
@@ -42,17 +58,21 @@ const LONGEST_HEADER = 120;
 const SHORTEST_FUZZY = 6;
 /** From here on a match is a guess: a near spelling, or a vague word such as `Location`. */
 export const WEAK_RANK = 100;
-const UNITS: [RegExp, number][] = [
-  [/^(?:s|secs?|seconds?|sek|sekunden)$/, 1 / 60],
-  [/^(?:h|hrs?|hours?|std|stunden)$/, 60],
-];
-const FILLER =
-  /^(?:in|of|the|des|der|de|di|s|secs?|seconds?|sek|sekunden|mins?|minutes?|minuten|h|hrs?|hours?|std|stunden|optional|required|hh|mm|hhmm|24h|deg|degrees|nach|preferred|requested|desired|gewunschte[rs]?)$/;
 const OWNER =
-  /^(?:customer|client|contact|person|stop|task|job|visit|order|name|location|address|street|mailing|default|primary|your|site|service|property|fulfill?ment|pool|adresse|kunde|kunden)$/;
+  /^(?:customer|client|contact|person|stop|task|job|visit|order|name|location|address|street|mailing|default|primary|your|site|service|property|fulfill?ment|pool|adresse|kunde|kunden|cliente|klienta|клиента|properties|attributes|fields)$/;
 /** An `Email Address` or an `Item Country` is no place to drive to. */
 const NOT_OF_A_PLACE =
   /^(?:e?mail|ip|mac|web|wallet|item|lineitem|product|tax|bank|card|birth|phone|artikel)$/;
+/** Any other `… name` is the stop's, for want of a better one. */
+const NOT_OF_A_STOP =
+  /^(?:driver|route|vehicle|van|carrier|courier|user|file|middle|nick|variant|option|method|zone|team|rep|agent|order|fulfill?ment|service)$/;
+const COUNTED: (Meaning | null)[] = [
+  'windowStart',
+  'windowEnd',
+  'window',
+  'phone',
+  'note',
+];
 const NOTE_FOR = /^(?:notes?|instructions?|hinweise?) (?:for|fur|an)\b/;
 const ASKED_FOR: Meaning[] = [
   'note',
@@ -61,16 +81,22 @@ const ASKED_FOR: Meaning[] = [
   'fullAddress',
   'name',
 ];
-const GERMAN_PARTY_PREFIX =
-  /\b(liefer|versand|rechnungs|empfanger|empfaenger|absender|abhol|kunden)(?=adresse|anschrift|str|ort|plz|postleitzahl|land|name|zeit|hinweis|fenster)/;
+const BARE_NUMBERS = wordsIn(NUMBER_WORDS);
+const RECIPIENTS = wordsIn(RECIPIENT_WORDS);
 
 const MATCHES = new Map<string, Match>();
-for (const [meaning, names] of Object.entries(KNOWN_HEADERS)) {
-  names
-    .split(/\s+/)
-    .forEach((name, rank) =>
-      MATCHES.set(name, { meaning: meaning as Meaning, key: name, rank })
+for (const table of [TRANSLATED_HEADERS, KNOWN_HEADERS]) {
+  const isTranslated = table === TRANSLATED_HEADERS;
+  for (const [meaning, names] of Object.entries(table)) {
+    wordsIn(names).forEach((key, rank) =>
+      MATCHES.set(key, {
+        meaning: meaning as Meaning,
+        key,
+        rank: BARE_NUMBERS.includes(key) ? WEAK_RANK - 1 : rank,
+        isTranslated,
+      })
     );
+  }
 }
 const PARTIES = partiesByWord(PARTY_WORDS);
 const PREFIX_PARTIES = partiesByWord(PARTY_PREFIXES);
@@ -80,7 +106,7 @@ function partiesByWord(
 ): Map<string, Party> {
   return new Map(
     Object.entries(table).flatMap(([party, words]) =>
-      words.split(/\s+/).map((word) => [word, party as Party])
+      wordsIn(words).map((word) => [word, party as Party])
     )
   );
 }
@@ -126,9 +152,22 @@ export function withSecondAddress(headers: Header[]): Header[] {
   );
 }
 
-/** `No.` or `Nr.`: a house number in an address, and otherwise an ID. */
 export function isBareNumber({ key }: Header): boolean {
-  return /^(?:number|no|nr|nummer)$/.test(key);
+  return BARE_NUMBERS.includes(key);
+}
+
+/** Columns with the same key make up one address. Shops mix `Street 1` with `Ship City`. */
+export function addressKey({ party, group }: Header): string {
+  return `${party === 'unnamed' ? 'recipient' : party} ${group}`;
+}
+
+export function isOtherParty(party: Party): boolean {
+  return party === 'payer' || party === 'sender' || party === 'pickup';
+}
+
+/** Whether its values may decide what a column is. A billing or sender's column is never guessed to hold the stop. */
+export function isFree(header: Header | undefined): boolean {
+  return !header || (!header.meaning && !isOtherParty(header.party));
 }
 
 function describe(cell: string, lookUp: LookUp): Header {
@@ -143,52 +182,35 @@ function describe(cell: string, lookUp: LookUp): Header {
       : { ...header, group: numbered[1] };
   }
 
-  const all = wordsOf(text.replace('#', ' number '));
-  const unitMin =
-    UNITS.find(([unit]) => all.some((word) => unit.test(word)))?.[1] ?? 1;
+  const all = headerWords(text);
+  const unit = unitIn(all);
   const { party, words } = splitParty(all);
-  const bare = words.filter((word) => !FILLER.test(word));
+  const bare = withoutFiller(words);
   const match =
     lookUp(all.join('')) ??
-    lookUp(all.filter((word) => !FILLER.test(word)).join('')) ??
+    lookUp(withoutFiller(all).join('')) ??
     lookUp(words.join('')) ??
     lookUp(bare.join('')) ??
     numberedPartMatch(bare.join('')) ??
     loneWordMatch(all, bare, party) ??
+    countedMatch(words) ??
     (text.includes('?')
       ? questionMatch(bare)
       : prefixedMatch(bare, party, lookUp)) ??
     (NOTE_FOR.test(all.join(' ')) ? exactMatch('notes') : undefined);
-  const header = { ...UNKNOWN_HEADER, party, unitMin };
-  // `Notes to Seller` and `State/Prov/Other` only end like a party.
-  if (match && /(?:seller|other)$/.test(match.key))
+  const header = { ...UNKNOWN_HEADER, party, unit };
+  // `Notes to Seller` and `Store Hours` only sound like a party's.
+  if (
+    match &&
+    /(?:seller|other)$|^(?:storehours|businesshours)$/.test(match.key)
+  )
     return { ...header, ...match, party: 'unnamed' };
   if (match) return { ...header, ...match };
 
   const withoutAside = text.replace(/\s*[([].*[)\]]\W*$/, '');
   return withoutAside === text
     ? header
-    : { ...describe(withoutAside, lookUp), party, unitMin };
-}
-
-function wordsOf(text: string): string[] {
-  return folded(
-    text.replace(/([a-z]|^[A-Z]{2}(?=[A-Z][a-z]))([A-Z])/g, '$1 $2')
-  )
-    .replace(GERMAN_PARTY_PREFIX, '$1 ')
-    .replace(
-      /^(shipping|billing|delivery|recipient|shipto|billto)(?=[a-z]{3})/,
-      '$1 '
-    )
-    .replace(/\b(ship|bill|deliver|post|sold)[\W_]+to(?![a-z])/, (_, verb) =>
-      verb === 'sold' ? verb : `${verb}to`
-    )
-    .replace(/\bship[\W_]+from/, 'shipfrom')
-    .replace(/\bdrop[\W_]+off/, 'dropoff')
-    .replace(/\bpick[\W_]+up/, 'pickup')
-    .replace(/\bpost[\W_]+(code|town)/, 'post$1')
-    .split(/[^a-z\d]+/)
-    .filter(Boolean);
+    : { ...describe(withoutAside, lookUp), party, unit };
 }
 
 function splitParty(all: string[]): { party: Party; words: string[] } {
@@ -210,18 +232,27 @@ function numberedPartMatch(key: string): Match | undefined {
   return { ...match, group: number === '1' ? '' : SECOND_ADDRESS };
 }
 
+function countedMatch(words: string[]): Match | undefined {
+  const rest = withoutCounting(words);
+  if (rest.join('') === words.join('')) return undefined;
+  const weekday = weekdayIn(words);
+  const match =
+    exactMatch(rest.length === 0 && weekday ? 'hours' : rest.join('')) ??
+    exactMatch(withoutFiller(rest).join(''));
+  return match && COUNTED.includes(match.meaning)
+    ? { ...match, rank: match.rank + 0.5, isCounted: true, weekday }
+    : undefined;
+}
+
 /** A known header behind further words: `Customer City`, `To City`, `Depot City`. */
 function prefixedMatch(
   words: string[],
   party: Party,
   lookUp: LookUp
 ): Match | undefined {
-  if (
-    /^\d/.test(words[0] ?? '') ||
-    words.some((word) => NOT_OF_A_PLACE.test(word))
-  )
-    return undefined;
+  if (/^\d/.test(words[0] ?? '')) return undefined;
   for (let start = 1; start < words.length; start++) {
+    if (NOT_OF_A_PLACE.test(words[start - 1])) return undefined;
     const prefix = words
       .slice(0, start)
       .filter((word) => !OWNER.test(word))
@@ -229,10 +260,18 @@ function prefixedMatch(
     const found = (prefix ? exactMatch : lookUp)(words.slice(start).join(''));
     if (!found) continue;
     const match = { ...found, rank: found.rank + 0.5 };
+    const isSomeName =
+      match.key === 'name' &&
+      !PREFIX_PARTIES.has(prefix) &&
+      party !== 'recipient';
+    if (isSomeName)
+      return words.some((word) => NOT_OF_A_STOP.test(word))
+        ? undefined
+        : { ...match, rank: prefix ? WEAK_RANK : match.rank };
     if (!prefix) return keepsMeaningWhenOwned(match, party) ? match : undefined;
     const named = PREFIX_PARTIES.get(prefix);
     const isPlace = isAddressPart(match.meaning);
-    if (named && (isPlace || /name$|company/i.test(match.meaning ?? '')))
+    if (named && (isPlace || /name$|company|phone/i.test(match.meaning ?? '')))
       return { ...match, party: named };
     return isPlace ? { ...match, group: prefix } : undefined;
   }
@@ -244,6 +283,8 @@ function keepsMeaningWhenOwned({ meaning }: Match, party: Party): boolean {
   const standsAlone: (Meaning | null)[] = [
     'window',
     'depot',
+    'task',
+    'parcels',
     'name',
     'externalId',
     'service',
@@ -271,16 +312,13 @@ function loneWordMatch(
   party: Party
 ): Match | undefined {
   const key = all.join('');
-  if (
-    /^(?:recipient|consignee|receiver|buyer|empfanger|empfaenger)$/.test(key)
-  ) {
-    return { meaning: 'name', key, rank: 1 };
-  }
+  if (RECIPIENTS.includes(key)) return { meaning: 'name', key, rank: 1 };
   const isPlace =
-    /^(?:destinations?|shipto|billto|deliverto|dropoff|locations?|places?|stops|where|ziel|standort)$/.test(
+    /^(?:destinations?|shipto|billto|deliverto|dropoff|locations?|places?|stops|where|ziel|standort|destino|lieu|lugar|ubicacion|luogo|locatie|collectfrom|pickupfrom)$/.test(
       key
     ) ||
-    (party === 'recipient' && bare.join('') === 'location');
+    ((party === 'recipient' || party === 'pickup') &&
+      bare.join('') === 'location');
   return isPlace ? { meaning: 'fullAddress', key, rank: WEAK_RANK } : undefined;
 }
 
@@ -297,7 +335,11 @@ function nearMatch(key: string): Match | undefined {
   let names = namesByShape.get(shape);
   if (!names) {
     const alike = [...MATCHES.keys()].filter(
-      (name) => name[0] === key[0] && Math.abs(name.length - key.length) <= 1
+      (name) =>
+        name[0] === key[0] &&
+        Math.abs(name.length - key.length) <= 1 &&
+        // A short word of another language is too often near an English one.
+        (name.length > 8 || !MATCHES.get(name)?.isTranslated)
     );
     names = new Fuse(alike, {
       threshold: Math.min(0.17, 1.5 / key.length),

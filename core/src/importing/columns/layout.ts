@@ -1,40 +1,10 @@
 import { looksLikeAddress } from '../cells/address';
-import type { DateOrder } from '../cells/times';
-import type { PriorityOrder } from '../cells/values';
-import { cellLine, filledCells, type Sheet } from '../sheet';
+import { filledCells, type Sheet } from '../sheet';
+import { withHouseNumbers } from './addressParts';
 import { columnsByContent, withUnnamedStreet } from './columnsByContent';
 import { columnsByHeader } from './columnsByHeader';
-import { findHeaderRow, firstDataRow, headersOf } from './headerRow';
-
-export type Field =
-  | 'address'
-  | 'label'
-  | 'externalId'
-  | 'windowStart'
-  | 'windowEnd'
-  | 'window'
-  | 'date'
-  | 'serviceMin'
-  | 'priority'
-  | 'tags'
-  | 'note'
-  | 'lat'
-  | 'lon';
-
-/** The columns that feed each field, counted from 0. */
-export type Columns = Record<Field, number[]>;
-
-/** How a sheet is read: what the mapping step shows and the user can change. */
-export interface Layout {
-  /** An index into the sheet's rows, or null when it has no header. */
-  headerRow: number | null;
-  columns: Columns;
-  /** The user's answers. Until they are given, the values concerned get a warning. */
-  dateOrder: DateOrder | null;
-  priorityOrder: PriorityOrder | null;
-}
-
-const SAMPLE_ROWS = 100;
+import type { Layout } from './fields';
+import { findHeaderRow, headersOf, sampleRows } from './headerRow';
 
 export function suggestLayout(
   sheet: Sheet,
@@ -42,31 +12,30 @@ export function suggestLayout(
 ): Layout {
   const sample = sampleRows(sheet, headerRow);
   const headers = headersOf(sheet, headerRow);
-  const named = columnsByHeader(headers, sample);
-  named.address = withUnnamedStreet(named.address, sample, headers);
+  const named = columnsByHeader(headers);
+  named.address = withHouseNumbers(
+    withUnnamedStreet(named.address, sample, headers),
+    sample,
+    headers
+  );
+  if (named.address.includes(named.externalId[0]))
+    named.externalId = columnsByHeader(
+      headers.filter(({ index }) => !named.address.includes(index))
+    ).externalId;
   const isUsable = named.address.length > 0 || named.lat.length > 0;
   const columns = isUsable ? named : columnsByContent(sample, named, headers);
-  return { headerRow, columns, dateOrder: null, priorityOrder: null };
+  return {
+    headerRow,
+    columns,
+    dateOrder: null,
+    priorityOrder: null,
+    weightUnit: null,
+  };
 }
 
-export function sampleRows(
-  { rows }: Sheet,
-  headerRow: number | null
-): string[][] {
-  const sample: string[][] = [];
-  for (
-    let index = firstDataRow(headerRow);
-    index < rows.length && sample.length < SAMPLE_ROWS;
-    index++
-  ) {
-    if (rows[index].some(cellLine)) sample.push(rows[index]);
-  }
-  return sample;
-}
-
-/** The index of the sheet most likely to hold the stops; the first wins a tie. */
+/** The active sheet if it holds stops, or else the one most likely to. */
 export function likeliestSheet(sheets: Sheet[]): number {
-  const scores = sheets.map((sheet) => {
+  const scores = sheets.map((sheet, index) => {
     const { headerRow, columns } = suggestLayout(sheet);
     const located = [...columns.address, ...columns.lat];
     const texts = sampleRows(sheet, headerRow)
@@ -75,7 +44,11 @@ export function likeliestSheet(sheets: Sheet[]): number {
       )
       .filter(Boolean);
     const named = headerRow === null ? 0 : 1 + 2 * Math.sign(texts.length);
-    return Math.min(3, texts.filter(looksLikeAddress).length) + named;
+    const score = Math.min(3, texts.filter(looksLikeAddress).length) + named;
+    // The first sheet is active unless someone chose another, and may hold just the depot.
+    const isChosen =
+      sheet.isActive && score > 1 && texts.length > (index === 0 ? 1 : 0);
+    return isChosen ? Infinity : score;
   });
   return scores.indexOf(Math.max(...scores));
 }

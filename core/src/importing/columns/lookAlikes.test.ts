@@ -81,7 +81,7 @@ test.each([
     'Drosselweg 12;01067;Dresden;Hofweg 1;99084;Erfurt',
     'Drosselweg 12, 01067 Dresden',
   ],
-  ['Kund;Faktura;Leverans', 'Ines;9 Salt Court;5 Oak Street', '9 Salt Court'],
+  ['Mteja;Ankara;Kufikisha', 'Ines;9 Salt Court;5 Oak Street', '9 Salt Court'],
 ])('names the second address of %s', async (header, row, address) => {
   expect(await readLines(header, row)).toMatchObject({
     stops: [{ address }],

@@ -15,6 +15,7 @@ export const CODE_PAGES = {
   gbk: 'Simplified Chinese',
   big5: 'Traditional Chinese',
   'euc-kr': 'Korean',
+  'utf-8': 'Unicode with some damaged letters',
 };
 
 export type CodePage = keyof typeof CODE_PAGES;

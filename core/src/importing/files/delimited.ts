@@ -78,15 +78,26 @@ function parse(
 ): Papa.ParseResult<string[]> {
   const config = { delimiter, newline: '\n', preview } as const;
   const result = Papa.parse<string[]>(text, config);
-  // In `a, "b, c"` the parser takes a quotation mark after a space for text.
-  const paddedQuote = /^ +"/;
-  if (!result.data.some((row) => row.some((cell) => paddedQuote.test(cell))))
-    return result;
-  const padding = new RegExp(
-    `("(?:[^"]|"")*")|(^|[${delimiter}\\n]) +(?=")`,
-    'g'
+  const isLoose =
+    result.errors.some(({ code }) => code === 'InvalidQuotes') ||
+    result.data.some((row) => row.some((cell) => /^ +"/.test(cell)));
+  return isLoose
+    ? Papa.parse<string[]>(withStrictQuotes(text, delimiter), config)
+    : result;
+}
+
+/** People type `a, "b, c"`, `"12" pan, large"` and `"Big" box`. Papa knows only the strict form. */
+function withStrictQuotes(text: string, delimiter: string): string {
+  const mark = delimiter.replace(/\W/, '\\$&');
+  const ends = ` *(?=[${mark}\n]|$)`;
+  const strict = `("(?:[^"]|"")*")${ends}`;
+  const unescaped = `"([^"\n]*"(?:[^${mark}\n]|${mark}(?! *"))*?)"${ends}`;
+  const unquoted = `("[^"\n]*"[^${mark}\n]*)`;
+  return text.replace(
+    new RegExp(`(^|[${mark}\n]) *(?:${strict}|${unescaped}|${unquoted})`, 'g'),
+    (_, before: string, quoted?: string, inner?: string, plain?: string) =>
+      before + (quoted ?? `"${(inner ?? plain ?? '').replace(/"/g, '""')}"`)
   );
-  return Papa.parse<string[]>(text.replace(padding, '$1$2'), config);
 }
 
 /** Papa's own guess is misled by title rows and by commas inside addresses, so known headers decide first. */

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { strToU8, unzipSync, zipSync } from 'fflate';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import iconv from 'iconv-lite';
 import Papa from 'papaparse';
 import { describe, expect, test } from 'vitest';
@@ -8,7 +8,7 @@ import { validateStop } from '../../model';
 import { toNewStop } from '../candidate';
 import { ImportError } from '../importError';
 import { importFile, openFile } from './importFile';
-import { bookOf, bytesOf, readLines } from '../testFiles';
+import { bookOf, bytesOf, readLines, spelledOut } from '../testFiles';
 
 const SMALL = [
   ['Name', 'Address'],
@@ -97,9 +97,9 @@ describe('refusals name their cause', () => {
     },
     { level: 1 }
   );
-  const understated = Buffer.from(bomb);
+  const understated = Buffer.from(workbook);
   understated.writeUInt32LE(
-    1000,
+    450,
     understated.lastIndexOf('xl/worksheets/sheet1.xml') - 22
   );
 
@@ -116,7 +116,7 @@ describe('refusals name their cause', () => {
       zipSync({ 'word/document.xml': strToU8('<w/>') }),
     ],
     ['damaged', workbook.subarray(0, workbook.length / 2)],
-    ['unpacks to 82 MB', bomb],
+    ['unpacks to more than 80 MB', bomb],
     ['damaged', understated],
     [
       'Row 2 has a quotation mark',
@@ -132,6 +132,23 @@ describe('refusals name their cause', () => {
   ])('%s', async (cause, bytes) => {
     await expect(importFile(bytes)).rejects.toThrow(cause);
   });
+});
+
+test.each([
+  ['"Big" box', '"Big" box'],
+  ['"12" pan, large"', '12" pan, large'],
+  [' "Ring, then wait"', 'Ring, then wait'],
+  ['a "big" box', 'a "big" box'],
+])('reads the cell %s', async (cell, note) => {
+  const { stops } = await readLines(
+    'Name,Notes,Address',
+    `Orla,${cell},"5 Oak Street, Reno"`,
+    'Tom,"Two\n""lines""",9 Elm Road'
+  );
+  expect(stops).toMatchObject([
+    { note, address: '5 Oak Street, Reno' },
+    { note: 'Two\n"lines"' },
+  ]);
 });
 
 describe('workbooks', () => {
@@ -159,9 +176,51 @@ describe('workbooks', () => {
         '2027-03-10 06:00',
         '8.30',
         '42.34712',
-        '5',
+        '5 min',
       ],
     ]);
+  });
+
+  test.each([
+    ['0000#', '00417'],
+    ['00000_)', '00417'],
+    ['[$-409]00000', '00417'],
+    ['00"/"0000', '00/0417'],
+    ['00\\-000', '00-417'],
+    ['"INV-"0000', 'INV-0417'],
+    ['00\\/000', '00/417'],
+    ['00"."000', '00.417'],
+    ['#,##0', '417'],
+  ])('shows an ID formatted %s as Excel does', async (z, externalId) => {
+    const rows = [
+      ['ID', 'Address'],
+      [{ t: 'n', v: 417, z }, '5 Oak Street'],
+    ];
+    expect(
+      (await importFile(bytesOf(bookOf({ Stops: rows })))).stops
+    ).toMatchObject([{ externalId }]);
+  });
+
+  test.each([
+    [1, 'Tom'],
+    [2, 'Orla'],
+  ])('prefers the active sheet %i if it holds stops', async (tab, label) => {
+    const parts = unzipSync(
+      bytesOf(
+        bookOf({
+          Monday: [...SMALL, SMALL[1]],
+          Tuesday: [SMALL[0], ['Tom', '9 Elm Road']],
+          Notes: [['Call first']],
+        })
+      )
+    );
+    parts['xl/workbook.xml'] = strToU8(
+      strFromU8(parts['xl/workbook.xml']).replace(
+        '<sheets>',
+        `<bookViews><workbookView activeTab="${tab}"/></bookViews>$&`
+      )
+    );
+    expect((await importFile(zipSync(parts))).stops[0].label).toBe(label);
   });
 
   test('splits lines that were opened into one column', async () => {
@@ -178,7 +237,7 @@ describe('workbooks', () => {
     });
     book.Sheets.Stops['!merges'] = [utils.decode_range('B2:B3')];
     book.Sheets.Stops['!rows'] = [{}, {}, { hidden: true }];
-    expect(await importFile(bytesOf(book))).toMatchObject({
+    expect(spelledOut(await importFile(bytesOf(book)))).toMatchObject({
       stops: [{ windowEnd: '10:00' }, { windowEnd: '10:00' }],
       warnings: [{ row: 3, code: 'hidden_row' }],
     });

@@ -7,7 +7,7 @@ import {
   type Spellings,
 } from './codePages';
 import { ImportError } from '../importError';
-import { unreadColumns } from '../columns/columnSummary';
+import { otherColumns } from '../columns/columnSummary';
 import { splitJoinedCells } from './delimited';
 import { likeliestSheet, suggestLayout } from '../columns/layout';
 import { ignoreProgress, stage, type Progress } from '../progress';
@@ -105,7 +105,7 @@ export async function importFile(
   const sheet = sheets[likeliestSheet(sheets)];
   const layout = suggestLayout(sheet);
   const reading = await readSheet(sheet, layout);
-  const unread = unreadColumns(sheet, layout);
+  const others = otherColumns(sheet, layout);
   const choices = [
     spellings &&
       !codePage &&
@@ -113,8 +113,8 @@ export async function importFile(
     sheets.length > 1 &&
       `Of ${sheets.length} sheets, only "${sheet.name}" was read.`,
     layout.headerRow !== null &&
-      unread.length > 0 &&
-      `Columns not read: ${unread.map(({ title }) => title).join(', ')}.`,
+      others.length > 0 &&
+      `Kept with each stop, and not used for planning: ${others.map(({ title }) => title).join(', ')}.`,
   ].filter((notice) => typeof notice === 'string');
   return { ...reading, notices: [...choices, ...reading.notices] };
 }

@@ -1,17 +1,14 @@
 import { Buffer } from 'buffer';
-import { analyse } from 'chardet';
 import iconv from 'iconv-lite';
+import isUtf8 from 'isutf8';
 import type { CodePage, Spellings } from './codePages';
 import { parseDelimited } from './delimited';
 import { ImportError } from '../importError';
 import { stage, type Progress } from '../progress';
 import type { Sheet } from '../sheet';
 
-const UNICODE = ['UTF-8', 'UTF-16LE', 'UTF-16BE'];
-/** Below this, the detector has only seen nothing against an encoding. */
-const MIN_CONFIDENCE = 25;
 const STEP_BYTES = 32_768;
-const SAMPLE_BYTES = 2048;
+const OPENING_CHARS = 2048;
 const SHOWN_WORDS = 4;
 
 interface TextFile {
@@ -25,39 +22,24 @@ export async function readTextFile(
   codePage: CodePage,
   progress: Progress
 ): Promise<TextFile> {
-  const sample = fromFirstAccent(bytes);
-  const encoding = analyse(sample).find(
-    ({ name, confidence }) =>
-      UNICODE.includes(name) && confidence >= MIN_CONFIDENCE
-  )?.name;
+  const unicode = unicodeFormOf(bytes);
   const text = await decode(
     bytes,
-    encoding ?? codePage,
+    unicode ?? codePage,
     stage(progress, 0, 0.5)
   );
-  checkIsTable(text.slice(0, SAMPLE_BYTES));
+  checkIsTable(text.slice(0, OPENING_CHARS));
   const rows = await parseDelimited(text, stage(progress, 0.5, 1));
   return {
     sheets: [{ name: '', rows }],
-    spellings: encoding || sample.every(isAscii) ? null : spellingsOf(sample),
+    spellings: unicode ? null : spellingsOf(bytes),
   };
 }
 
-function isAscii(byte: number): boolean {
-  return byte < 0x80;
-}
-
-/** From the word with the first byte that is not ASCII, or else from the start. The detector is too slow for megabytes. */
-function fromFirstAccent(bytes: Uint8Array): Uint8Array {
-  let start = Math.max(
-    0,
-    bytes.findIndex((byte) => !isAscii(byte))
-  );
-  const limit = start - 20;
-  while (start > limit && bytes[start - 1] > 0x40) start--;
-  // UTF-16 comes in pairs of bytes.
-  start -= start % 2;
-  return bytes.subarray(start, start + SAMPLE_BYTES);
+/** Only UTF-16 has zero bytes in its first line. iconv-lite finds its byte order. */
+function unicodeFormOf(bytes: Uint8Array): string | null {
+  if (bytes.subarray(0, 100).includes(0)) return 'utf-16';
+  return isUtf8(bytes) ? 'utf-8' : null;
 }
 
 async function decode(
@@ -87,7 +69,9 @@ function checkIsTable(opening: string): void {
   }
 }
 
-function spellingsOf(sample: Uint8Array): Spellings {
+function spellingsOf(bytes: Uint8Array): Spellings {
+  const start = Math.max(0, bytes.findIndex((byte) => byte >= 0x80) - 20);
+  const sample = bytes.subarray(start, start + OPENING_CHARS);
   const words = new Set(
     String.fromCharCode(...sample).match(
       /[a-z]{0,20}[\x80-\xff][a-z\x80-\xff]{0,19}/gi

@@ -1,246 +1,153 @@
-import { strToU8, zipSync } from 'fflate';
-import { read, type CellObject, type Range, type WorkBook } from 'xlsx';
+import { unzipSync, zipSync, type UnzipFileInfo } from 'fflate';
+import { read, type Range, type WorkBook, type WorkSheet } from 'xlsx';
 import { ImportError } from '../importError';
-import { stage, type Progress } from '../progress';
+import { ROWS_PER_STEP, stage, type Progress } from '../progress';
 import type { Sheet } from '../sheet';
 import { textOfCell } from './workbookCell';
-import {
-  damagedWorkbook,
-  runsOf,
-  unpackWorkbook,
-  type WorkbookParts,
-} from './workbookParts';
 
-const STEP_CHARS = 40_000;
+/** A real 5 MB workbook unpacks to about 50 MB. */
+const MAX_UNPACKED_MB = 80;
 const MAX_ROWS = 1_048_576;
 const MAX_CELLS = 5_000_000;
-const MAIN =
-  'xmlns="http://schemas.openxmlformats.org/spreadsheetml/2006/main"';
-const PREFIX = /(<\/?)\w+:/g;
-const SHARED_STRING =
-  /(<c\b[^>]*\bt=["']s["'][^>]*>\s*(?:<f\b[^>]*\/>\s*|<f\b[^>]*>[^<]*<\/f>\s*)?<v\b[^>]*>)\s*(\d+)/g;
-const HIDDEN_ROW = /<row\b(?=[^>]*\bhidden="(?:1|true)")[^>]*\br="(\d+)"/g;
+/** SheetJS reads in one step, which is most of the work. */
+const PARSED = 0.8;
 
-/**
- * SheetJS reads a workbook in one call, which would freeze a phone for a minute on a large one.
- * So it is given many small workbooks, each with a run of rows and the strings that they use.
- */
+/** Hidden sheets come last. */
 export async function readWorkbook(
   bytes: Uint8Array,
   progress: Progress
 ): Promise<Sheet[]> {
-  const parts = await unpackWorkbook(bytes, stage(progress, 0, 0.15));
-  const sheetPaths = [...parts.keys()].filter((path) =>
-    /\/(?:worksheets\/|sheet)/i.test(path)
-  );
-  const readRun = await createRunReader(
-    parts,
-    sheetPaths,
-    stage(progress, 0.15, 0.2)
-  );
-  const total = sheetPaths
-    .flatMap((path) => parts.get(path) ?? [])
-    .reduce((sum, { length }) => sum + length, 0);
-  const sheets = new Map<string, Sheet>();
-  let order: string[] = [];
-  let done = 0;
+  await progress(0);
+  const {
+    SheetNames: names,
+    Sheets: tables,
+    Workbook: settings,
+  } = parseWorkbook(bytes);
+  const date1904 = Boolean(settings?.WBProps?.date1904);
+  // SheetJS reads this, but its types leave it out.
+  const [view] =
+    (settings as { WBView?: { activeTab: number }[] }).WBView ?? [];
+  const [shown, hidden]: Sheet[][] = [[], []];
   let cellCount = 0;
-
-  for (const path of sheetPaths) {
-    const sheet = {
-      name: '',
-      rows: [] as string[][],
-      hiddenRows: new Set<number>(),
-    };
-    for (const written of runsOf(parts.get(path) ?? [], 'row', STEP_CHARS)) {
-      const run = written.replace(PREFIX, '$1');
-      if (/<(?:v|is|mergeCell)\b/.test(run)) {
-        const book = readRun(path, run);
-        const name = book.SheetNames.find(
-          (each) =>
-            book.Sheets[each]?.['!data']?.length ||
-            book.Sheets[each]?.['!merges']
-        );
-        if (name !== undefined) {
-          sheets.set(name, Object.assign(sheet, { name }));
-          order = visibleFirst(book);
-          cellCount += addRows(
-            sheet.rows,
-            book,
-            name,
-            /<row\b[^>]*\br=/.test(run) ? 0 : sheet.rows.length
-          );
-          cellCount += fillMerges(
-            sheet.rows,
-            book.Sheets[name]['!merges'] ?? []
-          );
-        }
-        for (const [, row] of run.matchAll(HIDDEN_ROW))
-          sheet.hiddenRows.add(Number(row));
-      }
-      if (cellCount > MAX_CELLS)
-        throw new ImportError(
-          'This workbook has too many cells. Copy the stops into a new workbook.'
-        );
-      done += written.length;
-      await progress(0.2 + (0.8 * done) / Math.max(1, total));
-    }
+  function count(cells: number): void {
+    cellCount += cells;
+    if (cellCount > MAX_CELLS)
+      throw new ImportError(
+        'This workbook has too many cells. Copy the stops into a new workbook.'
+      );
   }
-  return order.flatMap((name) => sheets.get(name) ?? []);
+
+  for (const [index, name] of names.entries()) {
+    const table = tables[name];
+    const share = stage(
+      stage(progress, PARSED, 1),
+      index / names.length,
+      (index + 1) / names.length
+    );
+    const rows = await rowsOf(table, date1904, count, share);
+    fillMerges(rows, table['!merges'] ?? [], count);
+    const hiddenRows = new Set<number>();
+    table['!rows']?.forEach((row, at) => row?.hidden && hiddenRows.add(at + 1));
+    const isActive = index === Number(view?.activeTab);
+    (settings?.Sheets?.[index]?.Hidden ? hidden : shown).push({
+      name,
+      rows,
+      hiddenRows,
+      isActive,
+    });
+  }
+  return [...shown, ...hidden];
 }
 
-function visibleFirst({
-  SheetNames: names,
-  Workbook: settings,
-}: WorkBook): string[] {
-  const hidden = names.filter((_, index) => settings?.Sheets?.[index]?.Hidden);
-  return [...names.filter((name) => !hidden.includes(name)), ...hidden];
+function parseWorkbook(bytes: Uint8Array): WorkBook {
+  try {
+    // Without `cellStyles`, SheetJS does not say which rows are hidden.
+    const book = read(uncompressed(bytes), {
+      type: 'array',
+      dense: true,
+      cellNF: true,
+      cellStyles: true,
+      cellText: false,
+      cellHTML: false,
+      cellFormula: false,
+    });
+    if (book.SheetNames.every((name) => isWhole(book.Sheets[name])))
+      return book;
+  } catch (error) {
+    if (error instanceof ImportError) throw error;
+  }
+  throw new ImportError(
+    'This workbook is damaged or incomplete. Save or download it again.'
+  );
 }
 
-async function createRunReader(
-  parts: WorkbookParts,
-  sheetPaths: string[],
-  progress: Progress
-): Promise<(path: string, run: string) => WorkBook> {
-  const stringsPath = [...parts.keys()].find((path) =>
-    /sharedStrings/i.test(path)
+/** SheetJS leaves out a sheet that it cannot parse, or the rows of one that is cut short, and says nothing. */
+function isWhole(table: WorkSheet | undefined): boolean {
+  const rowCount = Math.max(
+    table?.['!data']?.length ?? 0,
+    table?.['!rows']?.length ?? 0
   );
-  const strings = await splitStrings(
-    parts.get(stringsPath ?? '') ?? [],
-    progress
+  const claimsRows = /:\D+(?!1$)\d/.test(table?.['!ref'] ?? '');
+  return (
+    table !== undefined &&
+    rowCount <= MAX_ROWS &&
+    (rowCount > 0 || !claimsRows || '!margins' in table)
   );
-  const frame: Record<string, Uint8Array> = {};
-  for (const [path, pieces] of parts) {
-    if (path === stringsPath) continue;
-    const xml = sheetPaths.includes(path) ? worksheetOf('') : pieces.join('');
-    frame[path] = strToU8(
-      /styles/i.test(path) ? numberFormatsOf(xml) : xml,
-      true
+}
+
+/** SheetJS would unpack without a limit. fflate keeps each part to the size that it declares. */
+function uncompressed(bytes: Uint8Array): Uint8Array {
+  let unpacked = 0;
+  function filter({ originalSize }: UnzipFileInfo): boolean {
+    unpacked += originalSize;
+    if (unpacked <= MAX_UNPACKED_MB * 1024 * 1024) return true;
+    throw new ImportError(
+      `This workbook unpacks to more than ${MAX_UNPACKED_MB} MB. Copy the stops into a new workbook.`
     );
   }
-  frame['[Content_Types].xml'] = strToU8(typesOf(parts), true);
-
-  return (path, run) => {
-    const used: string[] = [];
-    const renumbered = run.replace(
-      SHARED_STRING,
-      (_, opening: string, index: string) => {
-        if (strings[Number(index)] === undefined) throw damagedWorkbook();
-        return opening + (used.push(strings[Number(index)]) - 1);
-      }
+  const parts = unzipSync(bytes, { filter });
+  if (!Object.keys(parts).some((name) => /^xl[/\\]workbook/i.test(name)))
+    throw new ImportError(
+      'This is a zip archive or another kind of document, not an Excel workbook. Save the table as .xlsx or .csv.'
     );
-    const files = { ...frame, [path]: strToU8(worksheetOf(renumbered), true) };
-    if (stringsPath)
-      files[stringsPath] = strToU8(`<sst ${MAIN}>${used.join('')}</sst>`, true);
-    try {
-      const book = read(zipSync(files, { level: 0 }), {
-        type: 'array',
-        dense: true,
-        cellNF: true,
-        cellText: false,
-        cellHTML: false,
-        cellFormula: false,
-      });
-      // SheetJS leaves out a sheet that it cannot parse, and says nothing.
-      if (
-        Object.keys(book.Sheets).length >=
-        Math.min(sheetPaths.length, book.SheetNames.length)
-      )
-        return book;
-    } catch {
-      throw damagedWorkbook();
-    }
-    throw damagedWorkbook();
-  };
+  return zipSync(parts, { level: 0 });
 }
 
-/** Without the entries for parts that were left packed, which SheetJS would go looking for. */
-function typesOf(parts: WorkbookParts): string {
-  const xml = (parts.get('[Content_Types].xml') ?? []).join('');
-  return xml.replace(
-    /<(?:\w+:)?Override\b[^>]*PartName="\/?([^"]*)"[^>]*\/>/g,
-    (entry, path: string) => (parts.has(path) ? entry : '')
-  );
-}
-
-async function splitStrings(
-  pieces: string[],
+async function rowsOf(
+  table: WorkSheet,
+  date1904: boolean,
+  count: (cells: number) => void,
   progress: Progress
-): Promise<string[]> {
-  const strings: string[] = [];
-  for (const run of runsOf(pieces, 'si', STEP_CHARS)) {
-    for (const item of run
-      .replace(PREFIX, '$1')
-      .split(/<si\b[^>]*>/)
-      .slice(1)) {
-      const end = item.indexOf('</si>');
-      strings.push(`<si>${end > 0 ? item.slice(0, end) : '<t></t>'}</si>`);
-    }
-    await progress(0);
-  }
-  return strings;
-}
-
-function between(xml: string, tag: string): string {
-  const [start, end] = [xml.indexOf(`<${tag}`), xml.indexOf(`</${tag}>`)];
-  return start >= 0 && end > start
-    ? xml.slice(start, end + tag.length + 3)
-    : '';
-}
-
-function numberFormatsOf(written: string): string {
-  const xml = written.replace(PREFIX, '$1');
-  const formats = (between(xml, 'cellXfs').match(/<xf\b[^>]*>/g) ?? []).map(
-    (style) =>
-      `<xf ${/numFmtId=["']\d+["']/.exec(style)?.[0] ?? 'numFmtId="0"'}/>`
-  );
-  return `<styleSheet ${MAIN}>${between(xml, 'numFmts')}<cellXfs>${formats.join('')}</cellXfs></styleSheet>`;
-}
-
-function worksheetOf(run: string): string {
-  const [start, end] = [run.search(/<row\b/), run.lastIndexOf('</row>')];
-  const rows =
-    start >= 0 && end > start ? run.slice(start, end + '</row>'.length) : '';
-  return `<worksheet ${MAIN}><sheetData>${rows}</sheetData>${between(run, 'mergeCells')}</worksheet>`;
-}
-
-/** Gives the number of cells added. */
-function addRows(
-  rows: string[][],
-  book: WorkBook,
-  name: string,
-  offset: number
-): number {
-  const date1904 = Boolean(book.Workbook?.WBProps?.date1904);
-  const data: CellObject[][] = book.Sheets[name]['!data'] ?? [];
-  if (data.length + offset > MAX_ROWS) throw damagedWorkbook();
-  let count = 0;
-  for (const key of Object.keys(data)) {
-    const index = Number(key);
-    if (data[index].length > MAX_CELLS) throw damagedWorkbook();
-    while (rows.length < index + offset) rows.push([]);
-    rows[index + offset] = Array.from(data[index], (cell) =>
+): Promise<string[][]> {
+  const data = table['!data'] ?? [];
+  const rows: string[][] = [];
+  for (const cells of data) {
+    if (rows.length % ROWS_PER_STEP === 0)
+      await progress(rows.length / data.length);
+    count(cells?.length ?? 0);
+    const row = Array.from(cells ?? [], (cell) =>
       cell ? textOfCell(cell, date1904) : ''
     );
-    count += data[index].length;
+    // Cells that hold only a colour or a border.
+    while (row[row.length - 1] === '') row.pop();
+    rows.push(row);
   }
-  return count;
+  return rows;
 }
 
-/** A cell merged down several rows holds for each of them. Gives the number of cells filled. */
-function fillMerges(rows: string[][], merges: Range[]): number {
-  let count = 0;
+/** A cell merged down several rows holds for each of them. */
+function fillMerges(
+  rows: string[][],
+  merges: Range[],
+  count: (cells: number) => void
+): void {
   for (const { s: first, e: last } of merges) {
     const text = rows[first.r]?.[first.c];
-    for (
-      let index = first.r + 1;
-      text && index <= last.r && index < rows.length && count <= MAX_CELLS;
-      index++, count++
-    ) {
-      if (!rows[index].some(Boolean)) continue;
-      for (; rows[index].length < first.c; count++) rows[index].push('');
-      rows[index][first.c] = text;
+    for (const row of text ? rows.slice(first.r + 1, last.r + 1) : []) {
+      count(first.c + 1);
+      if (row.length === 0) continue;
+      while (row.length < first.c) row.push('');
+      row[first.c] = text;
     }
   }
-  return count;
 }

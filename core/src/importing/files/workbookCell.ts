@@ -1,9 +1,11 @@
 import { SSF, type CellObject } from 'xlsx';
-import { clockAt } from '../cells/times';
+import { DAY } from '../../time';
+import { clockAt } from '../hours/moments';
 
-const DAY_SECONDS = 86_400;
 /** Excel's own precision. */
 const DIGITS = 15;
+/** `0.0" lb"` */
+const UNIT = /"( ?[a-z]+[3³]?)"$/i;
 const ERRORS: Record<number, string> = {
   0: '#NULL!',
   7: '#DIV/0!',
@@ -15,7 +17,7 @@ const ERRORS: Record<number, string> = {
 
 type FormatKind =
   | 'plain'
-  | 'padded'
+  | 'code'
   | 'decimals'
   | 'duration'
   | 'clock'
@@ -27,10 +29,14 @@ const kinds = new Map<string, FormatKind>([['General', 'plain']]);
 function kindOf(format: string): FormatKind {
   const codes = format
     .split(';')[0]
-    .replace(/"[^"]*"|\\.|\[(?![hms]+\])[^\]]*\]/gi, '');
+    .replace(/"[^"]*"|[\\_*].|\[(?![hms]+\])[^\]]*\]/gi, '');
   if (!SSF.is_date(format)) {
     if (/^0\.0+$/.test(codes)) return 'decimals';
-    return /^[-0 ]*00[-0 ]*$/.test(codes) ? 'padded' : 'plain';
+    // Digits laid out as an ID, a postcode or a phone number.
+    return /^[^,%$€£@?]*[0#][^,%$€£@?]*$/.test(codes) &&
+      !/^[^.]*\.[^.]*$|e[+-]/i.test(codes)
+      ? 'code'
+      : 'plain';
   }
   if (codes.includes('[')) return 'duration';
   if (!/[dy]/i.test(codes)) return 'clock';
@@ -49,8 +55,8 @@ export function textOfCell(
   const kind = kinds.get(format) ?? kindOf(format);
   kinds.set(format, kind);
 
-  if (kind === 'padded' && Number.isSafeInteger(value))
-    return SSF.format(format, value);
+  if (kind === 'code' && Number.isSafeInteger(value))
+    return codeText(format, value);
   // 8.30 is a time only while it keeps its zero.
   if (
     kind === 'decimals' &&
@@ -60,12 +66,25 @@ export function textOfCell(
     return value.toFixed(2);
   if (
     kind === 'plain' ||
-    kind === 'padded' ||
+    kind === 'code' ||
     kind === 'decimals' ||
     !(value >= 0)
   )
-    return numberText(value);
+    return numberText(value) + (UNIT.exec(format)?.[1] ?? '');
   return timeText(value, kind, date1904);
+}
+
+function codeText(format: string, value: number): string {
+  try {
+    // SheetJS takes a locale for a dollar sign, and any slash for a fraction's.
+    const plain = format.replace(/\[\$-\w+\]/g, '').replace(/\//g, '\u2215');
+    return SSF.format(plain, value)
+      .replace(/\u2215/g, '/')
+      .trim();
+  } catch {
+    // SheetJS does not know every format that Excel accepts.
+    return String(value);
+  }
 }
 
 function numberText(value: number): string {
@@ -77,20 +96,18 @@ function numberText(value: number): string {
 
 /** Works on the serial number, since `Date` would shift it by the device's zone. */
 function timeText(days: number, kind: FormatKind, date1904: boolean): string {
-  const seconds = Math.round(days * DAY_SECONDS);
-  if (kind === 'duration' || seconds <= DAY_SECONDS) return clockText(seconds);
-  const clock = clockText(seconds % DAY_SECONDS);
+  const seconds = Math.round(days * DAY);
+  if (kind === 'duration' || seconds <= DAY) return clockText(seconds);
+  const clock = clockText(seconds % DAY);
   if (kind === 'clock') return clock;
-  const date: string = SSF.format(
-    'yyyy-mm-dd',
-    Math.floor(seconds / DAY_SECONDS),
-    { date1904 }
-  );
+  const date: string = SSF.format('yyyy-mm-dd', Math.floor(seconds / DAY), {
+    date1904,
+  });
   return kind === 'date' && clock === '00:00' ? date : `${date} ${clock}`;
 }
 
 function clockText(seconds: number): string {
-  const clock = clockAt(Math.floor(seconds / 60));
+  const clock = clockAt(seconds);
   return seconds % 60 === 0
     ? clock
     : `${clock}:${String(seconds % 60).padStart(2, '0')}`;

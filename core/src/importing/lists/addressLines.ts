@@ -3,25 +3,31 @@ import { hasPostcode, hasStreet } from '../cells/address';
 const BULLET = /^(?:[•◦▪▫‣●○■□☐☑✓✔·*>]+ ?|[-–—] |\[[ x]?\] ?)+/i;
 const ORDINAL =
   /^(?:(?:stop )?\(?#?(\d{1,3})(?:\) ?|[.:] | [-–] |\.(?=[a-z]))|stop (\d{1,3}) )/i;
+/** `2.3702 Julian Court`, but not `2.3702 N, 4.1 E`. */
+const GLUED = /^(\d{1,3})\.(?=\d+[a-z]? (?:[nsew]\.? )?\d*[^\d\s,°]{2})/i;
 const COUNTED = /^(\d{1,3}) (?=\d+[a-z]? )/i;
 const UNIT_LINE =
-  /^(?:apt|apartment|unit|suite|ste|flat|floor|fl|bldg|building|wohnung|whg|etage|top|#)\.? ?#?\w{1,5}$/i;
+  /^(?:apt|apartment|unit|suite|ste|flat|floor|fl|bldg|building|wohnung|whg|etage|top|#)(?![a-z]{2})\.? ?#?\w{1,5}$/i;
 const CARE_OF_LINE = /^(?:c\/o|attn\.?:?|z\. ?hd\.?) \D+$/i;
 const COUNTRY_LINE =
   /^(?:usa?|united states|uk|united kingdom|canada|australia|germany|deutschland|österreich|schweiz)$/i;
 
 /** The pattern of the numbers that count the lines, if any do. The 17 of `17. Juni Straße 4` alone in a list does not. */
 export function listMarkOf(lines: string[]): RegExp | undefined {
-  return [ORDINAL, COUNTED].find((pattern) => {
+  const ordinalOrGlued = new RegExp(`${ORDINAL.source}|${GLUED.source}`, 'i');
+  return [ordinalOrGlued, ORDINAL, COUNTED].find((pattern) => {
     const numbers = lines
       .map((line) => pattern.exec(line.replace(BULLET, '')))
-      .flatMap((match) => (match ? [Number(match[1] ?? match[2])] : []));
+      .flatMap((match) =>
+        match ? [Number(match[1] ?? match[2] ?? match[3])] : []
+      );
     const counts = numbers.filter(
       (number, index) => number === numbers[index - 1] + 1
     ).length;
-    return pattern === ORDINAL
-      ? counts > 0 || numbers[0] === 1
-      : counts > 1 && counts >= numbers.length / 2;
+    if (pattern === ORDINAL) return numbers[0] === 1;
+    return pattern === COUNTED
+      ? counts > 1 && counts >= numbers.length / 2
+      : counts > 0;
   });
 }
 
@@ -31,6 +37,10 @@ export function withoutListMark(
 ): string {
   const bare = line.replace(BULLET, '');
   return mark ? bare.replace(mark, '') : bare;
+}
+
+export function isUnitLine(line: string): boolean {
+  return UNIT_LINE.test(line);
 }
 
 export function isCountryLine(line: string): boolean {

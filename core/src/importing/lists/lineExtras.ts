@@ -1,5 +1,3 @@
-import { parseMoment, parseRange } from '../cells/times';
-
 /** What a messenger puts before each copied message: `[25/03/2027, 08:12] Sam: `. */
 const CHAT_STAMP =
   /^(?:\[(?=[^\]]*\d:\d\d)[\d/.,:\sapm]{5,28}\]|\d\d?[/.]\d\d?[/.]\d{2,4}, \d\d?:\d\d(?: ?[ap]m)? -) [^:]{1,40}: /i;
@@ -7,18 +5,17 @@ const CAPTIONS = {
   name: /^(?:name|customer|client|recipient|company|kunde|empfänger|firma)$/i,
   address:
     /^(?:(?:delivery |shipping )?address|(?:deliver|ship) to|(?:liefer)?(?:adresse|anschrift))$/i,
-  times: /^(?:(?:delivery )?time|(?:time )?window|slot|zeit(?:fenster)?)$/i,
-  note: /^(?:notes?|instructions|comments?|e-?mail|telefon|hinweis|bemerkung|notiz)$/i,
+  times:
+    /^(?:(?:delivery )?time|(?:time )?window|slot|hours|zeit(?:fenster)?)$/i,
+  note: /^(?:notes?|instructions|comments?|e-?mail|hinweis|bemerkung|notiz)$/i,
 };
-const CLOCK = String.raw`\d\d?(?::\d\d(?: ?[ap]m| uhr)?| ?[ap]m| uhr)`;
-const LEADING_TIMES = new RegExp(
-  String.raw`^((?:(?:${CLOCK}|\d\d?) ?[-–] ?)?${CLOCK})(?::|,| [-–])? (.+)$`,
+const PHONE = String.raw`(?:(?:tel|phone|mob|cell)[a-z]*\.?:? ?)?(\+?\(?\d(?:[()/ -]{0,3}\d){8,14})`;
+const PHONE_LINE = new RegExp(`^${PHONE}$`, 'i');
+const TRAILING_PHONE = new RegExp(
+  String.raw`(?:,| [-–|]| (?=[+(a-z])) ?${PHONE}$`,
   'i'
 );
-const TRAILING_TIMES = new RegExp(
-  String.raw`^(.+?)(?: \(|, | [-–] )([^(),]{0,16}?${CLOCK})\)?$`,
-  'i'
-);
+const LONG_ZIP = /^\d{5}-\d{4}$/;
 
 type CaptionedField = keyof typeof CAPTIONS;
 
@@ -38,12 +35,14 @@ export function captionOf(line: string): {
   return field ? { field, value } : { field: null, value: line };
 }
 
-/** Parts a time or a window from the address before or after it. A bare `9-11` stays, as it may be house numbers. */
-export function splitTimes(line: string): { text: string; times: string } {
-  const leading = LEADING_TIMES.exec(line);
-  const trailing = leading ? null : TRAILING_TIMES.exec(line);
-  const times = leading?.[1] ?? trailing?.[2];
-  return times && (parseRange(times, null) ?? parseMoment(times, null))
-    ? { text: leading?.[2] ?? trailing?.[1] ?? line, times }
-    : { text: line, times: '' };
+/** The number, if the line holds nothing else. */
+export function phoneIn(line: string): string {
+  return LONG_ZIP.test(line) ? '' : (PHONE_LINE.exec(line)?.[1] ?? '');
+}
+
+export function splitPhone(line: string): { text: string; phone: string } {
+  const match = TRAILING_PHONE.exec(line);
+  return match && match.index > 0 && match[1].replace(/\D/g, '').length > 9
+    ? { text: line.slice(0, match.index), phone: match[1] }
+    : { text: line, phone: '' };
 }

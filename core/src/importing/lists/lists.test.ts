@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
-import { readLines } from '../testFiles';
-import { readEntries } from './lists';
-import { readDictation, readPastedText } from './typedText';
+import { readLines, readPasted, spelledOut } from '../testFiles';
+import { readEntries } from './entries';
+import { readDictation, readPastedText } from '../typedText';
 import { checklistOf } from './photoLines';
 
 const TWO = ['5 Oak Street, Reno', '12 Elm Road'];
@@ -17,6 +17,10 @@ test.each([
   '5 Oak Street, Reno\r\n\r\n12 Elm Road\n',
   '1. 5 Oak Street, Reno\n2. 12 Elm Road',
   '5 Oak Street, Reno; 12 Elm Road',
+  '5 Oak Street, Reno, 12 Elm Road',
+  '5 Oak Street, Reno and 12 Elm Road',
+  '1. 5 Oak Street, Reno\n2.12 Elm Road',
+  '1.5 Oak Street, Reno\n2.12 Elm Road',
   'Today:\n1) 5 Oak Street, Reno\n2) 12 Elm Road',
   '1.\t5 Oak Street, Reno\n2.\t12 Elm Road',
   'Stop 7: 5 Oak Street, Reno\nStop 8: 12 Elm Road',
@@ -30,6 +34,13 @@ test.each([
   [['17. Juni Straße 4', '1500 Fernlock Boulevard', '2210 Kings Ridge']],
   [['1.3521, 103.8198', '2.1896, 102.2501']],
   [['Drosselweg 12', 'Im Sand 48, 9495 Triesen']],
+  [
+    [
+      'Flat 2, 3 Rose Court, 12 Mill Lane, York',
+      '5 Oak Street, St Louis, MO 63101',
+    ],
+  ],
+  [['1.5 Mile Road', '4 Quay Street, Unit 3 Mill Court']],
   [['Clock Museum', '5 Oak Street', 'Lantern Falls']],
 ])('leaves %j as it is', async (lines) => {
   expect(await pasted(lines.join('\n'))).toEqual(lines);
@@ -78,6 +89,30 @@ test.each([
   ];
   expect(await readPastedText(text)).toMatchObject({ reading: { stops } });
   expect(await readLines(text)).toMatchObject({ stops });
+});
+
+test.each(['\n\n', '\n'])(
+  'joins blocks without postcodes, parted by %j',
+  async (gap) => {
+    const blocks = [
+      ['Orla Penwick', '5 Oak Street', 'Reno'],
+      ['Tom Vane', '9 Elm Road', 'Carson City'],
+      ['Ines Roth', 'Am Anger 3', 'Erfurt'],
+    ];
+    const text = blocks.map((block) => block.join('\n')).join(gap);
+    const stops = blocks.map(([label, ...address]) => ({
+      label,
+      address: address.join(', '),
+    }));
+    expect(await readPasted(text)).toMatchObject({ stops });
+    expect(await readLines(text)).toMatchObject({ stops });
+  }
+);
+
+test('each dictated item is a stop of its own', async () => {
+  const items = ['Clock Museum', '12 Mill Lane', 'Eagle Lodge', '5 Oak Street'];
+  const { stops } = await readDictation(items.join(' next stop '));
+  expect(stops).toMatchObject(items.map((address) => ({ address, label: '' })));
 });
 
 test('sends spreadsheet cells and CSV text to the mapping step', async () => {
@@ -161,6 +196,21 @@ describe('the photo checklist', () => {
   ])('reads the postcode in %s by its shape', (town, right) => {
     expect(ticked(['5 Oak Street'], [town])).toEqual([
       `|5 Oak Street, ${right}`,
+    ]);
+  });
+
+  test.each([
+    [['Orla', '5 Oak Street', 'Reno, NV 89509', '9:00-11:00']],
+    [['9-11', 'Orla', '5 Oak Street', 'Reno, NV 89509']],
+    [['Orla', '5 Oak Street, Reno, NV 89509', '9 am', '11 am']],
+  ])('takes the window from the row %j', (row) => {
+    const [label, address] = ticked(row)[0].split('|');
+    expect(spelledOut(readEntries([{ label, address }])).stops).toMatchObject([
+      {
+        label: 'Orla',
+        address: '5 Oak Street, Reno, NV 89509',
+        windows: '09:00-11:00',
+      },
     ]);
   });
 

@@ -1,22 +1,15 @@
 import { parseCoordinates } from '../../geo';
-import { defaultStopDetails } from '../../model';
-import type { Reading, Warning } from '../candidate';
+import type { Reading } from '../candidate';
 import {
   addressLine,
   hasPostcode,
   hasStreet,
   looksLikeAddress,
+  namesStreet,
 } from '../cells/address';
-import { readWindow } from '../cells/window';
-import { ROWS_PER_STEP, type Progress } from '../progress';
-import { createOrderBook, type OrderRow } from '../rows/orders';
-import {
-  isHeading,
-  isReportLine,
-  remarkNotices,
-  type Remark,
-} from '../rows/remarks';
-import { cellLine } from '../sheet';
+import { createOrderBook } from '../orders/orderBook';
+import { ROWS_PER_STEP, stage, type Progress } from '../progress';
+import { hasContent } from '../sheet';
 import {
   continuesAddress,
   isCountryLine,
@@ -26,80 +19,88 @@ import {
   startsNextHouse,
   withoutListMark,
 } from './addressLines';
-import { captionOf, splitTimes, withoutChatStamp } from './lineExtras';
+import { orderOf, type LineEntry } from './entries';
+import { splitTimes } from './hoursInLine';
+import { captionOf, phoneIn, splitPhone, withoutChatStamp } from './lineExtras';
+import { addressesInLine, townLines } from './lineGroups';
+import { isHeading, isReportLine } from './remarks';
 
-/** One stop from a source that has no columns. */
-export interface ListEntry {
-  address: string;
-  label: string;
+interface Entry extends LineEntry {
+  /** A caption such as `Name:`, or an address of several lines, shows that lines come in blocks. */
+  isInBlock: boolean;
 }
 
-interface LineEntry extends ListEntry {
-  row: number;
-  lastRow: number;
-  note: string;
-  /** The time or window written beside the address. */
-  times: string;
-  /** Set where a caption such as `Name:` says what the line is. */
-  isCaptioned?: boolean;
-}
-
-const PHONE_LINE =
-  /^(?:(?:tel|phone|mob)[a-z]*\.?:? ?)?\+?(?:[()/ -]*\d){9,15}$/i;
 const NAME_THEN_ADDRESS = /^([^\d,:]{2,40}?)(?::| [-–—]) (.+)$/;
 const MAX_TITLE_LINES = 3;
 const MAX_NAME_LINES = 2;
 const MAX_NAMED_HOUSE_LINES = 5;
 
-/** The ticked lines of a photo, or chosen contacts. */
-export function readEntries(entries: ListEntry[]): Reading {
-  const book = createOrderBook();
-  entries.forEach(({ address, label }, index) =>
-    book.add(
-      orderOf({
-        address: addressLine(address),
-        label: cellLine(label),
-        row: index + 1,
-        note: '',
-        times: '',
-      })
-    )
-  );
-  return book.close([]);
-}
-
-/** One address a line, except where lines are written as on an envelope. A line may come cut at its commas. */
+/**
+ * One address a line, except where lines are written as on an envelope, which `joinsLines` allows.
+ * A line may come cut at its commas.
+ */
 export async function readList(
   rows: string[][],
-  progress: Progress
+  progress: Progress,
+  joinsLines = true
 ): Promise<Reading> {
-  const mark = listMarkOf(rows.slice(0, ROWS_PER_STEP).map(lineOf));
-  const titleRows = titleBlockEnd(rows.slice(0, ROWS_PER_STEP).map(lineOf));
-  const entries: LineEntry[] = [];
-  const remarks: Remark[] = [];
-  for (let index = 0; index < rows.length; index++) {
-    if (index % ROWS_PER_STEP === 0) await progress(index / rows.length / 2);
-    const text = withoutListMark(lineOf(rows[index]), mark);
-    if (!text) continue;
-    if (
+  const opening = rows.slice(0, ROWS_PER_STEP).map(lineOf);
+  const mark = listMarkOf(opening);
+  const titleRows = joinsLines ? titleBlockEnd(opening) : 0;
+  const book = createOrderBook();
+  const lines: string[] = [];
+  await inSteps(rows, stage(progress, 0, 0.2), (cells) =>
+    lines.push(withoutListMark(lineOf(cells), mark))
+  );
+
+  const towns = townLines(lines);
+  const entries: Entry[] = [];
+  await inSteps(lines, stage(progress, 0.2, 0.7), (text, index) => {
+    const row = index + 1;
+    const last: Entry | undefined = entries[entries.length - 1];
+    const above =
+      joinsLines && last?.address && endsAbove(last, row) ? last : undefined;
+    if (!text) {
+      if (hasContent(rows[index])) entries.push(...entriesOf('', row));
+    } else if (above && addTo(above, text, lines[row] ?? '', towns.has(index)))
+      above.rows.push(row);
+    else if (
       index < titleRows ||
       isHeading(text) ||
-      (isReportLine(text) &&
-        !looksLikeAddress(text) &&
-        !(entries[entries.length - 1]?.isCaptioned && captionOf(text).field))
+      (isReportLine(text) && !looksLikeAddress(text))
     )
-      remarks.push({ row: index + 1, text });
-    else addLine(entries, text, index + 1, lineOf(rows[index + 1] ?? []));
-  }
+      book.leaveOut({ row, reason: 'remark', text });
+    else {
+      entries.push(...entriesOf(text, row));
+      if (joinsLines && isLonePostcode(text)) joinNamedHouse(entries);
+    }
+  });
 
-  const stops = withNamesAsLabels(entries);
-  const book = createOrderBook();
-  for (const [index, entry] of stops.entries()) {
-    if (index % ROWS_PER_STEP === 0)
-      await progress(0.5 + index / stops.length / 2);
-    book.add(orderOf(entry, index === 0 ? titleWarnings(stops) : []));
+  const stops = joinsLines ? withNamesAsLabels(entries) : entries;
+  if (joinsLines && mayOpenWithTitle(stops))
+    stops[0].doubts.push([
+      'maybe_no_stop',
+      'This line has no street. Leave it out if it is a title.',
+    ]);
+  await inSteps(stops, stage(progress, 0.7, 1), (entry) =>
+    book.add(orderOf(entry))
+  );
+  return book.close();
+}
+
+async function inSteps<Item>(
+  items: Item[],
+  progress: Progress,
+  visit: (item: Item, index: number) => void
+): Promise<void> {
+  for (let index = 0; index < items.length; index++) {
+    if (index % ROWS_PER_STEP === 0) await progress(index / items.length);
+    visit(items[index], index);
   }
-  return book.close(remarkNotices(remarks));
+}
+
+function endsAbove({ rows }: Entry, row: number): boolean {
+  return rows[rows.length - 1] === row - 1;
 }
 
 function lineOf(cells: string[]): string {
@@ -126,37 +127,67 @@ function titleBlockEnd(lines: string[]): number {
   return isTitle ? end : 0;
 }
 
-function addLine(
-  entries: LineEntry[],
+/** Adds a line to the entry above it, if it belongs there. */
+function addTo(
+  entry: Entry,
   line: string,
-  row: number,
-  nextLine: string
-): void {
-  const last: LineEntry | undefined = entries[entries.length - 1];
+  nextLine: string,
+  isTown: boolean
+): boolean {
   const { field, value } = captionOf(line);
-  if (last?.lastRow === row - 1) {
-    const isNote = field === 'note' || PHONE_LINE.test(line);
-    if (isNote || field === 'times' || finishes(last.address, line, nextLine)) {
-      if (isNote) last.note = `${last.note}\n${line}`.trim();
-      else if (field === 'times') last.times = value;
-      else last.address += `, ${line}`;
-      last.lastRow = row;
-      return;
-    }
-  }
-  const { text, times } = splitTimes(value);
-  const [, name, rest = ''] = NAME_THEN_ADDRESS.exec(text) ?? [];
-  const isNamed = hasStreet(rest) && !hasStreet(`${name} 1`);
-  entries.push({
-    address: isNamed ? rest : text,
-    label: isNamed ? name : '',
-    note: '',
-    times,
-    isCaptioned: field !== null,
-    row,
-    lastRow: row,
+  const { text, times, note } = splitTimes(line);
+  const phone = phoneIn(line);
+  if (phone && !entry.phone) entry.phone = phone;
+  else if (phone || field === 'note')
+    entry.note = `${entry.note}\n${line}`.trim();
+  else if (!entry.times && (field === 'times' || !text))
+    entry.times = text ? value : times;
+  else if (
+    !note &&
+    !(times && entry.times) &&
+    (isTown || finishes(entry.address, text, nextLine))
+  ) {
+    entry.address += `, ${text}`;
+    entry.times ||= times;
+    entry.isInBlock = true;
+  } else return false;
+  return true;
+}
+
+function entriesOf(line: string, row: number): Entry[] {
+  const { field, value } = captionOf(line);
+  const pieces = addressesInLine(value);
+  // `3 Rose Court, 12 Mill Lane, York` may be one address.
+  const mayBeOne =
+    pieces.length === 2 &&
+    !pieces[0].includes(',') &&
+    pieces[1].includes(',') &&
+    !line.includes(';');
+  return pieces.map((piece, index) => {
+    const { text: unlisted, phone } = splitPhone(piece);
+    const { text, times, note } = splitTimes(unlisted);
+    const [, name, rest = ''] = NAME_THEN_ADDRESS.exec(text) ?? [];
+    const isNamed =
+      hasStreet(rest) && (text.startsWith(`${name}:`) || !namesStreet(name));
+    return {
+      address: isNamed ? rest : text,
+      label: isNamed ? name : '',
+      phone,
+      note,
+      times,
+      rows: [row],
+      isInBlock: field !== null,
+      doubts:
+        mayBeOne && index === 0
+          ? [
+              [
+                'split_line',
+                'This line was read as two addresses. Check that it is not one.',
+              ],
+            ]
+          : [],
+    };
   });
-  if (isLonePostcode(line)) joinNamedHouse(entries);
 }
 
 /** Whether a line is the rest of the address above it. */
@@ -177,20 +208,36 @@ function isLonePostcode(line: string): boolean {
 }
 
 /** A house with a name has no number, and only the postcode under its lines shows that they belong together. */
-function joinNamedHouse(entries: LineEntry[]): void {
+function joinNamedHouse(entries: Entry[]): void {
   for (let lines = 0; lines < MAX_NAMED_HOUSE_LINES; lines++) {
     const [above, entry] = entries.slice(-2);
-    if (!entry || above.lastRow !== entry.row - 1 || !isNameLine(above.address))
+    if (
+      !entry ||
+      !endsAbove(above, entry.rows[0]) ||
+      !isNameLine(above.address)
+    )
       return;
-    above.address += `, ${entry.address}`;
-    above.lastRow = entry.lastRow;
-    entries.pop();
+    entries.splice(-2, 2, {
+      ...joined(above, entry),
+      address: `${above.address}, ${entry.address}`,
+      isInBlock: true,
+    });
   }
 }
 
-/** A name is the label of the address under it, where that has several lines or names and addresses take turns. */
-function withNamesAsLabels(entries: LineEntry[]): LineEntry[] {
-  function isName({ address, label }: LineEntry): boolean {
+function joined(above: Entry, entry: Entry): Entry {
+  return {
+    ...entry,
+    rows: [...above.rows, ...entry.rows],
+    phone: entry.phone || above.phone,
+    note: `${above.note}\n${entry.note}`.trim(),
+    times: entry.times || above.times,
+  };
+}
+
+/** A name is the label of the address under it, where that is in a block or names and addresses take turns. */
+function withNamesAsLabels(entries: Entry[]): Entry[] {
+  function isName({ address, label }: Entry): boolean {
     return !label && isNameLine(address);
   }
   const takesTurns =
@@ -199,20 +246,19 @@ function withNamesAsLabels(entries: LineEntry[]): LineEntry[] {
     entries.every((entry, index) =>
       index % 2 === 0 ? isName(entry) : hasStreet(entry.address)
     );
-  const stops: LineEntry[] = [];
-  for (const entry of entries) {
+  const stops: Entry[] = [];
+  for (let entry of entries) {
     const isEnvelope =
-      (entry.isCaptioned && !isName(entry)) ||
-      ((takesTurns || entry.lastRow > entry.row) &&
-        looksLikeAddress(entry.address));
+      (takesTurns || entry.isInBlock || entry.rows.length > 1) &&
+      !isName(entry);
     for (let names = 0; isEnvelope && names < MAX_NAME_LINES; names++) {
-      const above: LineEntry | undefined = stops[stops.length - 1];
-      if (above?.lastRow !== entry.row - 1 || !isName(above)) break;
+      const above: Entry | undefined = stops[stops.length - 1];
+      if (!above || !endsAbove(above, entry.rows[0]) || !isName(above)) break;
       stops.pop();
-      entry.label = [above.address, entry.label].filter(Boolean).join(', ');
-      entry.row = above.row;
-      entry.note = `${above.note}\n${entry.note}`.trim();
-      entry.times ||= above.times;
+      entry = {
+        ...joined(above, entry),
+        label: [above.address, entry.label].filter(Boolean).join(', '),
+      };
     }
     stops.push(entry);
   }
@@ -220,36 +266,10 @@ function withNamesAsLabels(entries: LineEntry[]): LineEntry[] {
 }
 
 /** A first line without a number, over nothing but addresses, is a named place or a title. */
-function titleWarnings([first, ...others]: LineEntry[]): Warning[] {
-  const standsOut =
-    isNameLine(first.address) &&
-    others.length > 1 &&
-    others.slice(0, ROWS_PER_STEP).every(({ address }) => isLocated(address));
-  const message = 'This line has no street. Leave it out if it is a title.';
-  return standsOut ? [{ row: first.row, code: 'maybe_no_stop', message }] : [];
-}
-
-function orderOf(
-  { row, address, label, note, times }: Omit<LineEntry, 'lastRow'>,
-  warnings: Warning[] = []
-): OrderRow {
-  const point = parseCoordinates(address);
-  return {
-    warnings,
-    candidate: {
-      ...defaultStopDetails(),
-      ...readWindow(
-        { start: '', end: '', range: times, date: '' },
-        null,
-        (code, message) => warnings.push({ row, code, message })
-      ),
-      row,
-      address,
-      label,
-      note,
-      serviceMin: null,
-      lat: point?.lat ?? null,
-      lon: point?.lon ?? null,
-    },
-  };
+function mayOpenWithTitle(entries: Entry[]): boolean {
+  return (
+    entries.length > 2 &&
+    isNameLine(entries[0].address) &&
+    entries.slice(1, ROWS_PER_STEP).every(({ address }) => isLocated(address))
+  );
 }

@@ -6,7 +6,8 @@ import {
   listMarkOf,
   withoutListMark,
 } from './addressLines';
-import type { ListEntry } from './lists';
+import type { ListEntry } from './entries';
+import { splitTimes } from './hoursInLine';
 import { withMisreadingsFixed } from './misreadings';
 
 /** A line of recognized text and where it stands in the image. */
@@ -41,7 +42,11 @@ function isBeside(line: PlacedLine, start: PlacedLine): boolean {
   );
 }
 
-/** Joins the lines of each label, or the cells of each table row, into one address. Other lines stay, unticked. */
+function isTimes(text: string): boolean {
+  return splitTimes(`(${text})`).text === '';
+}
+
+/** Joins the lines of each label, or the cells of each table row, into one address with any times in brackets. Other lines stay, unticked. */
 export function checklistOf(recognized: PlacedLine[]): ChecklistEntry[] {
   const texts = recognized.map(({ text }) => withMisreadingsFixed(text));
   const mark = listMarkOf(texts);
@@ -52,6 +57,7 @@ export function checklistOf(recognized: PlacedLine[]): ChecklistEntry[] {
     }))
     .filter(({ text }) => text);
   const free = new Set(lines);
+  const timeCells = new Set(lines.filter(({ text }) => isTimes(text)));
   const found = new Map<PlacedLine, ChecklistEntry>();
 
   function below(upper: PlacedLine): PlacedLine | undefined {
@@ -94,7 +100,7 @@ export function checklistOf(recognized: PlacedLine[]): ChecklistEntry[] {
   }
 
   function cellsAfter(street: PlacedLine): PlacedLine[] {
-    const cells = rightOf(street);
+    const cells = rightOf(street).filter((line) => !timeCells.has(line));
     const end = cells.findIndex(
       (line) =>
         !free.has(line) ||
@@ -113,6 +119,27 @@ export function checklistOf(recognized: PlacedLine[]): ChecklistEntry[] {
     );
   }
 
+  /** The times in a table's row, or under a label. Two lone times are a window's ends. */
+  function takeTimes(
+    street: PlacedLine,
+    lastBelow: PlacedLine | undefined
+  ): string {
+    const nextAddress = rightOf(street).find(startsAddress)?.left ?? Infinity;
+    const cells = [...timeCells]
+      .filter(
+        (line) =>
+          free.has(line) &&
+          ((isBeside(line, street) && line.left < nextAddress) ||
+            (lastBelow && line === below(lastBelow)))
+      )
+      .sort((a, b) => a.left - b.left);
+    const texts = cells.map(({ text }) => text);
+    const times = [texts.join(', '), texts.join(' - ')].find(isTimes);
+    if (!times) return '';
+    for (const cell of cells) free.delete(cell);
+    return ` (${times})`;
+  }
+
   for (const street of lines.filter(startsAddress)) {
     if (!free.delete(street)) continue;
     const under = linesBelow(street);
@@ -123,9 +150,7 @@ export function checklistOf(recognized: PlacedLine[]): ChecklistEntry[] {
         isNameLine(line.text) &&
         (under.length > 0
           ? isBelow(street, line)
-          : rest.length > 0 &&
-            line.left < street.left &&
-            isBeside(line, street))
+          : line.left < street.left && isBeside(line, street))
     );
     const name = names[names.length - 1];
     for (const line of [name, ...rest]) free.delete(line);
@@ -135,12 +160,14 @@ export function checklistOf(recognized: PlacedLine[]): ChecklistEntry[] {
         isBelow(name ?? street, line)
     );
     found.set(street, {
-      address: [street, ...rest].map(({ text }) => text).join(', '),
+      address:
+        [street, ...rest].map(({ text }) => text).join(', ') +
+        takeTimes(street, under[under.length - 1]),
       label: name?.text ?? '',
       isAddress: !isSender,
     });
   }
-  return lines.flatMap(
+  return lines.flatMap<ChecklistEntry>(
     (line) =>
       found.get(line) ??
       (free.has(line)

@@ -1,9 +1,9 @@
 import type { Warning } from '../candidate';
 import { hasStreet } from '../cells/address';
-import { unreadColumns } from '../columns/columnSummary';
+import { otherColumns } from '../columns/columnSummary';
 import { headersOf } from '../columns/headerRow';
 import { SECOND_ADDRESS, type Header } from '../columns/headers';
-import type { Layout } from '../columns/layout';
+import type { Layout } from '../columns/fields';
 import type { Sheet } from '../sheet';
 
 /** What is doubtful about the choice of columns. */
@@ -24,7 +24,7 @@ export function layoutWarnings(sheet: Sheet, layout: Layout): Warning[] {
     .flat()
     .flatMap((column) => headers[column] ?? []);
   const isGuessed = !headers[columns.address[0]]?.meaning;
-  const unread = unreadColumns(sheet, layout).filter(
+  const unread = otherColumns(sheet, layout).filter(
     ({ column, samples }) =>
       headerRow === null ||
       isRival(headers[column], usedHeaders) ||
@@ -34,8 +34,8 @@ export function layoutWarnings(sheet: Sheet, layout: Layout): Warning[] {
     const cause =
       headerRow === null
         ? 'With no header to say what they hold'
-        : 'As a row has one address and one window';
-    const message = `${cause}, these were not read: ${unread.map(({ title }) => title).join(', ')}.`;
+        : 'As they rival the address or window that was chosen';
+    const message = `${cause}, these are only kept as text: ${unread.map(({ title }) => title).join(', ')}.`;
     warnings.push({ row, code: 'unread_column', message });
   }
   return warnings;

@@ -1,32 +1,37 @@
 import { parseCoordinates } from '../../geo';
-import type { Candidate, Reading, Warn, Warning } from '../candidate';
+import type {
+  Candidate,
+  LeftOutRow,
+  Reading,
+  Warn,
+  Warning,
+} from '../candidate';
 import { looksLikeAddress } from '../cells/address';
-import { firstDataRow, headerScore, headersOf } from '../columns/headerRow';
-import { suggestLayout, type Layout } from '../columns/layout';
+import { lacksWeightUnit } from '../columns/ambiguities';
+import type { Layout } from '../columns/fields';
+import { firstDataRow, headerScore } from '../columns/headerRow';
+import { suggestLayout } from '../columns/layout';
 import { ImportError } from '../importError';
 import { readList } from '../lists/lists';
-import { ignoreProgress, ROWS_PER_STEP, type Progress } from '../progress';
-import { cellLine, filledCells, folded, widthOf, type Sheet } from '../sheet';
-import { layoutWarnings } from './layoutWarnings';
-import { createOrderBook } from './orders';
 import {
   isHeading,
   isReportLine,
   isTotal,
   readsAsName,
-  remarkNotices,
-  type Remark,
-} from './remarks';
-import { createRowReader, type RowReader } from './rowReader';
+} from '../lists/remarks';
+import { createOrderBook } from '../orders/orderBook';
+import { ignoreProgress, ROWS_PER_STEP, type Progress } from '../progress';
+import {
+  cellLine,
+  filledCells,
+  folded,
+  hasContent,
+  widthOf,
+  type Sheet,
+} from '../sheet';
+import { layoutWarnings } from './layoutWarnings';
 import { withinHeader, wrappedLines } from './spilledAddress';
-
-/** The rows under one header. */
-interface Table {
-  layout: Layout;
-  header: string[] | null;
-  reader: RowReader;
-  listsItems: boolean;
-}
+import { tableOf } from './table';
 
 /** Turns a sheet's rows into stops. A bad cell costs a warning, never the stop. */
 export async function readSheet(
@@ -44,22 +49,32 @@ export async function readSheet(
 
   const book = createOrderBook();
   const firstRow = firstDataRow(layout.headerRow);
-  const remarks = rows.slice(0, layout.headerRow ?? 0).flatMap(remarkOf);
-  const notices: string[] = [];
+  const notices =
+    !layout.weightUnit && lacksWeightUnit(sheet, layout)
+      ? ['The weights have no unit, and were read as kilograms.']
+      : [];
+  function leaveOut(index: number, reason: LeftOutRow['reason']): void {
+    if (hasContent(rows[index]))
+      book.leaveOut({
+        row: index + 1,
+        reason,
+        text: filledCells(rows[index]).join(' '),
+      });
+  }
+  for (let index = 0; index < firstRow - 1; index++) leaveOut(index, 'remark');
   const [firstWide, lastWide] = wideRows(rows, firstRow);
   let table = tableOf(sheet, layout);
   let lastWrapped = -1;
 
   for (let index = firstRow; index < rows.length; index++) {
     if (index % ROWS_PER_STEP === 0) await progress(index / rows.length);
-    const { header, reader, listsItems } = table;
+    const { header, reader } = table;
     const row = index + 1;
-    if (
-      index <= lastWrapped ||
-      !rows[index].some(cellLine) ||
-      (header && repeatsHeader(rows[index], header))
-    )
+    if (index <= lastWrapped || !hasContent(rows[index])) continue;
+    if (header && repeatsHeader(rows[index], header)) {
+      leaveOut(index, 'header');
       continue;
+    }
 
     const warnings: Warning[] = [];
     const warn: Warn = (code, message) => warnings.push({ row, code, message });
@@ -78,6 +93,7 @@ export async function readSheet(
       row,
       warn
     );
+    candidate.joinedRows = wrapped.map((_, line) => row + 1 + line);
     if (sheet.hiddenRows?.has(row))
       warn('hidden_row', 'This row is hidden or filtered out in the workbook.');
 
@@ -87,6 +103,7 @@ export async function readSheet(
       layoutFrom(sheet, index, layout);
     if (next) {
       table = tableOf(sheet, next);
+      leaveOut(index, 'header');
       notices.push(
         `Row ${row} starts another table, which was read by its own headers.`
       );
@@ -96,25 +113,28 @@ export async function readSheet(
       ? index > lastWide && !rows[index - 1].some(cellLine)
       : index < firstWide;
     const kind = kindOfRow(cells, candidate, standsApart);
-    if (kind === 'remark') remarks.push(...remarkOf(cells, index));
-    if (kind === 'remark' || (listsItems && isBareItem(candidate))) continue;
     if (kind === 'doubtful')
       warn(
         'maybe_no_stop',
         'This row stands apart from the others. Leave it out if it is no stop.'
       );
-    if (candidate.address && reader.isDepot(cells))
+    if (kind === 'remark' && wrapped.length === 0) leaveOut(index, 'remark');
+    else if (candidate.address && reader.isDepot(cells))
       book.addDepot({ candidate, warnings });
-    else book.add({ candidate, warnings });
+    else {
+      for (const order of table.withCollection({ candidate, warnings }, cells))
+        book.add(order, table.style);
+    }
   }
 
-  const reading = book.close([...remarkNotices(remarks), ...notices]);
+  const reading = book.close();
   if (reading.stops.length + reading.skippedRows.length === 0 && !reading.start)
     throw new ImportError(
       'There are no stops under the header. Each stop needs a row of its own.'
     );
   return {
     ...reading,
+    notices: [...reading.notices, ...notices],
     warnings: [...layoutWarnings(sheet, layout), ...reading.warnings],
   };
 }
@@ -137,17 +157,6 @@ function isBareList(
   );
 }
 
-function tableOf(sheet: Sheet, layout: Layout): Table {
-  return {
-    layout,
-    header: layout.headerRow === null ? null : sheet.rows[layout.headerRow],
-    reader: createRowReader(sheet, layout),
-    listsItems: headersOf(sheet, layout.headerRow).some(
-      ({ meaning }) => meaning === 'item'
-    ),
-  };
-}
-
 /** The layout of a further table, if its header is in this row. The user's answers carry over. */
 function layoutFrom(sheet: Sheet, index: number, first: Layout): Layout | null {
   const cells = filledCells(sheet.rows[index]);
@@ -156,11 +165,6 @@ function layoutFrom(sheet: Sheet, index: number, first: Layout): Layout | null {
   const { headerRow, columns } = suggestLayout(sheet, index);
   const layout = { ...first, headerRow, columns };
   return locatesStops(layout) ? layout : null;
-}
-
-function remarkOf(cells: string[], index: number): Remark[] {
-  const text = filledCells(cells).join(' ');
-  return text ? [{ row: index + 1, text }] : [];
 }
 
 /** The first and last rows with several cells. */
@@ -212,9 +216,4 @@ function kindOfRow(
   if (!standsApart) return 'order';
   if (!address || !readsAsName(opening)) return 'remark';
   return cellLine(cells[0]) ? 'doubtful' : 'order';
-}
-
-/** A further item of the order above, in exports that repeat nothing of the order. */
-function isBareItem({ address, externalId, label }: Candidate): boolean {
-  return !address && !externalId && !label;
 }

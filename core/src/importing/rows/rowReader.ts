@@ -1,33 +1,31 @@
 import { formatCoordinates, parseCoordinates } from '../../geo';
+import type { Candidate, Warn } from '../candidate';
 import {
-  addressKey,
-  isAddressPart,
   joinAddress,
   type AddressColumn,
   type AddressText,
 } from '../cells/address';
-import { findAmbiguities } from '../columns/ambiguities';
-import type { Candidate, Warn } from '../candidate';
-import { isBareNumber, UNKNOWN_HEADER, type Header } from '../columns/headers';
-import type { Meaning } from '../columns/knownHeaders';
-import { headersOf } from '../columns/headerRow';
-import type { Layout } from '../columns/layout';
+import { parseTask, readTask } from '../cells/loads';
 import {
-  cellLine,
-  cellText,
-  folded,
-  isSpreadsheetError,
-  type Sheet,
-} from '../sheet';
-import {
-  marksDepot,
+  isNo,
+  isYes,
+  readId,
   readPoint,
   readPriority,
   readServiceMin,
   readTags,
 } from '../cells/values';
-import { withoutSerialDate } from '../cells/times';
-import { readWindow } from '../cells/window';
+import { addressesOf } from '../columns/addressParts';
+import { findAmbiguities } from '../columns/ambiguities';
+import { columnTitle } from '../columns/columnSummary';
+import type { Layout } from '../columns/fields';
+import { headersOf, sampleRows } from '../columns/headerRow';
+import type { Header } from '../columns/headers';
+import { HOUR_WORDS, SECOND_WORDS } from '../columns/headerWords';
+import type { Meaning } from '../columns/knownHeaders';
+import { cellLine, cellText, isSpreadsheetError, type Sheet } from '../sheet';
+import { createHoursReader } from './hoursReader';
+import { createLoadReader } from './loadReader';
 
 /** As a workbook holds it, and as a CSV file is saved: `10-Dec`, `10. Dez`. */
 const BARE_DATE =
@@ -39,62 +37,42 @@ export interface RowReader {
   isDepot(cells: string[]): boolean;
 }
 
-/** Works out once what the layout means, and then reads any row by it. */
-export function createRowReader(sheet: Sheet, layout: Layout): RowReader {
+/** Works out once what the layout means, and then reads any row by it. Columns outside `used` become extras. */
+export function createRowReader(
+  sheet: Sheet,
+  layout: Layout,
+  used: Set<number>
+): RowReader {
   const { columns, headerRow } = layout;
   const headers = headersOf(sheet, headerRow);
+  const sample = sampleRows(sheet, headerRow);
   const { provenDateOrder, priorityNumbers } = findAmbiguities(sheet, layout);
-  const dateOrder = layout.dateOrder ?? provenDateOrder;
+  const readHours = createHoursReader(
+    columns,
+    headers,
+    sample,
+    layout.dateOrder ?? provenDateOrder
+  );
+  const readLoad = createLoadReader(layout, headers, sample);
   const scale = {
     order: layout.priorityOrder,
     smallest: 1,
     largest: 3,
     ...priorityNumbers,
   };
-  const unitMin = headers[columns.serviceMin[0]]?.unitMin ?? 1;
-  const addresses = groupAddresses(columns.address, headers);
+  const unitMin = minutesIn(headers[columns.serviceMin[0]]?.unit);
+  const addresses = addressesOf(columns.address, sample, headers);
   const hasStreetColumn = addresses
     .flat()
     .some(({ part }) => part === 'line1' || part === 'fullAddress');
   const labels = groupLabels(columns.label, headers);
-
-  function meaning(wanted: Meaning): number[] {
-    return headers.flatMap((header, column) =>
-      header.meaning === wanted ? [column] : []
-    );
-  }
-  const mapped = Object.values(columns).flat();
-  const postcodeColumns = meaning('postcode').filter((column) =>
-    columns.address.includes(column)
-  );
-  const rangeColumns = [
-    ...addresses
-      .flat()
-      .flatMap(({ column, part }) => (part === 'houseNumber' ? [column] : [])),
-    ...columns.window,
-  ];
-  const statusColumns = meaning('orderStatus');
-  const cancelledColumns = meaning('cancelled');
-  const depotColumns = meaning('depot').map((column) => ({
-    column,
-    isFlag:
-      headerRow !== null &&
-      folded(sheet.rows[headerRow][column]).includes('depot'),
-  }));
-
-  function isCancelled(cells: string[]): boolean {
-    return (
-      statusColumns.some(
-        (column) =>
-          /cancel|storn|refunded$|void/i.test(cells[column] ?? '') &&
-          !/partial/i.test(cells[column])
-      ) ||
-      cancelledColumns.some(
-        (column) =>
-          !/^(?:|0|no|n|false|nein|falsch)$/i.test(cellLine(cells[column]))
-      )
-    );
-  }
+  const isTaskFlag = headers[columns.task[0]]?.meaning === 'collectionFlag';
+  const defaultTask =
+    headers[columns.address[0]]?.party === 'pickup' ? 'collection' : '';
+  const alternatives = [...columns.label, ...columns.phone];
+  const checkCells = createCellChecker(layout, headers);
+  const depotColumns = columnsMeaning('depot', headers);
+  const titles: string[] = [];
 
   function read(cells: string[], row: number, warn: Warn): Candidate {
     const { address, hasLine } = firstAddress(cells, addresses);
@@ -103,7 +81,90 @@ export function createRowReader(sheet: Sheet, layout: Layout): RowReader {
       parseCoordinates(address);
     if (address && !hasLine && !point && hasStreetColumn)
       warn('no_street', 'The address has no street.');
-    for (const column of postcodeColumns) {
+    checkCells(cells, address, warn);
+    const label =
+      labels
+        .map((parts) =>
+          parts
+            .map((column) => cellLine(cells[column]))
+            .join(' ')
+            .trim()
+        )
+        .find(Boolean) ?? '';
+    const phone = first(cells, columns.phone);
+    return {
+      row,
+      joinedRows: [],
+      address: address || (point ? formatCoordinates(point) : ''),
+      label,
+      externalId: readId(first(cells, columns.externalId), warn),
+      phone: phone.replace(/^(\d+)\.0$/, '$1'),
+      ...readHours(cells, warn),
+      serviceMin: readServiceMin(cells[columns.serviceMin[0]], unitMin, warn),
+      priority: readPriority(first(cells, columns.priority), scale, warn),
+      task: readTask(
+        first(cells, columns.task) || defaultTask,
+        isTaskFlag,
+        warn
+      ),
+      shipment: readId(first(cells, columns.shipment), warn),
+      load: readLoad(cells, warn),
+      tags: readTags(columns.tags.map((column) => cellText(cells[column]))),
+      note: [...new Set(columns.note.map((column) => cellText(cells[column])))]
+        .filter(Boolean)
+        .join('\n'),
+      extras: extrasOf(cells, `${label} ${phone}`),
+      lat: point?.lat ?? null,
+      lon: point?.lon ?? null,
+    };
+  }
+
+  /** The columns that feed no field, and a company or second number that lost to the first. */
+  function extrasOf(cells: string[], chosen: string): Candidate['extras'] {
+    const extras: Candidate['extras'] = [];
+    cells.forEach((cell, column) => {
+      const isAlternative = alternatives.includes(column);
+      const value = isAlternative || !used.has(column) ? cellLine(cell) : '';
+      if (value && !(isAlternative && chosen.includes(value)))
+        extras.push({
+          name: (titles[column] ??= columnTitle(sheet, headerRow, column)),
+          value,
+        });
+    });
+    return extras;
+  }
+
+  function isDepot(cells: string[]): boolean {
+    const marks = depotColumns.map((column) => cellLine(cells[column]));
+    return (
+      marks.some(isYes) ||
+      [...marks, first(cells, columns.task)].some(
+        (text) => text && parseTask(text) === 'depot'
+      )
+    );
+  }
+
+  return { read, isDepot };
+}
+
+/** Warns of what is wrong with a row without changing how it is read. */
+function createCellChecker(
+  { columns }: Layout,
+  headers: Header[]
+): (cells: string[], address: string, warn: Warn) => void {
+  const inAddress = (column: number): boolean =>
+    columns.address.includes(column);
+  const mapped = Object.values(columns).flat();
+  const postcodes = columnsMeaning('postcode', headers).filter(inAddress);
+  const ranges = [
+    ...columnsMeaning('houseNumber', headers).filter(inAddress),
+    ...columns.window,
+  ];
+  const statuses = columnsMeaning('orderStatus', headers);
+  const cancellations = columnsMeaning('cancelled', headers);
+
+  return (cells, address, warn) => {
+    for (const column of postcodes) {
       const text = cellLine(cells[column]);
       if (/^\D+$/.test(text) && address.includes(text))
         warn(
@@ -111,7 +172,7 @@ export function createRowReader(sheet: Sheet, layout: Layout): RowReader {
           `"${text}" is not a postcode. Check that this row is a stop, with its values in the right columns.`
         );
     }
-    for (const column of rangeColumns) {
+    for (const column of ranges) {
       const text = cellLine(cells[column]);
       if (BARE_DATE.test(text))
         warn(
@@ -126,86 +187,36 @@ export function createRowReader(sheet: Sheet, layout: Layout): RowReader {
           `A cell holds the error ${cells[column]} and was read as empty.`
         );
     }
-    if (isCancelled(cells))
+    const isCancelled =
+      statuses.some((column) =>
+        /^(?!.*partial).*(?:cancel|storn|refunded$|void)/i.test(
+          cells[column] ?? ''
+        )
+      ) ||
+      cancellations.some((column) => !isNo(cellLine(cells[column]) || 'no'));
+    if (isCancelled)
       warn('cancelled_order', 'This order was cancelled or refunded.');
-    const window = {
-      start: withoutSerialDate(first(cells, columns.windowStart)),
-      end: withoutSerialDate(first(cells, columns.windowEnd)),
-      range: first(cells, columns.window),
-      date: withoutSerialDate(first(cells, columns.date)),
-    };
-    return {
-      row,
-      address: address || (point ? formatCoordinates(point) : ''),
-      label:
-        labels
-          .map((parts) =>
-            parts
-              .map((column) => cellLine(cells[column]))
-              .join(' ')
-              .trim()
-          )
-          .find(Boolean) ?? '',
-      externalId: readId(first(cells, columns.externalId), warn),
-      ...readWindow(window, dateOrder, warn),
-      serviceMin: readServiceMin(
-        first(cells, columns.serviceMin),
-        unitMin,
-        warn
-      ),
-      priority: readPriority(first(cells, columns.priority), scale, warn),
-      tags: readTags(columns.tags.map((column) => cellText(cells[column]))),
-      note: [...new Set(columns.note.map((column) => cellText(cells[column])))]
-        .filter(Boolean)
-        .join('\n'),
-      lat: point?.lat ?? null,
-      lon: point?.lon ?? null,
-    };
-  }
-
-  function isDepot(cells: string[]): boolean {
-    return depotColumns.some(({ column, isFlag }) =>
-      marksDepot(cellLine(cells[column]), isFlag)
-    );
-  }
-
-  return { read, isDepot };
+  };
 }
 
+function columnsMeaning(wanted: Meaning, headers: Header[]): number[] {
+  return headers.flatMap(({ meaning }, column) =>
+    meaning === wanted ? [column] : []
+  );
+}
+
+function minutesIn(unit = ''): number {
+  if (SECOND_WORDS.includes(unit)) return 1 / 60;
+  return HOUR_WORDS.includes(unit) ? 60 : 1;
+}
+
+/** The first of these cells that is filled. */
 function first(cells: string[], columns: number[]): string {
-  return columns.length > 0 ? cellLine(cells[columns[0]]) : '';
-}
-
-export function isRoundedId(id: string): boolean {
-  return /^\d(?:[.,]\d+)?E\+\d+$/i.test(id);
-}
-
-function readId(id: string, warn: Warn): string {
-  if (isRoundedId(id))
-    warn(
-      'rounded_id',
-      `A spreadsheet has rounded the ID to ${id}. Export it again with the column as text.`
-    );
-  return id.replace(/^(\d+)\.0$/, '$1');
-}
-
-/** One list of columns for each address that a row can hold, such as home and work. */
-function groupAddresses(
-  columns: number[],
-  headers: Header[]
-): AddressColumn[][] {
-  const groups = new Map<string, AddressColumn[]>();
-  const firstPart = columns
-    .map((column) => headers[column])
-    .find((header) => isAddressPart(header?.meaning));
   for (const column of columns) {
-    const header = headers[column] ?? UNKNOWN_HEADER;
-    const meaning = isBareNumber(header) ? 'houseNumber' : header.meaning;
-    const part = isAddressPart(meaning) ? meaning : null;
-    const key = addressKey(part ? header : (firstPart ?? UNKNOWN_HEADER));
-    groups.set(key, [...(groups.get(key) ?? []), { column, part }]);
+    const text = cellLine(cells[column]);
+    if (text) return text;
   }
-  return [...groups.values()];
+  return '';
 }
 
 function firstAddress(
@@ -221,20 +232,16 @@ function firstAddress(
   return fallback;
 }
 
-/** The label is the first of these that is filled. A first name and the column after it count as one. */
+/** The label is the first of these that is filled. The two parts of a person's name count as one. */
 function groupLabels(columns: number[], headers: Header[]): number[][] {
-  const firstName = columns.findIndex(
-    (column) => headers[column]?.meaning === 'firstName'
+  const [first, name, last] = ['firstName', 'name', 'lastName'].map((meaning) =>
+    columns.find((column) => headers[column]?.meaning === meaning)
   );
-  const lastName = columns.findIndex(
-    (column) => headers[column]?.meaning === 'lastName'
-  );
-  const surname =
-    lastName >= 0
-      ? lastName
-      : columns.findIndex((column) => headers[column]?.meaning === 'name');
-  if (firstName < 0 || surname < 0) return columns.map((column) => [column]);
-  const person = [columns[firstName], columns[surname]];
+  const [forename, surname] = [first ?? name, last ?? name];
+  const person =
+    forename === undefined || surname === undefined || forename === surname
+      ? []
+      : [forename, surname];
   return [
     person,
     ...columns

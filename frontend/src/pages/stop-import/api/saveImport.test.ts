@@ -13,7 +13,7 @@ const stops = readEntries(
 const choice = {
   source: 'csv' as const,
   reading: { ...stops, skippedRows: [204] },
-  leftOut: new Set<number>(),
+  unticked: new Set<string>(),
   keepsOverflow: true,
   defaultServiceMin: 5,
   locations: new Map(),

@@ -19,7 +19,8 @@ export async function saveImport(
     },
     async ({ connection, put }) => {
       for (const plan of imported.plans.slice(1)) await put(plan);
-      for (const batch of imported.batches) await storeImportBatch(connection, batch);
+      for (const batch of imported.batches)
+        await storeImportBatch(connection, batch);
     }
   );
   return imported;

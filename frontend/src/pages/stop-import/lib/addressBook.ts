@@ -8,12 +8,14 @@ export async function openAddressBook(): Promise<AddressBook> {
     ContactField.FULL_NAME,
     ContactField.COMPANY,
     ContactField.ADDRESSES,
+    ContactField.PHONES,
   ]);
   const addresses = contacts.flatMap((contact) =>
     (contact.addresses ?? []).map(
       ({ label, street, city, state, region, postcode, country }, index) => ({
         id: `${contact.id}-${index}`,
         label: contact.fullName || contact.company || '',
+        phone: contact.phones?.[0]?.number,
         // iOS wraps its built-in labels: `_$!<Home>!$_`.
         kind: label?.replace(/^_\$!<(.*)>!\$_$/, '$1') ?? '',
         address: addressFromParts({

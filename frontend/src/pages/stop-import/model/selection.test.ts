@@ -6,8 +6,7 @@ import {
   locatedAt,
   setStart,
 } from '@route-optimizer/core/model';
-import { namedRows } from '../lib/namedRows';
-import { applyImport } from './selection';
+import { applyImport, tickKey } from './selection';
 
 let ids = 0;
 const context = { now: '2027-03-01T10:00:00Z', newId: () => `id-${ids++}` };
@@ -41,7 +40,7 @@ const reading = readEntries(
 const choice = {
   source: 'paste' as const,
   reading,
-  leftOut: new Set<number>(),
+  unticked: new Set<string>(),
   keepsOverflow: false,
   defaultServiceMin: 7,
   locations: new Map(),
@@ -51,7 +50,7 @@ test('a row that is left out makes room for the next, and what was found is kept
   const locations = new Map([['1 Oak Street', locatedAt({ lat: 2, lon: 3 })]]);
   const { plans, batches, added, dropped } = applyImport(
     planWith(198),
-    { ...choice, leftOut: new Set([2]), locations },
+    { ...choice, unticked: new Set([tickKey(reading.stops[1])]), locations },
     context
   );
   expect(plans.map(({ visits }) => visits.slice(198))).toMatchObject([
@@ -103,11 +102,4 @@ test('the depot becomes the start only of a route that has none', () => {
   expect(applyImport(started, withDepot, context).plans[0].start.address).toBe(
     'Home'
   );
-});
-
-test('rows are named in ranges', () => {
-  expect([namedRows([7]), namedRows([3, 7, 8, 9])]).toEqual([
-    'Row 7',
-    'Rows 3, 7–9',
-  ]);
 });

@@ -30,12 +30,17 @@ export interface Selection {
   start: Candidate | null;
 }
 
+/** A row may hold several stops, and may be read again after a step back. */
+export function tickKey({ row, task, address }: Candidate): string {
+  return `${row} ${task} ${address}`;
+}
+
 export function selectRows(
   { stops, start }: Reading,
-  leftOut: ReadonlySet<number>,
+  unticked: ReadonlySet<string>,
   plan: Plan
 ): Selection {
-  const ticked = stops.filter(({ row }) => !leftOut.has(row));
+  const ticked = stops.filter((stop) => !unticked.has(tickKey(stop)));
   const room = Math.max(0, MAX_VISITS - plan.visits.length);
   return {
     fitting: ticked.slice(0, room),
@@ -48,7 +53,7 @@ export function selectRows(
 export interface ImportChoice {
   source: ImportSource;
   reading: Reading;
-  leftOut: ReadonlySet<number>;
+  unticked: ReadonlySet<string>;
   keepsOverflow: boolean;
   defaultServiceMin: number;
   /** What the preview has found so far, by address. */
@@ -72,7 +77,7 @@ export function applyImport(
   const {
     source,
     reading,
-    leftOut,
+    unticked,
     keepsOverflow,
     defaultServiceMin,
     locations,
@@ -97,7 +102,7 @@ export function applyImport(
 
   const { fitting, dropped, overflow, start } = selectRows(
     reading,
-    leftOut,
+    unticked,
     plan
   );
   const started = start

@@ -23,6 +23,11 @@ export interface Encoding {
   spellings: Spellings;
 }
 
+/** What the user changed in a sheet's suggested layout. */
+export interface LayoutEdits extends Partial<Omit<Layout, 'columns'>> {
+  columns?: Partial<Layout['columns']>;
+}
+
 interface Table {
   source: ImportSource;
   sheets: Sheet[];
@@ -32,7 +37,8 @@ interface Table {
 export interface MappingStep extends Table {
   kind: 'mapping';
   sheetIndex: number;
-  layout: Layout;
+  /** By sheet. They outlast a change of sheet, header row or code page. */
+  edits: Record<number, LayoutEdits | undefined>;
   /** The field whose columns are being chosen. */
   pickingFor: Field | null;
 }
@@ -55,19 +61,43 @@ export type Step =
   | MappingStep
   | PreviewStep;
 
-export function mappingStep(
-  { source, sheets, encoding }: Table,
-  sheetIndex: number = likeliestSheet(sheets)
-): MappingStep {
+export function mappingStep(table: Table): MappingStep {
   return {
     kind: 'mapping',
-    source,
-    sheets,
-    encoding,
-    sheetIndex,
-    layout: suggestLayout(sheets[sheetIndex]),
+    ...table,
+    sheetIndex: likeliestSheet(table.sheets),
+    edits: {},
     pickingFor: null,
   };
+}
+
+export function layoutOf(sheet: Sheet, edits: LayoutEdits = {}): Layout {
+  const suggested = suggestLayout(sheet, edits.headerRow);
+  const columns = { ...suggested.columns, ...edits.columns };
+  return { ...suggested, ...edits, columns };
+}
+
+export function withEdits(step: MappingStep, more: LayoutEdits): MappingStep {
+  const earlier = step.edits[step.sheetIndex];
+  const columns = { ...earlier?.columns, ...more.columns };
+  const edits = { ...earlier, ...more, columns };
+  return { ...step, edits: { ...step.edits, [step.sheetIndex]: edits } };
+}
+
+/** Whether leaving the step would lose something that the user did. */
+export function holdsWork(step: Step): boolean {
+  switch (step.kind) {
+    case 'text':
+      return step.text.trim() !== '';
+    case 'checklist':
+      return true;
+    case 'contacts':
+      return step.chosen.size > 0;
+    case 'mapping':
+      return Object.keys(step.edits).length > 0;
+    case 'preview':
+      return false;
+  }
 }
 
 export async function fileStep(

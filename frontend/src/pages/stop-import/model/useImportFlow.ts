@@ -11,7 +11,13 @@ import {
 } from '@route-optimizer/core/importing';
 import type { ImportSource } from '@route-optimizer/core/model';
 import { getStringAsync } from 'expo-clipboard';
-import { useEffect, useRef, useState } from 'react';
+import {
+  useEffect,
+  useRef,
+  useState,
+  type Dispatch,
+  type SetStateAction,
+} from 'react';
 import { Platform } from 'react-native';
 import { recognizeText } from '@/shared/api';
 import { discardTemporary } from '@/shared/lib/temporaryFile';
@@ -21,7 +27,14 @@ import { openAddressBook } from '../lib/addressBook';
 import { uploadOf } from '../lib/pickedContent';
 import { pickFile } from '../lib/pickFile';
 import { pickPhoto, type PhotoOrigin } from '../lib/pickPhoto';
-import { fileStep, mappingStep, type Step, type TextSource } from './steps';
+import {
+  fileStep,
+  holdsWork,
+  layoutOf,
+  mappingStep,
+  type Step,
+  type TextSource,
+} from './steps';
 import { useTask, type Activity, type Failure } from './useTask';
 
 export type Source = TextSource | PhotoOrigin | 'file' | 'contacts';
@@ -33,6 +46,9 @@ export interface ImportFlow {
   failure: Failure | null;
   cameraRefused: boolean;
   contactsProblem: 'refused' | 'unavailable' | null;
+  /** The stops left out in the preview, kept over a step back. */
+  unticked: ReadonlySet<string>;
+  setUnticked: Dispatch<SetStateAction<ReadonlySet<string>>>;
   open: (source: Source) => void;
   change: (step: Step) => void;
   pasteClipboard: () => void;
@@ -52,13 +68,6 @@ const DISCARD = {
   cancelLabel: 'Keep',
 };
 
-function holdsWork(step: Step | undefined): boolean {
-  return (
-    step?.kind === 'checklist' ||
-    (step?.kind === 'text' && step.text.trim() !== '')
-  );
-}
-
 function previewOf(source: ImportSource, entries: ListEntry[]): Step {
   return { kind: 'preview', source, reading: readEntries(entries) };
 }
@@ -68,6 +77,7 @@ export function useImportFlow(): ImportFlow {
   const [steps, setSteps] = useState<Step[]>([]);
   const [contactsProblem, setContactsProblem] =
     useState<ImportFlow['contactsProblem']>(null);
+  const [unticked, setUnticked] = useState<ReadonlySet<string>>(new Set());
   const [photo, setPhoto] = useState<string | null>(null);
   const { activity, failure, run, cancel } = useTask();
   const camera = useCameraAccess();
@@ -113,6 +123,7 @@ export function useImportFlow(): ImportFlow {
     if (isPicking.current) return;
     cancel();
     setContactsProblem(null);
+    setUnticked(new Set());
     if (source === 'paste' || source === 'voice')
       push({ kind: 'text', source, text: '' });
     else if (source === 'file') {
@@ -152,13 +163,7 @@ export function useImportFlow(): ImportFlow {
 
   function advance(): void {
     if (!step) return;
-    if (step.kind === 'checklist')
-      push(
-        previewOf(
-          'image',
-          step.entries.filter(({ isAddress }) => isAddress)
-        )
-      );
+    if (step.kind === 'checklist') push(previewOf('image', step.entries));
     else if (step.kind === 'contacts')
       push(
         previewOf(
@@ -167,14 +172,14 @@ export function useImportFlow(): ImportFlow {
         )
       );
     else if (step.kind === 'mapping') {
-      const { source, sheets, sheetIndex, layout } = step;
+      const { source, sheets, sheetIndex, edits } = step;
       run<Step>(
         async ({ report }) => ({
           kind: 'preview',
           source,
           reading: await readSheet(
             sheets[sheetIndex],
-            layout,
+            layoutOf(sheets[sheetIndex], edits[sheetIndex]),
             report('Reading the rows')
           ),
         }),
@@ -227,18 +232,18 @@ export function useImportFlow(): ImportFlow {
   }
 
   function chooseCodePage(codePage: CodePage): void {
-    const bytes = step?.kind === 'mapping' && step.encoding?.bytes;
-    if (bytes)
-      run(
-        ({ report }) => fileStep(bytes, codePage, report('Reading the file')),
-        change
-      );
+    if (step?.kind !== 'mapping' || !step.encoding) return;
+    const { bytes } = step.encoding;
+    run(
+      ({ report }) => fileStep(bytes, codePage, report('Reading the file')),
+      (reread) => change({ ...reread, edits: step.edits })
+    );
   }
 
   async function back(): Promise<void> {
     cancel();
-    if (activity) return;
-    if (step?.kind === 'mapping' && step.pickingFor)
+    if (activity || !step) return;
+    if (step.kind === 'mapping' && step.pickingFor)
       change({ ...step, pickingFor: null });
     else if (!holdsWork(step) || (await confirm(DISCARD)))
       setSteps(steps.slice(0, -1));
@@ -250,6 +255,8 @@ export function useImportFlow(): ImportFlow {
     failure,
     cameraRefused: camera.refused,
     contactsProblem,
+    unticked,
+    setUnticked,
     open,
     change,
     pasteClipboard,

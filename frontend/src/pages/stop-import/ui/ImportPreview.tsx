@@ -1,32 +1,46 @@
-import { toNewStop } from '@route-optimizer/core/importing';
+import {
+  alreadyAmong,
+  toNewStop,
+  type Candidate,
+} from '@route-optimizer/core/importing';
 import { anchorOf } from '@route-optimizer/core/addressing';
 import { locationFor, type Plan, pointOf } from '@route-optimizer/core/model';
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { useLocatedAddresses } from '@/features/geocode-stops';
 import { useOneAtATime } from '@/shared/lib/useOneAtATime';
-import { selectRows, type ImportChoice } from '../model/selection';
+import { selectRows, tickKey, type ImportChoice } from '../model/selection';
 import { toggled, type PreviewStep } from '../model/steps';
+import type { ImportFlow } from '../model/useImportFlow';
 import { PreviewList } from './PreviewList';
 
-interface ImportPreviewProps {
+interface ImportPreviewProps extends Pick<
+  ImportFlow,
+  'unticked' | 'setUnticked'
+> {
   plan: Plan;
   step: PreviewStep;
   onAdd: (choice: Omit<ImportChoice, 'defaultServiceMin'>) => Promise<void>;
 }
 
-/** Holds the user's ticks, and looks up the addresses that will be added. */
+/** Looks up the addresses that will be added. */
 export function ImportPreview({
   plan,
   step: { source, reading },
+  unticked,
+  setUnticked,
   onAdd,
 }: ImportPreviewProps): ReactElement {
-  const [leftOut, setLeftOut] = useState<ReadonlySet<number>>(new Set());
   const [keepsOverflow, setKeepsOverflow] = useState(false);
   const [saving, exclusively] = useOneAtATime();
   const selection = useMemo(
-    () => selectRows(reading, leftOut, plan),
-    [reading, leftOut, plan]
+    () => selectRows(reading, unticked, plan),
+    [reading, unticked, plan]
   );
+  const known = useMemo(
+    () => alreadyAmong(plan.visits, reading.stops),
+    [plan, reading]
+  );
+  const repeated = known.filter((stop) => !unticked.has(tickKey(stop)));
   const unlocated = useMemo(
     () =>
       selection.fitting
@@ -47,15 +61,19 @@ export function ImportPreview({
     retry,
   } = useLocatedAddresses(unlocated, near);
   const toggle = useCallback(
-    (row: number) => setLeftOut((rows) => toggled(rows, row)),
-    []
+    (stop: Candidate) => setUnticked((keys) => toggled(keys, tickKey(stop))),
+    [setUnticked]
   );
 
   return (
     <PreviewList
       reading={reading}
       selection={selection}
-      leftOut={leftOut}
+      unticked={unticked}
+      repeated={repeated}
+      onPressLeaveOut={() =>
+        setUnticked(new Set([...unticked, ...repeated.map(tickKey)]))
+      }
       locations={locations}
       keepsOverflow={keepsOverflow}
       saving={saving}
@@ -64,7 +82,7 @@ export function ImportPreview({
       onPressRetry={offline ? retry : undefined}
       onPressAdd={() =>
         exclusively(() =>
-          onAdd({ source, reading, leftOut, keepsOverflow, locations })
+          onAdd({ source, reading, unticked, keepsOverflow, locations })
         )
       }
     />

@@ -1,20 +1,22 @@
 import {
   findAmbiguities,
+  lacksWeightUnit,
   type ColumnSummary,
   type Layout,
   type Sheet,
 } from '@route-optimizer/core/importing';
 import { useMemo, type ReactElement } from 'react';
 import { ChoiceField } from '@/shared/ui/ChoiceField';
+import type { LayoutEdits } from '../model/steps';
 
 interface MappingQuestionsProps {
   sheet: Sheet;
   layout: Layout;
   columns: ColumnSummary[];
-  onChange: (layout: Layout) => void;
+  onChange: (edits: LayoutEdits) => void;
 }
 
-/** Asks about values that can be read two ways.   */
+/** Asks about values that can be read two ways. */
 export function MappingQuestions({
   sheet,
   layout,
@@ -40,11 +42,7 @@ export function MappingQuestions({
           value={layout.columns.date.length > 0 ? 'column' : 'route'}
           onChange={(day) =>
             onChange({
-              ...layout,
-              columns: {
-                ...layout.columns,
-                date: day === 'column' ? [vagueDateColumn] : [],
-              },
+              columns: { date: day === 'column' ? [vagueDateColumn] : [] },
             })
           }
           testID="stop-import-window-day"
@@ -63,10 +61,21 @@ export function MappingQuestions({
             { value: 'month-first', label: 'The month' },
           ]}
           value={layout.dateOrder ?? ''}
-          onChange={(order) =>
-            onChange({ ...layout, dateOrder: order || null })
-          }
+          onChange={(order) => onChange({ dateOrder: order || null })}
           testID="stop-import-date-order"
+        />
+      )}
+      {lacksWeightUnit(sheet, layout) && (
+        <ChoiceField
+          label="What unit are the weights in?"
+          choices={[
+            { value: 'kg', label: 'Kilograms' },
+            { value: 'lb', label: 'Pounds' },
+            { value: 'g', label: 'Grams' },
+          ]}
+          value={layout.weightUnit ?? 'kg'}
+          onChange={(weightUnit) => onChange({ weightUnit })}
+          testID="stop-import-weight-unit"
         />
       )}
       {priorityNumbers && (
@@ -88,9 +97,7 @@ export function MappingQuestions({
             },
           ]}
           value={layout.priorityOrder ?? ''}
-          onChange={(order) =>
-            onChange({ ...layout, priorityOrder: order || null })
-          }
+          onChange={(order) => onChange({ priorityOrder: order || null })}
           testID="stop-import-priority-order"
         />
       )}

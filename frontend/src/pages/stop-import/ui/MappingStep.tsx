@@ -1,15 +1,14 @@
 import {
-  suggestLayout,
+  otherColumns,
   summarizeColumns,
-  unreadColumns,
   type CodePage,
   type ColumnSummary,
   type Field,
-  type Layout,
 } from '@route-optimizer/core/importing';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { Button } from '@/shared/ui/Button';
 import { ChoiceField } from '@/shared/ui/ChoiceField';
 import { Icon } from '@/shared/ui/Icon';
 import { ListRow } from '@/shared/ui/ListRow';
@@ -17,8 +16,12 @@ import { ScreenScroll } from '@/shared/ui/Screen';
 import { Text } from '@/shared/ui/Text';
 import { useLargeText } from '@/shared/ui/textSize';
 import { Touchable } from '@/shared/ui/Touchable';
-import { FIELDS } from '../config/fields';
-import { mappingStep, type MappingStep as Mapping } from '../model/steps';
+import { COMMON_FIELDS, FIELDS } from '../config/fields';
+import {
+  layoutOf,
+  withEdits,
+  type MappingStep as Mapping,
+} from '../model/steps';
 import { CodePageRow } from './CodePageRow';
 import { ColumnPicker } from './ColumnPicker';
 import { ContinueBar } from './ContinueBar';
@@ -38,18 +41,23 @@ export function MappingStep({
   onChooseCodePage,
   onPressContinue,
 }: MappingStepProps): ReactElement {
-  const { sheets, encoding, sheetIndex, layout, pickingFor } = step;
-  const { columns, headerRow } = layout;
+  const { sheets, encoding, sheetIndex, pickingFor } = step;
   const sheet = sheets[sheetIndex];
+  const edits = step.edits[sheetIndex];
+  const layout = useMemo(() => layoutOf(sheet, edits), [sheet, edits]);
+  const { columns, headerRow } = layout;
   const summaries = useMemo(
     () => summarizeColumns(sheet, headerRow),
     [sheet, headerRow]
   );
-  const unread = useMemo(() => unreadColumns(sheet, layout), [sheet, layout]);
+  const others = useMemo(() => otherColumns(sheet, layout), [sheet, layout]);
   const [choosesHeader, setChoosesHeader] = useState(false);
-  function changeLayout(next: Layout): void {
-    onChange({ ...step, layout: next });
-  }
+  const [showsAll, setShowsAll] = useState(false);
+  const allFields = Object.keys(FIELDS) as Field[];
+  const fields = allFields.filter(
+    (field) =>
+      showsAll || columns[field].length > 0 || COMMON_FIELDS.includes(field)
+  );
 
   if (pickingFor) {
     return (
@@ -59,11 +67,7 @@ export function MappingStep({
         chosen={columns[pickingFor]}
         onChange={(chosen) =>
           onChange({
-            ...step,
-            layout: {
-              ...layout,
-              columns: { ...columns, [pickingFor]: chosen },
-            },
+            ...withEdits(step, { columns: { [pickingFor]: chosen } }),
             // A field of one column is settled by the tick.
             pickingFor: FIELDS[pickingFor].severalHint ? pickingFor : null,
           })
@@ -80,7 +84,7 @@ export function MappingStep({
             label="Sheet"
             choices={sheets.map(({ name }, value) => ({ value, label: name }))}
             value={sheetIndex}
-            onChange={(index) => onChange(mappingStep(step, index))}
+            onChange={(index) => onChange({ ...step, sheetIndex: index })}
             testID="stop-import-sheet"
           />
         )}
@@ -88,7 +92,7 @@ export function MappingStep({
           sheet={sheet}
           layout={layout}
           columns={summaries}
-          onChange={changeLayout}
+          onChange={(answer) => onChange(withEdits(step, answer))}
         />
         {encoding && (
           <CodePageRow encoding={encoding} onChoose={onChooseCodePage} />
@@ -104,18 +108,29 @@ export function MappingStep({
           testID="stop-import-header"
         />
         <View className="rounded-card border border-hairline px-4">
-          {(Object.keys(FIELDS) as Field[]).map((field) => (
+          {fields.map((field) => (
             <FieldRow
               key={field}
               field={field}
-              columns={columns[field].map((column) => summaries[column])}
+              columns={columns[field].flatMap(
+                (column) => summaries[column] ?? []
+              )}
               onPress={() => onChange({ ...step, pickingFor: field })}
             />
           ))}
         </View>
-        {unread.length > 0 && (
-          <Text variant="label" testID="stop-import-unread">
-            Columns not read: {unread.map(({ title }) => title).join(', ')}
+        {fields.length < allFields.length && (
+          <Button
+            variant="outline"
+            label="More fields"
+            onPress={() => setShowsAll(true)}
+            testID="stop-import-more-fields"
+          />
+        )}
+        {others.length > 0 && (
+          <Text variant="label" testID="stop-import-other-columns">
+            Kept with each stop as text:{' '}
+            {others.map(({ title }) => title).join(', ')}
           </Text>
         )}
       </ScreenScroll>
@@ -132,7 +147,8 @@ export function MappingStep({
           onClose={() => setChoosesHeader(false)}
           onChoose={(row) => {
             setChoosesHeader(false);
-            if (row !== headerRow) changeLayout(suggestLayout(sheet, row));
+            if (row !== headerRow)
+              onChange(withEdits(step, { headerRow: row }));
           }}
         />
       )}

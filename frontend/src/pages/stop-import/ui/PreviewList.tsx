@@ -6,19 +6,20 @@ import { FlatList } from 'react-native';
 import { ActionBar } from '@/shared/ui/ActionBar';
 import { Button } from '@/shared/ui/Button';
 import { Notice } from '@/shared/ui/Notice';
+import { tickKey } from '../model/selection';
 import { PreviewRow, type RowStatus } from './PreviewRow';
 import { PreviewSummary, type PreviewSummaryProps } from './PreviewSummary';
 
 interface PreviewListProps extends PreviewSummaryProps {
-  leftOut: ReadonlySet<number>;
+  unticked: ReadonlySet<string>;
   locations: ReadonlyMap<string, StopLocation>;
   saving: boolean;
-  onToggle: (row: number) => void;
+  onToggle: (stop: Candidate) => void;
   onPressAdd: () => void;
 }
 
 export function PreviewList({
-  leftOut,
+  unticked,
   locations,
   saving,
   onToggle,
@@ -34,12 +35,17 @@ export function PreviewList({
     return byRow;
   }, [reading]);
 
-  function statusOf({ row, address, lat }: Candidate): RowStatus {
-    if (leftOut.has(row)) return 'left-out';
-    if (row >= dropped[0]?.row)
-      return keepsOverflow && row <= overflow[overflow.length - 1].row
-        ? 'overflow'
-        : 'dropped';
+  const pastLimit = useMemo(
+    () => new Map(dropped.map((stop, place) => [stop, place])),
+    [dropped]
+  );
+
+  function statusOf(stop: Candidate): RowStatus {
+    const { address, lat } = stop;
+    if (unticked.has(tickKey(stop))) return 'left-out';
+    const place = pastLimit.get(stop);
+    if (place !== undefined)
+      return keepsOverflow && place < overflow.length ? 'overflow' : 'dropped';
     if (lat !== null) return 'ok';
     return (
       locations.get(address)?.status ?? (onPressRetry ? 'waiting' : 'pending')
@@ -51,7 +57,6 @@ export function PreviewList({
     <>
       <FlatList
         data={reading.stops}
-        keyExtractor={({ row }) => String(row)}
         initialNumToRender={12}
         windowSize={9}
         contentContainerStyle={{ gap: 8, padding: 16, paddingTop: 8 }}
@@ -68,6 +73,9 @@ export function PreviewList({
           <PreviewRow
             stop={item}
             status={statusOf(item)}
+            location={
+              item.lat === null ? locations.get(item.address) : undefined
+            }
             warnings={warningsByRow.get(item.row)}
             onToggle={onToggle}
           />

@@ -1,6 +1,14 @@
-import { toNewStop, type Candidate } from '@route-optimizer/core/importing';
-import type { GeocodeStatus } from '@route-optimizer/core/model';
-import { formatHours, type Formats } from '@route-optimizer/core/wording';
+import {
+  namedRows,
+  toNewStop,
+  type Candidate,
+} from '@route-optimizer/core/importing';
+import type { GeocodeStatus, StopLocation } from '@route-optimizer/core/model';
+import {
+  formatHours,
+  formatLoad,
+  type Formats,
+} from '@route-optimizer/core/wording';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSettings } from '@/entities/settings';
@@ -27,17 +35,22 @@ const STATUSES: Record<RowStatus, { label: string; tone: Tone }> = {
 interface PreviewRowProps {
   stop: Candidate;
   status: RowStatus;
+  location: StopLocation | undefined;
   warnings: string[] | undefined;
-  onToggle: (row: number) => void;
+  onToggle: (stop: Candidate) => void;
 }
 
 function detailsOf(stop: Candidate, formats: Formats): string {
-  const { externalId, serviceMin, priority, tags, note } = stop;
+  const { externalId, serviceMin, priority, tags, note, shipment } = stop;
   return [
+    stop.task === 'collection' && 'Collection',
     externalId,
     formatHours(toNewStop(stop, 0).hours, formats),
     serviceMin !== null && `${serviceMin} min`,
     priority !== 'normal' && `${priority} priority`,
+    formatLoad(stop.load, formats.units),
+    shipment && `Shipment ${shipment}`,
+    stop.phone,
     ...tags,
     note.replace(/\n/g, ' '),
   ]
@@ -48,6 +61,7 @@ function detailsOf(stop: Candidate, formats: Formats): string {
 export const PreviewRow = memo(function PreviewRow({
   stop,
   status,
+  location,
   warnings = [],
   onToggle,
 }: PreviewRowProps): ReactElement {
@@ -57,7 +71,7 @@ export const PreviewRow = memo(function PreviewRow({
     <Touchable
       role="checkbox"
       aria-checked={isTicked}
-      onPress={() => onToggle(stop.row)}
+      onPress={() => onToggle(stop)}
       className="flex-row gap-3 rounded-card border border-hairline p-3"
       testID={`stop-import-row-${stop.row}`}
     >
@@ -69,6 +83,15 @@ export const PreviewRow = memo(function PreviewRow({
         {stop.label ? (
           <Text variant="label" color="body">
             {stop.address}
+          </Text>
+        ) : null}
+        {location?.status === 'ok' && location.readAs ? (
+          <Text
+            variant="label"
+            color="late"
+            testID={`stop-import-read-as-${stop.row}`}
+          >
+            Read as {location.readAs}
           </Text>
         ) : null}
         {details ? (
@@ -91,7 +114,11 @@ export const PreviewRow = memo(function PreviewRow({
             {...STATUSES[status]}
             testID={`stop-import-status-${stop.row}`}
           />
-          <Text variant="caption">Row {stop.row}</Text>
+          <Text variant="caption" className="shrink text-right">
+            Row {stop.row}
+            {stop.joinedRows.length > 0 &&
+              `, with ${namedRows(stop.joinedRows)}`}
+          </Text>
         </View>
       </View>
     </Touchable>

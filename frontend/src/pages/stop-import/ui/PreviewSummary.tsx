@@ -1,15 +1,20 @@
-import type { Reading } from '@route-optimizer/core/importing';
+import {
+  describeTally,
+  namedRows,
+  tallyRows,
+  type Candidate,
+  type Reading,
+} from '@route-optimizer/core/importing';
 import {
   formatCount,
   formatNumber,
   MAX_VISITS,
 } from '@route-optimizer/core/model';
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Banner } from '@/shared/ui/Banner';
 import { CheckRow } from '@/shared/ui/CheckRow';
 import { Text } from '@/shared/ui/Text';
-import { namedRows } from '../lib/namedRows';
 import type { Selection } from '../model/selection';
 
 const MAX_OTHER_WARNINGS = 5;
@@ -17,6 +22,9 @@ const MAX_OTHER_WARNINGS = 5;
 export interface PreviewSummaryProps {
   reading: Reading;
   selection: Selection;
+  /** Ticked, though the route holds them already. */
+  repeated: Candidate[];
+  onPressLeaveOut: () => void;
   keepsOverflow: boolean;
   onChangeOverflow: (keeps: boolean) => void;
   /** Given while the addresses cannot be looked up. */
@@ -36,12 +44,15 @@ function overflowOffer({ dropped, overflow }: Selection): string {
 export function PreviewSummary({
   reading,
   selection,
+  repeated,
+  onPressLeaveOut,
   keepsOverflow,
   onChangeOverflow,
   onPressRetry,
 }: PreviewSummaryProps): ReactElement {
   const { stops, start, skippedRows, warnings, notices } = reading;
   const { dropped } = selection;
+  const tally = useMemo(() => tallyRows(reading), [reading]);
   const listed = new Set(
     warnings.length > 0 ? stops.map(({ row }) => row) : []
   );
@@ -55,19 +66,27 @@ export function PreviewSummary({
     <View className="mb-1 gap-3">
       <View className="gap-0.5">
         <Text variant="hero" role="heading" testID="stop-import-count">
-          {formatCount(stops.length, 'row')}
+          {formatCount(
+            stops.length,
+            tally.stops === stops.length ? 'row' : 'stop'
+          )}
         </Text>
+        {tally.all > tally.stops && (
+          <Text variant="label" testID="stop-import-tally">
+            {describeTally(tally)}
+          </Text>
+        )}
         {skippedRows.length > 0 && (
           <Text variant="label">
             <Text variant="strong" testID="stop-import-skipped">
               {formatCount(skippedRows.length, 'row')} skipped
             </Text>
-            {` without an address (${namedRows(skippedRows).toLowerCase()})`}
+            {` without an address (${namedRows(skippedRows)})`}
           </Text>
         )}
         {warnedRows.length > 0 && (
           <Text variant="label" color="late">
-            Check {namedRows(warnedRows).toLowerCase()}
+            Check {namedRows(warnedRows)}
           </Text>
         )}
         {otherWarnings.map(({ row, message }, index) => (
@@ -81,6 +100,19 @@ export function PreviewSummary({
           </Text>
         ))}
       </View>
+      {repeated.length > 0 && (
+        <Banner
+          tone="late"
+          title={`${formatCount(repeated.length, 'stop')} already in this route`}
+          message={`Imported before, it seems: ${namedRows(repeated.map(({ row }) => row))}.`}
+          action={{
+            label: 'Leave out',
+            onPress: onPressLeaveOut,
+            testID: 'stop-import-leave-out',
+          }}
+          testID="stop-import-repeated"
+        />
+      )}
       {start && (
         <Banner
           tone="info"
@@ -98,7 +130,7 @@ export function PreviewSummary({
           <Banner
             tone={keepsOverflow ? 'info' : 'late'}
             title={`${formatCount(dropped.length, 'row')} ${keepsOverflow ? 'past the limit' : 'dropped'}`}
-            message={`A route holds ${MAX_VISITS} stops. No room for ${namedRows(dropped.map(({ row }) => row)).toLowerCase()}, from ${dropped[0].label || dropped[0].address} on.`}
+            message={`A route holds ${MAX_VISITS} stops. No room for ${namedRows(dropped.map(({ row }) => row))}, from ${dropped[0].label || dropped[0].address} on.`}
             testID="stop-import-dropped"
           />
           <CheckRow

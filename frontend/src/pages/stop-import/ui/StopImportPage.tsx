@@ -68,7 +68,13 @@ function StopImport({ plan }: { plan: Plan }): ReactElement {
     <StopImportScreen
       flow={flow}
       renderPreview={(step) => (
-        <ImportPreview plan={plan} step={step} onAdd={add} />
+        <ImportPreview
+          plan={plan}
+          step={step}
+          unticked={flow.unticked}
+          setUnticked={flow.setUnticked}
+          onAdd={add}
+        />
       )}
       onPressBack={() => navigation.goBack()}
       onPressSettings={

@@ -59,7 +59,7 @@ const TROUBLED: Reading = {
   ],
   notices: ['Left out as a title, total or footer: "Total" (row 8).'],
 };
-const LEFT_OUT = new Set<number>();
+const UNTICKED = new Set<string>();
 const LOCATIONS = new Map([[ENTRIES[0].address, locatedAt(BERLIN)]]);
 
 function ignore(): void {}
@@ -79,6 +79,8 @@ function screen(
         failure: null,
         cameraRefused: false,
         contactsProblem: null,
+        unticked: UNTICKED,
+        setUnticked: ignore,
         open: ignore,
         change: ignore,
         pasteClipboard: ignore,
@@ -91,8 +93,10 @@ function screen(
       renderPreview={({ reading }) => (
         <PreviewList
           reading={reading}
-          selection={selectRows(reading, LEFT_OUT, plan)}
-          leftOut={LEFT_OUT}
+          selection={selectRows(reading, UNTICKED, plan)}
+          unticked={UNTICKED}
+          repeated={[]}
+          onPressLeaveOut={ignore}
           locations={LOCATIONS}
           keepsOverflow={false}
           saving={false}

@@ -13,14 +13,6 @@ const TIME_OR_VEHICLE =
   /^(?:(?:mon|tues|wednes|thurs|fri|satur|sun|to)day|(?:mon|diens|donners|frei|sams|sonn|vormit|nachmit)tag|mittwoch|tomorrow|heute|morgen|morning|afternoon|evening|am|pm|week|kw|day|van|truck|driver|run|round|tour|fahrer|january?|februar(?:y)?|march|marz|april|ma[iy]|june|juni|jul[iy]|august|september|o[ck]tober|november|de[cz]ember|jan|feb|mar|apr|jun|jul|aug|sept?|o[ck]t|nov|de[cz]|st|nd|rd|th)$/;
 const GREETING =
   /^(?:(?:hi|hello|hey|dear|hallo)(?: \w+)?|thanks|thank you|cheers|(?:best |kind )?regards|danke|(?:viele )?grusse)[.!]?$/;
-const SHOWN_REMARKS = 5;
-const SHOWN_CHARS = 40;
-
-/** A row that is no order: a title, a total or a footer. */
-export interface Remark {
-  row: number;
-  text: string;
-}
 
 export function isTotal(text: string): boolean {
   return TOTAL.test(folded(text));
@@ -51,19 +43,4 @@ export function isHeading(line: string): boolean {
 /** `Lantern Falls Viewpoint`, but not `Thank you for driving safely`. */
 export function readsAsName(text: string): boolean {
   return !/(?:^| )[a-z]{4}|[:!?]/.test(text);
-}
-
-/** Names what was passed over, so that a stop taken for a title does not vanish unseen. */
-export function remarkNotices(remarks: Remark[]): string[] {
-  if (remarks.length === 0) return [];
-  const shown = remarks
-    .slice(0, SHOWN_REMARKS)
-    .map(
-      ({ row, text }) =>
-        `"${text.length > SHOWN_CHARS ? `${text.slice(0, SHOWN_CHARS)}…` : text}" (row ${row})`
-    );
-  const more = remarks.length - shown.length;
-  return [
-    `Left out as a title, total or footer: ${shown.join(', ')}${more > 0 ? ` and ${more} more` : ''}.`,
-  ];
 }

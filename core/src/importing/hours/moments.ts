@@ -1,17 +1,23 @@
 import {
-  type ClockTime,
+  clockAfter,
+  DAY,
+  HOUR,
   isIsoDate,
-  type IsoDate,
   MINUTE,
   shiftDate,
-  sinceMidnight,
+  type ClockTime,
+  type IsoDate,
+  type Seconds,
 } from '../../time';
 import { folded } from '../sheet';
+import { AFTER_CLOCK, ANY_TIME, BEFORE_CLOCK } from './timeWords';
 
 export type DateOrder = 'day-first' | 'month-first';
 
 export interface Moment {
   time: ClockTime | null;
+  /** `2` and `2:00` leave the half of the day open, unlike `2pm`, `02:00` and `2 Uhr`. */
+  clock: 'bare-hour' | 'bare-time' | 'twelve-hour' | 'full';
   date: IsoDate | null;
   /** A date such as 03/04/2027, left out until the user says which number is the day. */
   unclearDate: string | null;
@@ -19,7 +25,6 @@ export interface Moment {
   zone: string | null;
 }
 
-const DAY_MIN = 1440;
 const FIRST_SERIAL_DAY = 43_831;
 const MONTHS = [
   'jan',
@@ -46,16 +51,19 @@ const DAY_THEN_NAME = new RegExp(
 const NAME_THEN_DAY = new RegExp(
   `^${MONTH} (\\d\\d?)(?:st|nd|rd|th)?,? (\\d{4})`
 );
-const CLOCK =
-  /^(\d\d?)(?:(?:[:.,h]| uhr )?(\d\d)(?::\d\d(?:\.\d+)?)?)? ?(?:([ap])\.? ?(?:m\.?)?|uhr|h|hrs?|o'clock)?$/;
+const CLOCK = new RegExp(
+  String.raw`^(?:${BEFORE_CLOCK}\.? ){0,2}(\d\d?)(?:([:.,hu]| h | uhr |)(\d\d)(?::\d\d(?:\.\d+)?)?)? ?(?:([ap])\.? ?(?:m\.?)?|(${AFTER_CLOCK})\.?|o'clock)?$`
+);
 const ZONE = /(?<=:\d\d(?:\.\d+)?(?: ?[ap]m)?) ?(z|utc|gmt|[+-]\d\d:?\d\d)$/;
-const MIDNIGHT_WORD = /^(?:midnight|mitternacht)$/;
-const ANY_TIME =
-  /^(?:any ?time|any|all day|none|flexible|ganztags|ganztagig|egal|jederzeit)$/;
+const IS_ANY_TIME = new RegExp(`^${ANY_TIME}$`);
 
 /** Unlike a clock, it goes on past midnight: a window may end at 24:00 and a duration be 26:00. */
-export function clockAt(minutes: number): ClockTime {
-  return `${twoDigits(Math.floor(minutes / 60))}:${twoDigits(minutes % 60)}`;
+export function clockAt(time: Seconds): ClockTime {
+  return twoDigits(Math.floor(time / HOUR)) + clockAfter(time).slice(2);
+}
+
+function clockAtShare(ofDay: number): ClockTime {
+  return clockAt(Math.round((ofDay * DAY) / MINUTE) * MINUTE);
 }
 
 function twoDigits(value: number): string {
@@ -69,31 +77,44 @@ export function withoutSerialDate(text: string): string {
     : 0;
   if (days < FIRST_SERIAL_DAY) return text;
   const date = shiftDate('1899-12-30', Math.floor(days));
-  return days % 1 === 0
-    ? date
-    : `${date} ${clockAt(Math.round((days % 1) * DAY_MIN))}`;
+  return days % 1 === 0 ? date : `${date} ${clockAtShare(days % 1)}`;
 }
 
 export function meansAnyTime(text: string): boolean {
-  return !text || ANY_TIME.test(folded(text));
+  return !text || IS_ANY_TIME.test(folded(text));
 }
 
-function parseClock(text: string): ClockTime | null {
-  if (/^(?:12 )?(?:noon|midday|mittag)$/.test(text)) return '12:00';
-  if (MIDNIGHT_WORD.test(text)) return '00:00';
+function parseClock(text: string): Pick<Moment, 'time' | 'clock'> | null {
+  if (/^(?:12 )?(?:noon|midday|mittag|midi|mediodia)$/.test(text))
+    return { time: '12:00', clock: 'twelve-hour' };
+  if (/^(?:midnight|mitternacht|minuit)$/.test(text))
+    return { time: '00:00', clock: 'twelve-hour' };
   // A time cell that has lost its format is a share of the day.
-  if (/^0[.,](?:\d|\d{3,}|[6-9]\d|25)$/.test(text)) {
-    return clockAt(Math.round(Number(text.replace(',', '.')) * DAY_MIN));
-  }
-  const [, hourText, minuteText = '0', half] =
+  if (/^0[.,](?:\d|\d{3,}|[6-9]\d|25)$/.test(text))
+    return {
+      time: clockAtShare(Number(text.replace(',', '.'))),
+      clock: 'full',
+    };
+  const [, hourText, mark, minuteText = '0', half, fullWord] =
     CLOCK.exec(text.replace(/^(\d+)\.0$/, '$1')) ?? [];
   if (hourText === undefined) return null;
   let hour = Number(hourText);
   const minute = Number(minuteText);
-  if (half && hour > 12 && half === 'a') return null;
+  if (hour > 12 && half === 'a') return null;
   if (half && hour <= 12) hour = (hour % 12) + (half === 'p' ? 12 : 0);
-  const minutes = hour * 60 + minute;
-  return minute < 60 && minutes <= DAY_MIN ? clockAt(minutes) : null;
+  const sinceMidnight = hour * HOUR + minute * MINUTE;
+  if (minute >= 60 || sinceMidnight > DAY) return null;
+  const time = clockAt(sinceMidnight);
+  if (half) return { time, clock: 'twelve-hour' };
+  if (
+    fullWord ||
+    hour >= 12 ||
+    hourText[0] === '0' ||
+    mark === '' ||
+    /[hu]/.test(mark ?? '')
+  )
+    return { time, clock: 'full' };
+  return { time, clock: mark ? 'bare-time' : 'bare-hour' };
 }
 
 function isoDate(yearText: string, month: number, day: number): IsoDate | null {
@@ -167,73 +188,17 @@ export function parseMoment(
   const { rest, date, unclearDate } = leading;
   const isDated = date !== null || unclearDate !== null;
   if (!rest)
-    return isDated ? { time: null, date, unclearDate, zone: null } : null;
+    return isDated
+      ? { time: null, clock: 'full', date, unclearDate, zone: null }
+      : null;
   // Without a date, `09:00-1100` is a range and not an offset.
   const zone = isDated || /z$/.test(rest) ? ZONE.exec(rest) : null;
   const time = parseClock(zone ? rest.slice(0, zone.index) : rest);
   return time
-    ? { time, date, unclearDate, zone: zone ? zone[1].toUpperCase() : null }
+    ? { ...time, date, unclearDate, zone: zone ? zone[1].toUpperCase() : null }
     : null;
 }
 
 export function hasDate(moment: Moment | null | undefined): boolean {
   return Boolean(moment?.date ?? moment?.unclearDate);
-}
-
-export interface MomentRange {
-  start: Moment | null;
-  end: Moment | null;
-}
-
-const ONLY_END =
-  /^(?:before|by|until|till|up to|no later than|not after|nicht nach|bis|vor|spatestens|<=?|-) ?(.+)$/;
-const ONLY_START =
-  /^(?:after|from|not before|nicht vor|ab|nach|fruhestens|>=?) ?(.+)$|^(.+?) ?(?:-|\+|onwards?|or later)$/;
-/** A shop's name for a slot, as in `Morning (8am - 12pm)`. */
-const NAMED_SLOT =
-  /^(?:morning|midday|afternoon|evening|vormittags?|nachmittags?|abends?):? \(?([^()]+)\)?$/;
-const RANGE_MARK =
-  / ?(?:-|~|\bto\b|\buntil\b|\btill\b|\band\b|\bbis\b|\bund\b) ?/g;
-
-/** Reads a window written in one cell: `8-12`, `9am to 1pm`, `bis 14:00`, `after 2pm`. */
-export function parseRange(
-  cell: string,
-  order: DateOrder | null
-): MomentRange | null {
-  const text = folded(cell)
-    .replace(/[\u2010-\u2015\u2212]/g, '-')
-    .replace(NAMED_SLOT, '$1');
-  const span = text.replace(/^(?:between|from|von|zwischen) /, '');
-  for (const mark of span.matchAll(RANGE_MARK)) {
-    const startText = span.slice(0, mark.index);
-    const endText = span.slice(mark.index + mark[0].length);
-    const start = parseMoment(startText, order);
-    const end = parseMoment(endText, order);
-    if (start?.time && end?.time)
-      return { start: inEndsHalf(start, startText, end.time, endText), end };
-  }
-  const end = parseMoment(ONLY_END.exec(text)?.[1] ?? '', order);
-  if (end) return { start: null, end };
-  const [, after, before] = ONLY_START.exec(text) ?? [];
-  const start = parseMoment(after ?? before ?? '', order);
-  return start && { start, end: null };
-}
-
-/** In `2-4pm` the start is in the afternoon too; in `11-1pm` it is not. */
-function inEndsHalf(
-  start: Moment,
-  startText: string,
-  end: ClockTime,
-  endText: string
-): Moment {
-  if (
-    !start.time ||
-    /[ap]\.? ?m?\.?$/.test(startText) ||
-    !/p\.? ?m?\.?$/.test(endText)
-  )
-    return start;
-  const later = sinceMidnight(start.time) / MINUTE + DAY_MIN / 2;
-  return later < sinceMidnight(end) / MINUTE
-    ? { ...start, time: clockAt(later) }
-    : start;
 }

@@ -1,17 +1,16 @@
-import type { Reading } from '../candidate';
-import { hasStreet } from '../cells/address';
-import { headerScore } from '../columns/headerRow';
-import { parseDelimited } from '../files/delimited';
-import { checkFileSize } from '../files/importFile';
-import { ignoreProgress, type Progress } from '../progress';
-import { filledCells, type Sheet } from '../sheet';
-import { readList } from './lists';
+import type { Reading } from './candidate';
+import { headerScore } from './columns/headerRow';
+import { parseDelimited } from './files/delimited';
+import { checkFileSize } from './files/importFile';
+import { ignoreProgress, type Progress } from './progress';
+import { filledCells, type Sheet } from './sheet';
+import { readList } from './lists/lists';
 
 type PastedText =
   { kind: 'table'; sheet: Sheet } | { kind: 'list'; reading: Reading };
 
 const NEXT_STOP =
-  /[ ,.;]*\b(?:next stop|n(?:ä|ae)chster (?:stopp?|halt))\b[ ,.;:!]*/gi;
+  /[ ,.;]*\b(?:next (?:stop|address)|arrêt suivant|prochain arrêt|(?:siguiente|pr[oó]xima) parada|prossima fermata|volgende stop|n(?:ä|ae)chster (?:stopp?|halt))\b[ ,.;:!]*/gi;
 
 /** Cells copied from a spreadsheet, or text under a header row, are a table. Anything else is a list. */
 export async function readPastedText(
@@ -39,17 +38,18 @@ export async function readPastedText(
   };
 }
 
-/** Dictation has no line breaks unless they are spoken, so "next stop" starts a new address too. */
+/** Dictation has no line breaks unless they are spoken, so "next stop" starts a new address too. Each item stands alone. */
 export function readDictation(text: string): Promise<Reading> {
   const lines = text.replace(NEXT_STOP, '\n').replace(/[.!?]+ *$/gm, '');
-  return readList(rowsOf(lines.trim()), ignoreProgress);
+  return readList(
+    rowsOf(lines).filter(([line]) => line.trim()),
+    ignoreProgress,
+    false
+  );
 }
 
 function rowsOf(text: string): string[][] {
   return text
     .split(/\r\n|[\r\n\u2028]/)
-    .flatMap((line) =>
-      line.split(';').every(hasStreet) ? line.split(';') : line
-    )
     .map((line) => [line.replace(/\*\*/g, '')]);
 }

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { readPastedText } from '../lists/typedText';
+import { readPastedText } from '../typedText';
 import { readLines } from '../testFiles';
 
 const ADDRESSES = ['5 Oak Street', '9 Elm Road', 'Lantern Falls Viewpoint'];

@@ -1,0 +1,260 @@
+import {
+  ANY_TIME,
+  EVERY_DAY,
+  MAX_WINDOW_DAYS,
+  MAX_WINDOWS,
+  type TimeWindow,
+} from '../../model';
+import { daysBetween, type Weekday } from '../../time';
+import type { Candidate, Warn } from '../candidate';
+import {
+  hasDate,
+  meansAnyTime,
+  parseMoment,
+  type DateOrder,
+  type Moment,
+} from './moments';
+import { meansClosed, parseOpenings, type Opening } from './openingHours';
+import {
+  inAfternoon,
+  lacksHalf,
+  parseRange,
+  settledEnd,
+  settledStart,
+  type MomentRange,
+} from './ranges';
+
+/** A pair of columns for a window's ends, or one cell that holds whole windows. */
+export type WindowCells = (
+  { start: string; end: string } | { text: string }
+) & {
+  /** Given by a header such as `Monday`. */
+  weekday?: Weekday | null;
+};
+
+/** What the rest of a file tells about the times in a row. */
+export interface TimeStyle {
+  dateOrder: DateOrder | null;
+  /** `4:00` is then in the morning. */
+  uses24Hours: boolean;
+}
+
+const NO_RANGE: MomentRange = { start: null, end: null };
+const ALL_DAY: TimeWindow = { start: '00:00', end: '23:59', endsAfterDays: 0 };
+/** Without am or pm, an hour before this is seldom meant as the morning. */
+const EARLIEST_MORNING = '06:00';
+/** Nor are `after 6` and `by 6`. */
+const EARLIEST_LIMIT = '07:00';
+
+/** `dayText` dates the times that name no day. */
+export function readHours(
+  cells: WindowCells[],
+  dayText: string,
+  style: TimeStyle,
+  warn: Warn
+): Pick<Candidate, 'hours' | 'date'> {
+  const { dateOrder } = style;
+  const day = readDay(dayText, dateOrder, warn);
+  const filled = cells.filter((cell) => textOf(cell));
+  if (filled.length === 0 && (day?.time ?? '00:00') !== '00:00')
+    filled.push({ text: dayText });
+  if (filled.length === 0 && !day) return { hours: ANY_TIME, date: null };
+
+  const ranges: (MomentRange & Pick<Opening, 'weekdays'>)[] = [];
+  for (const cell of filled) {
+    for (const opening of readOpenings(cell, dateOrder, warn)) {
+      const weekdays =
+        opening.weekdays ?? (cell.weekday ? [cell.weekday] : null);
+      if (opening.ranges.length === 0) ranges.push({ ...NO_RANGE, weekdays });
+      for (const range of opening.ranges) {
+        const previous = ranges
+          .filter((each) => String(each.weekdays) === String(weekdays))
+          .pop();
+        const implied = { ...range, start: settledStart(range, previous) };
+        const likely = inLikelyHalf(implied, textOf(cell), style, warn);
+        ranges.push({ ...likely, end: settledEnd(likely), weekdays });
+      }
+    }
+  }
+
+  const moments = [...ranges.flatMap(({ start, end }) => [start, end]), day];
+  const dated = moments.find(hasDate);
+  warnOfLostParts(dated === day ? moments : moments.slice(0, -1), warn);
+  const date = dated?.date ?? null;
+  const windows = ranges.flatMap((range, index) => {
+    const own = range.start?.date ?? range.end?.date ?? date;
+    if (own !== date || index >= MAX_WINDOWS) {
+      warn(
+        'bad_time',
+        `A stop has at most ${MAX_WINDOWS} windows, which open on one date. Window ${index + 1} was left out.`
+      );
+      return [];
+    }
+    const window =
+      range.weekdays && !range.start && !range.end
+        ? ALL_DAY
+        : windowOf(range, warn);
+    return window ? [{ window, weekdays: range.weekdays }] : [];
+  });
+  if (windows.length === 0) return { hours: ANY_TIME, date };
+  return {
+    date,
+    hours: windows.some(({ weekdays }) => weekdays)
+      ? {
+          kind: 'weekly',
+          windows: windows.map(({ window, weekdays }) => ({
+            ...window,
+            weekdays: weekdays ?? EVERY_DAY,
+          })),
+        }
+      : { kind: 'once', date, windows: windows.map(({ window }) => window) },
+  };
+}
+
+function textOf(cell: WindowCells): string {
+  return 'text' in cell ? cell.text : cell.start || cell.end;
+}
+
+/** A date cell may also hold a time or a window. */
+function readDay(
+  text: string,
+  order: DateOrder | null,
+  warn: Warn
+): Moment | null {
+  if (!text) return null;
+  const moment =
+    parseMoment(text, order) ?? parseRange(text, order)?.start ?? null;
+  if (hasDate(moment)) return moment;
+  warn('bad_time', `"${text}" is not a date, so the route's date is used.`);
+  return null;
+}
+
+function readOpenings(
+  cell: WindowCells,
+  order: DateOrder | null,
+  warn: Warn
+): Opening[] {
+  const text = textOf(cell);
+  if (cell.weekday && meansClosed(text)) return [];
+  if ('start' in cell) {
+    const isWhole =
+      !cell.end && !text.startsWith('-') && !parseMoment(text, order);
+    const openings = isWhole && parseOpenings(text, order);
+    if (openings) return openings;
+    const [start, end] = (['start', 'end'] as const).map((side) =>
+      readEnd(cell[side], side, order, warn)
+    );
+    return start || end ? [{ weekdays: null, ranges: [{ start, end }] }] : [];
+  }
+  if (meansAnyTime(text)) return [{ weekdays: null, ranges: [] }];
+  const openings = parseOpenings(text, order);
+  if (openings) return openings;
+  const start = parseMoment(text, order);
+  if (start && !start.time)
+    return [{ weekdays: null, ranges: [{ start, end: null }] }];
+  warn(
+    'bad_time',
+    start
+      ? `"${text}" does not say whether to come before or after, so the stop has no window.`
+      : `"${text}" is not a time window, so the stop has none.`
+  );
+  return [];
+}
+
+function readEnd(
+  text: string,
+  side: keyof MomentRange,
+  order: DateOrder | null,
+  warn: Warn
+): Moment | null {
+  if (meansAnyTime(text)) return null;
+  const moment = parseMoment(text, order);
+  if (moment) return moment;
+  const range = text.startsWith('-') ? null : parseRange(text, order);
+  if (range?.[side] && !(range.start && range.end)) return range[side];
+  warn('bad_time', `"${text}" is not a time, so the window has no ${side}.`);
+  return null;
+}
+
+/** `1-3` and `after 2` are in the afternoon. Nothing in them says so, hence the warning. */
+function inLikelyHalf(
+  range: MomentRange,
+  text: string,
+  { uses24Hours }: TimeStyle,
+  warn: Warn
+): MomentRange {
+  const { start, end } = range;
+  const first = start?.time ? start : end;
+  const earliest = /^(?:after|before|by|until|till) /i.test(text)
+    ? EARLIEST_LIMIT
+    : EARLIEST_MORNING;
+  if (
+    !lacksHalf(first) ||
+    first.time >= earliest ||
+    (end?.time && !lacksHalf(end))
+  )
+    return range;
+  const isMorning = uses24Hours && first.clock === 'bare-time';
+  const meant = isMorning ? first : inAfternoon(first);
+  warn(
+    'unclear_hour',
+    `"${text}" has no am or pm, and is read as ${first === start ? 'from' : 'until'} ${meant.time}.`
+  );
+  return first === start ? { start: meant, end } : { start, end: meant };
+}
+
+function warnOfLostParts(moments: (Moment | null)[], warn: Warn): void {
+  const unclearDate = moments.find(
+    (moment) => moment?.unclearDate
+  )?.unclearDate;
+  if (unclearDate)
+    warn(
+      'unclear_date',
+      `The date ${unclearDate} can be read day first or month first, so the window uses the route's date. Choose the order, or write dates as 2027-03-25.`
+    );
+  const zone = moments.find((moment) => moment?.zone)?.zone;
+  if (zone)
+    warn(
+      'time_zone',
+      `The time zone (${zone}) was left out: the window is read as the stop's local time.`
+    );
+}
+
+function windowOf(range: MomentRange, warn: Warn): TimeWindow | null {
+  const opensAtMidnight = range.start?.time === '24:00';
+  if (opensAtMidnight)
+    warn('bad_time', 'A window cannot start at 24:00, so it has no start.');
+  const start = opensAtMidnight ? null : (range.start?.time ?? null);
+  const end = range.end?.time ?? null;
+  const [from, to] = [range.start?.date, range.end?.date];
+  const days = from && to ? daysBetween(from, to) : 0;
+
+  if (days > 0 && days <= MAX_WINDOW_DAYS)
+    return {
+      start: start ?? ALL_DAY.start,
+      end: end ?? ALL_DAY.end,
+      endsAfterDays: days,
+    };
+  if (days !== 0) {
+    const fault = days < 0 ? 'ends before it starts' : 'is longer than a year';
+    warn(
+      'bad_time',
+      `The window from ${from} to ${to} ${fault}, so only its start is kept.`
+    );
+    return start ? { start, end: null, endsAfterDays: 0 } : null;
+  }
+  // Exports write 00:00 twice for "no window".
+  if (start === end && (start ?? '00:00') === '00:00') return null;
+  if (start === end)
+    warn(
+      'zero_length_window',
+      `The window starts and ends at ${start}, so it is added as one minute long.`
+    );
+  const isOvernight = start !== null && end !== null && end < start;
+  if (isOvernight)
+    warn(
+      'window_ends_next_day',
+      `The window ${start}–${end} is read as ending the next day. Check that this is meant.`
+    );
+  return { start, end, endsAfterDays: Number(isOvernight) };
+}

@@ -1,0 +1,79 @@
+import { DAY, HOUR, MINUTE, type Seconds } from '../../time';
+import type { Candidate, Warn } from '../candidate';
+import type { Columns } from '../columns/fields';
+import type { Header } from '../columns/headers';
+import { countedTimeUnit } from '../columns/sampledColumns';
+import { clockAt, withoutSerialDate, type DateOrder } from '../hours/moments';
+import { readHours, type WindowCells } from '../hours/readHours';
+import { cellLine, filledCells } from '../sheet';
+
+type ReadHours = Pick<Candidate, 'hours' | 'date'>;
+
+export function createHoursReader(
+  columns: Columns,
+  headers: Header[],
+  sample: string[][],
+  dateOrder: DateOrder | null
+): (cells: string[], warn: Warn) => ReadHours {
+  const ends = [...columns.windowStart, ...columns.windowEnd];
+  const all = [...ends, ...columns.window, ...columns.date];
+  function valuesOf(indexes: number[]): string[] {
+    return indexes.flatMap((column) =>
+      filledCells(sample.map((row) => row[column]))
+    );
+  }
+  const unit = countedTimeUnit(valuesOf(ends), headers[ends[0]]?.unit);
+  const written = valuesOf([...ends, ...columns.window]).join('\n');
+  const uses24Hours =
+    /(?<![\d:.])(?:1[3-9]|2\d)[:.]\d\d(?![.\d])/.test(written) &&
+    !/\d ?p\.?m/i.test(written);
+  const pairs = pairedEnds(columns);
+
+  function timeIn(cell: string | undefined): string {
+    const text = cellLine(cell);
+    if (!unit || !/^\d+(?:\.0)?$/.test(text)) return withoutSerialDate(text);
+    const time: Seconds = Number(text) * unit;
+    return clockAt(time > DAY && time < DAY + 12 * HOUR ? time - DAY : time);
+  }
+
+  function read(cells: string[], warn: Warn): ReadHours {
+    const windows: WindowCells[] = [
+      ...pairs.map(([start, end]) => ({
+        start: timeIn(cells[start]),
+        end: timeIn(cells[end]),
+        weekday: headers[start ?? end]?.weekday,
+      })),
+      ...columns.window.map((column) => ({
+        text: cellLine(cells[column]),
+        weekday: headers[column]?.weekday,
+      })),
+    ];
+    const day = withoutSerialDate(cellLine(cells[columns.date[0]]));
+    return readHours(windows, day, { dateOrder, uses24Hours }, warn);
+  }
+
+  // Most orders share a few slots.
+  const known = new Map<string, [ReadHours, Parameters<Warn>[]]>();
+  return (cells, warn) => {
+    const key = all.map((column) => cells[column]).join('\0');
+    const found: Parameters<Warn>[] = [];
+    const [hours, warnings] = known.get(key) ?? [
+      read(cells, (...warning) => found.push(warning)),
+      found,
+    ];
+    known.set(key, [hours, warnings]);
+    for (const warning of warnings) warn(...warning);
+    return hours;
+  };
+}
+
+/** In the sheet's order, however they were ticked. */
+function pairedEnds({ windowStart, windowEnd }: Columns): [number, number][] {
+  const [starts, ends] = [windowStart, windowEnd].map((side) =>
+    [...side].sort((a, b) => a - b)
+  );
+  return Array.from(
+    { length: Math.max(starts.length, ends.length) },
+    (_, at) => [starts[at], ends[at]]
+  );
+}
