@@ -9,6 +9,9 @@ export {
   type OsmTags,
   type OsmWay,
 } from './osm/elements';
+export { decodeBlock } from './osm/decodeBlock';
+export { NodeStore } from './osm/NodeStore';
+export { readBlobs } from './osm/readBlobs';
 export { readExtract, scanExtract } from './osm/readExtract';
 export { writeExtract, type Extract } from './osm/writeExtract';
 export { SetupError } from './SetupError';

@@ -1,4 +1,5 @@
 export { watchCache } from './cacheHealth';
+export { inspectExtract } from './inspectExtract';
 export {
   prepareRegion,
   type PrepareOptions,

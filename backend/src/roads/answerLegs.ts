@@ -49,7 +49,7 @@ export async function answerLegs(
 
   const answers = new Map<Hop, RoutedLeg>();
   for (const { job, group } of byReports.values()) {
-    const engine = engineFor(job.vehicle, job.reports);
+    const engine = await engineFor(job.vehicle, job.reports);
     const kerbs = await engine.locate(
       group.flatMap(({ from, to }) => [from, to]),
       job

@@ -108,7 +108,7 @@ export async function answerMatrix(
   { bounds, engineFor, profile, reportChanges }: MatrixParts
 ): Promise<Omit<Matrix, 'weatherFactor' | 'traffic'>> {
   const { coordinates } = request;
-  const engine = engineFor(job.vehicle, job.reports);
+  const engine = await engineFor(job.vehicle, job.reports);
   const kerbs = await engine.locate(coordinates, job);
   const stops = coordinates.map((point, index) => ({
     index,

@@ -56,17 +56,17 @@ export async function findCutOff(
   engineFor: EngineChoice,
   job: Job
 ): Promise<Problem[]> {
-  const engine = engineFor(job.vehicle, job.reports);
+  const engine = await engineFor(job.vehicle, job.reports);
   const main = await mainGroup(stops, engine, job);
   const others = stops.filter((stop) => !main.includes(stop));
   if (others.length === 0) return [];
 
-  function reachedBy(
+  async function reachedBy(
     vehicle: ResolvedVehicle,
     reports: Job['reports']
   ): Promise<Stop[]> {
     const eased = { ...job, vehicle, reports };
-    return joinedTo(main[0], others, engineFor(vehicle, reports), eased);
+    return joinedTo(main[0], others, await engineFor(vehicle, reports), eased);
   }
   const byToll = job.vehicle.avoidTolls
     ? await reachedBy({ ...job.vehicle, avoidTolls: false }, job.reports)

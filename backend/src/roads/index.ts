@@ -1,6 +1,15 @@
+export { chunks } from './blocks';
 export { roadsBuildStep } from './buildRoads';
-export { openRoads, type Roads, type RoadsOptions } from './openRoads';
-export { valhallaConfig } from './valhalla/config';
 export { FULL_CAPABILITIES, MAX_MATRIX_SIDE } from './capabilities';
-export { cellOf, emptyTable } from './roadEngine';
+export { openRoads, type Roads, type RoadsOptions } from './openRoads';
+export { normalizeExtract } from './remote/normalizeExtract';
+export { cellOf, emptyTable, FULLY_URBAN } from './roadEngine';
 export { encodeTable } from './tables';
+export {
+  accuracy,
+  calibrate,
+  profileText,
+  type Accuracy,
+  type RoutedTrip,
+} from './traffic/fitProfile';
+export type { TrafficProfile } from './traffic/typicalTraffic';

@@ -1,20 +1,22 @@
-import { SetupError, type Logger } from '../common';
-import type { Bounds, Status, Vehicle } from '../generated';
+import { ApiError, SetupError, type Logger } from '../common';
+import type { Bounds, Capabilities, Status, Vehicle } from '../generated';
 import { createWeatherService, NO_WEATHER, openMeteo } from '../weather';
-import { openGraphEngine } from './graph/graphEngine';
-import { createOsrmEngine } from './osrm/osrmEngine';
-import type { RoadEngine, RoadReport } from './roadEngine';
 import { FULL_CAPABILITIES } from './capabilities';
-import { oneApproach } from './oneApproach';
+import { openGraphEngine } from './graph/graphEngine';
+import {
+  openOsrm,
+  openValhalla,
+  type MainSource,
+} from './remote/remoteSources';
+import type { RoadEngine, RoadReport } from './roadEngine';
 import { createRoadsService, type RoadsService } from './roadsService';
+import type { ResolvedVehicle } from './rules';
+import { SpeedFeed } from './traffic/SpeedFeed';
 import {
   ESTIMATED_PROFILE,
   readTrafficProfile,
 } from './traffic/typicalTraffic';
-import { remoteValhalla } from './valhalla/transports';
-import { createValhallaEngine } from './valhalla/valhallaEngine';
-import { SpeedFeed } from './traffic/SpeedFeed';
-import { vehicleKey } from './vehicles';
+import { resolveVehicle } from './vehicles';
 
 export interface RoadsOptions {
   bounds: Bounds;
@@ -33,22 +35,27 @@ export interface RoadsOptions {
 
 export interface Roads extends Pick<RoadsService, 'matrix' | 'legs'> {
   sources: () => Omit<Status['sources'], 'geocoding'>;
-  capabilities: Status['capabilities'];
+  capabilities: () => Capabilities;
   close: () => Promise<void>;
 }
 
 const NO_REPORTS: readonly RoadReport[] = [];
 
-async function openEngine(
+async function openMainSource(
   dir: string,
-  { valhallaUrl, speedFeed }: RoadsOptions
-): Promise<RoadEngine> {
-  if (!valhallaUrl) return openGraphEngine(dir);
+  { valhallaUrl, speedFeed, logger }: RoadsOptions
+): Promise<MainSource> {
+  if (!valhallaUrl)
+    return {
+      engine: openGraphEngine(dir),
+      capabilities: () => FULL_CAPABILITIES,
+      refusal: async () => null,
+    };
   if (speedFeed)
     throw new SetupError(
       'A speed feed applies to the region’s own roads, so it cannot be used with a remote Valhalla.'
     );
-  return oneApproach(createValhallaEngine(remoteValhalla(valhallaUrl)));
+  return openValhalla(valhallaUrl, logger);
 }
 
 export async function openRoads(
@@ -67,23 +74,28 @@ export async function openRoads(
   const profile = trafficProfile
     ? await readTrafficProfile(trafficProfile)
     : ESTIMATED_PROFILE;
-  const engine = await openEngine(dir, options);
-  const osrmEngine = osrm && oneApproach(createOsrmEngine(osrm.url));
+  const main = await openMainSource(dir, options);
+  const osrmSource =
+    osrm && openOsrm(osrm.url, resolveVehicle(osrm.vehicle), logger);
   const feed = speedFeed
     ? new SpeedFeed(speedFeed, bounds, profile, logger)
     : null;
   await feed?.poll();
 
-  function engineFor(
-    vehicle: Vehicle,
+  async function engineFor(
+    vehicle: ResolvedVehicle,
     reports: readonly RoadReport[]
-  ): RoadEngine {
-    // OSRM knows neither another vehicle's limits nor the feed's closures.
-    const suitsOsrm =
-      osrmEngine &&
-      vehicleKey(vehicle) === vehicleKey(osrm.vehicle) &&
-      reports.length === 0;
-    return suitsOsrm ? osrmEngine : engine;
+  ): Promise<RoadEngine> {
+    // OSRM does not know the feed's closures.
+    if (
+      osrmSource &&
+      reports.length === 0 &&
+      (await osrmSource.serves(vehicle))
+    )
+      return osrmSource.engine;
+    const refusal = await main.refusal(vehicle);
+    if (refusal) throw new ApiError('unsupported_vehicle', refusal);
+    return main.engine;
   }
 
   const { matrix, legs, traffic } = createRoadsService({
@@ -107,10 +119,10 @@ export async function openRoads(
       traffic: traffic(Date.now()),
       weather: Boolean(weatherUrl),
     }),
-    capabilities: FULL_CAPABILITIES,
+    capabilities: main.capabilities,
     async close() {
       feed?.close();
-      await Promise.all([engine.close(), osrmEngine?.close()]);
+      await Promise.all([main.engine.close(), osrmSource?.engine.close()]);
     },
   };
 }

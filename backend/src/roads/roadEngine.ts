@@ -86,10 +86,11 @@ export interface RoadEngine {
   close: () => Promise<void>;
 }
 
+/** Refuses a vehicle whose limits no engine would obey. */
 export type EngineChoice = (
   vehicle: ResolvedVehicle,
   reports: readonly RoadReport[]
-) => RoadEngine;
+) => Promise<RoadEngine>;
 
 /** A stop farther than this from every road is not served from one. */
 export const MAX_WALK_METRES = 1000;

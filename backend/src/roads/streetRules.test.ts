@@ -16,7 +16,7 @@ import {
 } from '../common';
 import type { Vehicle } from '../generated';
 import { openRoads, type Roads } from './openRoads';
-import { mockServer } from './testing/mockServers';
+import { mockServer } from './testing/mockServer';
 import {
   buildTestRoads,
   CAR,

@@ -24,16 +24,11 @@ export function resolveVehicle(vehicle: Vehicle): ResolvedVehicle {
   return resolveLimits(vehicle);
 }
 
-export function sizeOf(vehicle: Vehicle): ResolvedVehicle {
-  const limits = resolveLimits(vehicle);
-  return {
-    ...limits,
-    heightM: toHundredths(limits.heightM),
-    weightT: toHundredths(limits.weightT),
-  };
+export function vehicleKey(vehicle: Vehicle): string {
+  return Object.values(resolveLimits(vehicle)).join();
 }
 
 /** Equal for vehicles that drive the same roads at the same speeds. */
-export function vehicleKey(vehicle: Vehicle): string {
-  return Object.values(resolveLimits(vehicle)).join();
+export function roadsKey(vehicle: Vehicle): string {
+  return vehicleKey({ ...vehicle, doorSide: 'any' });
 }

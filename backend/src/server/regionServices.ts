@@ -70,7 +70,7 @@ export async function openRegionServices(
     status: () => ({
       region: { id, name, bounds, demo: source === DEMO_SOURCE },
       sources: { geocoding: geocoding.source, ...roads.sources() },
-      capabilities: roads.capabilities,
+      capabilities: roads.capabilities(),
     }),
     tile: (...call) => health.reading('tiles', () => tiles.tile(...call)),
     geocode: (...call) =>

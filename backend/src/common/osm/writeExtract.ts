@@ -161,21 +161,25 @@ function* dataBlobs<Element>(
   if (batch.length > 0) yield blobOf(batch);
 }
 
-function* blobs({ nodes, ways, relations = [] }: Extract): Generator<Buffer> {
+type Parts = Iterable<Extract> | AsyncIterable<Extract>;
+
+async function* blobs(parts: Parts): AsyncGenerator<Buffer> {
   const header = encode((pbf) => {
     pbf.writeStringField(4, 'OsmSchema-V0.6');
     pbf.writeStringField(4, 'DenseNodes');
   });
   yield frame('OSMHeader', header);
-  yield* dataBlobs(nodes, writeNodes);
-  yield* dataBlobs(ways, writeWays);
-  yield* dataBlobs(relations, writeRelations);
+  for await (const { nodes, ways, relations = [] } of parts) {
+    yield* dataBlobs(nodes, writeNodes);
+    yield* dataBlobs(ways, writeWays);
+    yield* dataBlobs(relations, writeRelations);
+  }
 }
 
-/** Streams a .osm.pbf to disk. Each kind of element must come in rising order of id. */
+/** Streams a .osm.pbf to disk, whole or in parts. Each kind of element must come in rising order of id. */
 export async function writeExtract(
   path: string,
-  extract: Extract
+  extract: Extract | Parts
 ): Promise<void> {
-  await writeFile(path, blobs(extract));
+  await writeFile(path, blobs('nodes' in extract ? [extract] : extract));
 }

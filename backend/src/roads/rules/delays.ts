@@ -25,8 +25,8 @@ const PASSING_JUNCTION = 1;
 const PULLING_AWAY_AND_IN = 10;
 const TURN_ON_SPOT = 30;
 /** Checking in and driving aboard. The wait for a sailing is not known. */
-const BOARDING = 600;
-const LANDING = 120;
+export const BOARDING = 600;
+export const LANDING = 120;
 const STRAIGHT_ON_DEGREES = 30;
 const WALKING_KMH = 4.5;
 const OFF_THE_MAP_KMH = 10;

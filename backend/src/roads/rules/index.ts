@@ -12,27 +12,40 @@ export {
 export { inForceAt, spansOf, type InForce } from './hours';
 export {
   addressStreetOf,
+  CENTRE_METRES,
+  DOORSTEP_METRES,
+  LEEWAY_METRES,
   mayStop,
   mayTurnOnSpot,
+  namedIn,
   needsDoorSide,
   streetNamesOf,
+  wantsDoorSide,
 } from './kerb';
 export { instantOfClock, localClockMs, type Span } from './localClock';
 export { readNode, type NodeRules } from './readNode';
 export { mayEverDrive, readWay, withLength, type WayRules } from './readWay';
-export { rankOf, type RoadClass } from './roadClasses';
+export { rankOf, ROAD_CLASSES, type RoadClass } from './roadClasses';
 export { verdictAt as nodeVerdict, type Access, type Verdict } from './signs';
-export { countsForDensity, paceKey, speedKmh, urbanShare } from './speeds';
+export {
+  countsForDensity,
+  paceKey,
+  speedKmh,
+  urbanShare,
+  urbanShareAtSpeed,
+} from './speeds';
 export {
   readTurnRestriction,
   turnVerdict,
   type TurnBan,
   type TurnRules,
 } from './turnRestrictions';
-export { toHundredths, type ResolvedVehicle } from './vehicle';
+export { isHgv, toHundredths, type ResolvedVehicle } from './vehicle';
 export {
   bestNodeVerdict,
   bestWayVerdict,
   hoursOf,
   wayVerdict,
 } from './verdicts';
+export { LIGHT_AXLES } from './plainRules';
+export { PlainTagger, readLabel } from './plainTags';

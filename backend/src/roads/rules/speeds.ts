@@ -69,6 +69,20 @@ export function urbanShare(kmPerSquareKm: number): number {
   return Math.min(1, Math.max(0, share));
 }
 
+/** For a router that does not say where it drove. Slow legs are those in town. */
+export function urbanShareAtSpeed(
+  meanKmh: number,
+  vehicle: ResolvedVehicle
+): number {
+  const [rural, urban] = CRUISING_KMH.secondary.map((kmh) =>
+    Math.min(
+      kmh * buildOf(vehicle).speedShare,
+      (kmh * topKmh(vehicle)) / CRUISING_KMH.primary[0]
+    )
+  );
+  return Math.min(1, Math.max(0, (rural - meanKmh) / (rural - urban)));
+}
+
 /** Between junctions on an empty road, where `urban` is its `urbanShare`. */
 export function speedKmh(
   way: WayRules,

@@ -17,7 +17,13 @@ const MAX_LIGHT_GOODS_T = 3.5;
 const MAX_MEDIUM_GOODS_T = 12;
 const MAX_RIGID_M = 12;
 
-function isHgv({ type, weightT }: ResolvedVehicle): boolean {
+/** The sizes at which a vehicle passes into another class. */
+export const CLASS_BOUNDS: Partial<Record<Measure, number[]>> = {
+  weight: [MAX_LIGHT_GOODS_T, MAX_MEDIUM_GOODS_T],
+  length: [MAX_RIGID_M],
+};
+
+export function isHgv({ type, weightT }: ResolvedVehicle): boolean {
   return type === 'truck' || (type === 'van' && weightT > MAX_LIGHT_GOODS_T);
 }
 

@@ -8,7 +8,11 @@ import { localClockMs } from '../rules';
 /** Two weeks, so that a route of the greatest length meets a change of the clocks at the right hour. */
 const FORECAST_HOURS = 14 * 24;
 
-const Day = z.array(z.number().min(0.5).max(5)).length(24);
+export const FACTOR_RANGE = { least: 0.5, most: 5 };
+
+const Day = z
+  .array(z.number().min(FACTOR_RANGE.least).max(FACTOR_RANGE.most))
+  .length(24);
 const Week = z.strictObject({
   sunday: Day,
   monday: Day,

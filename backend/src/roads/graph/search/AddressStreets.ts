@@ -1,6 +1,6 @@
-import anyAscii from 'any-ascii';
 import KDBush from 'kdbush';
 import type { Door } from '../../../generated';
+import { namedIn } from '../../rules';
 import type { Network } from '../format';
 import { boxAround, lonLatOf } from '../geometry';
 import { namesOf } from '../topology';
@@ -8,11 +8,6 @@ import type { Projection } from './RoadShapes';
 
 /** A point this near to a mapped address is that address. The index is asked from the inside out. */
 const ADDRESS_RADII_METRES = [1, 3, 6, 10, 15];
-
-/** With a space at each end, so that only whole words match. */
-function wordsOf(text: string): string {
-  return ` ${anyAscii(text).toLowerCase()} `.replace(/[^a-z0-9]+/g, ' ');
-}
 
 /** Tells which roads are the street of a door's address. */
 export class AddressStreets {
@@ -30,23 +25,11 @@ export class AddressStreets {
     return mapped ? this.namedIn(mapped, roads) : [];
   }
 
-  /** "Old Mill Lane" names Mill Lane only where no Old Mill Lane is near. */
   private namedIn(address: string, roads: Projection[]): Projection[] {
     const { network } = this;
-    const text = wordsOf(address);
-    const matches = roads.map(({ segment }) =>
+    return namedIn(address, roads, ({ segment }) =>
       namesOf(network, network.segments.name[segment])
-        .map(wordsOf)
-        // A bare road number would match a house number.
-        .find((name) => /[a-z]/.test(name) && text.includes(name))
     );
-    return roads.filter((_, at) => {
-      const name = matches[at];
-      return (
-        name &&
-        !matches.some((other) => other !== name && other?.includes(name))
-      );
-    });
   }
 
   /** A point that is nearer to a road than to an address was put on that road. */

@@ -1,4 +1,5 @@
 import {
+  DOORSTEP_METRES,
   gapSeconds,
   mayTurnOnSpot,
   pullAwaySeconds,
@@ -13,9 +14,6 @@ import type { Seeds } from '../hierarchy/UpwardSearch';
 import { statesOf, wayOf } from '../topology';
 import { edgesAt, shareBefore } from './RoadShapes';
 import type { Stop } from './Snapper';
-
-/** The way to a door this near to its road is part of the service time. */
-const DOORSTEP_METRES = 50;
 
 export function weighGap(metres: number): Weight {
   return { cost: costOf(gapSeconds(metres)), extent: extentOf(metres, 0) };

@@ -1,7 +1,12 @@
 import { min } from 'd3-array';
 import type { Door, Point } from '../../../generated';
 import { MAX_WALK_METRES, type Kerb } from '../../roadEngine';
-import { mayStop, needsDoorSide } from '../../rules';
+import {
+  CENTRE_METRES,
+  LEEWAY_METRES,
+  mayStop,
+  needsDoorSide,
+} from '../../rules';
 import type { Access } from '../costing/Access';
 import { BARRED, PRIVATE } from '../costing/grades';
 import { NONE, type Network } from '../format';
@@ -15,13 +20,9 @@ import {
   type RoadShapes,
 } from './RoadShapes';
 
-/** How much farther than its nearest real road a door may be served from. */
-const LEEWAY_METRES = 100;
 const RADII_METRES = [LEEWAY_METRES + 50, 400, MAX_WALK_METRES];
 /** A road that leads to fewer edges than this, or from fewer, is isolated. */
 const REACH = 300;
-/** A point this near to the middle of a road is on neither side of it. */
-const CENTRE_METRES = 2;
 
 /** Where a vehicle stands to serve a door. */
 export interface Stop extends Position, Kerb, Point {

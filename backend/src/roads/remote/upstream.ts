@@ -1,6 +1,7 @@
 import axios, { type AxiosRequestConfig } from 'axios';
 import type { z } from 'zod';
-import { ApiError } from '../common';
+import { ApiError } from '../../common';
+import type { Drive } from './remoteRouter';
 
 const TIMEOUT_MS = 14_000;
 
@@ -42,4 +43,32 @@ export function readReply<T>(
   const { success, data } = schema.safeParse(reply);
   if (!success) throw upstreamDown(name, 'gave a reply that could not be read');
   return data;
+}
+
+type Rows = (number | null)[][];
+
+/** A pair without a duration may come with a distance of 0, and a very short one with one below it. */
+export function drivesOf(
+  name: string,
+  { durations, distances }: { durations: Rows; distances: Rows },
+  [sources, targets]: unknown[][],
+  metresPerUnit: number
+): (Drive | null)[][] {
+  const fits = [durations, distances].every(
+    (rows) =>
+      rows.length === sources.length &&
+      rows.every((row) => row.length === targets.length)
+  );
+  if (!fits) throw upstreamDown(name, 'gave a table of the wrong size');
+  return durations.map((row, from) =>
+    row.map((seconds, to) => {
+      const distance = distances[from][to];
+      return seconds === null || distance === null
+        ? null
+        : {
+            seconds: Math.max(0, seconds),
+            metres: Math.max(0, distance * metresPerUnit),
+          };
+    })
+  );
 }

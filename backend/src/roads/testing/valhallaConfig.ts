@@ -10,24 +10,15 @@ const VEHICLE_LIMITS = {
   max_matrix_location_pairs: 250_000,
 };
 
-export function tileDirOf(dir: string): string {
-  return join(dir, 'tiles');
-}
-
-export function adminFileOf(dir: string): string {
-  return join(dir, 'admin.sqlite');
-}
-
 /** The package's own generator needs Python. Unused services are here because Valhalla demands them. */
 export function valhallaConfig(
   dir: string
 ): Record<string, Record<string, unknown>> {
   return {
-    // Valhalla's log would hold the coordinates of requests.
     logging: { type: '' },
     mjolnir: {
-      tile_dir: tileDirOf(dir),
-      admin: adminFileOf(dir),
+      tile_dir: join(dir, 'tiles'),
+      admin: join(dir, 'admin.sqlite'),
       concurrency: Math.min(availableParallelism(), 8),
       max_cache_size: 500_000_000,
       include_bicycle: false,

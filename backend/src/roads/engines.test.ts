@@ -1,53 +1,33 @@
-import { cp, truncate } from 'node:fs/promises';
+import { truncate } from 'node:fs/promises';
 import { join } from 'node:path';
 import { greatCircleKm } from '@route-optimizer/core/geo';
-import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+import {
+  afterAll,
+  beforeAll,
+  describe,
+  expect,
+  it,
+  onTestFinished,
+} from 'vitest';
 import { drawDemoTown } from '../demo';
-import { openRoads } from './openRoads';
-import { mockServer, osrmServer, valhallaServer } from './testing/mockServers';
+import type { MatrixRequest, Point, Vehicle } from '../generated';
+import { cellOf, type Roads } from '.';
+import { decodeTable, ENGINES, TestEngines } from './testing/testEngines';
 import {
   buildTestRoads,
   CAR,
-  DEMO_BOUNDS,
   drive,
   NIGHT,
   pointsOf,
   STAYING,
-  whenReady,
 } from './testing/testRoads';
-import { buildTiles } from './valhalla/buildTiles';
 
 const { map, houses, landmarks } = drawDemoTown();
 const { depot, oneWay, lowBridge, weakBridge, tollRoad, lodge, island } =
   landmarks;
 const FIELD = { lat: 42.42, lon: -93.15 };
 const OCEAN = { lat: 0, lon: 0 };
-const logger = { info() {}, warn() {} };
-
-const cleanUps: (() => unknown)[] = [];
-const adapters: Record<string, Awaited<ReturnType<typeof openRoads>>> = {};
-let dir: string;
-let osrm: Awaited<ReturnType<typeof osrmServer>>;
-
-async function open(folder: string, options = {}) {
-  const roads = await openRoads(folder, {
-    bounds: DEMO_BOUNDS,
-    logger,
-    ...options,
-  });
-  cleanUps.push(roads.close);
-  return roads;
-}
-
-async function serve<T extends { close: () => void }>(starting: Promise<T>) {
-  const server = await starting;
-  cleanUps.push(server.close);
-  return server;
-}
-
-function isOnIsland(point: typeof FIELD) {
-  return greatCircleKm(point, island) < 0.1;
-}
+const engines = new TestEngines(map);
 
 function someHouses(count: number) {
   return Array.from(
@@ -56,59 +36,98 @@ function someHouses(count: number) {
   ).map(({ lat, lon }) => ({ lat, lon }));
 }
 
-beforeAll(async () => {
-  const built = await buildTestRoads((path) => map.write(path));
-  cleanUps.push(built.remove);
-  dir = built.dir;
-  adapters.index = await open(dir);
+afterAll(() => engines.close());
 
-  await buildTiles({
-    extractPath: join(dir, '../map.osm.pbf'),
-    outputDir: dir,
-    onProgress() {},
+describe.each(ENGINES)('%s', (name) => {
+  let roads: Roads;
+  beforeAll(async () => {
+    roads = await engines.roads(name);
   });
 
-  const { url: valhallaUrl } = await serve(valhallaServer(dir, 50));
-  adapters['remote Valhalla'] = await open('', { valhallaUrl });
-
-  async function route(from: typeof FIELD, to: typeof FIELD) {
-    // OSRM answers for an island's stop from the mainland.
-    if (isOnIsland(from) !== isOnIsland(to))
-      [from, to] = [from, to].map((end) => (isOnIsland(end) ? depot : end));
-    const [{ minutes, km, line }] = await adapters.index.legs(
-      { vehicle: CAR, legs: [{ from, to, departAt: NIGHT }] },
+  async function matrix(
+    coordinates: Point[],
+    more: Partial<MatrixRequest> = {}
+  ) {
+    return (await engines.roads(name, more.vehicle)).matrix(
+      { coordinates, vehicle: CAR, departAt: NIGHT, ...more },
       STAYING
     );
-    return line === null
-      ? null
-      : { duration: minutes! * 60, distance: km! * 1000, geometry: line };
   }
-  osrm = await serve(
-    osrmServer({
-      route,
-      isOnIsland,
-      metresToRoad: async (point) => ((await route(point, point)) ? 10 : 9000),
-    })
-  );
-  adapters.OSRM = await open('', {
-    valhallaUrl,
-    osrm: { url: osrm.url, vehicle: CAR },
-  });
-});
 
-afterAll(async () => {
-  for (const cleanUp of cleanUps.reverse()) await cleanUp();
-});
+  async function trip(ends: { from: Point; to: Point }, vehicle?: Vehicle) {
+    return drive(await engines.roads(name, vehicle), ends, vehicle);
+  }
 
-describe.each(['index', 'remote Valhalla', 'OSRM'])('%s', (name) => {
-  function matrix(coordinates: (typeof FIELD)[], more = {}) {
-    return whenReady(() =>
-      adapters[name].matrix(
-        { coordinates, vehicle: CAR, departAt: NIGHT, ...more },
+  it.each(['car', 'truck'] as const)(
+    'gives a %s the same for each pair of approaches in a cell and as a leg',
+    async (type) => {
+      const coordinates = [...someHouses(4), houses[1]];
+      const { seconds } = decodeTable(
+        (await matrix(coordinates, { vehicle: { type }, approaches: true }))
+          .approaches
+      );
+      const stands = coordinates.flatMap((door) =>
+        ([0, 1] as const).map((approach) => ({ door, approach }))
+      );
+      const legs = await (
+        await engines.roads(name, { type })
+      ).legs(
+        {
+          vehicle: { type },
+          legs: stands.flatMap((from) =>
+            stands.map((to) => ({
+              from: from.door,
+              to: to.door,
+              fromApproach: from.approach,
+              toApproach: to.approach,
+              departAt: NIGHT,
+            }))
+          ),
+        },
         STAYING
-      )
+      );
+      // Valhalla's matrix rounds to seconds.
+      expect(legs.map((leg) => leg.seconds ?? Infinity)).toEqual(
+        [...seconds].map((cell) => expect.closeTo(cell, -0.5))
+      );
+      const allowed = coordinates.map(
+        (_, at) =>
+          [0, 1].filter(
+            (approach) => seconds[cellOf(at, at, 5, approach, approach)] === 0
+          ).length
+      );
+      expect(Math.min(...allowed)).toBeGreaterThan(0);
+      expect(Math.max(...allowed)).toBe(type === 'truck' ? 1 : 2);
+    }
+  );
+
+  it('brings a truck to the side of the door, and names the turns on the way', async () => {
+    const vehicle = { type: 'truck' } as const;
+    const doors = houses.slice(0, 6);
+    const legs = await (
+      await engines.roads(name, vehicle)
+    ).legs(
+      {
+        vehicle,
+        legs: doors.map((to) => ({ from: depot, to, departAt: NIGHT })),
+      },
+      STAYING
     );
-  }
+    legs.forEach(({ line, km, steps }, at) => {
+      const [before, kerb] = pointsOf(line!).slice(-2);
+      const { lat, lon } = doors[at];
+      expect((kerb.lat - before.lat) * (lon - kerb.lon)).toBeGreaterThan(
+        (kerb.lon - before.lon) * (lat - kerb.lat)
+      );
+      expect(steps.map(({ turn }) => turn).join()).toMatch(
+        /^depart,.*(left|right).*,arrive$/
+      );
+      expect(doors[at].address).toContain(` ${steps.at(-2)?.street},`);
+      expect(
+        steps.reduce((sum, { metres }) => sum + metres / 1000, 0)
+      ).toBeCloseTo(km!, 1);
+    });
+  });
 
   it('gives every pair, and the same figures in blocks', async () => {
     const coordinates = someHouses(12);
@@ -138,7 +157,7 @@ describe.each(['index', 'remote Valhalla', 'OSRM'])('%s', (name) => {
 
   it('draws a leg from its start to its end', async () => {
     const [from, to] = someHouses(2);
-    const [{ line }] = await adapters[name].legs(
+    const [{ line }] = await roads.legs(
       { vehicle: CAR, legs: [{ from, to, departAt: NIGHT }] },
       STAYING
     );
@@ -147,8 +166,8 @@ describe.each(['index', 'remote Valhalla', 'OSRM'])('%s', (name) => {
   });
 
   it('goes round the block against a one-way street', async () => {
-    const along = await drive(adapters[name], oneWay);
-    const against = await drive(adapters[name], {
+    const along = await trip(oneWay);
+    const against = await trip({
       from: oneWay.to,
       to: oneWay.from,
     });
@@ -164,12 +183,11 @@ describe.each(['index', 'remote Valhalla', 'OSRM'])('%s', (name) => {
         heightM: lowBridge.limitM,
         weightT: weakBridge.limitT,
       };
-      const roads = adapters[name];
-      expect((await drive(roads, lowBridge, light)).km).toBeLessThan(0.4);
-      expect((await drive(roads, weakBridge, light)).km).toBeLessThan(0.4);
+      expect((await trip(lowBridge, light)).km).toBeLessThan(0.4);
+      expect((await trip(weakBridge, light)).km).toBeLessThan(0.4);
       expect(
         (
-          await drive(roads, lowBridge, {
+          await trip(lowBridge, {
             ...light,
             heightM: lowBridge.limitM + 0.05,
           })
@@ -177,7 +195,7 @@ describe.each(['index', 'remote Valhalla', 'OSRM'])('%s', (name) => {
       ).toBeGreaterThan(1);
       expect(
         (
-          await drive(roads, weakBridge, {
+          await trip(weakBridge, {
             ...light,
             weightT: weakBridge.limitT + 0.1,
           })
@@ -187,12 +205,12 @@ describe.each(['index', 'remote Valhalla', 'OSRM'])('%s', (name) => {
   );
 
   it('avoids tolls and keeps to a top speed', async () => {
-    const paid = await drive(adapters[name], tollRoad);
-    const free = await drive(adapters[name], tollRoad, {
+    const paid = await trip(tollRoad);
+    const free = await trip(tollRoad, {
       ...CAR,
       avoidTolls: true,
     });
-    const slow = await drive(adapters[name], tollRoad, {
+    const slow = await trip(tollRoad, {
       ...CAR,
       maxSpeedKmh: 30,
     });
@@ -217,7 +235,7 @@ describe.each(['index', 'remote Valhalla', 'OSRM'])('%s', (name) => {
     const reached = [false, true, false, true, false, true];
     expect(minutes[1].map((value) => value !== null)).toEqual(reached);
     expect(km.map((row) => row[3] !== null)).toEqual(reached);
-    const legs = await adapters[name].legs(
+    const legs = await roads.legs(
       {
         vehicle: CAR,
         legs: [island, OCEAN, lodge].map((to) => ({
@@ -268,7 +286,7 @@ describe.each(['index', 'remote Valhalla', 'OSRM'])('%s', (name) => {
 
   it('drops the work of a caller that left', async () => {
     const leaving = new AbortController();
-    const answer = adapters[name].matrix(
+    const answer = roads.matrix(
       { coordinates: someHouses(60), vehicle: CAR, departAt: NIGHT },
       leaving.signal
     );
@@ -278,19 +296,18 @@ describe.each(['index', 'remote Valhalla', 'OSRM'])('%s', (name) => {
 });
 
 describe('the index', () => {
+  let roads: Roads;
+  beforeAll(async () => {
+    roads = await engines.roads('embedded');
+  });
+
   it('gives the same for a row, a column and a leg as for the whole table', async () => {
     const coordinates = someHouses(80);
     const request = { coordinates, vehicle: CAR, departAt: NIGHT };
-    const { minutes } = await adapters.index.matrix(request, STAYING);
-    const row = await adapters.index.matrix(
-      { ...request, sources: [5] },
-      STAYING
-    );
-    const column = await adapters.index.matrix(
-      { ...request, targets: [5] },
-      STAYING
-    );
-    const legs = await adapters.index.legs(
+    const { minutes } = await roads.matrix(request, STAYING);
+    const row = await roads.matrix({ ...request, sources: [5] }, STAYING);
+    const column = await roads.matrix({ ...request, targets: [5] }, STAYING);
+    const legs = await roads.legs(
       {
         vehicle: CAR,
         legs: coordinates.map((to) => ({
@@ -316,7 +333,7 @@ describe('the index', () => {
     );
     const trips = await Promise.all(
       heights.map((heightM) =>
-        drive(adapters.index, lowBridge, { type: 'van', heightM })
+        drive(roads, lowBridge, { type: 'van', heightM })
       )
     );
     expect(trips.map(({ km }) => km > 1)).toEqual(
@@ -325,7 +342,7 @@ describe('the index', () => {
   });
 
   it('blames the island, not the mainland, whichever has more stops', async () => {
-    const { problems } = await adapters.index.matrix(
+    const { problems } = await roads.matrix(
       { coordinates: [island, island, depot], vehicle: CAR, departAt: NIGHT },
       STAYING
     );
@@ -339,7 +356,7 @@ describe('the index', () => {
       departAt: NIGHT,
     };
     const answers = await Promise.allSettled(
-      Array.from({ length: 140 }, () => adapters.index.matrix(request, STAYING))
+      Array.from({ length: 140 }, () => roads.matrix(request, STAYING))
     );
     expect(answers.filter(({ status }) => status === 'fulfilled')).toHaveLength(
       128
@@ -350,100 +367,9 @@ describe('the index', () => {
   });
 
   it('does not open a damaged folder', async () => {
-    await cp(dir, `${dir}-damaged`, { recursive: true });
-    await truncate(join(`${dir}-damaged`, 'up.rank'), 100);
-    await expect(open(`${dir}-damaged`)).rejects.toThrow('cut short');
-  });
-});
-
-describe('outside servers', () => {
-  const request = {
-    coordinates: [depot, lodge],
-    vehicle: CAR,
-    departAt: NIGHT,
-  };
-
-  it('asks OSRM only for its own vehicle', async () => {
-    osrm.calls.length = 0;
-    await adapters.OSRM.matrix(
-      { ...request, vehicle: { ...CAR, heightM: 2.2 } },
-      STAYING
-    );
-    expect(osrm.calls).toEqual([]);
-    await adapters.OSRM.matrix(
-      { ...request, vehicle: { ...CAR, heightM: null, avoidTolls: false } },
-      STAYING
-    );
-    expect(osrm.calls).not.toEqual([]);
-  });
-
-  it('takes OSRM’s negative distance for none', async () => {
-    const here = { distance: 0, location: [depot.lon, depot.lat] };
-    const { url } = await serve(
-      mockServer(({ searchParams }) => {
-        const destinations = searchParams
-          .get('destinations')!
-          .split(';')
-          .map(() => here);
-        const row = destinations.map(() => -0.9);
-        return [
-          200,
-          {
-            code: 'Ok',
-            sources: [here],
-            destinations,
-            durations: [row],
-            distances: [row],
-          },
-        ];
-      })
-    );
-    const roads = await open('', {
-      valhallaUrl: url,
-      osrm: { url, vehicle: CAR },
-    });
-    expect(
-      (await roads.matrix({ ...request, coordinates: [depot] }, STAYING)).km
-    ).toEqual([[0]]);
-  });
-
-  it('refuses to route through tolls when a Valhalla server would not exclude them', async () => {
-    const roads = await open('', {
-      valhallaUrl: (await serve(valhallaServer(dir, 2500, false))).url,
-    });
-    const vehicle = { ...CAR, avoidTolls: true };
-    await expect(
-      roads.matrix({ ...request, vehicle }, STAYING)
-    ).rejects.toThrow('allow_hard_exclusions');
-    await expect(
-      roads.legs({ vehicle, legs: [{ ...tollRoad, departAt: NIGHT }] }, STAYING)
-    ).rejects.toThrow('allow_hard_exclusions');
-  });
-
-  it.each([
-    [500, {}, 'status 500'],
-    [200, '<html>', 'could not be read'],
-  ])(
-    'reports a reply of %i %j as the upstream being down',
-    async (status, body, message) => {
-      const { url } = await serve(mockServer(() => [status, body]));
-      for (const options of [
-        { valhallaUrl: url },
-        { valhallaUrl: url, osrm: { url, vehicle: CAR } },
-      ]) {
-        await expect(
-          (await open('', options)).matrix(request, STAYING)
-        ).rejects.toMatchObject({
-          code: 'upstream_down',
-          message: expect.stringContaining(message),
-        });
-      }
-    }
-  );
-
-  it('refuses a speed feed that a remote Valhalla would ignore', async () => {
-    await expect(
-      open('', { valhallaUrl: osrm.url, speedFeed: 'speeds.csv' })
-    ).rejects.toThrow('remote Valhalla');
+    const { dir, remove } = await buildTestRoads((path) => map.write(path));
+    onTestFinished(remove);
+    await truncate(join(dir, 'up.rank'), 100);
+    await expect(engines.open({}, dir)).rejects.toThrow('cut short');
   });
 });
