@@ -7,6 +7,8 @@ const COMMANDS: Record<string, () => Promise<Command>> = {
   serve: async () => (await import('./serve')).serveCommand(),
   read: async () => (await import('./read')).readCommand(),
   plan: async () => (await import('./plan')).planCommand(),
+  calibrate: async () => (await import('./calibrate')).calibrateCommand(),
+  normalize: async () => (await import('./normalize')).normalizeCommand(),
 };
 
 const program = new Command('route-optimizer')

@@ -8,6 +8,7 @@ import { geocodeBatch, getLegs, getMatrix, getStatus } from './generated';
 import { ServerError } from './request';
 
 export { ServerError };
+export { serverOption, tokenOption } from './serverOptions';
 
 /** What core needs of a server, over HTTP. */
 export function connect(

@@ -1,1 +1,2 @@
 export { planCommand } from './planCommand';
+export { printable } from './printPlan';

@@ -5,8 +5,8 @@ import {
   type VehicleProfile,
 } from '@route-optimizer/core/model';
 import { isClockTime, isIsoDate } from '@route-optimizer/core/time';
-import { Command, InvalidArgumentError, Option } from 'commander';
-import { connect, ServerError } from '../api';
+import { Command, InvalidArgumentError } from 'commander';
+import { connect, ServerError, serverOption, tokenOption } from '../api';
 import { encodingOption } from '../read';
 import { PlanRefusal, planOrders } from './planOrders';
 import { asJson, asTable, printable } from './printPlan';
@@ -26,12 +26,6 @@ interface Options {
   json?: true;
 }
 
-function parseServer(text: string): string {
-  if (!/^https?:\/\//i.test(text) || !URL.canParse(text))
-    throw new InvalidArgumentError('Give a URL such as http://localhost:8790.');
-  return text;
-}
-
 function parseDeparture(text: string): Departure {
   const [date, departTime = '', ...rest] = text.split(/[T ]/);
   if (!isIsoDate(date) || !isClockTime(departTime) || rest.length > 0)
@@ -45,16 +39,8 @@ export function planCommand(): Command {
   return new Command('plan')
     .description('put the stops of an order file in their best order')
     .argument('<file>', 'a .csv or .xlsx file')
-    .requiredOption(
-      '--server <url>',
-      'a running "route-optimizer serve"',
-      parseServer
-    )
-    .addOption(
-      new Option('--token <token>', 'for a server started with --lan').env(
-        'ROUTE_OPTIMIZER_TOKEN'
-      )
-    )
+    .addOption(serverOption())
+    .addOption(tokenOption())
     .option(
       '--start <address>',
       'an address or "lat, lon"; needed unless the file marks a depot'

@@ -1,3 +1,3 @@
 export { readCommand } from './readCommand';
-export { readOrders } from './readOrders';
+export { readBytes, readOrders } from './readOrders';
 export { encodingOption } from './encodingOption';

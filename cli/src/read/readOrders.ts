@@ -14,18 +14,20 @@ const CAUSES: Record<string, string> = {
 };
 
 /** Throws an `ImportError` whose message names the cause. */
-export async function readOrders(
-  path: string,
-  codePage?: CodePage
-): Promise<Reading> {
-  let bytes: Uint8Array;
+export async function readBytes(path: string): Promise<Uint8Array> {
   try {
     checkFileSize((await stat(path)).size);
-    bytes = await readFile(path);
+    return await readFile(path);
   } catch (error) {
     const { code, message } = error as NodeJS.ErrnoException;
     if (!code) throw error;
     throw new ImportError(`Cannot read ${path}: ${CAUSES[code] ?? message}.`);
   }
-  return importFile(bytes, codePage);
+}
+
+export async function readOrders(
+  path: string,
+  codePage?: CodePage
+): Promise<Reading> {
+  return importFile(await readBytes(path), codePage);
 }

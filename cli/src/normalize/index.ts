@@ -1,0 +1,1 @@
+export { normalizeCommand } from './normalizeCommand';
