@@ -22,6 +22,9 @@ export async function currentProfile(
   const greenwich = { lat: 51.48, lon: 0 };
   const { trafficByHour } = await server.getMatrix({
     coordinates: [greenwich],
+    sources: [0],
+    targets: [0],
+    approaches: true,
     vehicle,
     departAt: '2023-01-01T00:00:00Z',
   });
