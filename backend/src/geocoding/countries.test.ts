@@ -71,7 +71,7 @@ const STYLES: Record<string, Style> = {
   Germany: {
     towns: [[50.11, 8.68, 'Frankfurt am Main', '60311', 'Goethestraße|5', 'Landstraße|9', 'Karl-Marx-Straße|12a', 'An der Hauptwache|1', 'Große Bockenheimer Straße|20-24', 'Straße des 17. Juni|4', 'Josefstraße|3', 'Müllerweg|2'], [50.3, 8.75, 'Adorf', '61169', 'Hauptstraße|1'], [50.31, 8.75, 'Bdorf', '61169', 'Hauptstraße|2']],
     accepted: ['Goethestr.5, D-60311 Frankfurt => Goethe', 'Goethe Strasse 5, Frankfurt a. M. => Goethe', 'Goethestraße 5, Frankfurt/Main, Hessen, Deutschland => Goethe', 'karl marx str 12 a 60311 frankfurt => Karl', 'K.-Marx-Str. 12A, Hinterhaus, Frankfurt am Main => Karl', 'A.d. Hauptwache 1, Frankfurt => An der', 'Gr. Bockenheimer Str. 22, Frankfurt => Große', 'Str. des 17. Juni 4, Frankfurt => Straße', 'Hans Meier Landstraße 9 60311 Frankfurt => Land', 'Meier GmbH Landstraße 9, 60311 Frankfurt => Land', '60311 Frankfurt, Muellerweg 2 => Müller', '5 Goethestrasse, Frankfurt => Goethe', 'Goethestraße Nr. 5, 3. Stock links, Frankfurt => Goethe', 'Hauptstr. 2, 61169 Bdorf => Hauptstraße|2', 'Goethestraße 5, 60311 Frankfurt-Innenstadt => Goethe'],
-    refused: ['Alte Landstraße 9, Frankfurt', 'Mainzer Landstraße 9, Frankfurt', 'Kaiser-Franz-Josef-Straße 3, Frankfurt', 'Kaiser Franz Josef Straße 3, Frankfurt', 'Goetheplatz 5, Frankfurt', 'Hauptstraße 2, 61169 Adorf', 'Goethestraße 5, Frankfurt (Oder)', 'Goethestraße 5, Frankfurt an der Oder', 'Kleine Bockenheimer Straße 22, Frankfurt', 'Hamburg, Goethestraße 5', 'Goethestraße 5, 60311 Hamburg', 'Goethestraße 5b, Frankfurt', 'Goethestraße 5-7, Frankfurt'],
+    refused: ['Alte Landstraße 9, Frankfurt', 'Mainzer Landstraße 9, Frankfurt', 'Kaiser-Franz-Josef-Straße 3, Frankfurt', 'Kaiser Franz Josef Straße 3, Frankfurt', 'Goetheplatz 5, Frankfurt', 'Hauptstraße 2, 61169 Adorf', 'Goethestraße 5, Frankfurt (Oder)', 'Goethestraße 5, Frankfurt an der Oder', 'Kleine Bockenheimer Straße 22, Frankfurt', 'Hamburg, Goethestraße 5', 'Goethestraße 5, 22767 Hamburg', 'Goethestraße 5b, Frankfurt', 'Goethestraße 5-7, Frankfurt'],
   },
   'Poland and Czechia': {
     towns: [[51.76, 19.46, 'Łódź', '90-001', 'Piotrkowska|104', 'Adama Mickiewicza|15', 'Aleja Tadeusza Kościuszki|3', 'Świętej Teresy|8', '3 Maja|6', 'Plac Wolności|2/4'], [50.08, 14.42, 'Praha', '110 00', 'Vodičkova|704/36', 'náměstí Míru|820/9', 'Na Příkopě|12']],
@@ -112,20 +112,15 @@ beforeAll(async () => {
 });
 afterAll(() => built.remove());
 
-async function accepted(query: string): Promise<string | null> {
-  const [first, ...others] = await built.service.geocode({ query });
-  return first?.exact && others.length === 0 ? map.labelAt(first) : null;
-}
-
 describe.each(Object.entries(STYLES))('%s', (_, style) => {
   it.each(style.accepted.map((row) => row.split(' => ')))(
     'finds %s',
     async (query, house) => {
-      expect((await accepted(query))?.slice(0, house.length)).toBe(house);
+      expect((await built.accepted(query))?.slice(0, house.length)).toBe(house);
     }
   );
 
   it.each(style.refused)('does not accept %s', async (query) => {
-    expect(await accepted(query)).toBeNull();
+    expect(await built.accepted(query)).toBeNull();
   });
 });

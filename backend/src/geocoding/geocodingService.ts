@@ -1,4 +1,8 @@
-import { formatCoordinates, parseCoordinates } from '@route-optimizer/core/geo';
+import {
+  formatCoordinates,
+  parseCoordinates,
+  pinsInLink,
+} from '@route-optimizer/core/geo';
 
 import type {
   GeocodeBatchRequest,
@@ -6,6 +10,7 @@ import type {
   Suggestion,
 } from '../generated';
 import type { Geocoder } from './ports';
+import { locateShortPlusCode } from './shortPlusCodes';
 
 export interface GeocodingService {
   readonly source: Geocoder['source'];
@@ -23,9 +28,17 @@ export function createGeocodingService(geocoder: Geocoder): GeocodingService {
     signal?: AbortSignal
   ): Promise<Suggestion[]> {
     const point = parseCoordinates(request.query);
-    return point
-      ? [{ address: formatCoordinates(point), ...point, exact: true }]
-      : geocoder.search(request, signal);
+    if (point)
+      return [{ address: formatCoordinates(point), ...point, exact: true }];
+    // A link without a position may name its place in words.
+    const asked = {
+      ...request,
+      query: pinsInLink(request.query)?.at(-1) ?? request.query,
+    };
+    return (
+      (await locateShortPlusCode(geocoder, asked, signal)) ??
+      geocoder.search(asked, signal)
+    );
   }
 
   async function geocodeBatch(

@@ -100,12 +100,59 @@ it('asks as Photon documents, and reads longitude first', async () => {
   ]);
   expect(requests[0].pathname).toBe('/photon/api');
   expect(Object.fromEntries(requests[0].searchParams)).toEqual({
-    q: query,
+    q: 'Olympischer Pl. 3, Berlin',
     limit: '20',
     lat: '52.5',
     lon: '13.4',
     bbox: '13,52,14,53',
   });
+});
+
+it.each([
+  [
+    'Acme Tools Inc, 3 Elm Ct Apt 4B, Springfield, IL 62701',
+    '3 Elm Ct, Springfield, IL 62701',
+  ],
+  ['Flat 2, 12 St Marys Rd, Bristol', '12 St Marys Rd, Bristol'],
+  ['John Smith, 1600 Main St #12, 2nd Floor, Salem', '1600 Main St, Salem'],
+  [
+    'c/o Jan Novak, Goethestr. 5, 2. OG, 10623 Berlin',
+    'Goethestr. 5, 10623 Berlin',
+  ],
+  ['4 rue Foch, CS 70012, 34000 Montpellier', '4 rue Foch, 34000 Montpellier'],
+  ['Piotrkowska 104 m. 12, Łódź', 'Piotrkowska 104, Łódź'],
+  ...[
+    '210 W 5th St, Miami, FL 33101',
+    'Via Giuseppe Verdi, 12, Milano',
+    'Nordlicht GmbH, 10623 Berlin',
+    'Am Hof 4, 1010 Wien',
+    'Hof 4, 5310 Mondsee',
+    '31 Avenue N, Brooklyn',
+  ].map((query) => [query, query]),
+])('asks for %s as %s', async (query, asked) => {
+  await service.geocode({ query });
+  expect(requests[0].searchParams.get('q')).toBe(asked);
+});
+
+it('takes a bus stop for no street, and prefers the sight', async () => {
+  const name = 'Schloss Bellevue';
+  reply.body.features = [
+    feature(13.36, 52.52, {
+      name,
+      type: 'street',
+      osm_key: 'highway',
+      osm_value: 'bus_stop',
+    }),
+    feature(13.35, 52.52, {
+      name,
+      type: 'house',
+      osm_key: 'historic',
+      osm_value: 'castle',
+    }),
+  ];
+  expect(await service.geocode({ query: name })).toMatchObject([
+    { lon: 13.35, exact: true },
+  ]);
 });
 
 it('accepts only what agrees with the whole query', async () => {

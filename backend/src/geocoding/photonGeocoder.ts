@@ -3,11 +3,20 @@ import { z } from 'zod';
 
 import { ApiError } from '../common';
 import type { Bounds, GeocodeRequest, Suggestion } from '../generated';
+import { isStreet } from './build/mapTags';
+import { prominenceOf } from './build/placeTags';
 import { formatAddress } from './formatAddress';
-import { type Locality, type NameRow, SOURCE, type Spot } from './indexFormat';
+import {
+  type Locality,
+  type NameRow,
+  postcodeKey,
+  SOURCE,
+  type Spot,
+} from './indexFormat';
 import type { Geocoder } from './ports';
 import type { Gazetteer } from './search/gazetteer';
 import { search } from './search/search';
+import { bareAddress } from './text/bareAddress';
 import { countryOf } from './text/countries';
 import { mappedKeys } from './text/houseNumbers';
 import type { NameKind } from './text/names';
@@ -25,6 +34,7 @@ const reply = z.object({
       properties: z.object({
         type: text,
         osm_key: text,
+        osm_value: text,
         name: text,
         housenumber: text,
         street: text,
@@ -45,7 +55,7 @@ const reply = z.object({
 
 type Feature = z.infer<typeof reply>['features'][number];
 
-/** Photon always answers with its nearest guesses, so they are judged as the region's own index is. */
+/** Photon always answers with its nearest guesses, so they are matched as the region's own index is. */
 function gazetteerOf(features: Feature[]): Gazetteer {
   const names: NameRow[] = [];
   const spots: (Spot & { name: number })[] = [];
@@ -60,6 +70,7 @@ function gazetteerOf(features: Feature[]): Gazetteer {
       localities.push({
         country,
         town: city,
+        townIsOwn: city !== '',
         state: found.state,
         local,
         wider,
@@ -83,6 +94,7 @@ function gazetteerOf(features: Feature[]): Gazetteer {
         street: '',
         postcode,
         postcodeIsOwn: Number(postcode !== ''),
+        radiusM: 0,
         ...details,
       });
     };
@@ -94,18 +106,34 @@ function gazetteerOf(features: Feature[]): Gazetteer {
         add('street', road, { key, number: housenumber });
     }
     if (!name) continue;
-    if (found.type === 'street' || found.osm_key === 'highway')
-      add('street', name);
+    const tags = { name, [found.osm_key]: found.osm_value };
+    if (isStreet(tags)) add('street', name);
     else if (
       ['place', 'boundary'].includes(found.osm_key) &&
       found.type !== 'house'
     )
       add('area', name);
-    else add('place', name, { street, number: housenumber });
+    else
+      add('place', name, {
+        street,
+        number: housenumber,
+        source: prominenceOf(tags),
+      });
   }
   return {
     namesIn: () => names,
     namesStarting: () => [],
+    streetsWithPostcode: (code) =>
+      names.filter(
+        ({ id, kind }) =>
+          kind === 'street' &&
+          spots.some(
+            (spot) =>
+              spot.name === id &&
+              postcodeKey(spot.postcode) === code &&
+              countryOf(localities[spot.locality].country).hasStreetPostcodes
+          )
+      ),
     spots: ({ id }, key = '') =>
       spots.filter((spot) => spot.name === id && spot.key === key),
     housesNearNumber: ({ id }, within, _, limit) =>
@@ -148,7 +176,7 @@ export function createPhotonGeocoder(url: string, bounds?: Bounds): Geocoder {
   ): Promise<Feature[]> {
     try {
       const { data } = await client.get<unknown>('api', {
-        params: { q: query, limit: RESULTS, bbox, ...near },
+        params: { q: bareAddress(query), limit: RESULTS, bbox, ...near },
         signal,
       });
       return reply.parse(data).features;
@@ -171,9 +199,9 @@ export function createPhotonGeocoder(url: string, bounds?: Bounds): Geocoder {
     concurrency: CONCURRENCY,
     async search(request, signal): Promise<Suggestion[]> {
       const features = await ask(request, signal);
-      const judged = search(gazetteerOf(features), request);
-      return judged.length > 0
-        ? judged
+      const matched = search(gazetteerOf(features), request);
+      return matched.length > 0
+        ? matched
         : features.slice(0, GUESSES).map(guessOf);
     },
     close: () => undefined,

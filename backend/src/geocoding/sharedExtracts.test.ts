@@ -10,12 +10,13 @@ import { describe, expect, it, onTestFinished } from 'vitest';
 
 import { buildWorld } from './testMap';
 
-const folder = join(process.env.SHARED_DIR ?? '', 'osm');
+const folder = process.env.SHARED_DIR ?? '';
 
 describe.skipIf(!process.env.SHARED_DIR)('real extracts', () => {
   it.each([
-    ['baltimore-county', 'baltimore'],
-    ['liechtenstein', 'liechtenstein'],
+    ['osm/baltimore-county', 'osm/baltimore-queries'],
+    ['osm/liechtenstein', 'osm/liechtenstein-queries'],
+    ['cases/addresses', 'cases/addresses'],
   ])(
     'resolves 98%% of %s, every clean address, and none wrongly',
     { timeout: 60_000 },
@@ -23,10 +24,7 @@ describe.skipIf(!process.env.SHARED_DIR)('real extracts', () => {
       const dir = await mkdtemp(join(tmpdir(), 'geocoding-'));
       onTestFinished(() => rm(dir, { recursive: true }));
       const service = await buildWorld(join(folder, `${extract}.osm.pbf`), dir);
-      const csv = await readFile(
-        join(folder, `${queries}-queries.csv`),
-        'utf8'
-      );
+      const csv = await readFile(join(folder, `${queries}.csv`), 'utf8');
       const rows = Papa.parse<Record<string, string>>(csv, {
         header: true,
         skipEmptyLines: true,

@@ -23,6 +23,8 @@ const WORLD = { south: -90, west: -180, north: 90, east: 180 };
 export interface BuiltMap {
   dir: string;
   service: GeocodingService;
+  /** The label of what the query locates without a question. */
+  accepted(query: string): Promise<string | null>;
   remove(): Promise<void>;
 }
 
@@ -121,6 +123,10 @@ export class TestMap {
     return {
       dir,
       service,
+      accepted: async (query) => {
+        const [first, ...others] = await service.geocode({ query });
+        return first?.exact && others.length === 0 ? this.labelAt(first) : null;
+      },
       async remove() {
         service.close();
         await rm(dir, { recursive: true });

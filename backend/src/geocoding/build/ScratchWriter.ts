@@ -1,3 +1,5 @@
+import CheapRuler from 'cheap-ruler';
+
 import type { LonLat, Database } from '../../common';
 import type { Bounds, Point } from '../../generated';
 import { signatureOf } from '../text/tokens';
@@ -8,9 +10,9 @@ import {
   SETTLEMENT_REACH_KM,
 } from './mapTags';
 import { Outline } from './Outline';
-import { cellOf, type Finding, KM_PER_DEGREE } from './scratch';
+import { cellOf, type Feature } from './scratch';
 import type { Settlement } from './settlements';
-import { boundsOf } from './shapes';
+import { boundsOf, toPoint } from './shapes';
 
 /** One tagged address speaks for all of its street within this many degrees. */
 const PATCH_DECIMALS = 3;
@@ -24,7 +26,8 @@ export class ScratchWriter {
   constructor(db: Database) {
     const value = (text: string) => db.prepare<string | null>(text).pluck();
     this.sql = {
-      addFinding: db.prepare('INSERT INTO findings VALUES (?, ?)'),
+      addFeature: db.prepare('INSERT INTO features VALUES (?, ?)'),
+      addStreetPoints: db.prepare('INSERT INTO street_points VALUES (?, ?, ?)'),
       addNeighbour: db.prepare(
         'INSERT OR IGNORE INTO neighbours VALUES (?, ?, ?, ?, ?, ?, ?, ?)'
       ),
@@ -52,10 +55,10 @@ export class ScratchWriter {
     };
   }
 
-  addFinding(finding: Finding): void {
-    const { lat, lon, address, kind, names } = finding;
-    const cell = cellOf(finding);
-    this.sql.addFinding.run(cell, JSON.stringify(finding));
+  addFeature(feature: Feature): void {
+    const { lat, lon, address, kind, names } = feature;
+    const cell = cellOf(feature);
+    this.sql.addFeature.run(cell, JSON.stringify(feature));
     if (address.towns.length > 0 || address.postcode) {
       const patch = `${lat.toFixed(PATCH_DECIMALS)} ${lon.toFixed(PATCH_DECIMALS)}`;
       const { street, towns, postcode, state } = address;
@@ -98,15 +101,21 @@ export class ScratchWriter {
     const { lastInsertRowid } = this.sql.addSettlement.run(
       JSON.stringify(settlement)
     );
-    const tall = reachKm / KM_PER_DEGREE;
-    const wide = tall / Math.cos((lat * Math.PI) / 180);
-    this.sql.addSettlementBox.run(
-      lastInsertRowid,
-      lat - tall,
-      lat + tall,
-      lon - wide,
-      lon + wide
+    const [west, south, east, north] = new CheapRuler(lat).bufferPoint(
+      [lon, lat],
+      reachKm
     );
+    this.sql.addSettlementBox.run(lastInsertRowid, south, north, west, east);
+  }
+
+  addStreetPoints(names: string[], points: LonLat[]): void {
+    const cells = points.map((point) => cellOf(toPoint(point)));
+    for (const cell of new Set(cells))
+      this.sql.addStreetPoints.run(
+        cell,
+        JSON.stringify(names),
+        points.filter((_, at) => cells[at] === cell).join(' ')
+      );
   }
 
   addNumberedNode(id: number, address: Address): void {

@@ -1,4 +1,5 @@
 import { iso1A2Code } from '@rapideditor/country-coder';
+import CheapRuler from 'cheap-ruler';
 
 import type { LonLat, Database } from '../../common';
 import type { Point } from '../../generated';
@@ -7,15 +8,10 @@ import { remembered } from '../remembered';
 import { signatureOf } from '../text/tokens';
 import { MUNICIPAL_LEVEL, withHalves } from './mapTags';
 import { Outline } from './Outline';
-import {
-  CELL_DEGREES,
-  cellOf,
-  CELLS_PER_ROW,
-  type Finding,
-  KM_PER_DEGREE,
-} from './scratch';
+import { CELL_DEGREES, cellOf, CELLS_PER_ROW, type Feature } from './scratch';
 import type { StoredArea } from './ScratchWriter';
 import {
+  fittingPostcode,
   isTown,
   type PlacedSettlement,
   type Settlement,
@@ -117,7 +113,10 @@ export class Surroundings {
       .pluck();
     const settlement = remembered(5000, (id: number): PlacedSettlement => {
       const stored = JSON.parse(selectSettlement.get(id)!) as Settlement;
-      return { ...stored, municipality: municipalityIn(this.areasAt(stored)) };
+      const municipality = municipalityIn(this.areasAt(stored));
+      const { postcode } =
+        this.neighbourWith('postcode', stored, municipality) ?? {};
+      return { ...stored, municipality, postcode };
     });
     const [areaIds, settlementIds] = [
       idsIn('area_boxes'),
@@ -170,14 +169,17 @@ export class Surroundings {
     ];
   }
 
-  settingOf(finding: Finding): Setting {
-    const { address, lat, lon } = finding;
-    const areas = this.areasAt(finding);
+  settingOf(feature: Feature): Setting {
+    const { address, lat, lon } = feature;
+    const street =
+      feature.kind === 'street' ? feature.names[0] : address.street;
+    const site = { lat, lon, street };
+    const areas = this.areasAt(feature);
     const municipality = municipalityIn(areas);
     const ownTown = address.towns.at(0);
     const neighbourTown = ownTown
       ? undefined
-      : this.neighbourWith('town', finding, municipality);
+      : this.neighbourWith('town', site, municipality);
     const postalTown = ownTown ?? neighbourTown?.town;
     // Where the map has a town for the address, another town's node does not overrule it.
     const isOverruled = (settlement: Settlement): boolean =>
@@ -185,10 +187,11 @@ export class Surroundings {
       isTown(settlement) &&
       !settlement.names.includes(postalTown) &&
       this.postalTowns(settlement.names[0]);
+    const around = this.settlementsIn(cellOf(feature));
     const settlements = settlementsOf(
-      finding,
+      feature,
       municipality,
-      this.settlementsIn(cellOf(finding))
+      municipality ? around : fittingPostcode(around, address.postcode)
     ).filter((settlement) => !isOverruled(settlement));
     const isLocal = (area: Area): boolean =>
       area.level >= LOCAL_LEVEL || area.isTown;
@@ -211,13 +214,15 @@ export class Surroundings {
           address.country ||
           this.countryAt(`${lon.toFixed(3)} ${lat.toFixed(3)}`),
         town: postalTown ?? (municipality ?? settlements.at(0))?.names[0] ?? '',
+        townIsOwn:
+          Boolean(ownTown ?? municipality) || areas.some((area) => area.isTown),
         state,
         local: distinct(local),
         wider: distinct(wider),
       },
       postcode:
         ownPostcode ??
-        this.neighbourWith('postcode', finding, municipality, postalTown)
+        this.neighbourWith('postcode', site, municipality, postalTown)
           ?.postcode ??
         '',
       postcodeIsOwn: ownPostcode !== undefined,
@@ -233,19 +238,16 @@ export class Surroundings {
   /** The nearest address that has the part, on this side of the municipal border. */
   private neighbourWith(
     part: 'town' | 'postcode',
-    finding: Finding,
+    { lat, lon, street }: Point & { street?: string },
     municipality: Area | undefined,
     town?: string
   ): Neighbour | undefined {
-    const street =
-      finding.kind === 'street' ? finding.names[0] : finding.address.street;
-    const kmPerLon = KM_PER_DEGREE * Math.cos((finding.lat * Math.PI) / 180);
+    const ruler = new CheapRuler(lat);
+    const here: LonLat = [lon, lat];
     let nearest: Neighbour | undefined;
     let nearestKm = NEIGHBOUR_REACH_KM;
-    for (const neighbour of this.neighboursOf(cellOf(finding))) {
-      const north = (neighbour.lat - finding.lat) * KM_PER_DEGREE;
-      const east = (neighbour.lon - finding.lon) * kmPerLon;
-      const plainKm = Math.sqrt(north * north + east * east);
+    for (const neighbour of this.neighboursOf(cellOf({ lat, lon }))) {
+      const plainKm = ruler.distance(here, [neighbour.lon, neighbour.lat]);
       if (plainKm * SAME_STREET_WEIGHT >= nearestKm || !neighbour[part])
         continue;
       const km =

@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import { type BuildInput, openDatabase } from '../../common';
 import { INDEX_FILE, INDEX_SCHEMA, INDEX_VERSION } from '../indexFormat';
 import { collect } from './collect';
+import { findCrossings } from './findCrossings';
 import { SCRATCH_SCHEMA } from './scratch';
 import { ScratchWriter } from './ScratchWriter';
 import { writeSpots } from './writeSpots';
@@ -26,7 +27,9 @@ export async function buildIndex(input: BuildInput): Promise<void> {
         `PRAGMA ${file}.journal_mode = OFF; PRAGMA ${file}.synchronous = OFF; PRAGMA ${file}.cache_size = -${CACHE_KIB}`
       );
     db.exec(`BEGIN; ${INDEX_SCHEMA} ${SCRATCH_SCHEMA}`);
-    await collect(stage(0, 0.5), new ScratchWriter(db));
+    const scratch = new ScratchWriter(db);
+    await collect(stage(0, 0.5), scratch);
+    findCrossings(db, scratch);
     await writeSpots(db, stage(0.5, 0.9));
     await writeTerms(db, input.signal);
     db.exec(`PRAGMA user_version = ${INDEX_VERSION}; COMMIT`);

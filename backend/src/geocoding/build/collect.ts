@@ -18,10 +18,10 @@ import {
   isStreet,
   namesOf,
   NO_ADDRESS,
-  placeNamesOf,
 } from './mapTags';
+import { placeNamesOf, prominenceOf } from './placeTags';
 import type { ScratchWriter } from './ScratchWriter';
-import { centreOf, toPoint } from './shapes';
+import { centreOf, radiusMetres, toPoint } from './shapes';
 
 const FIRST_PASS_SHARE = 0.2;
 
@@ -81,17 +81,26 @@ function addStop(
   type: string,
   id: number,
   tags: OsmTags,
-  { lat, lon }: Point
+  { lat, lon }: Point,
+  outline: LonLat[] = []
 ): Address {
+  const names = placeNamesOf(tags);
   const own = addressOf(tags);
   const address = own.street
     ? own
     : filledIn(own, scratch.streetMember(type, id));
-  scratch.addFinding({
+  scratch.addFeature({
     kind: 'address',
     lat,
     lon,
-    names: placeNamesOf(tags),
+    names,
+    place:
+      names.length > 0
+        ? {
+            prominence: prominenceOf(tags),
+            radiusM: radiusMetres({ lat, lon }, outline),
+          }
+        : undefined,
     address,
     source: SOURCE.mapped,
   });
@@ -104,7 +113,7 @@ function addNamed(
   tags: OsmTags,
   { lat, lon }: Point
 ): void {
-  scratch.addFinding({
+  scratch.addFeature({
     kind,
     lat,
     lon,
@@ -129,9 +138,9 @@ function addInterpolated(
     const from = ends[index];
     const address = filledIn(filledIn(from.address, to.address), shared);
     if (to.address.street && to.address.street !== address.street) return;
-    const line = points.slice(from.at, to.at + 1).map(toPoint);
+    const line = points.slice(from.at, to.at + 1);
     const add = (number: string, { lat, lon }: Point, source: number): void =>
-      scratch.addFinding({
+      scratch.addFeature({
         kind: 'address',
         lat,
         lon,
@@ -158,8 +167,9 @@ function addOutlined(
   { id, tags }: OsmWay | OsmRelation,
   lines: LonLat[][]
 ): void {
-  const centre = centreOf(lines.flat());
-  if (isStop(tags)) addStop(scratch, type, id, tags, centre);
+  const outline = lines.flat();
+  const centre = centreOf(outline);
+  if (isStop(tags)) addStop(scratch, type, id, tags, centre, outline);
   const area = areaOf(tags);
   if (!area) return;
   scratch.addArea(area, lines);
@@ -182,6 +192,8 @@ function readWay(
   if (isLine) addInterpolated(scratch, way, points);
   if (isStreet(tags))
     addNamed(scratch, 'street', tags, toPoint(points[points.length >> 1]));
+  if (isStreet(tags) && tags.highway)
+    scratch.addStreetPoints(namesOf(tags), points);
   addOutlined(scratch, 'way', way, [points]);
 }
 

@@ -1,5 +1,8 @@
+import CheapRuler from 'cheap-ruler';
+
+import type { LonLat } from '../../common';
 import type { Point } from '../../generated';
-import { lengthKm, pointAlong } from './shapes';
+import { toPoint } from './shapes';
 
 const MOST_HOUSES = 500;
 /** Along a longer line an even spacing says too little about where a house is. */
@@ -36,12 +39,14 @@ export function housesBetween(
   from: string,
   to: string,
   rule: string,
-  line: Point[]
+  line: LonLat[]
 ): (Point & { number: string })[] {
-  if (lengthKm(line) > LONGEST_KM) return [];
+  const ruler = new CheapRuler(line[0][1]);
+  const lengthKm = ruler.lineDistance(line);
+  if (lengthKm > LONGEST_KM) return [];
   const numbers = numbersBetween(from, to, rule);
   return numbers.map((number, at) => ({
     number,
-    ...pointAlong(line, (at + 1) / (numbers.length + 1)),
+    ...toPoint(ruler.along(line, (lengthKm * (at + 1)) / (numbers.length + 1))),
   }));
 }

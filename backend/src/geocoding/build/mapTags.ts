@@ -14,30 +14,6 @@ export const DISTRICT_REACH_KM: Partial<Record<string, number>> = {
   hamlet: 0.8,
 };
 
-const PLACE_KEYS = [
-  'amenity',
-  'shop',
-  'tourism',
-  'leisure',
-  'historic',
-  'office',
-  'craft',
-  'healthcare',
-  'club',
-  'building',
-  'man_made',
-  'mountain_pass',
-];
-const PLACE_VALUES: Record<string, string[]> = {
-  railway: ['station', 'halt'],
-  aeroway: ['aerodrome', 'terminal'],
-  aerialway: ['station'],
-  natural: ['peak', 'beach', 'cave_entrance', 'spring', 'water'],
-  waterway: ['waterfall'],
-  landuse: ['cemetery', 'industrial', 'retail', 'commercial'],
-  highway: ['services', 'rest_area'],
-  place: ['farm', 'isolated_dwelling'],
-};
 const NOT_STREETS = new Set([
   'bus_stop',
   'platform',
@@ -131,22 +107,6 @@ export function isStreet(tags: OsmTags): boolean {
     (tags.place === 'square' ||
       (tags.highway !== undefined && !NOT_STREETS.has(tags.highway)))
   );
-}
-
-/** The names under which an element can be a stop: a museum, a shop, a named house. */
-export function placeNamesOf(tags: OsmTags): string[] {
-  const houseName = tags['addr:housename'];
-  if (!tags.name && !houseName) return [];
-  const isPlace =
-    tags.information === undefined || tags.information === 'office'
-      ? PLACE_KEYS.some((key) => key in tags) ||
-        Object.entries(PLACE_VALUES).some(([key, values]) =>
-          values.includes(tags[key] ?? '')
-        )
-      : false;
-  return [
-    ...new Set([...(isPlace ? namesOf(tags) : []), houseName ?? '']),
-  ].filter((name) => /\p{L}.*\p{L}/u.test(name));
 }
 
 export function isSettlement({ place = '', name }: OsmTags): boolean {

@@ -3,7 +3,6 @@ import type { Address } from './mapTags';
 
 /** The side of the squares in which spots are given their surroundings: about a kilometre. */
 export const CELL_DEGREES = 0.01;
-export const KM_PER_DEGREE = 111;
 export const CELLS_PER_ROW = 36_002;
 
 export function cellOf({ lat, lon }: Point): number {
@@ -14,17 +13,21 @@ export function cellOf({ lat, lon }: Point): number {
 }
 
 /** Something on the map that a query may name. */
-export interface Finding extends Point {
-  kind: 'address' | 'street' | 'area';
+export interface Feature extends Point {
+  kind: 'address' | 'street' | 'area' | 'crossing';
   /** Of the street, the area, or the place at the address. */
   names: string[];
   address: Address;
   source: number;
+  place?: { prominence: number; radiusM: number };
+  /** At a crossing, the names of the other street. */
+  crossNames?: string[];
 }
 
 /** What is read from the extract waits on disk, so that memory does not grow with its size. */
 export const SCRATCH_SCHEMA = `
-  CREATE TABLE scratch.findings (cell INTEGER, json TEXT);
+  CREATE TABLE scratch.features (cell INTEGER, json TEXT);
+  CREATE TABLE scratch.street_points (cell INTEGER, names TEXT, points TEXT);
   CREATE TABLE scratch.numbered_nodes (id INTEGER PRIMARY KEY, json TEXT);
   CREATE TABLE scratch.street_members (
     type TEXT, ref INTEGER, json TEXT, PRIMARY KEY (type, ref)

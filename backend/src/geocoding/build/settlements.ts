@@ -17,6 +17,8 @@ export interface Municipality {
 
 export interface PlacedSettlement extends Settlement {
   municipality: Municipality | undefined;
+  /** That of the addresses at its middle. */
+  postcode: string | undefined;
 }
 
 export function isTown({ place }: Settlement): boolean {
@@ -33,6 +35,21 @@ function spansMunicipalities({
     place === 'city' &&
     municipality !== undefined &&
     !municipality.names.some((name) => name.includes(names[0]))
+  );
+}
+
+/** Where one town has the house's postcode at its middle, those with another have no claim. */
+export function fittingPostcode(
+  around: PlacedSettlement[],
+  postcode: string
+): PlacedSettlement[] {
+  if (!around.some((other) => isTown(other) && other.postcode === postcode))
+    return around;
+  return around.filter(
+    (other) =>
+      !isTown(other) ||
+      other.place === 'city' ||
+      (other.postcode ?? postcode) === postcode
   );
 }
 

@@ -24,26 +24,12 @@ export function centreOf(points: LonLat[]): Point {
   return { lat: mean(1), lon: mean(0) };
 }
 
-function stretchesKm(line: Point[]): number[] {
-  return line.slice(1).map((point, at) => greatCircleKm(line[at], point));
-}
-
-export function lengthKm(line: Point[]): number {
-  return stretchesKm(line).reduce((sum, km) => sum + km, 0);
-}
-
-/** The point at a fraction of the line's length. */
-export function pointAlong(line: Point[], fraction: number): Point {
-  let left = lengthKm(line) * fraction;
-  for (const [at, km] of stretchesKm(line).entries()) {
-    if (left < km) {
-      const [from, to, share] = [line[at], line[at + 1], left / km];
-      return {
-        lat: from.lat + (to.lat - from.lat) * share,
-        lon: from.lon + (to.lon - from.lon) * share,
-      };
-    }
-    left -= km;
-  }
-  return line[line.length - 1];
+export function radiusMetres(centre: Point, points: LonLat[]): number {
+  return Math.round(
+    1000 *
+      points.reduce(
+        (km, point) => Math.max(km, greatCircleKm(centre, toPoint(point))),
+        0
+      )
+  );
 }

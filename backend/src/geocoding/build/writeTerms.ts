@@ -7,8 +7,8 @@ import { withOneLetterLess } from '../text/spelling';
 import { hasRole } from '../text/tokens';
 
 const PAGE = 2000;
-const SHORTEST_SLIPPED = 4;
-const LONGEST_SLIPPED = 40;
+const SHORTEST_MISTYPED = 4;
+const LONGEST_MISTYPED = 40;
 
 interface Terms {
   all: Set<string>;
@@ -69,8 +69,8 @@ export async function writeTerms(
         addTerm.run(term, name.id, Number(anchors.has(term)));
       for (const [spelling, term] of spellings)
         if (
-          spelling.length >= SHORTEST_SLIPPED &&
-          spelling.length <= LONGEST_SLIPPED &&
+          spelling.length >= SHORTEST_MISTYPED &&
+          spelling.length <= LONGEST_MISTYPED &&
           !/\d/.test(spelling)
         )
           addSpelling.run(spelling, term);
@@ -86,7 +86,7 @@ export async function writeTerms(
     INSERT INTO postings
       SELECT term, mayAnchor AND uses = min(iif(mayAnchor, uses, NULL)) OVER (PARTITION BY name), name
       FROM name_terms JOIN terms USING (term) ORDER BY 1, 2, 3;
-    INSERT OR IGNORE INTO slips
+    INSERT OR IGNORE INTO deletions
       SELECT value, term FROM spellings, json_each(one_letter_less(spelling)) ORDER BY 1, 2;
   `);
 }

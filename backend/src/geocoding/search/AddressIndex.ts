@@ -19,7 +19,7 @@ const RARE_USES = 12;
 const MOST_LOOSE_NAMES = 60;
 const MOST_PREFIX_POSTINGS = 4000;
 const SPOT =
-  'SELECT key, locality, lat, lon, source, number, street, postcode, postcodeIsOwn FROM spots';
+  'SELECT key, locality, lat, lon, source, number, street, postcode, postcodeIsOwn, radiusM FROM spots';
 
 /** Reads the index that `buildIndex` wrote. */
 export class AddressIndex implements Gazetteer {
@@ -50,18 +50,21 @@ export class AddressIndex implements Gazetteer {
           SELECT id, kind, text FROM names WHERE id IN (
             SELECT name FROM postings WHERE term BETWEEN :from AND :to LIMIT ${MOST_PREFIX_POSTINGS}
           ) ORDER BY kind = 'place', abs(lat - :lat) + abs(lon - :lon), length(text) LIMIT ${MOST_LOOSE_NAMES}`),
-        slips: db
+        deletions: db
           .prepare<string>(
-            'SELECT DISTINCT term FROM slips WHERE slip IN (SELECT value FROM json_each(?))'
+            'SELECT DISTINCT term FROM deletions WHERE deletion IN (SELECT value FROM json_each(?))'
           )
           .pluck(),
         spots: db.prepare<Spot>(`${SPOT} WHERE name = ? AND key = ?`),
         nearNumbers: db.prepare<Spot>(`
-          ${SPOT} WHERE name = :name AND key > '' AND locality IN (SELECT value FROM json_each(:localities))
+          ${SPOT} WHERE name = :name AND key >= '0' AND locality IN (SELECT value FROM json_each(:localities))
           ORDER BY abs(key - :number), key LIMIT :limit`),
         locality: db
           .prepare<string>('SELECT json FROM localities WHERE id = ?')
           .pluck(),
+        postcodeStreets: db.prepare<NameRow>(
+          'SELECT id, kind, text FROM postcode_streets JOIN names ON id = name WHERE code = ?'
+        ),
         postcode: db.prepare<PostcodeUse>(
           'SELECT code, town, south, west, north, east FROM postcodes WHERE code BETWEEN ? AND ? LIMIT 2000'
         ),
@@ -93,7 +96,7 @@ export class AddressIndex implements Gazetteer {
       this.sql.postcode.all(prefix, `${prefix}~`)
     );
     this.termsLike = remembered(5000, (word: string) =>
-      this.sql.slips.all(JSON.stringify(withOneLetterLess(word)))
+      this.sql.deletions.all(JSON.stringify(withOneLetterLess(word)))
     );
   }
 
@@ -130,6 +133,10 @@ export class AddressIndex implements Gazetteer {
         this.namesByPrefix(`${prefix} ${around}`.trim())
       )
     );
+  }
+
+  streetsWithPostcode(code: string): NameRow[] {
+    return this.sql.postcodeStreets.all(code);
   }
 
   spots(name: NameRow, key = ''): Spot[] {

@@ -1,34 +1,32 @@
 import { greatCircleKm } from '@route-optimizer/core/geo';
 
-import { findName } from '../text/nameMatch';
+import { PROMINENCE } from '../indexFormat';
+import { findName, overlaps } from '../text/nameMatch';
 import { COST } from '../text/names';
 import type { Candidate } from './candidates';
 
 /** Entrances, shops and the outline of one building all carry its address. */
 const ONE_HOUSE_KM = 0.1;
 const ONE_PLACE_KM = 0.15;
+/** Within this, a shop, stop, street or district of the same name is named after the sight. */
+const NAMED_AFTER_KM = 2;
 
-export function agrees({ verdict, reading }: Candidate): boolean {
+export function agrees({ fit, reading }: Candidate): boolean {
   return (
-    !verdict.elsewhere &&
-    !verdict.otherPostcode &&
+    !fit.elsewhere &&
+    !fit.otherPostcode &&
+    !fit.otherNumber &&
     !reading.unfinished &&
-    // A name that is both cut short and mistyped needs the town or postcode behind it.
-    reading.cost <
-      (verdict.agreements > 0 ? COST.loose : COST.omitted + COST.typo)
+    reading.cost < COST.guess &&
+    // A name that is mistyped, or much shortened, needs the town or postcode behind it.
+    (fit.agreements > 0 ||
+      (!reading.mistyped && reading.cost < COST.omitted + COST.typo))
   );
 }
 
 /** The tokens that the name and the number account for. */
 function width({ reading, number }: Candidate): number {
   return reading.end - reading.start + (number ? number.end - number.start : 0);
-}
-
-function overlap(
-  { reading: a }: Candidate,
-  { reading: b }: Candidate
-): boolean {
-  return a.start < b.end && b.start < a.end;
 }
 
 /** One street is often tagged in two spellings. */
@@ -49,14 +47,14 @@ function isSameName(
 /** Whether the words fit the other name so well that `candidate` would be a guess. */
 function isRivalOf(candidate: Candidate, other: Candidate): boolean {
   if (
-    other.verdict.elsewhere ||
+    other.fit.elsewhere ||
     other.reading.unfinished ||
-    !overlap(candidate, other) ||
+    !overlaps(candidate.reading, other.reading) ||
     isSameName(candidate, other)
   )
     return false;
-  if (other.verdict.strays !== candidate.verdict.strays)
-    return other.verdict.strays < candidate.verdict.strays;
+  if (other.fit.strays !== candidate.fit.strays)
+    return other.fit.strays < candidate.fit.strays;
   return (
     candidate.reading.cost >= COST.omitted &&
     other.reading.cost <= candidate.reading.cost &&
@@ -72,11 +70,49 @@ function keepLeast(
   return candidates.filter((candidate) => measure(candidate) === least);
 }
 
+/** A point inside a park's outline, or the next piece of a bridge, is no way off. */
+function gapKm({ spot: a }: Candidate, { spot: b }: Candidate): number {
+  return Math.max(0, greatCircleKm(a, b) - (a.radiusM + b.radiusM) / 1000);
+}
+
+/** Two sights of one name are always a question. */
+function outranks(place: Candidate, other: Candidate): boolean {
+  return (
+    other.spot.source > Math.max(place.spot.source, PROMINENCE.sight) &&
+    (place.spot.source === PROMINENCE.landmark ||
+      gapKm(place, other) < NAMED_AFTER_KM)
+  );
+}
+
+/** Whether a street or an area that the same words name may be meant, and not the place. */
+function isRivalOfPlace(
+  place: Candidate,
+  other: Candidate,
+  town: string
+): boolean {
+  if (
+    other.fit.elsewhere ||
+    other.reading.cost > place.reading.cost ||
+    !overlaps(place.reading, other.reading)
+  )
+    return false;
+  const isSight = place.spot.source <= PROMINENCE.sight;
+  const km = gapKm(place, other);
+  if (other.level === 'area')
+    return (
+      !isSight || km > NAMED_AFTER_KM || town.includes(other.reading.row.text)
+    );
+  return (
+    km >
+    (place.spot.source === PROMINENCE.landmark ? NAMED_AFTER_KM : ONE_PLACE_KM)
+  );
+}
+
 /** The one in the middle, if all are close enough to be a single house or place. */
 function asOne(candidates: Candidate[]): Candidate | null {
-  const reach = candidates[0].level === 'house' ? ONE_HOUSE_KM : ONE_PLACE_KM;
-  const spread = ({ spot }: Candidate): number =>
-    Math.max(...candidates.map((other) => greatCircleKm(spot, other.spot)));
+  const reach = candidates[0].level === 'place' ? ONE_PLACE_KM : ONE_HOUSE_KM;
+  const spread = (candidate: Candidate): number =>
+    Math.max(...candidates.map((other) => gapKm(candidate, other)));
   if (spread(candidates[0]) > 2 * reach) return null;
   const [middle] = keepLeast(candidates, spread);
   return spread(middle) <= reach ? middle : null;
@@ -95,33 +131,30 @@ export function clearMatch(
   const houses = agreeing.filter(({ level }) => level === 'house');
   let best = houses.length > 0 ? houses : agreeing;
   if (best.length === 0) return null;
-  best = keepLeast(best, ({ verdict }) => verdict.strays);
+  best = keepLeast(best, ({ fit }) => fit.strays);
   best = keepLeast(best, ({ reading }) => reading.cost);
-  best = keepLeast(best, ({ verdict }) => -verdict.agreements);
+  best = keepLeast(best, ({ fit }) => -fit.agreements);
   // A mapped house outranks an interpolated one of its own town, not one of another town.
   const [surest] = keepLeast(best, ({ spot }) => spot.source);
-  best = best.filter(
-    (other) =>
-      other.spot.source === surest.spot.source ||
-      townOf(other) !== townOf(surest) ||
-      greatCircleKm(other.spot, surest.spot) > 1
+  best = best.filter((other) =>
+    other.level === 'place'
+      ? !outranks(surest, other)
+      : other.spot.source === surest.spot.source ||
+        townOf(other) !== townOf(surest) ||
+        greatCircleKm(other.spot, surest.spot) > 1
   );
   const match = asOne(best);
   if (!match) return null;
   // A shop that was mapped without the postcode does not excuse one that its building contradicts.
-  const isGainsaid = (other: Candidate): boolean =>
+  const isContradicted = (other: Candidate): boolean =>
     other.reading === match.reading &&
-    other.verdict.otherPostcode &&
+    other.fit.otherPostcode &&
     other.spot.postcodeIsOwn === 1 &&
     greatCircleKm(other.spot, match.spot) < ONE_HOUSE_KM;
-  if (!match.spot.postcodeIsOwn && candidates.some(isGainsaid)) return null;
+  if (!match.spot.postcodeIsOwn && candidates.some(isContradicted)) return null;
   const isRival = (other: Candidate): boolean =>
     match.level === 'place'
-      ? !other.verdict.elsewhere &&
-        other.reading.cost <= match.reading.cost &&
-        overlap(match, other) &&
-        greatCircleKm(other.spot, match.spot) >
-          (other.level === 'street' ? ONE_PLACE_KM : -1)
+      ? isRivalOfPlace(match, other, townOf(other))
       : isRivalOf(match, other);
   return rivals(match).some(isRival) ? null : match;
 }

@@ -9,10 +9,12 @@ export interface PostcodeUse extends Bounds {
 
 /** What a search looks things up in: the region's index, or what a Photon server has answered. */
 export interface Gazetteer {
-  /** Every name that may stand whole in the query, with at most one slip. */
+  /** Every name that may stand whole in the query, with at most one typo. */
   namesIn(query: Query): NameRow[];
   /** Some names with a word that begins with one of the prefixes, the nearest first. */
   namesStarting(prefixes: string[], near: Point | undefined): NameRow[];
+  /** Only in countries where a postcode is a street or part of one. */
+  streetsWithPostcode(code: string): NameRow[];
   /** The houses with this number key, or with none, the name's own spots. */
   spots(name: NameRow, key?: string): Spot[];
   housesNearNumber(

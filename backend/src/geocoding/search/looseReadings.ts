@@ -2,14 +2,14 @@ import type { NameRow } from '../indexFormat';
 import { findNameLoosely } from '../text/nameMatch';
 import { nameOf } from '../text/names';
 import { hasRole } from '../text/tokens';
-import type { Inquiry } from './candidates';
+import type { SearchContext } from './candidates';
 import { distinct } from './gazetteer';
 import { type Reading, readingsOf } from './readings';
 
 const MOST_LOOSE_WORDS = 4;
 const MOST_LOOSE_READINGS = 40;
 
-function loosePrefixes({ query }: Inquiry, areas: Reading[]): string[] {
+function loosePrefixes({ query }: SearchContext, areas: Reading[]): string[] {
   const { tokens, open } = query;
   const isTown = (at: number): boolean =>
     at > 1 &&
@@ -36,15 +36,15 @@ function loosePrefixes({ query }: Inquiry, areas: Reading[]): string[] {
 
 /** Names that the query has begun or holds only part of, beyond those that it holds `whole`. */
 export function looseReadings(
-  inquiry: Inquiry,
+  context: SearchContext,
   rows: NameRow[],
   whole: Reading[]
 ): Reading[] {
-  const { index, query, near } = inquiry;
+  const { index, query, near } = context;
   const areas = whole.filter(({ row }) => row.kind === 'area');
   const read = new Set(whole.map(({ row }) => row.id));
   const unread = distinct([
-    ...index.namesStarting(loosePrefixes(inquiry, areas), near),
+    ...index.namesStarting(loosePrefixes(context, areas), near),
     ...rows,
   ]).filter(({ id }) => !read.has(id));
   const begun = query.open ? readingsOf(query, unread) : [];

@@ -3,10 +3,12 @@ import { greatCircleKm } from '@route-optimizer/core/geo';
 import type { Bounds } from '../../generated';
 import { type Locality, postcodeKey, type Spot } from '../indexFormat';
 import type { Country } from '../text/countries';
+import type { Query } from '../text/nameMatch';
 import { hasRole, type Token } from '../text/tokens';
 import type { Gazetteer } from './gazetteer';
+import type { TokenCoverage } from './TokenCoverage';
 
-export interface TypedPostcode {
+interface TypedPostcode {
   start: number;
   end: number;
   code: string;
@@ -14,7 +16,7 @@ export interface TypedPostcode {
 
 export type PostcodeFit = 'same' | 'possible' | 'other';
 
-const MOST_TOKENS = 6;
+export const MOST_POSTCODE_TOKENS = 6;
 const AREA_DIGITS = 2;
 /** The end of a long postcode that tells one street from the next. */
 const LOCAL_PART = 3;
@@ -26,7 +28,7 @@ function shapeOf(code: string): string {
 }
 
 /** Stretches of the free tokens that may be a postcode here, the longest first. */
-export function typedPostcodes(
+function typedPostcodes(
   tokens: Token[],
   free: boolean[],
   country: Country,
@@ -39,11 +41,13 @@ export function typedPostcodes(
       (tokens[start].gap === ' ' &&
         hasRole(tokens[start - 1], 'unit') &&
         free[start - 1] &&
-        tokens[start - 1].key.length > 2);
+        tokens[start - 1].key.length > 2 &&
+        // A town's name may end like a flat's label: "Roland Park 21210".
+        tokens[start].text.length < 5);
     let code = '';
     for (
       let end = start + 1;
-      end <= start + MOST_TOKENS && free[end - 1];
+      end <= start + MOST_POSTCODE_TOKENS && free[end - 1];
       end += 1
     ) {
       if (end > start + 1 && tokens[end - 1].gap === ',') break;
@@ -85,7 +89,7 @@ function isSameCode(typed: string, mapped: string, postcode: string): boolean {
   );
 }
 
-export function postcodeFit(
+function postcodeFit(
   index: Gazetteer,
   typed: string,
   spot: Spot,
@@ -95,7 +99,7 @@ export function postcodeFit(
   const mapped = postcodeKey(spot.postcode);
   if (mapped && isSameCode(typed, mapped, spot.postcode)) return 'same';
   if (spot.postcodeIsOwn) return 'other';
-  // The spot's postcode is a neighbour's or unknown, so judge by where the typed one is in use.
+  // The spot's postcode is a neighbour's or unknown, so go by where the typed one is in use.
   const isNear = ({ south, west, north, east }: Bounds): boolean => {
     const lat = Math.min(north, Math.max(south, spot.lat));
     const lon = Math.min(east, Math.max(west, spot.lon));
@@ -115,4 +119,44 @@ export function postcodeFit(
           /^\d{4}$/.test(typed) ||
           OUTWARD_CODE.test(typed);
   return fits ? 'possible' : 'other';
+}
+
+/** Crosses off the query's postcode, and gives how it fits the spot. */
+export function takePostcode(
+  index: Gazetteer,
+  { tokens, open, isBusinessMail }: Query,
+  coverage: TokenCoverage,
+  spot: Spot,
+  locality: Locality,
+  country: Country
+): PostcodeFit | 'none' {
+  const mapped = postcodeKey(spot.postcode);
+  const last = tokens.length - 1;
+  if (
+    open &&
+    tokens[last].kind === 'number' &&
+    mapped.startsWith(tokens[last].text) &&
+    coverage.take({ start: last, end: last + 1 })
+  )
+    return 'same';
+  const typed = typedPostcodes(tokens, coverage.free, country, mapped);
+  // "3511 AB" is not "3511 CD", though "3511" alone would do.
+  const whole = typed.filter(
+    (a) =>
+      !typed.some(
+        (b) =>
+          b !== a && b.start <= a.start && b.end >= a.end && a.code !== mapped
+      )
+  );
+  const fits = whole.map(({ code }) => {
+    const fit = postcodeFit(index, code, spot, locality, country);
+    const mayBeOfBox =
+      isBusinessMail && code.startsWith(mapped.slice(0, AREA_DIGITS));
+    return fit === 'other' && mayBeOfBox ? 'possible' : fit;
+  });
+  const fit = (['same', 'other', 'possible'] as const).find((kind) =>
+    fits.includes(kind)
+  );
+  if (fit) coverage.take(whole[fits.indexOf(fit)]);
+  return fit ?? 'none';
 }

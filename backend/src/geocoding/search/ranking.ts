@@ -5,7 +5,7 @@ import { formatAddress } from '../formatAddress';
 import { countryOf } from '../text/countries';
 import type { Query } from '../text/nameMatch';
 import { isLatin } from '../text/tokens';
-import { type Candidate, type Inquiry, neighboursIn } from './candidates';
+import { type Candidate, type SearchContext, neighboursIn } from './candidates';
 import { agrees } from './clearMatch';
 import type { Gazetteer } from './gazetteer';
 
@@ -13,31 +13,43 @@ const MOST_SUGGESTIONS = 6;
 /** Suggestions much worse than the best one are noise. */
 const WORST_GAP = 24;
 const SAME_LABEL_KM = 0.15;
-const LEVEL_PENALTY = { house: 0, place: 2, area: 1, street: 8, near: 9 };
+const LEVEL_PENALTY = {
+  house: 0,
+  crossing: 0,
+  place: 2,
+  area: 1,
+  street: 8,
+  near: 9,
+};
 
 function penaltyOf(
-  { reading, verdict, level, number }: Candidate,
+  { reading, fit, level, number, spot }: Candidate,
   { tokens }: Query,
   hasNumbers: boolean
 ): number {
   const isInOtherScript =
     isLatin(tokens[reading.start]) !== isLatin(reading.name.words[0]);
+  // The very house comes ahead of its bare street in a town that the map only guessed.
+  const doubt =
+    level === 'house' && fit.otherThanGuessedTown && !fit.otherPostcode
+      ? 3
+      : (fit.elsewhere ? 10 : 0) + 5 * fit.strays;
   return (
     reading.cost +
+    (level === 'place' ? spot.source / 4 : 0) +
     (level === 'street' && !number ? 1 : LEVEL_PENALTY[level]) +
     (hasNumbers && !number ? 8 : 0) +
     (reading.unfinished ? 1 : 0) +
     (isInOtherScript ? 1 : 0) +
-    (verdict.elsewhere ? 10 : 0) +
-    (verdict.otherPostcode ? 4 : 0) +
-    5 * verdict.strays -
-    2 * verdict.agreements
+    (fit.otherPostcode ? 4 : 0) +
+    doubt -
+    2 * fit.agreements
   );
 }
 
 export function suggestionOf(
   index: Gazetteer,
-  { reading, spot, level }: Candidate,
+  { reading, spot, level, fit }: Candidate,
   exact: boolean
 ): Suggestion {
   const { country, town, state } = index.locality(spot.locality);
@@ -49,29 +61,38 @@ export function suggestionOf(
       : level === 'place'
         ? { name: text, street: spot.street, number, postcode }
         : { street: text, number, postcode };
+  const readAs = [reading.mistyped && text, fit.mistypedTown]
+    .filter(Boolean)
+    .join(', ');
+  // A guessed town would only contradict the user, where the postcode tells the house apart.
+  const shownTown = fit.otherThanGuessedTown && postcode ? '' : town;
   return {
-    address: formatAddress({ ...parts, town, state }, countryOf(country)),
+    address: formatAddress(
+      { ...parts, town: shownTown, state },
+      countryOf(country)
+    ),
     lat,
     lon,
     exact,
+    ...(readAs && { readAs }),
   };
 }
 
 /** While the user types, a house is exact though its street's name is not all there yet. */
 function isExact(candidate: Candidate, { open }: Query): boolean {
-  const { level, verdict } = candidate;
-  if (level !== 'house' && level !== 'place') return false;
+  const { level, fit } = candidate;
+  if (!['house', 'crossing', 'place'].includes(level)) return false;
   return open
-    ? !verdict.elsewhere && !verdict.otherPostcode
+    ? !fit.elsewhere && !fit.otherPostcode && !fit.otherNumber
     : agrees(candidate);
 }
 
 /** The likeliest few. `near` only breaks ties. */
 export function ranked(
-  inquiry: Inquiry,
+  context: SearchContext,
   candidates: Candidate[]
 ): Suggestion[] {
-  const { index, query, near } = inquiry;
+  const { index, query, near } = context;
   const hasNumbers = candidates.some(
     ({ number, level }) => number !== null && level !== 'area'
   );
@@ -100,7 +121,7 @@ export function ranked(
       (other) =>
         greatCircleKm(other, suggestion) <=
         (other.address === suggestion.address
-          ? SAME_LABEL_KM
+          ? SAME_LABEL_KM + candidate.spot.radiusM / 1000
           : candidate.level === 'street' || candidate.level === 'place'
             ? 0
             : -1)
@@ -128,7 +149,7 @@ export function ranked(
     const localities = candidates
       .filter((other) => streetOf(other) === street)
       .map(({ spot }) => spot.locality);
-    neighboursIn(inquiry, candidate, localities).forEach(add);
+    neighboursIn(context, candidate, localities).forEach(add);
   }
   // A lone exact suggestion is accepted without a look, which only a clear match may be.
   const isLone = suggestions.length === 1 && !query.open;

@@ -23,7 +23,7 @@ export function readingsOf(query: Query, rows: NameRow[]): Reading[] {
   });
 }
 
-function startsSegment(tokens: Token[], at: number): boolean {
+export function startsSegment(tokens: Token[], at: number): boolean {
   return at === 0 || at === tokens.length || tokens[at].gap === ',';
 }
 
@@ -36,7 +36,26 @@ function withSign(tokens: Token[], number: TypedNumber): TypedNumber {
 
 function numberAhead(tokens: Token[], { start }: Match): TypedNumber | null {
   const number = numberBefore(tokens, start);
-  if (!number || isFlatNumber(tokens, number)) return null;
+  if (!number) return null;
+  const isFlat = isFlatNumber(tokens, number);
+  const holdsTwo =
+    tokens[start].gap !== ',' &&
+    number.parts
+      .slice(1)
+      .some(
+        ({ kind, gap }) => kind === 'number' && (gap === '-' || gap === '/')
+      );
+  if (holdsTwo && (isFlat || tokens[number.start].gap === '#'))
+    return { ...number, startsWithFlat: true };
+  // In "Unit B-123" the letter is the flat.
+  if (
+    isFlat &&
+    !(
+      tokens[number.start].gap === '-' &&
+      hasRole(tokens[number.start - 2], 'unit')
+    )
+  )
+    return null;
   const signed = withSign(tokens, number);
   // Across a comma it must stand alone, as in "12, rue Foch", or it belongs to the words before it.
   return tokens[start].gap !== ',' || startsSegment(tokens, signed.start)

@@ -1,31 +1,34 @@
 import type { GeocodeRequest, Suggestion } from '../../generated';
 import { remembered } from '../remembered';
+import { covers, overlaps } from '../text/nameMatch';
 import { COST } from '../text/names';
-import { tokenize } from '../text/tokens';
+import { readQuery } from '../text/readQuery';
 import {
   areasOf,
   type Candidate,
   housesOn,
-  type Inquiry,
+  type SearchContext,
   placesOf,
+  rejoinedHouses,
   streetsOf,
 } from './candidates';
 import { clearMatch } from './clearMatch';
+import { crossingsIn } from './crossings';
 import type { Gazetteer } from './gazetteer';
-import { Judge } from './Judge';
+import { ComponentMatcher } from './ComponentMatcher';
 import { looseReadings } from './looseReadings';
+import { housesByPostcode } from './postcodeHouses';
 import { ranked, suggestionOf } from './ranking';
 import { type Reading, readingsOf } from './readings';
+import { rewordedSights } from './rewordedSights';
 
 const MOST_TOKENS = 48;
-const PHONE_NUMBER =
-  /(?:\+|\b(?:tel|phone|mob|cell)[a-z]*[.:]* ?\+?)\(?\d[\d ()./-]{6,}\d|\(?\b\d{3}\)?[ .-]\d{3}[.-]\d{4}\b/gi;
 
 /** Words that are the town's name, such as "Owings Mills", do not also suggest its boulevard. */
 function isInsideTown(
   reading: Reading,
   areas: Reading[],
-  { query }: Inquiry
+  { query }: SearchContext
 ): boolean {
   return (
     reading.row.kind !== 'area' &&
@@ -33,8 +36,7 @@ function isInsideTown(
     areas.some(
       (area) =>
         area.cost < COST.typo &&
-        area.start <= reading.start &&
-        area.end >= reading.end &&
+        covers(area, reading) &&
         query.tokens
           .slice(0, area.start)
           .some((token) => token.kind !== 'number')
@@ -42,25 +44,43 @@ function isInsideTown(
   );
 }
 
+/** A name spelled as typed beats a place that is one letter off. */
+function isNearMiss(reading: Reading, readings: Reading[]): boolean {
+  return (
+    reading.mistyped &&
+    reading.row.kind === 'place' &&
+    readings.some(
+      (other) =>
+        other.cost < COST.omitted && !other.unfinished && covers(other, reading)
+    )
+  );
+}
+
 /** The houses or named places that a reading may mean. */
-function stopsOf(inquiry: Inquiry, reading: Reading): Candidate[] {
-  if (reading.row.kind === 'street') return housesOn(inquiry, reading);
-  return reading.row.kind === 'place' ? placesOf(inquiry, reading) : [];
+function preciseCandidatesOf(
+  context: SearchContext,
+  reading: Reading
+): Candidate[] {
+  if (reading.row.kind === 'street') return housesOn(context, reading);
+  return reading.row.kind === 'place' ? placesOf(context, reading) : [];
 }
 
 /** The streets or towns that a reading may mean. */
-function groundsOf(inquiry: Inquiry, reading: Reading): Candidate[] {
-  if (reading.row.kind === 'street') return streetsOf(inquiry, reading);
-  return reading.row.kind === 'area' ? areasOf(inquiry, reading) : [];
+function coarseCandidatesOf(
+  context: SearchContext,
+  reading: Reading
+): Candidate[] {
+  if (reading.row.kind === 'street') return streetsOf(context, reading);
+  return reading.row.kind === 'area' ? areasOf(context, reading) : [];
 }
 
 /** A town is offered only for a query that names nothing else, so a wrong street finds nothing. */
-function isWorthOffering({ level, verdict }: Candidate): boolean {
-  return level !== 'area' || (!verdict.elsewhere && verdict.strays === 0);
+function isWorthOffering({ level, fit }: Candidate): boolean {
+  return level !== 'area' || (!fit.elsewhere && fit.strays === 0);
 }
 
-function isPromising({ level, verdict, reading }: Candidate): boolean {
-  return level !== 'area' && !verdict.elsewhere && reading.cost < COST.omitted;
+function isPromising({ level, fit, reading }: Candidate): boolean {
+  return level !== 'area' && !fit.elsewhere && reading.cost < COST.omitted;
 }
 
 /** One exact suggestion for a clear match, and otherwise the likeliest few. */
@@ -68,55 +88,72 @@ export function search(
   index: Gazetteer,
   { query: text, near, partial = false }: GeocodeRequest
 ): Suggestion[] {
-  const tokens = tokenize(text.replace(PHONE_NUMBER, ','));
+  const query = readQuery(text, partial);
+  const { tokens } = query;
   if (tokens.length === 0 || tokens.length > MOST_TOKENS) return [];
-  const query = { tokens, open: partial };
   const rows = index.namesIn(query);
   const whole = readingsOf(query, rows);
   const areas = whole.filter(({ row }) => row.kind === 'area');
-  const inquiry = { index, query, near, judge: new Judge(index, query, areas) };
+  const context = {
+    index,
+    query,
+    near,
+    matcher: new ComponentMatcher(index, query, areas),
+  };
   const isOwnName = (reading: Reading): boolean =>
-    !isInsideTown(reading, areas, inquiry);
-  const readings = whole.filter(isOwnName);
-  const stops = remembered(Infinity, (reading: Reading) =>
-    stopsOf(inquiry, reading)
+    !isInsideTown(reading, areas, context);
+  const readings = whole.filter(
+    (reading) => isOwnName(reading) && !isNearMiss(reading, whole)
   );
-  const grounds = remembered(Infinity, (reading: Reading) =>
-    groundsOf(inquiry, reading)
+  const streets = readings.filter(({ row }) => row.kind === 'street');
+  const precise = remembered(Infinity, (reading: Reading) =>
+    preciseCandidatesOf(context, reading)
+  );
+  const coarse = remembered(Infinity, (reading: Reading) =>
+    coarseCandidatesOf(context, reading)
   );
 
   function rivals({ reading, level }: Candidate): Candidate[] {
     return readings
       .filter(
-        ({ row, start, end }) =>
-          row.id !== reading.row.id &&
-          start < reading.end &&
-          reading.start < end &&
-          (level === 'place' || row.kind === 'street')
+        (other) =>
+          other.row.id !== reading.row.id &&
+          overlaps(other, reading) &&
+          (level === 'place' ||
+            (level === 'house' && other.row.kind === 'street'))
       )
-      .flatMap(grounds);
+      .flatMap(coarse);
   }
-  function clearAmong(among: Reading[]): Candidate | null {
+  function clearAmong(among: Candidate[]): Candidate | null {
     return clearMatch(
-      among.flatMap(stops),
+      among,
       rivals,
       ({ spot }) => index.locality(spot.locality).town
     );
   }
   function offers(reading: Reading): Candidate[] {
-    return [...stops(reading), ...grounds(reading).filter(isWorthOffering)];
+    return [...precise(reading), ...coarse(reading).filter(isWorthOffering)];
   }
 
-  if (!partial) {
-    const clear =
-      clearAmong(readings.filter(({ row }) => row.kind === 'street')) ??
-      clearAmong(readings);
-    if (clear) return [suggestionOf(index, clear, true)];
+  function accepted(among: Candidate[]): Suggestion[] | null {
+    const clear = partial ? null : clearAmong(among);
+    return clear && [suggestionOf(index, clear, true)];
   }
-  const candidates = readings.flatMap(offers);
+
+  const house = accepted(streets.flatMap(precise));
+  if (house) return house;
+  const otherForms = [
+    ...streets.flatMap((street) => rejoinedHouses(context, street)),
+    ...housesByPostcode(context, areas),
+    ...crossingsIn(context, streets, text),
+    ...(partial ? [] : rewordedSights(context, rows)),
+  ];
+  const other = accepted([...readings.flatMap(precise), ...otherForms]);
+  if (other) return other;
+  const candidates = [...otherForms, ...readings.flatMap(offers)];
   if (partial || !candidates.some(isPromising))
     candidates.push(
-      ...looseReadings(inquiry, rows, whole).filter(isOwnName).flatMap(offers)
+      ...looseReadings(context, rows, whole).filter(isOwnName).flatMap(offers)
     );
-  return ranked(inquiry, candidates);
+  return ranked(context, candidates);
 }

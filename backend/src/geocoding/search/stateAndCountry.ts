@@ -1,16 +1,16 @@
 import type { Locality, Spot } from '../indexFormat';
 import { remembered } from '../remembered';
 import { countriesNamed, type Country } from '../text/countries';
-import { hasRole, signatureOf, type Token } from '../text/tokens';
+import { hasRole, isNumeric, signatureOf, type Token } from '../text/tokens';
 import type { Reading } from './readings';
-import type { Tally } from './Tally';
+import type { TokenCoverage } from './TokenCoverage';
 
 const signature = remembered(5000, signatureOf);
 
 /** Gives whether the query names a state or a country that the spot is not in. */
 export function takeStateAndCountry(
   tokens: Token[],
-  tally: Tally,
+  coverage: TokenCoverage,
   spot: Spot,
   locality: Locality,
   country: Country,
@@ -26,7 +26,8 @@ export function takeStateAndCountry(
   let abroad = false;
   for (let start = 0; start < tokens.length; start += 1)
     for (let end = start + tokens[start].runs.length; end > start; end -= 1) {
-      if (!tally.isFree({ start, end })) continue;
+      if (isNumeric(tokens[start]) || !coverage.isFree({ start, end }))
+        continue;
       const { key } = tokens[start].runs[end - start - 1];
       const state = country.states.find(({ names }) => names.includes(key));
       const countries = countriesNamed(key);
@@ -39,8 +40,8 @@ export function takeStateAndCountry(
       // "In", "or" and "Georgia" are also plain words, so only their place makes them a state.
       const standsAsOne =
         start >= reading.end &&
-        (!tally.free[end] || tokens[end].gap === ',') &&
-        (tokens[start].gap === ',' || !tally.free[start - 1]) &&
+        (!coverage.free[end] || tokens[end].gap === ',') &&
+        (tokens[start].gap === ',' || !coverage.free[start - 1]) &&
         key.length > 1 &&
         !(
           hasRole(tokens[start], 'unit') &&
@@ -48,7 +49,9 @@ export function takeStateAndCountry(
           tokens[end].gap !== ','
         );
       const isCode = key.length <= 3 && !state && !/^(usa|uk)$/.test(key);
-      if (isOwn) tally.take({ start, end });
+      // Ahead of the right state, it was a town's name: "Jamaica, NY", "Washington, DC".
+      if (state && ownStates().includes(state)) abroad = false;
+      if (isOwn) coverage.take({ start, end });
       else if (standsAsOne && !isCode) abroad = true;
     }
   return abroad;

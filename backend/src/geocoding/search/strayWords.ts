@@ -1,3 +1,4 @@
+import { looksLikeAddressee } from '../text/addressee';
 import type { Country } from '../text/countries';
 import type { TypedNumber } from '../text/houseNumbers';
 import { COST, endsTownName } from '../text/names';
@@ -11,7 +12,11 @@ export interface Leftovers {
   reading: Reading;
   number: TypedNumber | null;
   country: Country;
-  townConfirmed: boolean;
+  /** The town or the postcode agrees. */
+  areaConfirmed: boolean;
+  isCrossing: boolean;
+  /** A named place that came with its own street, or with a postcode as narrow as one. */
+  isOnOwnStreet: boolean;
 }
 
 function isShortLabel(token: Token | undefined): boolean {
@@ -113,27 +118,19 @@ function extendsNameBehind(
   );
 }
 
-/** Without a town to go by, words ahead of the address must look like a person or a company. */
-function looksLikeAddressee(tokens: Token[], positions: number[]): boolean {
-  const words = positions.map((at) => tokens[at]);
-  return (
-    words.some((word) => hasRole(word, 'company')) ||
-    (words.length > 1 &&
-      words.some((word) => hasRole(word, 'givenName', 'title')) &&
-      !words.some((word) => hasRole(word, 'modifier')))
-  );
-}
-
 /** Whether the unexplained words may mean that another house is meant. */
 export function straysCastDoubt(
   leftovers: Leftovers,
-  strays: number[],
-  postcodeConfirmed: boolean
+  strays: number[]
 ): boolean {
-  const { tokens, free, reading, number, country, townConfirmed } = leftovers;
+  const { tokens, free, reading, number, country, areaConfirmed } = leftovers;
   if (extendsNameAhead(leftovers) || extendsNameBehind(leftovers, strays))
     return true;
-  if (!number) return strays.length > 0;
+  if (!number)
+    return (
+      strays.length > 0 &&
+      !(areaConfirmed && (leftovers.isCrossing || leftovers.isOnOwnStreet))
+    );
   const start = Math.min(reading.start, number.start);
   // In "Zwirnweg 12 Steg" the number is not that of a house in Steg.
   const againstCustom = number.start < reading.start !== country.numberFirst;
@@ -145,10 +142,9 @@ export function straysCastDoubt(
     strays.includes(start - 1)
   )
     return true;
-  if (townConfirmed) return false;
+  if (areaConfirmed) return false;
+  // Without a town to go by, words ahead of the address must be a person or a company.
   const ahead = strays.filter((at) => at < start);
   if (ahead.length < strays.length) return true;
-  return (
-    ahead.length > 0 && !postcodeConfirmed && !looksLikeAddressee(tokens, ahead)
-  );
+  return ahead.length > 0 && !looksLikeAddressee(ahead.map((at) => tokens[at]));
 }

@@ -14,9 +14,16 @@ export interface State {
 export interface Country {
   code: string;
   numberFirst: boolean;
-  /** Where the flat stands in "3/12" or "12-3", if such a pair holds one. */
-  flatBeforeSlash: boolean;
-  flatAfterSlash: boolean;
+  /** The signs that part a flat from the house number after it, as in "3/12" or "3-12". */
+  flatAheadSigns: string;
+  /** The same for a flat behind the number: "12/3", "12-3". */
+  flatBehindSigns: string;
+  /** A number that is a floor or a flat by custom, with the comma or space that parts it from the house's. */
+  bareFlat: RegExp | null;
+  /** A postcode is one street or part of one. */
+  hasStreetPostcodes: boolean;
+  /** No two houses share a number, a street and a postcode, as they may in two villages elsewhere. */
+  postcodeIsDecisive: boolean;
   /** "37-11" is one house, not a range. */
   hyphenated: boolean;
   postcodeFirst: boolean;
@@ -29,6 +36,12 @@ function among(code: string, list: string): boolean {
   return code !== '' && list.includes(code);
 }
 
+function signsFor(code: string, withSlash: string, withDash: string): string {
+  return (
+    (among(code, withSlash) ? '/' : '') + (among(code, withDash) ? '-' : '')
+  );
+}
+
 export const countryOf = remembered(300, (code: string): Country => {
   const rules = readPostalRules(code);
   const [keys, names, latinNames, zips] = [
@@ -37,14 +50,27 @@ export const countryOf = remembered(300, (code: string): Country => {
     rules.sub_lnames,
     rules.sub_zips,
   ].map((list) => list?.split('~') ?? []);
+  const hasStreetPostcodes = among(code, 'GB IM JE GG IE NL CA SG MT PT BR IL');
   return {
     code,
     numberFirst: among(
       code,
       'US CA GB IE IM JE GG FR MC LU AU NZ IN PK LK ZA NG KE GH SG MY PH TH VN KH HK SA AE EG MA DZ TN SN JM PR'
     ),
-    flatBeforeSlash: among(code, 'AU NZ CA GB'),
-    flatAfterSlash: among(code, 'PL AT HU NL BE LT LV EE RO RS'),
+    flatAheadSigns: signsFor(code, 'AU NZ CA GB', 'CA'),
+    flatBehindSigns: signsFor(
+      code,
+      'PL AT HU NL BE LT LV EE RO RS TR BR IL',
+      'NL LT LV EE RU BY'
+    ),
+    bareFlat:
+      code === 'SE'
+        ? /^.1\d0\d$/
+        : among(code, 'ES AD PT BR AR UY CL DK')
+          ? /^,\d{1,3}$/
+          : null,
+    hasStreetPostcodes,
+    postcodeIsDecisive: hasStreetPostcodes || code === 'US',
     hyphenated: among(code, 'US CA JP KR CN TW NL CO'),
     postcodeFirst: !/%C[^]*%Z/.test(rules.fmt ?? ''),
     postcode: rules.zip

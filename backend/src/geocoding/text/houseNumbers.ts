@@ -6,6 +6,8 @@ export interface TypedNumber {
   start: number;
   end: number;
   parts: Token[];
+  /** A word or sign says that its first part is a flat: "Unit 5-123". */
+  startsWithFlat?: boolean;
 }
 
 const SUFFIXES = new Set(
@@ -35,6 +37,15 @@ export function numberKey(parts: Token[]): string {
     .join('');
 }
 
+function isFractionAt(tokens: Token[], at: number): boolean {
+  const [above, below] = [tokens[at], tokens[at + 1]];
+  return (
+    below?.gap === '/' &&
+    Number(above.text) < Number(below.text) &&
+    (above.text === '1' || below.text.length === 1)
+  );
+}
+
 /** Whether the token at `at` goes on with the house number before it. */
 function continues(tokens: Token[], at: number): boolean {
   const [before, token, next] = [
@@ -45,22 +56,30 @@ function continues(tokens: Token[], at: number): boolean {
   const numberFollows =
     next?.kind === 'number' && next.gap !== ',' && next.text.length < 4;
   if (BUILDING_PARTS.has(token.text) && numberFollows) return true;
-  if (token.gap === ',' || token.gap === '#') return false;
+  if (token.gap === ',')
+    return before.kind === 'number' && /^(bis|ter|quater)$/.test(token.text);
+  // A full stop closes a Hungarian number: "12. II/5".
+  if (
+    token.gap === '#' ||
+    (before.dotted && before.kind === 'number' && next?.gap === '/')
+  )
+    return false;
   if (token.kind === 'number')
     return (
       token.gap !== ' ' ||
       (BUILDING_PARTS.has(before.text) && token.text.length < 4) ||
-      (token.text === '1' && next?.gap === '/' && next.text === '2')
+      isFractionAt(tokens, at)
     );
   if (token.kind !== 'letters') return false;
   if (token.gap === '')
     return token.text.length <= 2 || SUFFIXES.has(token.text);
   if (before.kind !== 'number')
     return token.gap === '/' && token.text.length === 1;
-  // In "12 m. 3" and "12 r/c" the letter names a flat.
+  // In "12 m. 3", "12 H0201" and "12 r/c" the letter names a flat.
   const namesFlat =
     token.gap === ' ' &&
     ((token.text === 'm' && numberFollows) ||
+      (next?.gap === '' && next.text.length === 4) ||
       (next?.gap === '/' && next.kind === 'letters'));
   return (token.text.length === 1 && !namesFlat) || SUFFIXES.has(token.text);
 }
@@ -157,40 +176,82 @@ export function mappedKeys(
   return { own: listed.map(numberKey), covered };
 }
 
-/**
- * What else a typed number may mean when the map does not have it whole. Every key of a choice
- * must be on the street, and the first is the house.
- */
-export function fallbackKeys(
-  { parts }: TypedNumber,
+/** What a typed number may mean when the map does not have it whole. */
+export interface Fallback {
+  key: string;
+  /** The far end of a range, which must be mapped close by. */
+  rangeEnd?: string;
+  /** The part taken for a flat. If the street has such a house too, either may be meant. */
+  rival?: string;
+}
+
+const DUTCH_FLOOR = /^(hs|huis|bg|i{1,3}|iv)$/;
+
+/** "12m4" in Poland, a Finnish staircase, a Turkish door, a Dutch floor. */
+function startsFlat(parts: Token[], at: number, { code }: Country): boolean {
+  const { text, kind, gap } = parts[at];
+  if (code === 'PL') return /^[a-z]?m$/.test(text) && at < parts.length - 1;
+  if (code === 'NL') return DUTCH_FLOOR.test(text);
+  return (
+    kind === 'letters' &&
+    gap === ' ' &&
+    (code === 'FI' || (code === 'TR' && /^[dk]$/.test(text)))
+  );
+}
+
+function behindFlat(
+  { parts, startsWithFlat }: TypedNumber,
   country: Country
-): string[][] {
-  const range = housesInRange(parts, country);
-  if (range.length > 0) return [[range[0], range[range.length - 1]]];
+): Fallback | null {
+  // A British "Unit 5-7" or "Flat 2/1" is all flat.
+  const signs = !startsWithFlat
+    ? country.flatAheadSigns
+    : /US|CA|AU|NZ/.test(country.code)
+      ? '/-'
+      : '';
+  const [flat, house, ...more] = splitAt(parts, signs);
+  if (
+    house?.[0].kind !== 'number' ||
+    more.length > 0 ||
+    flat.filter(({ kind }) => kind === 'number').length > 1
+  )
+    return null;
+  const mayBeHouse = !startsWithFlat && house[0].gap === '-';
+  return {
+    key: numberKey(house),
+    rival: mayBeHouse ? numberKey(flat) : undefined,
+  };
+}
+
+function aheadOfFlat(parts: Token[], country: Country): Fallback[] {
+  const keys = parts.flatMap((part, at) => {
+    const house = numberKey(parts.slice(0, at));
+    if (at === 0) return [];
+    if (startsFlat(parts, at, country))
+      return country.code === 'PL' ? house + part.text.slice(0, -1) : house;
+    const isParted =
+      part.kind === 'number' &&
+      part.gap !== '' &&
+      country.flatBehindSigns.includes(part.gap);
+    return isParted &&
+      !(at > 1 && parts[at - 1].gap === ' ' && parts[at - 1].kind === 'number')
+      ? house
+      : [];
+  });
+  return keys.reverse().map((key) => ({ key }));
+}
+
+/** The likeliest first. */
+export function fallbacksOf(number: TypedNumber, country: Country): Fallback[] {
+  const { parts } = number;
+  const house = behindFlat(number, country);
+  if (house || number.startsWithFlat) return house ? [house] : [];
   const repeat = REPEATS.get(parts[1].text);
   if (repeat && parts.length === 2 && country.code === 'FR')
-    return [[parts[0].text + repeat]];
-  // In Finland a letter that stands apart is a staircase.
-  if (
-    country.code === 'FI' &&
-    parts[1].kind === 'letters' &&
-    parts[1].gap === ' '
-  )
-    return [[numberKey([parts[0]])]];
-  const groups = splitAt(
-    parts,
-    country.code === 'NL' || country.code === 'CA' ? '/-' : '/'
-  );
-  if (
-    groups.length < 2 ||
-    groups[1][0].kind !== 'number' ||
-    groups[0].some(
-      (part) => part.gap === ' ' && part !== parts[0] && part.kind === 'number'
-    )
-  )
-    return [];
-  if (country.flatAfterSlash) return [[numberKey(groups[0])]];
-  return country.flatBeforeSlash
-    ? [[numberKey(groups[groups.length - 1])]]
-    : [];
+    return [{ key: parts[0].text + repeat }];
+  const houses = aheadOfFlat(parts, country);
+  const range = housesInRange(parts, country);
+  return houses.length > 0 || range.length === 0
+    ? houses
+    : [{ key: range[0], rangeEnd: range.at(-1) }];
 }

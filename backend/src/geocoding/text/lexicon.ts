@@ -13,6 +13,8 @@ export type Role =
   | 'givenName'
   | 'company'
   | 'unit'
+  | 'postBox'
+  | 'crossing'
   | 'numberSign'
   | 'townPrefix';
 
@@ -51,14 +53,22 @@ const OWN_ROLES: [Role, string][] = [
     'modifier',
     'old new upper lower great little back alt alte alter altes neu neue neuer neues obere oberer untere unterer hintere hinterer vordere vorderer kleine kleiner grosse grosser innere aussere am im an auf bei beim zum zur hinter unter ober vor bad oude nieuwe korte lange gamla lilla stora nedre ovre gamle vieux vieille petit petite grand grande nuevo nueva viejo nova novo stara nowa mala saint sankt st san extension ext',
   ],
-  ['unit', 'kv of pom int interno esc lgh bus bte etage'],
+  [
+    'unit',
+    'kv of pom int interno esc lgh bus bte etage top stg stiege tur lok ap bl sc daire kat depto dpto',
+  ],
+  ['postBox', 'box bp cs tsa pmb pf'],
+  [
+    'crossing',
+    'and at x corner cnr of the junction intersection ecke und kreuzung et angle coin de y e con com esquina esq angolo ang hoek en rog i och og',
+  ],
   [
     'numberSign',
-    'no n nr num nro numero number nummer hausnummer hausnr dom d bud cp c',
+    'no n nr num nro numero number nummer hausnummer hausnr huisnummer huisnr dom d bud cp c',
   ],
   [
     'townPrefix',
-    'g gorod m misto s selo pos stadt gemeinde marktgemeinde stadtgemeinde ot city town village gemeente kommune cedex cap cp plz zip postcode',
+    'g gorod m misto s selo pos stadt gemeinde marktgemeinde stadtgemeinde ot city town village gemeente kommune cedex cap cep cp plz zip postcode',
   ],
 ];
 
@@ -120,6 +130,13 @@ function readRoles(): Map<string, Set<Role>> {
     ['direction', readWordList('directionals')],
     ['title', readWordList('personal_titles')],
     ['givenName', readWordList('given_names')],
+    // Their short forms are also states and street types: MS, PB, Pl.
+    [
+      'postBox',
+      readWordList('post_office').map((row) =>
+        row.filter((form) => keyFor(form).length > 4 && form !== 'cedex')
+      ),
+    ],
     ['company', readWordList('company_types')],
     ['unit', UNIT_LISTS.flatMap((list) => readWordList(list))],
     ...OWN_ROLES.map(([role, text]): [Role, string[][]] => [

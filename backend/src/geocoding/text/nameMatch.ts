@@ -7,15 +7,30 @@ export interface Query {
   tokens: Token[];
   /** The user is still typing, so the text may stop anywhere. */
   open: boolean;
+  /** It named a post box or a bulk-mail office, which have postcodes of their own. */
+  isBusinessMail?: boolean;
 }
 
-/** Where a name stands in a query: tokens `start` up to but not including `end`. */
-export interface Match {
+/** Tokens `start` up to but not including `end`. */
+export interface Span {
   start: number;
   end: number;
+}
+
+export function covers(outer: Span, inner: Span): boolean {
+  return outer.start <= inner.start && outer.end >= inner.end;
+}
+
+export function overlaps(a: Span, b: Span): boolean {
+  return a.start < b.end && b.start < a.end;
+}
+
+/** Where a name stands in a query. */
+export interface Match extends Span {
   cost: number;
   /** The query stops before the name does. */
   unfinished: boolean;
+  mistyped: boolean;
 }
 
 const SHORTEST_MISTYPED = 4;
@@ -51,7 +66,7 @@ function isMistyped(typed: Word, mapped: Word): boolean {
     close &&
     /^[a-z]+$/.test(typed.key + mapped.key) &&
     !/^[ivx]+$/.test(mapped.key) &&
-    // "West" for "Est" is another street, not a slip.
+    // "West" for "Est" is another street, not a typo.
     !(hasRole(typed, 'direction') && hasRole(mapped, 'direction'))
   );
 }
@@ -93,13 +108,13 @@ class Alignment {
     private readonly found: Match[]
   ) {}
 
-  /** `solid` once a word of the name has been typed in full, and `slipped` once one had a typo. */
+  /** `solid` once a word of the name has been typed in full, and `mistyped` once one had a typo. */
   follow(
     typedAt: number,
     nameAt: number,
     cost: number,
     solid: boolean,
-    slipped: boolean
+    mistyped: boolean
   ): void {
     const { words, start, found } = this;
     const { tokens, open } = this.query;
@@ -112,6 +127,7 @@ class Alignment {
           end: typedAt,
           cost,
           unfinished: mapped !== undefined,
+          mistyped,
         });
       return;
     }
@@ -124,7 +140,7 @@ class Alignment {
         if (same && t > 0 && n > 0) break;
         if (!isSame(typed.runs[t], mapped.runs[n])) continue;
         same = true;
-        this.follow(typedAt + t + 1, nameAt + n + 1, cost, true, slipped);
+        this.follow(typedAt + t + 1, nameAt + n + 1, cost, true, mistyped);
       }
     if (same) return;
 
@@ -133,15 +149,21 @@ class Alignment {
       typedAt === tokens.length - 1 &&
       mapped.runs.some((run) => run.key.startsWith(typed.key))
     )
-      found.push({ start, end: tokens.length, cost, unfinished: true });
-    if (!slipped) this.followTypos(typedAt, nameAt, cost + COST.typo);
+      found.push({
+        start,
+        end: tokens.length,
+        cost,
+        unfinished: true,
+        mistyped,
+      });
+    if (!mistyped) this.followTypos(typedAt, nameAt, cost + COST.typo);
 
     const eased = cost + COST.slight;
     if (nameAt < words.length - 1) {
       if (isCutShort(typed, mapped) || isCutShort(mapped, typed))
-        this.follow(typedAt + 1, nameAt + 1, eased, solid, slipped);
+        this.follow(typedAt + 1, nameAt + 1, eased, solid, mistyped);
       if (mapped.roles.has('particle') && (nameAt > 0 || mapped.key.length > 1))
-        this.follow(typedAt, nameAt + 1, eased, solid, slipped);
+        this.follow(typedAt, nameAt + 1, eased, solid, mistyped);
     }
     if (
       nameAt === words.length - 1 &&
@@ -150,16 +172,16 @@ class Alignment {
       !typed.roles.has('unit') &&
       isCutShort(typed, mapped)
     )
-      this.follow(typedAt + 1, nameAt + 1, eased, solid, slipped);
+      this.follow(typedAt + 1, nameAt + 1, eased, solid, mistyped);
     if (typedAt > start && typed.roles.has('particle') && typed.key !== 'e')
-      this.follow(typedAt + 1, nameAt, eased, solid, slipped);
+      this.follow(typedAt + 1, nameAt, eased, solid, mistyped);
   }
 
   private followTypos(typedAt: number, nameAt: number, cost: number): void {
     const { tokens } = this.query;
     const typed = tokens[typedAt];
     const mapped = this.words[nameAt];
-    // Greek and Cyrillic are romanized in several ways. Other scripts lose too much to allow a slip.
+    // Greek and Cyrillic are romanized in several ways. Other scripts lose too much to allow a typo.
     if (
       typed.kind !== 'letters' ||
       mapped.kind !== 'letters' ||
@@ -232,10 +254,7 @@ export function findName(query: Query, name: Name): Match[] {
     b.end - b.start - (a.end - a.start) ||
     Number(a.unfinished) - Number(b.unfinished);
   for (const match of matches.sort(order))
-    if (
-      !kept.some(({ start, end }) => start <= match.start && end >= match.end)
-    )
-      kept.push(match);
+    if (!kept.some((other) => covers(other, match))) kept.push(match);
   return kept;
 }
 
@@ -264,5 +283,11 @@ export function findNameLoosely(
   while (belongs(tokens[from - 1])) from -= 1;
   while (belongs(tokens[end])) end += 1;
   const missing = Math.max(0, name.words.length - (end - from));
-  return { start: from, end, cost: COST.loose + missing, unfinished: false };
+  return {
+    start: from,
+    end,
+    cost: COST.loose + missing,
+    unfinished: false,
+    mistyped: false,
+  };
 }

@@ -3,8 +3,14 @@ import { hasRole, relinked, type Token, tokenize } from './tokens';
 
 export type NameKind = 'street' | 'place' | 'area';
 
-/** What each liberty taken with a name costs. From `omitted` up, it may mean another name. */
-export const COST = { slight: 1, omitted: 4, typo: 6, loose: 20 } as const;
+/** What each liberty taken with a name costs. From `omitted` up, it may mean another name, and from `guess` up it is never accepted. */
+export const COST = {
+  slight: 1,
+  omitted: 4,
+  typo: 6,
+  guess: 15,
+  loose: 20,
+} as const;
 
 /** One way to write a name. */
 export interface Wording {
@@ -23,6 +29,7 @@ export interface Name {
 const TOWN_CONNECTORS = new Set(
   'am an im in ob bei upon on sur en aan nad pod'.split(' ')
 );
+const NUMBERED_ROADS = ['route', 'highway'];
 const GLYPH_TOWN_ENDINGS = '市区區町村县縣시구군';
 
 /** The sign for city, ward or county that ends such a name in Chinese, Japanese and Korean. */
@@ -66,6 +73,13 @@ function withTypeMoved({ words, cost }: Wording): Wording[] {
   return wordings;
 }
 
+/** South Main Street has a northern twin with the same numbers, even where the extract lacks it. */
+function costWithout(direction: Token): number {
+  return direction.forms.some((form) => /^(north|south|east|west)$/.test(form))
+    ? COST.guess
+    : COST.omitted;
+}
+
 /** "North Main Street" is also "Main Street North" and "Main Street". */
 function withDirectionMoved(words: Token[]): Wording[] {
   if (words.length < 3) return [];
@@ -75,12 +89,12 @@ function withDirectionMoved(words: Token[]): Wording[] {
   if (isDirection(first))
     wordings.push(
       { words: [...words.slice(1), first], cost: COST.omitted },
-      { words: words.slice(1), cost: COST.omitted }
+      { words: words.slice(1), cost: costWithout(first) }
     );
   if (isDirection(last))
     wordings.push(
       { words: [last, ...words.slice(0, -1)], cost: COST.omitted },
-      { words: words.slice(0, -1), cost: COST.omitted }
+      { words: words.slice(0, -1), cost: costWithout(last) }
     );
   return wordings;
 }
@@ -124,12 +138,27 @@ function withoutForenames(words: Token[]): Wording[] {
   return wordings;
 }
 
+/** "State Route 27" is also "Route 27" and "Highway 27". */
+function asNumberedRoad(words: Token[]): Wording[] {
+  const [type, number] = words.slice(-2);
+  const isNumbered =
+    number?.kind === 'number' &&
+    NUMBERED_ROADS.some((word) => type.forms.includes(word));
+  return isNumbered
+    ? NUMBERED_ROADS.map((word) => ({
+        words: [...tokenize(word), number],
+        cost: COST.omitted,
+      }))
+    : [];
+}
+
 function streetWordings(words: Token[]): Wording[] {
   const whole = [{ words, cost: 0 }, ...withoutForenames(words)];
   return [
     ...whole,
     ...whole.flatMap(withTypeMoved),
     ...withDirectionMoved(words),
+    ...asNumberedRoad(words),
   ];
 }
 

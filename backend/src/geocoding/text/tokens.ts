@@ -49,7 +49,7 @@ function tidy(text: string): string {
   return text
     .replace(/(\d)\.?[ºª]/g, '$1°')
     .replace(/\bn\.? ?[º°]/gi, 'no ')
-    .replace(/[½¼¾]/g, ' $&')
+    .replace(/[¼-¾⅐-⅞]/g, ' $&')
     .normalize('NFKC')
     .replace(/\p{Cf}/gu, '')
     .replace(/['’`´ʼ](?=s(?!\p{L}))/giu, '')
@@ -121,7 +121,8 @@ export function tokenize(source: string): Token[] {
     const [whole, digits, ordinal, glyph] = match;
     const spelling = glyph ?? plain(digits ?? whole);
     if (spelling === '') continue;
-    const gap = tokens.length > 0 ? gapOf(text.slice(end, match.index)) : ' ';
+    const between = gapOf(text.slice(end, match.index));
+    const gap = tokens.length > 0 || between === '#' ? between : ' ';
     if (gap === ',') segment += 1;
     end = match.index + whole.length;
     const numeric = ordinal ? 'ordinal' : 'number';

@@ -1,0 +1,103 @@
+import { feature } from '@rapideditor/country-coder';
+
+import { type NameRow, PROMINENCE } from '../indexFormat';
+import { COST, nameOf } from '../text/names';
+import { hasRole, type Token } from '../text/tokens';
+import { type Candidate, type SearchContext, placesOf } from './candidates';
+
+/** Visitors say what a sight is in their own language. */
+const KINDS_OF_SIGHT = [
+  'castle burg schloss chateau castillo castelo castello kasteel zamek hrad slott',
+  'ruin ruins ruine burgruine ruines ruinas rovine',
+  'palace palast palais palacio palazzo paleis palac',
+  'museum musee museo museu muzeum',
+  'cathedral kathedrale dom cathedrale catedral cattedrale duomo katedra',
+  'church kirche pfarrkirche eglise iglesia igreja chiesa kerk kosciol',
+  'chapel kapelle chapelle capilla capela cappella',
+  'bridge brucke pont ponte punte brug most',
+  'tower turm tour torre toren wieza',
+].map((row) => row.split(' '));
+const SHORTEST_STEM = 4;
+
+function isSameWord(typed: Token, mapped: Token): boolean {
+  return (
+    typed.forms.some((form) => mapped.forms.includes(form)) ||
+    KINDS_OF_SIGHT.some(
+      (words) => words.includes(typed.key) && words.includes(mapped.key)
+    )
+  );
+}
+
+/** "Liechtensteinisches" is of Liechtenstein. */
+function namesArea({ key }: Token, areas: string[]): boolean {
+  return areas.some((area) =>
+    nameOf('area', area).words.some(
+      (word) =>
+        key === word.key ||
+        (word.key.length >= SHORTEST_STEM &&
+          key.startsWith(word.key) &&
+          /^(is[ck]h?)?e?[nrs]?$/.test(key.slice(word.key.length)))
+    )
+  );
+}
+
+/** Sights whose words stand in another order or language, or without an article, a bracket or the town. */
+export function rewordedSights(
+  context: SearchContext,
+  rows: NameRow[]
+): Candidate[] {
+  const {
+    index,
+    query: { tokens },
+  } = context;
+  return rows.flatMap((row) => {
+    if (row.kind !== 'place') return [];
+    const name = nameOf(row.kind, row.text);
+    const isOfName = (token: Token): boolean =>
+      name.words.some((word) => isSameWord(token, word));
+    const belongs = (token: Token | undefined): boolean =>
+      token !== undefined && (isOfName(token) || hasRole(token, 'particle'));
+    let start = tokens.findIndex(
+      (token) => isOfName(token) && !hasRole(token, 'particle')
+    );
+    if (start < 0) return [];
+    let end = start + 1;
+    while (belongs(tokens[start - 1]) && tokens[start].gap !== ',') start -= 1;
+    while (belongs(tokens[end]) && tokens[end].gap !== ',') end += 1;
+    const typed = tokens
+      .slice(start, end)
+      .filter((token) => !hasRole(token, 'particle'));
+    const missing = name.words.filter(
+      (word) =>
+        word.segment === 0 &&
+        !hasRole(word, 'particle') &&
+        !typed.some((token) => isSameWord(token, word))
+    );
+    const reading = {
+      row,
+      name,
+      start,
+      end,
+      cost: COST.omitted,
+      unfinished: false,
+      mistyped: false,
+    };
+    if (index.spots(row).every(({ source }) => source > PROMINENCE.sight))
+      return [];
+    return placesOf(context, reading).filter(({ spot, fit }) => {
+      const { local, wider, country } = index.locality(spot.locality);
+      const isArea = (word: Token): boolean =>
+        namesArea(word, [
+          ...local,
+          ...wider,
+          feature(country)?.properties.nameEn ?? '',
+        ]);
+      return (
+        spot.source <= PROMINENCE.sight &&
+        (missing.length === 0 || typed.length + fit.agreements > 1) &&
+        !typed.every(isArea) &&
+        missing.every(isArea)
+      );
+    });
+  });
+}
