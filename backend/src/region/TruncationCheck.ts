@@ -1,5 +1,7 @@
 /** Osmium and Osmosis fill each block with this many elements, but for the last. */
 const FULL_BLOCK = 8000;
+/** Other writers choose some multiple of this. */
+const ROUND_COUNT = 1000;
 const MOST_SAMPLED = 20_000;
 /** In a whole extract, next to no node is without both tags and a way. */
 const FEWEST_TELLING = 100;
@@ -43,12 +45,15 @@ export class TruncationCheck {
   /** What shows that the file's end is missing, if anything does. */
   evidence(): string | null {
     const { nodes, ways, relations } = this;
-    const endsWithFullBlock = [
-      relations || ways,
-      nodes + ways + relations,
-    ].some((count) => count % FULL_BLOCK === 0);
-    if (!endsWithFullBlock) return null;
-    if (relations > 0) return 'its relations end with a full block';
+    const endsWithBlockOf = (size: number): boolean =>
+      [relations || ways, nodes + ways + relations].some(
+        (count) => count % size === 0
+      );
+    if (relations > 0)
+      return endsWithBlockOf(FULL_BLOCK)
+        ? 'its relations end with a full block'
+        : null;
+    if (!endsWithBlockOf(ROUND_COUNT)) return null;
     const unused = this.unusedNodes.size * this.sampleStep;
     return unused >= FEWEST_TELLING
       ? `it has no relations, and the ways of ${Math.round((100 * unused) / nodes)}% of its nodes are missing`
