@@ -1,11 +1,12 @@
 import {
   type Failure,
   hasLoad,
+  type Load,
   LOAD_MEASURES,
   Refusal,
   type VehicleProfile,
 } from '../model';
-import { inOrder, nodesInOrder, type Trip } from '../schedule';
+import { inOrder, loadsAlong, nodesInOrder, type Trip } from '../schedule';
 import { RoadTable } from '../travel';
 import { driveRowsOf, loadProblemOf, problemOf } from './problem';
 import { findBrokenRule, placeReloads, type SolutionFault } from '../solver';
@@ -16,8 +17,20 @@ const FAILURES: Partial<Record<SolutionFault, 'not-collected' | 'not-aboard'>> =
     goods_not_aboard: 'not-aboard',
   };
 
-function idsAt({ visits }: Trip, nodes: readonly number[]): string[] {
-  return nodes.flatMap((node) => visits[node - 1]?.id ?? []);
+function fits(load: Load, { capacity }: VehicleProfile): boolean {
+  return LOAD_MEASURES.every(
+    (measure) => load[measure] <= (capacity[measure] ?? Infinity)
+  );
+}
+
+/** The collection that is one too many. None where the vehicle would already set out too full. */
+function overloadingNodes(trip: Trip): number[] {
+  const nodes = nodesInOrder(trip);
+  const first = loadsAlong(
+    trip.cargo,
+    nodes.map((node) => trip.visits[node - 1] ?? null)
+  ).findIndex((load) => !fits(load, trip.vehicle));
+  return first > 0 ? [nodes[first - 1]] : [];
 }
 
 /** Names the loads that none of the vehicles could take even alone. */
@@ -29,11 +42,7 @@ export function refuseOversized(
     .filter((stop) => {
       const { load } =
         cargo.pairs.find(({ collection }) => collection === stop) ?? stop;
-      return !vehicles.some(({ capacity }) =>
-        LOAD_MEASURES.every(
-          (measure) => load[measure] <= (capacity[measure] ?? Infinity)
-        )
-      );
+      return !vehicles.some((vehicle) => fits(load, vehicle));
     })
     .map(({ id }) => id);
   if (stopIds.length > 0) throw new Refusal({ kind: 'too-big', stopIds });
@@ -70,13 +79,11 @@ export function withRoomForLoads(
     );
     if (nodes) return { trip: inOrder(trip, nodes), failure: null };
   }
-  return {
-    trip,
-    failure: {
-      kind: FAILURES[broken.fault] ?? 'overload',
-      stopIds: idsAt(trip, broken.nodes),
-    },
-  };
+  const kind = FAILURES[broken.fault] ?? 'overload';
+  const stopIds = (
+    kind === 'overload' ? overloadingNodes(trip) : broken.nodes
+  ).flatMap((node) => trip.visits[node - 1]?.id ?? []);
+  return { trip, failure: { kind, stopIds } };
 }
 
 export function fitLoads(trip: Trip, table: RoadTable): Trip {

@@ -1,3 +1,4 @@
+export { loadsAlong } from './cargo';
 export { chooseApproaches } from './approaches';
 export { createLegTimer, nodesToEnd, roadsOf, type TimedLeg } from './legs';
 export { GRACE, windowAround } from './openings';
