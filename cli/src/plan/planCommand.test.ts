@@ -155,6 +155,53 @@ test.each([
   });
 });
 
+describe('a vehicle from a file', () => {
+  const HEAVY =
+    'ID,Address,Weight (kg)\nA,"52.6, 13.4",80\nB,"52.7, 13.4",70\n';
+  const VAN = { type: 'van', capacity: { weightKg: 100 } };
+  function vehicle(profile: object) {
+    const path = join(folder, 'vehicle.json');
+    writeFileSync(path, `\ufeff${JSON.stringify(profile)}`);
+    return ['--vehicle', path];
+  }
+
+  test('reloads, and its GPX has the drive back', async () => {
+    const gpx = join(folder, 'route.gpx');
+    const options = [...vehicle({ ...VAN, reloadMin: 15 }), '--gpx', gpx];
+    const { out } = await run(orders(HEAVY), ...START, ...options, '--json');
+    expect(JSON.parse(out).stops).toMatchObject([
+      { externalId: 'A', aboardKg: 0, trip: 1 },
+      { externalId: 'B', aboardKg: 0, trip: 2 },
+    ]);
+    expect(
+      readFileSync(gpx, 'utf8')
+        .match(/<(wpt|trkseg)/g)
+        ?.join('')
+    ).toBe('<wpt<wpt<trkseg<trkseg<trkseg');
+  });
+
+  test('shares the stops when it is given more than once', async () => {
+    const fleet = [VAN, VAN, VAN].flatMap(vehicle);
+    const { out } = await run(orders(HEAVY), ...START, ...fleet, '--json');
+    const counts = JSON.parse(out).routes.map(({ stops }) => stops.length);
+    expect(counts.sort()).toEqual([0, 1, 1]);
+  });
+
+  test.each([
+    [VAN, 'room'],
+    [{ type: 'truck', hieghtM: 4 }, 'hieghtM'],
+    [{ type: 'truck', heightM: 40 }, 'heightM'],
+    [{ type: 'van', capacity: { weightKg: -1 } }, 'weightKg'],
+    [{ heightM: 3 }, 'type'],
+  ])('%j is refused', async (profile, cause) => {
+    expect(await run(orders(HEAVY), ...START, ...vehicle(profile))).toEqual({
+      out: '',
+      err: expect.stringContaining(cause),
+      exitCode: 1,
+    });
+  });
+});
+
 test('names a server that is another program, or is gone', async () => {
   const { server, url } = await serving(200, '<html></html>');
   expect(
@@ -212,3 +259,25 @@ describe.skipIf(!process.env.SHARED_DIR)('in Baltimore', () => {
     expect(stops.filter((stop) => stop.late)).toEqual([]);
   });
 });
+
+test.skipIf(!process.env.SHARED_DIR)(
+  'each shared round trip keeps to the street of its address',
+  async () => {
+    const shared = (name: string) =>
+      join(process.env.SHARED_DIR!, 'cases', name);
+    const server = await startTestServer({ region: shared('roads.osm.pbf') });
+    onTestFinished(server.close);
+    for (const trip of JSON.parse(
+      readFileSync(shared('round-trips.json'), 'utf8')
+    )) {
+      const { out } = await run(
+        orders(`Address\n"${trip.stops.join('"\n"')}"\n`),
+        ...['--server', server.url, '--start', trip.start],
+        ...['--vehicle', trip.vehicle, '--return', '--json']
+      );
+      const { totalKm } = JSON.parse(out);
+      expect(totalKm, trip.what).toBeGreaterThan(trip.leastKm);
+      expect(totalKm, trip.what).toBeLessThan(trip.mostKm ?? Infinity);
+    }
+  }
+);

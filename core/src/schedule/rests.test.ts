@@ -69,6 +69,16 @@ describe('EU rules', () => {
     expect([short(stop.eta), stop.leg.drive]).toEqual(['02 05:45', 12 * HOUR]);
   });
 
+  test('short legs and unloading bring a break within 6 h of work', async () => {
+    const { plan } = await drive(eu, Array(8).fill(0.25), {
+      visits: Array(8).fill({ serviceMin: 40 }),
+    });
+    // The seventh unloading would end 6 h 25 min into the day.
+    expect(visitsOf(plan).flatMap(restsOf)).toEqual([
+      'break 01 11:45 to 01 12:30',
+    ]);
+  });
+
   test('waiting counts as a break, and unloading does not', async () => {
     const waiting = await drive(eu, [4, 4], {
       visits: [{ hours: between('10:45', null) }],
@@ -155,6 +165,11 @@ describe('US rules', () => {
   test('70 h on duty bring a 34 h restart', async () => {
     const [stop] = visitsOf((await drive(us, [71])).plan);
     expect(restsOf(stop)?.pop()).toBe('weekly 06 19:00 to 08 05:00');
+  });
+
+  test('or 60 h, for a carrier that chooses so', async () => {
+    const [stop] = visitsOf((await drive({ kind: 'us-60' }, [61])).plan);
+    expect(restsOf(stop)?.pop()).toBe('weekly 05 22:30 to 07 08:30');
   });
 });
 

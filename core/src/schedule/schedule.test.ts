@@ -92,6 +92,22 @@ describe('traffic and weather', () => {
     expect(driveMinutes(plan)).toEqual([20, 30, 50]);
   });
 
+  test.each([
+    [0, 22],
+    [1, 40],
+    [0.4, 29.2],
+  ])(
+    'a leg that is %d urban takes %d minutes in the rush',
+    async (urban, minutes) => {
+      const ports = fakePorts({
+        road: () => ({ minutes: 20, km: 20, urban }),
+        trafficByHour: { urban: [2], rural: [1.1] },
+      });
+      const { plan } = await optimized(draftPlan({ visits: [{}] }), ports);
+      expect(routeTotalsOf(plan).drive).toBeCloseTo(minutes * MINUTE);
+    }
+  );
+
   test('a rush hour goes by the local clock', async () => {
     const detroit = { lat: 42.33, lon: -83.05 };
     const visits = [
