@@ -2,7 +2,7 @@ import { builtinModules } from 'node:module';
 import { join } from 'node:path';
 import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
-import { deepImportZones, directionZones } from './scripts/importZones.js';
+import { directionZones, sourceZones } from './scripts/importZones.js';
 
 const SOURCE = ['{core,backend,cli,frontend}/src/**'];
 const TESTS = [
@@ -83,7 +83,7 @@ export default defineConfig([
       'no-restricted-imports': ['error', { patterns: [TEST_ONLY_IMPORTS] }],
       'import/no-restricted-paths': [
         'error',
-        { zones: [...directionZones, ...deepImportZones] },
+        { zones: [...directionZones, ...sourceZones] },
       ],
     },
   },

@@ -40,6 +40,13 @@ const STAGES: Step[][] = [
       command: TYPED_FOLDERS.map((folder) => `tsc -p ${folder}`).join(' && '),
       needs: ['map'],
     },
+    {
+      name: 'circles',
+      command: 'depcruise --config ../.dependency-cruiser.js ..',
+      // It reads the app's "@/" from the working folder.
+      folder: 'frontend',
+      needs: ['map'],
+    },
     { name: 'prettier', command: 'prettier --check .' },
     {
       name: 'steiger',

@@ -1,6 +1,6 @@
 // Zones for import/no-restricted-paths. They come from listing folders, so a new one is covered at once.
 import { existsSync, readdirSync } from 'node:fs';
-import { join } from 'node:path';
+import { basename, join } from 'node:path';
 
 const ROOT = join(import.meta.dirname, '..');
 const APP = join(ROOT, 'frontend/src');
@@ -15,6 +15,22 @@ const PACKAGE_USES = {
   cli: ['core', 'backend'],
   bench: ['core', 'backend'],
 };
+
+/** A folder of core imports only those before it. */
+const CORE_FOLDERS = [
+  'geo',
+  'time',
+  'model',
+  'travel',
+  'schedule',
+  'solver',
+  'planning',
+  'importing',
+  'addressing',
+  'running',
+  'history',
+  'wording',
+];
 
 function foldersIn(parent) {
   return readdirSync(parent, { withFileTypes: true })
@@ -41,6 +57,22 @@ function layerZones() {
     from: LAYERS.slice(0, above + 1).map((higher) => join(APP, higher)),
     message: `Imports point down: ${LAYERS.join(', ')}.`,
   }));
+}
+
+/** A folder that is not listed may import no other, so a new one has to be given its place. */
+function coreZones() {
+  const folders = foldersIn(join(ROOT, 'core/src'));
+  return folders.map((folder) => {
+    const rank = CORE_FOLDERS.indexOf(basename(folder));
+    const allowed = CORE_FOLDERS.slice(0, Math.max(0, rank));
+    return {
+      target: folder,
+      from: allBut(folders, folder).filter(
+        (other) => !allowed.includes(basename(other))
+      ),
+      message: `A folder of core imports only those before it: ${CORE_FOLDERS.join(', ')}.`,
+    };
+  });
 }
 
 function siblingZones() {
@@ -74,7 +106,9 @@ export const directionZones = [
   ...siblingZones(),
 ];
 
-export const deepImportZones = [
+/** What binds the product alone: a test may reach into any folder of its package. */
+export const sourceZones = [
+  ...coreZones(),
   ...indexZones(
     LAYERS.slice(1).flatMap((layer) => foldersIn(join(APP, layer))),
     [join(APP, 'app')]

@@ -18,6 +18,13 @@ export interface Road {
   urban: number;
 }
 
+/** A leg between two places, and when it begins. Without a time it is of the table's own departure. */
+export interface Hop {
+  from: number;
+  to: number;
+  leftAt?: Seconds;
+}
+
 export const APPROACHES: readonly Approach[] = [0, 1];
 export const FULLY_URBAN = 255;
 const BYTES_PER_CELL = 9;

@@ -7,7 +7,14 @@ import {
   type VehicleLimits,
 } from '../model';
 import { DAY, instantIn, type IsoInstant, MINUTE, type Seconds } from '../time';
-import { approachAt, type Block, Cells, indexAt, type Road } from './Cells';
+import {
+  approachAt,
+  type Block,
+  Cells,
+  type Hop,
+  indexAt,
+  type Road,
+} from './Cells';
 import { callForEach, checkAnswer, type Client } from './client';
 import { createEstimator, type Estimator } from './estimates';
 import { fetchLegs, roadOf } from './legs';
@@ -19,13 +26,6 @@ import {
   type TableFacts,
   withAnswer,
 } from './tableFacts';
-
-/** A leg between two places, and when it begins. Without a time it is of the table's own departure. */
-export interface Hop {
-  from: number;
-  to: number;
-  leftAt?: Seconds;
-}
 
 const FORMAT = 2;
 const PREFIX_BYTES = 8;

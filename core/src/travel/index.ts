@@ -2,11 +2,12 @@ export {
   approachAt,
   APPROACHES,
   FULLY_URBAN,
+  type Hop,
   indexAt,
   placeOf,
   type Road,
 } from './Cells';
-export { type Hop, RoadTable } from './RoadTable';
+export { RoadTable } from './RoadTable';
 export {
   type Client,
   createClient,

@@ -1,6 +1,5 @@
 import { greatCircleKm, type Point } from '../geo';
-import { type Block, Cells, placeOf } from './Cells';
-import type { Hop } from './RoadTable';
+import { type Block, Cells, type Hop, placeOf } from './Cells';
 
 /** Along a motorway, a good order passes over nearer stops. With 12, some routes came out 1% worse. */
 const NEIGHBOURS = 16;
