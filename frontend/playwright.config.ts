@@ -16,6 +16,8 @@ export default defineConfig({
   use: {
     // APP_URL names an app that is already running, such as a dev server.
     baseURL: process.env.APP_URL ?? OWN_URL,
+    // Kilometres and the 24-hour clock.
+    locale: 'en-IE',
     viewport: { width: 390, height: 844 },
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',

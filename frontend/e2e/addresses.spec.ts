@@ -37,8 +37,20 @@ test('one review picks, retypes, pins and removes, and corrections are remembere
   await expect(page.getByTestId('route-editor-optimize')).toBeEnabled();
 
   await newRoute(page);
-  await pasteStops(page, ['1 Ambiguous Road', '3 Nowhere Road']);
-  await expect(page.getByTestId('route-editor-optimize')).toBeEnabled();
+  await pasteStops(page, ['1 Ambiguous Road', '2 Nowhere Road']);
+  const badges = page.getByTestId('visit-problem');
+  await expect(badges).toHaveText(['Corrected pin', 'Corrected to 2 Elm Road']);
+  await badges.first().click();
+  await page.getByTestId('stop-editor-undo-correction').click();
+  await expect(page.getByTestId('stop-editor-match-1')).toBeVisible();
+
+  await page.goto('/settings');
+  await page.getByTestId('settings-corrections').click();
+  await page.getByTestId('settings-forget-correction').first().click();
+  await page.getByTestId('prompt-confirm').click();
+  await expect(page.getByTestId('settings-correction')).toHaveText([
+    /^3 Nowhere Road/,
+  ]);
 });
 
 test('stops added offline wait for a connection, also across a restart', async ({
@@ -46,7 +58,13 @@ test('stops added offline wait for a connection, also across a restart', async (
 }) => {
   await page.route('**/geocode/**', (call) => call.abort());
   await newRoute(page);
-  await pasteStops(page, ['1 Oak Street', '2 Oak Street']);
+  await pasteStops(
+    page,
+    Array.from({ length: 30 }, (_, n) => `${n + 1} Oak Street`)
+  );
+  await page.mouse.move(200, 300);
+  await page.mouse.wheel(0, 1500);
+  await expect(page.getByTestId('address-notices-retry')).toBeInViewport();
   await page.reload();
   await expect(page.getByTestId('address-notices-offline')).toContainText(
     'Needs connection'

@@ -105,6 +105,25 @@ test('text still being typed is kept by Optimize and by leaving', async ({
   );
 });
 
+test('the user’s own order is timed again after a note is edited', async ({
+  page,
+}) => {
+  const zigzag = ['42.34, -93.3', '42.31, -93.3', '42.33, -93.3'];
+  const rows = page.getByTestId(/^optimized-route-stop-/);
+  await newRoute(page, { start: '42.3, -93.3' });
+  await pasteStops(page, zigzag);
+  await page.getByTestId('route-editor-keep-order').click();
+  await page.getByTestId('optimized-route-edit').click();
+
+  await page.getByTestId('route-editor-find').click();
+  await page.getByTestId('route-editor-search').fill('42.31');
+  await page.getByTestId('visit-name').click();
+  await page.getByTestId('stop-editor-note').fill('Side door');
+  await page.getByTestId('stop-editor-save').click();
+  await page.getByTestId('route-editor-keep-order').click();
+  await expect(rows).toHaveText([/42\.34/, /42\.31/, /42\.33/]);
+});
+
 test('a swipe deletes a route, after a question', async ({ page }) => {
   await newRoute(page, { name: 'Mistake' });
   await page.getByTestId('back').click();

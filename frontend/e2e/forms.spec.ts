@@ -29,7 +29,7 @@ test('a stop is checked, saved once, kept whole and removed', async ({
   await field('address').fill('12 Mill Lane Apt 4');
   await field('address-suggestion-0').click();
   await field('label').fill('Bakery');
-  await field('next-day').click();
+  await field('window-next-day').click();
   await field('service').fill('240');
   await field('priority-high').click();
   await field('tag').fill('cold,');
@@ -48,7 +48,7 @@ test('a stop is checked, saved once, kept whole and removed', async ({
   await page.getByTestId(/^route-editor-stop-/).click();
   await expect(field('address')).toHaveValue(/Apt 4/);
   await expect(field('window-end')).toHaveValue('09:30');
-  await expect(field('next-day')).toBeChecked();
+  await expect(field('window-next-day')).toBeChecked();
   await expect(field('service')).toHaveValue('240');
   await expect(field('priority-high')).toBeChecked();
   await expect(field('tag-cold')).toBeVisible();
@@ -87,13 +87,14 @@ test('a new limit, typed in feet, returns the vehicle’s route to draft', async
   await page.goto('/settings');
   await page.getByTestId('settings-units-mi').click();
   await page.getByTestId('settings-vehicle-car').click();
-  await page.getByTestId('vehicle-editor-height').fill('12,5');
+  await page.getByTestId('vehicle-editor-height').fill('12');
+  await page.getByTestId('vehicle-editor-height-inches').fill('6');
   await expect(page.getByTestId('vehicle-editor-undone')).toContainText(
     '1 optimized route'
   );
   await page.getByTestId('vehicle-editor-save').click();
   await expect(page.getByTestId('settings-vehicle-car')).toContainText(
-    '12.5 ft'
+    '12 ft 6 in'
   );
   await page.getByTestId('settings-units-km').click();
   await expect(page.getByTestId('settings-vehicle-car')).toContainText(
@@ -128,4 +129,22 @@ test('the server is tested with its token, and both are kept', async ({
   await page.reload();
   await expect(page.getByTestId('settings-server-url')).toHaveValue(url);
   await expect(page.getByTestId('settings-server-token')).toHaveValue('right');
+});
+
+test.describe('on an American device', () => {
+  test.use({ locale: 'en-US' });
+
+  test('the app starts with miles and the 12-hour clock', async ({ page }) => {
+    await newRoute(page);
+    await page.getByTestId('route-editor-depart').clear();
+    await page.keyboard.type('1:30', { delay: 50 });
+    await page.getByTestId('route-editor-depart-half').click();
+    await page.getByTestId('back').click();
+    await page.getByTestId('tab-settings').click();
+    await expect(page.getByTestId('settings-units-mi')).toBeChecked();
+    await page.getByTestId('settings-clock-24h').click();
+    await page.getByTestId('tab-routes').click();
+    await page.getByTestId(/^routes-list-route-/).click();
+    await expect(page.getByTestId('route-editor-depart')).toHaveValue('13:30');
+  });
 });

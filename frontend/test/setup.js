@@ -31,6 +31,12 @@ jest.mock('react-native-simple-toast', () => ({
   __esModule: true,
   default: { show: jest.fn() },
 }));
+jest.mock('expo-localization', () => ({
+  getLocales: jest.fn(() => [
+    { measurementSystem: 'metric', decimalSeparator: '.' },
+  ]),
+  getCalendars: jest.fn(() => [{ uses24hourClock: true }]),
+}));
 jest.mock('expo-crypto', () => ({
   randomUUID: () => require('node:crypto').randomUUID(),
 }));

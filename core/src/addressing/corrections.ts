@@ -1,7 +1,20 @@
 import type { Point } from '../geo';
 
-/** Where the user said an address is, by `addressKey`. */
-export type Corrections = ReadonlyMap<string, Point>;
+/** Where the user said an address is. */
+export interface Correction extends Point {
+  /** As it was written. */
+  address?: string;
+  /** The address that it was retyped as. */
+  meant?: string;
+}
+
+/** By `addressKey`. */
+export type Corrections = ReadonlyMap<string, Correction>;
+
+/** Up to 0.2.0, an address retyped before its look-up was stored as well. Those releases kept no `address`. */
+export function isConfirmed({ address }: Correction): boolean {
+  return address !== undefined;
+}
 
 const LATIN_ACCENTS = /[\u0300-\u036f]/g;
 const PUNCTUATION = /[\s.,;:#'’"()]+/g;

@@ -3,12 +3,14 @@ import {
   canEditStop,
   type EditContext,
   editStop,
+  type Place,
   type Plan,
   pointOf,
   roadProblemOf,
   type Stop,
   stopsOf,
 } from '../model';
+import { addressKey } from './corrections';
 import { type AddressSources, type Answers, locateAddresses } from './locate';
 
 type Now = Pick<EditContext, 'now'>;
@@ -38,6 +40,37 @@ export function applyAnswers(plan: Plan, answers: Answers, context: Now): Plan {
   }, plan);
 }
 
+/** Gives a stop the place that the user chose. Where it was in doubt, other stops with its text follow. */
+export function placeStop(
+  plan: Plan,
+  stop: Stop,
+  { address, location }: Place,
+  context: Now
+): Plan {
+  const key = addressKey(stop.address);
+  const alike =
+    location && isInDoubt(stop)
+      ? stopsOf(plan).filter(
+          (other) => isInDoubt(other) && addressKey(other.address) === key
+        )
+      : [];
+  return [stop, ...alike].reduce(
+    (current, { id }) =>
+      editStop(
+        current,
+        id,
+        { address, location: location ?? { status: 'pending' } },
+        context
+      ),
+    plan
+  );
+}
+
+/** The address has been looked up, with no sure answer. */
+export function isInDoubt({ location }: Stop): boolean {
+  return location.status === 'ambiguous' || location.status === 'failed';
+}
+
 export function locatePending(
   plan: Plan,
   sources: AddressSources
@@ -60,8 +93,6 @@ export function stopsNeedingAttention(plan: Plan): Stop[] {
   return stopsOf(plan).filter(
     (stop) =>
       canEditStop(plan, stop.id) &&
-      (stop.location.status === 'ambiguous' ||
-        stop.location.status === 'failed' ||
-        roadProblemOf(stop) !== null)
+      (isInDoubt(stop) || roadProblemOf(stop) !== null)
   );
 }

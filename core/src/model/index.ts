@@ -114,7 +114,7 @@ export {
   type VisitCall,
   type WeatherKind,
 } from './schedule';
-export { type Shipment, shipmentsOf } from './shipments';
+export { type Shipment, shipmentsOf, stopsOfShipment } from './shipments';
 export {
   defaultStopDetails,
   detailsOf,
@@ -134,6 +134,7 @@ export {
   formatNumber,
   fromUserUnits,
   type Quantity,
+  toFeetAndInches,
   toUserUnits,
   unitLabel,
   type Units,
@@ -143,6 +144,7 @@ export {
   validateRoute,
   validateStop,
   validateVehicle,
+  validateWindow,
   type VehicleField,
 } from './validation';
 export { chunksOf, median, patched, sumOf } from './values';
@@ -152,10 +154,19 @@ export {
   DEFAULT_WORKDAY,
   type DriverHours,
   type DrivingLaw,
+  type Pace,
   type ResolvedLimits,
   resolveLimits,
+  SIZE_QUANTITIES,
   type VehicleLimits,
   type VehicleProfile,
+  type VehicleSize,
   type VehicleType,
   type Workday,
 } from './vehicle';
+export {
+  presetOf,
+  VEHICLE_PRESETS,
+  type VehiclePreset,
+  withPreset,
+} from './vehiclePresets';

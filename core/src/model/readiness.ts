@@ -51,11 +51,11 @@ export function optimizeBlocker(plan: Plan): OptimizeBlocker | null {
       stopId: null,
       message: 'Add at least one stop',
     };
+  const isPending = ({ id }: Stop): boolean =>
+    stateOf(plan, id).status === 'pending';
   for (const reason of URGENCY) {
     const stops = stopsOf(plan).filter(
-      (stop) =>
-        stop.location.status === reason &&
-        stateOf(plan, stop.id).status === 'pending'
+      (stop) => stop.location.status === reason && isPending(stop)
     );
     if (stops.length > 0)
       return {
@@ -64,11 +64,13 @@ export function optimizeBlocker(plan: Plan): OptimizeBlocker | null {
         message: unresolvedMessage(reason, stops.length),
       };
   }
-  const [unmatched] = shipmentsOf(visits).unmatched;
+  const unmatched = shipmentsOf(visits).unmatched.find((stops) =>
+    stops.some(isPending)
+  );
   return unmatched
     ? {
         reason: 'unmatched',
-        stopId: unmatched[0].id,
+        stopId: unmatched.filter(isPending)[0].id,
         message: unmatchedMessage(unmatched),
       }
     : null;

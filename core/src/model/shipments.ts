@@ -8,6 +8,17 @@ export interface Shipment<Visit = Stop> {
   load: Load;
 }
 
+function keyOf(shipment: string): string {
+  return shipment && shipment.trim().toLowerCase();
+}
+
+export function stopsOfShipment(
+  visits: readonly Stop[],
+  shipment: string
+): Stop[] {
+  return visits.filter((stop) => keyOf(stop.shipment) === keyOf(shipment));
+}
+
 /** `unmatched` has the visits whose key is not that of exactly one collection and one delivery. */
 export function shipmentsOf<
   Visit extends Pick<Stop, 'shipment' | 'task' | 'load'>,
@@ -19,7 +30,7 @@ export function shipmentsOf<
 } {
   const byKey = new Map<string, Visit[]>();
   for (const stop of visits) {
-    const key = stop.shipment && stop.shipment.trim().toLowerCase();
+    const key = keyOf(stop.shipment);
     if (key && !byKey.get(key)?.push(stop)) byKey.set(key, [stop]);
   }
   const pairs: Shipment<Visit>[] = [];

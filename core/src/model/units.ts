@@ -39,6 +39,12 @@ export function fromUserUnits(
   return units === 'km' ? value : value * SCALES[quantity].size;
 }
 
+/** To the nearest inch. */
+export function toFeetAndInches(metres: number): [number, number] {
+  const inches = Math.round(toUserUnits(metres, 'height', 'mi') * 12);
+  return [Math.floor(inches / 12), inches % 12];
+}
+
 export function formatNumber(value: number, decimals = 0): string {
   const [whole, fraction] = value.toFixed(decimals).split('.');
   const grouped = whole.replace(/\B(?=(\d{3})+$)/g, ',');

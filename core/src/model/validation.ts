@@ -21,7 +21,9 @@ import {
 } from './units';
 import {
   type DriverHours,
+  type Pace,
   resolveLimits,
+  SIZE_QUANTITIES,
   type VehicleProfile,
   type VehicleSize,
 } from './vehicle';
@@ -32,10 +34,11 @@ export type FieldErrors<Field extends string> = Partial<Record<Field, string>>;
 type Fault = string | undefined;
 type WorkdayField = 'dayStart' | 'dayEnd' | 'lunchAt' | 'lunchMin';
 export type VehicleField =
-  'name' | 'reloadMin' | VehicleSize | keyof Load | WorkdayField;
+  'name' | 'pace' | 'reloadMin' | VehicleSize | keyof Load | WorkdayField;
 
 const MAX_LUNCH_MIN = 180;
 const MIN_WORKING_MIN = 60;
+const PACE_RANGE = { min: 0.5, max: 3 };
 
 function faults<Field extends string>(
   all: Partial<Record<Field, Fault>>
@@ -196,34 +199,66 @@ function workdayFaults(hours: DriverHours): FieldErrors<WorkdayField> {
   return {};
 }
 
-/** The profile's values are metric; `units` words the messages. */
+function nameFault(
+  { id, name }: VehicleProfile,
+  fleet: readonly VehicleProfile[]
+): Fault {
+  const plain = (text: string): string =>
+    text.trim().replace(/\s+/g, ' ').toLowerCase();
+  return fleet.some(
+    (other) => other.id !== id && plain(other.name) === plain(name)
+  )
+    ? 'Another vehicle has this name.'
+    : requiredFault(name, 'a name', MAX_LENGTH.name);
+}
+
+function axlesFault(axles: number | null): Fault {
+  const { min, max } = VEHICLE_RANGES.axles;
+  return axles === null || (axles >= min && axles <= max)
+    ? wholeFault(axles)
+    : `Enter ${min} to ${max}, or leave it empty.`;
+}
+
+function axleLoadFault(vehicle: VehicleProfile): Fault {
+  if (vehicle.axleLoadT === null) return undefined;
+  const { axles, axleLoadT, weightT } = resolveLimits(vehicle);
+  if (axleLoadT > weightT)
+    return 'One axle cannot carry more than the whole weight.';
+  return Math.min(axles, VEHICLE_RANGES.axles.max) * axleLoadT < weightT - 1e-9
+    ? 'The axles together must carry the whole weight.'
+    : undefined;
+}
+
+function paceFault({ factor, source }: Pace): Fault {
+  const { min, max } = PACE_RANGE;
+  return source !== 'set' || (factor >= min && factor <= max)
+    ? undefined
+    : `Enter ${min * 100} to ${max * 100}%.`;
+}
+
+/** The profile's values are metric; `units` words the messages. No other of the `fleet` may have its name. */
 export function validateVehicle(
   vehicle: VehicleProfile,
-  units: Units
+  units: Units,
+  fleet: readonly VehicleProfile[] = []
 ): FieldErrors<VehicleField> {
-  const sizeFault = (size: VehicleSize, quantity: Quantity): Fault =>
-    rangeFault(vehicle[size], VEHICLE_RANGES[size], quantity, units);
-  const { axles, axleLoadT, weightT } = resolveLimits(vehicle);
-  const { min, max } = VEHICLE_RANGES.axles;
+  const sizeFault = (size: Exclude<VehicleSize, 'axles'>): Fault =>
+    rangeFault(
+      vehicle[size],
+      VEHICLE_RANGES[size],
+      SIZE_QUANTITIES[size],
+      units
+    );
   return faults({
-    name: requiredFault(vehicle.name, 'a name', MAX_LENGTH.name),
-    maxSpeedKmh:
-      sizeFault('maxSpeedKmh', 'speed') ?? wholeFault(vehicle.maxSpeedKmh),
-    heightM: sizeFault('heightM', 'height'),
-    widthM: sizeFault('widthM', 'height'),
-    lengthM: sizeFault('lengthM', 'height'),
-    weightT: sizeFault('weightT', 'weight'),
-    axles:
-      axles >= min && axles <= max
-        ? wholeFault(axles)
-        : `Enter ${min} to ${max}, or leave it empty.`,
-    axleLoadT:
-      sizeFault('axleLoadT', 'weight') ??
-      (axleLoadT > weightT
-        ? 'One axle cannot carry more than the whole weight.'
-        : vehicle.axleLoadT !== null && axles * axleLoadT < weightT
-          ? 'The axles together must carry the whole weight.'
-          : undefined),
+    name: nameFault(vehicle, fleet),
+    maxSpeedKmh: sizeFault('maxSpeedKmh') ?? wholeFault(vehicle.maxSpeedKmh),
+    heightM: sizeFault('heightM'),
+    widthM: sizeFault('widthM'),
+    lengthM: sizeFault('lengthM'),
+    weightT: sizeFault('weightT'),
+    axles: axlesFault(vehicle.axles),
+    axleLoadT: sizeFault('axleLoadT') ?? axleLoadFault(vehicle),
+    pace: paceFault(vehicle.pace),
     reloadMin: countFault(vehicle.reloadMin ?? 0, 'minutes', MAX_SERVICE_MIN),
     ...loadFaults(vehicle.capacity),
     ...workdayFaults(vehicle.hours),

@@ -1,5 +1,6 @@
 import type { ClockTime, IsoInstant } from '../time';
 import type { Capacity } from './load';
+import type { Quantity } from './units';
 
 export type VehicleType = 'car' | 'van' | 'truck';
 /** On which two-way roads the door must be on the driving side. */
@@ -18,6 +19,17 @@ interface Sizes {
 }
 
 export type VehicleSize = keyof Sizes;
+
+/** Null for a count. */
+export const SIZE_QUANTITIES = {
+  maxSpeedKmh: 'speed',
+  heightM: 'height',
+  widthM: 'height',
+  lengthM: 'height',
+  weightT: 'weight',
+  axles: null,
+  axleLoadT: 'weight',
+} as const satisfies Record<VehicleSize, Quantity | null>;
 
 /** All that routing needs to know of a vehicle. */
 export interface ResolvedLimits extends Sizes {

@@ -9,6 +9,7 @@ export { type Figure, figuresOf, routeFiguresOf } from './figures';
 export {
   describeConditions,
   describeLoads,
+  describePace,
   formatClock,
   formatDay,
   formatDistance,
@@ -21,7 +22,7 @@ export {
   METRIC,
 } from './format';
 export { gpxOf, type Track } from './gpx';
-export { askAboutOpeningHours, formatHours } from './hours';
+export { askAboutOpeningHours, formatHours, WEEKDAY_NAMES } from './hours';
 export {
   type Interlude,
   type Itinerary,

@@ -3,16 +3,18 @@ import './theme/browser.css';
 import { NavigationContainer } from '@react-navigation/native';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { hide, preventAutoHideAsync } from 'expo-splash-screen';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Portal } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { useSettings } from '@/entities/settings';
 import { useScheme } from '@/shared/config';
 import { queryClient } from '@/shared/lib/queryClient';
 import { noteTouch } from '@/shared/lib/turns';
 import { DoubleTapShield } from '@/shared/ui/DoubleTapShield';
 import { describeFailure, PromptHost } from '@/shared/ui/prompts';
+import { Hour12Context } from '@/shared/ui/TimeField';
 import { ToastHost } from '@/shared/ui/toast';
 import { linking } from './navigation/linking';
 import { rememberDrive } from './navigation/resume';
@@ -57,6 +59,11 @@ function Shell(): ReactElement | null {
   );
 }
 
+function UserClock({ children }: { children: ReactNode }): ReactElement {
+  const { clock } = useSettings();
+  return <Hour12Context value={clock === '12h'}>{children}</Hour12Context>;
+}
+
 /** Hears every touch, and takes none. */
 function watchTouch(): boolean {
   noteTouch();
@@ -74,11 +81,13 @@ export function App(): ReactElement {
           <ThemeProvider>
             <ErrorBoundary FallbackComponent={Crashed}>
               {/* Inside the boundary, so that it catches a fault in a dialog. */}
-              <Portal.Host>
-                <Shell />
-                <PromptHost />
-                <ToastHost />
-              </Portal.Host>
+              <UserClock>
+                <Portal.Host>
+                  <Shell />
+                  <PromptHost />
+                  <ToastHost />
+                </Portal.Host>
+              </UserClock>
               <DoubleTapShield />
             </ErrorBoundary>
           </ThemeProvider>

@@ -11,7 +11,7 @@ import { readDraft, readProofs } from '@/entities/proof';
 import { loadPlan, routesQuery, loadRoadTable } from '@/entities/route';
 import { getSettings } from '@/entities/settings';
 import { getVehicle } from '@/entities/vehicle';
-import { readCorrections } from '@/features/geocode-stops/api/corrections';
+import { readCorrections } from '@/entities/correction';
 import { legKey, loadRoadLines } from '@/features/optimize-route/api/roadLines';
 import { loadRoadTable } from '@/features/optimize-route/api/roadTable';
 import { readRouteRecord, routeFiles, userDatabase } from '@/shared/storage';

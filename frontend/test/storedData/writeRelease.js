@@ -27,7 +27,7 @@ import { editContext, loadPlan, savePlans } from '@/entities/route';
 import { saveSettings } from '@/entities/settings';
 import { loadVehicles, storeVehicle } from '@/entities/vehicle';
 import { recordAction } from '@/features/advance-run';
-import { rememberCorrection } from '@/features/geocode-stops/api/corrections';
+import { rememberCorrection } from '@/entities/correction';
 import { planningPorts } from '@/features/optimize-route/api/planningPorts';
 import { legKey, saveRoadLines } from '@/features/optimize-route/api/roadLines';
 import { planRoute } from '@/features/optimize-route/model/planRoute';

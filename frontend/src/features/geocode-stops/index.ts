@@ -1,9 +1,14 @@
-export { correctStop, lookUpAgain, retypeStop } from './model/correctStop';
+export {
+  correctStop,
+  lookUpAgain,
+  retypeStop,
+  undoCorrection,
+} from './model/correctStop';
+export { locationNote, type Trouble, troubleOf } from './model/trouble';
 export { useGeocodePending } from './model/useGeocodePending';
-export { useIsCorrected } from './model/useIsCorrected';
 export { useLocatedAddresses } from './model/useLocatedAddresses';
 export { AddressField } from './ui/AddressField';
 export { AddressNotices } from './ui/AddressNotices';
 export { LookupBanner } from './ui/LookupBanner';
-export { RememberedPins } from './ui/RememberedPins';
-export { SuggestionRow } from './ui/SuggestionRow';
+export { Matches } from './ui/Matches';
+export { OddStopNotices } from './ui/OddStopNotices';

@@ -4,13 +4,14 @@ import { z } from 'zod/mini';
 import { create } from 'zustand';
 import { connectTo, type ServerAccess } from '@/shared/api';
 import { queryClient } from '@/shared/lib/queryClient';
+import { deviceFormats } from './deviceFormats';
 
 const STORAGE_KEY = 'settings';
 
 // A value that cannot be read falls back alone, and the others are kept.
 const settingsSchema = z.object({
-  units: z.catch(z.enum(['km', 'mi']), 'km'),
-  clock: z.catch(z.enum(['24h', '12h']), '24h'),
+  units: z.catch(z.enum(['km', 'mi']), () => deviceFormats().units),
+  clock: z.catch(z.enum(['24h', '12h']), () => deviceFormats().clock),
   defaultVehicleId: z.catch(z.string(), 'car'),
   defaultServiceMin: z.catch(z.int(), DEFAULT_SERVICE_MIN),
   navApp: z.catch(

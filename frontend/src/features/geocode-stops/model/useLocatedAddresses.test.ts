@@ -1,7 +1,7 @@
 import { addressKey } from '@route-optimizer/core/addressing';
 import { act, renderHook, waitFor } from '@testing-library/react-native';
 import { geocodeBatch } from '@/shared/api';
-import { readCorrections } from '../api/corrections';
+import { readCorrections } from '@/entities/correction';
 import { useLocatedAddresses } from './useLocatedAddresses';
 
 let mockConnected = true;
@@ -10,7 +10,7 @@ jest.mock('@react-native-community/netinfo', () => ({
   useNetInfo: () => ({ isConnected: mockConnected }),
 }));
 jest.mock('@/shared/api', () => ({ geocodeBatch: jest.fn() }));
-jest.mock('../api/corrections', () => ({ readCorrections: jest.fn() }));
+jest.mock('@/entities/correction', () => ({ readCorrections: jest.fn() }));
 
 const server = jest.mocked(geocodeBatch);
 const at = (lat: number) => [
@@ -31,7 +31,11 @@ beforeEach(() => {
     .mockImplementation(async ({ queries }) => queries.map(() => at(1)));
   jest
     .mocked(readCorrections)
-    .mockResolvedValue(new Map([[addressKey('Old Mill'), { lat: 5, lon: 5 }]]));
+    .mockResolvedValue(
+      new Map([
+        [addressKey('Old Mill'), { lat: 5, lon: 5, address: 'Old Mill' }],
+      ])
+    );
 });
 
 it('asks once, and only about what has no correction', async () => {

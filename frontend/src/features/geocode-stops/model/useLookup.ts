@@ -6,9 +6,9 @@ import {
 import type { Point } from '@route-optimizer/core/geo';
 import { configure, useNetInfo } from '@react-native-community/netinfo';
 import { useEffect, useEffectEvent, useState } from 'react';
+import { readCorrections } from '@/entities/correction';
 import { geocodeBatch } from '@/shared/api';
 import { describeFailure } from '@/shared/ui/prompts';
-import { readCorrections } from '../api/corrections';
 
 // Left to itself, the library asks a server of Google's every minute whether the internet is there.
 configure({ reachabilityShouldRun: () => false });

@@ -9,7 +9,9 @@ const SHORTEST = 3;
 const KEPT_MS = 30_000;
 
 export type Suggestions =
-  { kind: 'idle' | 'offline' } | { kind: 'found'; suggestions: Suggestion[] };
+  | { kind: 'idle' | 'offline' }
+  /** Stale ones answer earlier text, and only keep the list from flickering. */
+  | { kind: 'found'; suggestions: Suggestion[]; isStale: boolean };
 
 /** Asks the server once the typing pauses. An empty text asks nothing. */
 export function useSuggestions(text: string, near: Point | null): Suggestions {
@@ -22,7 +24,7 @@ export function useSuggestions(text: string, near: Point | null): Suggestions {
   const wanted = [text.trim(), query].every(
     (typed) => typed.length >= SHORTEST && !parseCoordinates(typed)
   );
-  const { data, isError } = useQuery({
+  const { data, isError, isPlaceholderData } = useQuery({
     queryKey: ['server', 'suggestions', query, near],
     queryFn: ({ signal }) =>
       geocode({ query, near: near ?? undefined, partial: true }, { signal }),
@@ -32,6 +34,10 @@ export function useSuggestions(text: string, near: Point | null): Suggestions {
   });
   if (wanted && isError) return { kind: 'offline' };
   return wanted && data
-    ? { kind: 'found', suggestions: data }
+    ? {
+        kind: 'found',
+        suggestions: data,
+        isStale: isPlaceholderData || query !== text.trim(),
+      }
     : { kind: 'idle' };
 }

@@ -1,22 +1,24 @@
-import { textAfterPick } from '@route-optimizer/core/addressing';
+import { placeAfterPick } from '@route-optimizer/core/addressing';
 import type { Point } from '@route-optimizer/core/geo';
-import { MAX_LENGTH, type Suggestion } from '@route-optimizer/core/model';
+import {
+  locatedAt,
+  MAX_LENGTH,
+  type Place,
+  type Suggestion,
+} from '@route-optimizer/core/model';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
+import { useCorrections } from '@/entities/correction';
 import { useServerStatus } from '@/shared/api';
 import { Text } from '@/shared/ui/Text';
 import { TextField, type TextFieldProps } from '@/shared/ui/TextField';
 import { useSuggestions } from '../model/useSuggestions';
 import { SuggestionRow } from './SuggestionRow';
 
-interface PickedAddress extends Point {
-  address: string;
-}
-
 type AddressFieldProps = TextFieldProps & {
   value: string;
   onChangeText: (text: string) => void;
-  onPick: (picked: PickedAddress) => void;
+  onPick: (picked: Required<Place>) => void;
   near?: Point | null;
   /** Offered while the field is empty. */
   lastUsed?: Suggestion | null;
@@ -45,6 +47,7 @@ export function AddressField({
   ...field
 }: AddressFieldProps): ReactElement {
   const [typed, setTyped] = useState<string | null>(null);
+  const corrections = useCorrections();
   const state = useSuggestions(typed === value ? value : '', near);
   return (
     <View className={className}>
@@ -68,7 +71,9 @@ export function AddressField({
           suggestion={lastUsed}
           note="Last used"
           testID={`${testID}-last-used`}
-          onPress={() => onPick(lastUsed)}
+          onPress={() =>
+            onPick({ address: lastUsed.address, location: locatedAt(lastUsed) })
+          }
         />
       )}
       {state.kind === 'offline' && (
@@ -86,14 +91,18 @@ export function AddressField({
             key={`${suggestion.address} ${suggestion.lat} ${suggestion.lon}`}
             suggestion={suggestion}
             note={suggestion.exact ? undefined : 'Approximate'}
+            disabled={state.isStale}
             testID={`${testID}-suggestion-${index}`}
             onPress={() => {
               setTyped(null);
-              onPick({
-                address: textAfterPick(value, suggestion.address),
-                lat: suggestion.lat,
-                lon: suggestion.lon,
-              });
+              onPick(
+                placeAfterPick(
+                  value,
+                  suggestion,
+                  state.suggestions,
+                  corrections
+                )
+              );
             }}
           />
         ))}

@@ -1,140 +1,37 @@
-import {
-  farStops,
-  repeatedOrders,
-  stopsNeedingAttention,
-} from '@route-optimizer/core/addressing';
-import { type Plan, removeStop, stopName } from '@route-optimizer/core/model';
-import { formatDistance } from '@route-optimizer/core/wording';
-import { type ReactElement, useMemo } from 'react';
-import { changePlan } from '@/entities/route';
-import { useSettings } from '@/entities/settings';
+import { stopsNeedingAttention } from '@route-optimizer/core/addressing';
+import { formatCount, type Plan } from '@route-optimizer/core/model';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { useAppNavigation } from '@/shared/navigation';
 import { Banner } from '@/shared/ui/Banner';
-import { attempt, confirm } from '@/shared/ui/prompts';
+import { useKeyboardTop } from '@/shared/ui/useKeyboardTop';
 import { useGeocodePending } from '../model/useGeocodePending';
 import { LookupBanner } from './LookupBanner';
 
-interface NoticeProps {
-  plan: Plan;
-}
-
-const MOST_FAR_SHOWN = 2;
-
-function AttentionBanner({ plan }: NoticeProps): ReactElement | null {
+/** Resolves a route's pending stops, and shows what holds Optimize up. It gives its room to the keyboard. */
+export function AddressNotices({ plan }: { plan: Plan }): ReactElement | null {
   const navigation = useAppNavigation();
-  const { length } = stopsNeedingAttention(plan);
-  if (length === 0) return null;
-  return (
-    <Banner
-      title={
-        length === 1
-          ? '1 stop needs attention'
-          : `${length} stops need attention`
-      }
-      action={{
-        label: 'Review',
-        onPress: () =>
-          navigation.navigate('AddressReview', { routeId: plan.route.id }),
-        testID: 'address-notices-review',
-      }}
-      testID="address-notices-attention"
-    />
-  );
-}
-
-function FarBanners({ plan }: NoticeProps): ReactElement[] {
-  const navigation = useAppNavigation();
-  const { units } = useSettings();
-  const far = useMemo(() => farStops(plan).sort((a, b) => b.km - a.km), [plan]);
-  return far.slice(0, MOST_FAR_SHOWN).map(({ stop, km }) => (
-    <Banner
-      key={stop.id}
-      tone="late"
-      title={`${formatDistance(km, units)} from any other stop`}
-      message={stopName(stop)}
-      action={{
-        label: 'Check pin',
-        onPress: () =>
-          navigation.navigate('PinEditor', {
-            routeId: plan.route.id,
-            stopId: stop.id,
-          }),
-        testID: 'address-notices-check-pin',
-      }}
-      testID="address-notices-far"
-    />
-  ));
-}
-
-function RepeatBanner({ plan }: NoticeProps): ReactElement | null {
-  const repeats = useMemo(() => repeatedOrders(plan), [plan]);
-  if (repeats.length === 0 || plan.record) return null;
-  const [{ stop, original }] = repeats;
-  const [kept, repeated] = [original, stop].map(
-    (visit) => plan.visits.indexOf(visit) + 1
-  );
-  const identical = repeats.filter(
-    (repeat) => repeat.stop.address === repeat.original.address
-  );
-  // The same ID at another address may be a slip in the ID, so those go one at a time.
-  const removed = identical.length === repeats.length ? repeats : [repeats[0]];
-
-  async function remove(): Promise<void> {
-    const agreed = await confirm(
-      removed.length === 1
-        ? {
-            title: `Remove stop ${repeated}?`,
-            message: `It is at ${stop.address}. Stop ${kept}, at ${original.address}, stays.`,
-            confirmLabel: 'Remove',
-          }
-        : {
-            title: `Remove ${removed.length} repeats?`,
-            message: 'The first entry of each order stays.',
-            confirmLabel: 'Remove',
-          }
-    );
-    if (!agreed) return;
-    await attempt(() =>
-      changePlan(plan.route.id, (current, context) =>
-        removed.reduce(
-          (next, repeat) => removeStop(next, repeat.stop.id, context),
-          current
-        )
-      )
-    );
-  }
-
-  return (
-    <Banner
-      tone="late"
-      title={
-        repeats.length === 1
-          ? 'An order is entered twice'
-          : `${repeats.length} orders are entered twice`
-      }
-      message={`Stops ${kept} and ${repeated}: ${stop.externalId || stopName(stop)}`}
-      action={{
-        label: 'Remove',
-        onPress: () => void remove(),
-        testID: 'address-notices-remove-repeats',
-      }}
-      testID="address-notices-repeated"
-    />
-  );
-}
-
-/** Resolves a route's pending stops, and points out what to settle before optimizing. */
-export function AddressNotices({ plan }: NoticeProps): ReactElement {
   const lookup = useGeocodePending(plan);
+  const isTyping = useKeyboardTop() !== undefined;
+  const { length } = stopsNeedingAttention(plan);
+  if (isTyping || (!lookup.offline && length === 0)) return null;
   return (
-    <>
-      {/* A banner for every lookup would move the stops under a finger. The line above Optimize counts them. */}
+    <View className="gap-2 px-4 py-2">
       {lookup.offline && (
         <LookupBanner lookup={lookup} testID="address-notices" />
       )}
-      <AttentionBanner plan={plan} />
-      <FarBanners plan={plan} />
-      <RepeatBanner plan={plan} />
-    </>
+      {length > 0 && (
+        <Banner
+          title={`${formatCount(length, 'stop needs', 'stops need')} attention`}
+          action={{
+            label: 'Review',
+            onPress: () =>
+              navigation.navigate('AddressReview', { routeId: plan.route.id }),
+            testID: 'address-notices-review',
+          }}
+          testID="address-notices-attention"
+        />
+      )}
+    </View>
   );
 }

@@ -13,6 +13,7 @@ interface SuggestionRowProps {
   /** Of its pin, where a map shows it. */
   number?: number;
   note?: string;
+  disabled?: boolean;
   onPress: () => void;
   testID: string;
 }
@@ -21,6 +22,7 @@ export function SuggestionRow({
   suggestion,
   number,
   note,
+  disabled = false,
   onPress,
   testID,
 }: SuggestionRowProps): ReactElement {
@@ -31,7 +33,8 @@ export function SuggestionRow({
     <Touchable
       onPress={() => onPress()}
       testID={testID}
-      className="min-h-14 flex-row items-center gap-3 py-2"
+      disabled={disabled}
+      className={`min-h-14 flex-row items-center gap-3 py-2 ${disabled ? 'opacity-40' : ''}`}
     >
       {number === undefined ? (
         <Icon glyph={MapPin} color="secondary" />

@@ -8,8 +8,8 @@ import {
   type NewStop,
   removeStop,
 } from '@route-optimizer/core/model';
+import { troubleOf } from '@/features/geocode-stops';
 import { reviewStep, stopHeading } from './reviewStep';
-import { troubleOf } from './trouble';
 
 const now = { now: '2027-03-02T07:00:00Z' };
 const guess = { address: 'Elm Court', lat: 1, lon: 1, exact: false };
@@ -108,6 +108,9 @@ describe('troubleOf', () => {
     [barred(located, 'cut_off'), 'No road for this vehicle', true],
     [barred(located, 'toll_only'), 'Only reached by a toll road', true],
   ])('names the reason %#', (stop, title, vehicleMatters) => {
-    expect(troubleOf(stop, 'Vaduz')).toMatchObject({ title, vehicleMatters });
+    expect(troubleOf(stop, 'Vaduz', 'km')).toMatchObject({
+      title,
+      vehicleMatters,
+    });
   });
 });

@@ -1,8 +1,10 @@
 import {
   anchorOf,
+  isInDoubt,
   stopsNeedingAttention,
 } from '@route-optimizer/core/addressing';
 import {
+  canRemoveStop,
   type Plan,
   removeStop,
   type Stop,
@@ -11,11 +13,12 @@ import {
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { type ReactElement, useState } from 'react';
 import { changePlan, PlanGate } from '@/entities/route';
+import { useSettings } from '@/entities/settings';
 import {
-  correctStop,
   LookupBanner,
   lookUpAgain,
   retypeStop,
+  troubleOf,
   useGeocodePending,
 } from '@/features/geocode-stops';
 import { useServerStatus } from '@/shared/api';
@@ -26,7 +29,6 @@ import { Notice } from '@/shared/ui/Notice';
 import { attempt, confirm } from '@/shared/ui/prompts';
 import { Screen } from '@/shared/ui/Screen';
 import { reviewStep, stopHeading } from '../model/reviewStep';
-import { troubleOf } from '../model/trouble';
 import { RetypeForm } from './RetypeForm';
 import { StopReview } from './StopReview';
 
@@ -52,6 +54,7 @@ function Review({
 }): ReactElement {
   const navigation = useAppNavigation();
   const regionName = useServerStatus().data?.region.name;
+  const { units } = useSettings();
   const lookup = useGeocodePending(plan);
   const [, exclusively] = useOneAtATime();
   const [preferredIds, setPreferredIds] = useState<
@@ -86,7 +89,7 @@ function Review({
     );
 
   const { stop, left, nextId } = step;
-  function act(action: () => Promise<void> | void): void {
+  function act(action: () => Promise<unknown> | void): void {
     setPreferredIds([stop.id, nextId]);
     void exclusively(() => attempt(async () => action()));
   }
@@ -101,19 +104,16 @@ function Review({
         <RetypeForm
           address={stop.address}
           near={anchorOf(plan)}
-          onSubmit={(address, point) =>
-            act(() =>
-              retypeStop(stop, address, point).then(() => setRetypedId(null))
-            )
+          onSubmit={(place) =>
+            act(() => retypeStop(stop, place).then(() => setRetypedId(null)))
           }
           onPressCancel={() => setRetypedId(null)}
         />
       </Screen>
     );
 
-  const unresolved = stopsNeedingAttention(plan).filter(
-    ({ location }) => location.status !== 'ok'
-  );
+  const unresolved = stopsNeedingAttention(plan).filter(isInDoubt);
+  const canRemove = stop.kind !== 'start' && canRemoveStop(plan, stop.id);
   return (
     <Screen
       title={`${left} to check`}
@@ -135,9 +135,9 @@ function Review({
       <StopReview
         stop={stop}
         heading={stopHeading(plan, stop)}
-        trouble={troubleOf(stop, regionName)}
+        trouble={troubleOf(stop, regionName, units)}
         lookupBanner={<LookupBanner lookup={lookup} testID="address-review" />}
-        onPick={(suggestion) => act(() => correctStop(stop, suggestion))}
+        onPick={(place) => act(() => retypeStop(stop, place))}
         onPressRetype={() => setRetypedId(stop.id)}
         onPressPin={() =>
           act(() =>
@@ -151,12 +151,10 @@ function Review({
             })
           )
         }
-        onPressRemove={
-          stop.kind === 'start' ? undefined : () => act(() => remove(stop))
-        }
+        onPressRemove={canRemove ? () => act(() => remove(stop)) : undefined}
         onPressLookUpAll={
           stop.location.status === 'failed' && unresolved.length > 1
-            ? () => act(() => lookUpAgain(routeId, unresolved))
+            ? () => act(() => lookUpAgain(routeId, isInDoubt))
             : undefined
         }
       />

@@ -1,4 +1,5 @@
 import type { Point } from '@route-optimizer/core/geo';
+import type { Place } from '@route-optimizer/core/model';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { AddressField } from '@/features/geocode-stops';
@@ -9,8 +10,8 @@ import { ScreenScroll } from '@/shared/ui/Screen';
 interface RetypeFormProps {
   address: string;
   near: Point | null;
-  /** With a point when a suggestion was picked. */
-  onSubmit: (address: string, point?: Point) => void;
+  /** With a location when a suggestion was picked. */
+  onSubmit: (place: Place) => void;
   onPressCancel: () => void;
 }
 
@@ -23,7 +24,7 @@ export function RetypeForm({
   const [text, setText] = useState(address);
   const isEmpty = text.trim() === '';
   function submit(): void {
-    if (!isEmpty) onSubmit(text.trim());
+    if (!isEmpty) onSubmit({ address: text.trim() });
   }
   return (
     <>
@@ -34,7 +35,7 @@ export function RetypeForm({
           value={text}
           near={near}
           onChangeText={setText}
-          onPick={({ address: picked, ...point }) => onSubmit(picked, point)}
+          onPick={onSubmit}
           onSubmitEditing={submit}
           returnKeyType="search"
           testID="address-review-field"

@@ -1,9 +1,9 @@
 import { locatedAt, type StopLocation } from '@route-optimizer/core/model';
 import { draftPlan, north } from '@route-optimizer/core/planningFixtures';
 import type { ReactElement } from 'react';
+import { troubleOf } from '@/features/geocode-stops';
 import type { PreviewStates } from '@/shared/lib/previewState';
 import { Screen } from '@/shared/ui/Screen';
-import { troubleOf } from '../model/trouble';
 import { RetypeForm } from './RetypeForm';
 import { StopReview } from './StopReview';
 
@@ -26,7 +26,7 @@ function screen(location: StopLocation): ReactElement {
       <StopReview
         stop={stop}
         heading="Stop 4 · Wholesale bakery · A-20417"
-        trouble={troubleOf(stop, 'Illinois')}
+        trouble={troubleOf(stop, 'Illinois', 'km')}
         onPick={ignore}
         onPressRetype={ignore}
         onPressPin={ignore}

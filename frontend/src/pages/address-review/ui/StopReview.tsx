@@ -1,4 +1,5 @@
 import {
+  type Place,
   pointOf,
   roadProblemOf,
   type Stop,
@@ -9,7 +10,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash-2';
 import type { ReactElement, ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { SuggestionRow } from '@/features/geocode-stops';
+import { Matches, type Trouble } from '@/features/geocode-stops';
 import { MapCanvas, type MapPin } from '@/shared/map';
 import { ActionBar } from '@/shared/ui/ActionBar';
 import { Banner } from '@/shared/ui/Banner';
@@ -17,7 +18,6 @@ import { Button } from '@/shared/ui/Button';
 import { IconButton } from '@/shared/ui/IconButton';
 import { ScreenScroll } from '@/shared/ui/Screen';
 import { Text } from '@/shared/ui/Text';
-import type { Trouble } from '../model/trouble';
 
 interface StopReviewProps {
   stop: Stop;
@@ -25,11 +25,11 @@ interface StopReviewProps {
   trouble: Trouble | null;
   /** Says how the look-up is going, while the stop is pending. */
   lookupBanner?: ReactNode;
-  onPick: (suggestion: Suggestion) => void;
+  onPick: (place: Place) => void;
   onPressRetype: () => void;
   onPressPin: () => void;
   onPressVehicle: () => void;
-  /** The start cannot be removed. */
+  /** Absent for the start, and for a stop that has been attempted. */
   onPressRemove?: () => void;
   onPressLookUpAll?: () => void;
 }
@@ -120,15 +120,11 @@ export function StopReview({
           </View>
         )}
         <View>
-          {matchesOf(stop).map((suggestion, index) => (
-            <SuggestionRow
-              key={index}
-              suggestion={suggestion}
-              number={index + 1}
-              onPress={() => onPick(suggestion)}
-              testID={`address-review-suggestion-${index}`}
-            />
-          ))}
+          <Matches
+            place={stop}
+            onPick={onPick}
+            testID="address-review-suggestion"
+          />
           {onPressLookUpAll && (
             <Button
               compact

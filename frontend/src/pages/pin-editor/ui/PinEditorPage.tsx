@@ -1,18 +1,23 @@
-import { findStop, type Plan, type Stop } from '@route-optimizer/core/model';
+import { addressKey } from '@route-optimizer/core/addressing';
+import {
+  canEditStop,
+  findStop,
+  locatedAt,
+  type Plan,
+  type Stop,
+} from '@route-optimizer/core/model';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { type ReactElement, useState } from 'react';
+import { useCorrections } from '@/entities/correction';
 import { PlanGate } from '@/entities/route';
-import {
-  correctStop,
-  lookUpAgain,
-  useIsCorrected,
-} from '@/features/geocode-stops';
+import { correctStop, undoCorrection } from '@/features/geocode-stops';
 import { useServerStatus } from '@/shared/api';
 import { useOneAtATime } from '@/shared/lib/useOneAtATime';
 import { type ScreenParams, useAppNavigation } from '@/shared/navigation';
 import { Notice } from '@/shared/ui/Notice';
 import { attempt } from '@/shared/ui/prompts';
 import { Screen } from '@/shared/ui/Screen';
+import { planPins } from '@/widgets/route-map';
 import { firstView } from '../model/firstView';
 import { PinEditorScreen } from './PinEditorScreen';
 
@@ -22,7 +27,8 @@ function StopPin({ plan, stop }: { plan: Plan; stop: Stop }): ReactElement {
   const bounds = useServerStatus().data?.region.bounds;
   // The map must not jump when another stop is located meanwhile.
   const [opened] = useState({ plan, stop });
-  const canReset = useIsCorrected(stop.address) && !plan.record;
+  const canReset =
+    useCorrections().has(addressKey(stop.address)) && !plan.record;
 
   function saveAndLeave(save: () => Promise<void>): void {
     void exclusively(async () => {
@@ -35,27 +41,28 @@ function StopPin({ plan, stop }: { plan: Plan; stop: Stop }): ReactElement {
       address={stop.address}
       isLocated={opened.stop.location.status === 'ok'}
       firstView={firstView(opened.plan, opened.stop, bounds)}
+      otherPins={planPins(opened.plan).filter(({ id }) => id !== stop.id)}
       busy={busy}
-      onSave={(point) => saveAndLeave(() => correctStop(stop, point))}
+      onSave={(point) =>
+        saveAndLeave(() => correctStop(stop, locatedAt(point)))
+      }
       onPressReset={
-        canReset
-          ? () => saveAndLeave(() => lookUpAgain(stop.routeId, [stop]))
-          : undefined
+        canReset ? () => saveAndLeave(() => undoCorrection(stop)) : undefined
       }
       onPressBack={navigation.goBack}
     />
   );
 }
 
-function RemovedStop(): ReactElement {
+function ClosedStop(): ReactElement {
   const navigation = useAppNavigation();
   return (
     <Screen title="Move the pin" onPressBack={navigation.goBack}>
       <Notice
         kind="error"
         icon={MapPinOff}
-        title="This stop is gone"
-        message="It has been removed from the route."
+        title="This pin cannot be moved"
+        message="Its stop is finished, or has been removed from the route."
         actions={[{ label: 'Back', onPress: navigation.goBack }]}
       />
     </Screen>
@@ -70,7 +77,11 @@ export function PinEditorPage({
     <PlanGate routeId={routeId}>
       {(plan) => {
         const stop = findStop(plan, stopId);
-        return stop ? <StopPin plan={plan} stop={stop} /> : <RemovedStop />;
+        return stop && canEditStop(plan, stopId) ? (
+          <StopPin plan={plan} stop={stop} />
+        ) : (
+          <ClosedStop />
+        );
       }}
     </PlanGate>
   );

@@ -1,7 +1,7 @@
 import { formatCoordinates, type Point } from '@route-optimizer/core/geo';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
-import { MapCanvas } from '@/shared/map';
+import { MapCanvas, type MapPin } from '@/shared/map';
 import { ActionBar } from '@/shared/ui/ActionBar';
 import { Button } from '@/shared/ui/Button';
 import { Screen } from '@/shared/ui/Screen';
@@ -12,6 +12,8 @@ interface PinEditorScreenProps {
   /** The stop has a place already. */
   isLocated: boolean;
   firstView: Point[];
+  /** The rest of the route, to find one's way by. */
+  otherPins?: MapPin[];
   busy: boolean;
   onSave: (point: Point) => void;
   /** Drops a remembered correction and looks the address up afresh. */
@@ -23,6 +25,7 @@ export function PinEditorScreen({
   address,
   isLocated,
   firstView,
+  otherPins,
   busy,
   onSave,
   onPressReset,
@@ -36,7 +39,7 @@ export function PinEditorScreen({
       testID="pin-editor"
     >
       <View className="flex-1">
-        <MapCanvas focus={firstView} onPick={setMoved} />
+        <MapCanvas pins={otherPins} focus={firstView} onPick={setMoved} />
       </View>
       <ActionBar>
         <View className="gap-0.5 pb-1">

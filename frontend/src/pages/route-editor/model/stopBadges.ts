@@ -4,7 +4,12 @@ import {
   roadProblemOf,
   type Stop,
 } from '@route-optimizer/core/model';
-import { formatHours, type Formats } from '@route-optimizer/core/wording';
+import {
+  formatHours,
+  formatLoad,
+  type Formats,
+} from '@route-optimizer/core/wording';
+import { locationNote } from '@/features/geocode-stops';
 import type { Tone } from '@/shared/ui/tones';
 
 export interface StopBadge {
@@ -27,10 +32,16 @@ const ROAD_PROBLEMS: Record<RoadProblem['reason'], string> = {
   toll_only: 'Toll road only',
 };
 
-export function problemBadge(stop: Stop): StopBadge | null {
+function problemBadge(stop: Stop): StopBadge | null {
   const problem = roadProblemOf(stop);
   if (problem) return { label: ROAD_PROBLEMS[problem.reason], tone: 'danger' };
   return stop.address === '' ? null : UNRESOLVED[stop.location.status];
+}
+
+/** The stop's problem, or else what its address was taken to mean. */
+export function locationBadge(stop: Stop): StopBadge | null {
+  const note = locationNote(stop.location);
+  return problemBadge(stop) ?? (note ? { label: note, tone: 'info' } : null);
 }
 
 /** Whether the stop waits for the user, and not just for the server. */
@@ -38,15 +49,18 @@ export function needsReview(stop: Stop): boolean {
   return (problemBadge(stop)?.tone ?? 'neutral') !== 'neutral';
 }
 
-/** What binds the optimizer at this stop, in one line. */
+/** What binds the optimizer at this stop, in one line. The ID is here unless it stands beside a label. */
 export function describeTerms(stop: Stop, formats: Formats): string {
   return [
+    stop.task === 'collection' && 'Collect',
     formatHours(stop.hours, formats),
     stop.priority === 'high' && 'High priority',
     stop.priority === 'low' && 'Low priority',
     stop.placement !== 'any' && `Goes ${stop.placement}`,
+    !stop.label && stop.externalId,
+    formatLoad(stop.load, formats.units),
+    stop.shipment && `Shipment ${stop.shipment}`,
     stop.serviceMin > 0 && `${stop.serviceMin} min`,
-    stop.externalId,
     ...stop.tags,
   ]
     .filter(Boolean)

@@ -10,40 +10,88 @@ import { Touchable } from '@/shared/ui/Touchable';
 
 interface EditorActionsProps {
   blocker: OptimizeBlocker | null;
+  isTimed: boolean;
   onPressBlocker: () => void;
+  onPressKeepOrder: () => void;
+  onPressResult: () => void;
   onPressAdd: () => void;
   onPressImport: () => void;
   onPressOptimize: () => void;
 }
 
+interface StatusLineProps {
+  text: string;
+  isFault?: boolean;
+  link: string | null;
+  onPress: () => void;
+  testID: string;
+}
+
+function StatusLine({
+  text,
+  isFault,
+  link,
+  ...touch
+}: StatusLineProps): ReactElement {
+  const ink = isFault ? 'danger' : 'secondary';
+  return (
+    <Touchable
+      {...touch}
+      className="-mt-3 min-h-touch flex-row items-center gap-2 py-1"
+    >
+      <Icon glyph={isFault ? CircleAlert : Info} size={16} color={ink} />
+      <Text variant="label" color={ink} className="flex-1">
+        {text}
+      </Text>
+      {link && (
+        <Text variant="strong" color="link">
+          {link}
+        </Text>
+      )}
+    </Touchable>
+  );
+}
+
+const FAULTS: OptimizeBlocker['reason'][] = [
+  'failed',
+  'ambiguous',
+  'unmatched',
+];
+
 export function EditorActions({
   blocker,
+  isTimed,
   onPressBlocker,
+  onPressKeepOrder,
+  onPressResult,
   onPressAdd,
   onPressImport,
   onPressOptimize,
 }: EditorActionsProps): ReactElement {
-  const isFault =
-    blocker?.reason === 'failed' || blocker?.reason === 'ambiguous';
-  const ink = isFault ? 'danger' : 'secondary';
   return (
     <View>
-      {blocker && (
-        <Touchable
-          className="-mt-3 min-h-touch flex-row items-center gap-2"
+      {blocker ? (
+        <StatusLine
+          text={blocker.message}
+          isFault={FAULTS.includes(blocker.reason)}
+          link={blocker.stopId && 'Show'}
           onPress={onPressBlocker}
           testID="route-editor-blocker"
-        >
-          <Icon glyph={isFault ? CircleAlert : Info} size={16} color={ink} />
-          <Text variant="label" color={ink} className="flex-1">
-            {blocker.message}
-          </Text>
-          {blocker.stopId && (
-            <Text variant="strong" color="link">
-              Show
-            </Text>
-          )}
-        </Touchable>
+        />
+      ) : isTimed ? (
+        <StatusLine
+          text="This route is planned"
+          link="Show result"
+          onPress={onPressResult}
+          testID="route-editor-result"
+        />
+      ) : (
+        <StatusLine
+          text="Already in your order?"
+          link="Keep this order"
+          onPress={onPressKeepOrder}
+          testID="route-editor-keep-order"
+        />
       )}
       <View className="flex-row flex-wrap gap-2">
         <Button

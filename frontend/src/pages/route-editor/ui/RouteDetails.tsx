@@ -1,6 +1,5 @@
 import { anchorOf } from '@route-optimizer/core/addressing';
 import {
-  locatedAt,
   MAX_LENGTH,
   type Plan,
   type RouteGoal,
@@ -16,13 +15,13 @@ import { CheckRow } from '@/shared/ui/CheckRow';
 import { ChoiceField, type Choice } from '@/shared/ui/ChoiceField';
 import { DateField } from '@/shared/ui/DateField';
 import { FieldRow } from '@/shared/ui/FieldRow';
-import { Icon } from '@/shared/ui/Icon';
+import { LinkButton } from '@/shared/ui/LinkButton';
 import { Text } from '@/shared/ui/Text';
 import { TextField } from '@/shared/ui/TextField';
 import { TimeField } from '@/shared/ui/TimeField';
 import { Touchable } from '@/shared/ui/Touchable';
 import { startLabel } from '../model/startLabel';
-import { needsReview, problemBadge } from '../model/stopBadges';
+import { locationBadge, needsReview } from '../model/stopBadges';
 import type { PlaceName, RouteForm } from '../model/useRouteForm';
 
 interface RouteDetailsProps {
@@ -63,7 +62,8 @@ export function RouteDetails({
     words: { label: string; placeholder?: string; error?: string }
   ): ReactElement {
     const stop = plan[name];
-    const problem = stop && needsReview(stop) ? problemBadge(stop) : null;
+    const badge =
+      stop && stop.location.status !== 'pending' && locationBadge(stop);
     return (
       <View>
         <AddressField
@@ -73,23 +73,18 @@ export function RouteDetails({
           near={anchorOf(plan)}
           lastUsed={name === 'start' ? form.lastStart : null}
           onChangeText={(text) => form.type(name, text)}
-          onPick={(place) =>
-            form.pick(name, {
-              address: place.address,
-              location: locatedAt(place),
-            })
-          }
+          onPick={(place) => form.pick(name, place)}
           testID={`route-editor-${name}`}
         />
-        {stop && problem && (
+        {stop && badge && (
           <Touchable
             className="min-h-touch flex-row items-center gap-2"
             onPress={() => onPressStop(stop)}
             testID={`route-editor-${name}-problem`}
           >
-            <Badge {...problem} />
+            <Badge {...badge} />
             <Text variant="strong" color="link">
-              Fix this address
+              {needsReview(stop) ? 'Fix this address' : 'Change'}
             </Text>
           </Touchable>
         )}
@@ -136,17 +131,13 @@ export function RouteDetails({
               testID="route-editor-return"
             />
           </View>
-          <Touchable
-            className="min-h-touch flex-row items-center gap-1.5"
+          <LinkButton
+            icon={LocateFixed}
+            label={location === 'asking' ? 'Locating…' : 'Use my location'}
             disabled={location === 'asking'}
             onPress={form.locate}
             testID="route-editor-locate"
-          >
-            <Icon glyph={LocateFixed} size={16} color="link" />
-            <Text variant="strong" color="link">
-              {location === 'asking' ? 'Locating…' : 'Use my location'}
-            </Text>
-          </Touchable>
+          />
         </View>
         {!choices.returnToStart &&
           placeField('end', {

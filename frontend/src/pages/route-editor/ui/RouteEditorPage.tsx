@@ -12,7 +12,7 @@ import { View } from 'react-native';
 import { changePlan, PlanGate } from '@/entities/route';
 import { useVehicles } from '@/entities/vehicle';
 import { askToDelete } from '@/features/delete-route';
-import { AddressNotices } from '@/features/geocode-stops';
+import { AddressNotices, OddStopNotices } from '@/features/geocode-stops';
 import {
   OptimizeStatus,
   useOptimizer,
@@ -100,6 +100,7 @@ function Editor({ plan }: { plan: Plan }): ReactElement {
       form={form}
       vehicles={vehicles}
       notices={<AddressNotices plan={plan} />}
+      hints={<OddStopNotices plan={plan} />}
       withStatus={(buttons) => (
         <OptimizeStatus plan={plan} optimizer={optimizer}>
           {buttons}
@@ -110,6 +111,7 @@ function Editor({ plan }: { plan: Plan }): ReactElement {
       onPressAdd={() => navigation.navigate('StopEditor', { routeId })}
       onPressImport={() => navigation.navigate('StopImport', { routeId })}
       onPressOptimize={() => optimizer.run()}
+      onPressKeepOrder={() => optimizer.run({ kind: 'retime' })}
       onPressResult={showResult}
       onPressDelete={() =>
         void askToDelete(

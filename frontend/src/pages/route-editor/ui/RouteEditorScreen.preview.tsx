@@ -35,6 +35,7 @@ function Editor({ plan }: { plan: Plan }): ReactElement {
       onPressAdd={ignore}
       onPressImport={ignore}
       onPressOptimize={ignore}
+      onPressKeepOrder={ignore}
       onPressResult={ignore}
       onPressDelete={ignore}
       onPressBack={ignore}

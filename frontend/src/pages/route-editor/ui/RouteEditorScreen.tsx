@@ -7,11 +7,8 @@ import {
   stopName,
   type VehicleProfile,
 } from '@route-optimizer/core/model';
-import MapIcon from 'lucide-react-native/icons/map';
-import Trash from 'lucide-react-native/icons/trash';
 import {
   useCallback,
-  useEffect,
   useMemo,
   useRef,
   useState,
@@ -20,15 +17,19 @@ import {
 } from 'react';
 import { Keyboard, useWindowDimensions, View } from 'react-native';
 import type { RenderItemParams } from 'react-native-draggable-flatlist';
+import { MapCanvas } from '@/shared/map';
 import { ActionBar } from '@/shared/ui/ActionBar';
-import { Button } from '@/shared/ui/Button';
 import { DragList, type DragListHandle } from '@/shared/ui/DragList';
-import { IconButton } from '@/shared/ui/IconButton';
 import { MoveDialog } from '@/shared/ui/MoveDialog';
 import { Screen } from '@/shared/ui/Screen';
+import { StopSearchField } from '@/shared/ui/StopSearchField';
 import { MAX_FONT_SCALE, Text } from '@/shared/ui/Text';
+import { planPins } from '@/widgets/route-map';
 import type { RouteForm } from '../model/useRouteForm';
+import { useVisitList } from '../model/useVisitList';
 import { EditorActions } from './EditorActions';
+import { EditorTools } from './EditorTools';
+import { ListFootnote } from './ListFootnote';
 import { RouteDetails } from './RouteDetails';
 import { VisitRow, visitRowHeight, type VisitActions } from './VisitRow';
 
@@ -36,21 +37,22 @@ interface RouteEditorScreenProps extends VisitActions {
   plan: Plan;
   form: RouteForm;
   vehicles: VehicleProfile[];
+  /** Stay on screen, however long the list. */
   notices?: ReactNode;
+  /** Go above the first stop. */
+  hints?: ReactNode;
   /** Draws the buttons, or what takes their place while the route is planned. */
   withStatus?: (buttons: ReactElement) => ReactElement;
   onPressAdd: () => void;
   onPressImport: () => void;
   onPressOptimize: () => void;
+  onPressKeepOrder: () => void;
   onPressResult: () => void;
   onPressDelete: () => void;
   onPressBack: () => void;
 }
 
-/** Left above a row that is scrolled to: enough for the heading and a notice. */
-const ROOM_ABOVE = 140;
-/** A list cannot scroll to rows that it has not laid out. */
-const LAYOUT_MS = 100;
+const MAP_SHARE_OF_WINDOW = 0.35;
 
 function withoutStatus(buttons: ReactElement): ReactElement {
   return buttons;
@@ -61,12 +63,14 @@ export function RouteEditorScreen({
   form,
   vehicles,
   notices,
+  hints,
   withStatus = withoutStatus,
   onPressStop,
   onMove,
   onPressAdd,
   onPressImport,
   onPressOptimize,
+  onPressKeepOrder,
   onPressResult,
   onPressDelete,
   onPressBack,
@@ -74,14 +78,20 @@ export function RouteEditorScreen({
   const { visits } = plan;
   const list = useRef<DragListHandle>(null);
   const [hasAskedWhy, setHasAskedWhy] = useState(false);
+  const pins = useMemo(() => planPins(plan), [plan]);
   const [movingId, setMovingId] = useState<string | null>(null);
   const movingIndex = visits.findIndex(({ id }) => id === movingId);
-  const { fontScale } = useWindowDimensions();
+  const { fontScale, height } = useWindowDimensions();
   const rowHeight = visitRowHeight(Math.min(fontScale, MAX_FONT_SCALE));
+  const { tool, rows, selectedId, outsideSearch, ...view } = useVisitList(
+    list,
+    visits,
+    rowHeight
+  );
+  const isSearching = tool === 'search';
   const offsets = useMemo(
-    () =>
-      Array.from({ length: visits.length + 1 }, (_, row) => row * rowHeight),
-    [visits.length, rowHeight]
+    () => Array.from({ length: rows.length + 1 }, (_, row) => row * rowHeight),
+    [rows.length, rowHeight]
   );
   const blocker = optimizeBlocker(form.edited);
   const highlightedId = blocker?.reason === 'pending' ? null : blocker?.stopId;
@@ -96,45 +106,37 @@ export function RouteEditorScreen({
         height={rowHeight}
         isHighlighted={item.id === highlightedId}
         isLifted={isActive}
-        onLift={drag}
+        isSelected={item.id === selectedId}
+        onLift={isSearching ? undefined : drag}
         onPressNumber={setMovingId}
         onPressStop={onPressStop}
         onMove={onMove}
       />
     ),
-    [order, rowHeight, highlightedId, onPressStop, onMove]
+    [
+      order,
+      rowHeight,
+      highlightedId,
+      selectedId,
+      isSearching,
+      onPressStop,
+      onMove,
+    ]
   );
 
-  // The form fills a phone's screen, so stops that were just added are brought into view.
-  const shownCount = useRef(visits.length);
-  const plannedScroll = useRef<ReturnType<typeof setTimeout>>(undefined);
-  useEffect(() => {
-    const firstNew = shownCount.current;
-    shownCount.current = visits.length;
-    if (visits.length <= firstNew) return undefined;
-    plannedScroll.current = setTimeout(
-      () => list.current?.scrollToRows(firstNew * rowHeight - ROOM_ABOVE),
-      LAYOUT_MS
-    );
-    return () => clearTimeout(plannedScroll.current);
-  }, [visits.length, rowHeight]);
-
   function showBlocker(): void {
-    clearTimeout(plannedScroll.current);
     Keyboard.dismiss();
     void form.save();
     setHasAskedWhy(true);
-    const index = visits.findIndex(({ id }) => id === blocker?.stopId);
-    if (index < 0 && blocker?.stopId) list.current?.scrollToTop();
-    else
-      list.current?.scrollToRows(Math.max(0, index) * rowHeight - ROOM_ABOVE);
+    outsideSearch(() => view.show(blocker?.stopId ?? null));
   }
 
-  async function saveThen(next: () => void): Promise<void> {
-    clearTimeout(plannedScroll.current);
+  function saveThen(next: () => void): void {
     Keyboard.dismiss();
-    if (await form.save()) next();
-    else list.current?.scrollToTop();
+    outsideSearch(async () => {
+      if (await form.save()) next();
+      else view.show(plan.start.id);
+    });
   }
 
   return (
@@ -142,84 +144,89 @@ export function RouteEditorScreen({
       title="Plan route"
       onPressBack={onPressBack}
       headerAction={
-        <>
-          {plan.schedule && (
-            <Button
-              compact
-              variant="outline"
-              icon={MapIcon}
-              label="Result"
-              onPress={() => void saveThen(onPressResult)}
-              testID="route-editor-result"
-            />
-          )}
-          <IconButton
-            icon={Trash}
-            color="secondary"
-            label="Delete route"
-            onPress={onPressDelete}
-            testID="route-editor-delete"
-          />
-        </>
+        <EditorTools
+          tool={tool}
+          hasPins={pins.length > 0}
+          hasStops={visits.length > 0}
+          onChange={view.changeTool}
+          onPressDelete={onPressDelete}
+        />
       }
       testID="route-editor"
     >
+      {tool === 'map' && (
+        <View style={{ height: height * MAP_SHARE_OF_WINDOW }}>
+          <MapCanvas
+            pins={pins}
+            selectedId={selectedId}
+            onPressPin={view.select}
+          />
+        </View>
+      )}
+      {isSearching && (
+        <StopSearchField
+          autoFocus
+          query={view.query}
+          onChange={view.search}
+          matches={rows.length}
+          className="px-4 pt-1"
+          testID="route-editor-search"
+        />
+      )}
       <DragList
         ref={list}
-        rows={visits}
+        rows={rows}
         offsets={offsets}
         renderItem={renderItem}
         onMove={onMove}
         initialNumToRender={4}
         testID="route-editor-list"
         header={
-          <View className="gap-3 px-4 pb-3 pt-1">
-            <RouteDetails
-              plan={plan}
-              form={form}
-              vehicles={vehicles}
-              asksForStart={hasAskedWhy && blocker?.reason === 'no-start'}
-              onPressStop={onPressStop}
-            />
-            <View className="mt-2 flex-row items-baseline justify-between">
-              <Text
-                variant="section"
-                role="heading"
-                testID="route-editor-count"
-              >
-                {formatCount(visits.length, 'stop')}
-              </Text>
-              <Text variant="caption">Up to {MAX_VISITS}</Text>
+          isSearching ? (
+            <View className="h-2" />
+          ) : (
+            <View className="gap-3 px-4 pb-3 pt-1">
+              <RouteDetails
+                plan={plan}
+                form={form}
+                vehicles={vehicles}
+                asksForStart={hasAskedWhy && blocker?.reason === 'no-start'}
+                onPressStop={onPressStop}
+              />
+              <View className="mt-2 flex-row items-baseline justify-between">
+                <Text
+                  variant="section"
+                  role="heading"
+                  testID="route-editor-count"
+                >
+                  {formatCount(visits.length, 'stop')}
+                </Text>
+                <Text variant="caption">Up to {MAX_VISITS}</Text>
+              </View>
+              {hints}
             </View>
-            {notices}
-          </View>
+          )
         }
         footer={
-          <View className="px-4 pb-4">
-            {visits.length === 0 ? (
-              <View className="rounded-card border-[1.5px] border-dashed border-outline p-4">
-                <Text variant="label" className="text-center">
-                  Add stops one by one, or import a spreadsheet, a photo or a
-                  pasted list.
-                </Text>
-              </View>
-            ) : (
-              <Text variant="caption" className="pt-1 text-center">
-                Any order will do. Optimize finds the best one. To move a stop
-                yourself, drag it or tap its number.
-              </Text>
-            )}
-          </View>
+          isSearching ? (
+            <View />
+          ) : (
+            <ListFootnote isEmpty={visits.length === 0} />
+          )
         }
       />
+      {notices}
       <ActionBar>
         {withStatus(
           <EditorActions
             blocker={blocker}
+            isTimed={plan.schedule !== null}
             onPressBlocker={showBlocker}
-            onPressAdd={onPressAdd}
-            onPressImport={onPressImport}
-            onPressOptimize={() => void saveThen(onPressOptimize)}
+            onPressAdd={() => outsideSearch(onPressAdd)}
+            onPressImport={() => outsideSearch(onPressImport)}
+            onPressOptimize={() => saveThen(onPressOptimize)}
+            onPressKeepOrder={() => saveThen(onPressKeepOrder)}
+            onPressResult={() => saveThen(onPressResult)}
           />
         )}
       </ActionBar>

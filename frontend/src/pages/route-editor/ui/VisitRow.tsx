@@ -1,4 +1,4 @@
-import { type Stop, stopName } from '@route-optimizer/core/model';
+import type { Stop } from '@route-optimizer/core/model';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSettings } from '@/entities/settings';
@@ -7,7 +7,7 @@ import { Badge } from '@/shared/ui/Badge';
 import { DragHandle, MOVE_ACTIONS } from '@/shared/ui/DragList';
 import { Text } from '@/shared/ui/Text';
 import { Touchable } from '@/shared/ui/Touchable';
-import { describeTerms, problemBadge } from '../model/stopBadges';
+import { describeTerms, locationBadge } from '../model/stopBadges';
 
 export interface VisitActions {
   onPressStop: (stop: Stop) => void;
@@ -21,7 +21,10 @@ interface VisitRowProps extends VisitActions {
   height: number;
   isHighlighted: boolean;
   isLifted: boolean;
-  onLift: () => void;
+  /** Its pin was tapped on the map. */
+  isSelected: boolean;
+  /** Absent while the list shows only some of the stops. */
+  onLift?: () => void;
   onPressNumber: (stopId: string) => void;
 }
 
@@ -36,16 +39,17 @@ export const VisitRow = memo(function VisitRow({
   height,
   isHighlighted,
   isLifted,
+  isSelected,
   onLift,
   onPressNumber,
   onPressStop,
   onMove,
 }: VisitRowProps): ReactElement {
   const formats = useSettings();
-  const problem = problemBadge(stop);
+  const badge = locationBadge(stop);
   const edge = isHighlighted
     ? 'border-2 border-danger'
-    : `border p-px ${isLifted ? 'border-accent' : 'border-hairline'}`;
+    : `border p-px ${isLifted || isSelected ? 'border-accent' : 'border-hairline'}`;
   return (
     <View
       className="flex-row items-center pb-2 pr-4"
@@ -98,21 +102,21 @@ export const VisitRow = memo(function VisitRow({
             className="shrink"
             testID="visit-name"
           >
-            {stopName(stop)}
+            {stop.address}
           </Text>
           {stop.label ? (
             <Text variant="label" color="body" numberOfLines={1}>
-              {stop.address}
+              {[stop.label, stop.externalId].filter(Boolean).join(' · ')}
             </Text>
           ) : null}
           <View className="flex-row items-center gap-2">
-            {problem && <Badge {...problem} testID="visit-problem" />}
+            {badge && <Badge {...badge} testID="visit-problem" />}
             <Text variant="caption" numberOfLines={1} className="flex-1">
               {describeTerms(stop, formats)}
             </Text>
           </View>
         </Touchable>
-        <DragHandle onLift={onLift} />
+        {onLift ? <DragHandle onLift={onLift} /> : <View className="w-3" />}
       </View>
     </View>
   );

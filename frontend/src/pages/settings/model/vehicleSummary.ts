@@ -2,36 +2,46 @@ import {
   formatNumber,
   type Quantity,
   resolveLimits,
-  toUserUnits,
+  toFeetAndInches,
   unitLabel,
   type Units,
   type VehicleProfile,
 } from '@route-optimizer/core/model';
+import { describePace, formatLoad } from '@route-optimizer/core/wording';
+import { amountText } from '@/shared/lib/typedAmount';
 
 const HOURS = {
   none: null,
   eu: 'EU hours',
-  us: 'US hours',
-  'us-60': 'US hours',
+  us: 'US 70 h',
+  'us-60': 'US 60 h',
   workday: 'Own working day',
 };
 
 export function vehicleSummary(vehicle: VehicleProfile, units: Units): string {
-  function amount(value: number | null, quantity: Quantity): string | null {
-    if (value === null) return null;
-    const decimals = units === 'km' ? 2 : quantity === 'height' ? 1 : 0;
-    const shown = toUserUnits(value, quantity, units);
-    const rounded = Number(shown.toFixed(decimals));
-    const text = rounded < 1000 ? rounded : formatNumber(rounded);
-    return `${text} ${unitLabel(quantity, units)}`;
+  function amount(value: number, quantity: Quantity): string {
+    const shown = Number(amountText(value, quantity, units));
+    return `${shown < 1000 ? shown : formatNumber(shown)} ${unitLabel(quantity, units)}`;
   }
-  const limits = resolveLimits(vehicle);
-  const parts = [
-    amount(limits.maxSpeedKmh, 'speed'),
-    amount(limits.heightM, 'height'),
-    amount(limits.weightT, 'weight'),
+  const { maxSpeedKmh, heightM, weightT, hazmat } = resolveLimits(vehicle);
+  const [feet, inches] = toFeetAndInches(heightM);
+  const { weightKg, volumeM3, parcels } = vehicle.capacity;
+  const capacity = formatLoad(
+    { weightKg: weightKg ?? 0, volumeM3: volumeM3 ?? 0, parcels: parcels ?? 0 },
+    units
+  );
+  return [
+    amount(maxSpeedKmh, 'speed'),
+    units === 'km' ? amount(heightM, 'height') : `${feet} ft ${inches} in`,
+    amount(weightT, 'weight'),
+    capacity && `Carries ${capacity}`,
+    hazmat && 'Dangerous goods',
     vehicle.avoidTolls && 'No tolls',
+    vehicle.avoidFerries && 'No ferries',
+    vehicle.avoidMotorways && 'No motorways',
     HOURS[vehicle.hours.kind],
-  ];
-  return parts.filter(Boolean).join(' · ') || 'No limits';
+    describePace(vehicle.pace.factor),
+  ]
+    .filter(Boolean)
+    .join(' · ');
 }

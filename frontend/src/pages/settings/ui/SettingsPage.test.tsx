@@ -9,7 +9,9 @@ test('miles reword the vehicles, and the choice is stored', async () => {
   renderInApp(<SettingsPage />);
   expect(await screen.findByText('90 km/h · 4 m · 18 t')).toBeTruthy();
   fireEvent.press(field('units-mi'));
-  expect(await screen.findByText('56 mph · 13.1 ft · 39,683 lb')).toBeTruthy();
+  expect(
+    await screen.findByText('56 mph · 13 ft 1 in · 39,683 lb')
+  ).toBeTruthy();
   await act(loadSettings);
   expect(getSettings().units).toBe('mi');
 });

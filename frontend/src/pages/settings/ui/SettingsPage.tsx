@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { saveSettings, useSettings } from '@/entities/settings';
 import { useVehicles } from '@/entities/vehicle';
 import { ExportHistoryButton } from '@/features/export-history';
-import { RememberedPins } from '@/features/geocode-stops';
 import { useAppNavigation } from '@/shared/navigation';
 import { attempt } from '@/shared/ui/prompts';
 import { useServerForm } from '../model/useServerForm';
+import { CorrectionList } from './CorrectionList';
 import { SettingsScreen } from './SettingsScreen';
 
 export function SettingsPage(): ReactElement {
@@ -21,7 +21,7 @@ export function SettingsPage(): ReactElement {
       }
     >
       <ExportHistoryButton />
-      <RememberedPins />
+      <CorrectionList />
     </SettingsScreen>
   );
 }

@@ -24,6 +24,11 @@ const UNITS = [
   { value: 'mi', label: 'Miles' },
 ] as const;
 
+const CLOCKS = [
+  { value: '24h', label: '24-hour' },
+  { value: '12h', label: '12-hour' },
+] as const;
+
 const ANYWHERE = { lat: 0, lon: 0 };
 const NAVIGATION_APPS: Choice<Settings['navApp']>[] = [
   { value: 'other', label: 'Ask each time' },
@@ -70,6 +75,13 @@ export function SettingsScreen({
           value={settings.units}
           onChange={(units) => onChange({ units })}
           testID="settings-units"
+        />
+        <ChoiceField
+          label="Clock"
+          choices={CLOCKS}
+          value={settings.clock}
+          onChange={(clock) => onChange({ clock })}
+          testID="settings-clock"
         />
         <ChoiceField
           label="Default vehicle"

@@ -1,7 +1,6 @@
 import {
   addStops,
   editStop,
-  locatedAt,
   MAX_VISITS,
   type Stop,
 } from '@route-optimizer/core/model';
@@ -18,7 +17,7 @@ export async function saveNewStop(
   await changePlan(routeId, (before, context) => {
     const input = {
       ...stopOfForm(form),
-      location: form.picked ? locatedAt(form.picked) : undefined,
+      location: form.picked,
     };
     const { plan, dropped } = addStops(before, [input], context);
     if (dropped.length > 0) throw new Error(FULL_ROUTE);
@@ -32,5 +31,5 @@ export async function saveStop(stop: Stop, form: StopForm): Promise<void> {
     editStop(plan, stop.id, details, context)
   );
   if (address !== stop.address || form.picked)
-    await retypeStop(stop, address, form.picked ?? undefined);
+    await retypeStop(stop, { address, location: form.picked });
 }

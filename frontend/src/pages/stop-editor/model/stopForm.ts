@@ -1,40 +1,48 @@
-import type { Point } from '@route-optimizer/core/geo';
 import {
-  between,
   detailsOf,
-  repeatedDaily,
+  type FieldErrors,
+  type Load,
+  type Stop,
   type StopDetails,
+  type StopLocation,
+  type Units,
 } from '@route-optimizer/core/model';
 import type { IsoDate } from '@route-optimizer/core/time';
 import { typedNumber } from '@/shared/lib/typedNumber';
-
-type TypedField = 'windowStart' | 'windowEnd' | 'serviceMin';
+import { type TypedLoad, withTypedLoad } from '@/shared/ui/LoadFields';
+import { type HoursForm, hoursOfForm } from './hoursForm';
 
 /** A stop as it is being typed. */
-export interface StopForm
-  extends Omit<StopDetails, TypedField>, Record<TypedField, string> {
-  windowDate: IsoDate | null;
-  windowDaily: boolean;
-  windowEndsNextDay: boolean;
+export interface StopForm extends Omit<StopDetails, 'serviceMin'> {
+  units: Units;
+  serviceMin: string;
+  /** Null until the hours are edited. */
+  typedHours: HoursForm | null;
+  typedLoad: TypedLoad;
   /** Typed but not yet a chip. Saving keeps it. */
   newTag: string;
   /** The suggestion picked for the address as it now reads. */
-  picked: Point | null;
+  picked?: StopLocation;
 }
 
-export function formOfStop(stop: StopDetails): StopForm {
-  const { hours } = stop;
-  const window = hours.kind === 'any' ? null : hours.windows[0];
+export type StopField = keyof StopDetails | keyof Load;
+
+export interface StopFieldsProps {
+  form: StopForm;
+  errors: FieldErrors<StopField>;
+  routeDate: IsoDate;
+  otherVisits: Stop[];
+  onChange: (changes: Partial<StopForm>) => void;
+}
+
+export function formOfStop(stop: StopDetails, units: Units): StopForm {
   return {
     ...detailsOf(stop),
-    windowStart: window?.start ?? '',
-    windowEnd: window?.end ?? '',
-    windowDate: hours.kind === 'once' ? hours.date : null,
-    windowDaily: hours.kind === 'weekly',
-    windowEndsNextDay: window?.endsAfterDays === 1,
+    units,
     serviceMin: String(stop.serviceMin),
+    typedHours: null,
+    typedLoad: {},
     newTag: '',
-    picked: null,
   };
 }
 
@@ -48,30 +56,26 @@ export function withTags(tags: string[], typed: string): string[] {
 }
 
 export function stopOfForm(form: StopForm): StopDetails {
-  const hours = between(
-    form.windowStart || null,
-    form.windowEnd || null,
-    form.windowEnd && form.windowEndsNextDay ? 1 : 0
-  );
   return detailsOf({
     ...form,
     address: form.address.trim(),
     label: form.label.trim(),
     externalId: form.externalId.trim(),
+    phone: form.phone.trim(),
+    shipment: form.shipment.trim(),
     note: form.note.trim(),
-    hours:
-      form.windowDaily || hours.kind !== 'once'
-        ? repeatedDaily(hours)
-        : { ...hours, date: form.windowDate },
+    hours: form.typedHours ? hoursOfForm(form.typedHours) : form.hours,
+    load: withTypedLoad(form.load, form.typedLoad, form.units, 0),
     serviceMin: typedNumber(form.serviceMin),
     tags: withTags(form.tags, form.newTag),
+    extras: form.extras.filter(({ value }) => value.trim() !== ''),
   });
 }
 
 export function hasChanges(form: StopForm, saved: StopDetails): boolean {
   return (
-    form.picked !== null ||
+    form.picked !== undefined ||
     JSON.stringify(stopOfForm(form)) !==
-      JSON.stringify(stopOfForm(formOfStop(saved)))
+      JSON.stringify(stopOfForm(formOfStop(saved, form.units)))
   );
 }

@@ -15,9 +15,15 @@ const field = (name) => screen.getByTestId(`stop-editor-${name}`);
 const type = (input, text) =>
   act(async () => fireEvent.changeText(input, text));
 
-async function open({ count = 1, status = 'draft', edit = false } = {}) {
-  const visits = Array(count).fill({ address: '4 Oak St', lat: 52.6 });
-  const plan = await storeAs(status, draftPlan({ visits }));
+async function open({
+  count = 1,
+  status = 'draft',
+  edit = false,
+  delivered = 0,
+  stop = {},
+} = {}) {
+  const visits = Array(count).fill({ address: '4 Oak St', lat: 52.6, ...stop });
+  const plan = await storeAs(status, draftPlan({ visits }), delivered);
   const routeId = plan.route.id;
   const stopId = edit ? plan.visits[0].id : undefined;
   const app = renderInApp(<StopEditorPage routeId={routeId} stopId={stopId} />);
@@ -83,6 +89,69 @@ test('typed text is dropped only after a question', async () => {
   fireEvent.press(await screen.findByTestId('prompt-confirm'));
   await reaches('Tabs');
   expect((await stored()).visits[0].note).toBe('');
+});
+
+test('a delivered stop cannot be opened for editing', async () => {
+  await open({ count: 2, status: 'active', delivered: 1, edit: true });
+  expect(field('refusal')).toHaveTextContent(/This stop is finished/);
+});
+
+test('a new note leaves all that was imported as it was', async () => {
+  const stop = {
+    hours: {
+      kind: 'weekly',
+      windows: [
+        { start: '08:00', end: '12:00', endsAfterDays: 0, weekdays: [1, 2] },
+        { start: '14:00', end: null, endsAfterDays: 0, weekdays: [6] },
+      ],
+    },
+    load: { weightKg: 1.23456, volumeM3: 0, parcels: 2 },
+    extras: [{ name: 'Gate', value: '17' }],
+  };
+  const { stored, reaches } = await open({ edit: true, stop });
+  await type(field('note'), 'Ring twice');
+  fireEvent.press(field('save'));
+  await reaches('Tabs');
+  expect((await stored()).visits).toMatchObject([
+    { ...stop, note: 'Ring twice' },
+  ]);
+});
+
+test('loads show on request, and a negative weight and half a pair are named', async () => {
+  await open({ edit: true });
+  expect(screen.queryByTestId('stop-editor-load-weight')).toBeNull();
+  fireEvent.press(field('more'));
+  await type(field('load-weight'), '-4');
+  await type(field('shipment'), 'S1');
+  fireEvent.press(field('save'));
+  expect(field('save-faults')).toHaveTextContent('Not saved. Check: weight.');
+  expect(screen.getByText(/has no collection yet/)).toBeTruthy();
+});
+
+test('a stop in doubt shows its matches, and a pick mends its typo', async () => {
+  const match = {
+    address: '4 Oaken Street, Wrenford',
+    lat: 1,
+    lon: 2,
+    exact: false,
+    readAs: 'Oaken Street',
+  };
+  const { stored, reaches } = await open({
+    edit: true,
+    stop: {
+      address: '4 Oakne Street Apt 2',
+      location: { status: 'ambiguous', suggestions: [match] },
+    },
+  });
+  fireEvent.press(field('match-0'));
+  fireEvent.press(field('save'));
+  await reaches('Tabs');
+  expect((await stored()).visits).toMatchObject([
+    {
+      address: '4 Oaken Street, Apt 2, Wrenford',
+      location: { point: { lat: 1, lon: 2 } },
+    },
+  ]);
 });
 
 test('a full route says so before anything is typed', async () => {

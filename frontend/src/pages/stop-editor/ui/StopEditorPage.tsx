@@ -1,5 +1,6 @@
 import { anchorOf } from '@route-optimizer/core/addressing';
 import {
+  canEditStop,
   defaultStopDetails,
   findStop,
   MAX_VISITS,
@@ -14,6 +15,8 @@ import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { useState, type ReactElement } from 'react';
 import { changePlan, PlanGate } from '@/entities/route';
 import { useSettings } from '@/entities/settings';
+import { undoCorrection } from '@/features/geocode-stops';
+import { useServerStatus } from '@/shared/api';
 import { useFormExit } from '@/shared/lib/useFormExit';
 import { useAppNavigation, type ScreenParams } from '@/shared/navigation';
 import { Notice } from '@/shared/ui/Notice';
@@ -43,9 +46,10 @@ function Editor({
 }: EditorProps): ReactElement {
   const { id: routeId, date } = plan.route;
   const navigation = useAppNavigation();
-  const { defaultServiceMin } = useSettings();
+  const { defaultServiceMin, units } = useSettings();
+  const regionName = useServerStatus().data?.region.name;
   const saved = stop ?? defaultStopDetails(defaultServiceMin);
-  const [form, setForm] = useState(() => formOfStop(saved));
+  const [form, setForm] = useState(() => formOfStop(saved, units));
   const [showsErrors, setShowsErrors] = useState(false);
   const isChanged = hasChanges(form, saved);
   const { busy, finish } = useFormExit(isChanged);
@@ -63,7 +67,7 @@ function Editor({
     if (isChanged) {
       if (!isValid) return setShowsErrors(true);
       if (!(await attempt(() => saveStop(pinned, form)))) return;
-      setForm({ ...form, picked: null });
+      setForm({ ...form, picked: undefined });
     }
     navigation.navigate('PinEditor', { routeId, stopId: pinned.id });
   }
@@ -91,13 +95,18 @@ function Editor({
       form={form}
       errors={showsErrors ? errors : {}}
       routeDate={date}
+      otherVisits={plan.visits.filter(({ id }) => id !== stop?.id)}
       near={anchorOf(plan)}
+      regionName={regionName}
       busy={busy}
       onChange={(changes) => setForm((current) => ({ ...current, ...changes }))}
       onPressSave={() => save(onSaved)}
       onPressAddAnother={onAddAnother && (() => save(onAddAnother))}
       onPressBack={navigation.goBack}
       onPressMovePin={stop ? () => void movePin(stop) : undefined}
+      onPressUndoCorrection={
+        stop ? () => void attempt(() => undoCorrection(stop)) : undefined
+      }
       onPressRemove={canRemove ? () => void remove(stop) : undefined}
     />
   );
@@ -134,6 +143,13 @@ function StopEditing({
       <Refusal
         title="This route is completed"
         message="Its stops are a record now, and cannot be changed."
+      />
+    );
+  if (stopId && !canEditStop(plan, stopId))
+    return (
+      <Refusal
+        title="This stop is finished"
+        message="It is part of the record now, and cannot be changed."
       />
     );
   if (stopId) {

@@ -1,14 +1,17 @@
-import { defaultStopDetails, validateStop } from '@route-optimizer/core/model';
+import {
+  between,
+  defaultStopDetails,
+  validateStop,
+} from '@route-optimizer/core/model';
 import type { ComponentProps, ReactElement } from 'react';
 import type { PreviewStates } from '@/shared/lib/previewState';
 import { formOfStop, stopOfForm } from '../model/stopForm';
 import { StopEditorScreen } from './StopEditorScreen';
 
-const EMPTY = formOfStop(defaultStopDetails(5));
+const EMPTY = formOfStop(defaultStopDetails(5), 'km');
 const FAULTY = {
   ...EMPTY,
-  windowStart: '10:00',
-  windowEnd: '09:30',
+  hours: between('10:00', '09:30'),
   serviceMin: '300',
 };
 const ADDRESS = '1200 North Industrial Park Boulevard, Building C, Unit 14';
@@ -24,6 +27,7 @@ function screen(
       form={EMPTY}
       errors={{}}
       routeDate="2027-03-02"
+      otherVisits={[]}
       near={null}
       busy={false}
       onChange={ignore}
@@ -50,10 +54,9 @@ export const states: PreviewStates = {
         address: ADDRESS,
         label: 'Wholesale bakery, goods entrance',
         externalId: 'A-20417',
-        windowStart: '22:00',
-        windowEnd: '02:00',
-        windowEndsNextDay: true,
-        windowDate: '2027-03-03',
+        hours: between('22:00', '02:00', 1),
+        task: 'collection',
+        shipment: 'S-7',
         priority: 'high',
         tags: ['chilled', 'tail lift', 'signature of the manager on duty'],
         note: 'Ring at the second gate.',

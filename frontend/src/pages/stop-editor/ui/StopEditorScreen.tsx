@@ -1,20 +1,19 @@
 import type { Point } from '@route-optimizer/core/geo';
 import {
-  roadProblemOf,
+  type Place,
   type Stop,
-  type StopDetails,
   type StopKind,
 } from '@route-optimizer/core/model';
-import { describeRoadProblem } from '@route-optimizer/core/wording';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactElement } from 'react';
 import { AddressField } from '@/features/geocode-stops';
-import { Banner } from '@/shared/ui/Banner';
 import { Button } from '@/shared/ui/Button';
 import { SaveBar } from '@/shared/ui/SaveBar';
 import { Screen, ScreenScroll } from '@/shared/ui/Screen';
 import { Text } from '@/shared/ui/Text';
-import { VisitFields, type VisitFieldsProps } from './VisitFields';
+import type { StopField, StopFieldsProps } from '../model/stopForm';
+import { LocationNotice } from './LocationNotice';
+import { VisitFields } from './VisitFields';
 
 const TITLES: Record<StopKind, string> = {
   start: 'Edit the start',
@@ -22,62 +21,54 @@ const TITLES: Record<StopKind, string> = {
   end: 'Edit the end',
 };
 
-const FIELD_NAMES: Partial<Record<keyof StopDetails, string>> = {
+const FIELD_NAMES: Partial<Record<StopField, string>> = {
   externalId: 'ID',
   hours: 'window',
   serviceMin: 'service minutes',
+  weightKg: 'weight',
+  volumeM3: 'volume',
 };
 
 type SavedStop = Pick<Stop, 'kind' | 'address' | 'location'>;
 
-interface StopEditorScreenProps extends VisitFieldsProps {
+interface StopEditorScreenProps extends StopFieldsProps {
   /** Null while a stop is being added. */
   stop: SavedStop | null;
   /** The name of the stop that the last save added. */
   justAdded?: string;
   near: Point | null;
+  regionName?: string;
   busy: boolean;
   onPressSave: () => void;
   onPressAddAnother?: () => void;
   onPressBack: () => void;
   onPressMovePin?: () => void;
+  onPressUndoCorrection?: () => void;
   onPressRemove?: () => void;
-}
-
-function problemOf(stop: SavedStop): string | null {
-  const roadProblem = roadProblemOf(stop);
-  if (stop.location.status === 'failed') return 'This address was not found';
-  if (stop.location.status === 'ambiguous')
-    return 'This address is not certain';
-  return (
-    roadProblem && describeRoadProblem({ reason: roadProblem.reason }, 'km')
-  );
-}
-
-function wayOutOf(stop: SavedStop): string {
-  const roadProblem = roadProblemOf(stop)?.reason;
-  if (roadProblem === 'toll_only')
-    return 'Allow tolls for the vehicle in Settings, move the pin or remove the stop.';
-  return roadProblem === 'cut_off'
-    ? 'Give the route another vehicle, move the pin or remove the stop.'
-    : 'Change the address, or put the pin in the right place.';
 }
 
 export function StopEditorScreen({
   stop,
   justAdded,
   near,
+  regionName,
   busy,
   onPressSave,
   onPressAddAnother,
   onPressBack,
   onPressMovePin,
+  onPressUndoCorrection,
   onPressRemove,
   ...fields
 }: StopEditorScreenProps): ReactElement {
   const { form, errors, onChange } = fields;
-  const problem = stop && problemOf(stop);
-  const faulty = Object.keys(errors) as (keyof StopDetails)[];
+  const location =
+    form.picked ??
+    (stop?.address === form.address.trim() ? stop.location : null);
+  const faulty = Object.keys(errors) as StopField[];
+  function pick(place: Place): void {
+    onChange({ address: place.address, picked: place.location });
+  }
   return (
     <Screen
       title={stop ? TITLES[stop.kind] : 'Add stop'}
@@ -90,29 +81,33 @@ export function StopEditorScreen({
             {`Added: ${justAdded}`}
           </Text>
         ) : null}
-        {problem && (
-          <Banner
-            title={problem}
-            message={wayOutOf(stop)}
-            testID="stop-editor-problem"
-          />
-        )}
         <AddressField
           label="Address"
           autoFocus={!stop}
           near={near}
           value={form.address}
           error={errors.address}
-          onChangeText={(address) => onChange({ address, picked: null })}
-          onPick={({ address, ...picked }) => onChange({ address, picked })}
+          onChangeText={(address) => onChange({ address, picked: undefined })}
+          onPick={pick}
           testID="stop-editor-address"
         />
+        {location && (
+          <LocationNotice
+            place={{ address: form.address, location }}
+            regionName={regionName}
+            units={form.units}
+            onPick={pick}
+            onPressUndoCorrection={
+              form.picked ? undefined : onPressUndoCorrection
+            }
+          />
+        )}
         {onPressMovePin && (
           <Button
             compact
             variant="outline"
             icon={MapPin}
-            label="Move pin"
+            label={location?.status === 'ok' ? 'Move pin' : 'Drop a pin'}
             className="self-start"
             onPress={onPressMovePin}
             testID="stop-editor-move-pin"

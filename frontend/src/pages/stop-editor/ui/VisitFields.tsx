@@ -1,16 +1,13 @@
-import {
-  type FieldErrors,
-  MAX_SERVICE_MIN,
-  type StopDetails,
-} from '@route-optimizer/core/model';
-import type { IsoDate } from '@route-optimizer/core/time';
+import { MAX_SERVICE_MIN } from '@route-optimizer/core/model';
 import type { ReactElement } from 'react';
 import { ChoiceField } from '@/shared/ui/ChoiceField';
 import { FieldRow } from '@/shared/ui/FieldRow';
 import { TextField } from '@/shared/ui/TextField';
-import type { StopForm } from '../model/stopForm';
+import { formOfHours } from '../model/hoursForm';
+import type { StopFieldsProps } from '../model/stopForm';
+import { HoursFields } from './HoursFields';
+import { MoreFields } from './MoreFields';
 import { TagField } from './TagField';
-import { WindowFields } from './WindowFields';
 
 const PRIORITIES = [
   { value: 'low', label: 'Low' },
@@ -24,15 +21,8 @@ const PLACEMENTS = [
   { value: 'last', label: 'Go last' },
 ] as const;
 
-export interface VisitFieldsProps {
-  form: StopForm;
-  errors: FieldErrors<keyof StopDetails>;
-  routeDate: IsoDate;
-  onChange: (changes: Partial<StopForm>) => void;
-}
-
 /** What a visit has beyond its address. */
-export function VisitFields(props: VisitFieldsProps): ReactElement {
+export function VisitFields(props: StopFieldsProps): ReactElement {
   const { form, errors, onChange } = props;
   return (
     <>
@@ -56,7 +46,12 @@ export function VisitFields(props: VisitFieldsProps): ReactElement {
           testID="stop-editor-id"
         />
       </FieldRow>
-      <WindowFields {...props} />
+      <HoursFields
+        hours={form.typedHours ?? formOfHours(form.hours)}
+        error={errors.hours}
+        routeDate={props.routeDate}
+        onChange={(typedHours) => onChange({ typedHours })}
+      />
       <TextField
         label="Service minutes"
         hint={`Time spent at the stop, 0 to ${MAX_SERVICE_MIN}.`}
@@ -91,6 +86,7 @@ export function VisitFields(props: VisitFieldsProps): ReactElement {
         onChangeText={(note) => onChange({ note })}
         testID="stop-editor-note"
       />
+      <MoreFields {...props} />
     </>
   );
 }

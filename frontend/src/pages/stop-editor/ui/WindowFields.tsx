@@ -1,87 +1,97 @@
-import type { FieldErrors } from '@route-optimizer/core/model';
-import type { IsoDate } from '@route-optimizer/core/time';
+import { EVERY_DAY, validateWindow } from '@route-optimizer/core/model';
+import { WEEKDAY_NAMES } from '@route-optimizer/core/wording';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { CheckRow } from '@/shared/ui/CheckRow';
-import { ChoiceField } from '@/shared/ui/ChoiceField';
-import { DateField } from '@/shared/ui/DateField';
+import { Chip } from '@/shared/ui/Chip';
 import { FieldRow } from '@/shared/ui/FieldRow';
+import { TextField } from '@/shared/ui/TextField';
 import { TimeField } from '@/shared/ui/TimeField';
-import type { StopForm } from '../model/stopForm';
-
-const DAYS = [
-  { value: 'route', label: 'Route’s date' },
-  { value: 'date', label: 'Another date' },
-  { value: 'daily', label: 'Every day' },
-] as const;
+import { type WindowForm, windowOfForm } from '../model/hoursForm';
 
 interface WindowFieldsProps {
-  form: StopForm;
-  errors: FieldErrors<'hours'>;
-  routeDate: IsoDate;
-  onChange: (changes: Partial<StopForm>) => void;
+  /** "Window", or "Window 2". */
+  name: string;
+  window: WindowForm;
+  hasWeekdays: boolean;
+  showsErrors: boolean;
+  onChange: (changes: Partial<WindowForm>) => void;
+  testID: string;
 }
 
 export function WindowFields({
-  form,
-  errors,
-  routeDate,
+  name,
+  window,
+  hasWeekdays,
+  showsErrors,
   onChange,
+  testID,
 }: WindowFieldsProps): ReactElement {
-  const day = form.windowDaily ? 'daily' : form.windowDate ? 'date' : 'route';
+  const { start, end, endsAfterDays, weekdays } = window;
+  const errors = showsErrors ? validateWindow(windowOfForm(window)) : {};
+  const endsLater = endsAfterDays !== '0';
   return (
-    <View className="gap-2">
+    <>
       <FieldRow>
         <TimeField
-          label="Window start"
-          value={form.windowStart}
-
-          onChangeText={(windowStart) => onChange({ windowStart })}
-          testID="stop-editor-window-start"
+          label={`${name} start`}
+          value={start}
+          error={errors.start}
+          onChangeText={(text) => onChange({ start: text })}
+          testID={`${testID}-start`}
         />
         <TimeField
-          label="Window end"
-          value={form.windowEnd}
-          error={errors.hours}
-          onChangeText={(windowEnd) => onChange({ windowEnd })}
-          testID="stop-editor-window-end"
+          label={`${name} end`}
+          value={end}
+          error={errors.end}
+          onChangeText={(text) => onChange({ end: text })}
+          testID={`${testID}-end`}
         />
       </FieldRow>
-      {form.windowEnd !== '' && (
+      {hasWeekdays && (
+        <View
+          role="group"
+          aria-label={`${name} days`}
+          className="flex-row flex-wrap gap-x-1"
+        >
+          {EVERY_DAY.map((day) => (
+            <Chip
+              key={day}
+              label={WEEKDAY_NAMES[day - 1].slice(0, 2)}
+              spokenLabel={WEEKDAY_NAMES[day - 1]}
+              selected={weekdays.includes(day)}
+              onPress={() =>
+                onChange({
+                  weekdays: EVERY_DAY.filter(
+                    (other) => weekdays.includes(other) !== (other === day)
+                  ),
+                })
+              }
+              testID={`${testID}-weekday-${day}`}
+            />
+          ))}
+        </View>
+      )}
+      {end !== '' && (
         <CheckRow
-          label="Ends next day"
-          checked={form.windowEndsNextDay}
-          onChange={(windowEndsNextDay) => onChange({ windowEndsNextDay })}
-          testID="stop-editor-next-day"
+          label="Ends next day, or later"
+          checked={endsLater}
+          onChange={(isOn) => onChange({ endsAfterDays: isOn ? '1' : '0' })}
+          testID={`${testID}-next-day`}
         />
       )}
-      {(form.windowStart !== '' || form.windowEnd !== '') && (
-        <>
-          <ChoiceField
-            label="Window applies on"
-            hint="Times are local to the stop."
-            choices={DAYS}
-            value={day}
-            onChange={(choice) =>
-              onChange({
-                windowDaily: choice === 'daily',
-                windowDate:
-                  choice === 'date' ? (form.windowDate ?? routeDate) : null,
-              })
-            }
-            testID="stop-editor-window-day"
-          />
-          {form.windowDate !== null && (
-            <DateField
-              label="Window date"
-              value={form.windowDate}
-
-              onChange={(windowDate) => onChange({ windowDate })}
-              testID="stop-editor-window-date"
-            />
-          )}
-        </>
+      {end !== '' && endsLater && (
+        <TextField
+          label="Days later"
+          hint="1 is the next day."
+          inputMode="numeric"
+          selectTextOnFocus
+          value={endsAfterDays}
+          error={errors.endsAfterDays}
+          onChangeText={(text) => onChange({ endsAfterDays: text })}
+          testID={`${testID}-days`}
+        />
       )}
-    </View>
+    </>
   );
 }

@@ -12,10 +12,10 @@ function awaitsVehicle(
   { route, tally }: TalliedRoute,
   vehicleId: string
 ): boolean {
-  return route.vehicleProfileId === vehicleId && tally.startedAt === null;
+  return route.vehicleProfileId === vehicleId && tally.status !== 'completed';
 }
 
-/** Routes planned for the old limits return to draft in the same transaction. */
+/** Routes planned for the old limits return to draft in the same transaction, and a running one's times become estimates. */
 export async function saveVehicle(
   before: VehicleProfile,
   vehicle: VehicleProfile

@@ -1,54 +1,80 @@
 import {
   DEFAULT_WORKDAY,
   type DriverHours,
+  type FieldErrors,
   fromUserUnits,
+  type Pace,
   patched,
-  type Quantity,
-  toUserUnits,
+  SIZE_QUANTITIES,
+  toFeetAndInches,
   type Units,
+  validateVehicle,
   type VehicleField,
+  type VehiclePreset,
   type VehicleProfile,
-  type VehicleType,
+  type VehicleSize,
+  withPreset,
 } from '@route-optimizer/core/model';
+import { amountText, typedAmount } from '@/shared/lib/typedAmount';
 import { typedNumber } from '@/shared/lib/typedNumber';
+import { type TypedLoad, withTypedLoad } from '@/shared/ui/LoadFields';
 
-export const QUANTITIES = {
-  maxSpeedKmh: 'speed',
-  heightM: 'height',
-  weightT: 'weight',
-} as const satisfies Partial<Record<VehicleField, Quantity>>;
-
-export type Limit = keyof typeof QUANTITIES;
+/** One text, or feet and then inches. */
+type SizeTexts = string[];
 
 /** A profile as it is being typed, in the user's units. */
 export interface VehicleForm extends Record<
-  Limit | 'name' | 'dayStart' | 'dayEnd' | 'lunchAt' | 'lunchMin',
+  'dayStart' | 'dayEnd' | 'lunchAt' | 'lunchMin',
   string
 > {
-  type: VehicleType;
-  avoidTolls: boolean;
+  /** Holds the name, the choices and each amount that has not been typed over. */
+  vehicle: VehicleProfile;
+  units: Units;
+  typedSizes: Partial<Record<VehicleSize, SizeTexts>>;
+  typedCapacity: TypedLoad;
+  /** In percent. Null until it is typed. */
+  typedPace: string | null;
+  /** Null for a vehicle that does not reload. */
+  reloadMin: string | null;
   hours: DriverHours['kind'];
 }
 
-const GROUPED_THOUSANDS = /^\d{1,3}([,. ]\d{3})+$/;
-
-function limitText(value: number | null, limit: Limit, units: Units): string {
-  if (value === null) return '';
-  const decimals = units === 'km' ? 3 : limit === 'heightM' ? 2 : 0;
-  const shown = toUserUnits(value, QUANTITIES[limit], units);
-  return String(Number(shown.toFixed(decimals)));
+export interface VehicleFieldsProps {
+  form: VehicleForm;
+  errors: FieldErrors<VehicleField>;
+  onChange: (changes: Partial<VehicleForm>) => void;
 }
 
-function typedLimit(text: string, limit: Limit, units: Units): number | null {
-  if (text === '') return null;
-  // "26,000" lb is not 26 lb, while "3,500" t is three and a half tonnes.
-  const isGrouped =
-    units === 'mi' && limit === 'weightT' && GROUPED_THOUSANDS.test(text);
-  const typed = typedNumber(isGrouped ? text.replace(/\D/g, '') : text);
-  const metric = fromUserUnits(typed, QUANTITIES[limit], units);
-  return units === 'mi' && limit === 'maxSpeedKmh'
-    ? Math.round(metric)
-    : metric;
+export function sizeTexts(
+  value: number | null,
+  size: VehicleSize,
+  units: Units
+): SizeTexts {
+  const quantity = SIZE_QUANTITIES[size];
+  if (quantity !== 'height' || units === 'km')
+    return [amountText(value, quantity, units)];
+  return value ? toFeetAndInches(value).map(String) : ['', ''];
+}
+
+function typedSize(
+  [text, inches = '']: SizeTexts,
+  size: VehicleSize,
+  units: Units
+): number | null {
+  const amount = typedAmount(text, SIZE_QUANTITIES[size], units);
+  return inches.trim() === ''
+    ? amount
+    : (amount ?? 0) + fromUserUnits(typedNumber(inches) / 12, 'height', units);
+}
+
+function typedSizesOf(form: VehicleForm): [VehicleSize, SizeTexts][] {
+  return Object.entries(form.typedSizes) as [VehicleSize, SizeTexts][];
+}
+
+function paceOf({ vehicle: { pace }, typedPace }: VehicleForm): Pace {
+  return typedPace === null
+    ? pace
+    : { ...pace, factor: typedNumber(typedPace) / 100, source: 'set' };
 }
 
 export function formOfVehicle(
@@ -58,12 +84,12 @@ export function formOfVehicle(
   const { hours } = vehicle;
   const day = hours.kind === 'workday' ? hours : DEFAULT_WORKDAY;
   return {
-    name: vehicle.name,
-    type: vehicle.type,
-    maxSpeedKmh: limitText(vehicle.maxSpeedKmh, 'maxSpeedKmh', units),
-    heightM: limitText(vehicle.heightM, 'heightM', units),
-    weightT: limitText(vehicle.weightT, 'weightT', units),
-    avoidTolls: vehicle.avoidTolls,
+    vehicle,
+    units,
+    typedSizes: {},
+    typedCapacity: {},
+    typedPace: null,
+    reloadMin: vehicle.reloadMin?.toString() ?? null,
     hours: hours.kind,
     dayStart: day.dayStart,
     dayEnd: day.dayEnd,
@@ -72,28 +98,20 @@ export function formOfVehicle(
   };
 }
 
-/** A limit that still reads as it did keeps its exact value, which the shown one only rounds. */
-export function vehicleOfForm(
-  form: VehicleForm,
-  before: VehicleProfile,
-  units: Units
-): VehicleProfile {
-  function valueOf(limit: Limit): number | null {
-    const text = form[limit].trim();
-    return text === limitText(before[limit], limit, units)
-      ? before[limit]
-      : typedLimit(text, limit, units);
-  }
-  const { hours: kind, dayStart, dayEnd, lunchAt } = form;
+export function vehicleOfForm(form: VehicleForm): VehicleProfile {
+  const { vehicle, units, hours: kind, dayStart, dayEnd, lunchAt } = form;
   const lunchMin = typedNumber(form.lunchMin);
+  const sizes = typedSizesOf(form).map(([size, texts]) => [
+    size,
+    typedSize(texts, size, units),
+  ]);
   return {
-    ...before,
-    name: form.name.trim(),
-    type: form.type,
-    maxSpeedKmh: valueOf('maxSpeedKmh'),
-    heightM: valueOf('heightM'),
-    weightT: valueOf('weightT'),
-    avoidTolls: form.avoidTolls,
+    ...vehicle,
+    ...Object.fromEntries(sizes),
+    name: vehicle.name.trim(),
+    capacity: withTypedLoad(vehicle.capacity, form.typedCapacity, units, null),
+    reloadMin: form.reloadMin === null ? null : typedNumber(form.reloadMin),
+    pace: paceOf(form),
     hours:
       kind === 'workday'
         ? { kind, dayStart, dayEnd, lunchAt, lunchMin }
@@ -101,10 +119,32 @@ export function vehicleOfForm(
   };
 }
 
-/** Every change but a new name makes a route's times wrong. */
+export function errorsOfForm(
+  form: VehicleForm,
+  fleet: readonly VehicleProfile[]
+): FieldErrors<VehicleField> {
+  const errors = validateVehicle(vehicleOfForm(form), form.units, fleet);
+  for (const [size, [feet, inches = '']] of typedSizesOf(form))
+    if (typedNumber(feet) > 0 && typedNumber(inches) >= 12)
+      errors[size] = 'Enter fewer than 12 inches.';
+  return errors;
+}
+
+export function formWithPreset(
+  { vehicle, typedSizes: { maxSpeedKmh } }: VehicleForm,
+  preset: VehiclePreset
+): Partial<VehicleForm> {
+  return {
+    vehicle: withPreset(vehicle, preset),
+    typedSizes: maxSpeedKmh ? { maxSpeedKmh } : {},
+  };
+}
+
+/** Every change makes a route's times wrong, but for the name and where the pace came from. */
 export function changesRouting(
   before: VehicleProfile,
   after: VehicleProfile
 ): boolean {
-  return patched(before, { ...after, name: before.name }) !== before;
+  const pace = { ...before.pace, factor: after.pace.factor };
+  return patched(before, { ...after, name: before.name, pace }) !== before;
 }

@@ -1,32 +1,28 @@
-import type { FieldErrors, VehicleField } from '@route-optimizer/core/model';
 import type { ReactElement } from 'react';
 import { ChoiceField } from '@/shared/ui/ChoiceField';
 import { FieldRow } from '@/shared/ui/FieldRow';
 import { TextField } from '@/shared/ui/TextField';
 import { TimeField } from '@/shared/ui/TimeField';
-import type { VehicleForm } from '../model/vehicleForm';
+import type { VehicleFieldsProps, VehicleForm } from '../model/vehicleForm';
 
 const RULES = [
   { value: 'none', label: 'None' },
   { value: 'eu', label: 'EU rules' },
-  { value: 'us', label: 'US rules' },
+  { value: 'us', label: 'US, 70 h in 8 days' },
+  { value: 'us-60', label: 'US, 60 h in 7 days' },
   { value: 'workday', label: 'Own working day' },
 ] as const;
 
 const AID = 'This is a planning aid, not a record of compliance.';
+const US_DAY = `A 30-minute break after 8 hours of driving, and 10 hours of rest after 11. ${AID}`;
 
-const HINTS: Partial<Record<VehicleForm['hours'], string>> = {
+const HINTS: Record<VehicleForm['hours'], string> = {
   none: 'No breaks or nights are planned.',
   eu: `A 45-minute break after 4.5 hours of driving, and 11 hours of rest after 9. ${AID}`,
-  us: `A 30-minute break after 8 hours of driving, and 10 hours of rest after 11. ${AID}`,
+  us: US_DAY,
+  'us-60': US_DAY,
   workday: `Work stays inside these hours. ${AID}`,
 };
-
-export interface VehicleFieldsProps {
-  form: VehicleForm;
-  errors: FieldErrors<VehicleField>;
-  onChange: (changes: Partial<VehicleForm>) => void;
-}
 
 export function HoursFields({
   form,

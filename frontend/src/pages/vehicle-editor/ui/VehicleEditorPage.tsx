@@ -1,7 +1,4 @@
-import {
-  BUILT_IN_VEHICLES,
-  validateVehicle,
-} from '@route-optimizer/core/model';
+import { BUILT_IN_VEHICLES, patched } from '@route-optimizer/core/model';
 import { randomUUID } from 'expo-crypto';
 import { useState, type ReactElement } from 'react';
 import { useRoutes } from '@/entities/route';
@@ -14,6 +11,7 @@ import { saveVehicle } from '../api/saveVehicle';
 import { agreesToDelete } from '../model/agreesToDelete';
 import {
   changesRouting,
+  errorsOfForm,
   formOfVehicle,
   vehicleOfForm,
 } from '../model/vehicleForm';
@@ -24,18 +22,17 @@ export function VehicleEditorPage({
 }: ScreenParams['VehicleEditor']): ReactElement {
   const navigation = useAppNavigation();
   const { units } = useSettings();
-  const stored = useVehicles().find(({ id }) => id === vehicleId);
+  const fleet = useVehicles();
+  const stored = fleet.find(({ id }) => id === vehicleId);
   const [before] = useState(
     () => stored ?? { ...BUILT_IN_VEHICLES.car, id: randomUUID(), name: '' }
   );
   const [form, setForm] = useState(() => formOfVehicle(before, units));
   const [showsErrors, setShowsErrors] = useState(false);
-  const vehicle = vehicleOfForm(form, before, units);
-  const errors = validateVehicle(vehicle, units);
+  const vehicle = vehicleOfForm(form);
+  const errors = errorsOfForm(form, fleet);
   const reroutes = changesRouting(before, vehicle);
-  const { busy, finish } = useFormExit(
-    reroutes || vehicle.name !== before.name
-  );
+  const { busy, finish } = useFormExit(patched(before, vehicle) !== before);
   const optimized = (useRoutes().data ?? []).filter(
     ({ route, tally }) =>
       tally.status === 'optimized' && route.vehicleProfileId === before.id
@@ -53,7 +50,6 @@ export function VehicleEditorPage({
   return (
     <VehicleEditorScreen
       isNew={!stored}
-      units={units}
       form={form}
       errors={showsErrors ? errors : {}}
       undoneCount={reroutes ? optimized.length : 0}

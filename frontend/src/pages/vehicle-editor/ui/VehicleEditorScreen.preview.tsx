@@ -1,13 +1,9 @@
-import {
-  BUILT_IN_VEHICLES,
-  type Units,
-  validateVehicle,
-} from '@route-optimizer/core/model';
+import { BUILT_IN_VEHICLES, type Units } from '@route-optimizer/core/model';
 import type { ReactElement } from 'react';
 import type { PreviewStates } from '@/shared/lib/previewState';
 import {
+  errorsOfForm,
   formOfVehicle,
-  vehicleOfForm,
   type VehicleForm,
 } from '../model/vehicleForm';
 import { VehicleEditorScreen } from './VehicleEditorScreen';
@@ -24,9 +20,8 @@ function screen(
   return (
     <VehicleEditorScreen
       isNew={false}
-      units={units}
       form={form}
-      errors={validateVehicle(vehicleOfForm(form, truck, units), units)}
+      errors={errorsOfForm(form, [])}
       undoneCount={undoneCount}
       busy={false}
       onChange={ignore}
@@ -39,5 +34,9 @@ function screen(
 export const states: PreviewStates = {
   metric: () => screen('km', { hours: 'eu' }, 2),
   faulty: () =>
-    screen('mi', { weightT: '18', hours: 'workday', lunchAt: '19:00' }),
+    screen('mi', {
+      typedSizes: { weightT: ['18'] },
+      hours: 'workday',
+      lunchAt: '19:00',
+    }),
 };

@@ -1,21 +1,35 @@
 import {
   formatCount,
-  unitLabel,
-  type Units,
+  presetOf,
+  VEHICLE_PRESETS,
   type VehicleField,
 } from '@route-optimizer/core/model';
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Banner } from '@/shared/ui/Banner';
 import { Button } from '@/shared/ui/Button';
-import { CheckRow } from '@/shared/ui/CheckRow';
 import { ChoiceField } from '@/shared/ui/ChoiceField';
 import { FieldRow } from '@/shared/ui/FieldRow';
+import { Fold } from '@/shared/ui/Fold';
 import { SaveBar } from '@/shared/ui/SaveBar';
 import { Screen, ScreenScroll } from '@/shared/ui/Screen';
 import { TextField } from '@/shared/ui/TextField';
-import { QUANTITIES, type Limit } from '../model/vehicleForm';
-import { HoursFields, type VehicleFieldsProps } from './HoursFields';
+import {
+  formWithPreset,
+  type VehicleFieldsProps,
+  vehicleOfForm,
+} from '../model/vehicleForm';
+import { CapacityFields } from './CapacityFields';
+import { HoursFields } from './HoursFields';
+import { PaceFields } from './PaceFields';
+import { RoadFields } from './RoadFields';
+import { SIZE_NAMES, SizeField } from './SizeField';
+
+const PRESETS = VEHICLE_PRESETS.map(({ name }, index) => ({
+  value: index,
+  label: name,
+}));
+const RARER_SIZES = ['widthM', 'lengthM', 'axles', 'axleLoadT', 'maxSpeedKmh'];
 
 const TYPES = [
   { value: 'car', label: 'Car' },
@@ -23,18 +37,22 @@ const TYPES = [
   { value: 'truck', label: 'Truck' },
 ] as const;
 
-const FIELD_NAMES: Partial<Record<VehicleField, string>> = {
-  name: 'name',
-  ...QUANTITIES,
-  dayStart: 'day’s start',
-  dayEnd: 'day’s end',
-  lunchAt: 'lunch time',
-  lunchMin: 'lunch minutes',
+const FIELD_NAMES: Record<VehicleField, string> = {
+  name: 'Name',
+  ...SIZE_NAMES,
+  weightKg: 'Capacity in weight',
+  volumeM3: 'Capacity in volume',
+  parcels: 'Capacity in parcels',
+  reloadMin: 'Reload minutes',
+  pace: 'Drive time',
+  dayStart: 'Day’s start',
+  dayEnd: 'Day’s end',
+  lunchAt: 'Lunch time',
+  lunchMin: 'Lunch minutes',
 };
 
 interface VehicleEditorScreenProps extends VehicleFieldsProps {
   isNew: boolean;
-  units: Units;
   /** How many optimized routes saving would return to draft. */
   undoneCount: number;
   busy: boolean;
@@ -46,7 +64,6 @@ interface VehicleEditorScreenProps extends VehicleFieldsProps {
 
 export function VehicleEditorScreen({
   isNew,
-  units,
   undoneCount,
   busy,
   onPressSave,
@@ -56,23 +73,9 @@ export function VehicleEditorScreen({
 }: VehicleEditorScreenProps): ReactElement {
   const { form, errors, onChange } = fields;
   const faulty = Object.keys(errors) as VehicleField[];
-
-  function limitField(limit: Limit, name: string, hint?: string): ReactElement {
-    return (
-      <TextField
-        label={`${name} (${unitLabel(QUANTITIES[limit], units)})`}
-        placeholder="Usual for its type"
-        hint={hint}
-        className={limit === 'maxSpeedKmh' ? '' : 'flex-1'}
-        inputMode={limit === 'maxSpeedKmh' ? 'numeric' : 'decimal'}
-        selectTextOnFocus
-        value={form[limit]}
-        error={errors[limit]}
-        onChangeText={(text) => onChange({ [limit]: text })}
-        testID={`vehicle-editor-${QUANTITIES[limit]}`}
-      />
-    );
-  }
+  const preset = presetOf(vehicleOfForm(form));
+  // Feet and inches take a row of their own.
+  const Pair = form.units === 'km' ? FieldRow : Fragment;
 
   return (
     <Screen
@@ -83,34 +86,54 @@ export function VehicleEditorScreen({
       <ScreenScroll>
         <TextField
           label="Name"
-          value={form.name}
+          value={form.vehicle.name}
           error={errors.name}
-          onChangeText={(name) => onChange({ name })}
+          onChangeText={(name) =>
+            onChange({ vehicle: { ...form.vehicle, name } })
+          }
           testID="vehicle-editor-name"
+        />
+        <ChoiceField
+          label="Start from"
+          hint="Then check the sizes against the vehicle’s papers."
+          choices={PRESETS}
+          value={VEHICLE_PRESETS.findIndex((other) => other === preset)}
+          onChange={(index) =>
+            onChange(formWithPreset(form, VEHICLE_PRESETS[index]))
+          }
+          testID="vehicle-editor-preset"
         />
         <ChoiceField
           label="Type"
           choices={TYPES}
-          value={form.type}
-          onChange={(type) => onChange({ type })}
+          value={form.vehicle.type}
+          onChange={(type) => onChange({ vehicle: { ...form.vehicle, type } })}
           testID="vehicle-editor-type"
         />
-        {limitField('maxSpeedKmh', 'Maximum speed')}
-        <FieldRow>
-          {limitField(
-            'heightM',
-            'Height',
-            units === 'mi' ? '13 ft 6 in is 13.5.' : undefined
-          )}
-          {limitField('weightT', 'Weight', 'With its load.')}
-        </FieldRow>
-        <CheckRow
-          label="Avoid tolls"
-          checked={form.avoidTolls}
-          onChange={(avoidTolls) => onChange({ avoidTolls })}
-          testID="vehicle-editor-tolls"
-        />
+        <Pair>
+          <SizeField {...fields} size="heightM" />
+          <SizeField {...fields} size="weightT" />
+        </Pair>
         <HoursFields {...fields} />
+        <Fold
+          title="More sizes"
+          detail="Width, length, axles and top speed"
+          hasError={RARER_SIZES.some((size) => size in errors)}
+          testID="vehicle-editor-sizes"
+        >
+          <Pair>
+            <SizeField {...fields} size="widthM" />
+            <SizeField {...fields} size="lengthM" />
+          </Pair>
+          <FieldRow>
+            <SizeField {...fields} size="axles" />
+            <SizeField {...fields} size="axleLoadT" />
+          </FieldRow>
+          <SizeField {...fields} size="maxSpeedKmh" />
+        </Fold>
+        <RoadFields {...fields} />
+        <CapacityFields {...fields} />
+        <PaceFields {...fields} />
         {onPressDelete && (
           <Button
             variant="danger"
@@ -131,7 +154,7 @@ export function VehicleEditorScreen({
       )}
       <SaveBar
         label="Save"
-        faults={faulty.map((field) => FIELD_NAMES[field] ?? field)}
+        faults={faulty.map((field) => FIELD_NAMES[field].toLowerCase())}
         busy={busy}
         onPress={onPressSave}
         testID="vehicle-editor-save"

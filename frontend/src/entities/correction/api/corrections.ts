@@ -1,6 +1,10 @@
-import { addressKey, type Corrections } from '@route-optimizer/core/addressing';
+import {
+  addressKey,
+  type Correction,
+  type Corrections,
+} from '@route-optimizer/core/addressing';
 import type { Point } from '@route-optimizer/core/geo';
-import { queryOptions } from '@tanstack/react-query';
+import { queryOptions, useQuery } from '@tanstack/react-query';
 import { queryClient } from '@/shared/lib/queryClient';
 import { userDatabase } from '@/shared/storage';
 
@@ -9,17 +13,23 @@ export const correctionsQuery = queryOptions({
   queryFn: async (): Promise<Corrections> => {
     const rows = await userDatabase.read((connection) =>
       connection.getAllAsync<{ key: string; body: string }>(
-        'SELECT key, body FROM address_corrections'
+        'SELECT key, body FROM address_corrections ORDER BY key'
       )
     );
     return new Map(
-      rows.map(({ key, body }) => [key, JSON.parse(body) as Point])
+      rows.map(({ key, body }) => [key, JSON.parse(body) as Correction])
     );
   },
 });
 
 export function readCorrections(): Promise<Corrections> {
   return queryClient.fetchQuery(correctionsQuery);
+}
+
+const NONE: Corrections = new Map();
+
+export function useCorrections(): Corrections {
+  return useQuery(correctionsQuery).data ?? NONE;
 }
 
 async function write(sql: string, ...values: string[]): Promise<void> {
@@ -29,12 +39,13 @@ async function write(sql: string, ...values: string[]): Promise<void> {
 
 export function rememberCorrection(
   address: string,
-  { lat, lon }: Point
+  { lat, lon }: Point,
+  meant = address
 ): Promise<void> {
   return write(
     'INSERT OR REPLACE INTO address_corrections (key, body) VALUES (?, ?)',
     addressKey(address),
-    JSON.stringify({ lat, lon })
+    JSON.stringify({ lat, lon, address, ...(meant !== address && { meant }) })
   );
 }
 

@@ -1,4 +1,10 @@
-import type { RoadProblem, Stop } from '@route-optimizer/core/model';
+import type {
+  RoadProblem,
+  Stop,
+  StopLocation,
+  Units,
+} from '@route-optimizer/core/model';
+import { describeRoadProblem } from '@route-optimizer/core/wording';
 
 /** What is wrong with a stop, and the way out. */
 export interface Trouble {
@@ -10,7 +16,7 @@ export interface Trouble {
 
 const ROAD_TROUBLES: Record<
   RoadProblem['reason'],
-  (region: string) => Trouble
+  (region: string, cause: string) => Trouble
 > = {
   off_map: (region) => ({
     title: `Outside ${region}`,
@@ -29,10 +35,9 @@ const ROAD_TROUBLES: Record<
       'There may be a sea between it and the other stops. Move the pin, or plan it in a route of its own.',
     vehicleMatters: false,
   }),
-  cut_off: () => ({
+  cut_off: (_, cause) => ({
     title: 'No road for this vehicle',
-    message:
-      'Every way in is too low, too weak or closed to it. Move the pin to the nearest open road, or change the vehicle.',
+    message: `${cause}. Move the pin to the nearest open road, or check the vehicle’s limits.`,
     vehicleMatters: true,
   }),
   toll_only: () => ({
@@ -42,16 +47,28 @@ const ROAD_TROUBLES: Record<
   }),
 };
 
+/** Says so when a stop is somewhere other than its text, read to the letter, would put it. */
+export function locationNote(location: StopLocation): string | null {
+  if (location.status !== 'ok') return null;
+  const { isCorrected, readAs } = location;
+  if (isCorrected) return readAs ? `Corrected to ${readAs}` : 'Corrected pin';
+  return readAs ? `Read as ${readAs}` : null;
+}
+
 /** Null while the stop is being looked up. `regionName` is unknown until the server has answered. */
 export function troubleOf(
-  { location }: Stop,
-  regionName: string | undefined
+  { location }: Pick<Stop, 'location'>,
+  regionName: string | undefined,
+  units: Units
 ): Trouble | null {
   const region = regionName ?? "the server's region";
   if (location.status === 'pending') return null;
   if (location.status === 'ok')
     return location.roadProblem
-      ? ROAD_TROUBLES[location.roadProblem.reason](region)
+      ? ROAD_TROUBLES[location.roadProblem.reason](
+          region,
+          describeRoadProblem(location.roadProblem, units)
+        )
       : null;
   if (location.status === 'failed')
     return {

@@ -1,0 +1,8 @@
+export {
+  correctionsQuery,
+  forgetAllCorrections,
+  forgetCorrection,
+  readCorrections,
+  rememberCorrection,
+  useCorrections,
+} from './api/corrections';
