@@ -1,5 +1,5 @@
 export { toNewStop, type Candidate, type Reading } from './candidate';
-export { addressFromParts } from './cells/address';
+export { addressFromParts } from './cells/joinAddress';
 export { findAmbiguities, lacksWeightUnit } from './columns/ambiguities';
 export {
   summarizeColumns,

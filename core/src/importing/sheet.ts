@@ -58,6 +58,10 @@ export function filledCells(row: string[]): string[] {
   return row.map(cellLine).filter(Boolean);
 }
 
+export function columnValues(rows: string[][], column: number): string[] {
+  return filledCells(rows.map((row) => row[column]));
+}
+
 /** False for a row that is empty or only a rule. One that says `n/a` is still a row. */
 export function hasContent(row: string[]): boolean {
   return row.some((cell) => cellLine(cell) || /^[^`]*[a-z]/i.test(cell));

@@ -4,6 +4,7 @@ import { parseDelimited } from './files/delimited';
 import { checkFileSize } from './files/importFile';
 import { ignoreProgress, type Progress } from './progress';
 import { filledCells, type Sheet } from './sheet';
+import { captionedRecords } from './lists/captionedRecords';
 import { readList } from './lists/lists';
 
 type PastedText =
@@ -18,6 +19,8 @@ export async function readPastedText(
   progress: Progress = ignoreProgress
 ): Promise<PastedText> {
   checkFileSize(text.length);
+  const rows = captionedRecords(text);
+  if (rows) return { kind: 'table', sheet: { name: '', rows } };
   const opening = text.trimStart().split('\n', 5);
   const hasCells = opening.some(
     (line) =>

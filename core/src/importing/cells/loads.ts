@@ -47,6 +47,7 @@ const NAMES: Record<keyof Load, string> = {
   parcels: 'number of parcels',
 };
 const AMOUNT = /^(\d[\d.,' ]*(?:e[+-]?\d+)?|[.,]\d+)(.*)$/;
+const ROUGHLY = /^(?:~|ca\.?|approx\.?|about) ?/;
 /** One point two, or twelve hundred. */
 const UNCLEAR = /^[1-9]\d{0,2}[.,]\d{3}$/;
 
@@ -60,6 +61,14 @@ export function decimalMarkOf(text: string): DecimalMark | null {
   return last === '.' ? ',' : '.';
 }
 
+/** `2 lb 4 oz` is `36 oz`. */
+function inOneUnit(text: string): string {
+  return text.replace(
+    /^(\d+) ?lbs?\.?,? (\d+(?:\.\d+)?) ?oz\.?$/,
+    (_, pounds, ounces) => `${pounds * 16 + Number(ounces)} oz`
+  );
+}
+
 export function readAmount(
   measure: keyof Load,
   text: string,
@@ -67,7 +76,8 @@ export function readAmount(
   warn: Warn
 ): number {
   if (!text) return 0;
-  const [, number = '', suffix = ''] = AMOUNT.exec(folded(text)) ?? [];
+  const [, number = '', suffix = ''] =
+    AMOUNT.exec(inOneUnit(folded(text).replace(ROUGHLY, ''))) ?? [];
   const digits = number.replace(/[' ]/g, '');
   const unit = suffix.replace(/[ .^]/g, '');
   const size = unit
@@ -96,11 +106,11 @@ export function readAmount(
 
 const TASK_WORDS: Record<StopTask | 'depot', string[]> = {
   collection:
-    wordsIn(`p pu c pickup pickups pick collection collections collect return abholung abholen retoure collecte enlèvement ramassage
+    wordsIn(`p pu c pickup pickups pick collection collections collect col coll loading beladung chargement carga carico laden return abholung abholen retoure collecte enlèvement ramassage
     retour recogida recolección retiro coleta recolha ritiro ophalen ophaling afhalen odbiór vyzvednutí svoz hämtning
     upphämtning afhentning henting nouto забор возврат`),
   delivery:
-    wordsIn(`d del delivery deliveries deliver dropoff drop service visit task stop lieferung zustellung anlieferung livraison
+    wordsIn(`d del delivery deliveries deliver dropoff drop unloading entladung déchargement descarga scarico lossen service visit task stop lieferung zustellung anlieferung livraison
     entrega consegna levering bezorging bezorgen dostawa doręczenie doručení rozvoz leverans toimitus доставка`),
   depot: wordsIn(
     `depot start origin lager depósito almacén magazzino magazyn склад`

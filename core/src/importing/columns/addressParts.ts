@@ -2,10 +2,11 @@ import {
   ADDRESS_PARTS,
   isAddressPart,
   namesStreet,
-  type AddressColumn,
   type AddressPart,
 } from '../cells/address';
-import { filledCells, widthOf } from '../sheet';
+import type { AddressColumn } from '../cells/joinAddress';
+import { isNo, isYes } from '../cells/values';
+import { columnValues, widthOf } from '../sheet';
 import {
   addressKey,
   isBareNumber,
@@ -18,6 +19,7 @@ const HOUSE_NUMBER =
   /^(?:[1-9]\d{0,4}(?:\.0)? ?(?:[a-zа-я]|bis|ter)?(?: ?[-/] ?\w{1,2})?|s\/?n)$/i;
 const POSTCODE =
   /^(?:\d{4,6}(?:-\d{3,4}| ?[A-Z]{2})?|\d\d-\d{3}|\d{3} \d\d|[A-Z]{1,2}\d[A-Z\d]? ?\d[A-Z][A-Z\d])$/;
+const TOWN = /^[^\d\sa-z@][^\d\s@]{2,}(?: [^\d\s]+){0,2}$/;
 const UNIT = /^(?:apt|unit|suite|ste|flat|#)\.? ?\w{1,5}$/i;
 
 function mostly(
@@ -30,8 +32,8 @@ function mostly(
   return passing.length > values.length / 2;
 }
 
-function valuesOf(sample: string[][], column: number): string[] {
-  return filledCells(sample.map((row) => row[column]));
+function isStreetPart({ part }: AddressColumn): boolean {
+  return part === 'line1' || part === 'fullAddress';
 }
 
 /** `5th Avenue` has a number, but not a house's. */
@@ -40,7 +42,7 @@ function lacksHouseNumbers(streets: string[]): boolean {
 }
 
 export function holdsPostcodes(sample: string[][], column: number): boolean {
-  const values = valuesOf(sample, column);
+  const values = columnValues(sample, column);
   return (
     mostly(values, POSTCODE) &&
     mostly(
@@ -52,26 +54,37 @@ export function holdsPostcodes(sample: string[][], column: number): boolean {
 }
 
 export function holdsHouseNumbers(sample: string[][], column: number): boolean {
-  const values = valuesOf(sample, column);
+  const values = columnValues(sample, column);
   const countsRows =
     (column === 0 || values.length > 2) &&
     values.every((value, row) => Number(value) === row + 1);
   return mostly(values, HOUSE_NUMBER) && !countsRows;
 }
 
+/** Adds the parts that no header names, by their values. */
+export function withUnnamedParts(
+  address: number[],
+  sample: string[][],
+  headers: Header[]
+): number[] {
+  return withLocality(
+    withHouseNumbers(address, sample, headers),
+    sample,
+    headers
+  );
+}
+
 /** Adds the column nearest to a street without numbers that holds house numbers, whatever its header. */
-export function withHouseNumbers(
+function withHouseNumbers(
   address: number[],
   sample: string[][],
   headers: Header[]
 ): number[] {
   const [parts = []] = addressesOf(address, sample, headers);
-  const street = parts.find(
-    ({ part }) => part === 'line1' || part === 'fullAddress'
-  );
+  const street = parts.find(isStreetPart);
   if (!street || parts.some(({ part }) => part === 'houseNumber'))
     return address;
-  const streets = valuesOf(sample, street.column);
+  const streets = columnValues(sample, street.column);
   const header = headers[street.column] ?? UNKNOWN_HEADER;
   if (!lacksHouseNumbers(streets)) return address;
   // Named places have no numbers either.
@@ -115,6 +128,60 @@ export function withHouseNumbers(
   );
 }
 
+/** A file that parts street and number also has its town and postcode nearby, whatever their headers. */
+function withLocality(
+  address: number[],
+  sample: string[][],
+  headers: Header[]
+): number[] {
+  const [parts = []] = addressesOf(address, sample, headers);
+  const columnOf = (wanted: AddressPart): number | undefined =>
+    parts.find(({ part }) => part === wanted)?.column;
+  const [knownTown, knownPostcode] = [columnOf('city'), columnOf('postcode')];
+  // Beside a town or postcode in known words, an unknown header is more likely a gate code or a driver.
+  const isUnderstood = [knownTown, knownPostcode].some(
+    (column = -1) => headers[column]?.meaning && !headers[column].isTranslated
+  );
+  if (
+    isUnderstood ||
+    [columnOf('houseNumber'), columnOf('line1')].includes(undefined)
+  )
+    return address;
+  function within(reach: number, anchors: number[]): number[] {
+    return (
+      Array.from({ length: reach }, (_, step) =>
+        [step + 1, -step - 1].flatMap((offset) =>
+          anchors.map((anchor) => anchor + offset)
+        )
+      )
+        .flat()
+        // The first column is a name or an ID.
+        .filter(
+          (column) =>
+            column > 0 && !address.includes(column) && isFree(headers[column])
+        )
+    );
+  }
+  const postcode =
+    knownPostcode ??
+    (knownTown === undefined
+      ? within(3, address)
+      : within(1, [knownTown])
+    ).find((column) => holdsPostcodes(sample, column));
+  if (postcode === undefined) return address;
+  const town =
+    knownTown ??
+    within(1, [postcode]).find((column) =>
+      mostly(
+        columnValues(sample, column),
+        (value) => TOWN.test(value) && !isYes(value) && !isNo(value)
+      )
+    );
+  return town === undefined
+    ? address
+    : [...new Set([...address, town, postcode])];
+}
+
 /** One list for each address that a row can hold, such as home and work, with its parts in their order. */
 export function addressesOf(
   columns: number[],
@@ -134,11 +201,20 @@ export function addressesOf(
       ]);
     else unnamed.push(column);
   }
-  const [first = [], ...others] = groups.values();
+  const namesLine = (parts: AddressColumn[]): boolean =>
+    parts.some(isStreetPart);
+  const [first = [], ...others] = [...groups.values()].filter(namesLine);
+  // A plain `City` goes with `Site street`.
+  first.push(
+    ...[...groups.values()].filter((parts) => !namesLine(parts)).flat()
+  );
   const isStreet = (column: number): number =>
-    Number(mostly(valuesOf(sample, column), namesStreet));
+    Number(mostly(columnValues(sample, column), namesStreet));
   for (const column of unnamed.sort(
-    (a, b) => isStreet(b) - isStreet(a) || a - b
+    (a, b) =>
+      isStreet(b) - isStreet(a) ||
+      Number(holdsPostcodes(sample, a)) - Number(holdsPostcodes(sample, b)) ||
+      a - b
   ))
     first.push({
       column,
@@ -164,15 +240,13 @@ function partByValues(
   sample: string[][],
   header: Header
 ): AddressPart {
-  const values = valuesOf(sample, column);
+  const values = columnValues(sample, column);
   const has = (wanted: AddressPart): boolean =>
     known.some(({ part }) => part === wanted);
-  const street = known.find(
-    ({ part }) => part === 'line1' || part === 'fullAddress'
-  );
+  const street = known.find(isStreetPart);
   const needsNumber =
     !has('houseNumber') &&
-    (!street || lacksHouseNumbers(valuesOf(sample, street.column)));
+    (!street || lacksHouseNumbers(columnValues(sample, street.column)));
   const isPostcode = holdsPostcodes(sample, column);
   const isBesideStreet = street && Math.abs(street.column - column) === 1;
   if (

@@ -1,4 +1,4 @@
-import { cellLine, filledCells, widthOf, type Sheet } from '../sheet';
+import { cellLine, columnValues, widthOf, type Sheet } from '../sheet';
 import { collectionColumns } from './columnsByHeader';
 import type { Layout } from './fields';
 import { headersOf, sampleRows } from './headerRow';
@@ -18,10 +18,7 @@ export function summarizeColumns(
   const sample = sampleRows(sheet, headerRow);
   return Array.from({ length: widthOf([header, ...sample]) }, (_, column) => ({
     title: columnTitle(sheet, headerRow, column),
-    samples: [...new Set(filledCells(sample.map((row) => row[column])))].slice(
-      0,
-      3
-    ),
+    samples: [...new Set(columnValues(sample, column))].slice(0, 3),
   }));
 }
 
@@ -48,8 +45,7 @@ export function usedColumns(
   { headerRow, columns }: Layout
 ): Set<number> {
   const headers = headersOf(sheet, headerRow);
-  const collection =
-    columns.collectFrom.length > 0 ? collectionColumns(headers, columns) : {};
+  const collection = collectionColumns(headers, columns) ?? {};
   return new Set([
     ...[columns, collection].flatMap((each) =>
       Object.values<number[]>(each).flat()

@@ -3,11 +3,11 @@ import { hasStreet, looksLikeAddress, namesStreet } from '../cells/address';
 import { isDegrees, parsePriorityWord } from '../cells/values';
 import { parseMoment } from '../hours/moments';
 import { parseOpenings } from '../hours/openingHours';
-import { cellLine, filledCells, widthOf } from '../sheet';
+import { cellLine, columnValues, widthOf } from '../sheet';
 import {
   holdsHouseNumbers,
   holdsPostcodes,
-  withHouseNumbers,
+  withUnnamedParts,
 } from './addressParts';
 import type { Columns } from './fields';
 import { isFree, type Header } from './headers';
@@ -63,9 +63,7 @@ export function columnsByContent(
   if (headers.length === 0 && (isPairs || isPlainList(sample)))
     return { ...named, address: everyColumn };
 
-  const values = everyColumn.map((column) =>
-    filledCells(sample.map((row) => row[column]))
-  );
+  const values = everyColumn.map((column) => columnValues(sample, column));
   const free = new Set(everyColumn.filter((column) => isFree(headers[column])));
   function share(column: number, test: (value: string) => boolean): number {
     return (
@@ -141,7 +139,7 @@ export function columnsByContent(
         break;
       columns.address.push(next);
     }
-    columns.address = withHouseNumbers(columns.address, sample, headers);
+    columns.address = withUnnamedParts(columns.address, sample, headers);
     for (const column of columns.address) free.delete(column);
   }
 

@@ -1,4 +1,6 @@
+import { LOAD_MEASURES } from '../../model';
 import { ADDRESS_PARTS, isAddressPart } from '../cells/address';
+import { parseOpenings } from '../hours/openingHours';
 import type { Columns } from './fields';
 import { addressKey, WEAK_RANK, type Header, type Party } from './headers';
 import type { Meaning } from './knownHeaders';
@@ -52,6 +54,12 @@ export function columnsByHeader(headers: Column[]): Columns {
       (meaning === 'windowStart' || meaning === 'windowEnd') &&
       values.length > 0
   );
+  function holdsWindows(column: number): boolean {
+    return usable.some(
+      ({ index, values }) =>
+        index === column && values.some((value) => parseOpenings(value, null))
+    );
+  }
   const hasPair = best('lat').length > 0 && best('lon').length > 0;
   return {
     address,
@@ -59,7 +67,9 @@ export function columnsByHeader(headers: Column[]): Columns {
     externalId: best('externalId'),
     windowStart: series('windowStart'),
     windowEnd: series('windowEnd'),
-    window: hasEnds ? [] : series('window'),
+    window: series('window').filter(
+      (column) => !hasEnds || holdsWindows(column)
+    ),
     date: best('deliveryDate'),
     serviceMin: best('service'),
     priority: best('priority'),
@@ -98,35 +108,26 @@ function collectionAddress(all: Column[]): number[] {
     : [];
 }
 
-/** The columns of the collection in a row that holds both ends of a shipment. */
+/** The columns of a collection that shares its row with a delivery: at another address, or at the same door. */
 export function collectionColumns(
   headers: Column[],
   columns: Columns
-): Columns {
-  const {
-    collectFrom: address,
-    externalId,
-    date,
-    weightKg,
-    volumeM3,
-    parcels,
-    priority,
-    tags,
-  } = columns;
+): Columns | null {
   const own = columnsByHeader(
-    headers.filter(({ party }) => party === 'pickup')
+    headers
+      .filter(({ party }) => party === 'pickup')
+      .map((header) => ({ ...header, party: 'unnamed' }))
   );
-  return {
-    ...own,
-    address,
-    externalId,
-    date,
-    weightKg,
-    volumeM3,
-    parcels,
-    priority,
-    tags,
-  };
+  const mapped = Object.values(columns).flat();
+  const hasOwnLoad = LOAD_MEASURES.some((measure) =>
+    own[measure].some((column) => !mapped.includes(column))
+  );
+  const { weightKg, volumeM3, parcels } = hasOwnLoad ? own : columns;
+  const load = { weightKg, volumeM3, parcels };
+  const { collectFrom: address, externalId, date, priority, tags } = columns;
+  if (address.length > 0)
+    return { ...own, ...load, address, externalId, date, priority, tags };
+  return hasOwnLoad ? { ...columns, ...load } : null;
 }
 
 /** Coordinates beat the address, so those of the billing address must not pass for the delivery's. */
@@ -227,8 +228,10 @@ function addressColumns(all: Column[]): number[] {
 }
 
 function oneAddress(columns: Column[]): Column[] {
-  const best = ADDRESS_PARTS.flatMap(
-    (part) => columns.find(({ meaning }) => meaning === part) ?? []
+  const best = ADDRESS_PARTS.flatMap((part) =>
+    columns
+      .filter(({ meaning }) => meaning === part)
+      .slice(0, part === 'streetAffix' ? undefined : 1)
   );
   const [full, street] = ['fullAddress', 'line1'].map((part) =>
     best.find(({ meaning }) => meaning === part)

@@ -1,11 +1,18 @@
 import { isAddressPart, looksLikeAddress } from '../cells/address';
-import { cellLine, filledCells, widthOf, type Sheet } from '../sheet';
+import {
+  cellLine,
+  columnValues,
+  filledCells,
+  widthOf,
+  type Sheet,
+} from '../sheet';
 import {
   confirmedByEachOther,
   knownHeader,
   likelyHeader,
   withSecondAddress,
 } from './headers';
+import { byKeyword } from './keywords';
 import { sampledColumns, type Column } from './sampledColumns';
 
 /** How far down a header row is looked for. */
@@ -39,16 +46,23 @@ export function headersOf(sheet: Sheet, headerRow: number | null): Column[] {
   const { rows } = sheet;
   if (headerRow === null) return [];
   const row = rows[headerRow];
-  const headers =
-    headersByRow.get(row) ??
-    sampledColumns(
-      confirmedByEachOther(
-        withSecondAddress(
-          withGroupTitles(row, rows[headerRow - 1] ?? []).map(likelyHeader)
-        )
-      ),
-      sampleRows(sheet, headerRow)
-    );
+  const known = headersByRow.get(row);
+  if (known) return known;
+  const titles = withGroupTitles(row, rows[headerRow - 1] ?? []);
+  const sample = sampleRows(sheet, headerRow);
+  const headers = sampledColumns(
+    confirmedByEachOther(withSecondAddress(titles.map(likelyHeader))).map(
+      (header, column) =>
+        header.meaning
+          ? header
+          : byKeyword(
+              header,
+              cellLine(titles[column]),
+              columnValues(sample, column)
+            )
+    ),
+    sample
+  );
   headersByRow.set(row, headers);
   return headers;
 }

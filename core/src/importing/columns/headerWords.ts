@@ -26,6 +26,25 @@ const COUNTING =
 const JOINED_PARTY =
   /\b(liefer|versand|rechnungs|empfanger|empfaenger|absender|abhol|kunden|bezorg|aflever|factuur|ophaal|leverans|leverings|faktura|toimitus|laskutus)(?=adres|anschrift|str|ort|plz|postleitzahl|land|name|zeit|hinweis|fenster|osoite|tijd|tid|aika)/;
 
+/** As databases shorten their columns' names. */
+const ABBREVIATIONS = new Map(
+  Object.entries({
+    nbr: 'number',
+    nm: 'name',
+    cd: 'code',
+    ord: 'order',
+    cust: 'customer',
+    wgt: 'weight',
+    ph: 'phone',
+    ln: 'line',
+    dlv: 'delivery',
+    deliv: 'delivery',
+    svc: 'service',
+    instr: 'instructions',
+    pu: 'pickup',
+  })
+);
+
 export function headerWords(text: string): string[] {
   return folded(
     text
@@ -35,6 +54,7 @@ export function headerWords(text: string): string[] {
       .replace(/\bn\.? ?[º°]/i, ' numero ')
       .replace(/([a-z]|^[A-Z]{2}(?=[A-Z][a-z]))([A-Z])/g, '$1 $2')
   )
+    .replace(/\bde la? |\bde l['’]/, '')
     .replace(JOINED_PARTY, '$1 ')
     .replace(
       /^(shipping|billing|delivery|recipient|shipto|billto)(?=[a-z]{3})/,
@@ -49,7 +69,8 @@ export function headerWords(text: string): string[] {
     )
     .replace(/(\D)0(\d)$/, '$1$2')
     .split(/[^a-z\d\u0370-\u04ff]+/)
-    .filter(Boolean);
+    .filter(Boolean)
+    .map((word) => ABBREVIATIONS.get(word) ?? word);
 }
 
 /** `t` and `l` are units only after another word. */

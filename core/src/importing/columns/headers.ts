@@ -59,7 +59,7 @@ const SHORTEST_FUZZY = 6;
 /** From here on a match is a guess: a near spelling, or a vague word such as `Location`. */
 export const WEAK_RANK = 100;
 const OWNER =
-  /^(?:customer|client|contact|person|stop|task|job|visit|order|name|location|address|street|mailing|default|primary|your|site|service|property|fulfill?ment|pool|adresse|kunde|kunden|cliente|klienta|клиента|properties|attributes|fields)$/;
+  /^(?:customer|client|contact|person|stop|task|job|visit|order|name|location|address|addr|street|mailing|default|primary|your|site|service|property|fulfill?ment|pool|adresse|kunde|kunden|cliente|klienta|клиента|properties|attributes|fields)$/;
 /** An `Email Address` or an `Item Country` is no place to drive to. */
 const NOT_OF_A_PLACE =
   /^(?:e?mail|ip|mac|web|wallet|item|lineitem|product|tax|bank|card|birth|phone|artikel)$/;
@@ -322,7 +322,7 @@ function loneWordMatch(
   return isPlace ? { meaning: 'fullAddress', key, rank: WEAK_RANK } : undefined;
 }
 
-function exactMatch(key: string): Match | undefined {
+export function exactMatch(key: string): Match | undefined {
   return MATCHES.get(key);
 }
 

@@ -11,6 +11,7 @@ export type Meaning =
   | 'windowEnd'
   | 'window'
   | 'deliveryDate'
+  | 'weekdays'
   | 'vagueDate'
   | 'service'
   | 'priority'
@@ -39,14 +40,17 @@ export type Meaning =
  */
 export const KNOWN_HEADERS: Record<Meaning, string> = {
   line1: `address1 addressline1 street1 streetaddress1 streetline1 addr1 line1 address12 address1and2
-    streetaddress street streetname addrstreet streetandnumber addressstreet addressstreet1 addressline road streetnamenumber streetnameandnumber
+    streetaddress street streetname stname addrstreet streetandnumber addressstreet addressstreet1 addressline road streetnamenumber streetnameandnumber
     strasse str strassehausnummer strasseundhausnummer strassehausnr strassenr strnr strhausnr strasseundnr strasse1
     adresse1 adresszeile1 anschrift1 shipto1 billto1`,
+  streetAffix: `streettype sttype roadtype streetsuffix stsuffix streetprefix stprefix stpostyp stpretyp streetdirection streetdir stdir
+    predir predirection predirectional stpredir streetpredirection postdir postdirection postdirectional stposdir streetpostdirection`,
   fullAddress: `fulladdress completeaddress formattedaddress formatted address addresses adress addr stopaddress
     postaladdress mailingaddress siteaddress jobaddress serviceaddress locationaddress propertyaddress
     adresse adressen anschrift`,
-  houseNumber: `housenumber housenum house addressnumber addressnum addressno addrnum addrhousenumber civicnumber streetnum streetnr houseno housenr streetnumber streetno buildingnumber buildinghousenumber housenamenumber hausnummer hausnr hnr`,
+  houseNumber: `housenumber housenum house addressnumber addressnum addressno addrnum addnumber stnum stnumber addrhousenumber civicnumber streetnum streetnr houseno housenr streetnumber streetno buildingnumber buildinghousenumber housenamenumber hausnummer hausnr hnr`,
   houseSuffix: `housenumbersuffix housenumberaddition housenumberextension hausnummernzusatz hausnummerzusatz hausnrzusatz`,
+  block: `korpus`,
   flat: `apartment apt aptsuite aptunit aptnumber aptno apartmentnumber apartmentsuite suite flat flatnumber unitnumber unit wohnung`,
   line2: `address2 addressline2 street2 streetaddress2 streetline2 addr2 line2 addressstreet2 extendedaddress
     adresszusatz zusatz addressline2districtneighborhood
@@ -55,16 +59,16 @@ export const KNOWN_HEADERS: Record<Meaning, string> = {
   line4: `address4 addressline4 addr4 shipto4 billto4`,
   line5: `address5 addressline5 addr5 shipto5 billto5`,
   district: `district neighborhood neighbourhood ortsteil stadtteil`,
-  city: `city town addrcity towncity citytown posttown suburb citysuburb locality municipality citystatezip citystate
+  city: `city town cityname townname addrcity towncity citytown posttown suburb citysuburb locality municipality muni borough boro village citystatezip citystate
     ort stadt wohnort plzort postleitzahlort`,
   state: `state province stateprovince provincestate stateorprovince statecode stateabbreviation provincecode stateregion statecounty
-    stateprovinceregion stateprovother provincename statename region county bundesland kanton bundeslandkanton provinz
+    stateprovinceregion stateprovother st stcode administrativearea prov provincename statename region county bundesland kanton bundeslandkanton provinz
     stateprovinceregioncountyterritoryprefecturerepublic`,
-  postcode: `zip zipcode addrpostcode postcode postalcode postal zippostalcode zippostcode postalzipcode postcodezip
+  postcode: `zip zipcode zip5 addrpostcode postcode postalcode postal zippostalcode zippostcode postalzipcode postcodezip
     zippostal pincode zipcodepincode plz postleitzahl eircode`,
   country: `country countrycode countryregion countryname land landregion landcode landercode laendercode landiso`,
   name: `label name fullname stopname locationname placename sitename customername customer clientname client
-    contactname accountname contactperson contact displayname alias addressalias title kunde kundenname bezeichnung
+    contactname accountname contactperson contact displayname alias addressalias site agency passenger patient title kunde kundenname bezeichnung
     name1 vorundnachname ansprechpartner`,
   firstName: `firstname givenname namefirst forename customerfirstname vorname`,
   lastName: `lastname surname namelast familyname customerlastname nachname familienname`,
@@ -72,16 +76,16 @@ export const KNOWN_HEADERS: Record<Meaning, string> = {
     organization1name firma firmenname unternehmen`,
   externalId: `externalid ordernumber orderno ordernr ordernum order ordername incrementid orderincrementid orderreference
     orderref orderid amazonorderid bestellnummer bestellnr bestellung auftragsnummer auftragsnr auftrag
-    auftragsid stopid jobid jobnumber jobno taskid visitid appointmentid id ref reference referencenumber referenceno
+    auftragsid stopid jobid jobnumber jobno job taskid visitid appointmentid id ref reference referencenumber referenceno
     referenceid reference1 channelreference idorder refno refnum refnumber refnr poolrefnr dono referenz referenznummer sendungsreferenz salesrecordnumber invoicenumber invoiceno trackingnumber trackingid
     consignmentnumber sendungsnummer lieferschein lieferscheinnummer belegnummer customerid customernumber
     kundennummer kundennr barcode parcelid packageid stopnumber stopno number num no nr nummer`,
-  windowStart: `windowstart timewindowstart timewindowfrom windowfrom twfrom twstart
+  windowStart: `windowstart timewindowstart timewindowfrom windowfrom twfrom twstart twearly twopen windowopen windowopens earlytime
     earliesttime earliest earliestarrival earliestarrivaltime completeafter notbefore
     deliverystartdate readytime readyfrom ready arriveafter starttime timestart timefrom fromtime opens open opentime openingtime
     after from start slotstart zeitfenstervon zeitfensterstart zeitfensterbeginn zeitvon uhrzeitvon
     fruhestens fruehestens von ab beginn opening openfrom opensat offnet`,
-  windowEnd: `windowend timewindowend timewindowto windowto twto twend latesttime
+  windowEnd: `windowend timewindowend timewindowto windowto twto twend twlate twclose windowclose windowcloses latetime latesttime
     latest latestarrival latestarrivaltime deliveryenddate completebefore notafter duetime dueby due arriveby arrivebefore
     deadline endtime timeend timeto totime closes close closetime closingtime before until by to end slotend
     zeitfensterbis zeitfensterende zeitbis uhrzeitbis spatestens spaetestens bis ende closing openuntil opento closesat schliesst`,
@@ -90,6 +94,7 @@ export const KNOWN_HEADERS: Record<Meaning, string> = {
     zeitraum offnungszeiten oeffnungszeiten uhrzeit zeit`,
   deliveryDate: `deliverydate deliverydatetime deliveryday dateofdelivery dropoffdate scheduleddate scheduledate servicedate visitdate
     appointmentdate fulfillmentdate fulfilmentdate routedate windowdate lieferdatum liefertermin liefertag termin tourdatum`,
+  weekdays: `daysopen opendays openingdays daysofoperation days weekdays weekday dayofweek day wochentag wochentage`,
   // As often the day of ordering as the day of delivery.
   vagueDate: `date datum`,
   service: `servicetime serviceduration timeatstop stopduration stoptime duration visitduration jobduration estduration
@@ -114,12 +119,12 @@ export const KNOWN_HEADERS: Record<Meaning, string> = {
   weightUnit: `weightunit weightunits weightuom gewichtseinheit`,
   volume: `totalvolume ordervolume volume vol cube gesamtvolumen volumen m3 cbm cuft ft3 cubicfeet cubicmeters cubicmetres litres liters`,
   parcels: `totalparcels totalpackages parcels parcelcount numberparcels noparcels packages packagecount numberpackages nopackages
-    numpackages pkgs pieces numberpieces pcs boxes numberboxes cartons cases totes bags crates pallets pakete anzahlpakete paketanzahl
+    numpackages noitems numberitems pkgs pieces numberpieces pcs boxes numberboxes cartons cases totes bags crates pallets pakete anzahlpakete paketanzahl
     packstucke paletten quantity qty load demand anzahl menge`,
   task: `stoptype tasktype jobtype ordertype visittype servicetype pickupordelivery pickupdelivery deliverypickup deliveryorpickup
-    pickupdropoff deliverycollection collectiondelivery deliveryorcollection collectionordelivery type task action activity kind pd
+    pickupdropoff deliverycollection collectiondelivery deliveryorcollection collectionordelivery type task action activity kind pd coldel delcol
     auftragsart typ art`,
-  collectionFlag: `ispickup pickup iscollection collection abholung`,
+  collectionFlag: `ispickup pickup iscollection collection collect abholung`,
   shipment: `shipmentkey pair pairid pairkey pairnumber pairing paar shipment shipmentid shipmentnumber shipmentno shipmentref
     shipmentreference sendung`,
   depot: `isdepot depot`,
@@ -161,7 +166,7 @@ export const PARTY_PREFIXES = {
 
 /** A party's word that alone heads a column of names. */
 export const RECIPIENT_WORDS = `recipient consignee receiver buyer empfanger empfaenger destinataire destinatario destinatar
-  ontvanger mottagare modtager mottaker vastaanottaja odbiorca prijemce cimzett получатель отримувач alici`;
+  ontvanger mottagare modtager mottaker vastaanottaja odbiorca prijemce cimzett получатель отримувач alici primatelj primalac prejemnik gavejas sanemejs saaja`;
 
 /** A house number in an address, and otherwise an ID. */
-export const NUMBER_WORDS = `number num no nr nummer numero nro numer cislo numar номер αριθμος`;
+export const NUMBER_WORDS = `number num no nr nummer numero nro numer cislo numar номер αριθμος broj`;

@@ -1,6 +1,6 @@
 import { looksLikeAddress } from '../cells/address';
 import { filledCells, type Sheet } from '../sheet';
-import { withHouseNumbers } from './addressParts';
+import { withUnnamedParts } from './addressParts';
 import { columnsByContent, withUnnamedStreet } from './columnsByContent';
 import { columnsByHeader } from './columnsByHeader';
 import type { Layout } from './fields';
@@ -13,7 +13,7 @@ export function suggestLayout(
   const sample = sampleRows(sheet, headerRow);
   const headers = headersOf(sheet, headerRow);
   const named = columnsByHeader(headers);
-  named.address = withHouseNumbers(
+  named.address = withUnnamedParts(
     withUnnamedStreet(named.address, sample, headers),
     sample,
     headers

@@ -3,9 +3,13 @@ import { isAddressPart, looksLikeAddress } from '../cells/address';
 import { LOAD_UNITS, parseTask } from '../cells/loads';
 import { isDegrees, isNo, isYes, parseMinutes } from '../cells/values';
 import { hasDate, parseMoment, withoutSerialDate } from '../hours/moments';
-import { meansClosed, parseOpenings } from '../hours/openingHours';
+import {
+  meansClosed,
+  parseOpenings,
+  parseWeekdays,
+} from '../hours/openingHours';
 import { parseRange } from '../hours/ranges';
-import { filledCells } from '../sheet';
+import { columnValues } from '../sheet';
 import { WEAK_RANK, type Header } from './headers';
 import { MINUTE_WORDS, SECOND_WORDS } from './headerWords';
 import type { Meaning } from './knownHeaders';
@@ -27,9 +31,7 @@ export function sampledColumns(
     .map((header, index) => ({
       ...header,
       index,
-      values: header.meaning
-        ? filledCells(sample.map((row) => row[index]))
-        : [],
+      values: header.meaning ? columnValues(sample, index) : [],
     }))
     .map(correctedByValues);
 }
@@ -77,6 +79,17 @@ function correctedByValues(
       countedTimeUnit(ends.flatMap((end) => end.values)) === 1;
     if (isInSeconds) return { ...column, meaning: 'service', unit: 's' };
   }
+  if (meaning === 'weekdays') {
+    const hasTimes = all.some((other) => other.meaning?.startsWith('window'));
+    const fits = hasTimes && values.some(parseWeekdays);
+    return {
+      ...column,
+      meaning: fits ? 'deliveryDate' : null,
+      rank: WEAK_RANK,
+    };
+  }
+  if (key === 'zusatz' && values.every(({ length }) => length === 1))
+    return { ...column, meaning: 'houseSuffix' };
   // Danish and Norwegian for "town".
   if (key === 'by' && !values.some((value) => /\d/.test(value)))
     return {
@@ -143,6 +156,9 @@ const FOREIGN_VALUES: Record<string, ((value: string) => boolean) | undefined> =
     time: (value) =>
       /^[^-]*:\d\d:\d\d[^-]*$/.test(value) ||
       (!parseRange(value, null) && Boolean(parseMoment(value, null)?.date)),
+    st: (value) => !/^[a-z]{2,3}$/i.test(value),
+    job: (value) => !/^\S*\d\S*$/.test(value),
+    site: looksLikeAddress,
     from: looksLikeAddress,
     order: (value) => /^(?:first|last|auto)$/i.test(value),
     x: (value) => !isDegrees(value),

@@ -3,58 +3,73 @@ import type { Meaning } from './knownHeaders';
 /**
  * As `KNOWN_HEADERS`, without words such as "de". The lines of an entry are French, Spanish,
  * Portuguese and Italian; Dutch, Swedish, Danish, Norwegian and Finnish; Polish, Czech, Slovak,
- * Hungarian and Romanian; Russian, Ukrainian, Greek and Turkish.
+ * Hungarian and Romanian; Russian, Ukrainian, Greek and Turkish; Catalan, Croatian, Serbian, Slovene,
+ * Bulgarian, Lithuanian, Latvian and Estonian.
  */
 export const TRANSLATED_HEADERS: Partial<Record<Meaning, string>> = {
-  line1: `rue voie nomrue nomvoie numéroetrue calle calleynúmero dirección1 rua logradouro endereço1 morada1 via indirizzo1
+  line1: `rue voie nomrue nomvoie numéroetrue calle nombrevía nombrecalle nomerua nomevia calleynúmero dirección1 rua logradouro endereço1 morada1 via indirizzo1
     straat straatnaam straatenhuisnummer adres1 gata gatuadress gatunamn vej vejnavn gade gateadresse gatenavn katu katuosoite lähiosoite
     ulica ulicainumer ulice utca közterület strada
-    улица вулиця οδός sokak cadde`,
+    улица вулиця οδός sokak cadde
+    carrer gatvė iela tänav`,
+  streetAffix: `typevoie tipovía tipologradouro toponimo dug közterületjellege`,
   fullAddress: `adressecomplète dirección direccióncompleta domicilio endereço endereçocompleto morada indirizzo
     adres osoite
     adresa cím
-    адрес адреса διεύθυνση adresi`,
+    адрес адреса διεύθυνση adresi
+    adreça naslov adresas adrese aadress`,
   houseNumber: `numérorue numérovoie nrue nvoie númeroexterior numext noext altura númeroporta porta civico numerocivico ncivico
     huisnummer huisnr husnummer husnr gatunummer gatunr talonnumero
     nrdomu numerdomu nrbudynku numerbudynku číslopopisné číslodomu házszám
-    дом номердома будинок kapıno binano`,
-  houseSuffix: `toevoeging huisnummertoevoeging huisletter`,
-  flat: `appartement appt piso depto apto apartamento númerointerior numint noint interno
-    lägenhet lgh lejlighed leilighet asunto
+    дом номердома будинок kapıno binano
+    kućnibroj kbr hišnaštevilka namonr namas mājasnr maja majanumber`,
+  houseSuffix: `toevoeging huisnummertoevoeging huisletter indicerépétition`,
+  block: `корпус корп`,
+  flat: `appartement appt piso pisodepto depto apto apartamento númerointerior numint noint interno
+    bus lägenhet lgh lejlighed leilighet asunto
     nrlokalu numerlokalu nrmieszkania mieszkanie lokal byt apartament
-    квартира кв daire`,
-  line2: `complément complémentadresse bâtiment dirección2 complemento endereço2 morada2 indirizzo2 adres2`,
-  district: `quartier barrio colonia bairro freguesia frazione wijk dzielnica район mahalle ilçe`,
-  city: `ville commune localité ciudad localidad población municipio comuna cidade localidade concelho città comune località
+    квартира кв daire
+    stan апартамент butonr butas dzīvoklis korter`,
+  line2: `complément complémentadresse bâtiment dirección2 complemento compl endereço2 morada2 indirizzo2 adres2`,
+  line3: `puerta escalier étage andar piano`,
+  district: `quartier barrio colonia bairro freguesia frazione wijk dzielnica район mahalle`,
+  city: `ville commune localité ciudad localidad población municipio alcaldía delegación comuna cidade localidade concelho città comune località
     plaats woonplaats gemeente stad postort poststed sted bynavn kaupunki postitoimipaikka paikkakunta
     miejscowość miasto město obec város település oraș localitate
-    город населённыйпункт місто πόλη şehir`,
+    город населённыйпункт місто πόλη şehir ilçe
+    població ciutat municipi grad mjesto naselje град населеномясто miestas pilsēta linn`,
   state: `provincia estado uf provincie województwo megye județ область регион il`,
   postcode: `codepostal cp npa códigopostal codpostal cep cap
     postnummer postnr postinumero
     kodpocztowy psč irányítószám irsz
-    индекс почтовыйиндекс індекс τκ ταχυδρομικόςκώδικας postakodu`,
-  country: `pays país paese nazione maa kraj země ország страна країна χώρα ülke`,
+    индекс почтовыйиндекс індекс τκ ταχυδρομικόςκώδικας postakodu
+    codipostal poštanskibroj poštnaštevilka пощенскикод paštokodas pastaindekss sihtnumber postiindeks`,
+  country: `pays país paese nazione maa kraj země ország страна країна χώρα ülke
+    država държава šalis valsts riik`,
   name: `nom nomcomplet nomclient nomprénom nometprénom nombre nombrecompleto nombrecliente nombreyapellidos cliente nome nomecompleto nomecliente nominativo nomeecognome
     naam klant klantnaam namn kund kundnamn navn kundenavn nimi asiakas
     imięinazwisko nazwa klient jméno název zákazník meno név nume
-    фио имя клиент название піб клієнт όνομα ονοματεπώνυμο πελάτης adsoyad adısoyadı isim müşteri`,
+    фио имя клиент название піб клієнт όνομα ονοματεπώνυμο πελάτης adsoyad adısoyadı isim müşteri
+    imeiprezime imeinpriimek ime kupac име vardaspavardė vardas klientas vārds klients`,
   firstName: `prénom voornaam förnamn fornavn etunimi imię keresztnév prenume`,
   lastName: `nomfamille apellido apellidos sobrenome apelido cognome
     achternaam efternamn efternavn etternavn sukunimi
     nazwisko příjmení priezvisko vezetéknév
-    фамилия прізвище επώνυμο soyad soyadı`,
-  company: `société entreprise raisonsociale empresa razónsocial razãosocial azienda ragionesociale
+    фамилия прізвище επώνυμο soyad soyadı
+    cognoms prezime priimek pavardė uzvārds perekonnanimi`,
+  company: `société entreprise raisonsociale empresa razónsocial razãosocial nomefantasia azienda ragionesociale
     bedrijf bedrijfsnaam företag virksomhed yritys nazwafirmy společnost cégnév компания организация`,
-  externalId: `numérocommande ncommande nocommande commande réfcommande pedido númeropedido npedido nopedido idpedido referencia folio encomenda númeroencomenda ordine numeroordine nordine riferimento
-    ordernummer referentie referens ordrenummer ordrenr tilausnumero
+  externalId: `numérocommande ncommande nocommande commande réfcommande réfclient codeclient commandenuméro códcliente códigocliente codicecliente pedido númeropedido npedido nopedido idpedido referencia folio guía númeroguía encomenda númeroencomenda ordine numeroordine nordine riferimento
+    ordernummer kundnr klantnummer referentie referens ordrenummer ordrenr tilausnumero
     nrzamówienia numerzamówienia zamówienie čísloobjednávky objednávka rendelésszám comandă nrcomandă numărcomandă
     номерзаказа заказ номерзамовлення замовлення αριθμόςπαραγγελίας siparişno
-    número nro numer číslo număr номер αριθμός`,
+    número nro numer číslo număr номер αριθμός
+    brojnarudžbe narudžba naročilo поръчка užsakymonr pasūtījumanr tellimus`,
   phone: `numérotéléphone portable teléfono móvil celular telefone telemóvel cellulare
     telefoon telefoonnummer mobiel tlf puhelin puhelinnumero
     nrtelefonu numertelefonu telefonszám
-    телефон тел номертелефона τηλέφωνο`,
+    телефон тел номертелефона τηλέφωνο
+    mobitel telefonas tālrunis`,
   windowStart: `heuredébut début débutcréneau ouverture desde horadesde horainicio inicio apertura horáriodesde horárioinicial janelainício abertura dalle orainizio inizio
     van vanaf tijdvan begintijd starttijd från tidigast fra tidligst alkaen
     od godzinaod časod
@@ -64,23 +79,27 @@ export const TRANSLATED_HEADERS: Partial<Record<Meaning, string>> = {
     do godzinado časdo
     до по времядо`,
   window: `créneau créneauhoraire plagehoraire horaire horaires heure heures horairesouverture horario horarios franja franjahoraria ventanahoraria hora janela janelahorária orario orari fasciaoraria
-    tijdvak tijdvenster tijd openingstijden tid tidsfönster öppettider tidsrum tidsvindue tidsvindu åbningstider åpningstider aika aikaikkuna
+    tijdvak tijdvenster tijd openingstijden openingsuren tid tidsfönster öppettider tidsrum tidsvindue tidsvindu åbningstider åpningstider aika aikaikkuna
     godziny godzina godzinyotwarcia oknoczasowe čas časovéokno időablak intervalorar interval
-    интервал время часыработы інтервал час ώρα ωράριο saat saataralığı`,
+    интервал время часыработы інтервал час ώρα ωράριο saat saataralığı
+    horari vrijeme vreme време laikas laiks kellaaeg`,
   deliveryDate: `datelivraison fechaentrega dataentrega dataconsegna
     leverdatum bezorgdatum afleverdatum leveransdatum leveringsdato toimituspäivä
     datadostawy datumdoručení datalivrare датадоставки teslimattarihi`,
+  weekdays: `jours joursouverture días giorni dagen dagar dni дни`,
   vagueDate: `fecha data dato päivämäärä дата ημερομηνία tarih`,
   service: `durée tempsservice tempsarrêt duración tiemposervicio duração temposerviço tempoatendimento durata sosta
     duur stoptijd servicetijd stopptid servicetid varighed kesto
     czasobsługi czaspostoju длительность времяобслуживания süre`,
   priority: `priorité prioridad prioridade priorità prioriteit prioritet priorytet prioritás prioritate приоритет öncelik`,
   tags: `étiquettes etiquetas etichette taggar tagi štítky теги метки`,
-  note: `remarque remarques commentaire commentaires consignes nota notas observaciones comentario comentarios instrucciones observação observações obs instruções istruzioni
+  note: `remarque remarques commentaire commentaires consignes nota notas observaciones comentario comentarios instrucciones referencias observação observações obs instruções istruzioni
     opmerking opmerkingen notitie anteckning anteckningar bemærkning merknad lisätiedot
     uwagi komentarz notatka poznámka megjegyzés observații
-    комментарий примечание коментар σχόλια παρατηρήσεις notlar açıklama`,
-  weight: `poids peso vikt vægt vekt paino waga hmotnost váha súly tömeg greutate вес масса вага βάρος ağırlık`,
+    комментарий примечание коментар σχόλια παρατηρήσεις notlar açıklama
+    observacions napomena opombe бележка pastabos piezīmes märkused`,
+  weight: `poids peso vikt vægt vekt paino waga masa hmotnost váha súly tömeg greutate вес масса вага βάρος ağırlık
+    pes težina teža тегло svoris svars kaal`,
   volume: `cubagem inhoud volym volum rumfang tilavuus objętość objem térfogat объём обєм όγκος hacim`,
   parcels: `colis nombrecolis nbcolis bultos paquetes númerobultos volumes pacotes colli numerocolli ncolli
     aantalcolli pakketten kolli antalkolli pakker

@@ -4,6 +4,7 @@ import isUtf8 from 'isutf8';
 import type { CodePage, Spellings } from './codePages';
 import { parseDelimited } from './delimited';
 import { ImportError } from '../importError';
+import { captionedRecords } from '../lists/captionedRecords';
 import { stage, type Progress } from '../progress';
 import type { Sheet } from '../sheet';
 
@@ -29,7 +30,9 @@ export async function readTextFile(
     stage(progress, 0, 0.5)
   );
   checkIsTable(text.slice(0, OPENING_CHARS));
-  const rows = await parseDelimited(text, stage(progress, 0.5, 1));
+  const rows =
+    captionedRecords(text) ??
+    (await parseDelimited(text, stage(progress, 0.5, 1)));
   return {
     sheets: [{ name: '', rows }],
     spellings: unicode ? null : spellingsOf(bytes),

@@ -24,6 +24,11 @@ const DAY_SETS: [RegExp, string][] = [
   [new RegExp(EVERY_DAY_WORDS, 'g'), '{1}-{7}'],
   [new RegExp(WORKDAY_WORDS, 'g'), '{1}-{5}'],
   [new RegExp(WEEKEND_WORDS, 'g'), '{6}-{7}'],
+  [/\bmwf\b/g, '{1},{3},{5}'],
+  [/\bt[/,&]? ?th\b/g, '{2},{4}'],
+  [/(?<![a-z.]|t\/)m(?=[-/, ])/g, 'mon'],
+  [/(?<=^|[-/, ])w(?=[-/,]| \d)/g, 'wed'],
+  [/\bf\b/g, 'fri'],
 ];
 const WORD = /([a-zа-я]{2,})(?:-feira)?\.?/g;
 const JOINING_WORD = new RegExp(
@@ -43,7 +48,10 @@ export function parseOpenings(
   order: DateOrder | null
 ): Opening[] | null {
   if (cell.length > LONGEST_HOURS) return null;
-  const text = plainHours(cell).replace(/^open:? | only$/g, '');
+  const text = plainHours(cell).replace(
+    /^open:? | only$|[;,] ?ph (?:off|closed)/g,
+    ''
+  );
   const ranges = parseRanges(text, order);
   if (ranges) return [{ weekdays: null, ranges }];
   const withSets = DAY_SETS.reduce(
@@ -57,6 +65,13 @@ export function parseOpenings(
     if (openings) return openings;
   }
   return null;
+}
+
+/** The days of a text such as `Mon/Wed`, which names no time. */
+export function parseWeekdays(text: string): Weekday[] | null {
+  return (
+    (/^\D+$/.test(text) && parseOpenings(text, null)?.[0].weekdays) || null
+  );
 }
 
 function dayIn(week: string[][], word: string): number {

@@ -14,7 +14,12 @@ import {
   type DateOrder,
   type Moment,
 } from './moments';
-import { meansClosed, parseOpenings, type Opening } from './openingHours';
+import {
+  meansClosed,
+  parseOpenings,
+  parseWeekdays,
+  type Opening,
+} from './openingHours';
 import {
   inAfternoon,
   lacksHalf,
@@ -46,7 +51,7 @@ const EARLIEST_MORNING = '06:00';
 /** Nor are `after 6` and `by 6`. */
 const EARLIEST_LIMIT = '07:00';
 
-/** `dayText` dates the times that name no day. */
+/** `dayText` gives the date or the weekdays of the times that name no day. */
 export function readHours(
   cells: WindowCells[],
   dayText: string,
@@ -54,9 +59,10 @@ export function readHours(
   warn: Warn
 ): Pick<Candidate, 'hours' | 'date'> {
   const { dateOrder } = style;
-  const day = readDay(dayText, dateOrder, warn);
+  const openDays = parseWeekdays(dayText);
+  const day = openDays ? null : readDay(dayText, dateOrder, warn);
   const filled = cells.filter((cell) => textOf(cell));
-  if (filled.length === 0 && (day?.time ?? '00:00') !== '00:00')
+  if (filled.length === 0 && (openDays || (day?.time ?? '00:00') !== '00:00'))
     filled.push({ text: dayText });
   if (filled.length === 0 && !day) return { hours: ANY_TIME, date: null };
 
@@ -64,7 +70,7 @@ export function readHours(
   for (const cell of filled) {
     for (const opening of readOpenings(cell, dateOrder, warn)) {
       const weekdays =
-        opening.weekdays ?? (cell.weekday ? [cell.weekday] : null);
+        opening.weekdays ?? (cell.weekday ? [cell.weekday] : openDays);
       if (opening.ranges.length === 0) ranges.push({ ...NO_RANGE, weekdays });
       for (const range of opening.ranges) {
         const previous = ranges
@@ -109,6 +115,20 @@ export function readHours(
         }
       : { kind: 'once', date, windows: windows.map(({ window }) => window) },
   };
+}
+
+/** Hours in running text, which no column helps to read. */
+export function readWrittenHours(
+  text: string,
+  dayText: string,
+  warn: Warn
+): Pick<Candidate, 'hours' | 'date'> {
+  return readHours(
+    [{ text }],
+    dayText,
+    { dateOrder: null, uses24Hours: false },
+    warn
+  );
 }
 
 function textOf(cell: WindowCells): string {

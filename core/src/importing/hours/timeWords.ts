@@ -19,7 +19,7 @@ export const RANGE_JOINT = oneOf(
 export const AND = oneOf(`and or und oder et ou y e o en i och og и`);
 /** Articles and the words for "o'clock" that stand before a time. */
 export const BEFORE_CLOCK = oneOf(
-  `at um de las les das delle alle ore kl klo godz`
+  `at um de las les le das delle alle ore kl klo godz`
 );
 export const AFTER_CLOCK = oneOf(`uhr h hs hr hrs horas heures u uur ч`);
 export const CLOSED =

@@ -1,6 +1,8 @@
-import { hasPostcode, hasStreet } from '../cells/address';
+import { hasPostcode, hasStreet, looksLikeAddress } from '../cells/address';
 
-const BULLET = /^(?:[•◦▪▫‣●○■□☐☑✓✔·*>]+ ?|[-–—] |\[[ x]?\] ?)+/i;
+/** With arrows, emoji and the digits on keycaps. */
+const BULLET =
+  /^(?:(?:\d\ufe0f?\u20e3|[•‣·*>\u2190-\u27bf]|[\ud83c-\ud83e].|\ufe0f) ?|[a-z]\) |[-–—] |\[[ x]?\] ?)+/i;
 const ORDINAL =
   /^(?:(?:stop )?\(?#?(\d{1,3})(?:\) ?|[.:] | [-–] |\.(?=[a-z]))|stop (\d{1,3}) )/i;
 /** `2.3702 Julian Court`, but not `2.3702 N, 4.1 E`. */
@@ -82,4 +84,14 @@ export function startsNextHouse(address: string, line: string): boolean {
 
 export function isNameLine(line: string): boolean {
   return /^[^\d:]{3,60}$/.test(line);
+}
+
+/** Over an address, a name may have digits: `7-Eleven`. */
+export function mayBeName(line: string): boolean {
+  return (
+    isNameLine(line) ||
+    (/^(?=.*[a-z]{3})[^:,+]{3,60}$/.test(line) &&
+      !looksLikeAddress(line) &&
+      !isNumberedName(line))
+  );
 }

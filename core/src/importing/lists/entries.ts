@@ -1,8 +1,8 @@
 import { parseCoordinates } from '../../geo';
-import { defaultStopDetails } from '../../model';
+import { defaultStopDetails, type StopTask } from '../../model';
 import type { Reading, Warn, Warning } from '../candidate';
 import { addressLine } from '../cells/address';
-import { readHours } from '../hours/readHours';
+import { readWrittenHours } from '../hours/readHours';
 import { createOrderBook, type OrderRow } from '../orders/orderBook';
 import { cellLine } from '../sheet';
 import { mentionsTime, splitTimes } from './hoursInLine';
@@ -17,6 +17,7 @@ export interface ListEntry {
 export interface LineEntry extends ListEntry {
   /** The lines that it is made of. */
   rows: number[];
+  task?: StopTask;
   note: string;
   /** The window or hours written beside the address. */
   times: string;
@@ -53,6 +54,7 @@ export function orderOf({
   address,
   label,
   phone = '',
+  task = 'delivery',
   note,
   times,
   doubts,
@@ -71,17 +73,13 @@ export function orderOf({
     warnings,
     candidate: {
       ...defaultStopDetails(),
-      ...readHours(
-        [{ text: times }],
-        '',
-        { dateOrder: null, uses24Hours: false },
-        warn
-      ),
+      ...readWrittenHours(times, '', warn),
       row,
       joinedRows,
       address,
       label,
       phone,
+      task,
       note,
       serviceMin: null,
       lat: point?.lat ?? null,

@@ -8,7 +8,7 @@ const LIMIT = `(?:${words.ONLY_BEFORE}|${words.ONLY_AFTER}|between|zwischen)`;
 const CLOCK = String.raw`\d:\d\d|\d ?(?:[ap]\.?m|uhr|uur)\b|\d ?h(?:\d\d|\b)(?=.*\dh)|\dh\d\d\b|\d\.\d\d ?- ?\d\d?\.\d\d(?!\d)`;
 /** No address holds these. */
 const SURE_TIME = new RegExp(
-  `${CLOCK}|(?:^|[ (])${LIMIT} (?:noon|\\d\\d?h?(?:$|[),]| (?:and|und|to) \\d))`
+  `${CLOCK}|(?:^|[ (])${LIMIT} (?:${words.BEFORE_CLOCK} ){0,2}(?:noon|\\d\\d?h?(?:$|[),]| (?:and|und|to) \\d))`
 );
 /** Hours after a weekday or in brackets, and otherwise house numbers. */
 const BARE_RANGE = /(?:^|[ (])\d\d? ?(?:-|to) ?\d\d?h?(?:$|[ ),;])/;
@@ -18,10 +18,15 @@ const TIME_WORD = new RegExp(
     .join('|')
     .replace(/ /g, '|')}|[ap]m?|m|f|noon|midnight|open|only|feira|o'clock)$`
 );
-const UNIT_WORD = /(?:\b(?:apt|unit|suite|ste|flat|no|nr)\.?|#)$/i;
+const UNIT_WORD =
+  /(?:\b(?:apt|apartment|unit|suite|ste|flat|no|nr|building|bldg|block|dock|door|gate|bay|lot|room|floor|level|exit|hwy|highway|route)s?\.?|#)$/i;
 /** A lone short day in another language is more likely the end of `Del Mar` or `Oak St`, and `MO` is Missouri. */
-const DOUBTFUL_DAY = /^(?!(?:Mo|Di|Mi|Do|Fr|Sa|So)\b)\S{2,4} \d/;
+const DOUBTFUL_DAY = new RegExp(
+  String.raw`^(?!(?:Mo|Di|Mi|Do|Fr|Sa|So)\b)\S{2,4} (?!(?:-|${words.RANGE_JOINT}|${words.AND}) (?!${LIMIT} )[a-zA-Z]{2,4}\b)`
+);
 const ENGLISH_DAY = /^(?:mon|tue|wed|thu|fri|sat|sun)/i;
+/** In `1012 AB 12` nothing starts at noon. */
+const AFTER_DUTCH_POSTCODE = /\b[A-Z]{2} \d\d?(?=$|,)/;
 const MAX_WORDS = 80;
 const MAX_TRIMMED = 4;
 
@@ -33,7 +38,7 @@ interface TimedLine {
 }
 
 export function mentionsTime(line: string): boolean {
-  return SURE_TIME.test(plainHours(line));
+  return SURE_TIME.test(plainHours(line.replace(AFTER_DUTCH_POSTCODE, '')));
 }
 
 /** Parts a time, a window or opening hours from the address before or after them. */
@@ -100,13 +105,19 @@ function splitAround(
     !isBracketed
   )
     return null;
+  const [head, tail] = [trimmed(before), trimmed(after)];
+  // The house has its number already.
+  const followsTown =
+    /^\d.*, .*\D$|^\d.*, .* \d{5}$/.test(head) &&
+    hasStreet(head.split(',')[0]) &&
+    !UNIT_WORD.test(head) &&
+    !tail;
   if (
     !mentionsTime(times) &&
-    !(openings && /\d/.test(times) && (hasDays || isBracketed))
+    !(openings && /\d/.test(times) && (hasDays || isBracketed || followsTown))
   )
     return null;
 
-  const [head, tail] = [trimmed(before), trimmed(after)];
   const takesHouseNumber =
     /^\d\d? /.test(written) &&
     (UNIT_WORD.test(head) ||

@@ -1,3 +1,5 @@
+import type { StopTask } from '../../model';
+
 /** What a messenger puts before each copied message: `[25/03/2027, 08:12] Sam: `. */
 const CHAT_STAMP =
   /^(?:\[(?=[^\]]*\d:\d\d)[\d/.,:\sapm]{5,28}\]|\d\d?[/.]\d\d?[/.]\d{2,4}, \d\d?:\d\d(?: ?[ap]m)? -) [^:]{1,40}: /i;
@@ -9,13 +11,17 @@ const CAPTIONS = {
     /^(?:(?:delivery )?time|(?:time )?window|slot|hours|zeit(?:fenster)?)$/i,
   note: /^(?:notes?|instructions|comments?|e-?mail|hinweis|bemerkung|notiz)$/i,
 };
-const PHONE = String.raw`(?:(?:tel|phone|mob|cell)[a-z]*\.?:? ?)?(\+?\(?\d(?:[()/ -]{0,3}\d){8,14})`;
+const PHONE = String.raw`(?:(?:tel|phone|mob|cell|call)[a-z]*\.?:? ?)?(\+?\(?\d(?:[()/ -]{0,3}\d){8,14}|\d{3}\.\d{3}\.\d{4}|(?:\d\d\.){4}\d\d)`;
 const PHONE_LINE = new RegExp(`^${PHONE}$`, 'i');
 const TRAILING_PHONE = new RegExp(
   String.raw`(?:,| [-–|]| (?=[+(a-z])) ?${PHONE}$`,
   'i'
 );
 const LONG_ZIP = /^\d{5}-\d{4}$/;
+const INSTRUCTION =
+  /^(?:[Ll]eave|[Rr]ing|[Cc]all|[Kk]nock|[Bb]uzz|[Pp]lease|[Uu]se|[Bb]eware|[Dd]o|[Dd]on't|[Bb]itte) [a-z]|^(?:[Gg]ate |[Dd]oor )?[Cc]ode:? #?\d/;
+const TASK =
+  /^(?:(?:pick[ -]?up|collect(?:ion)?|abholung)(?: (\d+ [a-z]+))?(?: from| at| bei|:| [-–])|(deliver|delivery|drop(?:[ -]?off)?|lieferung)(?: (\d+ [a-z]+))?(?: to| at| an|:| [-–])):? (.+)$/i;
 
 type CaptionedField = keyof typeof CAPTIONS;
 
@@ -45,4 +51,21 @@ export function splitPhone(line: string): { text: string; phone: string } {
   return match && match.index > 0 && match[1].replace(/\D/g, '').length > 9
     ? { text: line.slice(0, match.index), phone: match[1] }
     : { text: line, phone: '' };
+}
+
+/** `Leave at the back door`, under an address. */
+export function isInstruction(line: string): boolean {
+  return INSTRUCTION.test(line);
+}
+
+/** Reads `Pick up 3 boxes from 5 Oak Street`. */
+export function splitTask(line: string): {
+  text: string;
+  task: StopTask;
+  goods: string;
+} {
+  const [match, collected, delivery, delivered, text = line] =
+    TASK.exec(line) ?? [];
+  const task = match && !delivery ? 'collection' : 'delivery';
+  return { text, task, goods: collected ?? delivered ?? '' };
 }

@@ -4,28 +4,37 @@ import {
   isNameLine,
   isNumberedName,
   isUnitLine,
+  mayBeName,
+  startsNextHouse,
 } from './addressLines';
 import { phoneIn } from './lineExtras';
 
-const HOUSE = /^(?:[^\d:]{2,40}: )?(?:\d+[a-z]? (?!floor\b)|\D+ \d+ ?[a-z]?$)/i;
+const HOUSE =
+  /^(?:[^\d:]{2,40}: )?(?:\d+[a-z]? (?!floor\b)|\D+ \d+ ?[a-z]?(?:$| \d{4,5} ))/i;
+/** A house on a street without a word for "street": `14 Kings Ridge`. */
+const NUMBER_AND_NAME = /^\d{1,4}[a-z]?(?: [A-Z][a-z]+){2,3}$/;
 const PART_OF_A_SITE =
   /^(?:apt|apartment|unit|suite|flat|floor|block|building|bldg|dock|gate|lot|exit|highway|hwy|route)\b/i;
 const TOWN_AND_STATE = /^[^\d,]+,? [A-Z]{2}$/;
 
 /** Parts a line into its addresses, where commas or semicolons lead to a further house on a street. */
 export function addressesInLine(line: string): string[] {
-  const listed = line.split(/ ?; ?/);
+  const listed = line.split(
+    / 2[.)] \d/.test(line) ? /,? \d{1,3}[.)] / : / ?(?:[;|→•]|-+>| \/ ) ?/
+  );
   if (listed.length > 1 && listed.every(hasStreet)) return listed;
   const addresses: string[] = [];
   let hasHouse = false;
   let previous = '';
+  // Brazil and Spain write `Rua Augusta, 1500`.
   for (const piece of line.split(
-    /(?=,| (?:and|und|then) (?=\d+[a-z]? \D{3}))/
+    /(?=,(?! ?\d{1,4}[a-z]?(?:,|$))| (?:and|und|then) (?=\d+[a-z]? \D{3}))/
   )) {
     const text = piece.replace(/^,? ?(?:(?:and|und|then) )*/, '');
     const isHouse =
       HOUSE.test(text) &&
-      hasStreet(text) &&
+      (hasStreet(text) ||
+        (NUMBER_AND_NAME.test(text) && startsNextHouse(line, text))) &&
       !PART_OF_A_SITE.test(text) &&
       !/^\d{4,5} St\b/.test(text);
     if (addresses.length === 0 || (isHouse && hasHouse)) addresses.push(text);
@@ -34,7 +43,22 @@ export function addressesInLine(line: string): string[] {
     if (isHouse) hasHouse = hasHouse || !isUnitLine(previous);
     previous = text;
   }
-  return addresses;
+  return withOwnNames(addresses);
+}
+
+/** Where the first address has a name before it, the last words before each further one are its name. */
+function withOwnNames(addresses: string[]): string[] {
+  const parts = addresses.map((address) => address.split(', '));
+  const last = parts[parts.length - 1];
+  const opensWithName =
+    parts[0].length === last.length + 2 && isNameLine(parts[0][0]);
+  if (!opensWithName) return addresses;
+  for (let at = 1; at < parts.length; at++) {
+    const above = parts[at - 1];
+    if (isNameLine(above[above.length - 1]))
+      parts[at].unshift(...above.splice(-1));
+  }
+  return parts.map((pieces) => pieces.join(', '));
 }
 
 /**
@@ -66,18 +90,27 @@ export function townLines(all: string[]): Set<number> {
   const framed = candidates.filter((at) => {
     const [above, below] = [textAt(at - 2), textAt(at + 1)];
     return above
-      ? isNameLine(above) && !followsStreet(at - 2) && !isStreet(below)
+      ? mayBeName(above) && !followsStreet(at - 2) && !isStreet(below)
       : !below;
   });
   const sure = candidates.filter(
     (at) => TOWN_AND_STATE.test(textAt(at)) || (counts.get(textAt(at)) ?? 0) > 1
   );
-  // Where streets and towns take turns from the first line on, one sure town vouches for the others.
+  // Where streets and towns take turns from the first line on, a sure town or two of one word vouch for the others.
   const takesTurns =
-    sure.length > 0 &&
+    (sure.length > 0 ||
+      candidates.filter((at) => !textAt(at).includes(' ')).length > 1) &&
     candidates.length * 2 === lines.filter(({ text }) => text).length;
   const towns = takesTurns
     ? candidates
     : [...sure, ...(framed.length > 1 ? framed : [])];
-  return new Set(towns.map((at) => lines[at].index));
+  // A state or county recurs under the towns.
+  const below = towns
+    .map((at) => at + 1)
+    .filter((at) => isNameLine(textAt(at)) && !isStreet(textAt(at + 1)));
+  const regions =
+    below.length > 1 && below.every((at) => textAt(at) === textAt(below[0]))
+      ? below
+      : [];
+  return new Set([...towns, ...regions].map((at) => lines[at].index));
 }

@@ -15,13 +15,22 @@ import {
   isCountryLine,
   isNameLine,
   isNumberedName,
+  isUnitLine,
   listMarkOf,
+  mayBeName,
   startsNextHouse,
   withoutListMark,
 } from './addressLines';
 import { orderOf, type LineEntry } from './entries';
 import { splitTimes } from './hoursInLine';
-import { captionOf, phoneIn, splitPhone, withoutChatStamp } from './lineExtras';
+import {
+  captionOf,
+  isInstruction,
+  phoneIn,
+  splitPhone,
+  splitTask,
+  withoutChatStamp,
+} from './lineExtras';
 import { addressesInLine, townLines } from './lineGroups';
 import { isHeading, isReportLine } from './remarks';
 
@@ -73,6 +82,8 @@ export async function readList(
     else {
       entries.push(...entriesOf(text, row));
       if (joinsLines && isLonePostcode(text)) joinNamedHouse(entries);
+      if (joinsLines && last && isUnitLine(last.address) && hasStreet(text))
+        joinLineAbove(entries, isUnitLine);
     }
   });
 
@@ -138,7 +149,11 @@ function addTo(
   const { text, times, note } = splitTimes(line);
   const phone = phoneIn(line);
   if (phone && !entry.phone) entry.phone = phone;
-  else if (phone || field === 'note')
+  else if (
+    phone ||
+    field === 'note' ||
+    (isInstruction(line) && !isLocated(line))
+  )
     entry.note = `${entry.note}\n${line}`.trim();
   else if (!entry.times && (field === 'times' || !text))
     entry.times = text ? value : times;
@@ -164,8 +179,13 @@ function entriesOf(line: string, row: number): Entry[] {
     pieces[1].includes(',') &&
     !line.includes(';');
   return pieces.map((piece, index) => {
-    const { text: unlisted, phone } = splitPhone(piece);
-    const { text, times, note } = splitTimes(unlisted);
+    const { text: place, task, goods } = splitTask(piece);
+    // The phone number may stand on either side of the times.
+    const ending = splitPhone(place);
+    const { text: untimed, times, note } = splitTimes(ending.text);
+    const { text, phone } = ending.phone
+      ? { ...ending, text: untimed }
+      : splitPhone(untimed);
     const [, name, rest = ''] = NAME_THEN_ADDRESS.exec(text) ?? [];
     const isNamed =
       hasStreet(rest) && (text.startsWith(`${name}:`) || !namesStreet(name));
@@ -173,7 +193,8 @@ function entriesOf(line: string, row: number): Entry[] {
       address: isNamed ? rest : text,
       label: isNamed ? name : '',
       phone,
-      note,
+      task,
+      note: `${goods}\n${note}`.trim(),
       times,
       rows: [row],
       isInBlock: field !== null,
@@ -209,20 +230,23 @@ function isLonePostcode(line: string): boolean {
 
 /** A house with a name has no number, and only the postcode under its lines shows that they belong together. */
 function joinNamedHouse(entries: Entry[]): void {
-  for (let lines = 0; lines < MAX_NAMED_HOUSE_LINES; lines++) {
-    const [above, entry] = entries.slice(-2);
-    if (
-      !entry ||
-      !endsAbove(above, entry.rows[0]) ||
-      !isNameLine(above.address)
-    )
-      return;
-    entries.splice(-2, 2, {
-      ...joined(above, entry),
-      address: `${above.address}, ${entry.address}`,
-      isInBlock: true,
-    });
-  }
+  for (let lines = 0; lines < MAX_NAMED_HOUSE_LINES; lines++)
+    joinLineAbove(entries, isNameLine);
+}
+
+/** Makes the line above the last entry the start of its address, if it fits. */
+function joinLineAbove(
+  entries: Entry[],
+  fits: (line: string) => boolean
+): void {
+  const [above, entry] = entries.slice(-2);
+  if (!entry || !endsAbove(above, entry.rows[0]) || !fits(above.address))
+    return;
+  entries.splice(-2, 2, {
+    ...joined(above, entry),
+    address: `${above.address}, ${entry.address}`,
+    isInBlock: true,
+  });
 }
 
 function joined(above: Entry, entry: Entry): Entry {
@@ -230,6 +254,7 @@ function joined(above: Entry, entry: Entry): Entry {
     ...entry,
     rows: [...above.rows, ...entry.rows],
     phone: entry.phone || above.phone,
+    task: above.task === 'collection' ? above.task : entry.task,
     note: `${above.note}\n${entry.note}`.trim(),
     times: entry.times || above.times,
   };
@@ -238,7 +263,7 @@ function joined(above: Entry, entry: Entry): Entry {
 /** A name is the label of the address under it, where that is in a block or names and addresses take turns. */
 function withNamesAsLabels(entries: Entry[]): Entry[] {
   function isName({ address, label }: Entry): boolean {
-    return !label && isNameLine(address);
+    return !label && mayBeName(address);
   }
   const takesTurns =
     entries.length >= 4 &&

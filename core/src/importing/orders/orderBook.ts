@@ -159,7 +159,7 @@ function checkRepeats(
     const key = keyOf(order.candidate);
     const firstRow = firstRows.get(key);
     if (firstRow === undefined) firstRows.set(key, order.candidate.row);
-    else repeats.push([order, firstRow]);
+    else if (firstRow !== order.candidate.row) repeats.push([order, firstRow]);
   }
   if (repeats.length > MAX_REPEAT_WARNINGS) {
     const rows = namedRows(repeats.map(([{ candidate }]) => candidate.row));

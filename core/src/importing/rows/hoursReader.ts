@@ -5,7 +5,7 @@ import type { Header } from '../columns/headers';
 import { countedTimeUnit } from '../columns/sampledColumns';
 import { clockAt, withoutSerialDate, type DateOrder } from '../hours/moments';
 import { readHours, type WindowCells } from '../hours/readHours';
-import { cellLine, filledCells } from '../sheet';
+import { cellLine, columnValues } from '../sheet';
 
 type ReadHours = Pick<Candidate, 'hours' | 'date'>;
 
@@ -18,9 +18,7 @@ export function createHoursReader(
   const ends = [...columns.windowStart, ...columns.windowEnd];
   const all = [...ends, ...columns.window, ...columns.date];
   function valuesOf(indexes: number[]): string[] {
-    return indexes.flatMap((column) =>
-      filledCells(sample.map((row) => row[column]))
-    );
+    return indexes.flatMap((column) => columnValues(sample, column));
   }
   const unit = countedTimeUnit(valuesOf(ends), headers[ends[0]]?.unit);
   const written = valuesOf([...ends, ...columns.window]).join('\n');
@@ -37,13 +35,18 @@ export function createHoursReader(
   }
 
   function read(cells: string[], warn: Warn): ReadHours {
+    const fromEnds = pairs.map(([start, end]) => ({
+      start: timeIn(cells[start]),
+      end: timeIn(cells[end]),
+      weekday: headers[start ?? end]?.weekday,
+    }));
+    // An agreed window beats the opening hours beside it.
+    const isAgreed = fromEnds.some(
+      ({ start, end, weekday }) => (start || end) && !weekday
+    );
     const windows: WindowCells[] = [
-      ...pairs.map(([start, end]) => ({
-        start: timeIn(cells[start]),
-        end: timeIn(cells[end]),
-        weekday: headers[start ?? end]?.weekday,
-      })),
-      ...columns.window.map((column) => ({
+      ...fromEnds,
+      ...(isAgreed ? [] : columns.window).map((column) => ({
         text: cellLine(cells[column]),
         weekday: headers[column]?.weekday,
       })),

@@ -4,7 +4,7 @@ import {
   joinAddress,
   type AddressColumn,
   type AddressText,
-} from '../cells/address';
+} from '../cells/joinAddress';
 import { parseTask, readTask } from '../cells/loads';
 import {
   isNo,
@@ -24,6 +24,7 @@ import type { Header } from '../columns/headers';
 import { HOUR_WORDS, SECOND_WORDS } from '../columns/headerWords';
 import type { Meaning } from '../columns/knownHeaders';
 import { cellLine, cellText, isSpreadsheetError, type Sheet } from '../sheet';
+import { withHoursOutOfAddress } from './hoursInAddress';
 import { createHoursReader } from './hoursReader';
 import { createLoadReader } from './loadReader';
 
@@ -144,7 +145,11 @@ export function createRowReader(
     );
   }
 
-  return { read, isDepot };
+  return {
+    read: (cells, row, warn) =>
+      withHoursOutOfAddress(read(cells, row, warn), warn),
+    isDepot,
+  };
 }
 
 /** Warns of what is wrong with a row without changing how it is read. */

@@ -1,3 +1,4 @@
+import { hasLoad } from '../../model';
 import type { Warning } from '../candidate';
 import { collectionColumns } from '../columns/columnsByHeader';
 import { usedColumns } from '../columns/columnSummary';
@@ -14,7 +15,7 @@ interface Table {
   header: string[] | null;
   reader: RowReader;
   style: RowStyle;
-  /** A row that also says where its goods are collected is a pair of stops. */
+  /** A row that also says where or what to collect is two stops. */
   withCollection(delivery: OrderRow, cells: string[]): OrderRow[];
 }
 
@@ -22,31 +23,41 @@ export function tableOf(sheet: Sheet, layout: Layout): Table {
   const { headerRow, columns } = layout;
   const headers = headersOf(sheet, headerRow);
   const used = usedColumns(sheet, layout);
+  const collected = collectionColumns(headers, columns);
   const collections =
-    columns.collectFrom.length > 0 &&
-    createRowReader(
-      sheet,
-      { ...layout, columns: collectionColumns(headers, columns) },
-      used
-    );
+    collected &&
+    createRowReader(sheet, { ...layout, columns: collected }, used);
 
   function withCollection(delivery: OrderRow, cells: string[]): OrderRow[] {
-    const { row, address, shipment, externalId } = delivery.candidate;
+    const { row, address, shipment, externalId, load, joinedRows } =
+      delivery.candidate;
     if (!collections) return [delivery];
     const warnings: Warning[] = [];
-    const candidate = collections.read(cells, row, (code, message) => {
-      if (
-        !address ||
-        !delivery.warnings.some((known) => known.message === message)
-      )
-        warnings.push({ row, code, message });
-    });
+    const candidate = collections.read(cells, row, (code, message) =>
+      warnings.push({ row, code, message })
+    );
     if (!candidate.address) return [delivery];
     candidate.task = 'collection';
-    if (!address) return [{ candidate, warnings }];
+    const isOneDoor = columns.collectFrom.length === 0;
+    if (!address || (isOneDoor && hasLoad(candidate.load) && !hasLoad(load)))
+      return [{ candidate: { ...candidate, joinedRows }, warnings }];
+    delivery.warnings.push(
+      ...warnings.filter(
+        ({ message }) =>
+          !delivery.warnings.some((known) => known.message === message)
+      )
+    );
+    if (isOneDoor) {
+      // The row's service time is for the whole visit.
+      const collection = {
+        candidate: { ...candidate, serviceMin: 0 },
+        warnings: [],
+      };
+      return hasLoad(candidate.load) ? [delivery, collection] : [delivery];
+    }
     candidate.shipment = delivery.candidate.shipment =
       shipment || (externalId ? `${externalId}, row ${row}` : `Row ${row}`);
-    return [{ candidate, warnings }, delivery];
+    return [{ candidate, warnings: [] }, delivery];
   }
 
   const id = headers[columns.externalId[0]] ?? UNKNOWN_HEADER;

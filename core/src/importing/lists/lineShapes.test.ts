@@ -1,0 +1,60 @@
+import { expect, test } from 'vitest';
+import { readPasted } from '../testFiles';
+
+test.each([
+  [
+    'Rua Augusta, 1500, São Paulo, Avenida Paulista, 900',
+    ['Rua Augusta, 1500, São Paulo', 'Avenida Paulista, 900'],
+  ],
+  ['12 Oak Street, 14 Kings Ridge', ['12 Oak Street', '14 Kings Ridge']],
+  [
+    '12 Oak Street | 9 Elm Road → 3 Ash Lane',
+    ['12 Oak Street', '9 Elm Road', '3 Ash Lane'],
+  ],
+  [
+    '1️⃣ 12 Oak Street\n📍 9 Elm Road\na) 3 Ash Lane',
+    ['12 Oak Street', '9 Elm Road', '3 Ash Lane'],
+  ],
+  ['12 Oak Street, Units 9-11', ['12 Oak Street, Units 9-11']],
+  ['1. 12 Oak Street 2. 9 Elm Road', ['12 Oak Street', '9 Elm Road']],
+  [
+    'Ann Lee, 12 Oak Street, Reno, Bo Wu, 9 Elm Road, Ely',
+    ['Ann Lee, 12 Oak Street, Reno', 'Bo Wu, 9 Elm Road, Ely'],
+  ],
+  [
+    '12 Oak Street\nReno\n9 Elm Road\nEly',
+    ['12 Oak Street, Reno', '9 Elm Road, Ely'],
+  ],
+  [
+    '7-Eleven\n12 Oak Street\nReno\nNevada\n\nBo Wu\nFlat 2\n9 Elm Road\nEly\nNevada',
+    ['12 Oak Street, Reno, Nevada', 'Flat 2, 9 Elm Road, Ely, Nevada'],
+  ],
+])('finds the addresses in %j', async (text, addresses) => {
+  expect((await readPasted(text)).stops.map(({ address }) => address)).toEqual(
+    addresses
+  );
+});
+
+test.each([
+  [
+    'Pick up 3 boxes from 12 Oak Street',
+    { address: '12 Oak Street', task: 'collection', note: '3 boxes' },
+  ],
+  ['Drop off at 12 Oak Street', { address: '12 Oak Street', task: 'delivery' }],
+  ['12 Oak Street\nLeave at the back door', { note: 'Leave at the back door' }],
+  [
+    '12 Oak Street, Reno 9-11',
+    { address: '12 Oak Street, Reno', windows: '09:00-11:00' },
+  ],
+  ['Via Roma 5, Milano entro le 12', { windows: '-12:00' }],
+  ['12 Oak St - before 2pm', { address: '12 Oak St', windows: '-14:00' }],
+  ['12 Oak St - by 2pm', { address: '12 Oak St', windows: '-14:00' }],
+  ['12 Oak Ter (9-11)', { address: '12 Oak Ter', windows: '09:00-11:00' }],
+  [
+    '12 Oak St, Salem MA after 2pm',
+    { address: '12 Oak St, Salem MA', windows: '14:00-' },
+  ],
+  ['1012 AB 12', { address: '1012 AB 12', windows: '' }],
+])('reads %j', async (text, stop) => {
+  expect((await readPasted(text)).stops).toMatchObject([stop]);
+});
