@@ -141,8 +141,8 @@ test('a file in another code page is read again once its spelling is chosen, and
   await part(page, 'encoding').click();
   await part(page, 'encoding-windows-1250').click();
   await expect(part(page, 'field-label')).toContainText('Kamiński');
-  await expect(part(page, 'unread')).toHaveText(
-    'Columns not read: Date, Phone'
+  await expect(part(page, 'other-columns')).toHaveText(
+    'Kept with each stop as text: Date'
   );
   await part(page, 'window-day-column').click();
   await part(page, 'continue').click();
@@ -175,7 +175,55 @@ test('a photo of a label becomes one address that can be edited, also after a lo
   await part(page, 'line-0').fill('16 Heron Road, Salem, OR 97301');
   await part(page, 'continue').click();
   await expect(part(page, 'row-1')).toContainText('Orla Penwick16 Heron Road');
+  await page.goBack();
+  await expect(part(page, 'line-0')).toHaveValue(/^16 Heron/);
+  await expect(part(page, 'line-tick-1')).not.toBeChecked();
+  await part(page, 'continue').click();
   await add(page, 'Add 1 stop', '1 stop added');
+});
+
+test('a changed mapping and the ticks outlast steps back, the counts add up, and a second import is pointed out', async ({
+  page,
+}) => {
+  const file = Buffer.from(
+    [
+      'Order,Who,Address,Type,Weight,Hours',
+      'A100,Zoë,5 Oak Street,Pickup,22,Mon-Fri 10-4',
+      'A100,,,,,',
+      'A101,Tom,9 Elm Road,Delivery,-3,',
+      'A102,Ines,,,,',
+      'Total,,,,19,',
+    ].join('\n'),
+    'latin1'
+  );
+  const back = page.getByTestId('stop-import').getByTestId('back');
+  await choose(page, 'file', 'orders.csv', file);
+  await part(page, 'field-label').click();
+  await part(page, 'column-1').click();
+  await part(page, 'columns-done').click();
+  await part(page, 'encoding').click();
+  await part(page, 'encoding-windows-1250').click();
+  await back.click();
+  await page.getByRole('button', { name: 'Keep', exact: true }).click();
+  await part(page, 'continue').click();
+  await expect(part(page, 'tally')).toHaveText(
+    'Of 5 rows: 2 listed below, 1 joined to another, 1 without an address, 1 left out.'
+  );
+  await expect(part(page, 'row-2')).toContainText(
+    /Zoë.*Collection.*Mon.*with row 3/
+  );
+  await expect(part(page, 'warning-4')).toContainText('"-3"');
+  await part(page, 'row-4').click();
+  await back.click();
+  await part(page, 'continue').click();
+  await add(page, 'Add 1 stop', '1 stop added');
+
+  await openImport(page);
+  await choose(page, 'file', 'orders.csv', file);
+  await part(page, 'continue').click();
+  await expect(part(page, 'repeated')).toContainText('1 stop already');
+  await part(page, 'leave-out').click();
+  await expect(part(page, 'row-2')).not.toBeChecked();
 });
 
 test('a wrong file names its cause, and a large one shows progress and can be cancelled', async ({
