@@ -73,6 +73,7 @@ export async function settle(
   roads: JobRoads
 ): Promise<Planned> {
   await routeEstimates(trip, roads);
+  await roads.client.yieldIfDue();
   const now = nowOf(roads.client);
   const present = new Set(plan.visits.map((stop) => stop.id));
   const enteredIds = Array.from(

@@ -15,9 +15,11 @@ import {
   instantIn,
   type IsoDate,
   MINUTE,
+  offsetAt,
   type Seconds,
   shiftDate,
   timeAt,
+  utcDateAt,
   weekdayOf,
   type Zone,
 } from '../time';
@@ -77,6 +79,32 @@ function spanOf(
   ];
 }
 
+// A long route asks for months of these, each time that it is timed, and a zone's clock is slow to read.
+const spansByWindows = new WeakMap<WeeklyWindow[], Map<string, Span[]>>();
+
+/** `day` counts from 1970. */
+function spansOnDay(windows: WeeklyWindow[], day: number, zone: Zone): Span[] {
+  const known = spansByWindows.get(windows) ?? new Map<string, Span[]>();
+  const date = utcDateAt(day * DAY);
+  const spans =
+    known.get(zone + date) ??
+    windows
+      .filter(({ weekdays }) => weekdays.includes(weekdayOf(date)))
+      .map(({ start, end, endsAfterDays }) =>
+        spanOf(
+          {
+            start: start ?? '00:00',
+            end: end ?? '23:59',
+            endsAfterDays: end ? endsAfterDays : 0,
+          },
+          date,
+          zone
+        )
+      );
+  spansByWindows.set(windows, known.set(zone + date, spans));
+  return spans;
+}
+
 function without(spans: Span[], shut: readonly Span[]): Span[] {
   return shut.reduce(
     (left, [from, until]) =>
@@ -98,16 +126,15 @@ export function createCalendar(
   originZone: Zone,
   departure: Departure
 ): Calendar {
-  const firstDate = shiftDate(
-    dateOf(instantIn(origin, originZone)),
-    -DAYS_BEFORE_ORIGIN
-  );
+  const firstDay =
+    Math.floor((origin + offsetAt(origin, originZone)) / DAY) -
+    DAYS_BEFORE_ORIGIN;
   const known = new Map<string, Openings>();
 
   function create(hours: Hours, zone: Zone, shut: readonly Span[]): Openings {
     const opens: Seconds[] = [];
     const closes: Seconds[] = [];
-    let days = 0;
+    let day = firstDay;
 
     function add(spans: Span[]): void {
       for (const [open, close] of spans.sort((a, b) => a[0] - b[0] || 0)) {
@@ -121,27 +148,10 @@ export function createCalendar(
       }
     }
 
-    function addDay(windows: WeeklyWindow[]): void {
-      const date = shiftDate(firstDate, days++);
-      const spans = windows
-        .filter(({ weekdays }) => weekdays.includes(weekdayOf(date)))
-        .map(({ start, end, endsAfterDays }) =>
-          spanOf(
-            {
-              start: start ?? '00:00',
-              end: end ?? '23:59',
-              endsAfterDays: end ? endsAfterDays : 0,
-            },
-            date,
-            zone
-          )
-        );
-      add(without(spans, shut));
-    }
-
     function nextAt(time: Seconds): number {
       if (hours.kind === 'weekly')
-        while (!(closes[closes.length - 1] >= time)) addDay(hours.windows);
+        while (!(closes[closes.length - 1] >= time))
+          add(without(spansOnDay(hours.windows, day++, zone), shut));
       let low = 0;
       let high = closes.length - 1;
       while (low < high) {
