@@ -2,7 +2,7 @@ import type { BuildStep } from '../common';
 import { buildGraph } from './graph/build/buildGraph';
 
 export const roadsBuildStep: BuildStep = {
-  version: 7,
+  version: 8,
   resumes: true,
   build: buildGraph,
 };

@@ -78,6 +78,10 @@ export class RoadIndex {
     return doors.map((door) => this.snapper.snap(door, travellers));
   }
 
+  mildestGrades(vehicle: ResolvedVehicle): Grades {
+    return this.graderOf(vehicle).mildest;
+  }
+
   gradesAt(vehicle: ResolvedVehicle, area: Bounds, instantMs: number): Grades {
     return this.timetable.gradesAt(this.graderOf(vehicle), area, instantMs);
   }
@@ -192,12 +196,13 @@ export class RoadIndex {
     return new Access(this.graph, { vehicle, grades: mildest, slowdowns });
   }
 
-  private metricOf({ conditions, banks }: MetricHandle): Metric {
+  private metricOf(handle: MetricHandle): Metric {
+    const { conditions } = handle;
     const costing = new Costing(
       this.graph,
       conditions,
       this.paceTables.memo(paceKey(conditions.vehicle))
     );
-    return new Metric(this.graph, costing, this.weigher, this.memory, banks);
+    return new Metric(this.graph, costing, this.weigher, this.memory, handle);
   }
 }

@@ -112,8 +112,11 @@ export type Tables = {
   };
 };
 
-/** What the map says of some ways, nodes or turns. A rule with hours has a place, for its clock. */
-export type Rule = { place?: Point } & (
+/**
+ * What the map says of some ways, nodes or turns. A rule with hours has a copy for each place,
+ * with the number of its `original`, since clocks and holidays differ.
+ */
+export type Rule = { place?: Point; original?: number } & (
   | { kind: 'way'; rules: WayRules }
   | { kind: 'node'; rules: NodeRules }
   | { kind: 'turn'; rules: TurnRules }

@@ -1,4 +1,3 @@
-import { setMaxListeners } from 'node:events';
 import type { Door, Limit } from '../../generated';
 import { chunks } from '../blocks';
 import { PointMemory } from '../PointMemory';
@@ -13,18 +12,19 @@ import {
   type RoadTable,
 } from '../roadEngine';
 import type { Span } from '../rules';
-import { resolveVehicle, vehicleKey } from '../vehicles';
+import { vehicleKey } from '../vehicles';
 import type { Slowdowns } from './costing/Access';
 import type { Grades } from './costing/grades';
 import { areaAround } from './costing/Timetable';
 import type { Graph } from './format';
-import { lonLatAt, pointOf } from './geometry';
-import type { MetricHandle } from './hierarchy/shareCells';
+import { cellAround } from './hierarchy/Cell';
 import { allocateWeights, bankBytes } from './hierarchy/WeightMemory';
+import { edgesAt } from './search/RoadShapes';
 import type { Stop } from './search/Snapper';
 import { loadGraph } from './storage';
-import { MetricStore } from './threads/MetricStore';
+import { MetricStore, type Searches } from './threads/MetricStore';
 import { SearchPool } from './threads/SearchPool';
+import { USUAL_VEHICLES, warmUp } from './warmUp';
 
 /** What the cliques may take if no two metrics share any. */
 const BANKS_BUDGET_BYTES = 4e9;
@@ -34,10 +34,8 @@ const DOORS_PER_TASK = 52;
 const LEGS_PER_TASK = 16;
 /** Each block searches from all the targets again, which fewer rows would not repay. */
 const MIN_BLOCK_ROWS = 32;
-const WARM_UP_DOORS = 128;
-const WARM_UP_LINES = 8;
-/** The warm-up keeps to a town's worth of the map. */
-const WARM_UP_POINTS = 100_000;
+/** A smaller cell is weighed in less time than it takes to search again in its parent. */
+const FIRST_LEVEL_WEIGHED = 3;
 
 /** Live reports, matched to the edges. */
 interface Traffic {
@@ -57,14 +55,20 @@ class GraphEngine implements Required<RoadEngine> {
   private readonly traffic = new WeakMap<readonly RoadReport[], Traffic>();
   private trafficCount = 0;
 
-  constructor(graph: Graph) {
+  constructor(private readonly graph: Graph) {
     const affordable = Math.floor(BANKS_BUDGET_BYTES / bankBytes(graph));
     const memory = allocateWeights(
       graph,
-      Math.max(MIN_BANKS, Math.min(MAX_BANKS, affordable))
+      USUAL_VEHICLES.length +
+        Math.max(MIN_BANKS, Math.min(MAX_BANKS, affordable))
     );
     this.pool = new SearchPool(graph, memory);
-    this.metrics = new MetricStore(graph, memory, this.pool);
+    this.metrics = new MetricStore(
+      graph,
+      memory,
+      this.pool,
+      USUAL_VEHICLES.length
+    );
     this.hasTimedRules = graph.rules.some(({ place }) => place);
   }
 
@@ -94,11 +98,10 @@ class GraphEngine implements Required<RoadEngine> {
     const to = await this.locate(targets, job);
     const blockCount = to.length < MIN_BLOCK_ROWS ? 1 : pool.size;
     const rows = Math.max(MIN_BLOCK_ROWS, Math.ceil(from.length / blockCount));
-    const blocks = await this.withMetric(job, grades, (handle) =>
-      pool.map(job, chunks(from, rows), (block, thread) =>
-        thread.run('table', handle, block, to)
-      )
-    );
+    const blocks = await this.search(job, grades, [...from, ...to], {
+      items: chunks(from, rows),
+      run: (block, thread, handle) => thread.run('table', handle, block, to),
+    });
     const table = emptyTable(from.length, to.length);
     blocks.forEach((block, index) => {
       for (const measure of ['seconds', 'metres', 'urban'] as const)
@@ -138,11 +141,11 @@ class GraphEngine implements Required<RoadEngine> {
       );
       for (const { grades, members } of groups) {
         const legs = members.map((member) => round[member]);
-        const answers = await this.withMetric(job, grades, (handle) =>
-          pool.map(job, chunks(legs, LEGS_PER_TASK), (batch, thread) =>
-            thread.run('paths', handle, batch)
-          )
-        );
+        const stops = legs.flatMap(({ from, to }) => [from, to]);
+        const answers = await this.search(job, grades, stops, {
+          items: chunks(legs, LEGS_PER_TASK),
+          run: (batch, thread, handle) => thread.run('paths', handle, batch),
+        });
         for (const [at, answer] of answers.flat().entries()) {
           const leg = legs[at];
           if ('path' in answer) paths[leg.index] = answer.path;
@@ -185,12 +188,22 @@ class GraphEngine implements Required<RoadEngine> {
     const grades = await pool.run(job, (thread) =>
       thread.run('gradesBreakingLimits', job.vehicle)
     );
-    const limits = await this.withMetric(job, grades, (handle) =>
-      pool.map(job, chunks(stops, LEGS_PER_TASK), (batch, thread) =>
-        thread.run('barringLimits', handle, anchor, batch)
-      )
-    );
+    const limits = await this.search(job, grades, [anchor, ...stops], {
+      items: chunks(stops, LEGS_PER_TASK),
+      run: (batch, thread, handle) =>
+        thread.run('barringLimits', handle, anchor, batch),
+    });
     return limits.flat();
+  }
+
+  /** Weighs the whole map for a vehicle, for as long as the engine is open. */
+  async prepare(job: Job): Promise<void> {
+    const { vehicle } = job;
+    const grades = await this.pool.run(job, (thread) =>
+      thread.run('mildestGrades', vehicle)
+    );
+    const { slowdowns } = CLEAR_ROADS;
+    await this.metrics.keep(job, { vehicle, grades, slowdowns });
   }
 
   async close(): Promise<void> {
@@ -214,46 +227,23 @@ class GraphEngine implements Required<RoadEngine> {
     return this.traffic.get(reports)!;
   }
 
-  private async withMetric<T>(
+  private async search<Item, Answer>(
     job: Job,
     grades: Grades,
-    work: (handle: MetricHandle) => Promise<T>
-  ): Promise<T> {
+    stops: Stop[],
+    searches: Pick<Searches<Item, Answer>, 'items' | 'run'>
+  ): Promise<Answer[]> {
+    const { graph } = this;
     const { slowdowns } = await this.trafficOf(job);
-    return this.metrics.use(
-      job,
-      { vehicle: job.vehicle, grades, slowdowns },
-      work
-    );
+    const junctions = stops
+      .flatMap(edgesAt)
+      .map((edge) => graph.edges.tail[edge]);
+    return this.metrics.search(job, {
+      ...searches,
+      conditions: { vehicle: job.vehicle, grades, slowdowns },
+      within: cellAround(graph, junctions, FIRST_LEVEL_WEIGHED),
+    });
   }
-}
-
-/** Starts the threads, weighs a car and has the searches compiled, all ahead of the first request. */
-async function warmUp(
-  engine: RoadEngine,
-  { segments: { points } }: Graph
-): Promise<void> {
-  const spacing = Math.min(points.length / 2, WARM_UP_POINTS) / WARM_UP_DOORS;
-  const doors = Array.from({ length: WARM_UP_DOORS }, (_, index) =>
-    pointOf(lonLatAt(points, Math.floor(index * spacing)))
-  );
-  const job: Job = {
-    vehicle: resolveVehicle({ type: 'car' }),
-    client: '',
-    signal: new AbortController().signal,
-    reports: [],
-    departMs: Date.now(),
-  };
-  setMaxListeners(0, job.signal);
-  const kerbs = await engine.locate(doors, job);
-  const sample = doors.filter((_, index) => kerbs[index].metres < Infinity);
-  await engine.table(sample, sample, job);
-  // An added stop is a row and a column, which have a search of their own.
-  for (const door of sample.slice(0, WARM_UP_LINES))
-    await Promise.all([
-      engine.table([door], sample, job),
-      engine.table(sample, [door], job),
-    ]);
 }
 
 /** Opens the folder that `roadsBuildStep` filled, and throws if it is damaged. */

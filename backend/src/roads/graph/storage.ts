@@ -14,6 +14,7 @@ import {
   SCHEMA,
   type Graph,
   type Network,
+  type Rule,
   type Tables,
 } from './format';
 
@@ -102,14 +103,21 @@ export function readTables<Name extends TableName>(
 }
 
 export function writeNetwork(dir: string, { rules, ...tables }: Network): void {
-  writeWhole(join(dir, RULES_FILE), JSON.stringify(rules));
+  const stored = rules.map(({ place, original, ...rule }) =>
+    place ? { place, original } : rule
+  );
+  writeWhole(join(dir, RULES_FILE), JSON.stringify(stored));
   writeTables(dir, tables);
 }
 
 export function loadNetwork(dir: string): Network {
+  const rules: Rule[] = JSON.parse(readFileSync(join(dir, RULES_FILE), 'utf8'));
   return {
     ...readTables(dir, NETWORK_TABLES),
-    rules: JSON.parse(readFileSync(join(dir, RULES_FILE), 'utf8')),
+    rules: rules.map((rule, number) => ({
+      ...rules[rule.original ?? number],
+      ...rule,
+    })),
   };
 }
 

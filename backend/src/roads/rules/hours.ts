@@ -86,17 +86,22 @@ export function isHours(text: string): boolean {
   }
 }
 
+/** All that hours depend on at a place, which is nothing unless they name holidays, seasons or the sun. */
+export function calendarOf(
+  hours: string,
+  place: Point
+): [country?: string, lat?: number, lon?: number] {
+  return DEPENDS_ON_PLACE.test(hours)
+    ? [countryAt(place), Math.round(place.lat), Math.round(place.lon)]
+    : [];
+}
+
 function calendarAt(place: Point): (hours: string, midnight: number) => Span[] {
-  let knownCountry: string | undefined;
+  const calendars: Record<string, ReturnType<typeof calendarOf>> = {};
   return (hours, midnight) => {
-    const isLocal = DEPENDS_ON_PLACE.test(hours);
-    const country = isLocal ? (knownCountry ??= countryAt(place)) : '';
-    const area = isLocal && [
-      country,
-      Math.round(place.lat),
-      Math.round(place.lon),
-    ];
-    const key = `${midnight} ${area} ${hours}`;
+    const calendar = (calendars[hours] ??= calendarOf(hours, place));
+    const [country = ''] = calendar;
+    const key = `${midnight} ${calendar} ${hours}`;
     let spans = days.get(key);
     if (!spans) {
       spans = parse(

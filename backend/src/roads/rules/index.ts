@@ -9,7 +9,7 @@ export {
   walkSeconds,
   type Junction,
 } from './delays';
-export { inForceAt, spansOf, type InForce } from './hours';
+export { calendarOf, inForceAt, spansOf, type InForce } from './hours';
 export {
   addressStreetOf,
   CENTRE_METRES,

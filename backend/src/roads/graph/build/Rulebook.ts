@@ -43,7 +43,7 @@ export class Rulebook {
   placed(number: number, place: LonLat): number {
     if (!this.isTimed[number]) return number;
     return this.numberOf(
-      { ...this.rules[number], place: pointOf(place) },
+      { ...this.rules[number], place: pointOf(place), original: number },
       `${number} ${districtOf(place)}`
     );
   }

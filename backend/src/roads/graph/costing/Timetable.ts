@@ -1,8 +1,14 @@
-import { extent, range } from 'd3-array';
+import { extent, groups, range } from 'd3-array';
 import type { LonLat } from '../../../common';
 import type { Bounds, Point } from '../../../generated';
 import { contains } from '../../contains';
-import { hoursOf, inForceAt, spansOf, type Span } from '../../rules';
+import {
+  calendarOf,
+  hoursOf,
+  inForceAt,
+  spansOf,
+  type Span,
+} from '../../rules';
 import { signOf, type Rule } from '../format';
 import { metresAlong, rulerFor } from '../geometry';
 import type { Grader, Grades } from './grades';
@@ -11,10 +17,11 @@ import type { Grader, Grades } from './grades';
 const STRAY_METRES = 15_000;
 const STRAY_SHARE = 0.2;
 
-/** From this time of the local clock on, the sign has this grade. */
+/** From this time of the local clock on, these signs have this grade. */
 export interface GradeChange {
   time: number;
-  sign: number;
+  /** The same list in each of their changes. */
+  signs: number[];
   grade: number;
 }
 
@@ -45,6 +52,7 @@ export function areaAround(
 /** The signs of a map that change with the hour. */
 export class Timetable {
   private readonly timedRules: number[];
+  private readonly schedules: string[] = [];
 
   constructor(private readonly rules: Rule[]) {
     this.timedRules = range(rules.length).filter((rule) => rules[rule].place);
@@ -68,8 +76,8 @@ export class Timetable {
 
   /** In order of time. Signs begin at their mildest, so those in force at the start change then. */
   changes(grader: Grader, area: Bounds, within: Span): GradeChange[] {
-    return this.rulesIn(area)
-      .flatMap((rule) => this.changesOf(grader, rule, within))
+    return groups(this.rulesIn(area), (rule) => this.scheduleOf(rule))
+      .flatMap(([, alike]) => this.changesOf(grader, alike, within))
       .sort((a, b) => a.time - b.time);
   }
 
@@ -108,7 +116,21 @@ export class Timetable {
     return this.timedRules.filter((rule) => this.isIn(area, rule));
   }
 
-  private changesOf(grader: Grader, rule: number, within: Span): GradeChange[] {
+  /** Equal for rules that change at the same times of their local clocks. */
+  private scheduleOf(rule: number): string {
+    const { original, rules, place } = this.rules[rule];
+    return (this.schedules[rule] ??= [
+      original,
+      ...hoursOf(rules).map((hours) => calendarOf(hours, place!)),
+    ].join());
+  }
+
+  private changesOf(
+    grader: Grader,
+    alike: number[],
+    within: Span
+  ): GradeChange[] {
+    const [rule] = alike;
     const { rules, place } = this.rules[rule];
     const spans = new Map(
       hoursOf(rules).map((hours) => [hours, spansOf(hours, place!, within)])
@@ -118,7 +140,9 @@ export class Timetable {
       .filter((time) => time > within.from && time < within.until)
       .sort((a, b) => a - b);
     const changes: GradeChange[] = [];
-    for (const sign of [signOf(rule, 0), signOf(rule, 1)]) {
+    for (const side of [0, 1]) {
+      const signs = alike.map((each) => signOf(each, side));
+      const [sign] = signs;
       let last = grader.mildest[sign];
       for (const time of [within.from, ...times]) {
         const grade = grader.gradeWhen(sign, (hours) =>
@@ -126,7 +150,7 @@ export class Timetable {
             .get(hours)!
             .some(({ from, until }) => from <= time && time < until)
         );
-        if (grade !== last) changes.push({ time, sign, grade });
+        if (grade !== last) changes.push({ time, signs, grade });
         last = grade;
       }
     }

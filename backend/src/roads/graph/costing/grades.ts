@@ -9,7 +9,7 @@ import {
   type ResolvedVehicle,
   type Verdict,
 } from '../../rules';
-import type { Rule } from '../format';
+import { signOf, type Rule } from '../format';
 import { PENALTY_POINT } from './weight';
 
 /** What a sign means for one vehicle. A drive pays a penalty wherever the grade rises. */
@@ -75,9 +75,15 @@ export class Grader {
     readonly vehicle: ResolvedVehicle,
     private readonly carGrades?: Grades
   ) {
-    this.mildest = new Uint8Array(2 * rules.length).map((_, sign) =>
-      this.judge(sign)
-    );
+    const mildest = new Uint8Array(2 * rules.length);
+    for (let sign = 0; sign < mildest.length; sign++) {
+      const { original } = rules[sign >> 1];
+      mildest[sign] =
+        original === undefined
+          ? this.judge(sign)
+          : mildest[signOf(original, sign & 1)];
+    }
+    this.mildest = mildest;
   }
 
   gradeWhen(sign: number, inForce: InForce): number {

@@ -26,6 +26,23 @@ export function cellAt({ cells }: Cells, id: number): Cell {
   };
 }
 
+/** The smallest cell that holds all these junctions, but none below `leastLevel` unless it is the root. */
+export function cellAround(
+  { cells }: Cells,
+  junctions: number[],
+  leastLevel: number
+): number {
+  const rootLevel = cells.firstOfLevel.length - 2;
+  let holding = new Set(junctions.map((junction) => cells.leafOf[junction]));
+  for (
+    let level = 0;
+    holding.size > 1 || level < Math.min(leastLevel, rootLevel);
+    level++
+  )
+    holding = new Set(Array.from(holding, (cell) => cells.parent[cell]));
+  return [...holding][0];
+}
+
 /** How many numbers the arcs of a range of cells take: a cost and an extent for each. */
 export function weightCount(
   { cells, up, down }: Hierarchy,

@@ -7,6 +7,7 @@ import {
   type CellWeigher,
   type WeightSource,
 } from './CellWeigher';
+import type { MetricHandle } from './shareCells';
 import {
   cached,
   cacheKey,
@@ -25,6 +26,9 @@ export interface WeighedArcs extends Arcs {
   shift: number;
 }
 
+/** The best drive may leave the cells that are weighed so far. */
+export class NotWeighed extends Error {}
+
 /** The hierarchy's weights under one set of conditions, for the length of one task. */
 export class Metric implements WeightSource {
   private readonly arcWeights = new Map<number, Float64Array>();
@@ -34,12 +38,16 @@ export class Metric implements WeightSource {
     readonly costing: Costing,
     readonly weigher: CellWeigher,
     private readonly memory: WeightMemory,
-    /** By cell, the bank that holds its clique. */
-    private readonly banks: Uint8Array
+    private readonly handle: MetricHandle
   ) {}
 
+  /** For the cells above the stops, whose numbers rise with their size. */
+  isWeighed(cell: number): boolean {
+    return cell <= this.handle.top;
+  }
+
   bankOf(cell: number): Float64Array {
-    return this.memory.cliques[this.banks[cell]];
+    return this.memory.cliques[this.handle.banks[cell]];
   }
 
   /** Writes the cliques of these cells, whose children must have theirs. */
@@ -59,6 +67,7 @@ export class Metric implements WeightSource {
   }
 
   arcsOf(cell: Cell, side: Side): WeighedArcs {
+    if (!this.isWeighed(cell.id)) throw new NotWeighed();
     const { graph, arcWeights } = this;
     let weights = arcWeights.get(cell.id);
     if (!weights) arcWeights.set(cell.id, (weights = this.weightsOf(cell)));
@@ -75,7 +84,7 @@ export class Metric implements WeightSource {
     const { graph } = this;
     return cached(
       this.memory,
-      cacheKey(graph, this.banks[cell.id], cell.id),
+      cacheKey(graph, this.handle.banks[cell.id], cell.id),
       weightCount(graph, cell.id),
       (weights) => this.weigher.weigh(cell, this, weights)
     );

@@ -63,7 +63,7 @@ export class UpwardSearch {
   readonly stages: Stage[] = [];
   /** No label of a later stage costs less. */
   floor = 0;
-  private nextCell: number;
+  nextCell: number;
   private frontier: Label[];
 
   constructor(
@@ -89,10 +89,6 @@ export class UpwardSearch {
     }
     const { graph } = this.metric;
     const cell = cellAt(graph, this.nextCell);
-    for (const { rank, cost, extent } of this.frontier) {
-      tentative[2 * rank] = cost;
-      tentative[2 * rank + 1] = extent;
-    }
     const stage = { cell, labels: this.settle(cell, bound) };
     this.stages.push(stage);
     this.leave(cell);
@@ -103,6 +99,10 @@ export class UpwardSearch {
     const { firstVertex, innerCount } = cell;
     const onward = this.metric.arcsOf(cell, this.side);
     const backward = this.metric.arcsOf(cell, OPPOSITE[this.side]);
+    for (const { rank, cost, extent } of this.frontier) {
+      tentative[2 * rank] = cost;
+      tentative[2 * rank + 1] = extent;
+    }
     const labels: Label[] = [];
     for (let rank = 0; rank < innerCount; rank++) {
       const cost = tentative[2 * rank];

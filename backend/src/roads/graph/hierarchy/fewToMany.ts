@@ -1,8 +1,17 @@
 import { NONE, type Graph } from '../format';
 import { cellAt, type Cell } from './Cell';
 import { emptyWeights, type WeightTable } from './manyToMany';
-import { OPPOSITE, type Metric, type Side, type WeighedArcs } from './Metric';
+import {
+  NotWeighed,
+  OPPOSITE,
+  type Metric,
+  type Side,
+  type WeighedArcs,
+} from './Metric';
 import { leafOfSeeds, UpwardSearch, type Seeds } from './UpwardSearch';
+
+/** The label of all that lies outside the weighed cells: the least cost of leaving them, and no extent. */
+const OUTSIDE = 2;
 
 /** One cell's share of a downward sweep. */
 class SweptCell {
@@ -21,7 +30,7 @@ class SweptCell {
 /** Spreads one upward search down to other stops, settling only the vertices above them, each once. */
 class DownwardSweep {
   /** A cost and an extent for each label. The first is that of a vertex not reached. */
-  readonly labels = [Infinity, Infinity];
+  readonly labels = [Infinity, Infinity, Infinity, NaN];
   private readonly cells = new Map<number, SweptCell>();
   private readonly graph: Graph;
 
@@ -34,14 +43,17 @@ class DownwardSweep {
 
   startFrom(seeds: Seeds): void {
     const { labels } = this;
-    labels.length = 2;
+    labels.length = OUTSIDE + 2;
     for (const { labelAt } of this.cells.values()) labelAt.fill(0);
     const search = new UpwardSearch(this.metric, this.side, seeds);
-    for (let stage = search.step(); stage; stage = search.step()) {
+    while (this.metric.isWeighed(search.nextCell)) {
+      const stage = search.step();
+      if (!stage) break;
       const { labelAt } = this.sweptCell(stage.cell.id);
       for (const { rank, cost, extent } of stage.labels)
         labelAt[rank] = 2 - labels.push(cost, extent);
     }
+    labels[OUTSIDE] = search.floor;
   }
 
   reach(seeds: Seeds, table: WeightTable, pair: number): void {
@@ -64,7 +76,9 @@ class DownwardSweep {
       swept = new SweptCell(
         cell,
         this.metric.arcsOf(cell, OPPOSITE[this.side]),
-        parent === NONE ? null : this.sweptCell(parent)
+        parent === NONE || !this.metric.isWeighed(parent)
+          ? null
+          : this.sweptCell(parent)
       );
       this.cells.set(id, swept);
     }
@@ -77,10 +91,9 @@ class DownwardSweep {
     if (labelAt[rank] > 0) return labelAt[rank];
     const vertex = cell.firstVertex + rank;
     if (rank >= cell.innerCount)
-      return (labelAt[rank] = this.settle(
-        swept.parent!,
-        this.graph.vertices.parentRank[vertex]
-      ));
+      return (labelAt[rank] = swept.parent
+        ? this.settle(swept.parent, this.graph.vertices.parentRank[vertex])
+        : OUTSIDE);
     const { first, rank: higher, weights, shift } = swept.arcs;
     let cost = labels[0 - labelAt[rank]];
     let extent = labels[1 - labelAt[rank]];
@@ -122,5 +135,6 @@ export function fewToMany(
         isByRow ? one * many.length + other : other * few.length + one
       );
   }
+  if (table.extent.includes(NaN)) throw new NotWeighed();
   return table;
 }

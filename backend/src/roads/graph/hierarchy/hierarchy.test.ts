@@ -12,14 +12,15 @@ import { dissect } from '../build/dissect';
 import { Costing } from '../costing/Costing';
 import { Grader } from '../costing/grades';
 import { edgeOf, statesOf, streetOf } from '../topology';
+import { cellAround } from './Cell';
 import { CellWeigher } from './CellWeigher';
 import { fewToMany } from './fewToMany';
 import { manyToMany } from './manyToMany';
-import { Metric } from './Metric';
+import { Metric, NotWeighed } from './Metric';
 import { shareCells } from './shareCells';
 import { unpack } from './unpack';
 import { UpwardSearch } from './UpwardSearch';
-import { allocateWeights } from './WeightMemory';
+import { allocateWeights, cacheKey } from './WeightMemory';
 
 const SIGNS = [
   { oneway: 'yes' },
@@ -153,7 +154,7 @@ function* metricsOf(graph, pick, edges, cacheBytes) {
   const memory = allocateWeights(graph, BANKS, cacheBytes);
   const weigher = new CellWeigher(graph);
   const car = new Grader(graph.rules, VEHICLES[0]);
-  let handles = [];
+  let layouts = [];
   for (let round = 0; round < 6; round++) {
     const vehicle = pick(VEHICLES);
     const conditions = {
@@ -163,27 +164,21 @@ function* metricsOf(graph, pick, edges, cacheBytes) {
         [pick(edges), { share: 1, seconds: pick([500, Infinity]) }],
       ]),
     };
-    const { handle, unweighed } = shareCells(
-      graph,
-      memory,
-      conditions,
-      handles
-    );
-    handles = [handle, ...handles].slice(0, BANKS - 1);
-    const metric = new Metric(
-      graph,
-      new Costing(graph, conditions),
-      weigher,
-      memory,
-      handle.banks
-    );
-    metric.customize(unweighed.flat());
-    yield metric;
+    const { layout, ownCells } = shareCells(graph, conditions, layouts);
+    layouts = [layout, ...layouts].slice(0, BANKS - 1);
+    for (const cell of ownCells)
+      memory.cachedUpTo[cacheKey(graph, layout.banks[cell], cell)] = 0;
+    const costing = new Costing(graph, conditions);
+    const upTo = (top) =>
+      new Metric(graph, costing, weigher, memory, { ...layout, top });
+    upTo(Infinity).customize(ownCells);
+    yield upTo;
   }
 }
 
 it('finds the drives of a plain Dijkstra search, for any map, cells and order of vehicles', async () => {
   let drivesChecked = 0;
+  let answeredInPart = 0;
   const property = fc.asyncProperty(
     fc.nat(),
     fc.integer({ min: 3, max: 9 }),
@@ -200,9 +195,19 @@ it('finds the drives of a plain Dijkstra search, for any map, cells and order of
         (edge) => graph.edges.isDrivable[edge]
       );
 
-      for (const metric of metricsOf(graph, map.pick, edges, cacheBytes)) {
+      for (const upTo of metricsOf(graph, map.pick, edges, cacheBytes)) {
+        const metric = upTo(Infinity);
         const { costing } = metric;
-        const stops = Array.from({ length: 5 }, () => map.pick(edges));
+        const level = map.pick([1, 2, Infinity]);
+        const cellOf = (edge) =>
+          cellAround(
+            graph,
+            [graph.edges.tail[edge], graph.edges.tail[edge ^ 1]],
+            level
+          );
+        const cell = cellOf(map.pick(edges));
+        const inCell = edges.filter((edge) => cellOf(edge) === cell);
+        const stops = Array.from({ length: 5 }, () => map.pick(inCell));
         const starts = stops.map((edge) => turnsAfter(costing, edge));
         const ends = stops.map((edge) =>
           statesOf(graph, edge).map((state) => ({ state, cost: 0, extent: 0 }))
@@ -225,6 +230,23 @@ it('finds the drives of a plain Dijkstra search, for any map, cells and order of
         expect([...fewToMany(metric, starts, ends.slice(0, 1)).cost]).toEqual(
           expected.filter((_, pair) => pair % stops.length === 0)
         );
+
+        const part = upTo(cell);
+        for (const search of [
+          () => fewToMany(part, starts, ends),
+          () =>
+            manyToMany(
+              starts.map((seeds) => new UpwardSearch(part, 'up', seeds)),
+              ends.map((seeds) => new UpwardSearch(part, 'down', seeds))
+            ),
+        ]) {
+          try {
+            expect([...search().cost]).toEqual(expected);
+            if (graph.cells.parent[cell] >= 0) answeredInPart++;
+          } catch (error) {
+            if (!(error instanceof NotWeighed)) throw error;
+          }
+        }
 
         expected.forEach((cost, pair) => {
           if (cost === Infinity) return;
@@ -255,4 +277,5 @@ it('finds the drives of a plain Dijkstra search, for any map, cells and order of
   );
   await fc.assert(property, { seed: 1, numRuns: 60, endOnFailure: true });
   expect(drivesChecked).toBeGreaterThan(3000);
+  expect(answeredInPart).toBeGreaterThan(20);
 });

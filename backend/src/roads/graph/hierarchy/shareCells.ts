@@ -1,13 +1,18 @@
+import { range } from 'd3-array';
 import { paceKey } from '../../rules';
 import type { Conditions } from '../costing/Access';
 import { NONE, type Graph } from '../format';
-import { cacheKey, type WeightMemory } from './WeightMemory';
 
-/** A metric as it passes between threads. */
-export interface MetricHandle {
+export interface MetricLayout {
   conditions: Conditions;
   /** By cell, the bank that holds its clique. */
   banks: Uint8Array;
+}
+
+/** A metric as it passes between threads. */
+export interface MetricHandle extends MetricLayout {
+  /** The largest cell round the stops that is weighed. */
+  top: number;
 }
 
 /** By cell, 1 where two sets of conditions of one pace may weigh it differently. */
@@ -47,37 +52,25 @@ export function haveOnePace(a: Conditions, b: Conditions): boolean {
 
 /**
  * Lays out a new metric. It shares each cell with another that weighs it alike, and otherwise takes
- * a bank in which none of the others has that cell. Those cells are left to weigh, level by level.
+ * a bank in which none of the others has that cell.
  */
 export function shareCells(
   graph: Graph,
-  memory: WeightMemory,
   conditions: Conditions,
-  others: MetricHandle[]
-): { handle: MetricHandle; unweighed: number[][] } {
-  const { parent, firstOfLevel } = graph.cells;
-  const banks = new Uint8Array(new SharedArrayBuffer(parent.length));
-  const isShared = new Uint8Array(parent.length);
+  others: MetricLayout[]
+): { layout: MetricLayout; ownCells: number[] } {
+  const cellCount = graph.cells.parent.length;
+  const banks = new Uint8Array(new SharedArrayBuffer(cellCount));
+  let ownCells = range(cellCount);
   for (const other of others) {
     if (!haveOnePace(conditions, other.conditions)) continue;
-    differingCells(graph, conditions, other.conditions).forEach(
-      (differs, cell) => {
-        if (differs) return;
-        banks[cell] = other.banks[cell];
-        isShared[cell] = 1;
-      }
-    );
+    const differs = differingCells(graph, conditions, other.conditions);
+    for (const cell of ownCells)
+      if (!differs[cell]) banks[cell] = other.banks[cell];
+    ownCells = ownCells.filter((cell) => differs[cell]);
   }
-  const unweighed = Array.from(firstOfLevel.subarray(1), (end, level) => {
-    const own: number[] = [];
-    for (let cell = firstOfLevel[level]; cell < end; cell++) {
-      if (isShared[cell]) continue;
-      while (others.some((other) => other.banks[cell] === banks[cell]))
-        banks[cell]++;
-      Atomics.store(memory.cachedUpTo, cacheKey(graph, banks[cell], cell), 0);
-      own.push(cell);
-    }
-    return own;
-  });
-  return { handle: { conditions, banks }, unweighed };
+  for (const cell of ownCells)
+    while (others.some((other) => other.banks[cell] === banks[cell]))
+      banks[cell]++;
+  return { layout: { conditions, banks }, ownCells };
 }

@@ -22,7 +22,7 @@ class ClosureFinder {
     private readonly network: Network,
     private readonly flood: Flood,
     private readonly mildest: Access,
-    closedSigns: Iterable<number>,
+    closedSigns: number[],
     /** The first is filled in, and the others hold under these closures too. */
     private readonly known: OpenEdges[]
   ) {
@@ -84,34 +84,43 @@ export function findClosures(
   until: number
 ): Span[][] {
   const closures = stops.map((): Span[] => []);
-  const everClosed = changes
-    .filter(({ grade }) => grade === CLOSED)
-    .map(({ sign }) => sign);
+  const everClosed = [
+    ...new Set(
+      changes.filter(({ grade }) => grade === CLOSED).map(({ signs }) => signs)
+    ),
+  ];
   if (everClosed.length === 0) return closures;
   const alwaysOpen: OpenEdges = [new Set(), new Set()];
-  const atWorst = new ClosureFinder(network, flood, mildest, everClosed, [
-    alwaysOpen,
-  ]);
+  const atWorst = new ClosureFinder(
+    network,
+    flood,
+    mildest,
+    everClosed.flat(),
+    [alwaysOpen]
+  );
   const atRisk = [...stops.keys()].filter(
     (index) => stops[index].edges.length > 0 && atWorst.isShutIn(stops[index])
   );
   if (atRisk.length === 0) return closures;
 
-  const closed = new Set<number>();
+  const closed = new Set<number[]>();
   const shutInBy = new Map<string, number[]>();
   const periods = groups(changes, ({ time }) => time);
   periods.forEach(([from, changed], period) => {
-    for (const { sign, grade } of changed) {
-      if (grade === CLOSED) closed.add(sign);
-      else closed.delete(sign);
+    for (const { signs, grade } of changed) {
+      if (grade === CLOSED) closed.add(signs);
+      else closed.delete(signs);
     }
     if (closed.size === 0) return;
-    const key = Int32Array.from(closed).sort().join();
+    const key = everClosed.map((signs) => Number(closed.has(signs))).join('');
     if (!shutInBy.has(key)) {
-      const finder = new ClosureFinder(network, flood, mildest, closed, [
-        [new Set(), new Set()],
-        alwaysOpen,
-      ]);
+      const finder = new ClosureFinder(
+        network,
+        flood,
+        mildest,
+        [...closed].flat(),
+        [[new Set(), new Set()], alwaysOpen]
+      );
       shutInBy.set(
         key,
         atRisk.filter((index) => finder.isShutIn(stops[index]))

@@ -1,35 +1,44 @@
 import { ApiError } from '../../../common';
-import { chunks } from '../../blocks';
 import { FairQueue } from '../../FairQueue';
 import type { Conditions } from '../costing/Access';
 import type { Graph } from '../format';
-import { weightCount } from '../hierarchy/Cell';
 import {
   haveOnePace,
   shareCells,
   type MetricHandle,
+  type MetricLayout,
 } from '../hierarchy/shareCells';
 import type { WeightMemory } from '../hierarchy/WeightMemory';
 import type { Caller, SearchPool } from './SearchPool';
-import { sum } from 'd3-array';
+import type { SearchThread } from './SearchThread';
+import { Weighings } from './Weighings';
 
 /** A caller waits this long for its metric, which leaves it time to search within the app's 15 s. */
 const MAX_WAIT_MS = 12_000;
-/** Some tens of milliseconds of work. */
-const WEIGHTS_PER_TASK = 2e6;
+
+export interface Searches<Item, Answer> {
+  conditions: Conditions;
+  /** A cell that holds all their stops. */
+  within: number;
+  items: Item[];
+  /** Null when the best drive may leave the weighed cells. */
+  run: (
+    item: Item,
+    thread: SearchThread,
+    handle: MetricHandle
+  ) => Promise<Answer | null>;
+}
 
 interface Entry {
-  handle: MetricHandle;
-  ready: Promise<void>;
+  layout: MetricLayout;
   users: number;
-  hasFailed: boolean;
 }
 
 function areSame(a: Conditions, b: Conditions): boolean {
   return (
-    haveOnePace(a, b) &&
     a.slowdowns === b.slowdowns &&
-    Buffer.compare(a.grades, b.grades) === 0
+    Buffer.compare(a.grades, b.grades) === 0 &&
+    haveOnePace(a, b)
   );
 }
 
@@ -37,111 +46,106 @@ function areSame(a: Conditions, b: Conditions): boolean {
 export class MetricStore {
   /** Least recently used first. */
   private readonly entries = new Set<Entry>();
-  /** As many users at once as there are banks, so that some metric is always free to go. */
+  /** So few users at once that some metric is always free to go. */
   private readonly users: FairQueue<Float64Array>;
+  private readonly weighings: Weighings;
 
   constructor(
     private readonly graph: Graph,
     private readonly memory: WeightMemory,
-    private readonly pool: Pick<SearchPool, 'map' | 'size'>
+    private readonly pool: Pick<SearchPool, 'map' | 'size'>,
+    keptCount: number
   ) {
-    this.users = new FairQueue(memory.cliques);
+    this.users = new FairQueue(memory.cliques.slice(keptCount));
+    this.weighings = new Weighings(graph, memory, pool);
   }
 
-  use<T>(
+  /** Weighs the whole map and never drops the metric. It may be called `keptCount` times. */
+  async keep(caller: Caller, conditions: Conditions): Promise<void> {
+    const root = this.graph.cells.parent.length - 1;
+    await this.weighings.weigh(caller, this.hold(conditions).layout, root);
+  }
+
+  search<Item, Answer>(
     caller: Caller,
-    conditions: Conditions,
-    work: (handle: MetricHandle) => Promise<T>
-  ): Promise<T> {
+    searches: Searches<Item, Answer>
+  ): Promise<Answer[]> {
+    const deadline = Date.now() + MAX_WAIT_MS;
+    // The weighing outlasts a caller that is sent away, so that it is done at its return.
+    const stayer = { ...caller, signal: new AbortController().signal };
     return new Promise((resolve, reject) => {
-      // The hold outlasts a caller that is sent away, so the weighing goes on for its return.
-      const hold = async (): Promise<void> => {
-        const entry = this.entryFor(caller, conditions);
-        let isSentAway = false;
-        const timer = setTimeout(() => {
-          isSentAway = true;
-          reject(
-            new ApiError(
-              'busy',
-              'The server is preparing the roads for this vehicle.'
-            )
-          );
-        }, MAX_WAIT_MS);
-        entry.users++;
-        try {
-          await entry.ready.finally(() => clearTimeout(timer));
-          if (!isSentAway) resolve(await work(entry.handle));
-        } finally {
-          entry.users--;
-        }
+      const sendAway = (): void =>
+        reject(
+          new ApiError(
+            'busy',
+            'The server is preparing the roads for this vehicle.'
+          )
+        );
+      const work = async (): Promise<Answer[]> => {
+        const entry = this.hold(searches.conditions);
+        return this.widen(caller, searches, (cell) => {
+          const timer = setTimeout(sendAway, deadline - Date.now());
+          return this.weighings
+            .weigh(stayer, entry.layout, cell)
+            .finally(() => clearTimeout(timer));
+        }).finally(() => entry.users--);
       };
-      this.users.run(caller, hold).catch(reject);
+      this.users.run(caller, work).then(resolve, reject);
     });
   }
 
-  private entryFor(caller: Caller, conditions: Conditions): Entry {
+  /** Weighs ever larger cells until every search has its answer, so a round in town never weighs the country. */
+  private async widen<Item, Answer>(
+    caller: Caller,
+    { within, items, run }: Searches<Item, Answer>,
+    weigh: (cell: number) => Promise<MetricHandle>
+  ): Promise<Answer[]> {
+    const answers: (Answer | null)[] = [];
+    let cell = within;
+    let open = [...items.keys()];
+    while (open.length > 0) {
+      const handle = await weigh(cell);
+      await this.pool.map(caller, open, async (index, thread) => {
+        answers[index] = await run(items[index], thread, handle);
+      });
+      open = open.filter((index) => answers[index] === null);
+      cell = this.graph.cells.parent[handle.top];
+    }
+    return answers as Answer[];
+  }
+
+  private hold(conditions: Conditions): Entry {
     const { entries } = this;
-    const entry =
-      [...entries].find(
-        ({ handle, hasFailed }) =>
-          !hasFailed && areSame(handle.conditions, conditions)
-      ) ?? this.create(caller, conditions);
+    const entry = [...entries].find(({ layout }) =>
+      areSame(layout.conditions, conditions)
+    ) ?? { layout: this.layOut(conditions), users: 0 };
     entries.delete(entry);
     entries.add(entry);
+    entry.users++;
     return entry;
   }
 
-  private create({ client }: Caller, conditions: Conditions): Entry {
+  private layOut(conditions: Conditions): MetricLayout {
     if (this.entries.size === this.memory.cliques.length) this.dropOne();
-    const others = [...this.entries].filter(({ hasFailed }) => !hasFailed);
-    const { handle, unweighed } = shareCells(
+    const { layout, ownCells } = shareCells(
       this.graph,
-      this.memory,
       conditions,
-      others.map((other) => other.handle)
+      Array.from(this.entries, (other) => other.layout)
     );
-    const lenders = others.filter((other) =>
-      haveOnePace(other.handle.conditions, conditions)
-    );
-    // Others may come to wait for the same metric, so the weighing goes on when its caller leaves.
-    const stayer = { client, signal: new AbortController().signal };
-    const ready = Promise.all(lenders.map((lender) => lender.ready))
-      .then(() => this.customize(stayer, handle, unweighed))
-      .catch((error) => {
-        entry.hasFailed = true;
-        throw error;
-      });
-    const entry: Entry = { handle, ready, users: 0, hasFailed: false };
-    return entry;
+    this.weighings.forget(layout, ownCells);
+    return layout;
   }
 
-  /** The last metric of a pace is the dearest to make again, so it goes last. */
+  /** The only metric of a pace is the dearest to make again, so it goes last. */
   private dropOne(): void {
     const all = [...this.entries];
     const idle = all.filter(({ users }) => users === 0);
-    const hasNewerOfPace = (entry: Entry): boolean =>
-      all.findLast(({ handle }) =>
-        haveOnePace(handle.conditions, entry.handle.conditions)
-      ) !== entry;
-    this.entries.delete(idle.find(hasNewerOfPace) ?? idle[0]);
-  }
-
-  private async customize(
-    caller: Caller,
-    handle: MetricHandle,
-    levels: number[][]
-  ): Promise<void> {
-    for (const cells of levels.filter(({ length }) => length > 0)) {
-      const weights = sum(cells, (cell) => weightCount(this.graph, cell));
-      const taskCount = Math.max(
-        2 * this.pool.size,
-        weights / WEIGHTS_PER_TASK
+    const sharesPace = (entry: Entry): boolean =>
+      all.some(
+        (other) =>
+          other !== entry &&
+          haveOnePace(other.layout.conditions, entry.layout.conditions)
       );
-      await this.pool.map(
-        caller,
-        chunks(cells, Math.ceil(cells.length / taskCount)),
-        (batch, thread) => thread.run('customize', handle, batch)
-      );
-    }
+    this.entries.delete(idle.find(sharesPace) ?? idle[0]);
   }
 }

@@ -17,6 +17,7 @@ export class SearchThread {
     private readonly shared: { graph: Graph; memory: WeightMemory }
   ) {}
 
+  /** A search gives null in place of throwing NotWeighed. */
   async run<Task extends keyof RoadIndex>(
     task: Task,
     ...args: Parameters<RoadIndex[Task]>
