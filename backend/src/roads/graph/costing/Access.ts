@@ -12,7 +12,14 @@ import {
   signOnEdge,
   wayOf,
 } from '../topology';
-import { BARRED, ENTRY_PENALTIES, type Grades } from './grades';
+import {
+  BARRED,
+  ENTRY_PENALTIES,
+  OPEN,
+  PRIVATE,
+  TIGHT_TURN,
+  type Grades,
+} from './grades';
 
 /** By edge: the share of it that has a reported speed, and the seconds that share takes. */
 export type Slowdowns = Map<number, { share: number; seconds: number }>;
@@ -43,8 +50,7 @@ export class Access {
   gradeOfTurn(state: number, onto: number): number {
     const edge = edgeOf(this.network, state);
     if (onto !== (edge ^ 1)) return this.gradeThrough(state, edge, onto);
-    const grade = this.gradeOnto(state, onto);
-    return grade < BARRED && this.hasRoomToTurn(state, edge) ? grade : BARRED;
+    return Math.max(this.gradeOnto(state, onto), this.gradeOfRoom(state, edge));
   }
 
   /** For going on from an edge into something of this grade. */
@@ -72,25 +78,25 @@ export class Access {
     return grade;
   }
 
-  /** A road is a dead end too where all that goes on from it is barred or a last resort. */
-  private hasRoomToTurn(state: number, edge: number): boolean {
+  /** A road that ends in private ones is a dead end. One that ends at a sign or a barrier may have no room. */
+  private gradeOfRoom(state: number, edge: number): number {
     const { network } = this;
     if (mayTurnOnSpot(wayOf(network, edge), this.conditions.vehicle))
-      return true;
+      return OPEN;
     const { firstExit, exits, rule } = network.junctions;
     const junction = headOf(network, edge);
     if (
       rule[junction] !== NONE &&
       (network.rules[rule[junction]].rules as NodeRules).isTurningPlace
     )
-      return true;
-    const grade = this.gradeOf(edge);
-    for (let at = firstExit[junction]; at < firstExit[junction + 1]; at++)
-      if (
-        exits[at] !== (edge ^ 1) &&
-        this.gradeThrough(state, edge, exits[at]) <= grade
-      )
-        return false;
-    return true;
+      return OPEN;
+    let room = OPEN;
+    for (let at = firstExit[junction]; at < firstExit[junction + 1]; at++) {
+      if (exits[at] === (edge ^ 1)) continue;
+      const onward = this.gradeThrough(state, edge, exits[at]);
+      if (onward <= this.gradeOf(edge)) return BARRED;
+      if (onward !== PRIVATE) room = TIGHT_TURN;
+    }
+    return room;
   }
 }

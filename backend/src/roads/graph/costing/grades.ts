@@ -14,19 +14,27 @@ import { PENALTY_POINT } from './weight';
 
 /** What a sign means for one vehicle. A drive pays a penalty wherever the grade rises. */
 export const OPEN = 0;
+/** Turning back where the road goes on, but not for this vehicle. No sign has this grade. */
+export const TIGHT_TURN = 1;
 /** This vehicle may only serve stops there, while cars drive through. */
-export const ACCESS_ONLY = 1;
+export const ACCESS_ONLY = 2;
 /** Every vehicle may only serve stops there. */
-export const PRIVATE = 2;
+export const PRIVATE = 3;
 /** Barred at this hour, but not at all hours. */
-export const CLOSED = 3;
+export const CLOSED = 4;
 /** Barred even to cars, in a search for what bars a stop. */
-const BLOCKED = 4;
-export const BARRED = 5;
+const BLOCKED = 5;
+export const BARRED = 6;
 
-export const ENTRY_PENALTIES = Float64Array.of(0, 1, 1, 64, 1024, Infinity).map(
-  (points) => points * PENALTY_POINT
-);
+export const ENTRY_PENALTIES = Float64Array.of(
+  0,
+  1,
+  4,
+  4,
+  256,
+  4096,
+  Infinity
+).map((points) => points * PENALTY_POINT);
 
 /** By sign. */
 export type Grades = Uint8Array;

@@ -23,6 +23,13 @@ export function extentOf(metres: number, urbanSeconds: number): number {
   return Math.round(10 * metres) * DECIMETRE + Math.round(10 * urbanSeconds);
 }
 
+export function sumOfWeights(...weights: Weight[]): Weight {
+  return weights.reduce((a, b) => ({
+    cost: a.cost + b.cost,
+    extent: a.extent + b.extent,
+  }));
+}
+
 /** The % operator is several times slower on doubles. */
 function remainder(value: number, unit: number): number {
   return value - Math.floor(value / unit) * unit;

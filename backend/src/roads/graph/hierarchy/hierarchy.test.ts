@@ -232,21 +232,28 @@ it('finds the drives of a plain Dijkstra search, for any map, cells and order of
         );
 
         const part = upTo(cell);
-        for (const search of [
-          () => fewToMany(part, starts, ends),
-          () =>
-            manyToMany(
-              starts.map((seeds) => new UpwardSearch(part, 'up', seeds)),
-              ends.map((seeds) => new UpwardSearch(part, 'down', seeds))
-            ),
-        ]) {
-          try {
-            expect([...search().cost]).toEqual(expected);
-            if (graph.cells.parent[cell] >= 0) answeredInPart++;
-          } catch (error) {
-            if (!(error instanceof NotWeighed)) throw error;
-          }
-        }
+        starts.forEach((start, row) =>
+          ends.forEach((end, column) => {
+            for (const search of [
+              () => fewToMany(part, [start], [end]),
+              () => fewToMany(part, [start, start], [end]),
+              () =>
+                manyToMany(
+                  [new UpwardSearch(part, 'up', start)],
+                  [new UpwardSearch(part, 'down', end)]
+                ),
+            ]) {
+              try {
+                expect(search().cost[0]).toBe(
+                  expected[row * ends.length + column]
+                );
+                if (graph.cells.parent[cell] >= 0) answeredInPart++;
+              } catch (error) {
+                if (!(error instanceof NotWeighed)) throw error;
+              }
+            }
+          })
+        );
 
         expected.forEach((cost, pair) => {
           if (cost === Infinity) return;
@@ -277,5 +284,5 @@ it('finds the drives of a plain Dijkstra search, for any map, cells and order of
   );
   await fc.assert(property, { seed: 1, numRuns: 60, endOnFailure: true });
   expect(drivesChecked).toBeGreaterThan(3000);
-  expect(answeredInPart).toBeGreaterThan(20);
+  expect(answeredInPart).toBeGreaterThan(1000);
 });

@@ -8,6 +8,8 @@ import { weighGap, type Kerbside } from './Kerbside';
 import { shareBefore } from './RoadShapes';
 import type { Stop } from './Snapper';
 
+const NO_TURN: Weight = { cost: 0, extent: 0 };
+
 /** Whether driving on in this direction leads from one stop to the other past no junction. */
 export function liesAhead(from: Stop, to: Stop, direction: number): boolean {
   return (
@@ -57,11 +59,13 @@ export class DoorToDoor implements Weight {
     this.cost = Infinity;
     for (let leaving = 0; leaving < 2; leaving++) {
       for (let arriving = 0; arriving < 2; arriving++) {
-        const turnsFirst = leaving !== fromApproach;
-        const turnsLast = arriving !== toApproach;
-        const turning =
-          (turnsFirst ? from.turnCosts[fromApproach] : 0) +
-          (turnsLast ? to.turnCosts[arriving] : 0);
+        const first =
+          leaving === fromApproach
+            ? NO_TURN
+            : from.turnsOnLeaving[fromApproach];
+        const last =
+          arriving === toApproach ? NO_TURN : to.turnsOnArriving[arriving];
+        const turning = first.cost + last.cost;
         if (turning === Infinity) continue;
         const pair = cellOf(
           source,
@@ -79,10 +83,7 @@ export class DoorToDoor implements Weight {
           ));
         if (cost + turning >= this.cost) continue;
         this.cost = cost + turning;
-        this.extent =
-          extent +
-          (turnsFirst ? from.turnExtent : 0) +
-          (turnsLast ? to.turnExtent : 0);
+        this.extent = extent + first.extent + last.extent;
         this.leaving = leaving;
         this.arriving = arriving;
       }

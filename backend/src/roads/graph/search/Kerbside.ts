@@ -8,12 +8,15 @@ import {
 } from '../../rules';
 import type { Costing } from '../costing/Costing';
 import { BARRED } from '../costing/grades';
-import { costOf, extentOf, type Weight } from '../costing/weight';
+import { costOf, extentOf, sumOfWeights, type Weight } from '../costing/weight';
 import { NONE, type Network } from '../format';
 import type { Seeds } from '../hierarchy/UpwardSearch';
 import { statesOf, wayOf } from '../topology';
 import { edgesAt, shareBefore } from './RoadShapes';
 import type { Stop } from './Snapper';
+
+/** To reach the other kerb, a vehicle drives this far past the door, turns and comes back. */
+const OVERSHOOT_METRES = 10;
 
 export function weighGap(metres: number): Weight {
   return { cost: costOf(gapSeconds(metres)), extent: extentOf(metres, 0) };
@@ -23,9 +26,9 @@ export function weighGap(metres: number): Weight {
 export class Kerbside {
   /** The directions in which the vehicle may stand. */
   readonly approaches: number[];
-  /** By direction, the cost of turning on the spot out of it. */
-  readonly turnCosts: Float64Array;
-  readonly turnExtent: number;
+  /** By the direction before the turn. They cost Infinity where the vehicle cannot turn on the spot. */
+  readonly turnsOnLeaving: Weight[];
+  readonly turnsOnArriving: Weight[];
   readonly pullAway: Weight;
   /** One way between the road and the door. */
   readonly stretch: Weight;
@@ -44,17 +47,34 @@ export class Kerbside {
       edges.every((edge) => access.gradeOf(edge) < BARRED) &&
       mayTurnOnSpot(wayOf(network, edges[0]), vehicle);
     this.approaches = stop.edges.map((edge) => edge & 1);
-    this.turnCosts = Float64Array.from(edges, (edge) =>
-      mayTurn
+    this.turnsOnLeaving = edges.map((edge) => ({
+      cost: mayTurn
         ? turn.cost + access.penalty(edge, access.gradeOf(edge ^ 1))
-        : Infinity
-    );
-    this.turnExtent = turn.extent;
+        : Infinity,
+      extent: turn.extent,
+    }));
+    this.turnsOnArriving = edges.map((edge) => {
+      const share = this.turningPoint(edge) - shareBefore(stop, edge);
+      return sumOfWeights(
+        costing.along(edge, share),
+        this.turnsOnLeaving[edge & 1],
+        costing.along(edge ^ 1, share)
+      );
+    });
     this.pullAway = costing.weigh(edges[0], pullAwaySeconds(vehicle));
     this.isWalked = stop.island === NONE && stop.metres > DOORSTEP_METRES;
     this.stretch = this.isWalked
       ? { cost: costOf(walkSeconds(stop.metres - DOORSTEP_METRES)), extent: 0 }
       : weighGap(stop.island === NONE ? 0 : stop.metres);
+  }
+
+  /** The share of an edge after which a vehicle turns that arrives on the wrong side. */
+  turningPoint(edge: number): number {
+    const metres = this.network.segments.metres[edge >> 1];
+    return Math.min(
+      1,
+      shareBefore(this.stop, edge) + OVERSHOOT_METRES / metres
+    );
   }
 
   /** By direction, the drives to the states after the next junction. */
@@ -82,7 +102,8 @@ export class Kerbside {
 
   private isUsed(edge: number): boolean {
     return (
-      this.stop.edges.includes(edge) || this.turnCosts[edge & 1] < Infinity
+      this.stop.edges.includes(edge) ||
+      this.turnsOnLeaving[edge & 1].cost < Infinity
     );
   }
 }

@@ -8,7 +8,7 @@ import {
   needsDoorSide,
 } from '../../rules';
 import type { Access } from '../costing/Access';
-import { BARRED, PRIVATE } from '../costing/grades';
+import { BARRED, PRIVATE, TIGHT_TURN } from '../costing/grades';
 import { NONE, type Network } from '../format';
 import { wayOf } from '../topology';
 import { AddressStreets } from './AddressStreets';
@@ -23,6 +23,8 @@ import {
 const RADII_METRES = [LEEWAY_METRES + 50, 400, MAX_WALK_METRES];
 /** A road that leads to fewer edges than this, or from fewer, is isolated. */
 const REACH = 300;
+/** A road has no side in a junction or at its very end, so the kerb begins this far from there. */
+const CORNER_METRES = 5;
 
 /** Where a vehicle stands to serve a door. */
 export interface Stop extends Position, Kerb, Point {
@@ -89,13 +91,8 @@ export class Snapper {
         const edges = this.joinedEdges(road, vehicle);
         if (edges.length > 0) {
           const island = own === road ? NONE : this.islandOf(own, unhindered);
-          return stopAt(
-            door,
-            road,
-            this.onDoorSide(road, edges, vehicle),
-            false,
-            island
-          );
+          const stop = stopAt(door, road, edges, false, island);
+          return island === NONE ? this.onDoorSide(stop, road, vehicle) : stop;
         }
         if (this.joinedEdges(road, car).length > 0)
           limit = Math.min(limit, road.metres + LEEWAY_METRES);
@@ -111,7 +108,7 @@ export class Snapper {
         true
       );
     const edges = edgesAt(own).filter((edge) => vehicle.gradeOf(edge) < BARRED);
-    return stopAt(door, own, this.onDoorSide(own, edges, vehicle), true);
+    return this.onDoorSide(stopAt(door, own, edges, true), own, vehicle);
   }
 
   /** The roads where one can stop: the street of the address first, and then the nearest. */
@@ -154,17 +151,22 @@ export class Snapper {
 
   /**
    * The directions that can be both reached and left. The caller chooses between them by time alone,
-   * so one that needs a last resort is left out where the other does not.
+   * so one that needs a tight turn or a last resort is left out where the other does not.
    */
   private joinedEdges(road: Position, access: Access): number[] {
     const edges = edgesAt(road).filter((edge) => access.gradeOf(edge) < BARRED);
     const ownGrade = Math.min(...edges.map((edge) => access.gradeOf(edge)));
-    const freely = edges.filter(
-      (edge) => !this.confinement(access, [edge], ownGrade)
-    );
-    return freely.length > 0
-      ? freely
-      : edges.filter((edge) => !this.confinement(access, [edge], PRIVATE));
+    for (const grade of new Set([
+      ownGrade,
+      Math.max(ownGrade, TIGHT_TURN),
+      PRIVATE,
+    ])) {
+      const joined = edges.filter(
+        (edge) => !this.confinement(access, [edge], grade)
+      );
+      if (joined.length > 0) return joined;
+    }
+    return [];
   }
 
   private islandOf(road: Position, unhindered: Access): number {
@@ -175,17 +177,28 @@ export class Snapper {
   }
 
   private onDoorSide(
+    stop: Stop,
     { metresRight }: Projection,
-    edges: number[],
     access: Access
-  ): number[] {
+  ): Stop {
     const { network } = this;
-    if (edges.length < 2 || Math.abs(metresRight) < CENTRE_METRES) return edges;
-    const [forward, backward] = edges;
-    if (!needsDoorSide(wayOf(network, forward), access.conditions.vehicle))
-      return edges;
+    const [forward, backward] = stop.edges;
+    if (
+      stop.edges.length < 2 ||
+      Math.abs(metresRight) < CENTRE_METRES ||
+      !needsDoorSide(wayOf(network, forward), access.conditions.vehicle)
+    )
+      return stop;
     const drivesOnRight =
       network.junctions.drivesOnRight[network.edges.tail[forward]] === 1;
-    return [metresRight > 0 === drivesOnRight ? forward : backward];
+    const corner = Math.min(
+      0.5,
+      CORNER_METRES / network.segments.metres[stop.segment]
+    );
+    return {
+      ...stop,
+      along: Math.max(corner, Math.min(1 - corner, stop.along)),
+      edges: [metresRight > 0 === drivesOnRight ? forward : backward],
+    };
   }
 }

@@ -31,7 +31,7 @@ export interface Traversal {
 export interface Route extends Weight {
   from: Kerbside;
   to: Kerbside;
-  /** A turn on the spot at a stop is a traversal of no length. None when no road is driven. */
+  /** A turn on leaving follows a traversal of no length. None when no road is driven. */
   traversals: Traversal[];
 }
 
@@ -95,6 +95,10 @@ export function findRoute(metric: Metric, leg: Leg): Route | null {
   );
   if (leaving !== best.first)
     traversals.unshift(standingAt(leg.from, best.first));
-  if (arriving !== best.last) traversals.push(standingAt(leg.to, best.last));
+  if (arriving !== best.last) {
+    const past = traversals[traversals.length - 1];
+    past.end = to.turningPoint(past.edge);
+    traversals.push({ ...standingAt(leg.to, best.last), start: 1 - past.end });
+  }
   return { from, to, cost, extent, traversals };
 }
