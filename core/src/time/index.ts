@@ -15,6 +15,7 @@ export {
   shiftDate,
   sinceMidnight,
   timeOf,
+  utcDateAt,
   type Weekday,
   weekdayOf,
 } from './clock';
