@@ -7,6 +7,12 @@ import {
   removeStop,
   setEnd,
 } from '@route-optimizer/core/model';
+import { splitPlan } from '@route-optimizer/core/planning';
+import {
+  draftPlan,
+  fakePorts,
+  jobFor,
+} from '@route-optimizer/core/planningFixtures';
 import fc from 'fast-check';
 import { queryClient } from '@/shared/lib/queryClient';
 import {
@@ -130,4 +136,33 @@ test('a deletion that was cut short is finished later', async () => {
     )
   ).toBeNull();
   expect(await changePlan(route.id, (plan) => plan)).toBeNull();
+});
+
+test('the parts of a split round trip still join when one loses its last stop', async () => {
+  const context = editContext();
+  const draft = draftPlan(
+    { returnToStart: true, visits: [{}, {}, {}] },
+    context
+  );
+  const { plans } = await splitPlan(
+    { ...jobFor(draft), newId: context.newId },
+    fakePorts({ road: () => ({ minutes: 60, km: 4000 }) })
+  );
+  expect(plans.map(({ visits }) => visits.length)).toEqual([2, 1]);
+  for (const plan of plans) await savePlans(({ put }) => put(plan));
+  const [firstId, sequelId] = plans.map(({ route }) => route.id);
+  const [kept, last] = plans[0].visits;
+
+  await changePlan(firstId, (plan) =>
+    editStop(plan, last.id, { note: 'Ring' }, context)
+  );
+  expect(await stored(sequelId)).toEqual(plans[1]);
+  const first = await changePlan(firstId, (plan) =>
+    removeStop(plan, last.id, context)
+  );
+  expect(first.end).toBeNull();
+  expect(await stored(sequelId)).toMatchObject({
+    start: { address: kept.address, location: kept.location },
+    end: { address: 'Depot' },
+  });
 });
