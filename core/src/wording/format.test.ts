@@ -48,7 +48,7 @@ test.each([
         windows: [{ start: '22:00', end: '02:00', endsAfterDays: 1 }],
       },
     },
-    'Wed 3 Mar 22:00–02:00 next day',
+    'Wed 3 Mar 22:00 to Thu 4 Mar 02:00',
   ],
 ])('the window %o', (window, text) => {
   expect(formatHours(window.hours ?? ANY_TIME, METRIC)).toBe(text);

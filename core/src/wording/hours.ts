@@ -14,7 +14,7 @@ function formatWindow(
     (time) => time && formatClock(time, formats)
   );
   if (!until) return from ? `from ${from}` : 'all day';
-  if (date && endsAfterDays > 1)
+  if (date && endsAfterDays > 0)
     return `${from ? `${from} ` : ''}to ${formatDay(shiftDate(date, endsAfterDays))} ${until}`;
   const span = from ? `${from}–${until}` : `by ${until}`;
   if (endsAfterDays === 0) return span;
@@ -38,7 +38,7 @@ function formatWeekdays(weekdays: readonly number[]): string {
     .join(', ');
 }
 
-/** `09:00–12:00, 14:00–17:00`, `from 09:00 Mon–Fri`, `Wed 3 Mar 22:00–02:00 next day`, or null for any time. */
+/** `09:00–12:00, 14:00–17:00`, `from 09:00 Mon–Fri`, `22:00–02:00 next day`, or null for any time. */
 export function formatHours(hours: Hours, formats: Formats): string | null {
   if (hours.kind === 'any') return null;
   if (hours.kind === 'once') {
