@@ -54,10 +54,8 @@ export function everyLegOf(plan: Plan): RouteLeg[] {
     );
   for (const { stop, call } of callsAhead(plan))
     driveTo(doors.get(stop.id), call.leg, stop.id);
-  driveTo(
-    doors.get(destinationOf(plan)?.id ?? ''),
-    plan.record?.completion?.finalLeg
-  );
+  const endId = destinationOf(plan)?.id ?? '';
+  driveTo(doors.get(endId), plan.record?.completion?.finalLeg, endId);
   return legs;
 }
 

@@ -6,19 +6,21 @@ import {
   between,
   BUILT_IN_VEHICLES,
   departureOf,
+  findStop,
   pointOf,
   repeatedDaily,
   routeTotalsOf,
   statusOf,
 } from '../model';
 import { advance } from './actions';
+import { currentDoor } from './door';
 import { currentStop, isOpen } from './progress';
 import { undo, undoStepOf } from './undo';
 import { draftPlan, north, optimized, visitsOf } from '../planningFixtures';
 
 const visit = fc
   .record({
-    km: fc.integer({ min: -40, max: 40 }),
+    km: fc.oneof(fc.integer({ min: -40, max: 40 }), fc.constant(7)),
     serviceMin: fc.integer({ min: 0, max: 30 }),
     hours: fc.constantFrom(
       ANY_TIME,
@@ -42,13 +44,15 @@ const step = fc.record({
         'deliver',
         'fail',
         'skip',
-        'do-next'
+        'do-next',
+        'retry'
       ),
     },
     { weight: 1, arbitrary: fc.constantFrom('start', 'finish-early') }
   ),
   /** Null aims at the current stop. */
   target: fc.option(fc.nat(), { freq: 2 }),
+  wholeDoor: fc.boolean(),
   minutes: fc.integer({ min: 0, max: 300 }),
 });
 
@@ -73,7 +77,7 @@ async function drive({ sketch, steps }, check = () => {}) {
   let { plan, table } = await optimized(draftPlan(sketch));
   let clock = Date.parse(departureOf(plan));
   const closing = { kind: 'finish-early', target: null, minutes: 1 };
-  for (const { kind, target, minutes } of [
+  for (const { kind, target, wholeDoor, minutes } of [
     { kind: 'start', target: null, minutes: 0 },
     ...steps,
     closing,
@@ -85,15 +89,21 @@ async function drive({ sketch, steps }, check = () => {}) {
         : plan.visits[target % plan.visits.length];
     const action = ['start', 'finish-early'].includes(kind)
       ? { kind }
-      : { kind, stopId: stop?.id, reason: 'Closed' };
+      : {
+          kind,
+          stopId: stop?.id,
+          alsoIds: wholeDoor ? currentDoor(plan).map(({ id }) => id) : [],
+          reason: 'Closed',
+        };
     const before = structuredClone(plan);
-    const after = advance(plan, action, {
+    const context = {
       vehicle: BUILT_IN_VEHICLES.car,
       table,
       now: new Date(clock).toISOString(),
-    });
+    };
+    const after = advance(plan, action, context);
     expect(plan).toEqual(before);
-    check(plan, action, after);
+    check(plan, action, after, context);
     plan = after;
   }
   return plan;
@@ -103,7 +113,8 @@ it('keeps the state rules through any actions', async () => {
   await fc.assert(
     fc.asyncProperty(run, async (script) => {
       await drive(script, (before, action, after) => {
-        if (statusOf(before) === 'completed') return expect(after).toBe(before);
+        if (statusOf(before) === 'completed' && action.kind !== 'retry')
+          return expect(after).toBe(before);
         expect(statusOf(after)).toBe(
           visitsOf(after).some(isOpen) ? 'active' : 'completed'
         );
@@ -118,6 +129,15 @@ it('keeps the state rules through any actions', async () => {
         for (const old of visitsOf(before)) {
           const stop = visitsOf(after).find(({ id }) => id === old.id);
           expect(stop.number).toBe(old.number);
+          if (action.kind === 'retry' && stop.status !== old.status) {
+            expect(['failed', 'skipped']).toContain(old.status);
+            expect(stop).toMatchObject({
+              id: action.stopId,
+              status: 'pending',
+            });
+            expect(after.record.events).toMatchObject(before.record.events);
+            continue;
+          }
           if (!isOpen(old)) expect(stop).toEqual(old);
           if (action.kind === 'finish-early' && isOpen(old))
             expect(stop.status).toBe('skipped');
@@ -133,16 +153,13 @@ it('keeps the state rules through any actions', async () => {
   );
 });
 
-it('undoes any action exactly, from a step that has been stored as text', async () => {
+it('undoes any action, from a step that has been stored as text', async () => {
   await fc.assert(
     fc.asyncProperty(run, async (script) => {
-      await drive(script, (before, action, after) => {
-        expect(
-          undo(
-            after,
-            JSON.parse(JSON.stringify(undoStepOf(before, action, after)))
-          )
-        ).toEqual(before);
+      await drive(script, (before, action, after, context) => {
+        const step = JSON.stringify(undoStepOf(before, action, after));
+        const { visits, record } = undo(after, JSON.parse(step), context);
+        expect([visits, record]).toEqual([before.visits, before.record]);
       });
     }),
     { numRuns: 40 }
@@ -161,7 +178,9 @@ it('gives History the sums over its routes, and each route the distance driven',
           const { route, start, record } = plan;
           const path = [
             start,
-            ...visitsOf(plan).filter((stop) => stop.arrival),
+            ...record.events
+              .filter(({ arrival }) => arrival)
+              .map(({ stopId }) => findStop(plan, stopId)),
             ...(route.returnToStart && !record.completion.isEarly
               ? [start]
               : []),

@@ -2,53 +2,15 @@ import { describe, expect, it } from 'vitest';
 import {
   addStops,
   between,
-  BUILT_IN_VEHICLES,
   defaultStopDetails,
   editStop,
   locatedAt,
   routeTotalsOf,
   statusOf,
 } from '../model';
-import { advance } from './actions';
-import { currentStop } from './progress';
+import { runOf } from '../runningFixtures';
 import { canUndo, undo, undoStepOf } from './undo';
-import {
-  draftPlan,
-  north,
-  optimized,
-  testContext,
-  visitsOf,
-} from '../planningFixtures';
-
-/** Stops lie 5, 10 and 15 km north of the depot, at a minute a kilometre, with 10 minutes of service. */
-async function runOf(sketch = {}, visits = [{}, {}, {}]) {
-  const { plan, table } = await optimized(
-    draftPlan({
-      ...sketch,
-      visits: visits.map((visit) => ({ serviceMin: 10, ...visit })),
-    })
-  );
-  const run = {
-    plan,
-    act(kind, clock, more = {}) {
-      const context = {
-        vehicle: BUILT_IN_VEHICLES.car,
-        table,
-        now: `2027-03-02T${clock.padEnd(8, ':00')}+01:00`,
-      };
-      const action = ['start', 'finish-early'].includes(kind)
-        ? { kind }
-        : { kind, stopId: currentStop(run.plan)?.id, ...more };
-      run.plan = advance(run.plan, action, context);
-      return run;
-    },
-    etas: () =>
-      visitsOf(run.plan).map(
-        ({ eta, arrival }) => (eta ?? arrival?.servedAt)?.slice(11, 16) ?? null
-      ),
-  };
-  return run;
-}
+import { north, testContext, visitsOf } from '../planningFixtures';
 
 describe('ETAs', () => {
   it('follow the real start, the arrival and the completion', async () => {
@@ -214,5 +176,5 @@ it('does not undo past a later edit', async () => {
     { now: '2027-03-02T08:02:00Z' }
   );
   expect(canUndo(edited, step)).toBe(false);
-  expect(undo(edited, step)).toBe(edited);
+  expect(undo(edited, step, {})).toBe(edited);
 });

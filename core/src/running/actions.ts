@@ -2,38 +2,43 @@ import {
   type Attempt,
   destinationOf,
   type DriveRecord,
-  type Failure,
-  pendingVisits,
   type Plan,
   pointOf,
+  shipmentsOf,
   stateOf,
-  statusOf,
   type Stop,
   type Waypoint,
   zoneOf,
 } from '../model';
-import { reorderPlan, rescheduleRest } from '../planning';
-import type { RoadData } from '../schedule';
-import {
-  instantIn,
-  type IsoInstant,
-  type Seconds,
-  timeOf,
-  zoneAt,
-} from '../time';
-import { currentStop, lastReached, openVisits, originOf } from './progress';
-import { arrived, attempted, skipped } from './stopStates';
+import { instantIn, type IsoDate, type Seconds, timeOf, zoneAt } from '../time';
+import { currentDoor } from './door';
+import { leftBehind } from './loading';
+import { doNext, retried } from './order';
+import { lastReached, openVisits, retimed, type RunContext } from './progress';
+import { started } from './start';
+import { arrivalsAt, arrived, attempted, skipped } from './stopStates';
 
-export type RunAction =
-  | { kind: 'start' | 'reload' | 'finish-early' }
-  | { kind: 'arrive' | 'deliver' | 'skip' | 'do-next'; stopId: string }
-  | { kind: 'fail'; stopId: string; reason: string };
-
-export interface RunContext extends RoadData {
-  now: IsoInstant;
+/** A stop of the current door, and with `alsoIds` others of that door. */
+export interface Parcels {
+  stopId: string;
+  alsoIds?: string[];
 }
 
+type DoorAction = Parcels &
+  ({ kind: 'deliver' | 'skip' } | { kind: 'fail'; reason: string });
+
+export type RunAction =
+  /** `date` moves the route to another day first. */
+  | { kind: 'start'; date?: IsoDate }
+  | { kind: 'reload' | 'finish-early' }
+  | { kind: 'arrive' | 'do-next' | 'retry'; stopId: string }
+  | DoorAction;
+
 type Running = Plan & { record: DriveRecord };
+
+function isRunning(plan: Plan): plan is Running {
+  return plan.record !== null && plan.record.completion === null;
+}
 
 /**
  * Takes one step of a run and times what is left from that moment. An action that the rules do not
@@ -44,146 +49,132 @@ export function advance(
   action: RunAction,
   context: RunContext
 ): Plan {
-  if (action.kind === 'do-next') {
-    const outcome = doNext(plan, action.stopId, context);
-    return outcome.kind === 'planned' ? outcome.plan : plan;
-  }
+  const next = stepped(plan, action, context);
+  if (next === plan || !isRunning(next) || openVisits(next).length > 0)
+    return next;
+  const isEarly = action.kind === 'finish-early' && openVisits(plan).length > 0;
+  return completed(next, isEarly, timeOf(context.now));
+}
+
+function stepped(plan: Plan, action: RunAction, context: RunContext): Plan {
+  if (action.kind === 'start') return started(plan, action.date, context);
+  if (action.kind === 'retry') return retried(plan, action.stopId, context);
+  if (!isRunning(plan)) return plan;
   const now = timeOf(context.now);
-  const record =
-    action.kind === 'start'
-      ? started(plan, now)
-      : recordAfter(plan, action, now);
-  if (!record) return plan;
-  const stamped = {
-    ...plan,
-    route: { ...plan.route, updatedAt: context.now },
-    record,
-  };
-  const timed = {
-    ...rescheduleRest(stamped, originOf(stamped, context.now), context),
-    record,
-  };
-  if (openVisits(timed).length > 0) return timed;
-  return completed(
-    timed,
-    action.kind === 'finish-early' && openVisits(plan).length > 0,
-    now
-  );
+  const timed = (next: Plan | null): Plan =>
+    next ? retimed(next, context) : plan;
+  switch (action.kind) {
+    case 'do-next': {
+      const outcome = doNext(plan, action.stopId, context);
+      return outcome.kind === 'planned' ? outcome.plan : plan;
+    }
+    case 'finish-early':
+      return timed(
+        logged(
+          plan,
+          openVisits(plan).map((stop) => skipped(plan, stop, now))
+        )
+      );
+    case 'reload':
+      return timed(reloaded(plan, now));
+    case 'arrive':
+      return timed(reached(plan, action.stopId, now));
+    case 'deliver':
+    case 'fail':
+    case 'skip':
+      return timed(handled(plan, action, now));
+  }
 }
 
-/** An arrived stop is finished first, so the stop goes to the head of the pending ones. Its load can forbid that. */
-export function doNext(
-  plan: Plan,
-  stopId: string,
-  context: RunContext
-): { kind: 'planned'; plan: Plan } | Failure {
-  const pending = pendingVisits(plan);
-  if (
-    statusOf(plan) !== 'active' ||
-    pending.findIndex(({ id }) => id === stopId) < 1
-  )
-    return { kind: 'planned', plan };
-  return reorderPlan(
-    plan,
-    {
-      stopId,
-      toIndex: plan.visits.length - pending.length,
-      origin: originOf(plan, context.now),
-    },
-    context
-  );
-}
-
-/** The deliveries that stay behind when the vehicle is loaded for a trip. */
-function leftBehind({ visits, schedule }: Plan, trip: number): string[] {
-  return visits
-    .filter(
-      ({ id, task, shipment }) =>
-        task === 'delivery' &&
-        !shipment &&
-        (schedule?.calls[id]?.trip ?? 0) > trip
-    )
-    .map(({ id }) => id);
-}
-
-function started(plan: Plan, now: Seconds): DriveRecord | null {
-  const { visits, schedule } = plan;
-  if (plan.record || !schedule) return null;
-  return {
-    startedAt: instantIn(now, zoneOf(plan)),
-    numbers: Object.fromEntries(visits.map(({ id }, index) => [id, index + 1])),
-    promised: {
-      etas: Object.fromEntries(
-        visits.map(({ id }) => [id, schedule.calls[id]?.eta])
-      ),
-      finishAt: schedule.finish.eta,
-      pace: schedule.pace,
-    },
-    leftAtDepotIds: leftBehind(plan, 1),
-    events: [],
-    completion: null,
-  };
-}
-
-/** The record with the reload that is due before the stop, if there is one. */
-function reloadedFor(plan: Running, stop: Stop, now: Seconds): DriveRecord {
-  const call = plan.schedule?.calls[stop.id];
+/** With the reload that is due before the current stop, or null if none is. */
+function reloaded(plan: Running, now: Seconds): Running | null {
+  const call = plan.schedule?.calls[openVisits(plan)[0]?.id];
   const point = pointOf(plan.start);
-  if (!call?.reload || !point) return plan.record;
+  if (!call?.reload || !point) return null;
   const reload: Waypoint = {
     kind: 'reload',
     at: instantIn(now, zoneOf(plan)),
     point,
     leg: call.reload.leg,
   };
-  return {
+  const record = {
     ...plan.record,
     leftAtDepotIds: leftBehind(plan, call.trip),
     events: [...plan.record.events, reload],
   };
+  return { ...plan, record };
 }
 
-/** An attempt's outcome takes the place of its arrival. */
-function logged(record: DriveRecord, ...attempts: Attempt[]): DriveRecord {
-  const kept = record.events.filter(
+/** The attempts take the place of an arrival, and their stops go ahead of the pending ones. */
+function logged(plan: Running, attempts: Attempt[]): Running {
+  const kept = plan.record.events.filter(
     (event) => event.kind !== 'attempt' || event.status !== 'arrived'
   );
-  return { ...record, events: [...kept, ...attempts] };
+  const open = new Map(openVisits(plan).map((stop) => [stop.id, stop]));
+  const visits = new Set([
+    ...plan.visits.filter(({ id }) => !open.has(id)),
+    ...attempts.flatMap(({ stopId }) => open.get(stopId) ?? []),
+    ...plan.visits,
+  ]);
+  return {
+    ...plan,
+    visits: Array.from(visits),
+    record: { ...plan.record, events: [...kept, ...attempts] },
+  };
 }
 
-function recordAfter(
-  plan: Plan,
-  action: RunAction,
+// Being at a stop implies the reload before it.
+
+function reached(plan: Running, stopId: string, now: Seconds): Running | null {
+  const [stop] = currentDoor(plan);
+  if (stop?.id !== stopId || stateOf(plan, stopId).status !== 'pending')
+    return null;
+  const [arrival] = arrivalsAt(plan, [stop], now);
+  return logged(reloaded(plan, now) ?? plan, [arrived(stop, arrival)]);
+}
+
+function handled(
+  plan: Running,
+  action: DoorAction,
   now: Seconds
-): DriveRecord | null {
-  const { record } = plan;
-  if (!record || record.completion) return null;
-  if (action.kind === 'finish-early')
-    return logged(
-      record,
-      ...openVisits(plan).map((stop) => skipped(plan, stop, now))
+): Running | null {
+  const door = currentDoor(plan);
+  const ids = new Set([action.stopId, ...(action.alsoIds ?? [])]);
+  const chosen = door.filter(({ id }) => ids.has(id));
+  if (chosen.length < ids.size) return null;
+  const hasArrived = stateOf(plan, door[0].id).status === 'arrived';
+  const stranded = action.kind === 'deliver' ? [] : deliveriesOf(plan, chosen);
+  const skip = (stop: Stop): Attempt => skipped(plan, stop, now);
+  if (action.kind === 'skip')
+    return hasArrived ? null : logged(plan, [...chosen, ...stranded].map(skip));
+
+  const left = door.filter(
+    (stop) => !chosen.includes(stop) && !stranded.includes(stop)
+  );
+  const arrivals = arrivalsAt(plan, [...chosen, ...left], now);
+  const reason = action.kind === 'fail' ? action.reason.trim() : undefined;
+  if (reason === '') return null;
+  const attempts = [
+    ...chosen.map((stop, index) =>
+      attempted(plan, stop, arrivals[index], now, reason)
+    ),
+    ...stranded.map(skip),
+  ];
+  if (hasArrived && left.length > 0)
+    attempts.push(arrived(left[0], arrivals[chosen.length]));
+  return logged(reloaded(plan, now) ?? plan, attempts);
+}
+
+/** The pending deliveries whose goods these stops were to collect. */
+function deliveriesOf(plan: Plan, collections: readonly Stop[]): Stop[] {
+  return shipmentsOf(plan.visits)
+    .pairs.filter(({ collection }) => collections.includes(collection))
+    .map(({ delivery }) => delivery)
+    .filter(
+      (stop) =>
+        stateOf(plan, stop.id).status === 'pending' &&
+        !collections.includes(stop)
     );
-  const stop = currentStop(plan);
-  if (!stop || ('stopId' in action && action.stopId !== stop.id)) return null;
-  const isPending = stateOf(plan, stop.id).status === 'pending';
-  // Being at a stop implies the reload before it.
-  const reloaded = reloadedFor({ ...plan, record }, stop, now);
-  switch (action.kind) {
-    case 'reload':
-      return reloaded === record ? null : reloaded;
-    case 'arrive':
-      return isPending ? logged(reloaded, arrived(plan, stop, now)) : null;
-    case 'skip':
-      return isPending ? logged(record, skipped(plan, stop, now)) : null;
-    case 'deliver':
-      return logged(reloaded, attempted(plan, stop, now));
-    case 'fail':
-      return action.reason.trim()
-        ? logged(reloaded, attempted(plan, stop, now, action.reason.trim()))
-        : null;
-    default:
-      return null;
-  }
 }
 
 /** The figures become those of the legs driven, with the final leg unless the run was cut short. */

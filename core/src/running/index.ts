@@ -1,22 +1,32 @@
-export { advance, type RunAction } from './actions';
+export { advance, type Parcels, type RunAction } from './actions';
+export { stopsWithCode } from './barcodes';
+export { callLink, dialledNumber, textLink } from './contactLinks';
+export { atFirstAddress, currentDoor, doorsAhead } from './door';
+export { firstWithoutRoom, isLoadedAtStart, loadingList } from './loading';
 export {
   browserLink,
   type DeviceKind,
   type NavigationLink,
   navigationLinks,
 } from './navigationLinks';
+export { canDoNext, canRetry, doNext, missedCollectionOf } from './order';
 export {
   currentStop,
+  isMissed,
   isOpen,
   lastReached,
   openVisits,
   originOf,
 } from './progress';
 export {
+  attemptsEnded,
   EMPTY_PROOF_ENTRY,
-  hasInk,
+  isSignature,
+  kmFromDoor,
   MAX_PROOF_PHOTOS,
   type ProofEntry,
   provesDelivery,
 } from './proof';
+export { type Reordering, weighReordering } from './reoptimizing';
+export { canPutBack, dateToMoveTo, putBack } from './start';
 export { canUndo, undo, type UndoStep, undoStepOf } from './undo';

@@ -11,7 +11,8 @@ import {
   type Stop,
   type StopStatus,
 } from '../model';
-import type { Origin } from '../schedule';
+import { rescheduleRest } from '../planning';
+import type { Origin, RoadData } from '../schedule';
 import { type IsoInstant, timeOf } from '../time';
 
 // A running route keeps its visits in three groups: those handled, in the order of handling, then
@@ -20,8 +21,16 @@ import { type IsoInstant, timeOf } from '../time';
 /** A position this near the last stop is still that stop. */
 const SAME_PLACE_KM = 0.05;
 
+export interface RunContext extends RoadData {
+  now: IsoInstant;
+}
+
 export function isOpen({ status }: { status: StopStatus }): boolean {
   return status === 'pending' || status === 'arrived';
+}
+
+export function isMissed({ status }: { status: StopStatus }): boolean {
+  return status === 'failed' || status === 'skipped';
 }
 
 export function openVisits(plan: Plan): Stop[] {
@@ -78,4 +87,12 @@ export function originOf(
     greatCircleKm(position, last.point) > SAME_PLACE_KM
     ? { point: position, drivenFrom: last.point, at: timeOf(now) }
     : { ...last, at: timeOf(now) };
+}
+
+/** The plan as changed at this moment, with what is left timed from then. */
+export function retimed(plan: Plan, context: RunContext): Plan {
+  const stamped = { ...plan, route: { ...plan.route, updatedAt: context.now } };
+  return statusOf(plan) === 'active'
+    ? rescheduleRest(stamped, originOf(stamped, context.now), context)
+    : stamped;
 }

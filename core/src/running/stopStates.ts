@@ -1,6 +1,7 @@
 import {
   type Arrival,
   type Attempt,
+  type Leg,
   type Plan,
   stateOf,
   type Stop,
@@ -8,36 +9,44 @@ import {
 } from '../model';
 import { wholeMinutes, windowAround } from '../schedule';
 import { instantIn, type IsoInstant, type Seconds, timeOf } from '../time';
+import { openVisits } from './progress';
 
 /** An instant written on the stop's own clock. */
 function stampAt(plan: Plan, stop: Stop, time: Seconds): IsoInstant {
   return instantIn(time, zoneOf(plan, stop));
 }
 
-function arrivalAt(
+const NO_DRIVE: Leg = { km: 0, drive: 0, estimated: false, rests: [] };
+
+/** The arrival at the current door, as it counts for each of its stops. The drive goes to the first. */
+export function arrivalsAt(
   plan: Plan,
-  stop: Stop,
-  now: Seconds,
-  isTapped: boolean
-): Arrival {
-  const state = stateOf(plan, stop.id);
-  if (state.status === 'arrived') return state.arrival;
-  const { opensAt, closesAt } = windowAround(plan, stop, now);
-  return {
-    at: stampAt(plan, stop, now),
-    isTapped,
-    servedAt: stampAt(plan, stop, Math.max(now, opensAt)),
-    lateBy: wholeMinutes(Math.max(0, now - closesAt)),
-    leg: plan.schedule?.calls[stop.id]?.leg ?? null,
-  };
+  stops: readonly Stop[],
+  now: Seconds
+): Arrival[] {
+  const [{ id }] = openVisits(plan);
+  const state = stateOf(plan, id);
+  const tapped = state.status === 'arrived' ? state.arrival : null;
+  const at = tapped ? timeOf(tapped.at) : now;
+  const leg = (tapped ?? plan.schedule?.calls[id])?.leg ?? null;
+  return stops.map((stop, index) => {
+    const { opensAt, closesAt } = windowAround(plan, stop, at);
+    return {
+      at: stampAt(plan, stop, at),
+      isTapped: tapped !== null,
+      servedAt: stampAt(plan, stop, Math.max(at, opensAt)),
+      lateBy: wholeMinutes(Math.max(0, at - closesAt)),
+      leg: index === 0 ? leg : leg && NO_DRIVE,
+    };
+  });
 }
 
-export function arrived(plan: Plan, stop: Stop, now: Seconds): Attempt {
+export function arrived(stop: Stop, arrival: Arrival): Attempt {
   return {
     kind: 'attempt',
     stopId: stop.id,
     status: 'arrived',
-    arrival: arrivalAt(plan, stop, now, true),
+    arrival: { ...arrival, isTapped: true },
   };
 }
 
@@ -45,10 +54,10 @@ export function arrived(plan: Plan, stop: Stop, now: Seconds): Attempt {
 export function attempted(
   plan: Plan,
   stop: Stop,
+  arrival: Arrival,
   now: Seconds,
   reason?: string
 ): Attempt {
-  const arrival = arrivalAt(plan, stop, now, false);
   return {
     kind: 'attempt',
     stopId: stop.id,

@@ -1,6 +1,7 @@
 import type { Plan } from '../model';
 import type { IsoInstant } from '../time';
 import type { RunAction } from './actions';
+import { retimed, type RunContext } from './progress';
 
 /** The way back from the last action. It is plain JSON, so it can be stored. */
 export interface UndoStep {
@@ -23,6 +24,7 @@ export function canUndo(plan: Plan, step: UndoStep): boolean {
   return plan.route.updatedAt === step.leftAt;
 }
 
-export function undo(plan: Plan, step: UndoStep): Plan {
-  return canUndo(plan, step) ? step.before : plan;
+/** The record goes back, and the ETAs count from now. */
+export function undo(plan: Plan, step: UndoStep, context: RunContext): Plan {
+  return canUndo(plan, step) ? retimed(step.before, context) : plan;
 }

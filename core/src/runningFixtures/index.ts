@@ -14,6 +14,9 @@ import { instantIn, timeOf } from '../time';
 import { RoadTable } from '../travel';
 import { BERLIN, type PlanSketch } from '../planningFixtures';
 
+export { type Driver, drivenBy, SLOW_DRIVER } from './driver';
+export { runOf } from './run';
+
 const TAGS = ['fragile', 'cold', 'cash', 'return', 'bulky'];
 
 /** A round trip in town, with labels, IDs, tags and some windows. */

@@ -27,4 +27,5 @@ export {
   type MatrixRequest,
   type PlanningPorts,
   type RoutedLeg,
+  type TurnStep,
 } from './ports';

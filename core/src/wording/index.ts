@@ -1,5 +1,13 @@
+export {
+  type AttemptRow,
+  attemptRowsOf,
+  describeDistanceFromDoor,
+  describeMissedCollection,
+  describePlannedFinish,
+} from './attempts';
 export { roadNoticesAt, type StopBadge } from './badges';
 export { csvHeader, csvRows } from './csv';
+export { arrivalMessage, describeReordering, describeTurn } from './driving';
 export {
   describeFailure,
   describeRefusedMove,

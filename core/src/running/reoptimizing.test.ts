@@ -1,0 +1,49 @@
+import { expect, it } from 'vitest';
+import { between, routeTotalsOf } from '../model';
+import { north, optimized } from '../planningFixtures';
+import { runOf } from '../runningFixtures';
+import { originOf } from './progress';
+import { weighReordering } from './reoptimizing';
+
+async function weigh(run, position) {
+  const { now, ...roads } = run.at('09:00');
+  const origin = originOf(run.plan, now, position);
+  const { plan, table } = await optimized(run.plan, undefined, {
+    ...roads,
+    origin,
+  });
+  return weighReordering(run.plan, plan, origin, { ...roads, table });
+}
+
+async function farthestFirst(stops) {
+  const run = (await runOf({}, stops)).act('start', '09:00');
+  return run.act('do-next', '09:00', { stopId: run.idOf(stops.length) });
+}
+
+it('offers an order that saves a real drive', async () => {
+  expect(await weigh(await farthestFirst([{}, {}, {}]))).toMatchObject({
+    isWorthIt: true,
+    moved: 1,
+    change: { drive: -900 },
+  });
+});
+
+it('keeps the order for a gain of a minute, unless that saves a window', async () => {
+  const stops = [north(5), north(6)];
+  const run = await farthestFirst(stops);
+  expect(await weigh(run)).toMatchObject({
+    isWorthIt: false,
+    kept: { visits: run.plan.visits },
+  });
+  stops[0].hours = between(null, '09:16');
+  expect((await weigh(await farthestFirst(stops))).isWorthIt).toBe(true);
+});
+
+it('between two stops, keeps the distance driven and takes it for no gain', async () => {
+  const run = (await runOf()).act('start', '08:50').act('deliver', '08:56');
+  const { kept, change } = await weigh(run, north(9));
+  expect(change.drive).toBe(0);
+  expect(routeTotalsOf(kept).km).toBeCloseTo(15);
+  run.plan = kept;
+  expect(run.etas()[1]).toBe('09:01');
+});
