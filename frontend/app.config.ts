@@ -19,7 +19,7 @@ const ANDROID_NAVIGATION = [
 ];
 
 const CAMERA_REASON =
-  'The camera takes delivery photos, which stay on this phone, and photos of address lists, which your server reads.';
+  'The camera reads barcodes, and takes delivery photos, which stay on this phone, and photos of address lists, which your server reads.';
 
 export default {
   name: 'Route Optimizer',
@@ -71,7 +71,6 @@ export default {
         cameraPermission: CAMERA_REASON,
         microphonePermission: false,
         recordAudioAndroid: false,
-        barcodeScannerEnabled: false,
       },
     ],
     [
@@ -87,7 +86,7 @@ export default {
       'expo-location',
       {
         locationWhenInUsePermission:
-          'Your position is saved with each proof of delivery, and sent to your server when you plan a route from where you are.',
+          'Your position is shown on the map of a drive, saved with each proof of delivery, and sent to your server when you plan a route from where you are.',
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
         motionUsagePermission: false,

@@ -1,8 +1,8 @@
 export { advance, type Parcels, type RunAction } from './actions';
-export { stopsWithCode } from './barcodes';
+export { type Scan, scanAtDoor, scanForLoading, stopsWithCode } from './barcodes';
 export { callLink, dialledNumber, textLink } from './contactLinks';
 export { atFirstAddress, currentDoor, doorsAhead } from './door';
-export { firstWithoutRoom, isLoadedAtStart, loadingList } from './loading';
+export { firstWithoutRoom, hasParcels,  loadingList } from './loading';
 export {
   browserLink,
   type DeviceKind,
@@ -12,9 +12,9 @@ export {
 export { canDoNext, canRetry, doNext, missedCollectionOf } from './order';
 export {
   currentStop,
-  isMissed,
   isOpen,
   lastReached,
+  nextPlace,
   openVisits,
   originOf,
 } from './progress';

@@ -1,6 +1,7 @@
 import { greatCircleKm, type Point } from '../geo';
 import {
   type Approach,
+  destinationOf,
   findStop,
   legDrivenTo,
   type Plan,
@@ -39,6 +40,13 @@ export function openVisits(plan: Plan): Stop[] {
 
 export function currentStop(plan: Plan): Stop | null {
   return statusOf(plan) === 'active' ? (openVisits(plan)[0] ?? null) : null;
+}
+
+/** Where the vehicle goes now: to the current stop, back for a reload, or after the last stop to the end. */
+export function nextPlace(plan: Plan): Stop | null {
+  const stop = currentStop(plan);
+  if (!stop) return destinationOf(plan);
+  return plan.schedule?.calls[stop.id]?.reload ? plan.start : stop;
 }
 
 /** Where and how the vehicle last stood. A stop added offline has no roads yet, so it does not count. */

@@ -1,4 +1,4 @@
-import { formatCount, pendingVisits, type Units } from '../model';
+import { formatCount, pendingVisits, type Stop, type Units } from '../model';
 import type { Reordering } from '../running';
 import {
   dateOf,
@@ -14,7 +14,7 @@ import { formatStretch } from './attempts';
 import {
   formatDistance,
   formatDuration,
-  formatEta,
+  formatEta, formatLoad,
   type Formats,
 } from './format';
 import type { StopRow } from './itinerary';
@@ -50,6 +50,18 @@ export function describeTurn(
     distance:
       metres < SHORTEST_METRES ? '' : formatStretch(metres / 1000, units),
   };
+}
+
+/** `Collect · P7004 · 9.7 kg · 3 parcels`: what tells a parcel from the others of its door. */
+export function describeParcel(stop: Stop, units: Units): string {
+  return [
+    stop.task === 'collection' && 'Collect',
+    stop.externalId,
+    formatLoad(stop.load, units),
+    stop.shipment && `Shipment ${stop.shipment}`,
+  ]
+    .filter(Boolean)
+    .join(' · ');
 }
 
 /** A text to the customer. It promises no time that has passed. */

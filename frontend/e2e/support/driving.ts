@@ -3,11 +3,20 @@ import { newRoute, optimize, pasteStops } from './routes';
 
 export const DEPOT = '42.3, -93.31';
 
+/** Starts the route on its own date, whatever today is. */
+export async function pressStart(page) {
+  const offer = page.getByTestId('start-keep-date');
+  const card = page.getByTestId('route-run-current');
+  await page.getByTestId('optimized-route-start').click();
+  await expect(offer.or(card)).toBeVisible();
+  if (await offer.isVisible()) await offer.click();
+  await expect(card).toBeVisible();
+}
+
 /** From the editor of a route with its stops to the run view. */
 export async function optimizeAndStart(page) {
   await optimize(page);
-  await page.getByTestId('optimized-route-start').click();
-  await expect(page.getByTestId('route-run-current')).toBeVisible();
+  await pressStart(page);
 }
 
 export async function startRoute(page, stops) {

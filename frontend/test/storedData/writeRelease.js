@@ -140,25 +140,8 @@ async function optimized(name) {
 async function act(routeId, action, entry) {
   const plan = await loadPlan(routeId);
   const stopId = currentStop(plan)?.id;
-  const { now, newId } = editContext();
-  const delivery = entry && {
-    proof: {
-      id: newId(),
-      stopId,
-      capturedAt: now,
-      attempt: 1,
-      position: { lat: 52.51, lon: 13.4 },
-      ...entry,
-    },
-    draft: { ...entry, signatureStrokes: null },
-  };
-  await recordAction(
-    routeId,
-    action.kind === 'start' ? action : { ...action, stopId },
-    await roadsOf(plan),
-    delivery
-  );
-  jest.setSystemTime(Date.now() + 7 * 60_000);
+  if (entry) await saveDraft(routeId, stopId, { ...entry, signatureStrokes: null });
+  await recordAction(plan, action.kind === 'start' ? action : { ...action, stopId }, { lat: 52.51, lon: 13.4 });
 }
 
 function takePhoto(routeId) {

@@ -17,6 +17,8 @@ export const linking: LinkingOptions<ScreenParams> = {
       OptimizedRoute: 'routes/:routeId/optimized',
       RouteRun: 'routes/:routeId/run',
       ProofCapture: 'routes/:routeId/proof/:stopId',
+      LoadingList: 'routes/:routeId/loading',
+      DoorCheck: 'routes/:routeId/scan',
       RouteDetail: 'routes/:routeId/detail',
       VehicleEditor: 'vehicle/:vehicleId?',
       ...(__DEV__ && { Preview: 'preview' }),

@@ -87,7 +87,7 @@ test.each(RELEASES)(
     });
 
     const skip = { kind: 'skip', stopId: Active.plan.visits[1].id };
-    await recordAction(Active.plan.route.id, skip, await roadsOf(Active.plan));
+    await recordAction(Active.plan, skip);
     expect(Completed.photos).toHaveLength(1);
     await deleteRoute(Completed.plan.route.id);
 

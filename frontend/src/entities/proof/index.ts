@@ -1,12 +1,15 @@
 export {
-  commitProof,
+  commitProofs,
   draftQuery,
   locateProof,
   readDraft,
   readProofs,
-  reopenProof,
+  reopenProofs,
   saveDraft,
+  selectDrafts,
+  showDrafts,
   type ProofDraft,
+  type ProofDrafts,
 } from './api/proofStore';
 export { keepPhoto, photoThumbnail } from './api/photos';
 export { FigureGrid } from './ui/FigureGrid';

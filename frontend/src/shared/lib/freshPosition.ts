@@ -11,7 +11,7 @@ interface Position {
 
 const OLDEST_FIX_MS = 60_000;
 
-async function askDevice(): Promise<Position | null> {
+async function askDevice(withinMetres: number): Promise<Position | null> {
   if (!(await requestForegroundPermissionsAsync()).granted) return null;
   // Only the browser reads `maximumAge`, and without it would answer with a fix of any age.
   const options = {
@@ -20,14 +20,15 @@ async function askDevice(): Promise<Position | null> {
     maximumAge: OLDEST_FIX_MS,
   };
   const { coords } = await getCurrentPositionAsync(options);
+  if ((coords.accuracy ?? 0) > withinMetres) return null;
   return { lat: coords.latitude, lon: coords.longitude };
 }
 
-/** Where the device is now. Null when that is refused, unknown, or not known within `waitMs`. */
-export function freshPosition(waitMs: number): Promise<Position | null> {
+/** Where the device is now. Null when that is refused, unknown, or not known within `waitMs` and `withinMetres`. */
+export function freshPosition(waitMs: number, withinMetres = Infinity): Promise<Position | null> {
   return new Promise((resolve) => {
     const timer = setTimeout(resolve, waitMs, null);
-    askDevice()
+    askDevice(withinMetres)
       .then(resolve, () => resolve(null))
       .finally(() => clearTimeout(timer));
   });

@@ -23,7 +23,10 @@ export type ScreenParams = {
   OptimizedRoute: { routeId: string };
   RouteRun: { routeId: string };
   ProofCapture: { routeId: string; stopId: string };
-  RouteDetail: { routeId: string };
+  LoadingList: { routeId: string };
+  DoorCheck: { routeId: string };
+  /** With `stopId` it shows that stop alone. */
+  RouteDetail: { routeId: string; stopId?: string };
   /** Without `vehicleId` it adds a vehicle. */
   VehicleEditor: { vehicleId?: string };
   Preview: { state?: string } | undefined;

@@ -9,15 +9,19 @@ import { queryClient } from '@/shared/lib/queryClient';
 import {
   readRouteRecord,
   userDatabase,
+  writeRouteJson,
   writeRouteRecord,
   type Connection,
 } from '@/shared/storage';
 
-/** A proof that is still being made. It is stored on every change. */
+/** A proof that is still being made. */
 export interface ProofDraft extends ProofEntry {
-  /** The pad's own JSON, from which it redraws the signature. */
+  /** The pad's own JSON, from which it redraws a signature, accepted or not. */
   signatureStrokes: string | null;
 }
+
+/** By the id of the first stop at each one's door. */
+export type ProofDrafts = Record<string, ProofDraft>;
 
 const EMPTY_DRAFT: ProofDraft = {
   ...EMPTY_PROOF_ENTRY,
@@ -53,25 +57,19 @@ export function draftQuery(
   };
 }
 
-export function saveDraft(
-  routeId: string,
-  stopId: string,
-  draft: ProofDraft
-): Promise<void> {
+/** The run view holds on to the draft that it has read ahead, and is told of each change. */
+export function showDrafts(drafts: ProofDrafts, change: 'stored' | 'emptied'): void {
+  for (const [stopId, draft] of Object.entries(drafts))
+    queryClient.setQueryData<ProofDraft>(
+      draftKey(stopId),
+      (held) => held && (change === 'stored' ? draft : EMPTY_DRAFT)
+    );
+}
+
+export function saveDraft(routeId: string, stopId: string, draft: ProofDraft): Promise<void> {
   return userDatabase.write(
-    (connection) =>
-      writeRouteRecord(
-        connection,
-        routeId,
-        draftName(stopId),
-        JSON.stringify(draft)
-      ),
-    // The Run screen holds on to the draft that it has read ahead.
-    () =>
-      queryClient.setQueryData<ProofDraft>(
-        draftKey(stopId),
-        (held) => held && draft
-      )
+    (connection) => writeRouteJson(connection, routeId, draftName(stopId), draft),
+    () => showDrafts({ [stopId]: draft }, 'stored')
   );
 }
 
@@ -85,36 +83,43 @@ export async function readProofs(routeId: string): Promise<Proof[]> {
   return rows.map(({ body }) => JSON.parse(body) as Proof);
 }
 
-/** The draft becomes the proof. It runs in the transaction that delivers the stop. */
-export async function commitProof(
-  connection: Connection,
-  routeId: string,
-  proof: Proof
-): Promise<void> {
-  await connection.runAsync(
-    'INSERT INTO proofs (stop_id, attempt, body) VALUES (?, ?, ?)',
-    [proof.stopId, proof.attempt, JSON.stringify(proof)]
+export async function selectDrafts(connection: Connection, routeId: string): Promise<ProofDrafts> {
+  const rows = await connection.getAllAsync<{ name: string; value: string }>(
+    'SELECT name, value FROM route_records WHERE route_id = ? AND name GLOB ?',
+    [routeId, draftName('*')]
   );
-  await writeRouteRecord(connection, routeId, draftName(proof.stopId), null);
+  return Object.fromEntries(
+    rows.map(({ name, value }) => [name.slice(draftName('').length), JSON.parse(value)])
+  );
 }
 
-/** The proof becomes the draft it was, so that Undo loses no photo or signature. */
-export async function reopenProof(
+/** The drafts become proofs. It runs in the transaction that ends their attempts. */
+export async function commitProofs(
   connection: Connection,
   routeId: string,
-  stopId: string,
-  draft: ProofDraft
+  proofs: readonly Proof[],
+  drafts: ProofDrafts
 ): Promise<void> {
-  await connection.runAsync(
-    'DELETE FROM proofs WHERE stop_id = ? AND attempt = (SELECT max(attempt) FROM proofs WHERE stop_id = ?)',
-    [stopId, stopId]
-  );
-  await writeRouteRecord(
-    connection,
-    routeId,
-    draftName(stopId),
-    JSON.stringify(draft)
-  );
+  for (const proof of proofs)
+    await connection.runAsync(
+      'INSERT INTO proofs (stop_id, attempt, body) VALUES (?, ?, ?)',
+      [proof.stopId, proof.attempt, JSON.stringify(proof)]
+    );
+  for (const stopId of Object.keys(drafts))
+    await writeRouteRecord(connection, routeId, draftName(stopId), null);
+}
+
+/** The proofs become the drafts they were, so that Undo loses no photo or signature. */
+export async function reopenProofs(
+  connection: Connection,
+  routeId: string,
+  proofs: readonly Pick<Proof, 'stopId' | 'attempt'>[],
+  drafts: ProofDrafts
+): Promise<void> {
+  for (const { stopId, attempt } of proofs)
+    await connection.runAsync('DELETE FROM proofs WHERE stop_id = ? AND attempt = ?', [stopId, attempt]);
+  for (const [stopId, draft] of Object.entries(drafts))
+    await writeRouteJson(connection, routeId, draftName(stopId), draft);
 }
 
 /** For a position that came after the proof was saved. */

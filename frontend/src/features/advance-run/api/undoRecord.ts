@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { UndoStep } from '@route-optimizer/core/running';
 import { useQuery } from '@tanstack/react-query';
-import type { ProofDraft } from '@/entities/proof';
+import type { ProofDrafts } from '@/entities/proof';
 import { queryClient } from '@/shared/lib/queryClient';
 import {
   readRouteRecord,
@@ -11,8 +11,8 @@ import {
 } from '@/shared/storage';
 
 export interface UndoRecord extends UndoStep {
-  /** What a delivery's proof was made from. */
-  draft?: ProofDraft;
+  /** What the step's proofs were made from. */
+  drafts?: ProofDrafts;
 }
 
 const RECORD_NAME = 'undo';

@@ -58,7 +58,7 @@ export function HistoryPage(): ReactElement {
     );
   return (
     <HistoryScreen
-      view={view}
+completed={completed} view={view}
       filters={{ choice, tags, today, onChoose: setChoice }}
       units={units}
       exportButton={<ExportHistoryButton />}

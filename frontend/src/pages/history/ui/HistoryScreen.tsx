@@ -1,5 +1,5 @@
 import { dayDriven, type TalliedRoute } from '@route-optimizer/core/history';
-import type { Units } from '@route-optimizer/core/model';
+import { searchWordsOf, type Units } from '@route-optimizer/core/model';
 import {
   formatDistance,
   formatDuration,
@@ -7,18 +7,20 @@ import {
 } from '@route-optimizer/core/wording';
 import CalendarSearch from 'lucide-react-native/icons/calendar-search';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { FlatList, View } from 'react-native';
 import { Badge } from '@/shared/ui/Badge';
 import { Card } from '@/shared/ui/Card';
 import { Notice } from '@/shared/ui/Notice';
 import { Screen, ScreenScroll, useTabBarClearance } from '@/shared/ui/Screen';
+import { StopSearchField } from '@/shared/ui/StopSearchField';
 import { Text } from '@/shared/ui/Text';
 import type { HistoryView } from '../model/historyView';
 import { AnalyticsPanel } from './AnalyticsPanel';
+import { FoundStops } from './FoundStops';
 import { HistoryFilters, type HistoryFiltersProps } from './HistoryFilters';
 
-interface HistoryScreenProps {
+interface RouteListProps {
   /** Null when no route passes the filters. */
   view: HistoryView | null;
   filters: HistoryFiltersProps;
@@ -48,21 +50,31 @@ export function EmptyHistoryScreen({
   );
 }
 
-export function HistoryScreen({
+/** A search looks in all the `completed` routes, whatever the filters. */
+export function HistoryScreen({ completed, ...list }: RouteListProps & { completed: TalliedRoute[] }): ReactElement {
+  const [query, setQuery] = useState('');
+  return (
+    <Screen title="History" testID="history">
+      <StopSearchField query={query} onChange={setQuery} className="px-4 pb-2" testID="history-search" />
+      {searchWordsOf(query).length > 0 ? <FoundStops routes={completed} query={query} /> : <RouteList {...list} />}
+    </Screen>
+  );
+}
+
+function RouteList({
   view,
   filters,
   units,
   exportButton,
   onPressRoute,
-}: HistoryScreenProps): ReactElement {
+}: RouteListProps): ReactElement {
   const clearance = useTabBarClearance();
   const showAll = {
     label: 'Show all routes',
     onPress: () => filters.onChoose({ period: { kind: 'all' }, tag: null }),
   };
   return (
-    <Screen title="History" testID="history">
-      <FlatList
+<FlatList
         data={view?.routes}
         keyExtractor={({ route }) => route.id}
         renderItem={({ item }) => (
@@ -101,9 +113,7 @@ export function HistoryScreen({
               />
             )}
           </View>
-        }
-      />
-    </Screen>
+}/>
   );
 }
 

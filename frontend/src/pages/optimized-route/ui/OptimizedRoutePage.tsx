@@ -11,7 +11,7 @@ import {
   followOn,
   treatWindowsAsOpeningHours,
 } from '@route-optimizer/core/planning';
-import { advance } from '@route-optimizer/core/running';
+import { hasParcels } from '@route-optimizer/core/running';
 import { useQuery } from '@tanstack/react-query';
 import {
   useDeferredValue,
@@ -21,13 +21,12 @@ import {
 } from 'react';
 import { View } from 'react-native';
 import {
-  changePlan,
   loadPlan,
-  loadRoadTable,
   PlanGate,
 } from '@/entities/route';
 import { useSettings } from '@/entities/settings';
 import { useVehicle } from '@/entities/vehicle';
+import { StartButton } from '@/features/advance-run';
 import {
   OptimizeStatus,
   useOptimizer,
@@ -36,7 +35,6 @@ import {
 import { PrintButton } from '@/features/print-route';
 import { useAppNavigation, type ScreenParams } from '@/shared/navigation';
 import { Button } from '@/shared/ui/Button';
-import { attempt } from '@/shared/ui/prompts';
 import { useManualOrder } from '../model/useManualOrder';
 import { OptimizedRouteScreen, type Offer } from './OptimizedRouteScreen';
 import { PlanningRests } from './PlanningRests';
@@ -154,13 +152,6 @@ function TimedRoute({
     optimizer.run({ kind: 'optimize', edit });
   }
 
-  async function start(): Promise<void> {
-    const roads = { vehicle, table: await loadRoadTable(routeId) };
-    await changePlan(routeId, (current, { now }) =>
-      advance(current, { kind: 'start' }, { ...roads, now })
-    );
-  }
-
   return (
     <OptimizedRouteScreen
       plan={plan}
@@ -182,17 +173,13 @@ function TimedRoute({
           <Button
             variant="outline"
             label="Edit"
-            className="basis-28"
+            className="basis-20"
             // Closes this screen, whose moves and selection would outlive the order that they belong to.
             onPress={() => navigation.popTo('RouteEditor', { routeId })}
             testID="optimized-route-edit"
           />
-          <Button
-            label="Start route"
-            className="flex-1"
-            onPress={() => void attempt(start, 'Could not start the route')}
-            testID="optimized-route-start"
-          />
+{hasParcels(plan) && <Button variant="outline" label="Load" className="basis-20" onPress={() => navigation.navigate('LoadingList', { routeId })} testID="optimized-route-loading" />}
+<StartButton plan={plan} className="flex-1" testID="optimized-route-start" />
         </View>
       </OptimizeStatus>
     </OptimizedRouteScreen>

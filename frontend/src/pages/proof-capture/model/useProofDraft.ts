@@ -1,4 +1,5 @@
-import { useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
+import { AppState } from 'react-native';
 import { keepPhoto, saveDraft, type ProofDraft } from '@/entities/proof';
 import { routeFiles } from '@/shared/storage';
 
@@ -7,13 +8,16 @@ interface DraftEditor {
   /** Why the last change could not be stored, or null. */
   failure: unknown;
   change: (changes: Partial<ProofDraft>) => void;
-  /** Resolves once every `change` so far has been stored or refused. */
-  settled: () => Promise<unknown>;
+  /** Stores what is not stored yet, and rejects if it cannot. */
+  flush: () => Promise<void>;
   addPhoto: (picture: { uri: string; width: number }) => Promise<void>;
   removePhoto: (name: string) => Promise<void>;
 }
 
-/** Every change is stored as it is made. One that cannot be stored stays on screen for the next try. */
+/** A run of letters or strokes is stored in one write, at most this long after its first. */
+const STORE_AFTER_MS = 1000;
+
+/** A change that cannot be stored stays on screen for the next try. */
 export function useProofDraft(
   routeId: string,
   stopId: string,
@@ -23,38 +27,53 @@ export function useProofDraft(
   const [failure, setFailure] = useState<unknown>(null);
   // The pad reports twice for each stroke, with no render in between.
   const latest = useRef(stored);
-  const lastChange = useRef<Promise<unknown>>(Promise.resolve());
+  const written = useRef<ProofDraft | null>(stored);
+  const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
 
-  async function store(changes: Partial<ProofDraft>): Promise<boolean> {
+  const flush = useCallback(async () => {
+    clearTimeout(timer.current);
+    timer.current = undefined;
+    if (written.current === latest.current) return;
+    written.current = latest.current;
+    await saveDraft(routeId, stopId, latest.current).then(
+      () => setFailure(null),
+      (error: unknown) => {
+        written.current = null;
+        throw error;
+      }
+    );
+  }, [routeId, stopId]);
+
+  useEffect(() => {
+    const store = (): void => void flush().catch(setFailure);
+    const listener = AppState.addEventListener('change', store);
+    return () => {
+      listener.remove();
+      store();
+    };
+  }, [flush]);
+
+  function change(changes: Partial<ProofDraft>): void {
     latest.current = { ...latest.current, ...changes };
     setDraft(latest.current);
-    try {
-      await saveDraft(routeId, stopId, latest.current);
-      setFailure(null);
-      return true;
-    } catch (error) {
-      setFailure(error);
-      return false;
-    }
+    if (timer.current === undefined)
+      timer.current = setTimeout(() => flush().catch(setFailure), STORE_AFTER_MS);
   }
 
   return {
     draft,
     failure,
-    change(changes) {
-      lastChange.current = store(changes);
-    },
-    settled: () => lastChange.current,
+    change,
+    flush,
     // A file is there before the draft names it and after the draft drops it, so a kill breaks no photo.
     async addPhoto(picture) {
       const name = await keepPhoto(routeId, picture);
-      await store({ photoUris: [...latest.current.photoUris, name] });
+      change({ photoUris: [...latest.current.photoUris, name] });
+      await flush().catch(setFailure);
     },
     async removePhoto(name) {
-      const isStored = await store({
-        photoUris: latest.current.photoUris.filter((kept) => kept !== name),
-      });
-      if (isStored) await routeFiles.remove(routeId, name);
+      change({ photoUris: latest.current.photoUris.filter((kept) => kept !== name) });
+      await flush().then(() => routeFiles.remove(routeId, name), setFailure);
     },
   };
 }

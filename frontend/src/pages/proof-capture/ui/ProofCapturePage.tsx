@@ -1,39 +1,37 @@
 import { usePreventRemove } from '@react-navigation/native';
-import type { Point } from '@route-optimizer/core/geo';
 import {
-  attemptsAt,
   findStop,
   numberOf,
   type Plan,
   type Proof,
-  stateOf,
   type Stop,
   stopName,
 } from '@route-optimizer/core/model';
-import { isOpen, provesDelivery } from '@route-optimizer/core/running';
+import { currentStop, provesDelivery, type RunAction } from '@route-optimizer/core/running';
+import { describeDistanceFromDoor, describeParcel } from '@route-optimizer/core/wording';
 import { useQuery } from '@tanstack/react-query';
-import { randomUUID } from 'expo-crypto';
 import { openSettings } from 'expo-linking';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { Platform, View } from 'react-native';
 import { locateProof, draftQuery, type ProofDraft } from '@/entities/proof';
 import { loadRoadTable, PlanGate } from '@/entities/route';
-import { useVehicle } from '@/entities/vehicle';
-import { recordAction } from '@/features/advance-run';
+import { useSettings } from '@/entities/settings';
+import { FailDialog, recordAction, useParcelChoice } from '@/features/advance-run';
 import { freshPosition } from '@/shared/lib/freshPosition';
 import { useCameraAccess } from '@/shared/lib/useCameraAccess';
+import { PRECISE_METRES, usePosition } from '@/shared/lib/usePosition';
 import { useAppNavigation, type ScreenParams } from '@/shared/navigation';
 import { Banner } from '@/shared/ui/Banner';
 import { attempt, describeFailure } from '@/shared/ui/prompts';
 import { Screen, ScreenScroll } from '@/shared/ui/Screen';
-
+import { toast } from '@/shared/ui/toast';
 import { useProofDraft } from '../model/useProofDraft';
 import { CameraStep } from './CameraStep';
 import { ProofCaptureScreen } from './ProofCaptureScreen';
 import { SignatureStep } from './SignatureStep';
 
 /** A later fix would be taken down the road. */
-const POSITION_WAIT_MS = 30_000;
+const POSITION_WAIT_MS = 15_000;
 const NO_PROOF = {
   title: 'Add a photo, a signature or a comment',
   message: 'A name alone is not proof of delivery.',
@@ -93,11 +91,14 @@ function Capture({
 }): ReactElement {
   const routeId = plan.route.id;
   const navigation = useAppNavigation();
-  const vehicle = useVehicle(plan.route.vehicleProfileId);
+  const { units } = useSettings();
   const camera = useCameraAccess();
-  const { draft, failure, change, settled, addPhoto, removePhoto } =
+  const position = usePosition();
+  const { draft, failure, change, flush, addPhoto, removePhoto } =
     useProofDraft(routeId, stop.id, stored);
+  const { parcels, field } = useParcelChoice(plan, 'This proof covers', 'proof-parcel');
   const [step, setStep] = useState<'form' | 'camera' | 'signature'>('form');
+  const [isFailing, setFailing] = useState(false);
   const [triedEmpty, setTriedEmpty] = useState(false);
   // Read while the proof is being made, so that Save does not wait for it.
   useEffect(
@@ -106,53 +107,40 @@ function Capture({
   );
   const showForm = (): void => setStep('form');
   usePreventRemove(step !== 'form', showForm);
-
-  const position = useRef<Point | null>(null);
-  useEffect(
-    () =>
-      void freshPosition(POSITION_WAIT_MS).then(
-        (fix) => (position.current = fix)
-      ),
-    []
-  );
+  const leave = (): void => navigation.popTo('RouteRun', { routeId });
 
   // Leaves a screen that was restored after a kill in the moment of saving.
-  const isSettled = !isOpen(stateOf(plan, stop.id));
+  const isSettled = currentStop(plan)?.id !== stop.id;
   useEffect(() => {
     if (isSettled) navigation.popTo('RouteRun', { routeId });
   }, [isSettled, navigation, routeId]);
 
-  async function save(): Promise<void> {
-    if (!provesDelivery(draft)) return setTriedEmpty(true);
-    const proof: Proof = {
-      id: randomUUID(),
-      stopId: stop.id,
-      attempt:
-        attemptsAt(plan, stop.id).filter((made) => !isOpen(made)).length + 1,
-      photoUris: draft.photoUris,
-      signatureSvg: draft.signatureSvg,
-      recipientName: draft.recipientName.trim(),
-      comment: draft.comment.trim(),
-      capturedAt: new Date().toISOString(),
-      position: position.current,
-    };
-    const roads = {
-      vehicle,
-      table: await loadRoadTable(routeId),
-    };
+  async function locateLater(proofs: Proof[]): Promise<void> {
+    const fix = await freshPosition(POSITION_WAIT_MS, PRECISE_METRES);
+    if (!fix) return;
+    for (const proof of proofs) await locateProof(proof, fix);
+    const far = describeDistanceFromDoor(fix, stop, units);
+    if (far) toast(`That proof was taken ${far}`);
+  }
+
+  async function end(action: RunAction): Promise<void> {
+    await flush();
     // The rules refuse the second of a double tap.
-    if (
-      !(await recordAction(
-        routeId,
-        { kind: 'deliver', stopId: stop.id },
-        roads,
-        { proof, draft }
-      ))
-    )
-      return;
-    navigation.popTo('RouteRun', { routeId });
-    if (proof.position === null)
-      void attempt(() => locateLater(proof), 'Could not save the position');
+    const step = await recordAction(plan, action, position);
+    if (!step) return;
+    leave();
+    if (!position && step.proofs.length > 0)
+      void attempt(() => locateLater(step.proofs), 'Could not save the position');
+  }
+
+  async function save(): Promise<void> {
+    if (!provesDelivery(draft)) setTriedEmpty(true);
+    else if (parcels) await end({ kind: 'deliver', ...parcels });
+  }
+
+  function accept(signatureSvg: string): void {
+    change({ signatureSvg });
+    void attempt(flush).then(showForm);
   }
 
   async function openCamera(): Promise<void> {
@@ -166,21 +154,25 @@ function Capture({
       <SignatureStep
         signed={draft}
         onChange={change}
-        onClose={() => void settled().then(showForm)}
+        onAccept={accept} onClose={showForm}
       />
     );
   const unsaved = failure
     ? { title: 'Not saved yet', message: describeFailure(failure) }
     : null;
   return (
+<>
     <ProofCaptureScreen
+ title={`Proof of ${stop.task}`}
       routeId={routeId}
       stop={{
         title: `${numberOf(plan, stop.id)} · ${stopName(stop)}`,
-        detail: [stop.label && stop.address, stop.externalId]
+        detail: [stop.label && stop.address, describeParcel(stop, units)]
           .filter(Boolean)
           .join(' · '),
       }}
+parcels={field}
+ distance={describeDistanceFromDoor(position, stop, units)}
       draft={draft}
       cameraRefused={camera.refused}
       problem={triedEmpty && !provesDelivery(draft) ? NO_PROOF : unsaved}
@@ -198,12 +190,10 @@ function Capture({
           : () => void attempt(openSettings, 'Could not open settings')
       }
       onPressSave={() => void attempt(save, 'The stop is not delivered yet')}
-      onPressBack={() => navigation.popTo('RouteRun', { routeId })}
+      onPressFail={() => setFailing(true)}
+      onPressBack={() => void attempt(flush).then(leave)}
     />
+    {isFailing && <FailDialog plan={plan} hasEvidence={provesDelivery(draft)} onConfirm={(action) => void attempt(() => end(action))} onDismiss={() => setFailing(false)} />}
+</>
   );
-}
-
-async function locateLater(proof: Proof): Promise<void> {
-  const fix = await freshPosition(POSITION_WAIT_MS);
-  if (fix) await locateProof(proof, fix);
 }

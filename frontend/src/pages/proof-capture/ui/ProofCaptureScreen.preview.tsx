@@ -20,12 +20,12 @@ function ignore(): void {}
 function Sample(props: Partial<ProofCaptureScreenProps>): ReactElement {
   return (
     <ProofCaptureScreen
-      routeId="preview"
+title="Proof of delivery" routeId="preview"
       stop={{
         title: '12 · Wholesale Flowers and Garden Supplies',
         detail: '14 Karl-Liebknecht-Straße, 10178 Berlin · A-1013',
       }}
-      draft={EMPTY}
+parcels={null} distance={null} draft={EMPTY}
       cameraRefused={false}
       problem={null}
       onChange={ignore}
@@ -34,7 +34,7 @@ function Sample(props: Partial<ProofCaptureScreenProps>): ReactElement {
       onPressSign={ignore}
       onPressSettings={ignore}
       onPressSave={ignore}
-      onPressBack={ignore}
+onPressFail={ignore} onPressBack={ignore}
       {...props}
     />
   );
@@ -43,6 +43,7 @@ function Sample(props: Partial<ProofCaptureScreenProps>): ReactElement {
 export const states: PreviewStates = {
   empty: () => <Sample />,
   signed: () => <Sample draft={SIGNED} />,
+  far: () => <Sample distance="2.4 km from the door" />,
   'camera-refused': () => <Sample cameraRefused />,
   'disk-full': () => (
     <Sample

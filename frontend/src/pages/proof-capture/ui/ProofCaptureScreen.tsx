@@ -17,8 +17,13 @@ import { TextField } from '@/shared/ui/TextField';
 import { Touchable } from '@/shared/ui/Touchable';
 
 export interface ProofCaptureScreenProps {
+  title: string;
   routeId: string;
   stop: { title: string; detail: string };
+  /** Takes the stop's place at a door with several. */
+  parcels: ReactElement | null;
+  /** From the door, when that is far. */
+  distance: string | null;
   draft: ProofDraft;
   cameraRefused: boolean;
   problem: { title: string; message: string } | null;
@@ -29,6 +34,7 @@ export interface ProofCaptureScreenProps {
   /** Absent where the app cannot open the system's settings. */
   onPressSettings?: () => void;
   onPressSave: () => void;
+  onPressFail: () => void;
   onPressBack: () => void;
 }
 
@@ -41,12 +47,12 @@ export function ProofCaptureScreen(
   const { stop, draft, problem, onChange, onPressSettings } = props;
   return (
     <Screen
-      title="Proof of delivery"
+      title={props.title}
       onPressBack={props.onPressBack}
       testID="proof-capture"
     >
       <ScreenScroll>
-        <View className="gap-0.5 rounded-control bg-panel p-3">
+        {props.parcels ?? <View className="gap-0.5 rounded-control bg-panel p-3">
           <Text variant="title" numberOfLines={2}>
             {stop.title}
           </Text>
@@ -55,7 +61,7 @@ export function ProofCaptureScreen(
               {stop.detail}
             </Text>
           ) : null}
-        </View>
+        </View>}
         {props.cameraRefused && (
           <Banner
             tone="neutral"
@@ -113,8 +119,11 @@ export function ProofCaptureScreen(
         />
       </ScreenScroll>
       <ActionBar>
+{props.distance && <Banner tone="late" title={`You are ${props.distance}`} message="Check the address. The record will show the distance." testID="proof-far" />}
         {problem && <Banner {...problem} testID="proof-problem" />}
-        <Button label="Save" onPress={props.onPressSave} testID="proof-save" />
+        <View className="flex-row gap-2">
+<Button variant="danger" label="Fail" onPress={props.onPressFail} className="basis-28" testID="proof-fail" />
+<Button label="Save" onPress={props.onPressSave} className="flex-1" testID="proof-save" /></View>
       </ActionBar>
     </Screen>
   );

@@ -1,4 +1,4 @@
-import { hasInk } from '@route-optimizer/core/running';
+import { isSignature } from '@route-optimizer/core/running';
 import { useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import SignatureCanvas, {
@@ -17,6 +17,8 @@ interface SignatureStepProps {
   signed: Signed;
   /** Called after every stroke, so that a half-written name survives a kill. */
   onChange: (change: Partial<Signed>) => void;
+  /** Only this makes the strokes a signature. */
+  onAccept: (svg: string) => void;
   onClose: () => void;
 }
 
@@ -26,15 +28,16 @@ const BARE_PAD = `.m-signature-pad, .m-signature-pad--body, .m-signature-pad--bo
 export function SignatureStep({
   signed,
   onChange,
+  onAccept,
   onClose,
 }: SignatureStepProps): ReactElement {
   const pad = useRef<SignatureViewRef>(null);
   const [loaded, setLoaded] = useState(false);
+  const [drawn, setDrawn] = useState<string | null>(null);
 
   function redraw(): void {
     if (signed.signatureStrokes) {
       pad.current?.fromData(JSON.parse(signed.signatureStrokes));
-      // A kill can fall between storing the strokes and storing their picture.
       pad.current?.readSignature();
     }
     setLoaded(true);
@@ -46,8 +49,12 @@ export function SignatureStep({
   }
 
   function takeImage(dataUri: string): void {
-    const svg = atob(dataUri.slice(dataUri.indexOf(',') + 1));
-    onChange({ signatureSvg: hasInk(svg) ? svg : null });
+    setDrawn(atob(dataUri.slice(dataUri.indexOf(',') + 1)));
+  }
+
+  function clear(): void {
+    setDrawn(null);
+    onChange({ signatureSvg: null, signatureStrokes: null });
   }
 
   return (
@@ -70,9 +77,7 @@ export function SignatureStep({
             onEnd={readPad}
             onGetData={(signatureStrokes) => onChange({ signatureStrokes })}
             onOK={takeImage}
-            onClear={() =>
-              onChange({ signatureSvg: null, signatureStrokes: null })
-            }
+            onClear={clear}
           />
           <View
             pointerEvents="none"
@@ -80,7 +85,7 @@ export function SignatureStep({
           />
         </View>
         <Text variant="label" className="text-center">
-          Sign above the line with a finger.
+          {drawn && !isSignature(drawn) ? 'That is too little for a signature. Please go on.' : 'Sign above the line with a finger.'}
         </Text>
       </View>
       <ActionBar>
@@ -94,8 +99,8 @@ export function SignatureStep({
           />
           <Button
             label="Accept"
-            disabled={signed.signatureSvg === null}
-            onPress={onClose}
+            disabled={!isSignature(drawn)}
+            onPress={() => drawn && onAccept(drawn)}
             className="flex-1"
             testID="signature-accept"
           />

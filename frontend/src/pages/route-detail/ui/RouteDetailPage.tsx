@@ -12,6 +12,7 @@ import { RouteDetailScreen } from './RouteDetailScreen';
 
 export function RouteDetailPage({
   routeId,
+  stopId,
 }: ScreenParams['RouteDetail']): ReactElement {
   const navigation = useAppNavigation();
   const formats = useSettings();
@@ -33,10 +34,10 @@ export function RouteDetailPage({
         <RouteDetailScreen
           plan={plan}
           proofs={proofs.data ?? []}
-          formats={formats}
+stopId={stopId} formats={formats}
           banner={banner}
           headerAction={<PrintButton plan={plan} />}
-          actions={<RepeatRoute plan={plan} />}
+          actions={plan.record?.completion && <RepeatRoute plan={plan} />}
           onPressBack={navigation.goBack}
         />
       )}

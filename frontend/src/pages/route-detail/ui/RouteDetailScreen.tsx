@@ -1,5 +1,7 @@
-import type { Plan, Proof } from '@route-optimizer/core/model';
+import { type Plan, type Proof, stopMatcher } from '@route-optimizer/core/model';
 import {
+  attemptRowsOf,
+ describePlannedFinish,
   formatFullDay,
   type Formats,
   type Itinerary,
@@ -13,12 +15,15 @@ import { FigureGrid, ProofPhoto } from '@/entities/proof';
 import { Button } from '@/shared/ui/Button';
 import { Dialog } from '@/shared/ui/Dialog';
 import { Screen } from '@/shared/ui/Screen';
+import { StopSearchField } from '@/shared/ui/StopSearchField';
 import { Text } from '@/shared/ui/Text';
 import { StopRecord } from './StopRecord';
 
 interface RouteDetailScreenProps {
   plan: Plan;
   proofs: Proof[];
+  /** The only stop to show at first. */
+  stopId?: string;
   formats: Formats;
   banner: ReactNode;
   headerAction: ReactNode;
@@ -34,6 +39,7 @@ function spanOf({ record }: Plan, { day, start, finish }: Itinerary): string {
 export function RouteDetailScreen({
   plan,
   proofs,
+  stopId,
   formats,
   banner,
   headerAction,
@@ -43,7 +49,11 @@ export function RouteDetailScreen({
   const { bottom } = useSafeAreaInsets();
   const [enlarged, setEnlarged] = useState<string | null>(null);
   const itinerary = itineraryOf(plan, formats);
-  const proofOf = new Map(proofs.map((proof) => [proof.stopId, proof]));
+  const [onlyId, setOnlyId] = useState(stopId);
+  const [query, setQuery] = useState('');
+  const matches = stopMatcher(query);
+  const rows = itinerary.stops.filter(({ stop }) => (onlyId ? stop.id === onlyId : matches(stop)));
+  const times = [spanOf(plan, itinerary), describePlannedFinish(plan, formats)];
   return (
     <Screen
       title={plan.route.name}
@@ -52,13 +62,11 @@ export function RouteDetailScreen({
       testID="route-detail"
     >
       <FlatList
-        data={itinerary.stops}
+        data={rows} keyboardShouldPersistTaps="handled"
         renderItem={({ item }) => (
           <StopRecord
             row={item}
-            proof={proofOf.get(item.id)}
-            day={itinerary.day}
-            formats={formats}
+attempts={attemptRowsOf(plan, item.stop, proofs, formats)}
             onPressPhoto={setEnlarged}
           />
         )}
@@ -71,9 +79,12 @@ export function RouteDetailScreen({
         ListHeaderComponent={
           <View className="gap-2">
             {banner}
-            <Text variant="label">{spanOf(plan, itinerary)}</Text>
+            <Text variant="label">{times.filter(Boolean).join('\n')}</Text>
+{onlyId ? <Button compact variant="outline" label="Show the whole route" onPress={() => setOnlyId(undefined)} testID="route-detail-all" /> :
+<StopSearchField query={query} onChange={setQuery} matches={rows.length} testID="route-detail-search" />}
+{!onlyId && query === '' && <>
             <FigureGrid figures={routeFiguresOf(plan, formats.units)} />
-            {actions}
+{actions}</>}
           </View>
         }
       />

@@ -1,11 +1,4 @@
-import { formatCoordinates } from '@route-optimizer/core/geo';
-import type { Proof } from '@route-optimizer/core/model';
-import type { IsoDate } from '@route-optimizer/core/time';
-import {
-  formatEta,
-  type Formats,
-  type StopRow,
-} from '@route-optimizer/core/wording';
+import type { AttemptRow, StopRow } from '@route-optimizer/core/wording';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { ProofPhoto, Signature } from '@/entities/proof';
@@ -16,52 +9,43 @@ import { Touchable } from '@/shared/ui/Touchable';
 
 interface StopRecordProps {
   row: StopRow;
-  proof: Proof | undefined;
-  day: IsoDate;
-  formats: Formats;
+  attempts: AttemptRow[];
   onPressPhoto: (name: string) => void;
 }
 
-export function StopRecord({
-  row,
-  proof,
-  day,
-  formats,
-  onPressPhoto,
-}: StopRecordProps): ReactElement {
-  const position = proof?.position;
-  const record = [
-    row.arrivedAt && `Arrived ${formatEta(row.arrivedAt, day, formats)}`,
-    proof?.recipientName && `Received by ${proof.recipientName}`,
-    position && `Recorded at ${formatCoordinates(position)}`,
-  ]
-    .filter(Boolean)
-    .join(' · ');
-  const remark = row.failReason ?? proof?.comment;
+export function StopRecord({ row, attempts, onPressPhoto }: StopRecordProps): ReactElement {
   return (
     <Card className="mt-3 gap-2" testID={`route-detail-stop-${row.number}`}>
       <View className="gap-0.5">
         <View className="flex-row gap-2">
-          <Text variant="title" color="secondary">
-            {row.number}
-          </Text>
-          <Text variant="title" className="flex-1">
-            {row.name}
-          </Text>
-          {row.arrivedAt && (
-            <Text variant="strong" color="body">
-              {row.time.text}
-            </Text>
-          )}
+          <Text variant="title" color="secondary">{row.number}</Text>
+          <Text variant="title" className="flex-1">{row.name}</Text>
         </View>
-        <Text variant="label">{row.detail}</Text>
+        <Text variant="label">{[row.detail, row.stop.phone].filter(Boolean).join(' · ')}</Text>
       </View>
-      <View className="flex-row flex-wrap gap-1">
-        {row.badges
-          .filter(({ topic }) => topic !== 'request')
-          .map(({ label, tone }) => (
+      {attempts.map((attempt, index) => (
+        <View key={index} className={`gap-2 ${index > 0 ? 'border-t border-hairline pt-2' : ''}`}>
+          <AttemptRecord attempt={attempt} routeId={row.stop.routeId} onPressPhoto={onPressPhoto} />
+        </View>
+      ))}
+    </Card>
+  );
+}
+
+function AttemptRecord({
+  attempt: { time, badges, proof, remarks, facts },
+  routeId,
+  onPressPhoto,
+}: Pick<StopRecordProps, 'onPressPhoto'> & { attempt: AttemptRow; routeId: string }): ReactElement {
+  return (
+    <>
+      <View className="flex-row items-center gap-2">
+        <View className="flex-1 flex-row flex-wrap gap-1">
+          {badges.map(({ label, tone }) => (
             <Badge key={label} label={label} tone={tone} />
           ))}
+        </View>
+        <Text variant="strong" color="body">{time}</Text>
       </View>
       {proof && (proof.photoUris.length > 0 || proof.signatureSvg !== null) && (
         <View className="flex-row flex-wrap gap-2">
@@ -73,7 +57,7 @@ export function StopRecord({
               className="size-[88px]"
             >
               <ProofPhoto
-                routeId={row.stop.routeId}
+                routeId={routeId}
                 name={name}
                 label={`Photo ${index + 1}`}
               />
@@ -86,10 +70,8 @@ export function StopRecord({
           )}
         </View>
       )}
-      {remark ? (
-        <Text className="rounded-tile bg-panel px-3 py-2">{remark}</Text>
-      ) : null}
-      {record ? <Text variant="caption">{record}</Text> : null}
-    </Card>
+      {remarks.length > 0 && <Text className="rounded-tile bg-panel px-3 py-2">{remarks.join('\n')}</Text>}
+      {facts.length > 0 && <Text variant="caption">{facts.join(' · ')}</Text>}
+    </>
   );
 }

@@ -3,16 +3,23 @@ import {
   destinationOf,
   numberOf,
   type Plan,
+  stopName,
   sumOf,
 } from '@route-optimizer/core/model';
 import {
+  canPutBack,
+ doorsAhead, hasParcels,
   isOpen,
   type RunAction,
   type UndoStep,
 } from '@route-optimizer/core/running';
 import {
+  describeMissedCollection,
+ describePlannedFinish,
   type Figure,
   formatDistance,
+  formatEta,
+ formatLoad,
   type Formats,
   itineraryOf,
   type ItineraryRow,
@@ -24,8 +31,15 @@ export interface Destination extends ItineraryRow {
   action: string;
 }
 
+export interface Reload {
+  place: string;
+  facts: string[];
+}
+
 export type RunPhase =
-  | { kind: 'driving'; stop: StopRow }
+  /** To the stops of one door. */
+  | { kind: 'driving'; door: StopRow[] }
+  | ({ kind: 'reloading' } & Reload)
   /** The last open stop was removed in the editor. */
   | { kind: 'emptied' }
   | { kind: 'completed'; figures: Figure[] };
@@ -36,10 +50,16 @@ export interface RunView {
   done: number;
   total: number;
   phase: RunPhase;
+  stops: StopRow[];
   upcoming: StopRow[];
   /** Latest first. */
   handled: StopRow[];
   destination: Destination | null;
+  hasDriveAhead: boolean;
+  hasParcels: boolean;
+  /** Nothing of this trip has been served yet. */
+  isLoading: boolean;
+  canPutBack: boolean;
 }
 
 const UNDO_NAMES: Record<RunAction['kind'], string> = {
@@ -51,13 +71,33 @@ const UNDO_NAMES: Record<RunAction['kind'], string> = {
   fail: 'failure of',
   skip: 'skipping of',
   'do-next': 'move of',
+  retry: 'new attempt at',
 };
+
+/** Adds what only a driver needs to know of a stop. */
+function forDriver(row: StopRow, plan: Plan, wasTried: boolean, sharesDoor: boolean): StopRow {
+  const isRetry = isOpen(row) && wasTried;
+  const marks = [isRetry && 'New attempt', sharesDoor && 'Same door'].flatMap(
+    (label) => (label ? ({ topic: 'status', label, tone: 'neutral' } as const) : [])
+  );
+  return {
+    ...row,
+    badges: [...row.badges, ...marks],
+    failReason: row.failReason ?? describeMissedCollection(plan, row.stop),
+  };
+}
 
 export function runViewOf(plan: Plan, formats: Formats): RunView {
   const { route, record } = plan;
-  const { stops, finish } = itineraryOf(plan, formats);
+  const { day, finish, stops: rows } = itineraryOf(plan, formats);
+  const doors = doorsAhead(plan);
+  const followers = new Set(doors.slice(1).flatMap((door) => door.slice(1)));
+  const tried = new Set(record?.events.map((event) => 'isRetried' in event && event.isRetried && event.stopId));
+  const stops = rows.map((row) => forDriver(row, plan, tried.has(row.id), followers.has(row.stop)));
   const handled = stops.filter((row) => !isOpen(row)).reverse();
-  const [current, ...upcoming] = stops.filter(isOpen);
+  const open = stops.filter(isOpen);
+  const reload = open[0]?.call?.reload;
+  const door = reload ? [] : open.slice(0, doors[0]?.length);
 
   function phase(): RunPhase {
     if (record?.completion)
@@ -65,13 +105,24 @@ export function runViewOf(plan: Plan, formats: Formats): RunView {
         kind: 'completed',
         figures: routeFiguresOf(plan, formats.units),
       };
-    return current ? { kind: 'driving', stop: current } : { kind: 'emptied' };
+    if (reload)
+      return {
+        kind: 'reloading',
+        place: stopName(plan.start),
+        facts: [
+          `ETA ${formatEta(reload.eta, day, formats)} · ${formatDistance(reload.leg.km, formats.units)}`,
+          `Leave with ${formatLoad(reload.aboard, formats.units) || 'an empty vehicle'}`,
+        ],
+      };
+    return door.length > 0 ? { kind: 'driving', door } : { kind: 'emptied' };
   }
 
   const kmLeft = sumOf(callsAhead(plan), ({ call }) => call.leg.km);
   const ending = record?.completion?.isEarly
     ? 'Finished early'
-    : 'Route completed';
+    : ['Route completed', describePlannedFinish(plan, formats)].filter(Boolean).join(' · ');
+  const nextLeg = open.length > 0 ? (reload ?? open[0].call)?.leg : finish.leg;
+  const lastEvent = record?.events.filter(({ kind }) => kind !== 'replanned').pop();
   return {
     title: route.name,
     summary: record?.completion
@@ -80,7 +131,12 @@ export function runViewOf(plan: Plan, formats: Formats): RunView {
     done: handled.length,
     total: stops.length,
     phase: phase(),
-    upcoming,
+    stops,
+    upcoming: open.slice(door.length),
+    hasDriveAhead: Boolean(nextLeg?.km),
+    hasParcels: hasParcels(plan),
+    isLoading: reload !== undefined || lastEvent?.kind !== 'attempt',
+    canPutBack: canPutBack(plan),
     handled,
     destination: destinationOf(plan) && {
       ...finish,

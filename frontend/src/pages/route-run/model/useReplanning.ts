@@ -7,12 +7,15 @@ import {
   pointOf,
   statusOf,
 } from '@route-optimizer/core/model';
-import { originOf } from '@route-optimizer/core/running';
-import type { Origin } from '@route-optimizer/core/schedule';
+import { currentStop, originOf, weighReordering } from '@route-optimizer/core/running';
+import type { Origin, RoadData } from '@route-optimizer/core/schedule';
+import { describeReordering } from '@route-optimizer/core/wording';
 import { useEffect, useRef } from 'react';
+import { getSettings } from '@/entities/settings';
 import { useOptimizer, type Optimizer } from '@/features/optimize-route';
 import { freshPosition } from '@/shared/lib/freshPosition';
 import { useOneAtATime } from '@/shared/lib/useOneAtATime';
+import { confirm } from '@/shared/ui/prompts';
 import { toast } from '@/shared/ui/toast';
 
 interface Replanning {
@@ -22,6 +25,7 @@ interface Replanning {
 }
 
 const POSITION_WAIT_MS = 4000;
+const PLANNED = 'The rest of the route is planned';
 
 function originNow(plan: Plan, position: Point | null = null): Origin {
   return originOf(plan, new Date().toISOString(), position);
@@ -29,9 +33,8 @@ function originNow(plan: Plan, position: Point | null = null): Origin {
 
 /** Re-optimizes on request, and by itself finds roads for stops that were added or moved on the way. */
 export function useReplanning(plan: Plan): Replanning {
-  const optimizer = useOptimizer(plan.route.id, () =>
-    toast('The rest of the route is planned')
-  );
+  const news = useRef(PLANNED);
+  const optimizer = useOptimizer(plan.route.id, () => toast(news.current));
   const [isLocating, exclusively] = useOneAtATime();
   const isFocused = useIsFocused();
   const { run } = optimizer;
@@ -52,7 +55,9 @@ export function useReplanning(plan: Plan): Replanning {
     if (!isFocused || need === tried.current) return;
     tried.current = need;
     if (need === null) return;
-    const stopIds = untimed.map((stop) => stop.id);
+    news.current = PLANNED;
+    // The stop being driven to stays next, also if it is new itself.
+    const stopIds = untimed.filter((stop) => stop !== currentStop(plan)).map((stop) => stop.id);
     const origin = (current: Plan): Origin => originNow(current);
     run(
       stopIds.length > 0 && stopIds.length < pending.length
@@ -63,9 +68,27 @@ export function useReplanning(plan: Plan): Replanning {
 
   async function reoptimize(): Promise<void> {
     const position = await freshPosition(POSITION_WAIT_MS);
+    let origin = originNow(plan, position);
+    // The parcels are shelved in the present order, so another must be worth the search for them.
+    async function choose(before: Plan, found: Plan, roads: RoadData): Promise<Plan> {
+      const reordering = weighReordering(before, found, origin, roads);
+      const isTaken =
+        reordering.isWorthIt &&
+        (await confirm({
+          title: 'Use the new order?',
+          message: describeReordering(reordering, getSettings().units),
+          confirmLabel: 'Use it',
+          cancelLabel: 'Keep mine',
+        }));
+      news.current = isTaken
+        ? PLANNED
+        : `Your order is kept${reordering.isWorthIt ? '' : ': no other saves enough'}`;
+      return isTaken ? found : reordering.kept;
+    }
     run({
       kind: 'optimize',
-      origin: (current) => originNow(current, position),
+      origin: (current) => (origin = originNow(current, position)),
+      choose,
     });
   }
 

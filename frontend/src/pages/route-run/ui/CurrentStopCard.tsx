@@ -1,27 +1,33 @@
 import { stopName } from '@route-optimizer/core/model';
-import type { StopRow } from '@route-optimizer/core/wording';
+import { describeParcel, type StopRow } from '@route-optimizer/core/wording';
 import Clock from 'lucide-react-native/icons/clock';
-import Hash from 'lucide-react-native/icons/hash';
+import Package from 'lucide-react-native/icons/package';
+import Phone from 'lucide-react-native/icons/phone';
 import Route from 'lucide-react-native/icons/route';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { useSettings } from '@/entities/settings';
 import { Badge } from '@/shared/ui/Badge';
 import { Icon, type Glyph } from '@/shared/ui/Icon';
 import { Text } from '@/shared/ui/Text';
 import { useLargeText } from '@/shared/ui/textSize';
 import { Touchable } from '@/shared/ui/Touchable';
 import { Interludes } from './Interludes';
+import { StopNotes } from './StopNotes';
 
-export function CurrentStopCard({
-  row,
-  onPress,
-}: {
-  row: StopRow;
-  onPress: () => void;
-}): ReactElement {
+/** The door that is next, with each of its stops. */
+export function CurrentStopCard({ door, onPress }: { door: StopRow[]; onPress: (stopId: string) => void }): ReactElement {
+  const { units } = useSettings();
+  const [row] = door;
   const { stop } = row;
+  const isShared = door.length > 1;
   const hasArrived = row.status === 'arrived';
-  const badges = [...row.badges, ...stop.tags.map((label) => ({ label }))];
+  const badges = new Map(
+    door
+      .flatMap((each) => [...each.badges, ...each.stop.tags.map((label) => ({ label }))])
+      .map((badge) => [badge.label, badge])
+  );
+  const phones = [...new Set(door.map((each) => each.stop.phone))].filter(Boolean);
   const isStacked = useLargeText();
   const place = (
     <View className={isStacked ? '' : 'min-h-10 flex-1 justify-center'}>
@@ -39,11 +45,8 @@ export function CurrentStopCard({
     </View>
   );
   return (
-    <Touchable
-      onPress={() => onPress()}
-      className="gap-2 rounded-card border-[1.5px] border-accent bg-surface p-[14px]"
-      testID="route-run-current"
-    >
+<View className="rounded-card border-[1.5px] border-accent bg-surface" testID="route-run-current">
+<Touchable onPress={() => onPress(row.id)} className="gap-2 p-[14px]">
       <View className="flex-row items-start gap-3">
         <View className="min-h-10 min-w-10 items-center justify-center rounded-control bg-action px-1">
           <Text
@@ -65,28 +68,35 @@ export function CurrentStopCard({
       </View>
       {isStacked && place}
       <View className="flex-row flex-wrap gap-x-4 gap-y-1">
-        {row.hours ? <Fact icon={Clock} text={row.hours} /> : null}
-        {stop.externalId ? <Fact icon={Hash} text={stop.externalId} /> : null}
-        {row.drive && !hasArrived ? (
-          <Fact icon={Route} text={row.drive} />
-        ) : null}
+        <Fact icon={Clock} text={!isShared && row.hours} />
+        <Fact icon={Package} text={!isShared && describeParcel(stop, units)} />
+        <Fact icon={Route} text={!hasArrived && row.drive} />
+        <Fact icon={Phone} text={phones.join(', ')} />
       </View>
       <Interludes interludes={row.interludes} />
-      {badges.length > 0 && (
+      {badges.size > 0 && (
         <View className="flex-row flex-wrap gap-1">
-          {badges.map((badge, index) => (
-            <Badge key={index} {...badge} />
+          {[...badges.values()].map((badge) => (
+            <Badge key={badge.label} {...badge} />
           ))}
         </View>
       )}
-      {stop.note ? (
-        <Text className="rounded-tile bg-panel px-3 py-2">{stop.note}</Text>
-      ) : null}
+      <StopNotes stops={door.map((each) => each.stop)} />
     </Touchable>
+    {isShared && door.map((each) => (
+      <Touchable key={each.id} onPress={() => onPress(each.id)} className="min-h-touch flex-row items-center gap-3 border-t border-hairline px-[14px] py-1" testID={`route-run-parcel-${each.number}`}>
+        <Text variant="title" color="action" className="min-w-10 text-center">{each.number}</Text>
+        <Text className="flex-1">
+          {[each.stop.label, each.stop.address !== stop.address && each.stop.address, describeParcel(each.stop, units), each.hours].filter(Boolean).join(' · ') || each.name}
+        </Text>
+      </Touchable>
+    ))}
+    </View>
   );
 }
 
-function Fact({ icon, text }: { icon: Glyph; text: string }): ReactElement {
+function Fact({ icon, text }: { icon: Glyph; text: string | null | false }): ReactElement | null {
+  if (!text) return null;
   return (
     <View className="shrink flex-row items-center gap-1">
       <Icon glyph={icon} size={14} color="secondary" />

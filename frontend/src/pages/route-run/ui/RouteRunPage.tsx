@@ -1,50 +1,68 @@
 import {
-  destinationOf,
-  findStop,
+  attemptsAt,
   MAX_VISITS,
-  pendingVisits,
+  numberOf,
   type Plan,
   pointOf,
   type Stop,
+  stopName,
 } from '@route-optimizer/core/model';
 import {
+  attemptsEnded,
+  canDoNext,
+  canRetry,
   canUndo,
-  currentStop,
+  currentDoor,
+  isOpen,
+  missedCollectionOf,
+  nextPlace,
   openVisits,
+  provesDelivery,
   type RunAction,
 } from '@route-optimizer/core/running';
+import { describeRefusedMove, type StopRow } from '@route-optimizer/core/wording';
 import { useQuery } from '@tanstack/react-query';
-import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { useCallback, useEffect, useMemo, useState, type ComponentProps, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { draftQuery } from '@/entities/proof';
-import { loadRoadTable, PlanGate } from '@/entities/route';
+import { PlanGate } from '@/entities/route';
 import { useSettings } from '@/entities/settings';
 import { useVehicle } from '@/entities/vehicle';
-import {
-  dropUndo,
-  recordAction,
-  undoAction,
-  useUndoRecord,
-} from '@/features/advance-run';
-import { LookupBanner, useGeocodePending } from '@/features/geocode-stops';
-import { OptimizeStatus } from '@/features/optimize-route';
+import { dropUndo, FailDialog, moveToFront, putRouteBack, recordAction, undoAction, useUndoRecord } from '@/features/advance-run';
+import { queryClient } from '@/shared/lib/queryClient';
 import { useAppNavigation, type ScreenParams } from '@/shared/navigation';
-import { Banner } from '@/shared/ui/Banner';
 import { attempt, confirm } from '@/shared/ui/prompts';
 import { toast } from '@/shared/ui/toast';
 import { runViewOf, undoNameOf } from '../model/runView';
 import { useReplanning } from '../model/useReplanning';
 import { useRunMap } from '../model/useRunMap';
-import { FailDialog } from './FailDialog';
+import { ClosingBanners } from './ClosingBanners';
+import { FindStop } from './FindStop';
 import { RouteRunScreen, type RunActions } from './RouteRunScreen';
+import { RunBanners } from './RunBanners';
 import { StopSheet } from './StopSheet';
+import { TurnsSheet } from './TurnsSheet';
 import { useNavigationHandOff } from './useNavigationHandOff';
 
-type Overlay = { kind: 'fail' | 'stop'; stopId: string } | null;
+type Overlay =
+  | { kind: 'find' }
+  | { kind: 'fail'; hasEvidence: boolean }
+  | { kind: 'stop'; stopId: string; openedAt: string }
+  | { kind: 'turns'; stop: Stop };
 
-export function RouteRunPage({
-  routeId,
-}: ScreenParams['RouteRun']): ReactElement {
-  return <PlanGate routeId={routeId}>{(plan) => <Run plan={plan} />}</PlanGate>;
+export function RouteRunPage({ routeId }: ScreenParams['RouteRun']): ReactElement {
+  return (
+    <PlanGate routeId={routeId}>
+      {(plan) => (plan.record ? <Run plan={plan} /> : <NotStarted routeId={routeId} />)}
+    </PlanGate>
+  );
+}
+
+/** A route that was put back has another screen. */
+function NotStarted({ routeId }: { routeId: string }): ReactElement {
+  const navigation = useAppNavigation();
+  useEffect(() => navigation.replace('OptimizedRoute', { routeId }), [navigation, routeId]);
+  return <View className="flex-1 bg-surface" />;
 }
 
 function Run({ plan }: { plan: Plan }): ReactElement {
@@ -52,37 +70,44 @@ function Run({ plan }: { plan: Plan }): ReactElement {
   const navigation = useAppNavigation();
   const formats = useSettings();
   const vehicle = useVehicle(plan.route.vehicleProfileId);
-  const lookup = useGeocodePending(plan);
   const { optimizer, isLocating, reoptimize } = useReplanning(plan);
   const { navigateTo, chooser } = useNavigationHandOff(vehicle.type);
   const record = useUndoRecord(routeId);
-  const [overlay, setOverlay] = useState<Overlay>(null);
+  const [overlay, setOverlay] = useState<Overlay | null>(null);
   const view = useMemo(() => runViewOf(plan, formats), [plan, formats]);
-  const open = openVisits(plan);
-  const current = currentStop(plan);
+  const [stopId = '', ...alsoIds] = currentDoor(plan).map(({ id }) => id);
+  const target = nextPlace(plan);
   const showStop = useCallback(
-    (stopId: string) => setOverlay({ kind: 'stop', stopId }),
+    (id: string) => setOverlay({ kind: 'stop', stopId: id, openedAt: new Date().toISOString() }),
     []
   );
-  const map = useRunMap(plan, vehicle, showStop);
+  const { map, turnsTo } = useRunMap(plan, vehicle, showStop);
   // Read ahead, so that Deliver opens the form in one step.
-  useQuery({
-    ...draftQuery(routeId, current?.id ?? ''),
-    enabled: current !== null,
-    notifyOnChangeProps: [],
-  });
+  useQuery({ ...draftQuery(routeId, stopId), enabled: stopId !== '', notifyOnChangeProps: [] });
   const undoable = record && canUndo(plan, record) ? record : null;
-  const edit = (stopId?: string): void =>
-    navigation.navigate('StopEditor', { routeId, stopId });
+  const close = (): void => setOverlay(null);
 
   async function save(action: RunAction): Promise<void> {
-    await recordAction(routeId, action, {
-      vehicle,
-      table: await loadRoadTable(routeId),
-    });
-    setOverlay(null);
+    const after = (await recordAction(plan, action))?.plan;
+    close();
+    if (!after) return;
+    if (action.kind === 'retry')
+      toast(`Stop ${numberOf(plan, action.stopId)} is back on the list`);
+    const stranded = attemptsEnded(plan, after).find((ended) => missedCollectionOf(after, ended.stopId));
+    if (stranded && action.kind !== 'finish-early')
+      toast(`Stop ${numberOf(plan, stranded.stopId)} is skipped: there is nothing to bring`);
   }
   const act = (action: RunAction): void => void attempt(() => save(action));
+
+  async function doNext(id: string): Promise<void> {
+    const refusal = await moveToFront(plan, id);
+    if (refusal) throw new Error(describeRefusedMove(refusal, plan, formats.units));
+  }
+
+  async function askWhyItFailed(): Promise<void> {
+    const draft = await queryClient.ensureQueryData(draftQuery(routeId, stopId));
+    setOverlay({ kind: 'fail', hasEvidence: provesDelivery(draft) });
+  }
 
   function navigate(stop: Stop | null, choose = false): void {
     const point = stop && pointOf(stop);
@@ -92,38 +117,35 @@ function Run({ plan }: { plan: Plan }): ReactElement {
   }
 
   async function finish(): Promise<void> {
-    const left = open.length;
+    const left = openVisits(plan).length;
     const message = `${left === 1 ? 'The stop that is left' : `The ${left} stops that are left`} will be marked as skipped.`;
-    if (
-      left === 0 ||
-      (await confirm({
-        title: 'Finish early?',
-        message,
-        confirmLabel: 'Finish early',
-      }))
-    )
+    if (left === 0 || (await confirm({ title: 'Finish early?', message, confirmLabel: 'Finish early' })))
       act({ kind: 'finish-early' });
   }
 
   async function takeBack(): Promise<void> {
-    if (undoable && (await undoAction(routeId, undoable)))
+    if (undoable && (await undoAction(undoable)))
       toast(`Undid the ${undoNameOf(undoable)}`);
   }
 
   const actions: RunActions = {
-    onPressNavigate: (stopId) => navigate(findStop(plan, stopId)),
-    onPressNavigateToEnd: () => navigate(destinationOf(plan)),
-    onPressArrived: (stopId) => act({ kind: 'arrive', stopId }),
-    onPressSkip: (stopId) => act({ kind: 'skip', stopId }),
-    onPressFail: (stopId) => setOverlay({ kind: 'fail', stopId }),
-    onPressDeliver: (stopId) =>
-      navigation.navigate('ProofCapture', { routeId, stopId }),
+    onPressNavigate: () => navigate(target),
+    onPressTurns: () => setOverlay(target && { kind: 'turns', stop: target }),
+    onPressArrived: () => act({ kind: 'arrive', stopId }),
+    onPressSkip: () => act({ kind: 'skip', stopId, alsoIds }),
+    onPressFail: () => void attempt(askWhyItFailed, 'Could not read the proof'),
+    onPressDeliver: () => navigation.navigate('ProofCapture', { routeId, stopId }),
+    onPressReloaded: () => act({ kind: 'reload' }),
+    onPressScan: () => navigation.navigate('DoorCheck', { routeId }),
+    onPressLoading: () => navigation.navigate('LoadingList', { routeId }),
+    onPressFind: () => setOverlay({ kind: 'find' }),
     onPressStop: showStop,
     onPressFinish: () => void finish(),
+    onPressPutBack: () => void attempt(() => putRouteBack(plan)),
     onPressUndo: () => void attempt(takeBack, 'Could not undo'),
     onPressAddStop: () =>
       plan.visits.length < MAX_VISITS
-        ? edit()
+        ? navigation.navigate('StopEditor', { routeId })
         : toast(`A route holds at most ${MAX_VISITS} stops`),
     onPressReoptimize: reoptimize,
     onPressReport: () => navigation.navigate('RouteDetail', { routeId }),
@@ -134,63 +156,45 @@ function Run({ plan }: { plan: Plan }): ReactElement {
     },
   };
 
-  const unresolved = open.find(({ location }) =>
-    ['ambiguous', 'failed'].includes(location.status)
-  );
-  const banner = (
-    <>
-      <LookupBanner lookup={lookup} testID="route-run-lookup" />
-      {unresolved && (
-        <Banner
-          title="An address needs a look"
-          message={unresolved.address}
-          action={{
-            label: 'Review',
-            onPress: () =>
-              navigation.navigate('AddressReview', {
-                routeId,
-                stopId: unresolved.id,
-              }),
-          }}
-        />
-      )}
-      <OptimizeStatus plan={plan} optimizer={optimizer} />
-    </>
-  );
-  const chosen = overlay && open.find((stop) => stop.id === overlay.stopId);
-  const nextPending = pendingVisits(plan)[0];
-  const close = (): void => setOverlay(null);
+  function choicesFor(row: StopRow, now: string): ComponentProps<typeof StopSheet>['choices'] {
+    const { id, stop, call, drive } = row;
+    const params = { routeId, stopId: id };
+    return {
+      'do-next': canDoNext(plan, id) && (() => void attempt(() => doNext(id), 'That stop cannot go next')),
+      retry: canRetry(plan, id, now) && (() => act({ kind: 'retry', stopId: id })),
+      'navigate-with': isOpen(row) && (() => navigate(stop, true)),
+      'turns-to': Boolean(call && drive) && (() => setOverlay({ kind: 'turns', stop })),
+      edit: isOpen(row) && (() => navigation.navigate('StopEditor', params)),
+      record: !attemptsAt(plan, id).every(isOpen) && (() => navigation.navigate('RouteDetail', params)),
+    };
+  }
 
+  const chosen = overlay?.kind === 'stop' && view.stops.find(({ id }) => id === overlay.stopId);
   return (
     <>
       <RouteRunScreen
         view={view}
         map={map}
         undoName={undoable && undoNameOf(undoable)}
-        banner={banner}
+        banner={
+          view.phase.kind === 'completed' ? (
+            <ClosingBanners plan={plan} vehicle={vehicle} />
+          ) : (
+            <RunBanners plan={plan} vehicle={vehicle} optimizer={optimizer} />
+          )
+        }
         isLocating={isLocating}
         actions={actions}
       />
-      {chosen && overlay.kind === 'fail' && (
-        <FailDialog
-          onDismiss={close}
-          onConfirm={(reason) =>
-            act({ kind: 'fail', stopId: chosen.id, reason })
-          }
-        />
+      {overlay?.kind === 'find' && <FindStop rows={view.stops} onPressStop={showStop} onClose={close} />}
+      {overlay?.kind === 'fail' && (
+        <FailDialog plan={plan} hasEvidence={overlay.hasEvidence} onConfirm={act} onDismiss={close} />
       )}
-      {chosen && overlay.kind === 'stop' && (
-        <StopSheet
-          stop={chosen}
-          onPressDoNext={
-            chosen === current || chosen === nextPending
-              ? undefined
-              : () => act({ kind: 'do-next', stopId: chosen.id })
-          }
-          onPressNavigate={() => navigate(chosen, true)}
-          onPressEdit={() => edit(chosen.id)}
-          onClose={close}
-        />
+      {overlay?.kind === 'turns' && (
+        <TurnsSheet place={stopName(overlay.stop)} steps={turnsTo(overlay.stop.id)} onClose={close} />
+      )}
+      {overlay?.kind === 'stop' && chosen && (
+        <StopSheet row={chosen} choices={choicesFor(chosen, overlay.openedAt)} onClose={close} />
       )}
       {chooser}
     </>

@@ -1,4 +1,5 @@
 import type { StopRow } from '@route-optimizer/core/wording';
+import Search from 'lucide-react-native/icons/search';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import {
   useDeferredValue,
@@ -10,27 +11,23 @@ import {
   type ReactNode,
 } from 'react';
 import { FlatList, View } from 'react-native';
-import { FigureGrid } from '@/entities/proof';
 import { shadows } from '@/shared/config';
-import { Button } from '@/shared/ui/Button';
 import { Icon } from '@/shared/ui/Icon';
+import { IconButton } from '@/shared/ui/IconButton';
 import { ListEnds, ListHeader } from '@/shared/ui/ListEnds';
 import { Progress } from '@/shared/ui/Progress';
 import { Text } from '@/shared/ui/Text';
 import { Touchable } from '@/shared/ui/Touchable';
 import { MapSheet } from '@/widgets/route-map';
 import type { Destination, RunView } from '../model/runView';
-import { CurrentStopCard } from './CurrentStopCard';
 import { DestinationRow } from './DestinationRow';
 import { RunControls, type RunControlActions } from './RunControls';
+import { RunTop, type RunTopActions } from './RunTop';
 import { TimelineRow } from './TimelineRow';
 
-export interface RunActions extends RunControlActions {
-  onPressStop: (stopId: string) => void;
+export interface RunActions extends RunControlActions, RunTopActions {
+  onPressFind: () => void;
   onPressUndo: () => void;
-  onPressAddStop: () => void;
-  onPressReoptimize: () => void;
-  onPressReport: () => void;
   onPressBack: () => void;
 }
 
@@ -59,7 +56,7 @@ function itemsOf({ upcoming, handled, destination, phase }: RunView): Item[] {
           ...rows.map((row) => ({ kind: 'stop' as const, ...row })),
         ];
   const end: Item[] =
-    destination && (phase.kind === 'driving' || destination.leg)
+    destination && (phase.kind !== 'completed' || destination.leg)
       ? [{ kind: 'end', id: 'end', ...destination }]
       : [];
   return [
@@ -83,7 +80,7 @@ export function RouteRunScreen({
   const listed = useDeferredValue(view);
   const items = useMemo(() => itemsOf(listed), [listed]);
   const list = useRef<FlatList<Item>>(null);
-  const currentId = phase.kind === 'driving' ? phase.stop.id : null;
+  const currentId = phase.kind === 'driving' ? phase.door[0].id : phase.kind;
 
   useEffect(
     () => list.current?.scrollToOffset({ offset: 0, animated: false }),
@@ -129,72 +126,19 @@ export function RouteRunScreen({
   const top = (
     <View className="gap-2">
       {banner}
-      {phase.kind === 'completed' ? (
-        <>
-          <FigureGrid figures={phase.figures} />
-          <Button
-            compact
-            variant="outline"
-            label="See the report and proofs"
-            onPress={actions.onPressReport}
-            testID="route-run-report"
-          />
-        </>
-      ) : (
-        <>
-          {phase.kind === 'driving' && (
-            <CurrentStopCard
-              row={phase.stop}
-              onPress={() => actions.onPressStop(phase.stop.id)}
-            />
-          )}
-          <View className="flex-row flex-wrap gap-2">
-            <Button
-              compact
-              variant="outline"
-              label="Add stop"
-              onPress={actions.onPressAddStop}
-              className="grow"
-              testID="route-run-add-stop"
-            />
-            {view.upcoming.length > 0 && (
-              <Button
-                compact
-                variant="outline"
-                label="Re-optimize the rest"
-                busy={isLocating}
-                onPress={actions.onPressReoptimize}
-                className="grow"
-                testID="route-run-reoptimize"
-              />
-            )}
-            {phase.kind === 'driving' && (
-              <Button
-                compact
-                variant="danger"
-                label="Finish early"
-                onPress={actions.onPressFinish}
-                className="grow"
-                testID="route-run-finish"
-              />
-            )}
-          </View>
-        </>
-      )}
+      <RunTop view={view} isLocating={isLocating} actions={actions} />
     </View>
   );
 
   return (
-    <>
-      <MapSheet
+<MapSheet
         restAt={0.68}
         map={map}
         header={header}
         footer={<RunControls view={view} actions={actions} />}
         actions={
-          undoName && (
-            <UndoButton name={undoName} onPress={actions.onPressUndo} />
-          )
+<><IconButton floating icon={Search} label="Find a stop" onPress={actions.onPressFind} testID="route-run-find" />
+{undoName && <UndoButton name={undoName} onPress={actions.onPressUndo} />}</>
         }
         onPressBack={actions.onPressBack}
         testID="route-run"
@@ -213,7 +157,6 @@ export function RouteRunScreen({
           />
         </ListEnds>
       </MapSheet>
-    </>
   );
 }
 

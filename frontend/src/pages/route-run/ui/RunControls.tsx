@@ -8,12 +8,12 @@ import { Button } from '@/shared/ui/Button';
 import type { RunView } from '../model/runView';
 
 export interface RunControlActions {
-  onPressNavigate: (stopId: string) => void;
-  onPressArrived: (stopId: string) => void;
-  onPressDeliver: (stopId: string) => void;
-  onPressFail: (stopId: string) => void;
-  onPressSkip: (stopId: string) => void;
-  onPressNavigateToEnd: () => void;
+  onPressNavigate: () => void;
+  onPressArrived: () => void;
+  onPressDeliver: () => void;
+  onPressFail: () => void;
+  onPressSkip: () => void;
+  onPressReloaded: () => void;
   onPressFinish: () => void;
   onPressDone: () => void;
 }
@@ -28,6 +28,18 @@ export function RunControls({
   view: { phase, destination },
   actions,
 }: RunControlsProps): ReactElement {
+  const navigate = (
+    <Button variant="dark" icon={Navigation} label="Navigate" onPress={actions.onPressNavigate} className="flex-1" testID="route-run-navigate" />
+  );
+  if (phase.kind === 'reloading')
+    return (
+      <ActionBar>
+        <View className="flex-row gap-2">
+          {navigate}
+          <Button icon={PackageCheck} label="Reloaded" onPress={actions.onPressReloaded} className="w-[49%]" testID="route-run-reloaded" />
+        </View>
+      </ActionBar>
+    );
   if (phase.kind !== 'driving') {
     const isOver = phase.kind === 'completed';
     return (
@@ -37,7 +49,7 @@ export function RunControls({
             variant="dark"
             icon={Navigation}
             label={destination.action}
-            onPress={actions.onPressNavigateToEnd}
+            onPress={actions.onPressNavigate}
             testID="route-run-navigate-end"
           />
         )}
@@ -49,8 +61,8 @@ export function RunControls({
       </ActionBar>
     );
   }
-  const { id, status } = phase.stop;
-  const hasArrived = status === 'arrived';
+  const collects = phase.door.every(({ stop }) => stop.task === 'collection');
+  const hasArrived = phase.door[0].status === 'arrived';
 
   return (
     <ActionBar>
@@ -59,14 +71,14 @@ export function RunControls({
           variant="outline"
           label="Skip"
           disabled={hasArrived}
-          onPress={() => actions.onPressSkip(id)}
+          onPress={actions.onPressSkip}
           className="grow basis-auto"
           testID="route-run-skip"
         />
         <Button
           variant="danger"
           label="Fail"
-          onPress={() => actions.onPressFail(id)}
+          onPress={actions.onPressFail}
           className="grow basis-auto"
           testID="route-run-fail"
         />
@@ -74,24 +86,17 @@ export function RunControls({
           variant="outline"
           label="Arrived"
           disabled={hasArrived}
-          onPress={() => actions.onPressArrived(id)}
+          onPress={actions.onPressArrived}
           className="w-[49%] shrink"
           testID="route-run-arrived"
         />
       </View>
       <View className="flex-row gap-2">
-        <Button
-          variant="dark"
-          icon={Navigation}
-          label="Navigate"
-          onPress={() => actions.onPressNavigate(id)}
-          className="flex-1"
-          testID="route-run-navigate"
-        />
+{navigate}
         <Button
           icon={PackageCheck}
-          label="Deliver"
-          onPress={() => actions.onPressDeliver(id)}
+          label={collects ? 'Collect' : 'Deliver'}
+          onPress={actions.onPressDeliver}
           className="w-[49%]"
           testID="route-run-deliver"
         />

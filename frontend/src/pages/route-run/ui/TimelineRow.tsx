@@ -17,7 +17,7 @@ const MARKS = {
   skipped: { glyph: Minus, fill: 'bg-secondary' },
 };
 
-/** A stop on the rail. Only one that is still to do can be pressed. */
+/** A stop on the rail. */
 export const TimelineRow = memo(function TimelineRow({
   row,
   onPress,
@@ -30,7 +30,7 @@ export const TimelineRow = memo(function TimelineRow({
       ? null
       : MARKS[row.status];
   const badges = row.badges.filter(
-    ({ topic }) => topic === 'status' || topic === 'timing'
+    ({ topic }) => topic === 'status' || topic === 'timing' || (topic === 'request' && !mark)
   );
   const isStacked = useLargeText();
   const name = (
@@ -59,7 +59,7 @@ export const TimelineRow = memo(function TimelineRow({
       <View className="flex-1 gap-2 py-1">
         <Interludes interludes={row.interludes} />
         <Card
-          onPress={row.status === 'pending' ? () => onPress(row.id) : undefined}
+          onPress={() => onPress(row.id)}
           className="gap-1 !rounded-control !p-3"
           testID={`route-run-stop-${row.number}`}
         >

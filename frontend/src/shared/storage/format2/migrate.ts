@@ -1,3 +1,4 @@
+import { searchTextOf } from '@route-optimizer/core/model';
 import type { Connection } from '../connection';
 import {
   readRouteJson,
@@ -22,6 +23,12 @@ interface OldPlan {
   start: OldStop;
   visits: OldStop[];
   end: OldStop | null;
+}
+
+interface OldUndo {
+  action: { stopId: string };
+  before: OldPlan;
+  draft?: object;
 }
 
 /** A stop that is tried again has a proof for each attempt. */
@@ -76,7 +83,7 @@ async function convertRoute(
   );
   const table = stored && readOldTable(stored);
   const lines = await readRouteRecord<string>(connection, id, 'road-lines');
-  const undo = await readRouteJson<{ before: OldPlan }>(connection, id, 'undo');
+  const undo = await readRouteJson<OldUndo>(connection, id, 'undo');
   const gaps = gapsOf(stops, table?.roadGaps);
 
   await connection.runAsync(
@@ -98,6 +105,8 @@ async function convertRoute(
     newSchedule(route, visits, gaps)
   );
   await writeRouteJson(connection, id, 'record', newRecord(route, visits));
+  if (route.status === 'completed')
+    await writeRouteJson(connection, id, 'search', visits.map(searchTextOf));
   if (lines)
     await writeRouteJson(
       connection,
@@ -115,9 +124,10 @@ async function convertRoute(
     table && isInUse ? newTable(table) : null
   );
   if (!undo) return;
-  const { before } = undo;
+  const { before, draft, ...step } = undo;
   await writeRouteJson(connection, id, 'undo', {
-    ...undo,
+    ...step,
+    drafts: draft && { [step.action.stopId]: draft },
     before: {
       route: newRoute(before.route),
       start: newStop(before.start),

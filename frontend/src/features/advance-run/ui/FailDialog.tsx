@@ -1,3 +1,5 @@
+import type { Plan } from '@route-optimizer/core/model';
+import type { RunAction } from '@route-optimizer/core/running';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/shared/ui/Button';
@@ -6,7 +8,10 @@ import { Dialog } from '@/shared/ui/Dialog';
 import { TextField } from '@/shared/ui/TextField';
 
 interface FailDialogProps {
-  onConfirm: (reason: string) => void;
+  plan: Plan;
+  /** A photo, a signature or a comment has been taken at this door. */
+  hasEvidence: boolean;
+  onConfirm: (action: RunAction) => void;
   onDismiss: () => void;
 }
 
@@ -21,14 +26,22 @@ const COMMON_REASONS = [
 const MAX_REASON_LENGTH = 200;
 
 export function FailDialog({
+  plan,
+  hasEvidence,
   onConfirm,
   onDismiss,
 }: FailDialogProps): ReactElement {
   const [reason, setReason] = useState('');
   const [refused, setRefused] = useState(false);
   const isBlank = reason.trim() === '';
+  const { parcels, field } = useParcelChoice(plan, 'What failed', 'fail-parcel');
+  function confirm(): void {
+    if (isBlank) setRefused(true);
+    else if (parcels) onConfirm({ kind: 'fail', ...parcels, reason });
+  }
   return (
-    <Dialog title="Why did it fail?" onDismiss={onDismiss} testID="fail">
+    <Dialog title="Why did it fail?" message={hasEvidence ? 'The proof that you began stays with this attempt.' : undefined} onDismiss={onDismiss} testID="fail">
+{field}
       <View
         role="radiogroup"
         aria-label="Common reasons"
@@ -61,7 +74,7 @@ export function FailDialog({
         />
         <Button
           label="Mark failed"
-          onPress={() => (isBlank ? setRefused(true) : onConfirm(reason))}
+          onPress={confirm}
           className="grow"
           testID="fail-confirm"
         />

@@ -1,0 +1,2 @@
+export { DoorCheckPage } from './ui/DoorCheckPage';
+export { LoadingListPage } from './ui/LoadingListPage';
