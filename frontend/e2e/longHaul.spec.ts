@@ -2,6 +2,7 @@ import { liftStop } from './optimize/liftStop';
 import { waitForRaisedSheet } from './optimize/sheet';
 import { importOrders, orderFile } from './optimize/orders';
 import { expect, test } from './support/app';
+import { pressStart } from './support/driving';
 import { optimize } from './support/routes';
 
 // The stand-in drives straight at 50 km/h.
@@ -53,7 +54,7 @@ test('A long haul is offered rests and opening hours, and is divided by day', as
   );
 
   await page.clock.setSystemTime('2027-03-02T06:00:00+01:00');
-  await page.getByTestId('optimized-route-start').click();
+  await pressStart(page);
   await expect(page.getByTestId('route-run-current')).toContainText(
     /Break 10:3\d–11:1\d · 45 min/
   );

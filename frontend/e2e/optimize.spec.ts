@@ -3,6 +3,7 @@ import { liftStop } from './optimize/liftStop';
 import { importOrders, orderFile, reopenRoute } from './optimize/orders';
 import { waitForRaisedSheet } from './optimize/sheet';
 import { expect, test } from './support/app';
+import { pressStart } from './support/driving';
 import { fillIn, optimize } from './support/routes';
 
 // The stand-in drives straight at 50 km/h, so 0.075° of latitude takes ten minutes.
@@ -135,7 +136,7 @@ test('The sheet is where it was after another screen, and the route starts', asy
   await page.getByTestId('map-sheet-toggle').hover();
   await waitForRaisedSheet(page);
 
-  await page.getByTestId('optimized-route-start').click();
+  await pressStart(page);
   await expect(page).toHaveURL(/\/run$/);
 });
 

@@ -5,7 +5,11 @@ import { isOpen } from './progress';
 
 export type Scan =
   | { verdict: 'unknown'; code: string }
-  | { verdict: 'load' | 'later-trip' | 'collected' | 'here' | 'elsewhere' | 'handled'; stop: Stop };
+  | {
+      verdict:
+        'load' | 'later-trip' | 'collected' | 'here' | 'elsewhere' | 'handled';
+      stop: Stop;
+    };
 
 /** Anything shorter, such as a gate code or a row's number, would match by chance. */
 const SHORTEST_ID_WITHIN = 5;
@@ -56,10 +60,16 @@ function scan(
     fitting.find(({ id }) => !ticked.has(id)) ??
     fitting[0] ??
     named.find(({ id }) => isOpen(stateOf(plan, id)));
-  return stop ? { verdict: judge(stop), stop } : { verdict: 'handled', stop: named[0] };
+  return stop
+    ? { verdict: judge(stop), stop }
+    : { verdict: 'handled', stop: named[0] };
 }
 
-export function scanForLoading(plan: Plan, code: string, loaded: ReadonlySet<string>): Scan {
+export function scanForLoading(
+  plan: Plan,
+  code: string,
+  loaded: ReadonlySet<string>
+): Scan {
   const list = loadingList(plan);
   return scan(plan, code, list, loaded, (stop) => {
     if (list.includes(stop)) return 'load';
@@ -67,7 +77,13 @@ export function scanForLoading(plan: Plan, code: string, loaded: ReadonlySet<str
   });
 }
 
-export function scanAtDoor(plan: Plan, code: string, scanned: ReadonlySet<string>): Scan {
+export function scanAtDoor(
+  plan: Plan,
+  code: string,
+  scanned: ReadonlySet<string>
+): Scan {
   const door = currentDoor(plan);
-  return scan(plan, code, door, scanned, (stop) => (door.includes(stop) ? 'here' : 'elsewhere'));
+  return scan(plan, code, door, scanned, (stop) =>
+    door.includes(stop) ? 'here' : 'elsewhere'
+  );
 }

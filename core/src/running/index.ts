@@ -1,8 +1,13 @@
 export { advance, type Parcels, type RunAction } from './actions';
-export { type Scan, scanAtDoor, scanForLoading, stopsWithCode } from './barcodes';
+export {
+  type Scan,
+  scanAtDoor,
+  scanForLoading,
+  stopsWithCode,
+} from './barcodes';
 export { callLink, dialledNumber, textLink } from './contactLinks';
 export { atFirstAddress, currentDoor, doorsAhead } from './door';
-export { firstWithoutRoom, hasParcels,  loadingList } from './loading';
+export { firstWithoutRoom, hasParcels, loadingList } from './loading';
 export {
   browserLink,
   type DeviceKind,

@@ -1,9 +1,18 @@
-import { type Capacity, hasLoad, LOAD_MEASURES, type Plan, type Stop } from '../model';
+import {
+  type Capacity,
+  hasLoad,
+  LOAD_MEASURES,
+  type Plan,
+  type Stop,
+} from '../model';
 import { openVisits } from './progress';
 
 /** A route of plain addresses has nothing to load or scan. */
 export function hasParcels({ visits }: Plan): boolean {
-  return visits.some(({ externalId, extras, load }) => externalId || extras.length > 0 || hasLoad(load));
+  return visits.some(
+    ({ externalId, extras, load }) =>
+      externalId || extras.length > 0 || hasLoad(load)
+  );
 }
 
 /** Half of a pair is taken aboard on the way. */

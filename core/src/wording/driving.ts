@@ -14,7 +14,8 @@ import { formatStretch } from './attempts';
 import {
   formatDistance,
   formatDuration,
-  formatEta, formatLoad,
+  formatEta,
+  formatLoad,
   type Formats,
 } from './format';
 import type { StopRow } from './itinerary';

@@ -7,7 +7,12 @@ export {
 } from './attempts';
 export { roadNoticesAt, type StopBadge } from './badges';
 export { csvHeader, csvRows } from './csv';
-export { arrivalMessage, describeParcel, describeReordering, describeTurn } from './driving';
+export {
+  arrivalMessage,
+  describeParcel,
+  describeReordering,
+  describeTurn,
+} from './driving';
 export {
   describeFailure,
   describeRefusedMove,

@@ -140,8 +140,13 @@ async function optimized(name) {
 async function act(routeId, action, entry) {
   const plan = await loadPlan(routeId);
   const stopId = currentStop(plan)?.id;
-  if (entry) await saveDraft(routeId, stopId, { ...entry, signatureStrokes: null });
-  await recordAction(plan, action.kind === 'start' ? action : { ...action, stopId }, { lat: 52.51, lon: 13.4 });
+  if (entry)
+    await saveDraft(routeId, stopId, { ...entry, signatureStrokes: null });
+  await recordAction(
+    plan,
+    action.kind === 'start' ? action : { ...action, stopId },
+    { lat: 52.51, lon: 13.4 }
+  );
 }
 
 function takePhoto(routeId) {

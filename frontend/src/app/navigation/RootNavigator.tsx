@@ -70,8 +70,10 @@ export function RootNavigator(): ReactElement {
       <Stack.Screen name="ProofCapture">
         {screenOf(pages.ProofCapture)}
       </Stack.Screen>
-<Stack.Screen name="LoadingList">{screenOf(pages.LoadingList)}</Stack.Screen>
-<Stack.Screen name="DoorCheck">{screenOf(pages.DoorCheck)}</Stack.Screen>
+      <Stack.Screen name="LoadingList">
+        {screenOf(pages.LoadingList)}
+      </Stack.Screen>
+      <Stack.Screen name="DoorCheck">{screenOf(pages.DoorCheck)}</Stack.Screen>
       <Stack.Screen name="RouteDetail">
         {screenOf(pages.RouteDetail)}
       </Stack.Screen>

@@ -22,8 +22,10 @@ export const pages = {
     require('@/pages/settings').SettingsPage,
   RouteDetail: (): typeof import('@/pages/route-detail').RouteDetailPage =>
     require('@/pages/route-detail').RouteDetailPage,
-  LoadingList: (): typeof import('@/pages/parcel-scan').LoadingListPage => require('@/pages/parcel-scan').LoadingListPage,
-  DoorCheck: (): typeof import('@/pages/parcel-scan').DoorCheckPage => require('@/pages/parcel-scan').DoorCheckPage,
+  LoadingList: (): typeof import('@/pages/parcel-scan').LoadingListPage =>
+    require('@/pages/parcel-scan').LoadingListPage,
+  DoorCheck: (): typeof import('@/pages/parcel-scan').DoorCheckPage =>
+    require('@/pages/parcel-scan').DoorCheckPage,
   AddressReview:
     (): typeof import('@/pages/address-review').AddressReviewPage =>
       require('@/pages/address-review').AddressReviewPage,

@@ -25,7 +25,10 @@ async function askDevice(withinMetres: number): Promise<Position | null> {
 }
 
 /** Where the device is now. Null when that is refused, unknown, or not known within `waitMs` and `withinMetres`. */
-export function freshPosition(waitMs: number, withinMetres = Infinity): Promise<Position | null> {
+export function freshPosition(
+  waitMs: number,
+  withinMetres = Infinity
+): Promise<Position | null> {
   return new Promise((resolve) => {
     const timer = setTimeout(resolve, waitMs, null);
     askDevice(withinMetres)

@@ -58,7 +58,10 @@ export function draftQuery(
 }
 
 /** The run view holds on to the draft that it has read ahead, and is told of each change. */
-export function showDrafts(drafts: ProofDrafts, change: 'stored' | 'emptied'): void {
+export function showDrafts(
+  drafts: ProofDrafts,
+  change: 'stored' | 'emptied'
+): void {
   for (const [stopId, draft] of Object.entries(drafts))
     queryClient.setQueryData<ProofDraft>(
       draftKey(stopId),
@@ -66,9 +69,14 @@ export function showDrafts(drafts: ProofDrafts, change: 'stored' | 'emptied'): v
     );
 }
 
-export function saveDraft(routeId: string, stopId: string, draft: ProofDraft): Promise<void> {
+export function saveDraft(
+  routeId: string,
+  stopId: string,
+  draft: ProofDraft
+): Promise<void> {
   return userDatabase.write(
-    (connection) => writeRouteJson(connection, routeId, draftName(stopId), draft),
+    (connection) =>
+      writeRouteJson(connection, routeId, draftName(stopId), draft),
     () => showDrafts({ [stopId]: draft }, 'stored')
   );
 }
@@ -83,13 +91,19 @@ export async function readProofs(routeId: string): Promise<Proof[]> {
   return rows.map(({ body }) => JSON.parse(body) as Proof);
 }
 
-export async function selectDrafts(connection: Connection, routeId: string): Promise<ProofDrafts> {
+export async function selectDrafts(
+  connection: Connection,
+  routeId: string
+): Promise<ProofDrafts> {
   const rows = await connection.getAllAsync<{ name: string; value: string }>(
     'SELECT name, value FROM route_records WHERE route_id = ? AND name GLOB ?',
     [routeId, draftName('*')]
   );
   return Object.fromEntries(
-    rows.map(({ name, value }) => [name.slice(draftName('').length), JSON.parse(value)])
+    rows.map(({ name, value }) => [
+      name.slice(draftName('').length),
+      JSON.parse(value),
+    ])
   );
 }
 
@@ -117,7 +131,10 @@ export async function reopenProofs(
   drafts: ProofDrafts
 ): Promise<void> {
   for (const { stopId, attempt } of proofs)
-    await connection.runAsync('DELETE FROM proofs WHERE stop_id = ? AND attempt = ?', [stopId, attempt]);
+    await connection.runAsync(
+      'DELETE FROM proofs WHERE stop_id = ? AND attempt = ?',
+      [stopId, attempt]
+    );
   for (const [stopId, draft] of Object.entries(drafts))
     await writeRouteJson(connection, routeId, draftName(stopId), draft);
 }

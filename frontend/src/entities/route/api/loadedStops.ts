@@ -1,10 +1,18 @@
 import type { UseQueryOptions } from '@tanstack/react-query';
 import { queryClient } from '@/shared/lib/queryClient';
-import { type Connection, readRouteJson, userDatabase, writeRouteJson } from '@/shared/storage';
+import {
+  type Connection,
+  readRouteJson,
+  userDatabase,
+  writeRouteJson,
+} from '@/shared/storage';
 
 const RECORD = 'loaded';
 
-async function selectLoaded(connection: Connection, routeId: string): Promise<Set<string>> {
+async function selectLoaded(
+  connection: Connection,
+  routeId: string
+): Promise<Set<string>> {
   return new Set(await readRouteJson<string[]>(connection, routeId, RECORD));
 }
 
@@ -12,12 +20,17 @@ async function selectLoaded(connection: Connection, routeId: string): Promise<Se
 export function loadedQuery(routeId: string): UseQueryOptions<Set<string>> {
   return {
     queryKey: [RECORD, routeId],
-    queryFn: () => userDatabase.read((connection) => selectLoaded(connection, routeId)),
+    queryFn: () =>
+      userDatabase.read((connection) => selectLoaded(connection, routeId)),
     gcTime: 0,
   };
 }
 
-export async function markLoaded(routeId: string, stopId: string, isLoaded: boolean): Promise<void> {
+export async function markLoaded(
+  routeId: string,
+  stopId: string,
+  isLoaded: boolean
+): Promise<void> {
   await userDatabase.write(
     async (connection) => {
       const ids = await selectLoaded(connection, routeId);

@@ -1,5 +1,10 @@
 import { type TalliedRoute, tallyOf } from '@route-optimizer/core/history';
-import { type Plan, type Route, searchTextOf, type Stop } from '@route-optimizer/core/model';
+import {
+  type Plan,
+  type Route,
+  searchTextOf,
+  type Stop,
+} from '@route-optimizer/core/model';
 import { writeRouteJson, type Connection } from '@/shared/storage';
 
 // Stops cross to and from SQLite as one JSON text, since each row and parameter costs a native call.
@@ -96,7 +101,12 @@ export async function storePlan(
       await writeRouteJson(connection, routeId, part, plan[part]);
   // History searches this, and not the stops of a thousand routes.
   if (tally.status === 'completed')
-    await writeRouteJson(connection, routeId, 'search', plan.visits.map(searchTextOf));
+    await writeRouteJson(
+      connection,
+      routeId,
+      'search',
+      plan.visits.map(searchTextOf)
+    );
   return { route: plan.route, tally };
 }
 

@@ -1,5 +1,10 @@
 import type { Point } from '@route-optimizer/core/geo';
-import type { EditContext, Failure, Plan, Proof } from '@route-optimizer/core/model';
+import type {
+  EditContext,
+  Failure,
+  Plan,
+  Proof,
+} from '@route-optimizer/core/model';
 import {
   advance,
   attemptsEnded,
@@ -12,8 +17,19 @@ import {
   undoStepOf,
 } from '@route-optimizer/core/running';
 import type { RoadData } from '@route-optimizer/core/schedule';
-import { commitProofs, type ProofDrafts, reopenProofs, selectDrafts, showDrafts } from '@/entities/proof';
-import { changePlan, editContext, loadRoadTable, savePlans } from '@/entities/route';
+import {
+  commitProofs,
+  type ProofDrafts,
+  reopenProofs,
+  selectDrafts,
+  showDrafts,
+} from '@/entities/proof';
+import {
+  changePlan,
+  editContext,
+  loadRoadTable,
+  savePlans,
+} from '@/entities/route';
 import { getVehicle } from '@/entities/vehicle';
 import { userDatabase } from '@/shared/storage';
 import { showUndo, writeUndo, type UndoRecord } from '../api/undoRecord';
@@ -34,7 +50,10 @@ function evidenceOf(
   { now, newId }: EditContext
 ): { proofs: Proof[]; drafts: ProofDrafts } {
   const doorId = currentStop(before)?.id;
-  const named = 'stopId' in action ? [action.stopId, ...('alsoIds' in action ? (action.alsoIds ?? []) : [])] : [];
+  const named =
+    'stopId' in action
+      ? [action.stopId, ...('alsoIds' in action ? (action.alsoIds ?? []) : [])]
+      : [];
   const drafts: ProofDrafts = {};
   const proofs = attemptsEnded(before, after).flatMap((ended) => {
     const draftId = (named.includes(ended.stopId) && doorId) || ended.stopId;
@@ -69,7 +88,13 @@ export async function recordAction(
     if (!after || after === before) return null;
     const step = undoStepOf(before, action, after);
     const stored = await selectDrafts(connection, routeId);
-    const { proofs, drafts } = evidenceOf(step, after, stored, position, context);
+    const { proofs, drafts } = evidenceOf(
+      step,
+      after,
+      stored,
+      position,
+      context
+    );
     const record = action.kind === 'start' ? null : { ...step, drafts };
     await put(after);
     await commitProofs(connection, routeId, proofs, drafts);
@@ -83,9 +108,15 @@ export async function recordAction(
 }
 
 /** Gives the reason where the loads or the length forbid the move. */
-export async function moveToFront(plan: Plan, stopId: string): Promise<Failure | null> {
+export async function moveToFront(
+  plan: Plan,
+  stopId: string
+): Promise<Failure | null> {
   if (await recordAction(plan, { kind: 'do-next', stopId })) return null;
-  const outcome = doNext(plan, stopId, { ...(await roadsOf(plan)), ...editContext() });
+  const outcome = doNext(plan, stopId, {
+    ...(await roadsOf(plan)),
+    ...editContext(),
+  });
   return outcome.kind === 'planned' ? null : outcome;
 }
 
@@ -98,7 +129,12 @@ export async function undoAction(record: UndoRecord): Promise<boolean> {
     const earlier = plan && undo(plan, record, { ...roads, ...context });
     if (!earlier || earlier === plan) return false;
     await put(earlier);
-    await reopenProofs(connection, routeId, attemptsEnded(earlier, plan), drafts);
+    await reopenProofs(
+      connection,
+      routeId,
+      attemptsEnded(earlier, plan),
+      drafts
+    );
     await writeUndo(connection, routeId, null);
     onCommit(() => {
       showUndo(routeId, null);
@@ -110,7 +146,9 @@ export async function undoAction(record: UndoRecord): Promise<boolean> {
 
 export async function putRouteBack(plan: Plan): Promise<void> {
   const roads = await roadsOf(plan);
-  await changePlan(plan.route.id, (current, context) => putBack(current, { ...roads, ...context }));
+  await changePlan(plan.route.id, (current, context) =>
+    putBack(current, { ...roads, ...context })
+  );
 }
 
 /** The step holds a copy of the whole route, which History has no use for. */

@@ -6,6 +6,7 @@ import { Button } from '@/shared/ui/Button';
 import { Chip } from '@/shared/ui/Chip';
 import { Dialog } from '@/shared/ui/Dialog';
 import { TextField } from '@/shared/ui/TextField';
+import { useParcelChoice } from './useParcelChoice';
 
 interface FailDialogProps {
   plan: Plan;
@@ -34,14 +35,27 @@ export function FailDialog({
   const [reason, setReason] = useState('');
   const [refused, setRefused] = useState(false);
   const isBlank = reason.trim() === '';
-  const { parcels, field } = useParcelChoice(plan, 'What failed', 'fail-parcel');
+  const { parcels, field } = useParcelChoice(
+    plan,
+    'What failed',
+    'fail-parcel'
+  );
   function confirm(): void {
     if (isBlank) setRefused(true);
     else if (parcels) onConfirm({ kind: 'fail', ...parcels, reason });
   }
   return (
-    <Dialog title="Why did it fail?" message={hasEvidence ? 'The proof that you began stays with this attempt.' : undefined} onDismiss={onDismiss} testID="fail">
-{field}
+    <Dialog
+      title="Why did it fail?"
+      message={
+        hasEvidence
+          ? 'The proof that you began stays with this attempt.'
+          : undefined
+      }
+      onDismiss={onDismiss}
+      testID="fail"
+    >
+      {field}
       <View
         role="radiogroup"
         aria-label="Common reasons"

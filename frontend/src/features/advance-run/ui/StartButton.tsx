@@ -15,13 +15,19 @@ interface StartButtonProps {
 }
 
 /** Starts an optimized route, and first offers to move one of another day. */
-export function StartButton({ plan, ...button }: StartButtonProps): ReactElement {
+export function StartButton({
+  plan,
+  ...button
+}: StartButtonProps): ReactElement {
   const [offered, setOffered] = useState<IsoDate | null>(null);
   const day = formatDay(plan.route.date);
 
   function start(date?: IsoDate): void {
     setOffered(null);
-    void attempt(() => recordAction(plan, { kind: 'start', date }), 'Could not start the route');
+    void attempt(
+      () => recordAction(plan, { kind: 'start', date }),
+      'Could not start the route'
+    );
   }
 
   function press(): void {
@@ -40,8 +46,17 @@ export function StartButton({ plan, ...button }: StartButtonProps): ReactElement
           onDismiss={() => setOffered(null)}
           testID="start-offer"
         >
-          <Button label="Move to today and start" onPress={() => start(offered)} testID="start-today" />
-          <Button variant="outline" label={`Keep ${day} and start`} onPress={() => start()} testID="start-keep-date" />
+          <Button
+            label="Move to today and start"
+            onPress={() => start(offered)}
+            testID="start-today"
+          />
+          <Button
+            variant="outline"
+            label={`Keep ${day} and start`}
+            onPress={() => start()}
+            testID="start-keep-date"
+          />
         </Dialog>
       )}
     </>

@@ -1,5 +1,9 @@
 import { numberOf, type Plan, stopName } from '@route-optimizer/core/model';
-import { atFirstAddress, currentDoor, type Parcels } from '@route-optimizer/core/running';
+import {
+  atFirstAddress,
+  currentDoor,
+  type Parcels,
+} from '@route-optimizer/core/running';
 import { describeParcel } from '@route-optimizer/core/wording';
 import { useState, type ReactElement } from 'react';
 import { useSettings } from '@/entities/settings';
@@ -14,10 +18,16 @@ interface ParcelChoice {
 }
 
 /** Which stops of the current door an outcome is for. */
-export function useParcelChoice(plan: Plan, label: string, testID: string): ParcelChoice {
+export function useParcelChoice(
+  plan: Plan,
+  label: string,
+  testID: string
+): ParcelChoice {
   const { units } = useSettings();
   const [door] = useState(() => currentDoor(plan));
-  const [ids, setIds] = useState(() => atFirstAddress(door).map(({ id }) => id));
+  const [ids, setIds] = useState(() =>
+    atFirstAddress(door).map(({ id }) => id)
+  );
   const [stopId, ...alsoIds] = ids;
   const field = (
     <Field label={label} error={stopId ? undefined : 'Tick at least one.'}>
@@ -27,11 +37,18 @@ export function useParcelChoice(plan: Plan, label: string, testID: string): Parc
           label={`${numberOf(plan, stop.id)} · ${stopName(stop)}`}
           hint={describeParcel(stop, units)}
           checked={ids.includes(stop.id)}
-          onChange={(checked) => setIds(checked ? [...ids, stop.id] : ids.filter((id) => id !== stop.id))}
+          onChange={(checked) =>
+            setIds(
+              checked ? [...ids, stop.id] : ids.filter((id) => id !== stop.id)
+            )
+          }
           testID={`${testID}-${numberOf(plan, stop.id)}`}
         />
       ))}
     </Field>
   );
-  return { parcels: stopId ? { stopId, alsoIds } : null, field: door.length > 1 ? field : null };
+  return {
+    parcels: stopId ? { stopId, alsoIds } : null,
+    field: door.length > 1 ? field : null,
+  };
 }

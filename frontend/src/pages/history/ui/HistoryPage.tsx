@@ -58,7 +58,8 @@ export function HistoryPage(): ReactElement {
     );
   return (
     <HistoryScreen
-completed={completed} view={view}
+      completed={completed}
+      view={view}
       filters={{ choice, tags, today, onChoose: setChoice }}
       units={units}
       exportButton={<ExportHistoryButton />}

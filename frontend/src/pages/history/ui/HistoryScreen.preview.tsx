@@ -43,7 +43,8 @@ function Sample({ first }: { first: HistoryChoice }): ReactElement {
   if (!routes) return <Skeleton />;
   return (
     <HistoryScreen
-completed={routes} view={historyViewOf(routes, choice, TODAY, 'km')}
+      completed={routes}
+      view={historyViewOf(routes, choice, TODAY, 'km')}
       filters={{
         choice,
         tags: tagsInUse(routes),

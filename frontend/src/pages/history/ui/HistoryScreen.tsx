@@ -51,12 +51,24 @@ export function EmptyHistoryScreen({
 }
 
 /** A search looks in all the `completed` routes, whatever the filters. */
-export function HistoryScreen({ completed, ...list }: RouteListProps & { completed: TalliedRoute[] }): ReactElement {
+export function HistoryScreen({
+  completed,
+  ...list
+}: RouteListProps & { completed: TalliedRoute[] }): ReactElement {
   const [query, setQuery] = useState('');
   return (
     <Screen title="History" testID="history">
-      <StopSearchField query={query} onChange={setQuery} className="px-4 pb-2" testID="history-search" />
-      {searchWordsOf(query).length > 0 ? <FoundStops routes={completed} query={query} /> : <RouteList {...list} />}
+      <StopSearchField
+        query={query}
+        onChange={setQuery}
+        className="px-4 pb-2"
+        testID="history-search"
+      />
+      {searchWordsOf(query).length > 0 ? (
+        <FoundStops routes={completed} query={query} />
+      ) : (
+        <RouteList {...list} />
+      )}
     </Screen>
   );
 }
@@ -74,46 +86,47 @@ function RouteList({
     onPress: () => filters.onChoose({ period: { kind: 'all' }, tag: null }),
   };
   return (
-<FlatList
-        data={view?.routes}
-        keyExtractor={({ route }) => route.id}
-        renderItem={({ item }) => (
-          <RouteRow
-            row={item}
-            units={units}
-            onPress={() => onPressRoute(item.route.id)}
-          />
-        )}
-        initialNumToRender={5}
-        windowSize={5}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{
-          paddingHorizontal: 16,
-          paddingBottom: 16 + clearance,
-        }}
-        ListHeaderComponent={
-          <View className="gap-2">
-            <HistoryFilters {...filters} />
-            {view ? (
-              <>
-                <AnalyticsPanel view={view} />
-                {exportButton}
-                <Text variant="section" role="heading" className="pt-4">
-                  Completed routes
-                </Text>
-              </>
-            ) : (
-              <Notice
-                kind="empty"
-                icon={CalendarSearch}
-                title="No routes match"
-                message="None was completed in these days, or none has this tag."
-                actions={[showAll]}
-                testID="history-no-match"
-              />
-            )}
-          </View>
-}/>
+    <FlatList
+      data={view?.routes}
+      keyExtractor={({ route }) => route.id}
+      renderItem={({ item }) => (
+        <RouteRow
+          row={item}
+          units={units}
+          onPress={() => onPressRoute(item.route.id)}
+        />
+      )}
+      initialNumToRender={5}
+      windowSize={5}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{
+        paddingHorizontal: 16,
+        paddingBottom: 16 + clearance,
+      }}
+      ListHeaderComponent={
+        <View className="gap-2">
+          <HistoryFilters {...filters} />
+          {view ? (
+            <>
+              <AnalyticsPanel view={view} />
+              {exportButton}
+              <Text variant="section" role="heading" className="pt-4">
+                Completed routes
+              </Text>
+            </>
+          ) : (
+            <Notice
+              kind="empty"
+              icon={CalendarSearch}
+              title="No routes match"
+              message="None was completed in these days, or none has this tag."
+              actions={[showAll]}
+              testID="history-no-match"
+            />
+          )}
+        </View>
+      }
+    />
   );
 }
 

@@ -20,10 +20,7 @@ import {
   type ReactElement,
 } from 'react';
 import { View } from 'react-native';
-import {
-  loadPlan,
-  PlanGate,
-} from '@/entities/route';
+import { loadPlan, loadRoadTable, PlanGate } from '@/entities/route';
 import { useSettings } from '@/entities/settings';
 import { useVehicle } from '@/entities/vehicle';
 import { StartButton } from '@/features/advance-run';
@@ -178,8 +175,20 @@ function TimedRoute({
             onPress={() => navigation.popTo('RouteEditor', { routeId })}
             testID="optimized-route-edit"
           />
-{hasParcels(plan) && <Button variant="outline" label="Load" className="basis-20" onPress={() => navigation.navigate('LoadingList', { routeId })} testID="optimized-route-loading" />}
-<StartButton plan={plan} className="flex-1" testID="optimized-route-start" />
+          {hasParcels(plan) && (
+            <Button
+              variant="outline"
+              label="Load"
+              className="basis-20"
+              onPress={() => navigation.navigate('LoadingList', { routeId })}
+              testID="optimized-route-loading"
+            />
+          )}
+          <StartButton
+            plan={plan}
+            className="flex-1"
+            testID="optimized-route-start"
+          />
         </View>
       </OptimizeStatus>
     </OptimizedRouteScreen>

@@ -1,5 +1,10 @@
 import { numberOf, type Plan, stopName } from '@route-optimizer/core/model';
-import { currentDoor, type Scan, scanAtDoor, stopsWithCode } from '@route-optimizer/core/running';
+import {
+  currentDoor,
+  type Scan,
+  scanAtDoor,
+  stopsWithCode,
+} from '@route-optimizer/core/running';
 import { describeParcel } from '@route-optimizer/core/wording';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
@@ -14,8 +19,12 @@ import { Text } from '@/shared/ui/Text';
 import { Scanner } from './Scanner';
 import { ScanResult } from './ScanResult';
 
-export function DoorCheckPage({ routeId }: ScreenParams['DoorCheck']): ReactElement {
-  return <PlanGate routeId={routeId}>{(plan) => <DoorCheck plan={plan} />}</PlanGate>;
+export function DoorCheckPage({
+  routeId,
+}: ScreenParams['DoorCheck']): ReactElement {
+  return (
+    <PlanGate routeId={routeId}>{(plan) => <DoorCheck plan={plan} />}</PlanGate>
+  );
 }
 
 function DoorCheck({ plan }: { plan: Plan }): ReactElement {
@@ -28,22 +37,37 @@ function DoorCheck({ plan }: { plan: Plan }): ReactElement {
   function check(code: string): void {
     const next = scanAtDoor(plan, code, found);
     setScan(next);
-    if (next.verdict === 'here') setFound((ids) => new Set(ids).add(next.stop.id));
+    if (next.verdict === 'here')
+      setFound((ids) => new Set(ids).add(next.stop.id));
   }
 
   return (
-    <Screen title="Check the parcels" onPressBack={navigation.goBack} testID="door-check">
+    <Screen
+      title="Check the parcels"
+      onPressBack={navigation.goBack}
+      testID="door-check"
+    >
       <ScreenScroll>
-        <Scanner opensCamera isKnown={(code) => stopsWithCode(plan.visits, code).length > 0} onCode={check} />
+        <Scanner
+          opensCamera
+          isKnown={(code) => stopsWithCode(plan.visits, code).length > 0}
+          onCode={check}
+        />
         {scan && <ScanResult plan={plan} scan={scan} />}
-        <Text variant="title" role="heading">For this door</Text>
+        <Text variant="title" role="heading">
+          For this door
+        </Text>
         {door.map((stop) => (
           <View key={stop.id} className="flex-row items-center gap-2">
             <View className="flex-1">
               <Text color="ink">{`${numberOf(plan, stop.id)} · ${stopName(stop)}`}</Text>
               <Text variant="caption">{describeParcel(stop, units)}</Text>
             </View>
-            {found.has(stop.id) ? <Badge tone="done" label="Scanned" /> : <Badge label="Not scanned" />}
+            {found.has(stop.id) ? (
+              <Badge tone="done" label="Scanned" />
+            ) : (
+              <Badge label="Not scanned" />
+            )}
           </View>
         ))}
       </ScreenScroll>
@@ -51,7 +75,12 @@ function DoorCheck({ plan }: { plan: Plan }): ReactElement {
         <ActionBar>
           <Button
             label="Take the proof"
-            onPress={() => navigation.replace('ProofCapture', { routeId: plan.route.id, stopId: door[0].id })}
+            onPress={() =>
+              navigation.replace('ProofCapture', {
+                routeId: plan.route.id,
+                stopId: door[0].id,
+              })
+            }
             testID="door-check-proof"
           />
         </ActionBar>

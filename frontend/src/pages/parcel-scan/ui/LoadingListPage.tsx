@@ -1,5 +1,10 @@
 import { numberOf, type Plan, stopName } from '@route-optimizer/core/model';
-import { loadingList, type Scan, scanForLoading, stopsWithCode } from '@route-optimizer/core/running';
+import {
+  loadingList,
+  type Scan,
+  scanForLoading,
+  stopsWithCode,
+} from '@route-optimizer/core/running';
 import { describeParcel } from '@route-optimizer/core/wording';
 import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
@@ -17,8 +22,14 @@ import { Text } from '@/shared/ui/Text';
 import { Scanner } from './Scanner';
 import { ScanResult } from './ScanResult';
 
-export function LoadingListPage({ routeId }: ScreenParams['LoadingList']): ReactElement {
-  return <PlanGate routeId={routeId}>{(plan) => <LoadingList plan={plan} />}</PlanGate>;
+export function LoadingListPage({
+  routeId,
+}: ScreenParams['LoadingList']): ReactElement {
+  return (
+    <PlanGate routeId={routeId}>
+      {(plan) => <LoadingList plan={plan} />}
+    </PlanGate>
+  );
 }
 
 function LoadingList({ plan }: { plan: Plan }): ReactElement {
@@ -26,7 +37,11 @@ function LoadingList({ plan }: { plan: Plan }): ReactElement {
   const navigation = useAppNavigation();
   const { bottom } = useSafeAreaInsets();
   const { units } = useSettings();
-  const { data: loaded = new Set<string>(), error, refetch } = useQuery(loadedQuery(routeId));
+  const {
+    data: loaded = new Set<string>(),
+    error,
+    refetch,
+  } = useQuery(loadedQuery(routeId));
   const [scan, setScan] = useState<Scan | null>(null);
   const [showsAll, setShowsAll] = useState(true);
   const stops = loadingList(plan);
@@ -42,21 +57,48 @@ function LoadingList({ plan }: { plan: Plan }): ReactElement {
 
   const header = (
     <View className="gap-2">
-      <Scanner opensCamera={false} isKnown={(code) => stopsWithCode(plan.visits, code).length > 0} onCode={load} />
+      <Scanner
+        opensCamera={false}
+        isKnown={(code) => stopsWithCode(plan.visits, code).length > 0}
+        onCode={load}
+      />
       {scan && <ScanResult plan={plan} scan={scan} />}
       {error && (
-        <Banner title="Could not read what is loaded" message={describeFailure(error)} action={{ label: 'Retry', onPress: () => void refetch() }} />
+        <Banner
+          title="Could not read what is loaded"
+          message={describeFailure(error)}
+          action={{ label: 'Retry', onPress: () => void refetch() }}
+        />
       )}
-      <View role="radiogroup" aria-label="Show" className="flex-row flex-wrap items-center gap-x-2">
-        <Chip role="radio" label={`All ${stops.length}`} selected={showsAll} onPress={() => setShowsAll(true)} />
-        <Chip role="radio" label={`${missing.length} missing`} selected={!showsAll} onPress={() => setShowsAll(false)} testID="loading-missing" />
+      <View
+        role="radiogroup"
+        aria-label="Show"
+        className="flex-row flex-wrap items-center gap-x-2"
+      >
+        <Chip
+          role="radio"
+          label={`All ${stops.length}`}
+          selected={showsAll}
+          onPress={() => setShowsAll(true)}
+        />
+        <Chip
+          role="radio"
+          label={`${missing.length} missing`}
+          selected={!showsAll}
+          onPress={() => setShowsAll(false)}
+          testID="loading-missing"
+        />
         <Text variant="label">The last stop goes in first.</Text>
       </View>
     </View>
   );
 
   return (
-    <Screen title="Loading list" onPressBack={navigation.goBack} testID="loading-list">
+    <Screen
+      title="Loading list"
+      onPressBack={navigation.goBack}
+      testID="loading-list"
+    >
       <FlatList
         data={showsAll ? stops : missing}
         renderItem={({ item: stop }) => (
@@ -69,10 +111,23 @@ function LoadingList({ plan }: { plan: Plan }): ReactElement {
           />
         )}
         ListHeaderComponent={header}
-        ListEmptyComponent={<Banner tone="done" title={stops.length > 0 ? 'Everything is aboard' : 'There is nothing to load'} />}
+        ListEmptyComponent={
+          <Banner
+            tone="done"
+            title={
+              stops.length > 0
+                ? 'Everything is aboard'
+                : 'There is nothing to load'
+            }
+          />
+        }
         windowSize={5}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{ gap: 8, paddingHorizontal: 16, paddingBottom: 16 + bottom }}
+        contentContainerStyle={{
+          gap: 8,
+          paddingHorizontal: 16,
+          paddingBottom: 16 + bottom,
+        }}
       />
     </Screen>
   );

@@ -21,23 +21,50 @@ const LONGEST_CODE_SHOWN = 60;
 /** To be read at arm's length, with a parcel in the other hand. */
 const LARGE = { fontSize: 64, lineHeight: 72 };
 
-export function ScanResult({ plan, scan }: { plan: Plan; scan: Scan }): ReactElement {
+export function ScanResult({
+  plan,
+  scan,
+}: {
+  plan: Plan;
+  scan: Scan;
+}): ReactElement {
   const colors = useColors();
   const { units } = useSettings();
   if (scan.verdict === 'unknown')
     return (
-      <Banner title="Not on this route" message={`No stop has the code ${scan.code.slice(0, LONGEST_CODE_SHOWN)}`} testID="scan-result" />
+      <Banner
+        title="Not on this route"
+        message={`No stop has the code ${scan.code.slice(0, LONGEST_CODE_SHOWN)}`}
+        testID="scan-result"
+      />
     );
   const [title, tone] = VERDICTS[scan.verdict];
   const { fill, ink } = TONES[tone];
   const number = numberOf(plan, scan.stop.id);
   return (
-    <View aria-live="polite" className="flex-row items-center gap-4 rounded-card p-3" style={{ backgroundColor: colors[fill] }} testID="scan-result">
-      <Text variant="page" color={ink} style={LARGE} aria-label={`Stop ${number}`} testID="scan-number">{number}</Text>
+    <View
+      aria-live="polite"
+      className="flex-row items-center gap-4 rounded-card p-3"
+      style={{ backgroundColor: colors[fill] }}
+      testID="scan-result"
+    >
+      <Text
+        variant="page"
+        color={ink}
+        style={LARGE}
+        aria-label={`Stop ${number}`}
+        testID="scan-number"
+      >
+        {number}
+      </Text>
       <View className="flex-1 gap-0.5">
-        <Text variant="title" color={ink}>{title}</Text>
+        <Text variant="title" color={ink}>
+          {title}
+        </Text>
         <Text numberOfLines={2}>{stopName(scan.stop)}</Text>
-        <Text variant="label" color="body" numberOfLines={2}>{describeParcel(scan.stop, units)}</Text>
+        <Text variant="label" color="body" numberOfLines={2}>
+          {describeParcel(scan.stop, units)}
+        </Text>
       </View>
     </View>
   );

@@ -1,7 +1,17 @@
-import { type BarcodeScanningResult, type BarcodeSettings, CameraView } from 'expo-camera';
+import {
+  type BarcodeScanningResult,
+  type BarcodeSettings,
+  CameraView,
+} from 'expo-camera';
 import { openSettings } from 'expo-linking';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
-import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
 import { Platform, View } from 'react-native';
 import { useCameraAccess } from '@/shared/lib/useCameraAccess';
 import { Banner } from '@/shared/ui/Banner';
@@ -11,7 +21,21 @@ import { TextField } from '@/shared/ui/TextField';
 import { CAN_SCAN } from '../lib/canScan';
 
 const SETTINGS: BarcodeSettings = {
-  barcodeTypes: ['code128', 'code39', 'code93', 'codabar', 'itf14', 'ean13', 'ean8', 'upc_a', 'upc_e', 'qr', 'datamatrix', 'aztec', 'pdf417'],
+  barcodeTypes: [
+    'code128',
+    'code39',
+    'code93',
+    'codabar',
+    'itf14',
+    'ean13',
+    'ean8',
+    'upc_a',
+    'upc_e',
+    'qr',
+    'datamatrix',
+    'aztec',
+    'pdf417',
+  ],
 };
 /** A label has several codes, and the camera reports each for as long as it is in view. */
 const SAME_LABEL_MS = 2000;
@@ -36,7 +60,9 @@ export function Scanner(props: ScannerProps): ReactElement {
     void attempt(async () => {
       if (await access.request()) setCamera('on');
     }, 'Could not open the camera');
-  const begin = useEffectEvent(() => CAN_SCAN && props.opensCamera && openCamera());
+  const begin = useEffectEvent(
+    () => CAN_SCAN && props.opensCamera && openCamera()
+  );
   useEffect(() => void begin(), []);
 
   function read({ data: code }: BarcodeScanningResult): void {
@@ -69,7 +95,10 @@ export function Scanner(props: ScannerProps): ReactElement {
         </View>
       )}
       {camera === 'broken' && (
-        <Banner title="The camera did not start" message="Close other apps that use it, or type the code." />
+        <Banner
+          title="The camera did not start"
+          message="Close other apps that use it, or type the code."
+        />
       )}
       {CAN_SCAN && access.refused && (
         <Banner
@@ -79,7 +108,11 @@ export function Scanner(props: ScannerProps): ReactElement {
           action={
             Platform.OS === 'web'
               ? undefined
-              : { label: 'Open settings', onPress: () => void attempt(openSettings, 'Could not open settings') }
+              : {
+                  label: 'Open settings',
+                  onPress: () =>
+                    void attempt(openSettings, 'Could not open settings'),
+                }
           }
         />
       )}
@@ -100,7 +133,12 @@ export function Scanner(props: ScannerProps): ReactElement {
           testID="scanner-code"
         />
         {CAN_SCAN && !access.refused && camera !== 'on' && (
-          <Button icon={ScanBarcode} label="Scan" onPress={openCamera} testID="scanner-open" />
+          <Button
+            icon={ScanBarcode}
+            label="Scan"
+            onPress={openCamera}
+            testID="scanner-open"
+          />
         )}
       </View>
     </View>

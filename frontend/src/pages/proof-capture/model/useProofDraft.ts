@@ -57,7 +57,10 @@ export function useProofDraft(
     latest.current = { ...latest.current, ...changes };
     setDraft(latest.current);
     if (timer.current === undefined)
-      timer.current = setTimeout(() => flush().catch(setFailure), STORE_AFTER_MS);
+      timer.current = setTimeout(
+        () => flush().catch(setFailure),
+        STORE_AFTER_MS
+      );
   }
 
   return {
@@ -72,7 +75,9 @@ export function useProofDraft(
       await flush().catch(setFailure);
     },
     async removePhoto(name) {
-      change({ photoUris: latest.current.photoUris.filter((kept) => kept !== name) });
+      change({
+        photoUris: latest.current.photoUris.filter((kept) => kept !== name),
+      });
       await flush().then(() => routeFiles.remove(routeId, name), setFailure);
     },
   };

@@ -4,7 +4,12 @@ import {
   stateOf,
 } from '@route-optimizer/core/model';
 import { advance } from '@route-optimizer/core/running';
-import { draftPlan, optimized } from '@route-optimizer/core/planningFixtures';
+import {
+  draftPlan,
+  north,
+  optimized,
+} from '@route-optimizer/core/planningFixtures';
+import { moveTo } from '@test/location';
 import { renderInApp } from '@test/render';
 import { databases } from '@test/sqlite';
 import {
@@ -41,9 +46,7 @@ jest.mock('expo-file-system', () => {
   };
 });
 jest.mock('react-native-webview', () => ({}));
-jest.mock('@/shared/lib/freshPosition', () => ({
-  freshPosition: () => new Promise(() => undefined),
-}));
+jest.mock('expo-location', () => jest.requireActual('@test/location'));
 
 configure({ asyncUtilTimeout: 20_000 });
 
@@ -114,6 +117,18 @@ test('a name and a comment of spaces are no proof', async () => {
     screen.getByText('Add a photo, a signature or a comment')
   ).toBeTruthy();
   expect(await storedStatuses()).toEqual(['pending', 'pending']);
+});
+
+test('a proof far from the door says so, unless the fix is too rough to tell', async () => {
+  const { currentScreen } = await openProof();
+  await act(async () => moveTo(north(7.4), 2000));
+  expect(screen.queryByTestId('proof-far')).toBeNull();
+  await act(async () => moveTo(north(7.4)));
+  expect(screen.getByText('You are 2.4 km from the door')).toBeTruthy();
+  await type('In the porch');
+  await save();
+  await waitFor(() => expect(currentScreen().name).toBe('RouteRun'));
+  expect(await readProofs(routeId)).toMatchObject([{ position: north(7.4) }]);
 });
 
 test('a double tap saves once', async () => {

@@ -7,8 +7,15 @@ import {
   type Stop,
   stopName,
 } from '@route-optimizer/core/model';
-import { currentStop, provesDelivery, type RunAction } from '@route-optimizer/core/running';
-import { describeDistanceFromDoor, describeParcel } from '@route-optimizer/core/wording';
+import {
+  currentStop,
+  provesDelivery,
+  type RunAction,
+} from '@route-optimizer/core/running';
+import {
+  describeDistanceFromDoor,
+  describeParcel,
+} from '@route-optimizer/core/wording';
 import { useQuery } from '@tanstack/react-query';
 import { openSettings } from 'expo-linking';
 import { useEffect, useState, type ReactElement } from 'react';
@@ -16,7 +23,11 @@ import { Platform, View } from 'react-native';
 import { locateProof, draftQuery, type ProofDraft } from '@/entities/proof';
 import { loadRoadTable, PlanGate } from '@/entities/route';
 import { useSettings } from '@/entities/settings';
-import { FailDialog, recordAction, useParcelChoice } from '@/features/advance-run';
+import {
+  FailDialog,
+  recordAction,
+  useParcelChoice,
+} from '@/features/advance-run';
 import { freshPosition } from '@/shared/lib/freshPosition';
 import { useCameraAccess } from '@/shared/lib/useCameraAccess';
 import { PRECISE_METRES, usePosition } from '@/shared/lib/usePosition';
@@ -96,7 +107,11 @@ function Capture({
   const position = usePosition();
   const { draft, failure, change, flush, addPhoto, removePhoto } =
     useProofDraft(routeId, stop.id, stored);
-  const { parcels, field } = useParcelChoice(plan, 'This proof covers', 'proof-parcel');
+  const { parcels, field } = useParcelChoice(
+    plan,
+    'This proof covers',
+    'proof-parcel'
+  );
   const [step, setStep] = useState<'form' | 'camera' | 'signature'>('form');
   const [isFailing, setFailing] = useState(false);
   const [triedEmpty, setTriedEmpty] = useState(false);
@@ -130,7 +145,10 @@ function Capture({
     if (!step) return;
     leave();
     if (!position && step.proofs.length > 0)
-      void attempt(() => locateLater(step.proofs), 'Could not save the position');
+      void attempt(
+        () => locateLater(step.proofs),
+        'Could not save the position'
+      );
   }
 
   async function save(): Promise<void> {
@@ -154,46 +172,54 @@ function Capture({
       <SignatureStep
         signed={draft}
         onChange={change}
-        onAccept={accept} onClose={showForm}
+        onAccept={accept}
+        onClose={showForm}
       />
     );
   const unsaved = failure
     ? { title: 'Not saved yet', message: describeFailure(failure) }
     : null;
   return (
-<>
-    <ProofCaptureScreen
- title={`Proof of ${stop.task}`}
-      routeId={routeId}
-      stop={{
-        title: `${numberOf(plan, stop.id)} · ${stopName(stop)}`,
-        detail: [stop.label && stop.address, describeParcel(stop, units)]
-          .filter(Boolean)
-          .join(' · '),
-      }}
-parcels={field}
- distance={describeDistanceFromDoor(position, stop, units)}
-      draft={draft}
-      cameraRefused={camera.refused}
-      problem={triedEmpty && !provesDelivery(draft) ? NO_PROOF : unsaved}
-      onChange={change}
-      onPressAddPhoto={() =>
-        void attempt(openCamera, 'Could not open the camera')
-      }
-      onPressRemovePhoto={(name) =>
-        void attempt(() => removePhoto(name), 'Could not remove the photo')
-      }
-      onPressSign={() => setStep('signature')}
-      onPressSettings={
-        Platform.OS === 'web'
-          ? undefined
-          : () => void attempt(openSettings, 'Could not open settings')
-      }
-      onPressSave={() => void attempt(save, 'The stop is not delivered yet')}
-      onPressFail={() => setFailing(true)}
-      onPressBack={() => void attempt(flush).then(leave)}
-    />
-    {isFailing && <FailDialog plan={plan} hasEvidence={provesDelivery(draft)} onConfirm={(action) => void attempt(() => end(action))} onDismiss={() => setFailing(false)} />}
-</>
+    <>
+      <ProofCaptureScreen
+        title={`Proof of ${stop.task}`}
+        routeId={routeId}
+        stop={{
+          title: `${numberOf(plan, stop.id)} · ${stopName(stop)}`,
+          detail: [stop.label && stop.address, describeParcel(stop, units)]
+            .filter(Boolean)
+            .join(' · '),
+        }}
+        parcels={field}
+        distance={describeDistanceFromDoor(position, stop, units)}
+        draft={draft}
+        cameraRefused={camera.refused}
+        problem={triedEmpty && !provesDelivery(draft) ? NO_PROOF : unsaved}
+        onChange={change}
+        onPressAddPhoto={() =>
+          void attempt(openCamera, 'Could not open the camera')
+        }
+        onPressRemovePhoto={(name) =>
+          void attempt(() => removePhoto(name), 'Could not remove the photo')
+        }
+        onPressSign={() => setStep('signature')}
+        onPressSettings={
+          Platform.OS === 'web'
+            ? undefined
+            : () => void attempt(openSettings, 'Could not open settings')
+        }
+        onPressSave={() => void attempt(save, 'The stop is not delivered yet')}
+        onPressFail={() => setFailing(true)}
+        onPressBack={() => void attempt(flush).then(leave)}
+      />
+      {isFailing && (
+        <FailDialog
+          plan={plan}
+          hasEvidence={provesDelivery(draft)}
+          onConfirm={(action) => void attempt(() => end(action))}
+          onDismiss={() => setFailing(false)}
+        />
+      )}
+    </>
   );
 }

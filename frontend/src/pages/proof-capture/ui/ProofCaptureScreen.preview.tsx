@@ -20,12 +20,15 @@ function ignore(): void {}
 function Sample(props: Partial<ProofCaptureScreenProps>): ReactElement {
   return (
     <ProofCaptureScreen
-title="Proof of delivery" routeId="preview"
+      title="Proof of delivery"
+      routeId="preview"
       stop={{
         title: '12 · Wholesale Flowers and Garden Supplies',
         detail: '14 Karl-Liebknecht-Straße, 10178 Berlin · A-1013',
       }}
-parcels={null} distance={null} draft={EMPTY}
+      parcels={null}
+      distance={null}
+      draft={EMPTY}
       cameraRefused={false}
       problem={null}
       onChange={ignore}
@@ -34,7 +37,8 @@ parcels={null} distance={null} draft={EMPTY}
       onPressSign={ignore}
       onPressSettings={ignore}
       onPressSave={ignore}
-onPressFail={ignore} onPressBack={ignore}
+      onPressFail={ignore}
+      onPressBack={ignore}
       {...props}
     />
   );

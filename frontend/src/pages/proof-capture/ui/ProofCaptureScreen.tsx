@@ -52,16 +52,18 @@ export function ProofCaptureScreen(
       testID="proof-capture"
     >
       <ScreenScroll>
-        {props.parcels ?? <View className="gap-0.5 rounded-control bg-panel p-3">
-          <Text variant="title" numberOfLines={2}>
-            {stop.title}
-          </Text>
-          {stop.detail ? (
-            <Text variant="label" numberOfLines={2}>
-              {stop.detail}
+        {props.parcels ?? (
+          <View className="gap-0.5 rounded-control bg-panel p-3">
+            <Text variant="title" numberOfLines={2}>
+              {stop.title}
             </Text>
-          ) : null}
-        </View>}
+            {stop.detail ? (
+              <Text variant="label" numberOfLines={2}>
+                {stop.detail}
+              </Text>
+            ) : null}
+          </View>
+        )}
         {props.cameraRefused && (
           <Banner
             tone="neutral"
@@ -119,11 +121,30 @@ export function ProofCaptureScreen(
         />
       </ScreenScroll>
       <ActionBar>
-{props.distance && <Banner tone="late" title={`You are ${props.distance}`} message="Check the address. The record will show the distance." testID="proof-far" />}
+        {props.distance && (
+          <Banner
+            tone="late"
+            title={`You are ${props.distance}`}
+            message="Check the address. The record will show the distance."
+            testID="proof-far"
+          />
+        )}
         {problem && <Banner {...problem} testID="proof-problem" />}
         <View className="flex-row gap-2">
-<Button variant="danger" label="Fail" onPress={props.onPressFail} className="basis-28" testID="proof-fail" />
-<Button label="Save" onPress={props.onPressSave} className="flex-1" testID="proof-save" /></View>
+          <Button
+            variant="danger"
+            label="Fail"
+            onPress={props.onPressFail}
+            className="basis-28"
+            testID="proof-fail"
+          />
+          <Button
+            label="Save"
+            onPress={props.onPressSave}
+            className="flex-1"
+            testID="proof-save"
+          />
+        </View>
       </ActionBar>
     </Screen>
   );

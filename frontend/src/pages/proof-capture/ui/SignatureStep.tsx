@@ -85,7 +85,9 @@ export function SignatureStep({
           />
         </View>
         <Text variant="label" className="text-center">
-          {drawn && !isSignature(drawn) ? 'That is too little for a signature. Please go on.' : 'Sign above the line with a finger.'}
+          {drawn && !isSignature(drawn)
+            ? 'That is too little for a signature. Please go on.'
+            : 'Sign above the line with a finger.'}
         </Text>
       </View>
       <ActionBar>

@@ -34,7 +34,8 @@ export function RouteDetailPage({
         <RouteDetailScreen
           plan={plan}
           proofs={proofs.data ?? []}
-stopId={stopId} formats={formats}
+          stopId={stopId}
+          formats={formats}
           banner={banner}
           headerAction={<PrintButton plan={plan} />}
           actions={plan.record?.completion && <RepeatRoute plan={plan} />}

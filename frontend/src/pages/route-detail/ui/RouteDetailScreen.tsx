@@ -1,7 +1,11 @@
-import { type Plan, type Proof, stopMatcher } from '@route-optimizer/core/model';
+import {
+  type Plan,
+  type Proof,
+  stopMatcher,
+} from '@route-optimizer/core/model';
 import {
   attemptRowsOf,
- describePlannedFinish,
+  describePlannedFinish,
   formatFullDay,
   type Formats,
   type Itinerary,
@@ -52,7 +56,9 @@ export function RouteDetailScreen({
   const [onlyId, setOnlyId] = useState(stopId);
   const [query, setQuery] = useState('');
   const matches = stopMatcher(query);
-  const rows = itinerary.stops.filter(({ stop }) => (onlyId ? stop.id === onlyId : matches(stop)));
+  const rows = itinerary.stops.filter(({ stop }) =>
+    onlyId ? stop.id === onlyId : matches(stop)
+  );
   const times = [spanOf(plan, itinerary), describePlannedFinish(plan, formats)];
   return (
     <Screen
@@ -62,11 +68,12 @@ export function RouteDetailScreen({
       testID="route-detail"
     >
       <FlatList
-        data={rows} keyboardShouldPersistTaps="handled"
+        data={rows}
+        keyboardShouldPersistTaps="handled"
         renderItem={({ item }) => (
           <StopRecord
             row={item}
-attempts={attemptRowsOf(plan, item.stop, proofs, formats)}
+            attempts={attemptRowsOf(plan, item.stop, proofs, formats)}
             onPressPhoto={setEnlarged}
           />
         )}
@@ -80,11 +87,28 @@ attempts={attemptRowsOf(plan, item.stop, proofs, formats)}
           <View className="gap-2">
             {banner}
             <Text variant="label">{times.filter(Boolean).join('\n')}</Text>
-{onlyId ? <Button compact variant="outline" label="Show the whole route" onPress={() => setOnlyId(undefined)} testID="route-detail-all" /> :
-<StopSearchField query={query} onChange={setQuery} matches={rows.length} testID="route-detail-search" />}
-{!onlyId && query === '' && <>
-            <FigureGrid figures={routeFiguresOf(plan, formats.units)} />
-{actions}</>}
+            {onlyId ? (
+              <Button
+                compact
+                variant="outline"
+                label="Show the whole route"
+                onPress={() => setOnlyId(undefined)}
+                testID="route-detail-all"
+              />
+            ) : (
+              <StopSearchField
+                query={query}
+                onChange={setQuery}
+                matches={rows.length}
+                testID="route-detail-search"
+              />
+            )}
+            {!onlyId && query === '' && (
+              <>
+                <FigureGrid figures={routeFiguresOf(plan, formats.units)} />
+                {actions}
+              </>
+            )}
           </View>
         }
       />

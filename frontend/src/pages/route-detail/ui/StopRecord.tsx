@@ -13,19 +13,36 @@ interface StopRecordProps {
   onPressPhoto: (name: string) => void;
 }
 
-export function StopRecord({ row, attempts, onPressPhoto }: StopRecordProps): ReactElement {
+export function StopRecord({
+  row,
+  attempts,
+  onPressPhoto,
+}: StopRecordProps): ReactElement {
   return (
     <Card className="mt-3 gap-2" testID={`route-detail-stop-${row.number}`}>
       <View className="gap-0.5">
         <View className="flex-row gap-2">
-          <Text variant="title" color="secondary">{row.number}</Text>
-          <Text variant="title" className="flex-1">{row.name}</Text>
+          <Text variant="title" color="secondary">
+            {row.number}
+          </Text>
+          <Text variant="title" className="flex-1">
+            {row.name}
+          </Text>
         </View>
-        <Text variant="label">{[row.detail, row.stop.phone].filter(Boolean).join(' · ')}</Text>
+        <Text variant="label">
+          {[row.detail, row.stop.phone].filter(Boolean).join(' · ')}
+        </Text>
       </View>
       {attempts.map((attempt, index) => (
-        <View key={index} className={`gap-2 ${index > 0 ? 'border-t border-hairline pt-2' : ''}`}>
-          <AttemptRecord attempt={attempt} routeId={row.stop.routeId} onPressPhoto={onPressPhoto} />
+        <View
+          key={index}
+          className={`gap-2 ${index > 0 ? 'border-t border-hairline pt-2' : ''}`}
+        >
+          <AttemptRecord
+            attempt={attempt}
+            routeId={row.stop.routeId}
+            onPressPhoto={onPressPhoto}
+          />
         </View>
       ))}
     </Card>
@@ -36,7 +53,10 @@ function AttemptRecord({
   attempt: { time, badges, proof, remarks, facts },
   routeId,
   onPressPhoto,
-}: Pick<StopRecordProps, 'onPressPhoto'> & { attempt: AttemptRow; routeId: string }): ReactElement {
+}: Pick<StopRecordProps, 'onPressPhoto'> & {
+  attempt: AttemptRow;
+  routeId: string;
+}): ReactElement {
   return (
     <>
       <View className="flex-row items-center gap-2">
@@ -45,7 +65,9 @@ function AttemptRecord({
             <Badge key={label} label={label} tone={tone} />
           ))}
         </View>
-        <Text variant="strong" color="body">{time}</Text>
+        <Text variant="strong" color="body">
+          {time}
+        </Text>
       </View>
       {proof && (proof.photoUris.length > 0 || proof.signatureSvg !== null) && (
         <View className="flex-row flex-wrap gap-2">
@@ -70,7 +92,11 @@ function AttemptRecord({
           )}
         </View>
       )}
-      {remarks.length > 0 && <Text className="rounded-tile bg-panel px-3 py-2">{remarks.join('\n')}</Text>}
+      {remarks.length > 0 && (
+        <Text className="rounded-tile bg-panel px-3 py-2">
+          {remarks.join('\n')}
+        </Text>
+      )}
       {facts.length > 0 && <Text variant="caption">{facts.join(' · ')}</Text>}
     </>
   );

@@ -1,4 +1,10 @@
-import { completedRoutes, type Habits, habitsOf, ROUTES_REMEMBERED, withLearnedPace } from '@route-optimizer/core/history';
+import {
+  completedRoutes,
+  type Habits,
+  habitsOf,
+  ROUTES_REMEMBERED,
+  withLearnedPace,
+} from '@route-optimizer/core/history';
 import { timeOf } from '@route-optimizer/core/time';
 import { loadPlan, routesQuery } from '@/entities/route';
 import { getVehicle, loadVehicles, storeVehicle } from '@/entities/vehicle';
@@ -16,7 +22,9 @@ export async function learnHabits(vehicleId: string): Promise<Habits> {
         (!resetAt || (startedAt && timeOf(startedAt) >= timeOf(resetAt)))
     )
     .slice(0, ROUTES_REMEMBERED);
-  const plans = await Promise.all(latest.map(({ route }) => loadPlan(route.id)));
+  const plans = await Promise.all(
+    latest.map(({ route }) => loadPlan(route.id))
+  );
   const habits = habitsOf(plans.filter((plan) => plan !== null));
   const vehicle = withLearnedPace(getVehicle(vehicleId), habits);
   if (vehicle !== getVehicle(vehicleId)) {

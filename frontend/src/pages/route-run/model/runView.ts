@@ -8,18 +8,19 @@ import {
 } from '@route-optimizer/core/model';
 import {
   canPutBack,
- doorsAhead, hasParcels,
+  doorsAhead,
+  hasParcels,
   isOpen,
   type RunAction,
   type UndoStep,
 } from '@route-optimizer/core/running';
 import {
   describeMissedCollection,
- describePlannedFinish,
+  describePlannedFinish,
   type Figure,
   formatDistance,
   formatEta,
- formatLoad,
+  formatLoad,
   type Formats,
   itineraryOf,
   type ItineraryRow,
@@ -75,10 +76,16 @@ const UNDO_NAMES: Record<RunAction['kind'], string> = {
 };
 
 /** Adds what only a driver needs to know of a stop. */
-function forDriver(row: StopRow, plan: Plan, wasTried: boolean, sharesDoor: boolean): StopRow {
+function forDriver(
+  row: StopRow,
+  plan: Plan,
+  wasTried: boolean,
+  sharesDoor: boolean
+): StopRow {
   const isRetry = isOpen(row) && wasTried;
   const marks = [isRetry && 'New attempt', sharesDoor && 'Same door'].flatMap(
-    (label) => (label ? ({ topic: 'status', label, tone: 'neutral' } as const) : [])
+    (label) =>
+      label ? ({ topic: 'status', label, tone: 'neutral' } as const) : []
   );
   return {
     ...row,
@@ -92,8 +99,14 @@ export function runViewOf(plan: Plan, formats: Formats): RunView {
   const { day, finish, stops: rows } = itineraryOf(plan, formats);
   const doors = doorsAhead(plan);
   const followers = new Set(doors.slice(1).flatMap((door) => door.slice(1)));
-  const tried = new Set(record?.events.map((event) => 'isRetried' in event && event.isRetried && event.stopId));
-  const stops = rows.map((row) => forDriver(row, plan, tried.has(row.id), followers.has(row.stop)));
+  const tried = new Set(
+    record?.events.map(
+      (event) => 'isRetried' in event && event.isRetried && event.stopId
+    )
+  );
+  const stops = rows.map((row) =>
+    forDriver(row, plan, tried.has(row.id), followers.has(row.stop))
+  );
   const handled = stops.filter((row) => !isOpen(row)).reverse();
   const open = stops.filter(isOpen);
   const reload = open[0]?.call?.reload;
@@ -120,9 +133,13 @@ export function runViewOf(plan: Plan, formats: Formats): RunView {
   const kmLeft = sumOf(callsAhead(plan), ({ call }) => call.leg.km);
   const ending = record?.completion?.isEarly
     ? 'Finished early'
-    : ['Route completed', describePlannedFinish(plan, formats)].filter(Boolean).join(' · ');
+    : ['Route completed', describePlannedFinish(plan, formats)]
+        .filter(Boolean)
+        .join(' · ');
   const nextLeg = open.length > 0 ? (reload ?? open[0].call)?.leg : finish.leg;
-  const lastEvent = record?.events.filter(({ kind }) => kind !== 'replanned').pop();
+  const lastEvent = record?.events
+    .filter(({ kind }) => kind !== 'replanned')
+    .pop();
   return {
     title: route.name,
     summary: record?.completion

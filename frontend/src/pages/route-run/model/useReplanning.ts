@@ -7,7 +7,11 @@ import {
   pointOf,
   statusOf,
 } from '@route-optimizer/core/model';
-import { currentStop, originOf, weighReordering } from '@route-optimizer/core/running';
+import {
+  currentStop,
+  originOf,
+  weighReordering,
+} from '@route-optimizer/core/running';
 import type { Origin, RoadData } from '@route-optimizer/core/schedule';
 import { describeReordering } from '@route-optimizer/core/wording';
 import { useEffect, useRef } from 'react';
@@ -57,7 +61,9 @@ export function useReplanning(plan: Plan): Replanning {
     if (need === null) return;
     news.current = PLANNED;
     // The stop being driven to stays next, also if it is new itself.
-    const stopIds = untimed.filter((stop) => stop !== currentStop(plan)).map((stop) => stop.id);
+    const stopIds = untimed
+      .filter((stop) => stop !== currentStop(plan))
+      .map((stop) => stop.id);
     const origin = (current: Plan): Origin => originNow(current);
     run(
       stopIds.length > 0 && stopIds.length < pending.length
@@ -70,7 +76,11 @@ export function useReplanning(plan: Plan): Replanning {
     const position = await freshPosition(POSITION_WAIT_MS);
     let origin = originNow(plan, position);
     // The parcels are shelved in the present order, so another must be worth the search for them.
-    async function choose(before: Plan, found: Plan, roads: RoadData): Promise<Plan> {
+    async function choose(
+      before: Plan,
+      found: Plan,
+      roads: RoadData
+    ): Promise<Plan> {
       const reordering = weighReordering(before, found, origin, roads);
       const isTaken =
         reordering.isWorthIt &&

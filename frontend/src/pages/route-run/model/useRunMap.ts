@@ -1,6 +1,14 @@
 import { useIsFocused } from '@react-navigation/native';
-import { type Plan, pointOf, type VehicleProfile } from '@route-optimizer/core/model';
-import { currentStop, lastReached, nextPlace } from '@route-optimizer/core/running';
+import {
+  type Plan,
+  pointOf,
+  type VehicleProfile,
+} from '@route-optimizer/core/model';
+import {
+  currentStop,
+  lastReached,
+  nextPlace,
+} from '@route-optimizer/core/running';
 import type { TurnStep } from '@route-optimizer/core/travel';
 import { useDeferredValue, useMemo } from 'react';
 import { useRouteLines } from '@/features/optimize-route';
@@ -35,5 +43,8 @@ export function useRunMap(
       onPressPin,
     };
   }, [plan, lines, ahead, onPressPin]);
-  return { map: { ...map, position }, turnsTo: (stopId) => ahead(stopId)?.steps };
+  return {
+    map: { ...map, position },
+    turnsTo: (stopId) => ahead(stopId)?.steps,
+  };
 }

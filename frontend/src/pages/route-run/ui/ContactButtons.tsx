@@ -1,4 +1,9 @@
-import { callLink, type DeviceKind, dialledNumber, textLink } from '@route-optimizer/core/running';
+import {
+  callLink,
+  type DeviceKind,
+  dialledNumber,
+  textLink,
+} from '@route-optimizer/core/running';
 import { arrivalMessage, type StopRow } from '@route-optimizer/core/wording';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import Phone from 'lucide-react-native/icons/phone';
@@ -18,20 +23,45 @@ export function ContactButtons({ row }: { row: StopRow }): ReactElement | null {
     void attempt(
       () =>
         openLink(url).catch(() => {
-          throw new Error(`No app took it up. The number is ${row.stop.phone}.`);
+          throw new Error(
+            `No app took it up. The number is ${row.stop.phone}.`
+          );
         }),
       failure
     );
 
   const text = (): void => {
-    const message = arrivalMessage(row, new Date().toISOString(), getSettings());
-    open(textLink(number, message, Platform.OS as DeviceKind), 'No text was begun');
+    const message = arrivalMessage(
+      row,
+      new Date().toISOString(),
+      getSettings()
+    );
+    open(
+      textLink(number, message, Platform.OS as DeviceKind),
+      'No text was begun'
+    );
   };
 
   return (
     <>
-      <Button compact variant="outline" icon={Phone} label="Call" onPress={() => open(callLink(number), 'No call was made')} className="grow" testID="route-run-call" />
-      <Button compact variant="outline" icon={MessageSquare} label="Text" onPress={text} className="grow" testID="route-run-text" />
+      <Button
+        compact
+        variant="outline"
+        icon={Phone}
+        label="Call"
+        onPress={() => open(callLink(number), 'No call was made')}
+        className="grow"
+        testID="route-run-call"
+      />
+      <Button
+        compact
+        variant="outline"
+        icon={MessageSquare}
+        label="Text"
+        onPress={text}
+        className="grow"
+        testID="route-run-text"
+      />
     </>
   );
 }

@@ -16,7 +16,13 @@ import { Interludes } from './Interludes';
 import { StopNotes } from './StopNotes';
 
 /** The door that is next, with each of its stops. */
-export function CurrentStopCard({ door, onPress }: { door: StopRow[]; onPress: (stopId: string) => void }): ReactElement {
+export function CurrentStopCard({
+  door,
+  onPress,
+}: {
+  door: StopRow[];
+  onPress: (stopId: string) => void;
+}): ReactElement {
   const { units } = useSettings();
   const [row] = door;
   const { stop } = row;
@@ -24,10 +30,15 @@ export function CurrentStopCard({ door, onPress }: { door: StopRow[]; onPress: (
   const hasArrived = row.status === 'arrived';
   const badges = new Map(
     door
-      .flatMap((each) => [...each.badges, ...each.stop.tags.map((label) => ({ label }))])
+      .flatMap((each) => [
+        ...each.badges,
+        ...each.stop.tags.map((label) => ({ label })),
+      ])
       .map((badge) => [badge.label, badge])
   );
-  const phones = [...new Set(door.map((each) => each.stop.phone))].filter(Boolean);
+  const phones = [...new Set(door.map((each) => each.stop.phone))].filter(
+    Boolean
+  );
   const isStacked = useLargeText();
   const place = (
     <View className={isStacked ? '' : 'min-h-10 flex-1 justify-center'}>
@@ -45,57 +56,92 @@ export function CurrentStopCard({ door, onPress }: { door: StopRow[]; onPress: (
     </View>
   );
   return (
-<View className="rounded-card border-[1.5px] border-accent bg-surface" testID="route-run-current">
-<Touchable onPress={() => onPress(row.id)} className="gap-2 p-[14px]">
-      <View className="flex-row items-start gap-3">
-        <View className="min-h-10 min-w-10 items-center justify-center rounded-control bg-action px-1">
-          <Text
-            variant="section"
-            color="surface"
-            aria-label={`Stop ${row.number}`}
-            testID="route-run-number"
-          >
-            {row.number}
-          </Text>
+    <View
+      className="rounded-card border-[1.5px] border-accent bg-surface"
+      testID="route-run-current"
+    >
+      <Touchable onPress={() => onPress(row.id)} className="gap-2 p-[14px]">
+        <View className="flex-row items-start gap-3">
+          <View className="min-h-10 min-w-10 items-center justify-center rounded-control bg-action px-1">
+            <Text
+              variant="section"
+              color="surface"
+              aria-label={`Stop ${row.number}`}
+              testID="route-run-number"
+            >
+              {row.number}
+            </Text>
+          </View>
+          {isStacked ? <View className="flex-1" /> : place}
+          <View className={`items-end ${isStacked ? 'shrink' : 'max-w-[35%]'}`}>
+            <Text
+              variant="section"
+              className="text-right"
+              testID="route-run-eta"
+            >
+              {row.time.text}
+            </Text>
+            <Text variant="caption">{hasArrived ? 'Here since' : 'ETA'}</Text>
+          </View>
         </View>
-        {isStacked ? <View className="flex-1" /> : place}
-        <View className={`items-end ${isStacked ? 'shrink' : 'max-w-[35%]'}`}>
-          <Text variant="section" className="text-right" testID="route-run-eta">
-            {row.time.text}
-          </Text>
-          <Text variant="caption">{hasArrived ? 'Here since' : 'ETA'}</Text>
+        {isStacked && place}
+        <View className="flex-row flex-wrap gap-x-4 gap-y-1">
+          <Fact icon={Clock} text={!isShared && row.hours} />
+          <Fact
+            icon={Package}
+            text={!isShared && describeParcel(stop, units)}
+          />
+          <Fact icon={Route} text={!hasArrived && row.drive} />
+          <Fact icon={Phone} text={phones.join(', ')} />
         </View>
-      </View>
-      {isStacked && place}
-      <View className="flex-row flex-wrap gap-x-4 gap-y-1">
-        <Fact icon={Clock} text={!isShared && row.hours} />
-        <Fact icon={Package} text={!isShared && describeParcel(stop, units)} />
-        <Fact icon={Route} text={!hasArrived && row.drive} />
-        <Fact icon={Phone} text={phones.join(', ')} />
-      </View>
-      <Interludes interludes={row.interludes} />
-      {badges.size > 0 && (
-        <View className="flex-row flex-wrap gap-1">
-          {[...badges.values()].map((badge) => (
-            <Badge key={badge.label} {...badge} />
-          ))}
-        </View>
-      )}
-      <StopNotes stops={door.map((each) => each.stop)} />
-    </Touchable>
-    {isShared && door.map((each) => (
-      <Touchable key={each.id} onPress={() => onPress(each.id)} className="min-h-touch flex-row items-center gap-3 border-t border-hairline px-[14px] py-1" testID={`route-run-parcel-${each.number}`}>
-        <Text variant="title" color="action" className="min-w-10 text-center">{each.number}</Text>
-        <Text className="flex-1">
-          {[each.stop.label, each.stop.address !== stop.address && each.stop.address, describeParcel(each.stop, units), each.hours].filter(Boolean).join(' · ') || each.name}
-        </Text>
+        <Interludes interludes={row.interludes} />
+        {badges.size > 0 && (
+          <View className="flex-row flex-wrap gap-1">
+            {[...badges.values()].map((badge) => (
+              <Badge key={badge.label} {...badge} />
+            ))}
+          </View>
+        )}
+        <StopNotes stops={door.map((each) => each.stop)} />
       </Touchable>
-    ))}
+      {isShared &&
+        door.map((each) => (
+          <Touchable
+            key={each.id}
+            onPress={() => onPress(each.id)}
+            className="min-h-touch flex-row items-center gap-3 border-t border-hairline px-[14px] py-1"
+            testID={`route-run-parcel-${each.number}`}
+          >
+            <Text
+              variant="title"
+              color="action"
+              className="min-w-10 text-center"
+            >
+              {each.number}
+            </Text>
+            <Text className="flex-1">
+              {[
+                each.stop.label,
+                each.stop.address !== stop.address && each.stop.address,
+                describeParcel(each.stop, units),
+                each.hours,
+              ]
+                .filter(Boolean)
+                .join(' · ') || each.name}
+            </Text>
+          </Touchable>
+        ))}
     </View>
   );
 }
 
-function Fact({ icon, text }: { icon: Glyph; text: string | null | false }): ReactElement | null {
+function Fact({
+  icon,
+  text,
+}: {
+  icon: Glyph;
+  text: string | null | false;
+}): ReactElement | null {
   if (!text) return null;
   return (
     <View className="shrink flex-row items-center gap-1">

@@ -15,7 +15,11 @@ interface FindStopProps {
 }
 
 /** Covers the run view, where a keyboard would hide the matches. */
-export function FindStop({ rows, onPressStop, onClose }: FindStopProps): ReactElement {
+export function FindStop({
+  rows,
+  onPressStop,
+  onClose,
+}: FindStopProps): ReactElement {
   const { bottom } = useSafeAreaInsets();
   const [query, setQuery] = useState('');
   const matches = stopMatcher(query);
@@ -28,16 +32,35 @@ export function FindStop({ rows, onPressStop, onClose }: FindStopProps): ReactEl
   }
 
   return (
-    <View role="dialog" aria-modal aria-label="Find a stop" className="absolute inset-0">
-      <Screen title="Find a stop" onPressBack={onClose} testID="route-run-finder">
-        <StopSearchField autoFocus query={query} onChange={setQuery} matches={found.length} className="px-4 pb-2" testID="route-run-search" />
+    <View
+      role="dialog"
+      aria-modal
+      aria-label="Find a stop"
+      className="absolute inset-0"
+    >
+      <Screen
+        title="Find a stop"
+        onPressBack={onClose}
+        testID="route-run-finder"
+      >
+        <StopSearchField
+          autoFocus
+          query={query}
+          onChange={setQuery}
+          matches={found.length}
+          className="px-4 pb-2"
+          testID="route-run-search"
+        />
         <FlatList
           data={found}
           renderItem={({ item }) => <TimelineRow row={item} onPress={pick} />}
           initialNumToRender={6}
           windowSize={3}
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 16 + bottom }}
+          contentContainerStyle={{
+            paddingHorizontal: 16,
+            paddingBottom: 16 + bottom,
+          }}
         />
       </Screen>
     </View>

@@ -20,15 +20,33 @@ import {
   provesDelivery,
   type RunAction,
 } from '@route-optimizer/core/running';
-import { describeRefusedMove, type StopRow } from '@route-optimizer/core/wording';
+import {
+  describeRefusedMove,
+  type StopRow,
+} from '@route-optimizer/core/wording';
 import { useQuery } from '@tanstack/react-query';
-import { useCallback, useEffect, useMemo, useState, type ComponentProps, type ReactElement } from 'react';
+import {
+  useCallback,
+  useEffect,
+  useMemo,
+  useState,
+  type ComponentProps,
+  type ReactElement,
+} from 'react';
 import { View } from 'react-native';
 import { draftQuery } from '@/entities/proof';
 import { PlanGate } from '@/entities/route';
 import { useSettings } from '@/entities/settings';
 import { useVehicle } from '@/entities/vehicle';
-import { dropUndo, FailDialog, moveToFront, putRouteBack, recordAction, undoAction, useUndoRecord } from '@/features/advance-run';
+import {
+  dropUndo,
+  FailDialog,
+  moveToFront,
+  putRouteBack,
+  recordAction,
+  undoAction,
+  useUndoRecord,
+} from '@/features/advance-run';
 import { queryClient } from '@/shared/lib/queryClient';
 import { useAppNavigation, type ScreenParams } from '@/shared/navigation';
 import { attempt, confirm } from '@/shared/ui/prompts';
@@ -50,10 +68,14 @@ type Overlay =
   | { kind: 'stop'; stopId: string; openedAt: string }
   | { kind: 'turns'; stop: Stop };
 
-export function RouteRunPage({ routeId }: ScreenParams['RouteRun']): ReactElement {
+export function RouteRunPage({
+  routeId,
+}: ScreenParams['RouteRun']): ReactElement {
   return (
     <PlanGate routeId={routeId}>
-      {(plan) => (plan.record ? <Run plan={plan} /> : <NotStarted routeId={routeId} />)}
+      {(plan) =>
+        plan.record ? <Run plan={plan} /> : <NotStarted routeId={routeId} />
+      }
     </PlanGate>
   );
 }
@@ -61,7 +83,10 @@ export function RouteRunPage({ routeId }: ScreenParams['RouteRun']): ReactElemen
 /** A route that was put back has another screen. */
 function NotStarted({ routeId }: { routeId: string }): ReactElement {
   const navigation = useAppNavigation();
-  useEffect(() => navigation.replace('OptimizedRoute', { routeId }), [navigation, routeId]);
+  useEffect(
+    () => navigation.replace('OptimizedRoute', { routeId }),
+    [navigation, routeId]
+  );
   return <View className="flex-1 bg-surface" />;
 }
 
@@ -78,12 +103,21 @@ function Run({ plan }: { plan: Plan }): ReactElement {
   const [stopId = '', ...alsoIds] = currentDoor(plan).map(({ id }) => id);
   const target = nextPlace(plan);
   const showStop = useCallback(
-    (id: string) => setOverlay({ kind: 'stop', stopId: id, openedAt: new Date().toISOString() }),
+    (id: string) =>
+      setOverlay({
+        kind: 'stop',
+        stopId: id,
+        openedAt: new Date().toISOString(),
+      }),
     []
   );
   const { map, turnsTo } = useRunMap(plan, vehicle, showStop);
   // Read ahead, so that Deliver opens the form in one step.
-  useQuery({ ...draftQuery(routeId, stopId), enabled: stopId !== '', notifyOnChangeProps: [] });
+  useQuery({
+    ...draftQuery(routeId, stopId),
+    enabled: stopId !== '',
+    notifyOnChangeProps: [],
+  });
   const undoable = record && canUndo(plan, record) ? record : null;
   const close = (): void => setOverlay(null);
 
@@ -93,19 +127,26 @@ function Run({ plan }: { plan: Plan }): ReactElement {
     if (!after) return;
     if (action.kind === 'retry')
       toast(`Stop ${numberOf(plan, action.stopId)} is back on the list`);
-    const stranded = attemptsEnded(plan, after).find((ended) => missedCollectionOf(after, ended.stopId));
+    const stranded = attemptsEnded(plan, after).find((ended) =>
+      missedCollectionOf(after, ended.stopId)
+    );
     if (stranded && action.kind !== 'finish-early')
-      toast(`Stop ${numberOf(plan, stranded.stopId)} is skipped: there is nothing to bring`);
+      toast(
+        `Stop ${numberOf(plan, stranded.stopId)} is skipped: there is nothing to bring`
+      );
   }
   const act = (action: RunAction): void => void attempt(() => save(action));
 
   async function doNext(id: string): Promise<void> {
     const refusal = await moveToFront(plan, id);
-    if (refusal) throw new Error(describeRefusedMove(refusal, plan, formats.units));
+    if (refusal)
+      throw new Error(describeRefusedMove(refusal, plan, formats.units));
   }
 
   async function askWhyItFailed(): Promise<void> {
-    const draft = await queryClient.ensureQueryData(draftQuery(routeId, stopId));
+    const draft = await queryClient.ensureQueryData(
+      draftQuery(routeId, stopId)
+    );
     setOverlay({ kind: 'fail', hasEvidence: provesDelivery(draft) });
   }
 
@@ -119,7 +160,14 @@ function Run({ plan }: { plan: Plan }): ReactElement {
   async function finish(): Promise<void> {
     const left = openVisits(plan).length;
     const message = `${left === 1 ? 'The stop that is left' : `The ${left} stops that are left`} will be marked as skipped.`;
-    if (left === 0 || (await confirm({ title: 'Finish early?', message, confirmLabel: 'Finish early' })))
+    if (
+      left === 0 ||
+      (await confirm({
+        title: 'Finish early?',
+        message,
+        confirmLabel: 'Finish early',
+      }))
+    )
       act({ kind: 'finish-early' });
   }
 
@@ -134,7 +182,8 @@ function Run({ plan }: { plan: Plan }): ReactElement {
     onPressArrived: () => act({ kind: 'arrive', stopId }),
     onPressSkip: () => act({ kind: 'skip', stopId, alsoIds }),
     onPressFail: () => void attempt(askWhyItFailed, 'Could not read the proof'),
-    onPressDeliver: () => navigation.navigate('ProofCapture', { routeId, stopId }),
+    onPressDeliver: () =>
+      navigation.navigate('ProofCapture', { routeId, stopId }),
     onPressReloaded: () => act({ kind: 'reload' }),
     onPressScan: () => navigation.navigate('DoorCheck', { routeId }),
     onPressLoading: () => navigation.navigate('LoadingList', { routeId }),
@@ -156,20 +205,31 @@ function Run({ plan }: { plan: Plan }): ReactElement {
     },
   };
 
-  function choicesFor(row: StopRow, now: string): ComponentProps<typeof StopSheet>['choices'] {
+  function choicesFor(
+    row: StopRow,
+    now: string
+  ): ComponentProps<typeof StopSheet>['choices'] {
     const { id, stop, call, drive } = row;
     const params = { routeId, stopId: id };
     return {
-      'do-next': canDoNext(plan, id) && (() => void attempt(() => doNext(id), 'That stop cannot go next')),
-      retry: canRetry(plan, id, now) && (() => act({ kind: 'retry', stopId: id })),
+      'do-next':
+        canDoNext(plan, id) &&
+        (() => void attempt(() => doNext(id), 'That stop cannot go next')),
+      retry:
+        canRetry(plan, id, now) && (() => act({ kind: 'retry', stopId: id })),
       'navigate-with': isOpen(row) && (() => navigate(stop, true)),
-      'turns-to': Boolean(call && drive) && (() => setOverlay({ kind: 'turns', stop })),
+      'turns-to':
+        Boolean(call && drive) && (() => setOverlay({ kind: 'turns', stop })),
       edit: isOpen(row) && (() => navigation.navigate('StopEditor', params)),
-      record: !attemptsAt(plan, id).every(isOpen) && (() => navigation.navigate('RouteDetail', params)),
+      record:
+        !attemptsAt(plan, id).every(isOpen) &&
+        (() => navigation.navigate('RouteDetail', params)),
     };
   }
 
-  const chosen = overlay?.kind === 'stop' && view.stops.find(({ id }) => id === overlay.stopId);
+  const chosen =
+    overlay?.kind === 'stop' &&
+    view.stops.find(({ id }) => id === overlay.stopId);
   return (
     <>
       <RouteRunScreen
@@ -186,15 +246,30 @@ function Run({ plan }: { plan: Plan }): ReactElement {
         isLocating={isLocating}
         actions={actions}
       />
-      {overlay?.kind === 'find' && <FindStop rows={view.stops} onPressStop={showStop} onClose={close} />}
+      {overlay?.kind === 'find' && (
+        <FindStop rows={view.stops} onPressStop={showStop} onClose={close} />
+      )}
       {overlay?.kind === 'fail' && (
-        <FailDialog plan={plan} hasEvidence={overlay.hasEvidence} onConfirm={act} onDismiss={close} />
+        <FailDialog
+          plan={plan}
+          hasEvidence={overlay.hasEvidence}
+          onConfirm={act}
+          onDismiss={close}
+        />
       )}
       {overlay?.kind === 'turns' && (
-        <TurnsSheet place={stopName(overlay.stop)} steps={turnsTo(overlay.stop.id)} onClose={close} />
+        <TurnsSheet
+          place={stopName(overlay.stop)}
+          steps={turnsTo(overlay.stop.id)}
+          onClose={close}
+        />
       )}
       {overlay?.kind === 'stop' && chosen && (
-        <StopSheet row={chosen} choices={choicesFor(chosen, overlay.openedAt)} onClose={close} />
+        <StopSheet
+          row={chosen}
+          choices={choicesFor(chosen, overlay.openedAt)}
+          onClose={close}
+        />
       )}
       {chooser}
     </>

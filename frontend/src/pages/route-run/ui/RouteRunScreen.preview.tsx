@@ -8,7 +8,6 @@ import type { PreviewStates } from '@/shared/lib/previewState';
 import { Skeleton } from '@/shared/ui/Skeleton';
 import { planPins } from '@/widgets/route-map';
 import { runViewOf } from '../model/runView';
-import { FailDialog } from './FailDialog';
 import { RouteRunScreen, type RunActions } from './RouteRunScreen';
 
 function ignore(): void {}
@@ -43,11 +42,5 @@ function Sample({
 export const states: PreviewStates = {
   started: () => <Sample stops={4} done={0} />,
   full: () => <Sample stops={200} done={120} />,
-  failing: () => (
-    <>
-      <Sample stops={4} done={0} />
-      <FailDialog onConfirm={ignore} onDismiss={ignore} />
-    </>
-  ),
   completed: () => <Sample stops={4} done={4} />,
 };

@@ -131,32 +131,42 @@ export function RouteRunScreen({
   );
 
   return (
-<MapSheet
-        restAt={0.68}
-        map={map}
-        header={header}
-        footer={<RunControls view={view} actions={actions} />}
-        actions={
-<><IconButton floating icon={Search} label="Find a stop" onPress={actions.onPressFind} testID="route-run-find" />
-{undoName && <UndoButton name={undoName} onPress={actions.onPressUndo} />}</>
-        }
-        onPressBack={actions.onPressBack}
-        testID="route-run"
-      >
-        <ListEnds header={top}>
-          <FlatList
-            ref={list}
-            data={items}
-            renderItem={renderItem}
-            ListHeaderComponent={ListHeader}
-            initialNumToRender={3}
-            maxToRenderPerBatch={3}
-            windowSize={3}
-            contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 16 }}
-            testID="route-run-list"
+    <MapSheet
+      restAt={0.68}
+      map={map}
+      header={header}
+      footer={<RunControls view={view} actions={actions} />}
+      actions={
+        <>
+          <IconButton
+            floating
+            icon={Search}
+            label="Find a stop"
+            onPress={actions.onPressFind}
+            testID="route-run-find"
           />
-        </ListEnds>
-      </MapSheet>
+          {undoName && (
+            <UndoButton name={undoName} onPress={actions.onPressUndo} />
+          )}
+        </>
+      }
+      onPressBack={actions.onPressBack}
+      testID="route-run"
+    >
+      <ListEnds header={top}>
+        <FlatList
+          ref={list}
+          data={items}
+          renderItem={renderItem}
+          ListHeaderComponent={ListHeader}
+          initialNumToRender={3}
+          maxToRenderPerBatch={3}
+          windowSize={3}
+          contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 16 }}
+          testID="route-run-list"
+        />
+      </ListEnds>
+    </MapSheet>
   );
 }
 

@@ -1,4 +1,8 @@
-import { numberOf, type Plan, type VehicleProfile } from '@route-optimizer/core/model';
+import {
+  numberOf,
+  type Plan,
+  type VehicleProfile,
+} from '@route-optimizer/core/model';
 import { firstWithoutRoom, openVisits } from '@route-optimizer/core/running';
 import type { ReactElement } from 'react';
 import { LookupBanner, useGeocodePending } from '@/features/geocode-stops';
@@ -13,7 +17,11 @@ interface RunBannersProps {
 }
 
 /** What stands in the way of the stops that are left. */
-export function RunBanners({ plan, vehicle, optimizer }: RunBannersProps): ReactElement {
+export function RunBanners({
+  plan,
+  vehicle,
+  optimizer,
+}: RunBannersProps): ReactElement {
   const navigation = useAppNavigation();
   const lookup = useGeocodePending(plan);
   const unresolved = openVisits(plan).find(({ location }) =>
@@ -29,7 +37,11 @@ export function RunBanners({ plan, vehicle, optimizer }: RunBannersProps): React
           message={unresolved.address}
           action={{
             label: 'Review',
-            onPress: () => navigation.navigate('AddressReview', { routeId: plan.route.id, stopId: unresolved.id }),
+            onPress: () =>
+              navigation.navigate('AddressReview', {
+                routeId: plan.route.id,
+                stopId: unresolved.id,
+              }),
           }}
         />
       )}

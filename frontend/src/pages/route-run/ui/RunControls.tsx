@@ -29,14 +29,27 @@ export function RunControls({
   actions,
 }: RunControlsProps): ReactElement {
   const navigate = (
-    <Button variant="dark" icon={Navigation} label="Navigate" onPress={actions.onPressNavigate} className="flex-1" testID="route-run-navigate" />
+    <Button
+      variant="dark"
+      icon={Navigation}
+      label="Navigate"
+      onPress={actions.onPressNavigate}
+      className="flex-1"
+      testID="route-run-navigate"
+    />
   );
   if (phase.kind === 'reloading')
     return (
       <ActionBar>
         <View className="flex-row gap-2">
           {navigate}
-          <Button icon={PackageCheck} label="Reloaded" onPress={actions.onPressReloaded} className="w-[49%]" testID="route-run-reloaded" />
+          <Button
+            icon={PackageCheck}
+            label="Reloaded"
+            onPress={actions.onPressReloaded}
+            className="w-[49%]"
+            testID="route-run-reloaded"
+          />
         </View>
       </ActionBar>
     );
@@ -92,7 +105,7 @@ export function RunControls({
         />
       </View>
       <View className="flex-row gap-2">
-{navigate}
+        {navigate}
         <Button
           icon={PackageCheck}
           label={collects ? 'Collect' : 'Deliver'}

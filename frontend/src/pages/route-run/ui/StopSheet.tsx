@@ -30,13 +30,24 @@ interface StopSheetProps {
   onClose: () => void;
 }
 
-export function StopSheet({ row, choices, onClose }: StopSheetProps): ReactElement {
+export function StopSheet({
+  row,
+  choices,
+  onClose,
+}: StopSheetProps): ReactElement {
   const { units } = useSettings();
   const { stop } = row;
   return (
     <Sheet
       title={`${row.number} · ${stopName(stop)}`}
-      subtitle={[stop.label && stop.address, describeParcel(stop, units), row.hours, stop.phone].filter(Boolean).join(' · ')}
+      subtitle={[
+        stop.label && stop.address,
+        describeParcel(stop, units),
+        row.hours,
+        stop.phone,
+      ]
+        .filter(Boolean)
+        .join(' · ')}
       onClose={onClose}
       testID="route-run-stop-sheet"
     >

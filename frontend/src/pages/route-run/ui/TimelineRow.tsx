@@ -30,7 +30,8 @@ export const TimelineRow = memo(function TimelineRow({
       ? null
       : MARKS[row.status];
   const badges = row.badges.filter(
-    ({ topic }) => topic === 'status' || topic === 'timing' || (topic === 'request' && !mark)
+    ({ topic }) =>
+      topic === 'status' || topic === 'timing' || (topic === 'request' && !mark)
   );
   const isStacked = useLargeText();
   const name = (

@@ -39,18 +39,38 @@ interface TurnsSheetProps {
   onClose: () => void;
 }
 
-export function TurnsSheet({ place, steps, onClose }: TurnsSheetProps): ReactElement {
+export function TurnsSheet({
+  place,
+  steps,
+  onClose,
+}: TurnsSheetProps): ReactElement {
   const { units } = useSettings();
   return (
-    <Sheet title="The planned road" subtitle={`To ${place}`} onClose={onClose} testID="route-run-turn-list">
-      {!steps && <Text>This leg is not on the device yet. Its turns will show here once the server can be reached.</Text>}
-      {steps?.length === 0 && <Text>There are no turns for this leg. Follow the line on the map.</Text>}
+    <Sheet
+      title="The planned road"
+      subtitle={`To ${place}`}
+      onClose={onClose}
+      testID="route-run-turn-list"
+    >
+      {!steps && (
+        <Text>
+          This leg is not on the device yet. Its turns will show here once the
+          server can be reached.
+        </Text>
+      )}
+      {steps?.length === 0 && (
+        <Text>
+          There are no turns for this leg. Follow the line on the map.
+        </Text>
+      )}
       {steps?.map((step, index) => {
         const { text, distance } = describeTurn(step, units);
         return (
           <View key={index} className="min-h-touch flex-row items-center gap-3">
             <Icon glyph={GLYPHS[step.turn]} size={22} />
-            <Text variant="title" className="flex-1">{text}</Text>
+            <Text variant="title" className="flex-1">
+              {text}
+            </Text>
             <Text variant="label">{distance}</Text>
           </View>
         );

@@ -10,6 +10,10 @@ interface OldLeg {
 
 export interface OldStop {
   id: string;
+  address: string;
+  label: string;
+  externalId: string;
+  tags: string[];
   lat: number | null;
   lon: number | null;
   geocodeStatus: string;
