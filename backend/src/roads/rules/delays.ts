@@ -7,7 +7,7 @@ import type { ResolvedVehicle } from './vehicle';
 // All in seconds for a car on empty roads. What is lost by braking grows with a vehicle's inertia.
 
 const AT_CONTROL: Record<Control, [waiting: number, braking: number]> = {
-  signals: [7, 3],
+  signals: [5, 2],
   crossingSignals: [1, 1],
   stop: [1, 4],
   giveWay: [0, 2],
@@ -17,12 +17,12 @@ const AT_CONTROL: Record<Control, [waiting: number, braking: number]> = {
   tollBooth: [10, 5],
   border: [120, 5],
 };
-const RIGHT_ANGLE_TURN = 4;
-const ACROSS_ONCOMING = 3;
-const GIVING_WAY = 3;
+const RIGHT_ANGLE_TURN = 3;
+const ACROSS_ONCOMING = 2;
+const GIVING_WAY = 2;
 /** Looking into each side street. */
-const PASSING_JUNCTION = 1;
-const PULLING_AWAY_AND_IN = 10;
+const PASSING_JUNCTION = 0.5;
+const PULLING_AWAY_AND_IN = 6;
 const TURN_ON_SPOT = 30;
 /** Checking in and driving aboard. The wait for a sailing is not known. */
 export const BOARDING = 600;

@@ -4,22 +4,22 @@ import { IS_IN_CLASS, type ResolvedVehicle } from './vehicle';
 
 /** What a car keeps up between junctions on an empty road. */
 const CRUISING_KMH: Record<RoadClass, [rural: number, urban: number]> = {
-  motorway: [112, 85],
-  trunk: [90, 62],
-  primary: [75, 40],
-  secondary: [65, 36],
-  tertiary: [55, 32],
-  unclassified: [45, 28],
-  residential: [32, 24],
-  living_street: [12, 10],
-  service: [18, 14],
+  motorway: [112, 105],
+  trunk: [90, 80],
+  primary: [75, 50],
+  secondary: [65, 45],
+  tertiary: [55, 40],
+  unclassified: [45, 35],
+  residential: [35, 32],
+  living_street: [15, 15],
+  service: [20, 18],
   track: [15, 12],
   ferry: [15, 15],
 };
 /** Bends and other drivers keep the mean below the limit, least so on the largest roads. */
-const SHARE_OF_LIMIT = { fast: 0.98, other: 0.9 };
+const SHARE_OF_LIMIT = { fast: 0.98, other: 0.95 };
 const SHARE_ON_SURFACE = { cobbled: 0.85, unpaved: 0.6 };
-const CURVE_KMH = { slipRoad: 50, roundabout: 25 };
+const CURVE_KMH = { slipRoad: 60, roundabout: 30 };
 /** Kilometres of street in a square kilometre. */
 const DENSITY = { rural: 3, urban: 15 };
 

@@ -37,7 +37,7 @@ export type TrafficProfile = Record<keyof TrafficFactors, number[][]>;
 
 // A mid-sized city's week. Only a weekday's night and morning were checked against real trips.
 // prettier-ignore
-const WEEKDAY = [1, 1, 1, 1, 1, 1, 1.05, 1.25, 1.55, 1.5, 1.4, 1.35, 1.35, 1.35, 1.4, 1.45, 1.55, 1.6, 1.5, 1.3, 1.15, 1.1, 1.05, 1];
+const WEEKDAY = [1, 1, 1, 1, 1, 1, 1.05, 1.15, 1.5, 1.5, 1.4, 1.35, 1.35, 1.35, 1.4, 1.45, 1.55, 1.6, 1.5, 1.3, 1.15, 1.1, 1.05, 1];
 // prettier-ignore
 const SATURDAY = [1, 1, 1, 1, 1, 1, 1, 1.05, 1.1, 1.15, 1.25, 1.3, 1.3, 1.3, 1.25, 1.25, 1.25, 1.25, 1.2, 1.15, 1.1, 1.05, 1.05, 1];
 // prettier-ignore
