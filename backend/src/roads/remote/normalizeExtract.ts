@@ -14,6 +14,7 @@ import {
   type OsmTags,
   type OsmWay,
 } from '../../common';
+import type { Point } from '../../generated';
 import { RoadDensity } from '../graph/build/RoadDensity';
 import { districtOf } from '../graph/build/Rulebook';
 import { metresAlong, pointOf } from '../graph/geometry';
@@ -23,18 +24,18 @@ import {
   PlainTagger,
   readNode,
   readWay,
+  signsOfBothSides,
   streetNamesOf,
   withLength,
-  type NodeRules,
   type ResolvedVehicle,
+  type Sign,
 } from '../rules';
 import { SEAL_ROAD, sealFor } from './seal';
-import type { Point } from '../../generated';
 
 class Normalizer {
   private readonly density = new RoadDensity();
   private readonly tagger: PlainTagger;
-  private readonly signposts = new Map<number, NodeRules['signs']>();
+  private readonly signposts = new Map<number, Sign[]>();
   private readonly sides = new LRUCache<number, boolean, Point>({
     max: 100_000,
     memoMethod: (_district, _stale, { context }) => drivesOnRight(context),
@@ -115,8 +116,9 @@ class Normalizer {
   private nodeTags({ id, tags }: OsmNode): OsmTags {
     const node = readNode(tags);
     if (!node) return {};
-    if (node.signs.length > 0 && !this.tagger.isClosed(node.signs))
-      this.signposts.set(id, node.signs);
+    const signs = signsOfBothSides(node);
+    if (signs.length > 0 && !this.tagger.isClosed(signs))
+      this.signposts.set(id, signs);
     return this.tagger.nodeTags(node);
   }
 

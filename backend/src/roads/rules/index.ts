@@ -26,7 +26,7 @@ export { instantOfClock, localClockMs, type Span } from './localClock';
 export { readNode, type NodeRules } from './readNode';
 export { mayEverDrive, readWay, withLength, type WayRules } from './readWay';
 export { rankOf, ROAD_CLASSES, type RoadClass } from './roadClasses';
-export { verdictAt as nodeVerdict, type Access, type Verdict } from './signs';
+export type { Access, Sign, Verdict } from './signs';
 export {
   countsForDensity,
   paceKey,
@@ -42,9 +42,9 @@ export {
 } from './turnRestrictions';
 export { isHgv, toHundredths, type ResolvedVehicle } from './vehicle';
 export {
-  bestNodeVerdict,
   bestWayVerdict,
   hoursOf,
+  signsOfBothSides,
   wayVerdict,
 } from './verdicts';
 export { LIGHT_AXLES } from './plainRules';

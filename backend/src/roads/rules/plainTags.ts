@@ -11,6 +11,7 @@ import type { Access, Sign } from './signs';
 import { speedKmh } from './speeds';
 import { readTurnRestriction, turnVerdict } from './turnRestrictions';
 import type { ResolvedVehicle } from './vehicle';
+import { signsOfBothSides } from './verdicts';
 
 const ACCESS_VALUE: Record<Access, string> = {
   open: 'yes',
@@ -84,8 +85,10 @@ export class PlainTagger {
     return light === 'barred' && hgv === 'barred';
   }
 
-  nodeTags({ signs, control, isTurningPlace }: NodeRules): OsmTags {
-    if (this.isClosed(signs)) return { barrier: 'bollard', access: 'no' };
+  nodeTags(node: NodeRules): OsmTags {
+    const { control, isTurningPlace } = node;
+    if (this.isClosed(signsOfBothSides(node)))
+      return { barrier: 'bollard', access: 'no' };
     if (isTurningPlace) return { highway: 'turning_circle' };
     return (control && CONTROL_TAGS[control]) ?? {};
   }

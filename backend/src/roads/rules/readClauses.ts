@@ -2,7 +2,7 @@ import type { OsmTags } from '../../common';
 import type { Clause, COMPARE, Condition } from './clauses';
 import { isHours } from './hours';
 import { readSize } from './units';
-import type { Measure, VehicleClass } from './vehicle';
+import { MAX_RIGID_M, type Measure, type VehicleClass } from './vehicle';
 
 export type Direction = 'forward' | 'backward';
 
@@ -34,7 +34,7 @@ const COMPARISON =
 const PURPOSE = /\b(destination|delivery|deliveries|loading|customers?)\b/;
 /** Weather, events, other kinds of user and equipment that a profile does not have. */
 const NEVER_PLANNED_FOR =
-  /^(wet|dry|rain|snow|ice|fog|flood\w*|high_\w+|flashing\w*|disabled|emergency|doctor|permit\w*|private|residents?|agricultural|forestry|psv|bus|taxi|trailer|caravan|(fuel|occupants|stay|wheels)\s*[<>=].*)$/;
+  /^(wet|dry|rain|snow|ice|fog|flood\w*|high_\w+|flashing\w*|disabled|emergency|doctor|permit\w*|private|residents?|agricultural|forestry|psv|bus|taxi|caravan|(fuel|occupants|stay|wheels)\s*[<>=].*)$/;
 
 /** Null for a condition that never holds for us. */
 function readCondition(text: string): Condition | null {
@@ -42,7 +42,7 @@ function readCondition(text: string): Condition | null {
   for (const part of unbracketed(text)
     .split(/\s+and\s+/i)
     .map(unbracketed)) {
-    const term = part.toLowerCase();
+    const term = part.toLowerCase().replace('≥', '>=').replace('≤', '<=');
     if (NEVER_PLANNED_FOR.test(term)) return null;
     const [, name, sign, amount] = COMPARISON.exec(term) ?? [];
     const measure = (name === 'axleload' ? 'axleLoad' : name) as Measure;
@@ -53,6 +53,8 @@ function readCondition(text: string): Condition | null {
         sign as keyof typeof COMPARE,
         bound,
       ]);
+    else if (term === 'trailer')
+      (condition.sizes ??= []).push(['length', '>', MAX_RIGID_M]);
     else if (PURPOSE.test(term)) condition.forStops = true;
     else if (term.startsWith('hazmat')) condition.withHazmat = true;
     else if (isHours(part)) (condition.hours ??= []).push(part);
@@ -94,7 +96,8 @@ export function readClauses<Value>(
   if (!Object.keys(tags).some((name) => name.startsWith(key))) return [];
   return MODES.flatMap(([mode, letsIn, keepsOut]) => {
     const stem = mode ? `${key}:${mode}` : key;
-    return [`${stem}:${direction}`, stem]
+    // Mappers also put the direction before the mode.
+    return [`${stem}:${direction}`, `${key}:${direction}:${mode}`, stem]
       .flatMap((name) => [
         ...readConditional(tags[`${name}:conditional`] ?? ''),
         { value: tags[name] ?? '' },

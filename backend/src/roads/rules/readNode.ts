@@ -1,17 +1,19 @@
 import type { OsmTags } from '../../common';
 import { byRuleTags } from './byRuleTags';
 import { readClauses, type Direction } from './readClauses';
+import { heightBarSign, narrowSign, sizeSigns } from './readLimits';
 import {
   accessClauses,
+  admitsDeliveries,
   BARRED_IF_YES,
   hazmatSigns,
   motorTagsOnly,
   openingHoursSign,
   SIGN_KEY,
   signOf,
-  sizeSigns,
+  tollSign,
 } from './readSigns';
-import type { Access, Sign, Signposted } from './signs';
+import type { Access, Sign, TwoSided } from './signs';
 
 /** What makes a vehicle wait or slow down. */
 export type Control =
@@ -25,7 +27,7 @@ export type Control =
   | 'tollBooth'
   | 'border';
 
-export interface NodeRules extends Signposted {
+export interface NodeRules extends TwoSided {
   /** There is room for a truck to turn. */
   isTurningPlace: boolean;
   control?: Control;
@@ -34,7 +36,7 @@ export interface NodeRules extends Signposted {
 }
 
 const NODE_KEY =
-  /^(highway|railway|barrier|bollard|kerb|crossing|traffic_calming|ford|(traffic_signals:)?direction)$/;
+  /^(highway|railway|barrier|bollard|height|kerb|crossing|traffic_calming|ford|(traffic_signals:)?direction)$/;
 const GATE =
   /^(gate|(lift|swing|sliding|bump|hampshire)_gate|sliding_beam|sally_port|checkpoint)$/;
 const PASSABLE =
@@ -51,7 +53,10 @@ function usualAccess({ barrier = 'no', bollard, kerb }: OsmTags): Access {
 function signsOf(tags: OsmTags, direction: Direction): Sign[] {
   const { barrier, bollard, highway } = tags;
   const usual = usualAccess(tags);
-  const isFixed = usual === 'barred' && !MOVABLE.test(bollard ?? barrier ?? '');
+  const isFixed =
+    usual === 'barred' &&
+    !MOVABLE.test(bollard ?? barrier ?? '') &&
+    !(barrier === 'bollard' && !bollard && admitsDeliveries(tags));
   const access = accessClauses(
     isFixed ? motorTagsOnly(tags) : tags,
     direction,
@@ -60,7 +65,14 @@ function signsOf(tags: OsmTags, direction: Direction): Sign[] {
   const limits = [
     ...sizeSigns(tags, direction),
     ...hazmatSigns(tags, direction),
+    ...tollSign(
+      barrier === 'toll_booth' ? { toll: 'yes', ...tags } : tags,
+      direction
+    ),
   ];
+  const isBareBar =
+    barrier === 'height_restrictor' &&
+    !limits.some(({ kind }) => kind === 'height');
   // The access tags of a crossing are those of the path across the road.
   if (!barrier)
     return highway === 'crossing'
@@ -69,7 +81,10 @@ function signsOf(tags: OsmTags, direction: Direction): Sign[] {
   return [
     ...signOf('barrier', access),
     ...signOf('barrier', readClauses(tags, 'locked', direction, BARRED_IF_YES)),
-    ...(GATE.test(barrier) ? openingHoursSign(tags, 'barrier') : []),
+    ...(GATE.test(barrier)
+      ? [...openingHoursSign(tags, 'barrier'), ...narrowSign(tags)]
+      : []),
+    ...(isBareBar ? heightBarSign(tags) : []),
     ...limits,
   ];
 }
@@ -96,20 +111,22 @@ function controlOf(tags: OsmTags): Control | undefined {
   return slows ? 'calming' : undefined;
 }
 
-/** Null for a node that changes nothing. A node has no direction, so a limit for one holds for both. */
+/** Null for a node that changes nothing. */
 export const readNode = byRuleTags(
   [NODE_KEY, SIGN_KEY],
   (tags): NodeRules | null => {
-    const both = [...signsOf(tags, 'forward'), ...signsOf(tags, 'backward')];
-    const signs = [
-      ...new Map(both.map((sign) => [JSON.stringify(sign), sign])).values(),
+    const [forward, backward] = [
+      signsOf(tags, 'forward'),
+      signsOf(tags, 'backward'),
     ];
     const control = controlOf(tags);
     const isTurningPlace = TURNING_PLACE.test(tags.highway ?? '');
-    if (signs.length === 0 && !control && !isTurningPlace) return null;
+    if (forward.length + backward.length === 0 && !control && !isTurningPlace)
+      return null;
     const faces = tags['traffic_signals:direction'] ?? tags.direction;
     return {
-      signs,
+      forward: { signs: forward },
+      backward: { signs: backward },
       isTurningPlace,
       control,
       structure:

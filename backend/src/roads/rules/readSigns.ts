@@ -3,8 +3,6 @@ import type { Clause } from './clauses';
 import { isHours } from './hours';
 import { readClauses, type Direction, type Reading } from './readClauses';
 import { isUnconditional, SEVERITY, type Access, type Sign } from './signs';
-import { readSize } from './units';
-import type { Measure } from './vehicle';
 
 const OPEN_TO_US = /^(yes|designated|permissive|official|public|allowed)$/;
 const FOR_OTHERS =
@@ -13,28 +11,11 @@ const BARE_MODE =
   /^(vehicle|motor_vehicle|motorcar|goods|hgv|hgv_articulated)(:|$)/;
 const HAZARD =
   /^hazmat(?::(?!forward|backward|conditional|hgv|.*tunnel_cat)[^:]+)?(?=$|:(forward|backward|conditional|hgv))/;
-const TUNNEL_CATEGORY = /^hazmat:(adr_)?tunnel_cat(egory)?$/;
-
-export const SIZE_KEYS: Record<string, Measure> = {
-  maxheight: 'height',
-  'maxheight:physical': 'height',
-  'maxheight:lanes': 'height',
-  maxwidth: 'width',
-  'maxwidth:physical': 'width',
-  'maxwidth:lanes': 'width',
-  maxlength: 'length',
-  maxweight: 'weight',
-  'maxweight:lanes': 'weight',
-  maxweightrating: 'weight',
-  maxgcweight: 'weight',
-  maxgcweightrating: 'weight',
-  maxaxleload: 'axleLoad',
-  maxaxles: 'axles',
-};
+const TUNNEL_CATEGORY = /^hazmat:(adr_)?tunnel_cat(egory)?/;
 
 /** Matches every key that a sign is read from. */
 export const SIGN_KEY =
-  /^(access|vehicle|motor_vehicle|motorcar|goods|hgv|hgv_articulated|hazmat|oneway|toll|locked|opening_hours|max(height|width|length|(gc)?weight(rating)?|axleload|axles))(:|$)/;
+  /^(access|vehicle|motor_vehicle|motorcar|goods|hgv|hgv_articulated|trailer|hazmat|oneway|toll|locked|opening_hours|width|max(height|width|length|(gc|unladen|empty|bogie)?weight(rating)?|axleload|axles))(:|$)/;
 
 export function accessReading<Value extends Access | number>(
   valueOf: Reading<Value>['valueOf']
@@ -43,7 +24,7 @@ export function accessReading<Value extends Access | number>(
 }
 
 export const BARRED_IF_YES = accessReading((text) =>
-  text === 'no' ? 'open' : 'barred'
+  /^(no|false|0|none|unknown)$/.test(text) ? 'open' : 'barred'
 );
 
 /** Private, destination, delivery, customers, permit and every unknown value make a last resort. */
@@ -104,6 +85,14 @@ export function accessClauses(
   ];
 }
 
+/** Hours or deliveries in `access` or `vehicle` show that motor vehicles are meant too. */
+export function admitsDeliveries(tags: OsmTags): boolean {
+  return ['access', 'vehicle'].some(
+    (key) =>
+      tags[`${key}:conditional`] || /delivery|destination/.test(tags[key] ?? '')
+  );
+}
+
 /** On a footpath or a fixed bollard, `access` and `vehicle` speak of those who fit. */
 export function motorTagsOnly(tags: OsmTags): OsmTags {
   const general = /^(access|vehicle)(:(forward|backward|conditional))*$/;
@@ -112,36 +101,28 @@ export function motorTagsOnly(tags: OsmTags): OsmTags {
   );
 }
 
-function sizeSign(tags: OsmTags, key: string, direction: Direction): Sign[] {
-  const reading = accessReading((text) =>
-    /^(no|none|default)$/.test(text) ? 'open' : readSize(text, SIZE_KEYS[key])
+/** Bans beside the access hierarchy, which let nobody in: on every lane, and on trailers. */
+export function furtherBans(tags: OsmTags, direction: Direction): Sign[] {
+  const bestLanes = Object.entries(tags)
+    .filter(([key]) => /:lanes(:forward|:backward)?$/.test(key))
+    .map(([key, lanes = '']) => [
+      key.replace(':lanes', ''),
+      lanes
+        .split('|')
+        .map((lane) => lane || 'yes')
+        .join(';'),
+    ]);
+  const trailers = readClauses(tags, 'trailer', direction, ACCESS).map(
+    (clause) => ({ ...clause, vehicles: 'articulated' as const })
   );
-  const clauses = [
-    ...['destination', 'delivery']
-      .flatMap((purpose) =>
-        readClauses(tags, `${key}:${purpose}`, direction, reading)
-      )
-      .map((clause) => ({ ...clause, forStops: true as const })),
-    ...readClauses(tags, key, direction, reading),
-  ];
-  // "Except deliveries" is often mapped without the class of the limit that it lifts.
-  return signOf(SIZE_KEYS[key], [
-    ...clauses.filter(({ forStops }) => forStops),
-    ...clauses.filter(({ forStops }) => !forStops),
-  ]);
+  return [
+    accessClauses(Object.fromEntries(bestLanes), direction, 'open'),
+    trailers,
+  ].flatMap((clauses) => signOf('vehicleBan', clauses));
 }
 
-export function sizeSigns(tags: OsmTags, direction: Direction): Sign[] {
-  const signs = Object.keys(SIZE_KEYS).flatMap((key) =>
-    sizeSign(tags, key, direction)
-  );
-  // Lower than the law's tallest vehicle, by an amount that nobody has measured.
-  return tags.maxheight === 'below_default'
-    ? [
-        ...signs,
-        ...signOf('height', [{ vehicles: 'hgv', value: 'last-resort' }]),
-      ]
-    : signs;
+export function tollSign(tags: OsmTags, direction: Direction): Sign[] {
+  return signOf('toll', readClauses(tags, 'toll', direction, BARRED_IF_YES));
 }
 
 /** A profile does not say which dangerous goods it carries, so a ban on any kind holds. */
@@ -156,11 +137,20 @@ export function hazmatSigns(tags: OsmTags, direction: Direction): Sign[] {
       category
     );
   });
-  const category =
-    tags[keys.find((key) => TUNNEL_CATEGORY.test(key)) ?? '']?.toUpperCase();
-  return /^[B-E]$/.test(category ?? '')
-    ? [...bans, ...signOf('tunnel', [{ value: 'barred' }], category)]
-    : bans;
+  const categoryKeys = new Set(
+    keys.flatMap((key) => TUNNEL_CATEGORY.exec(key)?.[0] ?? [])
+  );
+  // A tunnel's category may change with the hour, so each category is a sign of its own.
+  const tunnels = [...categoryKeys].flatMap((key) =>
+    [...'BCDE'].flatMap((category) => {
+      const reading = accessReading((text) =>
+        text.toUpperCase() === category ? 'barred' : 'open'
+      );
+      const clauses = readClauses(tags, key, direction, reading);
+      return signOf('tunnel', clauses, category);
+    })
+  );
+  return [...bans, ...tunnels];
 }
 
 /** Shuts a gate or a ferry outside its opening hours. */

@@ -3,18 +3,20 @@ import { byRuleTags } from './byRuleTags';
 import type { Clause } from './clauses';
 import { inForceAt } from './hours';
 import { readClauses, type Direction } from './readClauses';
+import { narrowSign, sizeSigns } from './readLimits';
 import {
   accessClauses,
   accessReading,
-  BARRED_IF_YES,
+  admitsDeliveries,
+  furtherBans,
   hazmatSigns,
   motorTagsOnly,
   openingHoursSign,
   SIGN_KEY,
   signOf,
-  sizeSigns,
+  tollSign,
 } from './readSigns';
-import { ROAD_CLASSES, type RoadClass } from './roadClasses';
+import { RANK, ROAD_CLASSES, type RoadClass } from './roadClasses';
 import { barsAll, type Access, type Sign } from './signs';
 import { readKmh, readSeconds } from './units';
 
@@ -42,12 +44,20 @@ export interface WayRules {
 }
 
 const WAY_KEY =
-  /^(highway|route|ferry|duration|junction|motorroad|service|area|surface|smoothness|impassable|4wd_only|bridge|tunnel)$|^maxspeed/;
+  /^(highway|route|ferry|duration|junction|motorroad|service|area|surface|smoothness|impassable|4wd_only|ice_road|winter_road|disused|foot|bicycle|barrier|bridge|tunnel|zone:traffic)$|maxspeed/;
 /** Not meant for our vehicles, though a tag may let them in. */
 const PATH = /^(pedestrian|busway|footway|cycleway|path|bridleway)$/;
 const COBBLED = /^(sett|cobblestone|unhewn_cobblestone)/;
 const UNPAVED =
   /^(unpaved|compacted|(fine_)?gravel|pebblestone|dirt|earth|ground|grass|mud|sand|rock)$/;
+const DOUBTFUL_IF_YES = ['4wd_only', 'ice_road', 'winter_road', 'disused'];
+/** Where a limit is named after its law or its zone, as in `DE:zone30`. */
+const SPEED_ZONE_KEYS = [
+  'zone:maxspeed',
+  'maxspeed:type',
+  'source:maxspeed',
+  'zone:traffic',
+];
 const ALWAYS_BARRED: Clause<Access>[] = [{ value: 'barred' }];
 /** Speeds are the same at every hour, so the limit is that of a weekday's late morning. */
 const WORKING_HOUR = Date.parse('2025-10-15T11:00Z');
@@ -60,34 +70,33 @@ function classOf({ highway = '', route }: OsmTags): RoadClass | undefined {
   return ROAD_CLASSES.find((roadClass) => roadClass === name);
 }
 
+function usualFerryAccess(tags: OsmTags): Access {
+  const takesCars =
+    [tags.motorcar, tags.vehicle].includes('yes') ||
+    ROAD_CLASSES.some((name) => name === tags.ferry);
+  if (takesCars) return 'open';
+  // One that says nothing may carry only people, yet be the one way to an island.
+  return (tags.foot ?? tags.bicycle ?? tags.ferry) ? 'barred' : 'last-resort';
+}
+
 function usualAccess(tags: OsmTags): Access {
-  if (tags.route === 'ferry') {
-    // Most ferries that say nothing carry only people.
-    const takesCars =
-      tags.motorcar === 'yes' ||
-      ROAD_CLASSES.some((name) => name === tags.ferry);
-    return takesCars ? 'open' : 'barred';
-  }
+  if (tags.route === 'ferry') return usualFerryAccess(tags);
   if (PATH.test(tags.highway ?? '') || tags.service === 'emergency_access')
     return 'barred';
-  const isForFarms =
+  const isDoubtful =
     tags.highway === 'track' ||
-    tags['4wd_only'] === 'yes' ||
-    tags.smoothness === 'horrible';
-  return isForFarms ? 'last-resort' : 'open';
+    tags.smoothness === 'horrible' ||
+    /^(bollard|block)$/.test(tags.barrier ?? '') ||
+    DOUBTFUL_IF_YES.some((key) => tags[key] === 'yes');
+  return isDoubtful ? 'last-resort' : 'open';
 }
 
 function accessSign(tags: OsmTags, direction: Direction): Sign[] {
   const usual = usualAccess(tags);
-  const admitsDeliveries =
-    tags.highway === 'pedestrian' &&
-    ['access', 'vehicle'].some(
-      (key) =>
-        tags[`${key}:conditional`] ||
-        /delivery|destination/.test(tags[key] ?? '')
-    );
+  const isShoppingStreet =
+    tags.highway === 'pedestrian' && admitsDeliveries(tags);
   const counted =
-    usual === 'barred' && !admitsDeliveries ? motorTagsOnly(tags) : tags;
+    usual === 'barred' && !isShoppingStreet ? motorTagsOnly(tags) : tags;
   return signOf('vehicleBan', accessClauses(counted, direction, usual));
 }
 
@@ -116,7 +125,8 @@ function speedLimits(
   tags: OsmTags,
   direction: Direction
 ): Omit<Passage, 'signs'> {
-  const clauses = readClauses(tags, 'maxspeed', direction, {
+  const maxspeed = SPEED_ZONE_KEYS.map((key) => tags[key] ?? '').find(readKmh);
+  const clauses = readClauses({ maxspeed, ...tags }, 'maxspeed', direction, {
     valueOf: readKmh,
     frees: () => false,
   }).filter(
@@ -142,7 +152,9 @@ function passageOf(
   const signs = [
     ...oneWaySign(tags, direction),
     ...accessSign(tags, direction),
+    ...furtherBans(tags, direction),
     ...sizeSigns(tags, direction),
+    ...(RANK[roadClass] > RANK.tertiary ? narrowSign(tags) : []),
     ...hazmatSigns(tags, direction),
     ...(roadClass === 'motorway' ? signOf('motorway', ALWAYS_BARRED) : []),
     ...(roadClass === 'ferry'
@@ -151,7 +163,7 @@ function passageOf(
           ...openingHoursSign(tags, 'vehicleBan'),
         ]
       : []),
-    ...signOf('toll', readClauses(tags, 'toll', direction, BARRED_IF_YES)),
+    ...tollSign(tags, direction),
   ];
   const closed = signs.find(barsAll);
   return closed

@@ -30,6 +30,12 @@ export interface Signposted {
   structure?: Limit['structure'];
 }
 
+/** A way, or a node by the direction of the way on which it is reached. */
+export interface TwoSided extends Pick<Signposted, 'structure'> {
+  forward: Pick<Signposted, 'signs'>;
+  backward: Pick<Signposted, 'signs'>;
+}
+
 const OPEN: Verdict = { access: 'open' };
 /** Beyond this many sets of hours on one road, their combinations are not all tried. */
 const MAX_HOURS_COMBINED = 8;

@@ -44,6 +44,8 @@ it.each([
   [{ 'maxspeed:hgv': '50' }, [false, true]],
   [{ 'maxspeed:conditional': '50 @ (weight>7.5)' }, [false, true]],
   [{ 'maxspeed:forward': '30 mph' }, [true, true]],
+  [{ 'zone:maxspeed': 'DE:30' }, [true, true]],
+  [{ maxspeed: '70', 'source:maxspeed': 'DE:urban' }, [false, false]],
   [{ 'maxspeed:backward': '50' }, [false, false]],
   [{ 'maxspeed:conditional': '50 @ (06:00-19:00)' }, [true, true]],
   [{ 'maxspeed:conditional': '50 @ wet' }, [false, false]],

@@ -49,10 +49,14 @@ const IMPLIED_KMH: [RegExp, number][] = [
   [/urban$|nsl_restricted/, 50],
 ];
 
+/** A dash or a slash only after decimals, since 12-6 and 3 1/2 are single values. */
+const BETWEEN_VALUES = /;|, |(?<=\.\d+ ?)[-–/]/;
+
 /** The total of one or more numbers, each with its unit. */
 function readAmount(text: string, units: Unit[]): number | undefined {
   const plain = text
     .toLowerCase()
+    .replace(/^\s*(<=?|[~≈]|(ca|approx|about|max)\.?)/, '')
     .replace(/[′’‘´`]/g, "'")
     .replace(/[″”“]/g, '"')
     .replace(/(?<=\d)[,. ](?=\d{3}\s*(kg|lb|pound))/g, '')
@@ -77,7 +81,9 @@ function readLimit(text: string, units: Unit[]): number | undefined {
     .split('|')
     .map((lane) =>
       Math.min(
-        ...lane.split(';').map((one) => readAmount(one, units) ?? Infinity)
+        ...lane
+          .split(BETWEEN_VALUES)
+          .map((one) => readAmount(one, units) ?? Infinity)
       )
     );
   const limit = Math.max(...lanes);
@@ -87,9 +93,11 @@ function readLimit(text: string, units: Unit[]): number | undefined {
 /** In metres, tonnes or axles. */
 export function readSize(text: string, measure: Measure): number | undefined {
   const units = UNITS[measure];
-  // No sign allows a thousand tonnes.
-  const isKilograms = units === WEIGHTS && /^\d{4,}$/.test(text);
-  return readLimit(isKilograms ? `${text} kg` : text, units);
+  // No sign allows a thousand tonnes or a hundred metres.
+  if (units === WEIGHTS && /^\d{4,}$/.test(text))
+    return readLimit(`${text} kg`, units);
+  const isCentimetres = units === LENGTHS && /^\d{3}$/.test(text);
+  return readLimit(isCentimetres ? `${text} cm` : text, units);
 }
 
 export function readKmh(text: string): number | undefined {

@@ -15,7 +15,7 @@ export type Measure = keyof typeof FIELD_OF_MEASURE;
 
 const MAX_LIGHT_GOODS_T = 3.5;
 const MAX_MEDIUM_GOODS_T = 12;
-const MAX_RIGID_M = 12;
+export const MAX_RIGID_M = 12;
 
 /** The sizes at which a vehicle passes into another class. */
 export const CLASS_BOUNDS: Partial<Record<Measure, number[]>> = {

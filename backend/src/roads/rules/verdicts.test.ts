@@ -5,13 +5,13 @@ import {
   bestWayVerdict,
   hoursOf,
   inForceAt,
-  nodeVerdict,
   readNode,
   readTurnRestriction,
   readWay,
   turnVerdict,
   wayVerdict,
 } from '.';
+import { tagsOf } from '../testing/tagsOf';
 
 const [CAR, VAN, TRUCK] = (['car', 'van', 'truck'] as const).map((type) =>
   resolveLimits({ type })
@@ -20,12 +20,6 @@ const FRANKFURT = { lat: 50.11, lon: 8.68 };
 /** A Tuesday. */
 const NOON = '03-02T12:00';
 const MARK = { open: '+', 'last-resort': '?', barred: '-' };
-
-function tagsOf(text: string) {
-  return Object.fromEntries(
-    text.split(' & ').map((tag) => tag.split(/=(.*)/, 2))
-  );
-}
 
 function at(clock: string) {
   return inForceAt(FRANKFURT, Date.parse(`2027-${clock}+01:00`));
@@ -69,6 +63,17 @@ describe('a way, for a car, a van and a truck', () => {
     ['hgv=delivery', '++?'],
     ['access:N3=destination', '++?'],
     ['access:lanes=yes|no', '+++'],
+    ['access:lanes=no|psv', '---'],
+    ['hgv:lanes=no|', '+++'],
+    ['hgv:lanes=no|yes & access=private', '???'],
+    ['highway=residential & width=2.2', '++?'],
+    ['ice_road=yes', '???'],
+    ['route=ferry', '???'],
+    ['route=ferry & vehicle=yes', '+++'],
+    ['maxweight=3 1/2', '++?'],
+    ['maxheight=no_sign', '+++'],
+    ['maxheight:lanes=|3.2', '+++'],
+    ['maxunladenweight=5', '++?'],
     ['highway=track', '???'],
     ['highway=footway & access=yes', '---'],
     ['highway=path & motor_vehicle=destination', '???'],
@@ -117,6 +122,8 @@ describe('a way, for a car, a van and a truck', () => {
     ['oneway=reversible', '---', '---'],
     ['oneway:hgv=yes', '+++', '++-'],
     ['oneway=yes & oneway:bicycle=no', '+++', '---'],
+    ['maxweight:backward:hgv=7.5', '+++', '++-'],
+    ['vehicle:lanes:backward=no', '+++', '---'],
     ['hgv:backward=no', '+++', '++-'],
     ['hgv=no & hgv:forward=delivery', '++?', '++-'],
     ['maxheight:forward=3', '++-', '+++'],
@@ -209,6 +216,9 @@ describe('a way, for a car, a van and a truck', () => {
     ['toll:N3=yes & toll:N2=no', { avoidTolls: true }, '++-'],
     ['highway=motorway_link', { avoidMotorways: true }, '---'],
     ['route=ferry & motor_vehicle=yes', { avoidFerries: true }, '---'],
+    ['trailer=no', { lengthM: 16.5 }, '++-'],
+    ['hgv:conditional=no @ trailer', { lengthM: 16.5 }, '+--'],
+    ['maxbogieweight=16', { axles: 3 }, '++?'],
     ['hazmat=no', { hazmat: true }, '---'],
     ['hazmat:water=destination', { hazmat: true }, '???'],
     ['hgv:conditional=no @ hazmat', { hazmat: true }, '++-'],
@@ -223,6 +233,10 @@ it.each([
   ['hazmat:adr_tunnel_cat=B', '--+++'],
   ['hazmat:tunnel_cat=D', '----+'],
   ['hazmat:C=no', '---++'],
+  [
+    'hazmat:adr_tunnel_cat=B & hazmat:adr_tunnel_cat:conditional=D @ (05:00-23:00)',
+    '----+',
+  ],
   ['hazmat:E:forward=no', '-----'],
   ['hazmat:E:conditional=no @ (22:00-05:00)', '+++++'],
 ])(
@@ -252,12 +266,19 @@ it.each([
   ['barrier=cattle_grid', '+++'],
   ['barrier=kerb & kerb=raised', '---'],
   ['barrier=height_restrictor & maxheight=2.2', '+--'],
-  ['maxweight:backward=7.5', '++-'],
+  ['barrier=height_restrictor', '+??'],
+  ['barrier=height_restrictor & height=3', '++-'],
+  ['barrier=gate & width=2.2', '++?'],
+  ['barrier=bollard & access:conditional=delivery @ (06:00-13:00)', '???'],
+  ['barrier=bollard & access:conditional=delivery @ (06:00-11:00)', '---'],
+  ['barrier=gate & locked=unknown', '+++'],
+  ['maxweight:forward=7.5', '++-'],
+  ['maxweight:backward=7.5', '+++'],
   ['highway=crossing & motor_vehicle=no', '+++'],
 ])('a node with %s is %s', (tags, expected) => {
   const node = readNode(tagsOf(tags));
   const found = [CAR, VAN, TRUCK].map((vehicle) =>
-    node ? MARK[nodeVerdict(node, vehicle, at(NOON)).access] : '+'
+    node ? MARK[wayVerdict(node, true, vehicle, at(NOON)).access] : '+'
   );
   expect(found.join('')).toBe(expected);
 });

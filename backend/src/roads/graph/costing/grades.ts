@@ -1,8 +1,6 @@
 import type { Limit } from '../../../generated';
 import {
-  bestNodeVerdict,
   bestWayVerdict,
-  nodeVerdict,
   turnVerdict,
   wayVerdict,
   type InForce,
@@ -53,13 +51,10 @@ function verdictOf(
 ): Verdict {
   switch (rule.kind) {
     case 'way':
+    case 'node':
       return inForce
         ? wayVerdict(rule.rules, side === 0, vehicle, inForce)
         : bestWayVerdict(rule.rules, side === 0, vehicle);
-    case 'node':
-      return inForce
-        ? nodeVerdict(rule.rules, vehicle, inForce)
-        : bestNodeVerdict(rule.rules, vehicle);
     case 'turn': {
       const clocks = inForce ? [inForce] : [() => false, () => true];
       const isBarred = clocks.every(
