@@ -26,7 +26,8 @@ const REQUIRED = [
   'toLon',
   'minutes',
 ];
-const DEPARTURE = /^(\S{10})[T ](\d\d:\d\d)(:[\d.]+)? ?(Z|[+-]\d\d(:?\d\d)?)?$/;
+const DEPARTURE =
+  /^(\S{10})[T ](\d?\d:\d\d)(:[\d.]+)? ?(Z|[+-]\d\d(:?\d\d)?)?$/;
 
 export interface Trip {
   row: number;
@@ -41,7 +42,8 @@ export interface Trip {
 class BadCell extends Error {}
 
 function departureOf(text: string, from: Point): IsoInstant {
-  const [, date = '', clock = '', , offset] = DEPARTURE.exec(text) ?? [];
+  const [, date = '', typedClock = '', , offset] = DEPARTURE.exec(text) ?? [];
+  const clock = typedClock.padStart(5, '0');
   const zone = zoneAt(from);
   const isValid = isIsoDate(date) && isClockTime(clock);
   const time =
@@ -86,21 +88,22 @@ export async function readTrips(
   skip: (row: number, reason: string) => void
 ): Promise<Trip[]> {
   const [{ rows }] = (await openFile(await readBytes(path))).sheets;
-  const [header, ...body] = rows
+  const filled = rows
     .map((cells, at) => ({
       cells: cells.map((cell) => cell.trim()),
       row: at + 1,
     }))
     .filter(({ cells }) => cells.some(Boolean));
-  const names = header.cells.map(plainName);
+  const headerAt = filled.findIndex(({ cells }) =>
+    cells.some((cell) => REQUIRED.map(plainName).includes(plainName(cell)))
+  );
+  const names = filled[headerAt]?.cells.map(plainName) ?? [];
   const missing = REQUIRED.filter(
     (column) => !names.includes(plainName(column))
   );
   if (missing.length > 0)
-    throw new ImportError(
-      `${path} lacks the columns ${missing.join(', ')} in its first row.`
-    );
-  return body.flatMap(({ cells, row }) => {
+    throw new ImportError(`${path} lacks the columns ${missing.join(', ')}.`);
+  return filled.slice(headerAt + 1).flatMap(({ cells, row }) => {
     try {
       return tripOf(
         (column) => cells[names.indexOf(plainName(column))] ?? '',
