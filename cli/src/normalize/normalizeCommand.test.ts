@@ -53,7 +53,7 @@ test.each([
   ['map', 'map', /exists already/],
   ['missing', 'out', /no such file/],
   ['map', 'missing/out', /no such file or directory/],
-  ['cut', 'out', /cut short/],
+  ['cut', 'out', /ends in the middle/],
   ['page', 'out', /not an? .*pbf/i],
 ])(
   'refuses to turn %s into %s, and leaves nothing behind',
