@@ -79,10 +79,13 @@ function describeRoads(
     isDrivable[2 * segment] = Number(mayEverDrive(way, true));
     isDrivable[2 * segment + 1] = Number(mayEverDrive(way, false));
   });
-  for (let segment = 0; segment < wayOf.length; segment++)
+  segments.rule.forEach((rule, segment) => {
+    // No rush hour slows a ferry.
+    if ((rulebook.rules[rule].rules as WayRules).roadClass === 'ferry') return;
     segments.urban[segment] = Math.round(
       MOST_URBAN * density.urbanShareOf(lineOf(split, segment))
     );
+  });
   return { segments, edges: { tail, bearing, isDrivable } };
 }
 
