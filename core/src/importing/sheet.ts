@@ -12,11 +12,13 @@ export interface Sheet {
 }
 
 /** More than any field keeps, so that cutting still gets its warning, and little enough for any pattern. */
-const LONGEST_CELL = MAX_LENGTH.note + 100;
+export const LONGEST_CELL = MAX_LENGTH.note + 100;
 const SPREADSHEET_ERROR =
   /^#(?:N\/A|NV|REF!|BEZUG!|VALUE!|WERT!|NAME\?|DIV\/0!|NUM!|NULL!|ERROR!|SPILL!)$/i;
 const NO_VALUE = /^(?:n\/a|null|nan|undefined|\\N|[-–—_=*?:]+|```\w*)$/i;
-const INVISIBLE = /[\0-\b\v\f\u000e-\u001f\u00ad\u200b\u2060\ufeff]/g;
+export const LINE_BREAK = /\r\n|[\r\n\u2028]/;
+const INVISIBLE =
+  /\u001b\[[\d;]*m|[\0-\b\v\f\u000e-\u001f\u00ad\u200b\u2060\ufeff]/g;
 const FULL_WIDTH = /[\uff01-\uff5e]/g;
 const FULL_WIDTH_OFFSET = 0xfee0;
 /** Exports write `'01060` or `="01060"` so that a spreadsheet keeps the zero. */

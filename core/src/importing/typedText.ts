@@ -1,15 +1,20 @@
+import { formatNumber } from '../model';
 import type { Reading } from './candidate';
 import { headerScore } from './columns/headerRow';
 import { parseDelimited } from './files/delimited';
 import { checkFileSize } from './files/importFile';
+import { ImportError } from './importError';
 import { ignoreProgress, type Progress } from './progress';
-import { filledCells, type Sheet } from './sheet';
+import { filledCells, LINE_BREAK, LONGEST_CELL, type Sheet } from './sheet';
 import { captionedRecords } from './lists/captionedRecords';
+import { addressesInLine } from './lists/lineGroups';
 import { readList } from './lists/lists';
 
 type PastedText =
   { kind: 'table'; sheet: Sheet } | { kind: 'list'; reading: Reading };
 
+const MAX_LINE_CHARS = 20_000;
+const OPENING_LINES = 10;
 const NEXT_STOP =
   /[ ,.;]*\b(?:next (?:stop|address)|arrêt suivant|prochain arrêt|(?:siguiente|pr[oó]xima) parada|prossima fermata|volgende stop|n(?:ä|ae)chster (?:stopp?|halt))\b[ ,.;:!]*/gi;
 
@@ -21,16 +26,20 @@ export async function readPastedText(
   checkFileSize(text.length);
   const rows = captionedRecords(text);
   if (rows) return { kind: 'table', sheet: { name: '', rows } };
-  const opening = text.trimStart().split('\n', 5);
+  const opening = text.trimStart().split(LINE_BREAK, OPENING_LINES);
   const hasCells = opening.some(
     (line) =>
       filledCells(line.replace(/^\s*(?:\d+[.)]|[•*-])\t/, '').split('\t'))
         .length > 1
   );
-  const hasHeader =
-    opening.length > 1 &&
-    !opening[0].trim().endsWith(':') &&
-    headerScore(opening[0].split(/[,;|\t]/)) > 2;
+  // Below a title it takes more, as a line such as `Street, Somerset` may be an address.
+  const hasHeader = opening
+    .slice(0, -1)
+    .some(
+      (line, index) =>
+        !line.trim().endsWith(':') &&
+        headerScore(line.split(/[,;|\t]/)) > (index === 0 ? 2 : 3)
+    );
   // A spreadsheet quotes a copied cell that has a line break in it.
   const hasQuotedCells = opening.some((line) => /^"[^"]*$/.test(line));
   if (!hasCells && !hasHeader && !hasQuotedCells)
@@ -42,7 +51,7 @@ export async function readPastedText(
 }
 
 /** Dictation has no line breaks unless they are spoken, so "next stop" starts a new address too. Each item stands alone. */
-export function readDictation(text: string): Promise<Reading> {
+export async function readDictation(text: string): Promise<Reading> {
   const lines = text.replace(NEXT_STOP, '\n').replace(/[.!?]+ *$/gm, '');
   return readList(
     rowsOf(lines).filter(([line]) => line.trim()),
@@ -51,8 +60,16 @@ export function readDictation(text: string): Promise<Reading> {
   );
 }
 
+/** A line longer than a cell would be cut, so each of its addresses gets a row. */
 function rowsOf(text: string): string[][] {
   return text
-    .split(/\r\n|[\r\n\u2028]/)
+    .split(LINE_BREAK)
+    .flatMap((line, index) => {
+      if (line.length > MAX_LINE_CHARS)
+        throw new ImportError(
+          `Line ${index + 1} has over ${formatNumber(MAX_LINE_CHARS)} characters. Put each address on its own line.`
+        );
+      return line.length > LONGEST_CELL ? addressesInLine(line) : line;
+    })
     .map((line) => [line.replace(/\*\*/g, '')]);
 }

@@ -82,6 +82,12 @@ export function unitIn(words: string[]): string {
   );
 }
 
+/** A cell such as `(kg)`, in a row of units under the headers. */
+export function loneUnit(cell: string): string {
+  const unit = folded(cell).replace(/[()[\] .]/g, '');
+  return UNITS.has(unit) ? unit : '';
+}
+
 export function withoutFiller(words: string[]): string[] {
   return words.filter((word) => !FILLER.has(word) && !UNITS.has(word));
 }

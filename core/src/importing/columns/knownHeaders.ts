@@ -85,7 +85,7 @@ export const KNOWN_HEADERS: Record<Meaning, string> = {
     deliverystartdate readytime readyfrom ready arriveafter starttime timestart timefrom fromtime opens open opentime openingtime
     after from start slotstart zeitfenstervon zeitfensterstart zeitfensterbeginn zeitvon uhrzeitvon
     fruhestens fruehestens von ab beginn opening openfrom opensat offnet`,
-  windowEnd: `windowend timewindowend timewindowto windowto twto twend twlate twclose windowclose windowcloses latetime latesttime
+  windowEnd: `windowend timewindowend timewindowto windowto twto twend twlate twclose windowclose windowcloses latetime finish finishtime latesttime
     latest latestarrival latestarrivaltime deliveryenddate completebefore notafter duetime dueby due arriveby arrivebefore
     deadline endtime timeend timeto totime closes close closetime closingtime before until by to end slotend
     zeitfensterbis zeitfensterende zeitbis uhrzeitbis spatestens spaetestens bis ende closing openuntil opento closesat schliesst`,

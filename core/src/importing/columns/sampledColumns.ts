@@ -11,7 +11,7 @@ import {
 import { parseRange } from '../hours/ranges';
 import { columnValues } from '../sheet';
 import { WEAK_RANK, type Header } from './headers';
-import { MINUTE_WORDS, SECOND_WORDS } from './headerWords';
+import { loneUnit, MINUTE_WORDS, SECOND_WORDS } from './headerWords';
 import type { Meaning } from './knownHeaders';
 
 /** A header with the first values under it. */
@@ -30,6 +30,7 @@ export function sampledColumns(
   return headers
     .map((header, index) => ({
       ...header,
+      unit: header.unit || loneUnit(sample[0]?.[index] ?? ''),
       index,
       values: header.meaning ? columnValues(sample, index) : [],
     }))
@@ -90,6 +91,12 @@ function correctedByValues(
   }
   if (key === 'zusatz' && values.every(({ length }) => length === 1))
     return { ...column, meaning: 'houseSuffix' };
+  // The Czech house number, `č.p.`
+  if (
+    key === 'cp' &&
+    all.some((other) => other.meaning === meaning && other.key !== key)
+  )
+    return { ...column, meaning: 'houseNumber' };
   // Danish and Norwegian for "town".
   if (key === 'by' && !values.some((value) => /\d/.test(value)))
     return {

@@ -18,14 +18,14 @@ export const TRANSLATED_HEADERS: Partial<Record<Meaning, string>> = {
     adresa cím
     адрес адреса διεύθυνση adresi
     adreça naslov adresas adrese aadress`,
-  houseNumber: `numérorue numérovoie nrue nvoie númeroexterior numext noext altura númeroporta porta civico numerocivico ncivico
+  houseNumber: `numérorue numérocivique nocivique numérovoie nrue nvoie númeroexterior numext noext altura númeroporta porta civico numerocivico ncivico
     huisnummer huisnr husnummer husnr gatunummer gatunr talonnumero
     nrdomu numerdomu nrbudynku numerbudynku číslopopisné číslodomu házszám
     дом номердома будинок kapıno binano
     kućnibroj kbr hišnaštevilka namonr namas mājasnr maja majanumber`,
-  houseSuffix: `toevoeging huisnummertoevoeging huisletter indicerépétition`,
+  houseSuffix: `toevoeging huisnummertoevoeging huisletter bokstav indicerépétition`,
   block: `корпус корп`,
-  flat: `appartement appt piso pisodepto depto apto apartamento númerointerior numint noint interno
+  flat: `appartement appt app piso pisodepto depto apto apartamento númerointerior numint noint interno
     bus lägenhet lgh lejlighed leilighet asunto
     nrlokalu numerlokalu nrmieszkania mieszkanie lokal byt apartament
     квартира кв daire
@@ -59,22 +59,22 @@ export const TRANSLATED_HEADERS: Partial<Record<Meaning, string>> = {
     cognoms prezime priimek pavardė uzvārds perekonnanimi`,
   company: `société entreprise raisonsociale empresa razónsocial razãosocial nomefantasia azienda ragionesociale
     bedrijf bedrijfsnaam företag virksomhed yritys nazwafirmy společnost cégnév компания организация`,
-  externalId: `numérocommande ncommande nocommande commande réfcommande réfclient codeclient commandenuméro códcliente códigocliente codicecliente pedido númeropedido npedido nopedido idpedido referencia folio guía númeroguía encomenda númeroencomenda ordine numeroordine nordine riferimento
+  externalId: `numérocommande ncommande nocommande commande réfcommande réfclient codeclient commandenuméro códcliente códigocliente codicecliente pedido númeropedido npedido nopedido idpedido referencia folio guía númeroguía albarán númeroalbarán encomenda númeroencomenda ordine numeroordine nordine riferimento
     ordernummer kundnr klantnummer referentie referens ordrenummer ordrenr tilausnumero
     nrzamówienia numerzamówienia zamówienie čísloobjednávky objednávka rendelésszám comandă nrcomandă numărcomandă
     номерзаказа заказ номерзамовлення замовлення αριθμόςπαραγγελίας siparişno
     número nro numer číslo număr номер αριθμός
     brojnarudžbe narudžba naročilo поръчка užsakymonr pasūtījumanr tellimus`,
-  phone: `numérotéléphone portable teléfono móvil celular telefone telemóvel cellulare
+  phone: `numérotéléphone portable teléfono teléf telf tfno móvil celular telefone telemóvel cellulare
     telefoon telefoonnummer mobiel tlf puhelin puhelinnumero
     nrtelefonu numertelefonu telefonszám
     телефон тел номертелефона τηλέφωνο
     mobitel telefonas tālrunis`,
-  windowStart: `heuredébut début débutcréneau ouverture desde horadesde horainicio inicio apertura horáriodesde horárioinicial janelainício abertura dalle orainizio inizio
+  windowStart: `heuredébut début débutcréneau ouverture desde horadesde horainicio horamínima inicio apertura horáriodesde horárioinicial janelainício abertura dalle orainizio inizio
     van vanaf tijdvan begintijd starttijd från tidigast fra tidligst alkaen
     od godzinaod časod
     с от времяс`,
-  windowEnd: `heurefin fin fincréneau fermeture hasta horahasta horafin cierre até horafim fim horáriofinal janelafim alle orafine chiusura
+  windowEnd: `heurefin fin fincréneau fermeture hasta horahasta horafin horamáxima cierre até horafim fim horáriofinal janelafim alle orafine chiusura
     tot tijdtot eindtijd till senast til senest mennessä
     do godzinado časdo
     до по времядо`,

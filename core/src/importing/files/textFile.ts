@@ -39,9 +39,10 @@ export async function readTextFile(
   };
 }
 
-/** Only UTF-16 has zero bytes in its first line. iconv-lite finds its byte order. */
+/** UTF-16 starts with its byte-order mark or has a zero byte in its first letter. iconv-lite finds its byte order. */
 function unicodeFormOf(bytes: Uint8Array): string | null {
-  if (bytes.subarray(0, 100).includes(0)) return 'utf-16';
+  const [first, second] = bytes.subarray(0, 2);
+  if (first + second === 0xfe + 0xff || first * second === 0) return 'utf-16';
   return isUtf8(bytes) ? 'utf-8' : null;
 }
 

@@ -1,5 +1,6 @@
 import { hasStreet } from '../cells/address';
 import { isOtherParty, knownHeader } from '../columns/headers';
+import { LINE_BREAK } from '../sheet';
 import { captionOf, phoneIn } from './lineExtras';
 
 const CAPTIONED = /^\s*([^\d\s:,;"|][^:,;"|\t]{1,29}?) ?:\s+(.+)$/;
@@ -19,7 +20,7 @@ function namesDoor(caption: string): boolean {
  */
 export function captionedRecords(text: string): string[][] | null {
   const opening = text
-    .split(/\r?\n/, OPENING_LINES)
+    .split(LINE_BREAK, OPENING_LINES)
     .filter((line) => line.trim());
   const captioned = opening.filter((line) => CAPTIONED.test(line));
   if (
@@ -35,7 +36,7 @@ export function captionedRecords(text: string): string[][] | null {
   const header = [streets[0]];
   const rows: string[][] = [[]];
   let column = -1;
-  for (const line of text.split(/\r?\n/)) {
+  for (const line of text.split(LINE_BREAK)) {
     let row = rows[rows.length - 1];
     if (!line.trim()) {
       if (row[0]) rows.push([]);

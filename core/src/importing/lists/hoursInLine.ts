@@ -106,8 +106,9 @@ function splitAround(
   )
     return null;
   const [head, tail] = [trimmed(before), trimmed(after)];
-  // The house has its number already.
+  // The house has its number already, and `2-3` is more likely a floor and door.
   const followsTown =
+    /^(?:[6-9]|1\d)\b/.test(times) &&
     /^\d.*, .*\D$|^\d.*, .* \d{5}$/.test(head) &&
     hasStreet(head.split(',')[0]) &&
     !UNIT_WORD.test(head) &&

@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { readPasted } from '../testFiles';
+import { readPastedText } from '../typedText';
 
 test.each([
   [
@@ -57,4 +58,16 @@ test.each([
   ['1012 AB 12', { address: '1012 AB 12', windows: '' }],
 ])('reads %j', async (text, stop) => {
   expect((await readPasted(text)).stops).toMatchObject([stop]);
+});
+
+test('a pasted table may have a title', async () => {
+  expect(
+    await readPastedText('Van 2\rName,Address\rAnn,12 Oak Street')
+  ).toMatchObject({ kind: 'table' });
+});
+
+test('one long line loses no address, and an endless one is refused', async () => {
+  const line = '12 Oak Street, Reno, NV 89501, '.repeat(200);
+  expect((await readPasted(line)).stops).toHaveLength(200);
+  await expect(readPasted(line.repeat(5))).rejects.toThrow('Line 1 has over');
 });

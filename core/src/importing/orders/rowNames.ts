@@ -1,4 +1,3 @@
-import { formatCount } from '../../model';
 import type { LeftOutRow } from '../candidate';
 
 const MAX_RANGES = 8;

@@ -3,8 +3,8 @@ import { parseOpenings } from '../hours/openingHours';
 import { readWrittenHours } from '../hours/readHours';
 import { splitTimes } from '../lists/hoursInLine';
 
-/** The Danish `By 12` and the Russian `с 2`. */
-const MAY_BE_A_HOUSE = /^\S{1,3} \d+$/;
+/** The Danish `By 12`, the Russian `с 2`, and a floor and door such as `3-4`. */
+const MAY_BE_A_HOUSE = /^\S{1,3} \d+$|^\d+ ?- ?\d+$/;
 
 /** Takes hours out of an address cell. Beside a window of the row's own they become a note. */
 export function withHoursOutOfAddress(stop: Candidate, warn: Warn): Candidate {

@@ -1,4 +1,4 @@
-import { DAY, HOUR, MINUTE, type Seconds } from '../../time';
+import { DAY, HOUR, type Seconds } from '../../time';
 import type { Candidate, Warn } from '../candidate';
 import type { Columns } from '../columns/fields';
 import type { Header } from '../columns/headers';

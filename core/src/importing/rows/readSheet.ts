@@ -10,6 +10,7 @@ import { looksLikeAddress } from '../cells/address';
 import { lacksWeightUnit } from '../columns/ambiguities';
 import type { Layout } from '../columns/fields';
 import { firstDataRow, headerScore } from '../columns/headerRow';
+import { loneUnit } from '../columns/headerWords';
 import { suggestLayout } from '../columns/layout';
 import { ImportError } from '../importError';
 import { readList } from '../lists/lists';
@@ -205,7 +206,8 @@ function kindOfRow(
   const sumsUp =
     /^\d+ (?:record|row|\w+ in total)/.test(folded(filled.join(' '))) ||
     (!label && filled.some(isTotal));
-  if (!address && sumsUp) return 'remark';
+  if (!address && (sumsUp || (filled.length > 0 && filled.every(loneUnit))))
+    return 'remark';
   if (
     filled.length > 1 ||
     looksLikeAddress(opening) ||

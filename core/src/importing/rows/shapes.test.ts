@@ -32,6 +32,8 @@ test.each([
     'Ilica;15;10000;Zagreb',
     'Ilica 15, 10000 Zagreb',
   ],
+  ['Ulice;Č.p.;Obec;PSČ', 'Krátká;4;Brno;602 00', 'Krátká 4, 602 00 Brno'],
+  ['Street,City', '100 Oak St (8-9),Reno', '100 Oak St (8-9), Reno'],
   ['Postcode,Huisnummer', '1012 AB,12', '1012 AB 12'],
   ['Postcode,House number', 'YO10 5DD,12', '12, YO10 5DD'],
   [
@@ -112,4 +114,13 @@ test('hours leave an address cell', async () => {
   expect(
     (await readLines('Street,City', '12 Oak St before 2pm,Reno')).stops
   ).toMatchObject([{ address: '12 Oak St, Reno', windows: '-14:00' }]);
+});
+
+test('a row of units belongs to the header', async () => {
+  expect(
+    await readLines('Address,Weight', ',(lb)', '12 Oak St\0,100')
+  ).toMatchObject({
+    stops: [{ address: '12 Oak St', load: { weightKg: 45.359 } }],
+    skippedRows: [],
+  });
 });
