@@ -108,6 +108,21 @@ test('dictated addresses show their status, and can be left out', async ({
   await add(page, 'Add 2 stops', '2 stops added');
 });
 
+test('a forgiven typo shows what it was read as', async ({ page }) => {
+  const match = {
+    address: '5 Oak Street',
+    lat: 1,
+    lon: 1,
+    exact: true,
+    readAs: 'Oak Street',
+  };
+  await page.route('**/geocode/batch', (route) =>
+    route.fulfill({ json: [[match]] })
+  );
+  await enter(page, 'paste', '5 Oka Street, Reno');
+  await expect(part(page, 'read-as-1')).toHaveText('Read as Oak Street');
+});
+
 test('cells from the clipboard go to the mapping step, where columns and doubts are settled', async ({
   page,
 }) => {

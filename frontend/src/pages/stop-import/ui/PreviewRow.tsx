@@ -12,6 +12,7 @@ import {
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSettings } from '@/entities/settings';
+import { locationNote } from '@/features/geocode-stops';
 import { Badge } from '@/shared/ui/Badge';
 import { CheckMark } from '@/shared/ui/CheckRow';
 import { Text } from '@/shared/ui/Text';
@@ -66,6 +67,7 @@ export const PreviewRow = memo(function PreviewRow({
   onToggle,
 }: PreviewRowProps): ReactElement {
   const isTicked = status !== 'left-out';
+  const placedAs = location && locationNote(location);
   const details = detailsOf(stop, useSettings());
   return (
     <Touchable
@@ -85,13 +87,13 @@ export const PreviewRow = memo(function PreviewRow({
             {stop.address}
           </Text>
         ) : null}
-        {location?.status === 'ok' && location.readAs ? (
+        {placedAs ? (
           <Text
             variant="label"
             color="late"
             testID={`stop-import-read-as-${stop.row}`}
           >
-            Read as {location.readAs}
+            {placedAs}
           </Text>
         ) : null}
         {details ? (

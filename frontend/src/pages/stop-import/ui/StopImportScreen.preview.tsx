@@ -60,7 +60,9 @@ const TROUBLED: Reading = {
   notices: ['Left out as a title, total or footer: "Total" (row 8).'],
 };
 const UNTICKED = new Set<string>();
-const LOCATIONS = new Map([[ENTRIES[0].address, locatedAt(BERLIN)]]);
+const LOCATIONS = new Map([
+  [ENTRIES[0].address, { ...locatedAt(BERLIN), readAs: 'Quail Lane' }],
+]);
 
 function ignore(): void {}
 
