@@ -107,7 +107,7 @@ function hoursFault(hours: Hours): Fault {
   if (fault) return fault;
   if (hours.kind === 'once') return dateFault(hours.date);
   return hours.windows.some(({ weekdays }) => weekdays.length === 0)
-    ? 'Choose at least one day.'
+    ? 'Choose at least one day for each window.'
     : undefined;
 }
 

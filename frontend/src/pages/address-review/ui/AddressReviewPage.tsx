@@ -22,7 +22,6 @@ import {
   useGeocodePending,
 } from '@/features/geocode-stops';
 import { useServerStatus } from '@/shared/api';
-import { useOneAtATime } from '@/shared/lib/useOneAtATime';
 import { type ScreenParams, useAppNavigation } from '@/shared/navigation';
 import { Button } from '@/shared/ui/Button';
 import { Notice } from '@/shared/ui/Notice';
@@ -56,7 +55,6 @@ function Review({
   const regionName = useServerStatus().data?.region.name;
   const { units } = useSettings();
   const lookup = useGeocodePending(plan);
-  const [, exclusively] = useOneAtATime();
   const [preferredIds, setPreferredIds] = useState<
     (string | null | undefined)[]
   >([firstId]);
@@ -91,7 +89,7 @@ function Review({
   const { stop, left, nextId } = step;
   function act(action: () => Promise<unknown> | void): void {
     setPreferredIds([stop.id, nextId]);
-    void exclusively(() => attempt(async () => action()));
+    void attempt(async () => action());
   }
 
   if (retypedId === stop.id)

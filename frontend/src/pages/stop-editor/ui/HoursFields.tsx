@@ -1,7 +1,6 @@
 import { MAX_WINDOWS, validateWindow } from '@route-optimizer/core/model';
 import type { IsoDate } from '@route-optimizer/core/time';
 import Plus from 'lucide-react-native/icons/plus';
-import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { ChoiceField } from '@/shared/ui/ChoiceField';
@@ -58,32 +57,18 @@ export function HoursFields({
 
   return (
     <View className="gap-2">
-      {windows.map((window, index) => {
-        const testID = `stop-editor-window${index > 0 ? index + 1 : ''}`;
-        return (
-          <View
-            key={index}
-            className={`gap-1 ${areSeveral ? 'border-b border-hairline' : ''}`}
-          >
-            <WindowFields
-              name={areSeveral ? `Window ${index + 1}` : 'Window'}
-              window={window}
-              hasWeekdays={appliesOn === 'weekdays'}
-              showsErrors={error !== undefined}
-              onChange={(changes) => replace(index, { ...window, ...changes })}
-              testID={testID}
-            />
-            {areSeveral && (
-              <LinkButton
-                icon={X}
-                label={`Remove window ${index + 1}`}
-                onPress={() => replace(index)}
-                testID={`${testID}-remove`}
-              />
-            )}
-          </View>
-        );
-      })}
+      {windows.map((window, index) => (
+        <WindowFields
+          key={index}
+          name={areSeveral ? `Window ${index + 1}` : 'Window'}
+          window={window}
+          hasWeekdays={appliesOn === 'weekdays'}
+          showsErrors={error !== undefined}
+          onChange={(changes) => replace(index, { ...window, ...changes })}
+          onPressRemove={areSeveral ? () => replace(index) : undefined}
+          testID={`stop-editor-window${index > 0 ? index + 1 : ''}`}
+        />
+      ))}
       {(windows.some(hasTimes) || appliesOn !== 'route') && (
         <>
           {windows.length < MAX_WINDOWS && (

@@ -1,4 +1,10 @@
-import { type Plan, type Stop, stopName } from '@route-optimizer/core/model';
+import { stopsNeedingAttention } from '@route-optimizer/core/addressing';
+import {
+  optimizeBlocker,
+  type Plan,
+  type Stop,
+  stopName,
+} from '@route-optimizer/core/model';
 import RouteIcon from 'lucide-react-native/icons/route';
 import type { ReactElement } from 'react';
 import { LookupBanner, useGeocodePending } from '@/features/geocode-stops';
@@ -23,8 +29,9 @@ export function InsertOffer({
   const optimizer = useOptimizer(routeId, () =>
     navigation.popTo('OptimizedRoute', { routeId })
   );
-  const needsReview =
-    location.status === 'failed' || location.status === 'ambiguous';
+  const needsReview = stopsNeedingAttention(plan).includes(stop);
+  const blocker = optimizeBlocker(plan);
+  const isHalfPair = blocker?.reason === 'unmatched';
   return (
     <Screen title="Stop added" onPressBack={navigation.goBack}>
       <ScreenScroll>
@@ -35,7 +42,9 @@ export function InsertOffer({
           message={
             needsReview
               ? 'Check this address first. It can then be fitted in without moving the other stops.'
-              : 'Fit it in at its best place, and the other stops keep their order. Or optimize the whole route later.'
+              : isHalfPair
+                ? `${blocker.message}. Complete the pair, then optimize the route.`
+                : 'Fit it in at its best place, and the other stops keep their order. Or optimize the whole route later.'
           }
         />
         <LookupBanner lookup={lookup} testID="stop-editor-lookup" />
@@ -51,18 +60,20 @@ export function InsertOffer({
               testID="stop-editor-review"
             />
           ) : (
-            <Button
-              label="Insert at its best place"
-              disabled={location.status !== 'ok'}
-              onPress={() =>
-                optimizer.run({ kind: 'insert', stopIds: [stopId] })
-              }
-              testID="stop-editor-insert"
-            />
+            !isHalfPair && (
+              <Button
+                label="Insert at its best place"
+                disabled={location.status !== 'ok'}
+                onPress={() =>
+                  optimizer.run({ kind: 'insert', stopIds: [stopId] })
+                }
+                testID="stop-editor-insert"
+              />
+            )
           )}
           <Button
             variant="outline"
-            label="Not now"
+            label={isHalfPair ? 'Back to the route' : 'Not now'}
             onPress={navigation.goBack}
             testID="stop-editor-insert-later"
           />

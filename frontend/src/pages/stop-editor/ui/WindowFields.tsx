@@ -1,10 +1,12 @@
 import { EVERY_DAY, validateWindow } from '@route-optimizer/core/model';
 import { WEEKDAY_NAMES } from '@route-optimizer/core/wording';
+import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { CheckRow } from '@/shared/ui/CheckRow';
 import { Chip } from '@/shared/ui/Chip';
 import { FieldRow } from '@/shared/ui/FieldRow';
+import { LinkButton } from '@/shared/ui/LinkButton';
 import { TextField } from '@/shared/ui/TextField';
 import { TimeField } from '@/shared/ui/TimeField';
 import { type WindowForm, windowOfForm } from '../model/hoursForm';
@@ -16,6 +18,7 @@ interface WindowFieldsProps {
   hasWeekdays: boolean;
   showsErrors: boolean;
   onChange: (changes: Partial<WindowForm>) => void;
+  onPressRemove?: () => void;
   testID: string;
 }
 
@@ -25,13 +28,14 @@ export function WindowFields({
   hasWeekdays,
   showsErrors,
   onChange,
+  onPressRemove,
   testID,
 }: WindowFieldsProps): ReactElement {
   const { start, end, endsAfterDays, weekdays } = window;
   const errors = showsErrors ? validateWindow(windowOfForm(window)) : {};
   const endsLater = endsAfterDays !== '0';
   return (
-    <>
+    <View className="gap-1">
       <FieldRow>
         <TimeField
           label={`${name} start`}
@@ -72,14 +76,26 @@ export function WindowFields({
           ))}
         </View>
       )}
-      {end !== '' && (
-        <CheckRow
-          label="Ends next day, or later"
-          checked={endsLater}
-          onChange={(isOn) => onChange({ endsAfterDays: isOn ? '1' : '0' })}
-          testID={`${testID}-next-day`}
-        />
-      )}
+      <View className="flex-row flex-wrap justify-end gap-x-3">
+        {end !== '' && (
+          <View className="grow basis-44">
+            <CheckRow
+              label="Ends next day, or later"
+              checked={endsLater}
+              onChange={(isOn) => onChange({ endsAfterDays: isOn ? '1' : '0' })}
+              testID={`${testID}-next-day`}
+            />
+          </View>
+        )}
+        {onPressRemove && (
+          <LinkButton
+            icon={X}
+            label={`Remove ${name.toLowerCase()}`}
+            onPress={onPressRemove}
+            testID={`${testID}-remove`}
+          />
+        )}
+      </View>
       {end !== '' && endsLater && (
         <TextField
           label="Days later"
@@ -92,6 +108,6 @@ export function WindowFields({
           testID={`${testID}-days`}
         />
       )}
-    </>
+    </View>
   );
 }
