@@ -6,8 +6,12 @@ import {
   defaultStopDetails,
   editStop,
   locatedAt,
+  optimizeBlocker,
+  removeStop,
   setStart,
 } from '../model';
+import { draftPlan, optimized } from '../planningFixtures';
+import { driven } from '../runningFixtures';
 import { addressKey } from './corrections';
 import { locateAddresses, locationFrom, placeAfterPick } from './locate';
 import { farStops, repeatedOrders } from './oddStops';
@@ -16,6 +20,7 @@ import {
   geocodePlan,
   locatePending,
   pendingStops,
+  placeStop,
   stopsNeedingAttention,
 } from './pendingStops';
 
@@ -200,6 +205,31 @@ describe('pending stops', () => {
     );
     expect(applyAnswers(changed, answers, context)).toBe(changed);
     expect(pendingStops(changed).map(({ address }) => address)).toEqual(['c']);
+  });
+});
+
+describe('on a running route', () => {
+  async function halfDriven() {
+    return driven(await optimized(draftPlan({ visits: [{}, {}] })), 1);
+  }
+
+  it('leaves alone a delivered stop whose address was never found', async () => {
+    const running = await halfDriven();
+    const lost = {
+      ...running.visits[0],
+      shipment: 'S1',
+      location: { status: 'failed' },
+    };
+    const plan = { ...running, visits: [lost, running.visits[1]] };
+    expect(stopsNeedingAttention(plan)).toEqual([]);
+    expect(optimizeBlocker(plan)).toBeNull();
+    expect(removeStop(plan, lost.id, context)).toBe(plan);
+    expect(placeStop(plan, lost, { address: '9 Elm St' }, context)).toBe(plan);
+  });
+
+  it('keeps the last stop to handle', async () => {
+    const plan = await halfDriven();
+    expect(removeStop(plan, plan.visits[1].id, context)).toBe(plan);
   });
 });
 

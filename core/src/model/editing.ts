@@ -65,9 +65,14 @@ export function canEditStop(plan: Plan, stopId: string): boolean {
   );
 }
 
-/** A stop that is being tried again can be corrected, but its first attempt stays. */
+/** A first attempt stays. So does the last visit of a running route, since handling it completes the route. */
 export function canRemoveStop(plan: Plan, stopId: string): boolean {
-  return canEditStop(plan, stopId) && attemptsAt(plan, stopId).length === 0;
+  return (
+    canEditStop(plan, stopId) &&
+    attemptsAt(plan, stopId).length === 0 &&
+    (!plan.record ||
+      plan.visits.some(({ id }) => id !== stopId && canEditStop(plan, id)))
+  );
 }
 
 /** The one way in which stops change. Gives `plan` itself when none does. */

@@ -15,7 +15,7 @@ import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { useState, type ReactElement } from 'react';
 import { changePlan, PlanGate } from '@/entities/route';
 import { useSettings } from '@/entities/settings';
-import { undoCorrection } from '@/features/geocode-stops';
+import { undoCorrection, useGeocodePending } from '@/features/geocode-stops';
 import { useServerStatus } from '@/shared/api';
 import { useFormExit } from '@/shared/lib/useFormExit';
 import { useAppNavigation, type ScreenParams } from '@/shared/navigation';
@@ -48,6 +48,7 @@ function Editor({
   const navigation = useAppNavigation();
   const { defaultServiceMin, units } = useSettings();
   const regionName = useServerStatus().data?.region.name;
+  useGeocodePending(plan);
   const saved = stop ?? defaultStopDetails(defaultServiceMin);
   const [form, setForm] = useState(() => formOfStop(saved, units));
   const [showsErrors, setShowsErrors] = useState(false);
