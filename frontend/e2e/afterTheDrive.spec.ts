@@ -40,6 +40,7 @@ test('a day is typed in, driven, printed, exported and carried on', async ({
   await page.getByTestId('route-run-report').click();
 
   await test.step('the printout has the proof, and text as text', async () => {
+    await shown(page, 'share-route').click();
     await shown(page, 'print-route').click();
     const printout = page.frameLocator('#printout');
     await expect(printout.locator('tbody')).toContainText('=<b>Ada</b>');

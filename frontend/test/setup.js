@@ -27,6 +27,7 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   default: 'DateTimePicker',
   DateTimePickerAndroid: { open: jest.fn() },
 }));
+jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 jest.mock('react-native-simple-toast', () => ({
   __esModule: true,
   default: { show: jest.fn() },
@@ -39,6 +40,9 @@ jest.mock('expo-localization', () => ({
 }));
 jest.mock('expo-crypto', () => ({
   randomUUID: () => require('node:crypto').randomUUID(),
+  CryptoDigestAlgorithm: { SHA256: 'SHA-256' },
+  digest: (algorithm, bytes) =>
+    require('node:crypto').subtle.digest(algorithm, bytes),
 }));
 
 fc.configureGlobal({ seed: Number(process.env.PROPERTY_SEED ?? 2027) });

@@ -170,3 +170,11 @@ export {
   type VehiclePreset,
   withPreset,
 } from './vehiclePresets';
+export {
+  counterpartOf,
+  covers,
+  isSameBuild,
+  lineageOf,
+  nameOfCopy,
+  type RouteCopy,
+} from './copies';

@@ -1,10 +1,10 @@
 import polyline from '@mapbox/polyline';
-import escapeHtml from 'escape-html';
 import type { Point } from '../geo';
 import { type Plan, pointOf } from '../model';
 import { everyLegOf, isDriven } from '../planning';
 import { METRIC } from './format';
 import { itineraryOf } from './itinerary';
+import { xmlText } from './xml';
 
 export interface Track {
   plan: Plan;
@@ -13,13 +13,9 @@ export interface Track {
 }
 
 const LINE_DECIMALS = 6;
-/** XML has no way to write these. */
-const CONTROLS = /[^\t\n\r -\ufffd]/g;
 
 function element(name: string, text: string | undefined): string {
-  return text
-    ? `<${name}>${escapeHtml(text.replace(CONTROLS, ' '))}</${name}>`
-    : '';
+  return text ? `<${name}>${xmlText(text)}</${name}>` : '';
 }
 
 function position({ lat, lon }: Point): string {

@@ -6,7 +6,7 @@ export {
   describePlannedFinish,
 } from './attempts';
 export { roadNoticesAt, type StopBadge } from './badges';
-export { csvHeader, csvRows } from './csv';
+export { csvWriter } from './csv';
 export {
   arrivalMessage,
   describeParcel,
@@ -44,3 +44,5 @@ export {
   type StopRow,
   type TimeText,
 } from './itinerary';
+export { type SheetWriter, stopSheet } from './sheet';
+export { xlsxWriter } from './xlsx';

@@ -5,6 +5,7 @@ import { loadAsync } from 'expo-font';
 import { finishDeletions } from '@/entities/route';
 import { loadSettings, saveSettings } from '@/entities/settings';
 import { loadVehicles } from '@/entities/vehicle';
+import { tidyOutbox } from '@/shared/lib/outbox';
 import { NewerDatabaseError } from '@/shared/storage';
 import { attempt, describeFailure } from '@/shared/ui/prompts';
 import { driveToResume } from '../navigation/resume';
@@ -29,6 +30,8 @@ async function openStoredData(): Promise<Startup> {
       finishDeletions,
       'Could not remove the photos of a deleted route'
     );
+    // What cannot be removed now is tried again with the next file that is sent.
+    void tidyOutbox().catch(() => undefined);
     return { kind: 'ready', firstScreens: deepLinked ? undefined : drive };
   } catch (error) {
     const cause =

@@ -15,3 +15,5 @@ export { loadRoadTable, writeRoadTable } from './api/roadTable';
 export { findCompletedStops } from './api/stopSearch';
 export { useRoutes } from './model/useRoutes';
 export { PlanGate } from './ui/PlanGate';
+export { markForDeletion, mergeRoute, type Merged } from './api/mergeRoute';
+export { readExtraNames } from './api/extraNames';

@@ -1,7 +1,9 @@
 export {
   getSettings,
   loadSettings,
+  restoreSettings,
   saveSettings,
+  settingsToBackUp,
   serverAccessOf,
   useSettings,
   type Settings,

@@ -1,1 +1,2 @@
+export { exportHistory } from './model/exportHistory';
 export { ExportHistoryButton } from './ui/ExportHistoryButton';

@@ -1,3 +1,4 @@
+export { gatherRoadLines } from './api/roadLines';
 export {
   onSetback,
   useOptimizerState,

@@ -1,1 +1,2 @@
-export { PrintButton } from './ui/PrintButton';
+export { printRoute } from './model/printRoute';
+export { ShareProofButton } from './ui/ShareProofButton';

@@ -1,5 +1,6 @@
 export type { Connection } from './connection';
 export { defineDatabase, NewerDatabaseError } from './database';
+export { PLAIN_NAME } from './fileStore';
 export { routeFiles } from './routeFiles';
 export {
   readRouteJson,
@@ -7,4 +8,13 @@ export {
   writeRouteJson,
   writeRouteRecord,
 } from './routeRecords';
-export { userDatabase } from './userDatabase';
+export {
+  DEVICE_TABLES,
+  dumpTables,
+  holdsRouteRows,
+  insertTables,
+  ROUTE_TABLES,
+  type Tables,
+  takenIds,
+} from './tables';
+export { DATA_FORMAT, userDatabase } from './userDatabase';

@@ -38,3 +38,6 @@ const MIGRATIONS = [
 
 /** Everything that the user has made. */
 export const userDatabase = defineDatabase('routes.db', MIGRATIONS);
+
+/** Backups and route files carry rows of this database, so they share its number. */
+export const DATA_FORMAT = MIGRATIONS.length;

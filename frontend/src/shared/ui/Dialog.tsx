@@ -9,11 +9,14 @@ import { useKeyboardTop } from './useKeyboardTop';
 interface DialogProps {
   title: string;
   message?: string;
-  onDismiss: () => void;
+  /** Without it, only the dialog's own buttons close it. */
+  onDismiss?: () => void;
   /** Fields and buttons. */
   children: ReactNode;
   testID?: string;
 }
+
+const stayOpen = (): void => undefined;
 
 /** Open while it is mounted. */
 export function Dialog({
@@ -25,11 +28,12 @@ export function Dialog({
 }: DialogProps): ReactElement {
   const { top } = useSafeAreaInsets();
   const keyboardTop = useKeyboardTop();
-  useBackKey(onDismiss);
+  useBackKey(onDismiss ?? stayOpen);
   return (
     <Portal>
       <Modal
         visible
+        dismissable={Boolean(onDismiss)}
         onDismiss={onDismiss}
         overlayAccessibilityLabel="Close"
         style={keyboardTop ? { maxHeight: keyboardTop - top } : undefined}

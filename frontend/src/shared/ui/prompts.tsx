@@ -27,15 +27,20 @@ export function confirm(question: Question): Promise<boolean> {
   });
 }
 
+export function inform(title: string, message: string): void {
+  void confirm({ title, message, confirmLabel: 'OK', cancelLabel: null });
+}
+
+export function isOutOfSpace(error: unknown): boolean {
+  return /disk is full|no space|ENOSPC|quota|out of space|enough space/i.test(
+    String(error)
+  );
+}
+
 export function describeFailure(error: unknown): string {
-  const cause =
-    error instanceof Error ? `${error.name}: ${error.message}` : String(error);
-  if (
-    /disk is full|no space|ENOSPC|quota|out of space|enough space/i.test(cause)
-  ) {
+  if (isOutOfSpace(error))
     return 'The device has no space left. Free some, then try again.';
-  }
-  return error instanceof Error ? error.message : cause;
+  return error instanceof Error ? error.message : String(error);
 }
 
 /** Runs a save or another device action, and tells the user when it fails. True when it worked. */
@@ -47,12 +52,7 @@ export async function attempt(
     await action();
     return true;
   } catch (error) {
-    void confirm({
-      title: failureTitle,
-      message: describeFailure(error),
-      confirmLabel: 'OK',
-      cancelLabel: null,
-    });
+    inform(failureTitle, describeFailure(error));
     return false;
   }
 }

@@ -47,11 +47,12 @@ export async function keepPhoto(
 /** A small data URI: hundreds of whole photos would not fit in one page's memory. */
 export async function photoThumbnail(
   routeId: string,
-  name: string
+  name: string,
+  width = PRINTED_WIDTH
 ): Promise<string> {
   const { uri, base64 } = await scaled(
     await routeFiles.uriOf(routeId, name),
-    PRINTED_WIDTH,
+    width,
     true
   );
   discardTemporary(uri);

@@ -72,3 +72,26 @@ export async function saveSettings(changes: Partial<Settings>): Promise<void> {
   await AsyncStorage.mergeItem(STORAGE_KEY, JSON.stringify(changes));
   apply({ ...getSettings(), ...changes });
 }
+
+async function chosenSettings(): Promise<Partial<Settings>> {
+  return JSON.parse((await AsyncStorage.getItem(STORAGE_KEY)) ?? '{}');
+}
+
+/** What the user has chosen. The token stays on the device, since a backup may be kept anywhere. */
+export async function settingsToBackUp(): Promise<Partial<Settings>> {
+  return { ...(await chosenSettings()), serverToken: undefined };
+}
+
+/** Takes what has not been chosen on this device, and never points its token at another server. */
+export async function restoreSettings(backedUp: object): Promise<void> {
+  const chosen = await chosenSettings();
+  const kept = [...Object.keys(chosen), 'serverToken'];
+  if (chosen.serverToken) kept.push('serverUrl');
+  await saveSettings(
+    Object.fromEntries(
+      Object.entries(settingsSchema.parse(backedUp)).filter(
+        ([name]) => name in backedUp && !kept.includes(name)
+      )
+    )
+  );
+}

@@ -9,16 +9,19 @@ type VehiclesById = Record<string, VehicleProfile>;
 
 const useStore = create<VehiclesById>(() => BUILT_IN_VEHICLES);
 
+/** Without the built-in ones that were never edited. */
+export async function selectVehicles(
+  connection: Connection
+): Promise<VehiclesById> {
+  const rows = await connection.getAllAsync<{ id: string; body: string }>(
+    'SELECT id, body FROM vehicles ORDER BY rowid'
+  );
+  return Object.fromEntries(rows.map(({ id, body }) => [id, JSON.parse(body)]));
+}
+
 /** A stored profile replaces the built-in one with its id. */
 export async function loadVehicles(): Promise<void> {
-  const rows = await userDatabase.read((connection) =>
-    connection.getAllAsync<{ id: string; body: string }>(
-      'SELECT id, body FROM vehicles ORDER BY rowid'
-    )
-  );
-  const stored = Object.fromEntries(
-    rows.map(({ id, body }) => [id, JSON.parse(body)])
-  );
+  const stored = await userDatabase.read(selectVehicles);
   useStore.setState({ ...BUILT_IN_VEHICLES, ...stored }, true);
 }
 

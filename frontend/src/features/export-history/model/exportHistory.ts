@@ -1,23 +1,39 @@
-import type { Units } from '@route-optimizer/core/model';
-import { csvHeader, csvRows } from '@route-optimizer/core/wording';
+import {
+  csvWriter,
+  stopSheet,
+  xlsxWriter,
+} from '@route-optimizer/core/wording';
 import { readProofs } from '@/entities/proof';
-import { loadPlan } from '@/entities/route';
+import { loadPlan, readExtraNames } from '@/entities/route';
+import { getSettings } from '@/entities/settings';
 import { assertUnlocked } from '@/shared/entitlements';
-import { shareCsv } from '../lib/shareCsv';
+import { shareFile } from '@/shared/lib/outbox';
+import type { Append } from '@/shared/lib/outgoingFile';
 
-// One name, so that each export replaces the last in the cache.
-const FILE_NAME = 'route-history.csv';
+const WRITERS = { csv: csvWriter, xlsx: xlsxWriter };
 
+export type SheetKind = keyof typeof WRITERS;
+
+/** Shares a spreadsheet with a row for each stop of these routes. */
 export async function exportHistory(
-  routeIds: readonly string[],
-  units: Units
+  title: string,
+  kind: SheetKind,
+  routeIds: readonly string[]
 ): Promise<void> {
   await assertUnlocked('history-export');
-  await shareCsv(FILE_NAME, async (append) => {
-    append(csvHeader(units));
-    for (const routeId of routeIds) {
-      const plan = await loadPlan(routeId);
-      if (plan) append(csvRows(plan, await readProofs(routeId), units));
+  const sheet = stopSheet(getSettings().units, await readExtraNames(routeIds));
+  async function write(append: Append): Promise<void> {
+    const writer = WRITERS[kind]();
+    async function appendAll(pieces: Uint8Array[]): Promise<void> {
+      for (const piece of pieces) await append(piece);
     }
-  });
+    await appendAll(writer.add([sheet.headers]));
+    for (const id of routeIds) {
+      const plan = await loadPlan(id);
+      if (plan)
+        await appendAll(writer.add(sheet.rowsOf(plan, await readProofs(id))));
+    }
+    await appendAll(writer.end());
+  }
+  await shareFile({ title, kind, write });
 }

@@ -1,5 +1,9 @@
-import type { VehicleProfile } from '@route-optimizer/core/model';
-import { fetchLines, type RouteLeg } from '@route-optimizer/core/planning';
+import type { Plan, VehicleProfile } from '@route-optimizer/core/model';
+import {
+  fetchLines,
+  type RouteLeg,
+  routeLegsOf,
+} from '@route-optimizer/core/planning';
 import type { RoutedLeg } from '@route-optimizer/core/travel';
 import { readRouteJson, userDatabase, writeRouteJson } from '@/shared/storage';
 import { planningPorts } from './planningPorts';
@@ -61,4 +65,18 @@ export async function completeRoadLines(
     planningPorts
   );
   return lines;
+}
+
+/** The road of each of `routeLegsOf(plan)`, after fetching and storing what the device lacks. */
+export async function gatherRoadLines(
+  plan: Plan,
+  vehicle: VehicleProfile
+): Promise<(RoadLine | undefined)[]> {
+  const legs = routeLegsOf(plan);
+  let lines = await loadRoadLines(plan.route.id);
+  if (legs.some((leg) => !lines[legKey(leg)])) {
+    lines = await completeRoadLines(lines, legs, vehicle);
+    await saveRoadLines(plan.route.id, lines);
+  }
+  return legs.map((leg) => lines[legKey(leg)]);
 }

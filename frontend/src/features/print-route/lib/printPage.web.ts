@@ -16,3 +16,6 @@ export async function printPage(html: string): Promise<void> {
   });
   frame.contentWindow?.print();
 }
+
+/** A browser makes its PDFs in the print dialog. */
+export const sharePdf = printPage;

@@ -7,6 +7,7 @@ import {
   north,
   optimized,
 } from '@route-optimizer/core/planningFixtures';
+import { driven } from '@route-optimizer/core/runningFixtures';
 import { routeHtml } from './routeHtml';
 
 const MARKUP = '<img src=x onerror="alert(1)">';
@@ -18,7 +19,7 @@ test('a driver’s rests are printed before the stop that they delay', async () 
     fakePorts(),
     { vehicle }
   );
-  expect(routeHtml(plan, [], METRIC)).toMatch(
+  expect(routeHtml(plan, [], new Map(), METRIC)).toMatch(
     /Break 12:30–13:15 · 45 min.*Stop 1/s
   );
 });
@@ -36,7 +37,7 @@ test('a completed route is dated by the day and the year that it was driven', as
     { kind: 'deliver', stopId: plan.visits[0].id },
     { ...context, now: '2027-03-04T12:40:00Z' }
   );
-  expect(routeHtml(done, [], METRIC)).toMatch(
+  expect(routeHtml(done, [], new Map(), METRIC)).toMatch(
     /<p>Thu 4 Mar 2027 · 1 stop.*<p>Start 13:00.*<p>Finish 13:40.*<td>13:40</s
   );
 });
@@ -49,27 +50,29 @@ test('users’ text stays text', async () => {
     note: MARKUP,
     tags: [MARKUP],
   };
-  const { plan } = await optimized(
-    draftPlan({ name: `</title>${MARKUP}`, visits: [visit] })
+  const plan = driven(
+    await optimized(draftPlan({ name: `</title>${MARKUP}`, visits: [visit] }))
   );
   const proof = {
     stopId: plan.visits[0].id,
     recipientName: MARKUP,
     comment: MARKUP,
     signatureSvg: '<svg onload="x"/>',
-    photos: [],
+    attempt: 1,
+    photoUris: [],
     position: null,
   };
-  const html = routeHtml(plan, [proof], METRIC);
+  const html = routeHtml(plan, [proof], new Map(), METRIC);
   expect(html).not.toMatch(/<img src=x|<svg/);
   expect(html.match(/&lt;img src=x/g)).toHaveLength(9);
 });
 
-test('gives ETAs and distances in the user’s units, and names a lost photo', async () => {
-  const { plan } = await optimized(draftPlan({ visits: [{}] }));
+test('gives times and distances in the user’s units, and names a lost photo', async () => {
+  const plan = driven(await optimized(draftPlan({ visits: [{}] })));
   const html = routeHtml(
     plan,
-    [{ stopId: plan.visits[0].id, photos: [null], position: null }],
+    [{ stopId: plan.visits[0].id, attempt: 1, photoUris: ['lost.jpg'] }],
+    new Map(),
     { ...METRIC, units: 'mi' }
   );
   expect(html).toMatch(/<td>08:05<\/td>\s*<td>3.1 mi<\/td>/);

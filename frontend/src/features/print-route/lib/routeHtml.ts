@@ -1,4 +1,3 @@
-import { formatCoordinates } from '@route-optimizer/core/geo';
 import {
   destinationOf,
   formatCount,
@@ -8,6 +7,8 @@ import {
   statusOf,
 } from '@route-optimizer/core/model';
 import {
+  type AttemptRow,
+  attemptRowsOf,
   formatDistance,
   formatDuration,
   formatFullDay,
@@ -19,52 +20,14 @@ import {
   type StopRow,
 } from '@route-optimizer/core/wording';
 import escapeHtml from 'escape-html';
-import { palettes } from '@/shared/config';
-
-export interface PrintedProof extends Proof {
-  /** Data URIs, since a printed page cannot read the app's files. Null for a file that is lost. */
-  photos: (string | null)[];
-}
+import { evidenceHtml, line, page, RULE, type Photos } from './html';
 
 const STYLE = `
-  @page { margin: 14mm }
-  body { font: 10pt/1.35 system-ui, sans-serif; color: ${palettes.light.ink}; overflow-wrap: anywhere }
-  h1 { font-size: 18pt; margin: 0 }
-  p { margin: 2pt 0; white-space: pre-wrap }
   table { width: 100%; border-collapse: collapse; margin-top: 10pt }
-  th, td { text-align: left; vertical-align: top; padding: 5pt 8pt 5pt 0; border-bottom: 0.5pt solid ${palettes.light.field} }
+  th, td { text-align: left; vertical-align: top; padding: 5pt 8pt 5pt 0; border-bottom: ${RULE} }
   th, td:not(.wide) { white-space: nowrap }
   tr { break-inside: avoid }
   img { height: 70pt; margin: 4pt 4pt 0 0 }`;
-
-function line(...parts: (string | null | undefined)[]): string {
-  const text = parts.filter(Boolean).join(' · ');
-  return text && `<p>${escapeHtml(text)}</p>`;
-}
-
-function image(uri: string, alt: string): string {
-  return `<img alt="${alt}" src="${escapeHtml(uri)}">`;
-}
-
-function proofHtml(proof: PrintedProof): string {
-  const { position } = proof;
-  return [
-    line(
-      proof.recipientName && `Received by ${proof.recipientName}`,
-      proof.comment,
-      position && `Recorded at ${formatCoordinates(position)}`
-    ),
-    ...proof.photos.map((uri) =>
-      uri ? image(uri, 'Photo') : line('A photo could not be read.')
-    ),
-    proof.signatureSvg
-      ? image(
-          `data:image/svg+xml,${encodeURIComponent(proof.signatureSvg)}`,
-          'Signature'
-        )
-      : '',
-  ].join('');
-}
 
 function interludesHtml({ interludes }: ItineraryRow): string {
   return interludes
@@ -78,7 +41,8 @@ function interludesHtml({ interludes }: ItineraryRow): string {
 /** The route on paper: the plan to drive by, or once it is completed, what happened and its proofs. */
 export function routeHtml(
   plan: Plan,
-  proofs: readonly PrintedProof[],
+  proofs: readonly Proof[],
+  photos: Photos,
   formats: Formats
 ): string {
   const { units } = formats;
@@ -94,25 +58,31 @@ export function routeHtml(
         `${formatDuration(service)} at stops`,
       ];
 
+  function attemptHtml(row: AttemptRow): string {
+    const [outcome, ...marks] = row.badges.map(({ label }) => label);
+    return line(`${outcome} ${row.time}`, ...marks) + evidenceHtml(row, photos);
+  }
+
   function rowHtml(row: StopRow): string {
     const { stop, leg } = row;
-    const own = proofs.filter(({ stopId }) => stopId === stop.id);
-    const outcome = line(
-      ...row.badges.map(({ label }) => label),
-      row.failReason
+    const attempts = attemptRowsOf(plan, stop, proofs, formats).map(
+      attemptHtml
     );
+    const ahead = row.status === 'pending' ? row.badges : [];
     return `${interludesHtml(row)}<tr><td><b>${row.number}</b></td>
-      <td class="wide"><b>${line(stop.label, stop.address)}</b>${line(stop.externalId, formatLoad(stop.load, units), ...stop.tags, stop.note)}${outcome}${own.map(proofHtml).join('')}</td>
+      <td class="wide"><b>${line(stop.label, stop.address)}</b>${line(stop.externalId, formatLoad(stop.load, units), ...stop.tags, stop.note)}${attempts.join('')}${line(...ahead.map(({ label }) => label))}</td>
       <td>${escapeHtml(row.hours ?? '')}</td>
       <td>${row.time.text}</td>
       <td>${leg ? `${leg.estimated ? 'about ' : ''}${formatDistance(leg.km, units)}` : ''}</td></tr>`;
   }
 
-  return `<!doctype html><html lang="en"><meta charset="utf-8"><title>${escapeHtml(name)}</title><style>${STYLE}</style>
-    <h1>${escapeHtml(name)}</h1>
-    ${line(formatFullDay(day), formatCount(stops.length, 'stop'), ...totals)}
+  return page(
+    name,
+    STYLE,
+    `${line(formatFullDay(day), formatCount(stops.length, 'stop'), ...totals)}
     ${line(`Start ${start.time.text}`, plan.start.address)}
     ${line(`Finish ${finish.time.text}`, finish.leg && destinationOf(plan)?.address)}
     <table><thead><tr><th>No.</th><th>Stop</th><th>Window</th><th>${isCompleted ? 'Done' : 'ETA'}</th><th>Drive</th></tr></thead>
-    <tbody>${interludesHtml(start)}${stops.map(rowHtml).join('')}${interludesHtml(finish)}</tbody></table></html>`;
+    <tbody>${interludesHtml(start)}${stops.map(rowHtml).join('')}${interludesHtml(finish)}</tbody></table>`
+  );
 }

@@ -29,9 +29,9 @@ import {
   useOptimizer,
   useRouteLines,
 } from '@/features/optimize-route';
-import { PrintButton } from '@/features/print-route';
 import { useAppNavigation, type ScreenParams } from '@/shared/navigation';
 import { Button } from '@/shared/ui/Button';
+import { ShareRouteButton } from '@/widgets/route-share';
 import { useManualOrder } from '../model/useManualOrder';
 import { OptimizedRouteScreen, type Offer } from './OptimizedRouteScreen';
 import { PlanningRests } from './PlanningRests';
@@ -157,7 +157,7 @@ function TimedRoute({
       formats={formats}
       lines={lines}
       lastMove={lastMove}
-      printButton={<PrintButton floating plan={plan} />}
+      printButton={<ShareRouteButton floating plan={plan} />}
       onMove={move}
       onPressOffer={accept}
       onPressEditStop={(stopId) =>

@@ -4,10 +4,11 @@ import { readProofs } from '@/entities/proof';
 import { PlanGate } from '@/entities/route';
 import { useSettings } from '@/entities/settings';
 import { RepeatRoute } from '@/features/create-route';
-import { PrintButton } from '@/features/print-route';
+import { ShareProofButton } from '@/features/print-route';
 import { useAppNavigation, type ScreenParams } from '@/shared/navigation';
 import { Banner } from '@/shared/ui/Banner';
 import { describeFailure } from '@/shared/ui/prompts';
+import { ShareRouteButton } from '@/widgets/route-share';
 import { RouteDetailScreen } from './RouteDetailScreen';
 
 export function RouteDetailPage({
@@ -37,8 +38,9 @@ export function RouteDetailPage({
           stopId={stopId}
           formats={formats}
           banner={banner}
-          headerAction={<PrintButton plan={plan} />}
           actions={plan.record?.completion && <RepeatRoute plan={plan} />}
+          headerAction={<ShareRouteButton plan={plan} />}
+          stopAction={(id) => <ShareProofButton plan={plan} stopId={id} />}
           onPressBack={navigation.goBack}
         />
       )}

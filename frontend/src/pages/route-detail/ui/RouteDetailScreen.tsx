@@ -33,6 +33,7 @@ interface RouteDetailScreenProps {
   headerAction: ReactNode;
   /** Shown under the totals. */
   actions: ReactNode;
+  stopAction?: (stopId: string) => ReactNode;
   onPressBack: () => void;
 }
 
@@ -48,6 +49,7 @@ export function RouteDetailScreen({
   banner,
   headerAction,
   actions,
+  stopAction,
   onPressBack,
 }: RouteDetailScreenProps): ReactElement {
   const { bottom } = useSafeAreaInsets();
@@ -74,6 +76,7 @@ export function RouteDetailScreen({
           <StopRecord
             row={item}
             attempts={attemptRowsOf(plan, item.stop, proofs, formats)}
+            action={stopAction?.(item.id)}
             onPressPhoto={setEnlarged}
           />
         )}

@@ -1,5 +1,5 @@
 import type { AttemptRow, StopRow } from '@route-optimizer/core/wording';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { ProofPhoto, Signature } from '@/entities/proof';
 import { Badge } from '@/shared/ui/Badge';
@@ -10,12 +10,14 @@ import { Touchable } from '@/shared/ui/Touchable';
 interface StopRecordProps {
   row: StopRow;
   attempts: AttemptRow[];
+  action?: ReactNode;
   onPressPhoto: (name: string) => void;
 }
 
 export function StopRecord({
   row,
   attempts,
+  action,
   onPressPhoto,
 }: StopRecordProps): ReactElement {
   return (
@@ -45,6 +47,7 @@ export function StopRecord({
           />
         </View>
       ))}
+      {action}
     </Card>
   );
 }

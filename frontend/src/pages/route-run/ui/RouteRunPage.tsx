@@ -51,6 +51,7 @@ import { queryClient } from '@/shared/lib/queryClient';
 import { useAppNavigation, type ScreenParams } from '@/shared/navigation';
 import { attempt, confirm } from '@/shared/ui/prompts';
 import { toast } from '@/shared/ui/toast';
+import { ShareRouteButton } from '@/widgets/route-share';
 import { runViewOf, undoNameOf } from '../model/runView';
 import { useReplanning } from '../model/useReplanning';
 import { useRunMap } from '../model/useRunMap';
@@ -243,6 +244,7 @@ function Run({ plan }: { plan: Plan }): ReactElement {
             <RunBanners plan={plan} vehicle={vehicle} optimizer={optimizer} />
           )
         }
+        shareButton={<ShareRouteButton floating plan={plan} />}
         isLocating={isLocating}
         actions={actions}
       />

@@ -38,6 +38,7 @@ interface RouteRunScreenProps {
   undoName: string | null;
   /** Planning under way, or why it failed. */
   banner: ReactNode;
+  shareButton?: ReactNode;
   isLocating: boolean;
   actions: RunActions;
 }
@@ -71,6 +72,7 @@ export function RouteRunScreen({
   map,
   undoName,
   banner,
+  shareButton,
   isLocating,
   actions,
 }: RouteRunScreenProps): ReactElement {
@@ -138,6 +140,7 @@ export function RouteRunScreen({
       footer={<RunControls view={view} actions={actions} />}
       actions={
         <>
+          {shareButton}
           <IconButton
             floating
             icon={Search}

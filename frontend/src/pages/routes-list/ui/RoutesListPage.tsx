@@ -5,6 +5,7 @@ import { useRoutes } from '@/entities/route';
 import { useSettings } from '@/entities/settings';
 import { createDraft } from '@/features/create-route';
 import { askToDelete } from '@/features/delete-route';
+import { OpenRouteFileButton } from '@/features/transfer-routes';
 import { useServerStatus } from '@/shared/api';
 import { useOneAtATime } from '@/shared/lib/useOneAtATime';
 import { useAppNavigation } from '@/shared/navigation';
@@ -49,6 +50,7 @@ export function RoutesListPage(): ReactElement {
       failure={error ? describeFailure(error) : undefined}
       units={units}
       isDemo={isDemo}
+      openFileButton={<OpenRouteFileButton onOpened={open} />}
       onPressRoute={open}
       onPressDelete={askToDelete}
       onPressNew={() =>

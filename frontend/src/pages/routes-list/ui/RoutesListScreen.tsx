@@ -7,7 +7,7 @@ import {
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Plus from 'lucide-react-native/icons/plus';
 import RouteIcon from 'lucide-react-native/icons/route';
-import { useMemo, type ReactElement } from 'react';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { SectionList, View } from 'react-native';
 import { Banner } from '@/shared/ui/Banner';
 import { Button } from '@/shared/ui/Button';
@@ -24,6 +24,7 @@ interface RoutesListScreenProps extends RouteActions {
   failure?: string;
   units: Units;
   isDemo: boolean;
+  openFileButton?: ReactNode;
   onPressNew: () => void;
   onPressRetry: () => void;
 }
@@ -33,6 +34,7 @@ export function RoutesListScreen({
   failure,
   units,
   isDemo,
+  openFileButton,
   onPressNew,
   onPressRetry,
   ...actions
@@ -43,14 +45,17 @@ export function RoutesListScreen({
     <Screen
       title="Routes"
       headerAction={
-        <Button
-          compact
-          icon={Plus}
-          label="New route"
-          className="mr-2"
-          onPress={onPressNew}
-          testID="routes-list-new"
-        />
+        <>
+          {openFileButton}
+          <Button
+            compact
+            icon={Plus}
+            label="New route"
+            className="mr-2"
+            onPress={onPressNew}
+            testID="routes-list-new"
+          />
+        </>
       }
       testID="routes-list"
     >

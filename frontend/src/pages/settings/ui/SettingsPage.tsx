@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { saveSettings, useSettings } from '@/entities/settings';
 import { useVehicles } from '@/entities/vehicle';
 import { ExportHistoryButton } from '@/features/export-history';
+import { BackupRows } from '@/features/transfer-routes';
 import { useAppNavigation } from '@/shared/navigation';
 import { attempt } from '@/shared/ui/prompts';
 import { useServerForm } from '../model/useServerForm';
@@ -20,6 +21,7 @@ export function SettingsPage(): ReactElement {
         navigation.navigate('VehicleEditor', { vehicleId })
       }
     >
+      <BackupRows />
       <ExportHistoryButton />
       <CorrectionList />
     </SettingsScreen>

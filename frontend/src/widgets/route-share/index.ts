@@ -1,0 +1,1 @@
+export { ShareRouteButton } from './ui/ShareRouteButton';
