@@ -29,12 +29,21 @@ export function openDatabase(
   return enhance(new DatabaseSync(path, { defensive: false, ...options }));
 }
 
-const RESULT_CODES = { busy: 5, corrupt: 11, notADatabase: 26 };
+/** SQLite's own words, since the errors of `all` come without their result code. */
+const FAULTS = {
+  busy: /database is locked/,
+  corrupt: /disk image is malformed/,
+  notADatabase: /not a database/,
+  disk: /disk is full|disk I\/O error|unable to open database/,
+};
 
 export function isSqliteError(
   error: unknown,
-  ...kinds: (keyof typeof RESULT_CODES)[]
+  ...kinds: (keyof typeof FAULTS)[]
 ): boolean {
-  const { errcode = 0 } = Object(error) as { errcode?: number };
-  return kinds.some((kind) => RESULT_CODES[kind] === (errcode & 0xff));
+  const { code, message } = Object(error) as NodeJS.ErrnoException;
+  return (
+    code === 'ERR_SQLITE_ERROR' &&
+    kinds.some((kind) => FAULTS[kind].test(message))
+  );
 }

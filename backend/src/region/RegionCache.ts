@@ -65,6 +65,8 @@ export async function isIntact(folder: string): Promise<boolean> {
 
 /** The cached parts of one region, each a folder that appears whole or not at all. Hold its lock to write. */
 export class RegionCache {
+  private readonly inUse = new Set<string>();
+
   constructor(
     private readonly folder: string,
     private readonly log: Logger,
@@ -80,7 +82,9 @@ export class RegionCache {
   ): Promise<string> {
     const dir = this.folderOf(name, inputs);
     if (await isIntact(dir)) {
-      if (this.isWritable) await utimes(dir, new Date(), new Date());
+      // A read-only part, or another user's, serves as well.
+      await utimes(dir, new Date(), new Date()).catch(() => undefined);
+      this.inUse.add(basename(dir));
       return dir;
     }
     if (existsSync(dir) && this.isWritable)
@@ -126,7 +130,7 @@ export class RegionCache {
   async removeUnused(): Promise<void> {
     await this.removeParts(async (name) => {
       const { mtimeMs } = await stat(join(this.folder, name));
-      return Date.now() - mtimeMs > KEEP_UNUSED_MS;
+      return !this.inUse.has(name) && Date.now() - mtimeMs > KEEP_UNUSED_MS;
     });
   }
 

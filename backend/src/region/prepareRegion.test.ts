@@ -15,7 +15,7 @@ import { dirname, join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { beforeEach, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { prepareRegion, sourceOf, watchCache } from '.';
-import { writeExtract } from '../common';
+import { openDatabase, writeExtract } from '../common';
 
 // No mode makes a folder read-only for root.
 vi.mock('node:fs/promises', async (original) => {
@@ -103,9 +103,15 @@ describe('damage while serving', () => {
 
   test('shows in a failed read, and the next start repairs it', async () => {
     const a = step();
-    const health = watchCache((await prepare({ a })).dirs, log);
-    const read = () =>
-      Promise.reject(Object.assign(new Error(), { errcode: 11 }));
+    const { dirs } = await prepare({ a });
+    const health = watchCache(dirs, log);
+    const file = join(dir, 'part.sqlite');
+    const db = openDatabase(file);
+    onTestFinished(() => db.close());
+    db.exec('CREATE TABLE tile (data)');
+    const select = db.prepare('SELECT * FROM tile');
+    const read = () => select.all();
+    writeFileSync(file, Buffer.alloc(8192, 7));
     await expect(health.reading('a', read)).rejects.toThrow(/damaged/);
     await expect(health.check()).rejects.toThrow(/damaged/);
     await prepare({ a });

@@ -13,13 +13,15 @@ export interface LanToken {
 /** The token in `configDir`, made on first use and kept so that phones stay paired. */
 export async function lanToken(configDir: string): Promise<LanToken> {
   const path = join(configDir, 'token');
-  await mkdir(configDir, { recursive: true, mode: 0o700 });
   const fresh = randomBytes(24).toString('base64url');
-  await writeFile(path, `${fresh}\n`, { flag: 'wx', mode: 0o600 }).catch(
-    (error: NodeJS.ErrnoException) => {
-      if (error.code !== 'EEXIST') throw error;
-    }
-  );
+  await mkdir(configDir, { recursive: true, mode: 0o700 })
+    .then(() => writeFile(path, `${fresh}\n`, { flag: 'wx', mode: 0o600 }))
+    .catch((error: NodeJS.ErrnoException) => {
+      if (error.code !== 'EEXIST')
+        throw new SetupError(
+          `The token cannot be kept: ${error.message}. Name another folder in ROUTE_OPTIMIZER_CONFIG.`
+        );
+    });
   const token = (await readFile(path, 'utf8')).trim();
   if (!TOKEN.test(token)) {
     throw new SetupError(

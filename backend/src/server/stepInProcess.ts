@@ -1,5 +1,12 @@
 import { once } from 'node:events';
-import { startWorkerProcess, type BuildInput, type BuildStep } from '../common';
+import { dirname } from 'node:path';
+import {
+  isSqliteError,
+  SetupError,
+  startWorkerProcess,
+  type BuildInput,
+  type BuildStep,
+} from '../common';
 import { FORKED_STEPS } from './forkedSteps';
 
 export interface StepJob extends Omit<BuildInput, 'onProgress' | 'signal'> {
@@ -30,10 +37,16 @@ export function stepInProcess(name: StepJob['name']): BuildStep {
       const [exitCode, killedBy] = await once(child, 'close');
       signal.removeEventListener('abort', stop);
       signal.throwIfAborted();
+      if (isSqliteError(failure, 'disk'))
+        throw new SetupError(
+          `The ${name} build cannot write in ${dirname(input.outputDir)}: ${failure?.message}. Make room there, or choose another folder with --cache.`
+        );
       if (exitCode !== 0)
         throw (
           failure ??
-          new Error(`The ${name} build stopped with ${killedBy ?? exitCode}.`)
+          new SetupError(
+            `The ${name} build stopped with ${killedBy ?? exitCode}. The machine may have too little memory for this region.`
+          )
         );
     },
   };
