@@ -55,6 +55,7 @@ function drawStreetsAndSights() {
   const place = (label: string, lat: number, lon: number, name: string, tags: object) =>
     map.labelled(label, lat, lon, { name, 'addr:city': 'Augsburg', ...tags });
   place('castle', 48.39, 10.9, 'Schloss Falkenau', { historic: 'castle' });
+  place('cathedral', 48.375, 10.93, 'Hoher Dom Sankt Afra', { building: 'cathedral', wikidata: 'Q1' });
   place('stop', 48.394, 10.9, 'Schloss Falkenau', { amenity: 'bus_station' });
   place('café', 48.386, 10.9, 'Schloss Falkenau', { amenity: 'cafe' });
   place('other castle', 48.45, 10.9, 'Schloss Falkenai', { historic: 'castle' });
@@ -85,7 +86,7 @@ const FORMS = {
   ],
   'numbers that leave doubt': [
     '8 27 Finch Rd, Columbus', '12,340 Finch Rd, Columbus', '27 & 29 Finch Rd, Columbus', '27 and 29 Finch Rd, Columbus', '8-27 Finch Rd, Columbus', '27 Finch Rd 8, Columbus', '210-224 Tern St, Ottawa', '3-16 Tui St, Auckland',
-    'Drosselweg 1 4, Augsburg', 'Drosselweg 9, 14, 86150 Augsburg', 'Drosselweg 9 1/2, Augsburg', 'Drosselweg 14 2/3, Augsburg', '8 1/2 Finch Rd, Columbus', '8 3/4 Finch Rd, Columbus', '7 1/2 Tern St, Ottawa', '7-1/2 Tern St, Ottawa', 'Meisengasse 5 1/2, Graz', 'Szpakowa 3 7a, Kraków', 'Flat 2/1 Curlew Road, Glasgow',
+    'Drosselweg 1 4, Augsburg', 'Drosselweg 9, 14, 86150 Augsburg', 'Drosselweg 9 1/2, Augsburg', 'Drosselweg 14 2/3, Augsburg', '8 1/2 Finch Rd, Columbus', '8 3/4 Finch Rd, Columbus', '7 1/2 Tern St, Ottawa', '7-1/2 Tern St, Ottawa', 'Meisengasse 5 1/2, Graz', 'Szpakowa 3 7a, Kraków', 'Drosselweg 9 41b, Augsburg', 'Flat 2/1 Curlew Road, Glasgow',
     'Drosselweg 9¼, Augsburg => Drosselweg|9 1/4', '27 Finch Rd, 614, Columbus => Finch Road|27', 'Studio 54, 27 Finch Rd, Columbus => Finch Road|27', '27 Finch Rd, Columbus, 2 parcels => Finch Road|27', '1450 S 300 E, Columbus => South 300', '77 Hwy 161, Columbus => State Route',
   ],
   flats: [
@@ -111,7 +112,7 @@ const FORMS = {
     'Finch Rd & High Viaduct', 'Finch Rd & Gorse Ave', 'Finch Rd & Wren Ave, Toledo', '5 Finch Rd & Wren Ave, Columbus',
   ],
   sights: [
-    'Schloss Falkenau => castle', 'Falkenau Castle, Augsburg => castle', 'Museum der Moderne => museum', 'the Eulenpark => 48.40', 'Eulenpark => 48.40', 'Annakapelle', 'Schloss', 'Museum', 'Schloss Falkenau, Hamburg',
+    'Schloss Falkenau => castle', 'Falkenau Castle, Augsburg => castle', 'Museum der Moderne => museum', 'Augsburg Cathedral => cathedral', 'Cathedral', 'Graz Cathedral', 'Augsburg Castle', 'the Eulenpark => 48.40', 'Eulenpark => 48.40', 'Annakapelle', 'Schloss', 'Museum', 'Schloss Falkenau, Hamburg',
   ],
   'links and short plus codes': [
     'https://www.google.com/maps/search/?api=1&query=Drosselweg+14%2C+Augsburg => Drosselweg|14', 'geo:0,0?q=Drosselweg 14 => Drosselweg|14', '9WC2+22 Augsburg, Germany => 48.3701 10.9001', '9WC2+222, Augsburg => Drosselweg|9|', '9WC2+22 Hamburg', '9WC2+22',

@@ -2,16 +2,20 @@ import { feature } from '@rapideditor/country-coder';
 
 import { type NameRow, PROMINENCE } from '../indexFormat';
 import { COST, nameOf } from '../text/names';
-import { hasRole, type Token } from '../text/tokens';
+import { readQuery } from '../text/readQuery';
+import { hasRole, isLatin, type Token } from '../text/tokens';
 import { type Candidate, type SearchContext, placesOf } from './candidates';
+import { distinct } from './gazetteer';
 
+const CATHEDRAL =
+  'cathedral kathedrale dom cathedrale catedral cattedrale duomo katedra';
 /** Visitors say what a sight is in their own language. */
 const KINDS_OF_SIGHT = [
   'castle burg schloss chateau castillo castelo castello kasteel zamek hrad slott',
   'ruin ruins ruine burgruine ruines ruinas rovine',
   'palace palast palais palacio palazzo paleis palac',
   'museum musee museo museu muzeum',
-  'cathedral kathedrale dom cathedrale catedral cattedrale duomo katedra',
+  CATHEDRAL,
   'church kirche pfarrkirche eglise iglesia igreja chiesa kerk kosciol',
   'chapel kapelle chapelle capilla capela cappella',
   'bridge brucke pont ponte punte brug most',
@@ -50,7 +54,11 @@ export function rewordedSights(
     index,
     query: { tokens },
   } = context;
-  return rows.flatMap((row) => {
+  // "Schloss Vaduz" is filed under its rarer word, which "Vaduz Castle" lacks.
+  const translations = KINDS_OF_SIGHT.filter((words) =>
+    tokens.some(({ key }) => words.includes(key))
+  ).flatMap((words) => index.namesIn(readQuery(words.join(), false)));
+  return distinct([...rows, ...translations]).flatMap((row) => {
     if (row.kind !== 'place') return [];
     const name = nameOf(row.kind, row.text);
     const isOfName = (token: Token): boolean =>
@@ -73,18 +81,29 @@ export function rewordedSights(
         !hasRole(word, 'particle') &&
         !typed.some((token) => isSameWord(token, word))
     );
+    // A town has one cathedral, so "Vaduz Cathedral" needs no saint's name.
+    const isKindAlone =
+      typed.length === 1 &&
+      CATHEDRAL.split(' ').includes(typed[0].key) &&
+      isLatin(typed[0]) === isLatin(name.words[0]);
     const reading = {
       row,
       name,
       start,
       end,
-      cost: COST.omitted,
+      cost: COST.omitted + (isKindAlone ? COST.slight : 0),
       unfinished: false,
       mistyped: false,
     };
     if (index.spots(row).every(({ source }) => source > PROMINENCE.sight))
       return [];
     return placesOf(context, reading).filter(({ spot, fit }) => {
+      if (
+        isKindAlone &&
+        spot.source === PROMINENCE.landmark &&
+        fit.agreements > 0
+      )
+        return true;
       const { local, wider, country } = index.locality(spot.locality);
       const isArea = (word: Token): boolean =>
         namesArea(word, [

@@ -61,8 +61,12 @@ export function mayBeHouseNumber(
   // "H0101", "4B" and "2/1" are flats by their shape, unless the street has such a house.
   if (isJoined(tokens[at])) return false;
   if (isJoined(tokens[at + 1])) {
-    const whole = numberAt(tokens, at)!;
-    return whole.parts.length > 1 && isHouse(numberKey(whole.parts));
+    const { parts } = numberAt(tokens, at)!;
+    const key = numberKey(parts);
+    // Few floors are as high as the "88c" of "Landstrasse 17 88c".
+    const isSecondHouse =
+      at === number.end && !country.bareFlat && /^\d{2,}[a-z]$/.test(key);
+    return isSecondHouse || (parts.length > 1 && isHouse(key));
   }
   const followsWords = !startsSegment(tokens, at) && free[at - 1];
   const leadsWords = !startsSegment(tokens, at + 1) && free[at + 1];
