@@ -7,12 +7,16 @@ import {
 import { once } from 'node:events';
 import { existsSync, readdirSync, statSync } from 'node:fs';
 import { createRequire } from 'node:module';
+import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
+import { build } from 'esbuild';
 
 export const ROOT = fileURLToPath(new URL('..', import.meta.url));
 export const WEB_DIR = join(ROOT, 'frontend/dist');
+/** By itself Metro uses only one of two cores. */
+const WORKERS = Math.min(availableParallelism(), 6);
 
 /** Runs Expo's command with only the given public settings, since those end up in the bundle. */
 export function runExpo(
@@ -59,6 +63,21 @@ function isBrowserBuildCurrent(): boolean {
   ].every((path) => statSync(path).mtimeMs <= builtAt);
 }
 
+/** One pass of esbuild takes a second, where Metro's minifier takes a third of the export. */
+async function minifyScripts(): Promise<void> {
+  const folder = join(WEB_DIR, '_expo/static/js/web');
+  await build({
+    entryPoints: readdirSync(folder).map((name) => join(folder, name)),
+    outdir: folder,
+    allowOverwrite: true,
+    minify: true,
+    target: 'es2022',
+    // The app's strict tsconfig would put every library in strict mode.
+    tsconfigRaw: {},
+    logLevel: 'error',
+  });
+}
+
 /** Exports the app to WEB_DIR if a source file is newer than what is there. */
 export async function updateBrowserBuild(signal?: AbortSignal): Promise<void> {
   if (isBrowserBuildCurrent()) return;
@@ -71,10 +90,18 @@ export async function updateBrowserBuild(signal?: AbortSignal): Promise<void> {
     { cwd: ROOT, signal }
   );
   // All on stderr, since npm pack's own answer is on stdout.
-  const expo = runExpo(['export', '--platform', 'web'], {
-    stdio: ['ignore', 2, 2],
-  });
+  const expo = runExpo(
+    ['export', '--platform=web', '--no-minify', `--max-workers=${WORKERS}`],
+    {
+      stdio: ['ignore', 2, 2],
+      // Babel's trees die young, and a larger nursery spares most of their collection.
+      env: {
+        NODE_OPTIONS: `${process.env.NODE_OPTIONS ?? ''} --max-semi-space-size=64`,
+      },
+    }
+  );
   process.once('exit', () => expo.kill());
   const [code] = await once(expo, 'exit', { signal });
   if (code !== 0) throw new Error('The browser build failed.');
+  await minifyScripts();
 }
