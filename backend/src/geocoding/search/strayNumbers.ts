@@ -17,6 +17,7 @@ function isLabelled(tokens: Token[], free: boolean[], at: number): boolean {
   if (
     !startsSegment(tokens, at + 1) &&
     isLabel(at + 1) &&
+    !(tokens[at + 1].gap === '' && /^[a-z]$/.test(tokens[at + 1].text)) &&
     (startsSegment(tokens, at + 2) ||
       !free[at + 2] ||
       tokens[at + 2].kind !== 'number' ||
