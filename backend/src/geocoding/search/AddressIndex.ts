@@ -123,7 +123,10 @@ export class AddressIndex implements Gazetteer {
       for (const spelling of new Set(spellings))
         for (const term of this.termsLike(spelling)) terms.add(term);
     }
-    return distinct([...terms].flatMap(this.namesByTerm));
+    const names = new Map<number, NameRow>();
+    for (const term of terms)
+      for (const name of this.namesByTerm(term)) names.set(name.id, name);
+    return [...names.values()];
   }
 
   namesStarting(prefixes: string[], near: Point | undefined): NameRow[] {

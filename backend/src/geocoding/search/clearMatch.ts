@@ -152,6 +152,13 @@ export function clearMatch(
     other.spot.postcodeIsOwn === 1 &&
     greatCircleKm(other.spot, match.spot) < ONE_HOUSE_KM;
   if (!match.spot.postcodeIsOwn && candidates.some(isContradicted)) return null;
+  // No other street can fit better than one that is written out and leaves no word over.
+  if (
+    match.level === 'house' &&
+    match.fit.strays === 0 &&
+    match.reading.cost < COST.omitted
+  )
+    return match;
   const isRival = (other: Candidate): boolean =>
     match.level === 'place'
       ? isRivalOfPlace(match, other, townOf(other))

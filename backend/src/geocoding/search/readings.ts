@@ -17,10 +17,13 @@ export interface Reading extends Match {
 }
 
 export function readingsOf(query: Query, rows: NameRow[]): Reading[] {
-  return rows.flatMap((row) => {
+  const readings: Reading[] = [];
+  for (const row of rows) {
     const name = nameOf(row.kind, row.text);
-    return findName(query, name).map((match) => ({ ...match, row, name }));
-  });
+    for (const match of findName(query, name))
+      readings.push({ row, name, ...match });
+  }
+  return readings;
 }
 
 export function startsSegment(tokens: Token[], at: number): boolean {
