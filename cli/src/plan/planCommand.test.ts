@@ -14,6 +14,7 @@ import {
   test,
 } from 'vitest';
 import { connect } from '../api';
+import { runCommand } from '../testing';
 import { planCommand } from '.';
 
 const folder = mkdtempSync(join(tmpdir(), 'plan-'));
@@ -26,23 +27,15 @@ afterAll(async () => {
   rmSync(folder, { recursive: true });
 });
 
-async function run(file: string, ...args: string[]) {
-  const result = { out: '', err: '', exitCode: 0 };
-  await planCommand()
-    .exitOverride()
-    .configureOutput({
-      writeOut: (text) => (result.out += text),
-      writeErr: (text) => (result.err += text),
-    })
-    .parseAsync(
-      [file, '--server', standIn.url, '--depart', '2027-03-02T08:00', ...args],
-      { from: 'user' }
-    )
-    .catch((error) => {
-      if (error.exitCode === undefined) throw error;
-      result.exitCode = error.exitCode;
-    });
-  return result;
+function run(file: string, ...args: string[]) {
+  return runCommand(planCommand(), [
+    file,
+    '--server',
+    standIn.url,
+    '--depart',
+    '2027-03-02T08:00',
+    ...args,
+  ]);
 }
 
 function orders(text: string) {

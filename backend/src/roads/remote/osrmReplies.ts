@@ -15,7 +15,7 @@ const TURN_OF_MODIFIER: Partial<Record<string, Step['turn']>> = {
 const Location = z
   .tuple([z.number(), z.number()])
   .transform(([lon, lat]) => ({ lat, lon }));
-const Waypoint = z
+const OnRoad = z
   .object({
     distance: z.number(),
     location: Location,
@@ -25,17 +25,17 @@ const Waypoint = z
     const label = readLabel(name);
     return { ...label, names: [label.name], metres: distance, location };
   });
-export type Waypoint = z.infer<typeof Waypoint>;
+export type Waypoint = z.infer<typeof OnRoad>;
 
 const Rows = z.array(z.array(z.number().nullable()));
 
 export const Outcome = z.object({ code: z.string() });
-export const Nearest = z.object({ waypoints: z.array(Waypoint).min(1) });
+export const Nearest = z.object({ waypoints: z.array(OnRoad).min(1) });
 export const Tables = z.object({
   durations: Rows,
   distances: Rows,
-  sources: z.array(Waypoint),
-  destinations: z.array(Waypoint),
+  sources: z.array(OnRoad),
+  destinations: z.array(OnRoad),
 });
 
 const RouteStep = z.object({
@@ -88,6 +88,6 @@ const Route = z
   }));
 
 export const Routes = z.object({
-  waypoints: z.array(Waypoint),
+  waypoints: z.array(OnRoad),
   routes: z.array(Route).min(1),
 });

@@ -28,7 +28,7 @@ export const Outcome = z.object({
   trip: z.object({ warnings: Warnings }).optional(),
 });
 
-const Edge = z
+const NearEdge = z
   .object({
     correlated_lat: z.number(),
     correlated_lon: z.number(),
@@ -55,9 +55,11 @@ const Edge = z
         (name) => name === found.edge.classification.classification
       ) ?? ('service' as const),
   }));
-export type Edge = z.infer<typeof Edge>;
+export type Edge = z.infer<typeof NearEdge>;
 
-export const Located = z.array(z.object({ edges: z.array(Edge).nullable() }));
+export const Located = z.array(
+  z.object({ edges: z.array(NearEdge).nullable() })
+);
 
 const Rows = z.array(z.array(z.number().nullable()));
 export const Tables = z.object({
