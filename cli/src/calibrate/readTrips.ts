@@ -90,7 +90,9 @@ export async function readTrips(
   const [{ rows }] = (await openFile(await readBytes(path))).sheets;
   const filled = rows
     .map((cells, at) => ({
-      cells: cells.map((cell) => cell.trim()),
+      cells: cells.map((cell) =>
+        cell.normalize('NFKC').replace('−', '-').trim()
+      ),
       row: at + 1,
     }))
     .filter(({ cells }) => cells.some(Boolean));
