@@ -68,7 +68,7 @@ function refusal({
   const path = instancePath.slice(1).replaceAll('/', '.');
   const explanations: Partial<Record<string, string>> = {
     additionalProperties: `has no field called ${String(params.additionalProperty).slice(0, 40)}`,
-    enum: `must be one of ${params.allowedValues?.join(', ')}`,
+    enum: `must be one of ${params.allowedValues?.map(String).join(', ')}`,
     format:
       'must be an instant such as 2027-03-02T08:00:00Z, with Z or an offset',
     maxItems: `must have at most ${params.limit} items`,

@@ -1,27 +1,38 @@
-import { resolveLimits } from '@route-optimizer/core/model';
+import { resolveLimits, VEHICLE_RANGES } from '@route-optimizer/core/model';
 import { ApiError } from '../common';
 import type { Vehicle } from '../generated';
 import { toHundredths, type ResolvedVehicle } from './rules';
 
-function impossibility({ weightT, axles, axleLoadT }: Vehicle): string | null {
-  if (!weightT || !axleLoadT) return null;
-  if (axleLoadT > weightT)
-    return `cannot be more than the whole weight of ${weightT} t`;
-  return axles && toHundredths(axles * axleLoadT) < toHundredths(weightT)
-    ? `is too low for ${axles} axles to carry ${weightT} t`
-    : null;
+function impossible(field: keyof Vehicle, message: string): ApiError {
+  const path = `vehicle.${field}`;
+  return new ApiError('invalid_request', `${path} ${message}.`, {
+    fields: [{ path, message }],
+  });
 }
 
 /** Refuses sizes that no vehicle can have together. */
 export function resolveVehicle(vehicle: Vehicle): ResolvedVehicle {
-  const message = impossibility(vehicle);
-  if (message) {
-    const path = 'vehicle.axleLoadT';
-    throw new ApiError('invalid_request', `${path} ${message}.`, {
-      fields: [{ path, message }],
-    });
-  }
-  return resolveLimits(vehicle);
+  const resolved = resolveLimits(vehicle);
+  const { weightT, axles, axleLoadT } = resolved;
+  if (axleLoadT > weightT)
+    throw impossible(
+      'axleLoadT',
+      `cannot be more than the whole weight of ${weightT} t`
+    );
+  if (axleLoadT > VEHICLE_RANGES.axleLoadT.max)
+    throw impossible(
+      'axles',
+      `must be more than ${axles} to carry ${weightT} t`
+    );
+  if (
+    vehicle.weightT &&
+    toHundredths(axles * axleLoadT) < toHundredths(weightT)
+  )
+    throw impossible(
+      'axleLoadT',
+      `is too low for ${axles} axles to carry ${weightT} t`
+    );
+  return resolved;
 }
 
 export function vehicleKey(vehicle: Vehicle): string {

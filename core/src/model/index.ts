@@ -42,6 +42,7 @@ export {
   MAX_LOAD,
   MAX_WINDOW_DAYS,
   MAX_WINDOWS,
+  VEHICLE_RANGES,
 } from './limits';
 export {
   addLoad,
