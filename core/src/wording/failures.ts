@@ -108,6 +108,9 @@ export function describeFailure(
   units: Units
 ): string {
   const limit = formatDistance(MAX_ROUTE_KM, units);
+  // A route that is under way can be neither split nor shared.
+  const advice = (planning: string, driving: string): string =>
+    plan.record ? driving : planning;
   const names =
     'stopIds' in failure
       ? listed(
@@ -119,11 +122,11 @@ export function describeFailure(
     case 'server-error':
       return failure.cause;
     case 'far-stops':
-      return `${names} ${failure.stopIds.length === 1 ? 'is' : 'are at least'} ${formatDistance(failure.km, units)} from the other stops, and the limit is ${limit}. Check the address, and that the latitude comes first. If it is right, split the route.`;
+      return `${names} ${failure.stopIds.length === 1 ? 'is' : 'are at least'} ${formatDistance(failure.km, units)} from the other stops, and the limit is ${limit}. Check the address, and that the latitude comes first. If it is right, ${advice('split the route', 'remove the stop')}.`;
     case 'too-big':
       return `The load of ${names} is more than the vehicle can carry. Divide it into smaller stops, or use a larger vehicle.`;
     case 'no-room':
-      return `There is no room for ${formatCount(failure.stopIds.length, 'stop')}: ${names}. Let the vehicle reload, or share the stops among more vehicles.`;
+      return `There is no room for ${formatCount(failure.stopIds.length, 'stop')}: ${names}. ${advice('Let the vehicle reload, or share the stops among more vehicles', 'Remove or skip what does not fit')}.`;
     case 'overload':
       return `In that order the vehicle is over its capacity${names && ` at ${names}`}.`;
     case 'not-collected':
@@ -144,13 +147,13 @@ export function describeFailure(
       const isOverseas = failure.problems.some(
         ({ problem }) => problem.reason === 'no_road'
       );
-      return `${listed(lines, '\n')}\nFix the address, move the pin or remove the stop${isOverseas ? ', or plan each side as its own route' : ''}.`;
+      return `${listed(lines, '\n')}\nFix the address, move the pin or remove the stop${isOverseas && !plan.record ? ', or plan each side as its own route' : ''}.`;
     }
     case 'no-road':
-      return `No road joins ${names} to the rest of the route. There may be a sea between them. Plan each side as its own route.`;
+      return `No road joins ${names} to the rest of the route. There may be a sea between them. ${advice('Plan each side as its own route', 'Correct or remove the stop')}.`;
     case 'too-long':
-      return `This route is ${failure.atLeast ? 'at least ' : ''}${formatExcess(failure.km, units)} long, and the limit is ${limit}. Split it into shorter routes.`;
+      return `This route is ${failure.atLeast ? 'at least ' : ''}${formatExcess(failure.km, units)} long, and the limit is ${limit}. ${advice('Split it into shorter routes', 'Remove a far stop')}.`;
     case 'leg-too-long':
-      return `The drive to ${nameOf(plan, failure.stopId)} alone is ${formatExcess(failure.km, units)}, and the limit is ${limit}. Add a stop on the way, then split the route.`;
+      return `The drive to ${nameOf(plan, failure.stopId)} alone is ${formatExcess(failure.km, units)}, and the limit is ${limit}. ${advice('Add a stop on the way, then split the route', 'Correct or remove the stop')}.`;
   }
 }

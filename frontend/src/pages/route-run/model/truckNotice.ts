@@ -9,7 +9,7 @@ export async function acceptTruckNotice(): Promise<boolean> {
   const accepted = await confirm({
     title: 'Mind the truck’s limits',
     message:
-      'Other apps get only the destination. They do not know your height or weight, and may lead you under a low bridge. Set the limits in that app, and follow the signs.',
+      'Other apps get only the destination. They do not know your height or weight, and may lead you under a low bridge. Turns lists the road that was planned for your truck. Always follow the signs.',
     confirmLabel: 'Understood',
   });
   // With a full disk the notice merely comes again.
