@@ -5,8 +5,9 @@ import {
   expectStop,
   optimizeAndStart,
   startRoute,
+  takePhoto,
 } from './support/driving';
-import { fillIn, newRoute, pasteStops } from './support/routes';
+import { fillIn, newRoute, optimize, pasteStops } from './support/routes';
 
 // In a line, due north of the depot.
 const STOPS = [
@@ -48,6 +49,10 @@ test('the rest is re-optimized from where the phone is, and keeps its numbers', 
   await page.getByTestId('route-run-skip').click();
   await expectStop(page, 2);
   await page.getByTestId('route-run-reoptimize').click();
+  await expect(page.getByTestId('prompt')).toContainText(
+    /2 of 3 stops would move.*less driving/s
+  );
+  await page.getByTestId('prompt-confirm').click();
   await expectStop(page, 4);
   await expect(rows(page)).toHaveText([/^3/, /^2/, /^1.*Skipped/]);
 });
@@ -111,4 +116,48 @@ test('a truck driver is told once that other apps do not know the limits', async
   await page.reload();
   await page.getByTestId('route-run-navigate').click();
   await expect(page.getByTestId('navigation-app-waze')).toBeVisible();
+});
+
+test('a route of a past day is moved to today, and can be put back', async ({
+  page,
+}) => {
+  await newRoute(page, { start: DEPOT, date: '2020-03-02' });
+  await pasteStops(page, STOPS.slice(0, 2));
+  await optimize(page);
+  await page.getByTestId('optimized-route-start').click();
+  await page.getByTestId('start-today').click();
+  await page.getByTestId('route-run-put-back').click();
+  await page.getByTestId('optimized-route-start').click();
+  await expectStop(page, 1);
+});
+
+test('a parcel fails alone with its photo, is tried again, and is found in History', async ({
+  page,
+  context,
+}) => {
+  await startRoute(page, [STOPS[0], STOPS[0]]);
+  await context.setOffline(true);
+  await deliver(page, async () => {
+    await page.getByTestId('proof-parcel-2').click();
+    await page.getByTestId('proof-comment').fill('In the porch');
+  });
+  await page.getByTestId('route-run-deliver').click();
+  await takePhoto(page);
+  await page.getByTestId('proof-capture').getByTestId('back').click();
+  await page.getByTestId('route-run-fail').click();
+  await page.getByRole('radio', { name: 'Damaged' }).click();
+  await page.getByTestId('fail-confirm').click();
+  await page.getByTestId('route-run-stop-2').click();
+  await page.getByTestId('route-run-retry').click();
+  await deliver(page);
+  await page.getByTestId('route-run-done').click();
+  await page.getByTestId('tab-history').click();
+  await page.getByTestId('history-search').fill('42.32');
+  await expect(page.getByTestId('history-stop')).toHaveCount(2);
+  await page.getByTestId('history-stop').last().click();
+  const record = page.getByTestId('route-detail-stop-2');
+  await expect(record).toContainText(
+    /Failed.*Damaged.*Planned.*Delivered.*At the door/
+  );
+  await expect(record.getByTestId('proof-photo')).toBeVisible();
 });

@@ -1,6 +1,7 @@
 import { expect, test } from './support/app';
 import {
   deliver,
+  drawStroke,
   expectStop,
   photoFileSizes,
   sign,
@@ -33,6 +34,15 @@ test('9. proof required @acceptance', async ({ page }) => {
     'Here since'
   );
   await page.getByTestId('route-run-deliver').click();
+  await test.step('a dot, and a signature that is not accepted', async () => {
+    await page.getByTestId('proof-sign').click();
+    await page.locator('[data-testid=signature-pad][aria-busy=false]').click();
+    await expect(page.getByText('too little for a signature')).toBeVisible();
+    await expect(page.getByTestId('signature-accept')).toBeDisabled();
+    await drawStroke(page);
+    await expect(page.getByTestId('signature-accept')).toBeEnabled();
+    await page.getByTestId('signature').getByTestId('back').click();
+  });
   await page.getByTestId('proof-save').click();
   await expect(page.getByTestId('proof-problem')).toContainText(
     'Add a photo, a signature or a comment'

@@ -29,7 +29,7 @@ export async function expectStop(page, number) {
   await expect(page.getByTestId('route-run-number')).toHaveText(String(number));
 }
 
-async function drawStroke(page, top = 0.5) {
+export async function drawStroke(page, top = 0.5) {
   const pad = page.getByTestId('signature-pad');
   await expect(pad).toHaveAttribute('aria-busy', 'false');
   const { x, y, width, height } = (await pad.boundingBox())!;
