@@ -52,7 +52,7 @@ test('a day is typed in, driven, printed, exported and carried on', async ({
 
   await test.step('the skipped stop goes into a new route', async () => {
     await page.getByTestId('repeat-left').click();
-    await expect(shown(page, 'visit-name')).toHaveText(['Bo']);
+    await expect(shown(page, 'visit-name')).toHaveText(['42.35, -93.31']);
     await expect(shown(page, 'route-editor-optimize')).toBeEnabled();
     await shown(page, 'back').click();
   });

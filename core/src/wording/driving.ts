@@ -1,4 +1,12 @@
-import { formatCount, pendingVisits, type Stop, type Units } from '../model';
+import {
+  formatCount,
+  numberOf,
+  pendingVisits,
+  type Plan,
+  type Stop,
+  stopName,
+  type Units,
+} from '../model';
 import type { Reordering } from '../running';
 import {
   dateOf,
@@ -51,6 +59,11 @@ export function describeTurn(
     distance:
       metres < SHORTEST_METRES ? '' : formatStretch(metres / 1000, units),
   };
+}
+
+/** `Stop 12 · 8 Mill Lane`. A bare number would read as the house's. */
+export function numberedName(plan: Plan, stop: Stop): string {
+  return `Stop ${numberOf(plan, stop.id)} · ${stopName(stop)}`;
 }
 
 /** `Collect · P7004 · 9.7 kg · 3 parcels`: what tells a parcel from the others of its door. */

@@ -12,6 +12,7 @@ export {
   describeParcel,
   describeReordering,
   describeTurn,
+  numberedName,
 } from './driving';
 export {
   describeFailure,

@@ -34,7 +34,7 @@ import { planRoute } from '@/features/optimize-route/model/planRoute';
 import { userDatabase } from '@/shared/storage';
 import appConfig from '../../app.config';
 import { databases } from '../sqlite';
-import { mount, readContents, roadsOf } from './device';
+import { mount, readContents } from './device';
 
 jest.mock('expo-file-system', () => require('../fileSystem'));
 

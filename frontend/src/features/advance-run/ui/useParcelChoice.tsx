@@ -1,10 +1,10 @@
-import { numberOf, type Plan, stopName } from '@route-optimizer/core/model';
+import { numberOf, type Plan } from '@route-optimizer/core/model';
 import {
   atFirstAddress,
   currentDoor,
   type Parcels,
 } from '@route-optimizer/core/running';
-import { describeParcel } from '@route-optimizer/core/wording';
+import { describeParcel, numberedName } from '@route-optimizer/core/wording';
 import { useState, type ReactElement } from 'react';
 import { useSettings } from '@/entities/settings';
 import { CheckRow } from '@/shared/ui/CheckRow';
@@ -34,7 +34,7 @@ export function useParcelChoice(
       {door.map((stop) => (
         <CheckRow
           key={stop.id}
-          label={`${numberOf(plan, stop.id)} · ${stopName(stop)}`}
+          label={numberedName(plan, stop)}
           hint={describeParcel(stop, units)}
           checked={ids.includes(stop.id)}
           onChange={(checked) =>

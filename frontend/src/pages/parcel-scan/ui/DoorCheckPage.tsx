@@ -1,11 +1,11 @@
-import { numberOf, type Plan, stopName } from '@route-optimizer/core/model';
+import type { Plan } from '@route-optimizer/core/model';
 import {
   currentDoor,
   type Scan,
   scanAtDoor,
   stopsWithCode,
 } from '@route-optimizer/core/running';
-import { describeParcel } from '@route-optimizer/core/wording';
+import { describeParcel, numberedName } from '@route-optimizer/core/wording';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { PlanGate } from '@/entities/route';
@@ -60,7 +60,7 @@ function DoorCheck({ plan }: { plan: Plan }): ReactElement {
         {door.map((stop) => (
           <View key={stop.id} className="flex-row items-center gap-2">
             <View className="flex-1">
-              <Text color="ink">{`${numberOf(plan, stop.id)} · ${stopName(stop)}`}</Text>
+              <Text color="ink">{numberedName(plan, stop)}</Text>
               <Text variant="caption">{describeParcel(stop, units)}</Text>
             </View>
             {found.has(stop.id) ? (

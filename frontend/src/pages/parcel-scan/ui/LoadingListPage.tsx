@@ -1,11 +1,11 @@
-import { numberOf, type Plan, stopName } from '@route-optimizer/core/model';
+import { numberOf, type Plan } from '@route-optimizer/core/model';
 import {
   loadingList,
   type Scan,
   scanForLoading,
   stopsWithCode,
 } from '@route-optimizer/core/running';
-import { describeParcel } from '@route-optimizer/core/wording';
+import { describeParcel, numberedName } from '@route-optimizer/core/wording';
 import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { FlatList, View } from 'react-native';
@@ -103,7 +103,7 @@ function LoadingList({ plan }: { plan: Plan }): ReactElement {
         data={showsAll ? stops : missing}
         renderItem={({ item: stop }) => (
           <CheckRow
-            label={`${numberOf(plan, stop.id)} · ${stopName(stop)}`}
+            label={numberedName(plan, stop)}
             hint={describeParcel(stop, units)}
             checked={loaded.has(stop.id)}
             onChange={(isLoaded) => mark(stop.id, isLoaded)}

@@ -1,11 +1,9 @@
 import { usePreventRemove } from '@react-navigation/native';
 import {
   findStop,
-  numberOf,
   type Plan,
   type Proof,
   type Stop,
-  stopName,
 } from '@route-optimizer/core/model';
 import {
   currentStop,
@@ -15,6 +13,7 @@ import {
 import {
   describeDistanceFromDoor,
   describeParcel,
+  numberedName,
 } from '@route-optimizer/core/wording';
 import { useQuery } from '@tanstack/react-query';
 import { openSettings } from 'expo-linking';
@@ -185,7 +184,7 @@ function Capture({
         title={`Proof of ${stop.task}`}
         routeId={routeId}
         stop={{
-          title: `${numberOf(plan, stop.id)} · ${stopName(stop)}`,
+          title: numberedName(plan, stop),
           detail: [stop.label && stop.address, describeParcel(stop, units)]
             .filter(Boolean)
             .join(' · '),

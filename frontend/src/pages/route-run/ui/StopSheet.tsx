@@ -39,7 +39,7 @@ export function StopSheet({
   const { stop } = row;
   return (
     <Sheet
-      title={`${row.number} · ${stopName(stop)}`}
+      title={`Stop ${row.number} · ${stopName(stop)}`}
       subtitle={[
         stop.label && stop.address,
         describeParcel(stop, units),
