@@ -23,9 +23,8 @@ import { useCameraPermissions } from 'expo-camera';
 import { Paths } from 'expo-file-system';
 import { openSettings } from 'expo-linking';
 import { readDraft, readProofs, saveDraft } from '@/entities/proof';
-import { savePlans } from '@/entities/route';
-import { selectPlan } from '@/entities/route/api/planRows';
-import { userDatabase } from '@/shared/storage';
+import { loadPlan, savePlans } from '@/entities/route';
+import { readRouteJson, userDatabase } from '@/shared/storage';
 import { ProofCapturePage } from './ProofCapturePage';
 
 jest.mock('expo-camera', () => ({ useCameraPermissions: jest.fn() }));
@@ -73,10 +72,11 @@ const save = () =>
   act(async () => fireEvent.press(screen.getByTestId('proof-save')));
 
 async function storedStatuses() {
-  const plan = await userDatabase.read((connection) =>
-    selectPlan(connection, routeId)
+  const { visits } = await loadPlan(routeId);
+  const record = await userDatabase.read((connection) =>
+    readRouteJson(connection, routeId, 'record')
   );
-  return plan.visits.map(({ id }) => stateOf(plan, id).status);
+  return visits.map(({ id }) => stateOf({ record }, id).status);
 }
 
 beforeEach(async () => {

@@ -27,9 +27,8 @@ import {
   recordAction,
   useParcelChoice,
 } from '@/features/advance-run';
-import { freshPosition } from '@/shared/lib/freshPosition';
 import { useCameraAccess } from '@/shared/lib/useCameraAccess';
-import { PRECISE_METRES, usePosition } from '@/shared/lib/usePosition';
+import { freshPosition, PRECISE_METRES, usePosition } from '@/shared/position';
 import { useAppNavigation, type ScreenParams } from '@/shared/navigation';
 import { Banner } from '@/shared/ui/Banner';
 import { attempt, describeFailure } from '@/shared/ui/prompts';

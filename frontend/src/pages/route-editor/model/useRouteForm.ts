@@ -16,7 +16,7 @@ import { useCallback, useMemo, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 import { changePlan, editContext } from '@/entities/route';
 import { defaultRouteName } from '@/shared/lib/defaultRouteName';
-import { freshPosition } from '@/shared/lib/freshPosition';
+import { freshPosition } from '@/shared/position';
 import { attempt } from '@/shared/ui/prompts';
 import { useLastStart } from './useLastStart';
 

@@ -17,7 +17,7 @@ import { describeReordering } from '@route-optimizer/core/wording';
 import { useEffect, useRef } from 'react';
 import { getSettings } from '@/entities/settings';
 import { useOptimizer, type Optimizer } from '@/features/optimize-route';
-import { freshPosition } from '@/shared/lib/freshPosition';
+import { freshPosition } from '@/shared/position';
 import { useOneAtATime } from '@/shared/lib/useOneAtATime';
 import { confirm } from '@/shared/ui/prompts';
 import { toast } from '@/shared/ui/toast';

@@ -12,7 +12,7 @@ import {
 import type { TurnStep } from '@route-optimizer/core/travel';
 import { useDeferredValue, useMemo } from 'react';
 import { useRouteLines } from '@/features/optimize-route';
-import { usePosition } from '@/shared/lib/usePosition';
+import { usePosition } from '@/shared/position';
 import type { MapCanvasProps } from '@/shared/map';
 import { planPins } from '@/widgets/route-map';
 

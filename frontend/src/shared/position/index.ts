@@ -1,0 +1,2 @@
+export { freshPosition } from './freshPosition';
+export { PRECISE_METRES, usePosition } from './usePosition';
