@@ -181,7 +181,7 @@ describe('a vehicle from a file', () => {
   });
 
   test.each([
-    [VAN, 'room'],
+    [VAN, '2 vehicles like this one could do the day'],
     [{ type: 'truck', hieghtM: 4 }, 'hieghtM'],
     [{ type: 'truck', heightM: 40 }, 'heightM'],
     [{ type: 'van', capacity: { weightKg: -1 } }, 'weightKg'],

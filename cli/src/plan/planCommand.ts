@@ -74,6 +74,7 @@ export function planCommand(): Command {
             ...options.depart,
             returnToStart: options.return ?? false,
             vehicles: options.vehicle ?? [BUILT_IN_VEHICLES.car],
+            advises: !options.json,
             fleetGoal: options.evenDays ? 'even-days' : 'least-driving',
           },
           server,

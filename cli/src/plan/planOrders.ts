@@ -11,6 +11,7 @@ import {
   DEFAULT_SERVICE_MIN,
   type Departure,
   type EditContext,
+  hasAvoidableLateness,
   MAX_LENGTH,
   MAX_VISITS,
   type Plan,
@@ -21,6 +22,7 @@ import {
   type VehicleProfile,
 } from '@route-optimizer/core/model';
 import {
+  countVehiclesNeeded,
   type FleetGoal,
   optimizePlan,
   sharePlan,
@@ -45,6 +47,8 @@ interface PlanRequest extends Departure {
   returnToStart: boolean;
   vehicles: VehicleProfile[];
   fleetGoal: FleetGoal;
+  /** Whether a late plan is worth some seconds more, to count the vehicles that would be on time. */
+  advises: boolean;
 }
 
 export interface PlannedRoute {
@@ -140,6 +144,20 @@ export async function planOrders(
   const outcome = await (vehicles.length === 1
     ? optimizePlan(job, server)
     : sharePlan({ ...job, vehicles, goal, newId: randomUUID }, server));
+  const isTooMuchForOne =
+    outcome.kind === 'planned'
+      ? request.advises && hasAvoidableLateness(outcome.plan)
+      : outcome.kind === 'no-room' && vehicles.length === 1;
+  if (isTooMuchForOne) {
+    const needed = await countVehiclesNeeded(
+      { ...job, table: outcome.table },
+      server
+    );
+    if (needed.kind === 'counted' && (needed.count ?? 0) > 1)
+      warn(
+        `${needed.count} vehicles like this one could do the day: give --vehicle ${needed.count} times.`
+      );
+  }
   if (outcome.kind !== 'planned' && outcome.kind !== 'shared')
     throw new PlanRefusal(describeFailure(outcome, plan, 'km'));
   const plans =

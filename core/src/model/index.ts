@@ -68,6 +68,7 @@ export {
 } from './location';
 export {
   callsAhead,
+  hasAvoidableLateness,
   hasEstimatedLegs,
   isTimed,
   lateVisits,
@@ -92,7 +93,13 @@ export {
   type VisitState,
   type Waypoint,
 } from './record';
-export { emptyCopyOf, overflowPlans, partName, repeatPlan } from './repeat';
+export {
+  emptyCopyOf,
+  overflowPlans,
+  partName,
+  repeatPlan,
+  wholeName,
+} from './repeat';
 export {
   departureOf,
   destinationOf,

@@ -67,6 +67,11 @@ export function lateVisits({ visits, schedule }: Plan): Stop[] {
   return visits.filter(({ id }) => schedule?.calls[id]?.lateBy);
 }
 
+/** Whether a stop is late only because others come first. */
+export function hasAvoidableLateness(plan: TimedPlan): boolean {
+  return lateVisits(plan).length > plan.schedule.outOfReachIds.length;
+}
+
 /** What has been driven, and what is still to drive. */
 export function routeTotalsOf(plan: Plan): RouteTotals {
   const { visits, schedule, record } = plan;

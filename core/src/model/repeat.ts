@@ -51,6 +51,11 @@ export function partName({ name }: Route, part: string): string {
   return name.slice(0, MAX_LENGTH.name - suffix.length) + suffix;
 }
 
+/** The name before `partName`. */
+export function wholeName({ name }: Route): string {
+  return name.replace(/ \((?:[^()]|\([^()]*\))*\)$/, '');
+}
+
 /** New drafts like `plan`, for stops that did not fit in it. */
 export function overflowPlans(
   plan: Plan,

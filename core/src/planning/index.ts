@@ -1,4 +1,5 @@
-export { type Job, type Outcome } from './job';
+export { handOver, mergeFleet, stopsMovingWith } from './handOver';
+export { type Job, type Outcome, type PlanWithRoads } from './job';
 export {
   everyLegOf,
   fetchLines,
@@ -32,5 +33,10 @@ export {
   plainWindowDateOf,
   rejoin,
 } from './sequel';
-export { type FleetGoal, MAX_FLEET, sharePlan } from './share';
+export {
+  countVehiclesNeeded,
+  type FleetGoal,
+  MAX_FLEET,
+  sharePlan,
+} from './share';
 export { splitPlan } from './split';

@@ -47,6 +47,9 @@ export type Outcome<Success> = (Success | Failure) & {
   table: RoadTable | null;
 };
 
+/** A route to store. */
+export type PlanWithRoads = Pick<Job, 'plan' | 'table'>;
+
 /** A job's own copy of its table, and the way to fill it. */
 export interface JobRoads {
   client: Client;

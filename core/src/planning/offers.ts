@@ -15,12 +15,14 @@ import { plainWindowDateOf } from './sequel';
 
 const LONGEST_WITHOUT_REST = 12 * HOUR;
 
-/** The stops whose windows came without a date, also where a split has since given them one. */
+/** The stops whose windows close and came without a date, also where a split has since given them one. */
 export function stopsWithPlainWindows(plan: Plan): Stop[] {
   const splitDate = plan.route.follows?.windowDate;
   return stopsOf(plan).filter(
     ({ hours }) =>
-      hours.kind === 'once' && (hours.date === null || hours.date === splitDate)
+      hours.kind === 'once' &&
+      (hours.date === null || hours.date === splitDate) &&
+      hours.windows.some(({ end }) => end !== null)
   );
 }
 

@@ -17,6 +17,8 @@ export async function settlePart(
     ...shell,
     route: {
       ...shell.route,
+      // Keeps the parts together in a list.
+      createdAt: whole.route.createdAt,
       enteredIds: [
         ...whole.route.enteredIds,
         ...whole.visits.map(({ id }) => id),

@@ -1,8 +1,10 @@
 import {
   emptyCopyOf,
+  LOAD_MEASURES,
   partName,
   pointOf,
   resolveLimits,
+  sumOf,
   type TimedPlan,
   type VehicleProfile,
 } from '../model';
@@ -147,6 +149,21 @@ export function sharePlan(
   });
 }
 
+/** How many vehicles the deliveries alone need, or the collections. */
+function fewestToCarry({ cargo, vehicle }: Trip): number {
+  if (vehicle.reloadMin !== null) return 1;
+  const handlings = Array.from(cargo.handlings.values());
+  const fillings = LOAD_MEASURES.flatMap((measure) =>
+    (['drop', 'collect'] as const).map(
+      (kind) =>
+        sumOf(handlings, (handling) => handling[kind][measure]) /
+        (vehicle.capacity[measure] ?? Infinity)
+    )
+  );
+  // A sum of decimals can end a hair over a whole number.
+  return Math.ceil(Math.max(1, ...fillings) - 1e-9);
+}
+
 /**
  * How many vehicles like the route's own would carry every load and be on time wherever one can be.
  * Null when ten would not.
@@ -163,17 +180,13 @@ export function countVehiclesNeeded(
     const outOfReach = trip.visits.filter(
       (_, index) => timeLegs([index + 1])[0].late > GRACE
     ).length;
-    for (let count = 2; count <= MAX_FLEET; count++) {
+    for (let count = fewestToCarry(trip); count <= MAX_FLEET; count++) {
       const { unplaced, lateStops } = await searchRoutes(
         { ...problem, vehicles: Array(count).fill(problem.vehicles[0]) },
         {},
         budgetOf(job, TRIAL_TIME),
         roads.client,
-        (fraction) =>
-          roads.client.report(
-            'ordering',
-            (count - 2 + fraction) / (MAX_FLEET - 1)
-          )
+        () => undefined
       );
       if (unplaced.length === 0 && lateStops <= outOfReach)
         return { kind: 'counted' as const, count };

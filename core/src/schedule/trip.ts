@@ -94,10 +94,11 @@ export function tripOf(
   const reloadsDone =
     plan.record?.events.filter(({ kind }) => kind === 'reload').length ?? 0;
   let current = reloadsDone + 1;
-  function beginsTrip({ id }: Stop): boolean {
+  function beginsTrip({ id }: Stop, index: number): boolean {
     const before = current;
     current = Math.max(current, plan.schedule?.calls[id]?.trip ?? current);
-    return current > before;
+    // A first trip that has lost all its stops needs no reload after it.
+    return current > before && (index > 0 || origin !== undefined);
   }
   return {
     origin: origin ?? { point: pointOf(plan.start) },

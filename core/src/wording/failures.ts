@@ -126,7 +126,7 @@ export function describeFailure(
     case 'too-big':
       return `The load of ${names} is more than the vehicle can carry. Divide it into smaller stops, or use a larger vehicle.`;
     case 'no-room':
-      return `There is no room for ${formatCount(failure.stopIds.length, 'stop')}: ${names}. ${advice('Let the vehicle reload, or share the stops among more vehicles', 'Remove or skip what does not fit')}.`;
+      return `There is no room for ${formatCount(failure.stopIds.length, 'stop')}: ${names}. ${advice('Let the vehicle reload, or give it fewer stops', 'Remove or skip what does not fit')}.`;
     case 'overload':
       return `In that order the vehicle is over its capacity${names && ` at ${names}`}.`;
     case 'not-collected':

@@ -5,7 +5,7 @@ import {
   formatNumber,
   hasLoad,
   type Leg,
-  type Load,
+  type Capacity,
   type Quantity,
   type Schedule,
   toUserUnits,
@@ -102,7 +102,7 @@ export function formatRoadGap(metres: number, units: Units): string {
 
 /** `480 kg · 2.5 m³ · 12 parcels`, with only the measures that it has. */
 export function formatLoad(
-  { weightKg, volumeM3, parcels }: Load,
+  { weightKg, volumeM3, parcels }: Capacity,
   units: Units
 ): string {
   function amount(value: number, quantity: Quantity): string {

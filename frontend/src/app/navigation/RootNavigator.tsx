@@ -66,6 +66,10 @@ export function RootNavigator(): ReactElement {
       <Stack.Screen name="OptimizedRoute">
         {screenOf(pages.OptimizedRoute)}
       </Stack.Screen>
+      <Stack.Screen name="StopSharing">
+        {screenOf(pages.StopSharing)}
+      </Stack.Screen>
+      <Stack.Screen name="Fleet">{screenOf(pages.Fleet)}</Stack.Screen>
       <Stack.Screen name="RouteRun">{screenOf(pages.RouteRun)}</Stack.Screen>
       <Stack.Screen name="ProofCapture">
         {screenOf(pages.ProofCapture)}

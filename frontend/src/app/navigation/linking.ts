@@ -15,6 +15,8 @@ export const linking: LinkingOptions<ScreenParams> = {
       AddressReview: 'routes/:routeId/review',
       PinEditor: 'routes/:routeId/pin/:stopId',
       OptimizedRoute: 'routes/:routeId/optimized',
+      StopSharing: 'routes/:routeId/share',
+      Fleet: 'routes/:routeId/fleet',
       RouteRun: 'routes/:routeId/run',
       ProofCapture: 'routes/:routeId/proof/:stopId',
       LoadingList: 'routes/:routeId/loading',

@@ -31,6 +31,10 @@ export const pages = {
       require('@/pages/address-review').AddressReviewPage,
   PinEditor: (): typeof import('@/pages/pin-editor').PinEditorPage =>
     require('@/pages/pin-editor').PinEditorPage,
+  StopSharing: (): typeof import('@/pages/stop-sharing').StopSharingPage =>
+    require('@/pages/stop-sharing').StopSharingPage,
+  Fleet: (): typeof import('@/pages/fleet').FleetPage =>
+    require('@/pages/fleet').FleetPage,
   VehicleEditor:
     (): typeof import('@/pages/vehicle-editor').VehicleEditorPage =>
       require('@/pages/vehicle-editor').VehicleEditorPage,

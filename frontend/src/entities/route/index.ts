@@ -13,6 +13,7 @@ export { loadedQuery, markLoaded } from './api/loadedStops';
 export { readPlansAhead } from './api/readAhead';
 export { loadRoadTable, writeRoadTable } from './api/roadTable';
 export { findCompletedStops } from './api/stopSearch';
+export { useFleet } from './model/useFleet';
 export { useRoutes } from './model/useRoutes';
 export { PlanGate } from './ui/PlanGate';
 export { markForDeletion, mergeRoute, type Merged } from './api/mergeRoute';

@@ -1,4 +1,6 @@
 export {
+  ROUTE_SCREENS,
+  showOverTabs,
   useAppNavigation,
   type AppNavigation,
   type ScreenParams,

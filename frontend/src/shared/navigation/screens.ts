@@ -1,5 +1,8 @@
 import {
+  CommonActions,
   useNavigation,
+  type NavigationAction,
+  type NavigationState,
   type NavigatorScreenParams,
 } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
@@ -21,6 +24,10 @@ export type ScreenParams = {
   AddressReview: { routeId: string; stopId?: string };
   PinEditor: { routeId: string; stopId: string };
   OptimizedRoute: { routeId: string };
+  /** `count` is how many of the route's vehicle to suggest. */
+  StopSharing: { routeId: string; count?: number };
+  /** Any route of the fleet, and a stop to select. */
+  Fleet: { routeId: string; stopId?: string };
   RouteRun: { routeId: string };
   ProofCapture: { routeId: string; stopId: string };
   LoadingList: { routeId: string };
@@ -36,4 +43,25 @@ export type AppNavigation = NativeStackNavigationProp<ScreenParams>;
 
 export function useAppNavigation(): AppNavigation {
   return useNavigation<AppNavigation>();
+}
+
+/** Where a route opens in each of its states. */
+export const ROUTE_SCREENS = {
+  draft: 'RouteEditor',
+  optimized: 'OptimizedRoute',
+  active: 'RouteRun',
+  completed: 'RouteDetail',
+} as const;
+
+/** Opens a screen and closes those that led to it, so that Back goes to the tabs. */
+export function showOverTabs<Name extends keyof ScreenParams>(
+  name: Name,
+  params: ScreenParams[Name]
+): (state: NavigationState) => NavigationAction {
+  return (state) =>
+    CommonActions.reset({
+      ...state,
+      index: 1,
+      routes: [state.routes[0], { name, params }],
+    });
 }

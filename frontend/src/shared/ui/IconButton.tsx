@@ -11,6 +11,8 @@ interface IconButtonProps {
   color?: Color;
   /** A disc, for use over the map. */
   floating?: boolean;
+  disabled?: boolean;
+  repeats?: boolean;
   testID?: string;
 }
 
@@ -20,17 +22,17 @@ export function IconButton({
   onPress,
   color,
   floating = false,
-  testID,
+  ...rest
 }: IconButtonProps): ReactElement {
   return (
     <Touchable
       aria-label={label}
       onPress={() => onPress()}
-      testID={testID}
+      {...rest}
       className={`size-touch items-center justify-center rounded-full ${floating ? 'border border-hairline bg-surface' : ''}`}
       style={floating ? shadows.floating : undefined}
     >
-      <Icon glyph={icon} size={22} color={color} />
+      <Icon glyph={icon} size={22} color={rest.disabled ? 'outline' : color} />
     </Touchable>
   );
 }

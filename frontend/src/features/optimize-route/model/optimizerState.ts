@@ -1,4 +1,9 @@
-import type { Failure, Plan } from '@route-optimizer/core/model';
+import type {
+  Failure,
+  Plan,
+  VehicleProfile,
+} from '@route-optimizer/core/model';
+import type { FleetGoal } from '@route-optimizer/core/planning';
 import type { Origin, RoadData } from '@route-optimizer/core/schedule';
 import type { Progress } from '@route-optimizer/core/travel';
 import { create } from 'zustand';
@@ -12,6 +17,7 @@ export type PlanRequest = {
   choose?: (before: Plan, found: Plan, roads: RoadData) => Promise<Plan>;
 } & (
   | { kind: 'insert'; stopIds: string[] }
+  | { kind: 'share'; vehicles: VehicleProfile[]; goal: FleetGoal }
   | { kind: 'optimize' | 'retime' | 'split' }
 );
 

@@ -10,21 +10,17 @@ import {
   optimizePlan,
   type Outcome,
   type Planned,
+  type PlanWithRoads,
   retimePlan,
+  sharePlan,
   splitPlan,
 } from '@route-optimizer/core/planning';
-import { RoadTable } from '@route-optimizer/core/travel';
 import { randomUUID } from 'expo-crypto';
-import {
-  changePlan,
-  loadPlan,
-  loadRoadTable,
-  writeRoadTable,
-} from '@/entities/route';
+import { changePlan, loadPlan, writeRoadTable } from '@/entities/route';
 import { getVehicle } from '@/entities/vehicle';
-import { nextTurn } from '@/shared/lib/turns';
 import { planningPorts } from '../api/planningPorts';
 import { isSameBasis } from './basis';
+import { loadJob } from './loadJob';
 import {
   reportProgress,
   type PlanRequest,
@@ -37,13 +33,15 @@ type PlanResult =
   | { kind: 'cancelled' }
   | { kind: 'failed'; setback: Setback; basis: Plan };
 
+type Success =
+  | Planned
+  | { kind: 'split'; plans: Plan[] }
+  | { kind: 'shared'; routes: (PlanWithRoads | null)[] };
+
 /** The background fetches under way, by route. */
 const prefetches = new Map<string, Promise<Outcome<{ kind: 'ready' }>>>();
 
-function perform(
-  request: PlanRequest,
-  job: Job
-): Promise<Outcome<Planned | { kind: 'split'; plans: Plan[] }>> {
+function perform(request: PlanRequest, job: Job): Promise<Outcome<Success>> {
   switch (request.kind) {
     case 'optimize':
       return optimizePlan(job, planningPorts);
@@ -51,30 +49,23 @@ function perform(
       return insertStops({ ...job, stopIds: request.stopIds }, planningPorts);
     case 'retime':
       return retimePlan(job, planningPorts);
+    case 'share': {
+      const { vehicles, goal } = request;
+      return sharePlan(
+        { ...job, vehicles, goal, newId: randomUUID },
+        planningPorts
+      );
+    }
     case 'split':
       return splitPlan({ ...job, newId: randomUUID }, planningPorts);
   }
 }
 
-async function loadJob(
-  routeId: string,
-  signal: AbortSignal
-): Promise<Job | null> {
-  // What is in memory would load within the tap, and hold up its answer.
-  await nextTurn();
-  const plan = await loadPlan(routeId);
-  if (!plan || signal.aborted) return null;
-  const [vehicle, table] = await Promise.all([
-    getVehicle(plan.route.vehicleProfileId),
-    loadRoadTable(routeId),
-  ]);
-  return {
-    plan,
-    vehicle,
-    table,
-    signal,
-    onProgress: (progress) => reportProgress(routeId, progress),
-  };
+function routesOf(outcome: Success & Pick<Job, 'table'>): PlanWithRoads[] {
+  if (outcome.kind === 'shared')
+    return outcome.routes.flatMap((route) => route ?? []);
+  const plans = outcome.kind === 'split' ? outcome.plans : [outcome.plan];
+  return plans.map((plan) => ({ plan, table: outcome.table }));
 }
 
 /** Keeps the road data that a draft has fetched, and marks the stops that no road serves. Nothing else changes. */
@@ -104,11 +95,11 @@ async function keepFindings(
 /** False, with nothing stored, when the route or its vehicle has changed since the job began. */
 async function keepResult(
   job: Job,
-  [first, ...sequels]: Plan[],
-  table: RoadTable | null,
+  routes: PlanWithRoads[],
   onStored: () => void
 ): Promise<boolean> {
   const { id, name } = job.plan.route;
+  const [{ plan: first }, ...others] = routes;
   let holds =
     JSON.stringify(getVehicle(job.vehicle.id)) === JSON.stringify(job.vehicle);
   await changePlan(
@@ -124,10 +115,10 @@ async function keepResult(
     },
     async (writer) => {
       if (!holds) return;
-      for (const sequel of sequels) await writer.put(sequel);
+      for (const { plan } of others) await writer.put(plan);
       // The first comes last, as it is the one about to be shown.
-      for (const { route } of [...sequels, first])
-        await writeRoadTable(writer, route.id, table);
+      for (const { plan, table } of [...others, routes[0]])
+        await writeRoadTable(writer, plan.route.id, table);
       writer.onCommit(onStored);
     }
   );
@@ -155,22 +146,27 @@ export function planRoute(
       ...job,
       plan: request.edit?.(job.plan) ?? job.plan,
       origin: request.origin?.(job.plan),
+      onProgress: (progress) => reportProgress(routeId, progress),
     });
-    if (outcome.kind !== 'planned' && outcome.kind !== 'split') {
+    if (
+      outcome.kind !== 'planned' &&
+      outcome.kind !== 'split' &&
+      outcome.kind !== 'shared'
+    ) {
       await keepFindings(job, outcome);
       return outcome.kind === 'cancelled'
         ? outcome
         : { kind: 'failed', setback: outcome, basis: job.plan };
     }
     if (signal.aborted) return { kind: 'cancelled' };
-    const plans = outcome.kind === 'split' ? outcome.plans : [outcome.plan];
+    const routes = routesOf(outcome);
     if (request.choose)
-      plans[0] = await request.choose(job.plan, plans[0], {
+      routes[0].plan = await request.choose(job.plan, routes[0].plan, {
         vehicle: job.vehicle,
         table: outcome.table,
       });
-    if (await keepResult(job, plans, outcome.table, onStored))
-      return { kind: 'planned', routeCount: plans.length };
+    if (await keepResult(job, routes, onStored))
+      return { kind: 'planned', routeCount: routes.length };
     // The screen that asked for new times asks again for the changed route.
     if (request.kind === 'retime') return { kind: 'cancelled' };
     return {

@@ -38,7 +38,14 @@ export function useOptimizer(
         );
         if (result.kind === 'failed') next = { ...result, request };
         if (result.kind !== 'planned') return;
-        if (result.routeCount > 1)
+        if (
+          request.kind === 'share' &&
+          result.routeCount < request.vehicles.length
+        )
+          toast(
+            `The day needs only ${result.routeCount} of the ${request.vehicles.length} vehicles.`
+          );
+        if (request.kind === 'split' && result.routeCount > 1)
           toast(`Split into ${result.routeCount} routes. This is the first.`);
       }, 'Could not optimize');
       if (!signal.aborted) useOptimizerStates.setState({ [routeId]: next });

@@ -19,6 +19,7 @@ import {
 import { describeSetback } from '../model/setbackNotice';
 import type { Optimizer } from '../model/useOptimizer';
 import { OptimizeProgress } from './OptimizeProgress';
+import { ShareOffer } from './ShareOffer';
 
 interface OptimizeStatusProps {
   plan: Plan;
@@ -65,7 +66,8 @@ export function OptimizeStatusView({
   }
   // Racing to windows that closed days ago can double a route's length.
   const offersOpeningHours =
-    remedy?.kind === 'split' &&
+    state.setback.kind === 'too-long' &&
+    !state.setback.atLeast &&
     statusOf(plan) === 'draft' &&
     stopsWithPlainWindows(plan).length > 0;
   async function repeatDaily(): Promise<void> {
@@ -78,6 +80,10 @@ export function OptimizeStatusView({
         style={{ maxHeight: height * MAX_HEIGHT_SHARE, flexGrow: 0 }}
         contentContainerClassName="gap-2"
       >
+        {state.setback.kind === 'no-room' &&
+          state.request.kind === 'optimize' &&
+          !plan.record &&
+          !plan.route.fleetId && <ShareOffer plan={plan} />}
         {offersOpeningHours && (
           <Banner
             tone="info"

@@ -1,4 +1,4 @@
-import { CommonActions, useIsFocused } from '@react-navigation/native';
+import { useIsFocused } from '@react-navigation/native';
 import {
   editRoute,
   isTimed,
@@ -14,6 +14,7 @@ import {
 import { hasParcels } from '@route-optimizer/core/running';
 import { useQuery } from '@tanstack/react-query';
 import {
+  useCallback,
   useDeferredValue,
   useEffect,
   useState,
@@ -29,11 +30,18 @@ import {
   useOptimizer,
   useRouteLines,
 } from '@/features/optimize-route';
-import { useAppNavigation, type ScreenParams } from '@/shared/navigation';
+import {
+  ROUTE_SCREENS,
+  showOverTabs,
+  useAppNavigation,
+  type ScreenParams,
+} from '@/shared/navigation';
 import { Button } from '@/shared/ui/Button';
 import { ShareRouteButton } from '@/widgets/route-share';
+import type { Offer } from '../model/advice';
 import { useManualOrder } from '../model/useManualOrder';
-import { OptimizedRouteScreen, type Offer } from './OptimizedRouteScreen';
+import { FleetNotice } from './FleetNotice';
+import { OptimizedRouteScreen } from './OptimizedRouteScreen';
 import { PlanningRests } from './PlanningRests';
 
 export function OptimizedRoutePage({
@@ -81,20 +89,7 @@ function MoveOn({
   useEffect(() => {
     if (!isFocused) return;
     if (status === 'draft') navigation.popTo('RouteEditor', { routeId });
-    else
-      navigation.dispatch((state) =>
-        CommonActions.reset({
-          ...state,
-          index: 1,
-          routes: [
-            state.routes[0],
-            {
-              name: status === 'active' ? 'RouteRun' : 'RouteDetail',
-              params: { routeId },
-            },
-          ],
-        })
-      );
+    else navigation.dispatch(showOverTabs(ROUTE_SCREENS[status], { routeId }));
   }, [isFocused, navigation, routeId, status]);
   return <View className="flex-1 bg-surface" />;
 }
@@ -129,6 +124,12 @@ function TimedRoute({
   );
   const { lines } = useRouteLines(useDeferredValue(plan), vehicle);
 
+  const showInFleet = useCallback(
+    (stopId: string) =>
+      navigation.navigate('Fleet', { routeId, stopId }, { pop: true }),
+    [navigation, routeId]
+  );
+
   function accept(offer: Offer): void {
     if (offer === 'rests') {
       onAskForRests();
@@ -146,7 +147,11 @@ function TimedRoute({
       );
     }
     forget();
-    optimizer.run({ kind: 'optimize', edit });
+    // A new departure is no reason to lose an order that may have been dragged.
+    optimizer.run({
+      kind: offer === 'opening-hours' ? 'optimize' : 'retime',
+      edit,
+    });
   }
 
   return (
@@ -158,6 +163,8 @@ function TimedRoute({
       lines={lines}
       lastMove={lastMove}
       printButton={<ShareRouteButton floating plan={plan} />}
+      fleetNotice={<FleetNotice plan={plan} />}
+      onPressHandOver={stored.route.fleetId ? showInFleet : undefined}
       onMove={move}
       onPressOffer={accept}
       onPressEditStop={(stopId) =>

@@ -1,12 +1,13 @@
 import {
   findStop,
-  lateVisits,
   type Plan,
   pointOf,
+  stopMatcher,
   type TimedPlan,
   type VehicleProfile,
 } from '@route-optimizer/core/model';
 import { type Formats, itineraryOf } from '@route-optimizer/core/wording';
+import Search from 'lucide-react-native/icons/search';
 import {
   useDeferredValue,
   useLayoutEffect,
@@ -19,20 +20,21 @@ import {
 import { View } from 'react-native';
 import { ActionBar } from '@/shared/ui/ActionBar';
 import { Badge } from '@/shared/ui/Badge';
+import { FindStopDialog, type FoundStop } from '@/shared/ui/FindStopDialog';
+import { IconButton } from '@/shared/ui/IconButton';
 import { MoveDialog } from '@/shared/ui/MoveDialog';
 import { Text } from '@/shared/ui/Text';
 import { MapSheet, planPins } from '@/widgets/route-map';
-import { summaryOf, type AdviceKind } from '../model/summary';
+import type { Advice, Offer } from '../model/advice';
+import { summaryOf } from '../model/summary';
 import { MoveBar, type MoveBarProps } from './MoveBar';
 import type { StopActions } from './StopCard';
 import { StopList, type StopListHandle } from './StopList';
 import { SummaryPanel } from './SummaryPanel';
 
-export type Offer = Exclude<AdviceKind, 'late' | 'road-gaps' | 'closed-roads'>;
-
 export interface OptimizedRouteScreenProps extends Pick<
   StopActions,
-  'onMove' | 'onPressEditStop'
+  'onMove' | 'onPressEditStop' | 'onPressHandOver'
 > {
   plan: TimedPlan;
   /** The part before this one of a split route. */
@@ -43,6 +45,8 @@ export interface OptimizedRouteScreenProps extends Pick<
   lastMove: MoveBarProps | null;
   /** Floats over the map. */
   printButton?: ReactNode;
+  /** Goes above the other advice. */
+  fleetNotice?: ReactNode;
   /** What the action bar holds. */
   children: ReactNode;
   onPressOffer: (offer: Offer) => void;
@@ -57,7 +61,9 @@ export function OptimizedRouteScreen({
   lines,
   lastMove,
   printButton,
+  fleetNotice,
   children,
+  onPressHandOver,
   onMove,
   onPressEditStop,
   onPressOffer,
@@ -68,6 +74,7 @@ export function OptimizedRouteScreen({
   // A tap on a pin leaves the map where it is, and a tap on a row takes it to the stop.
   const [focusId, setFocusId] = useState<string | null>(null);
   const [movingId, setMovingId] = useState<string | null>(null);
+  const [isFinding, setIsFinding] = useState(false);
   // After a move, the times are drawn before the map.
   const mapped = useDeferredValue(plan);
   const pins = useMemo(() => planPins(mapped), [mapped]);
@@ -97,9 +104,10 @@ export function OptimizedRouteScreen({
       onMove: (stopId, toIndex) => latest.current.onMove(stopId, toIndex),
       onPressEditStop: (stopId) => latest.current.onPressEditStop(stopId),
       onPressMove: setMovingId,
+      onPressHandOver,
       onPressStop: (stopId) => latest.current.toggle(stopId),
     }),
-    []
+    [onPressHandOver]
   );
 
   function select(stopId: string): void {
@@ -117,13 +125,20 @@ export function OptimizedRouteScreen({
     setFocusId(next);
   }
 
-  function follow(advice: AdviceKind): void {
-    if (advice === 'road-gaps')
-      showNext(plan.schedule.roadGaps.map(({ stopId }) => stopId));
-    else if (advice === 'closed-roads')
-      showNext(plan.schedule.closedRoads.map(({ stopId }) => stopId));
-    else if (advice === 'late') showNext(lateVisits(plan).map(({ id }) => id));
-    else onPressOffer(advice);
+  function follow(advice: Advice): void {
+    if ('stopIds' in advice) showNext(advice.stopIds);
+    else onPressOffer(advice.kind);
+  }
+
+  function find(query: string): FoundStop[] {
+    const matches = stopMatcher(query);
+    return itinerary.stops
+      .filter(({ stop }) => matches(stop))
+      .map(({ id, number, name, time, detail }) => ({
+        id,
+        title: name,
+        detail: `Stop ${number} at ${time.text} · ${detail}`,
+      }));
   }
 
   return (
@@ -138,7 +153,18 @@ export function OptimizedRouteScreen({
       }}
       onRecenter={() => setFocusId(null)}
       onPressBack={onPressBack}
-      actions={printButton}
+      actions={
+        <>
+          <IconButton
+            floating
+            icon={Search}
+            label="Search the stops"
+            onPress={() => setIsFinding(true)}
+            testID="optimized-route-find"
+          />
+          {printButton}
+        </>
+      }
       header={
         <View className="flex-row items-center gap-2">
           <View className="flex-1">
@@ -165,9 +191,20 @@ export function OptimizedRouteScreen({
         itinerary={itinerary}
         selectedId={selectedId}
         actions={actions}
-        summary={<SummaryPanel summary={summary} onPressAdvice={follow} />}
+        summary={
+          <SummaryPanel summary={summary} onPressAdvice={follow}>
+            {fleetNotice}
+          </SummaryPanel>
+        }
       />
       {lastMove && <MoveBar {...lastMove} />}
+      {isFinding && (
+        <FindStopDialog
+          find={find}
+          onPick={(stopId) => showNext([stopId])}
+          onClose={() => setIsFinding(false)}
+        />
+      )}
       {moving && (
         <MoveDialog
           row={{ name: moving.name, position: moving.number }}

@@ -16,6 +16,8 @@ export interface StopActions {
   onPressStop: (stopId: string) => void;
   onPressMove: (stopId: string) => void;
   onPressEditStop: (stopId: string) => void;
+  /** Only on a route that is one of several. */
+  onPressHandOver?: (stopId: string) => void;
   /** False when the move is refused. */
   onMove: (stopId: string, toIndex: number) => boolean;
 }
@@ -81,6 +83,8 @@ const Card = memo(function Card({
 }: CardProps): ReactElement {
   const { id, number: position } = row;
   const { isStacked } = metrics;
+  const { onPressHandOver } = actions;
+  const isCrowded = isStacked || onPressHandOver !== undefined;
   const edge = isLifted
     ? 'border-accent'
     : isSelected
@@ -173,7 +177,7 @@ const Card = memo(function Card({
             <Button
               compact
               variant="outline"
-              label={isStacked ? 'Move' : 'Move to position'}
+              label={isCrowded ? 'Move' : 'Move to position'}
               className="grow"
               onPress={() => actions.onPressMove(id)}
               testID="stop-move"
@@ -181,11 +185,21 @@ const Card = memo(function Card({
             <Button
               compact
               variant="outline"
-              label={isStacked ? 'Edit' : 'Edit stop'}
+              label={isCrowded ? 'Edit' : 'Edit stop'}
               className="grow"
               onPress={() => actions.onPressEditStop(id)}
               testID="stop-edit"
             />
+            {onPressHandOver && (
+              <Button
+                compact
+                variant="outline"
+                label={isStacked ? 'Give' : 'Other vehicle'}
+                className="grow"
+                onPress={() => onPressHandOver(id)}
+                testID="stop-hand-over"
+              />
+            )}
           </View>
         )}
       </View>

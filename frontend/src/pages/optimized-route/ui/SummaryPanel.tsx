@@ -1,17 +1,20 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Banner } from '@/shared/ui/Banner';
 import { Text } from '@/shared/ui/Text';
-import type { AdviceKind, Summary } from '../model/summary';
+import type { Advice } from '../model/advice';
+import type { Summary } from '../model/summary';
 
 interface SummaryPanelProps {
   summary: Summary;
-  onPressAdvice: (kind: AdviceKind) => void;
+  onPressAdvice: (advice: Advice) => void;
+  children?: ReactNode;
 }
 
 export function SummaryPanel({
   summary,
   onPressAdvice,
+  children,
 }: SummaryPanelProps): ReactElement {
   return (
     <View className="gap-2">
@@ -36,23 +39,33 @@ export function SummaryPanel({
               {summary.savings.text}
             </Text>
           )}
+          {summary.loads.map((text) => (
+            <Text key={text} variant="caption" testID="optimized-route-load">
+              {text}
+            </Text>
+          ))}
           <Text variant="caption" testID="optimized-route-conditions">
             {summary.conditions}
           </Text>
         </View>
       </View>
-      {summary.advice.map(({ kind, actionLabel, ...words }) => (
-        <Banner
-          key={kind}
-          {...words}
-          action={{
-            label: actionLabel,
-            onPress: () => onPressAdvice(kind),
-            testID: `optimized-route-${kind}-action`,
-          }}
-          testID={`optimized-route-${kind}`}
-        />
-      ))}
+      {children}
+      {summary.advice.map(
+        ({ kind, actionLabel, tone, title, message }, index) => (
+          <Banner
+            key={kind}
+            tone={tone}
+            title={title}
+            message={message}
+            action={{
+              label: actionLabel,
+              onPress: () => onPressAdvice(summary.advice[index]),
+              testID: `optimized-route-${kind}-action`,
+            }}
+            testID={`optimized-route-${kind}`}
+          />
+        )
+      )}
     </View>
   );
 }

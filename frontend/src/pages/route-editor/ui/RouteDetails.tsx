@@ -7,6 +7,7 @@ import {
   type VehicleProfile,
 } from '@route-optimizer/core/model';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import Truck from 'lucide-react-native/icons/truck';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AddressField } from '@/features/geocode-stops';
@@ -31,6 +32,8 @@ interface RouteDetailsProps {
   /** Optimize was tapped with no start. */
   asksForStart: boolean;
   onPressStop: (stop: Stop) => void;
+  /** Absent while there is nothing to share. */
+  onPressShare?: () => void;
 }
 
 const GOALS: Choice<RouteGoal>[] = [
@@ -44,6 +47,7 @@ export function RouteDetails({
   vehicles,
   asksForStart,
   onPressStop,
+  onPressShare,
 }: RouteDetailsProps): ReactElement {
   const { texts, choices, errors, location } = form;
   const saving = {
@@ -163,6 +167,14 @@ export function RouteDetails({
           testID="route-editor-goal"
         />
       </View>
+      {onPressShare && (
+        <LinkButton
+          icon={Truck}
+          label="Share among vehicles"
+          onPress={onPressShare}
+          testID="route-editor-share"
+        />
+      )}
     </View>
   );
 }

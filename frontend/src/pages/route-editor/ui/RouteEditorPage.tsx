@@ -18,7 +18,11 @@ import {
   useOptimizer,
   useRoadPrefetch,
 } from '@/features/optimize-route';
-import { useAppNavigation, type ScreenParams } from '@/shared/navigation';
+import {
+  ROUTE_SCREENS,
+  useAppNavigation,
+  type ScreenParams,
+} from '@/shared/navigation';
 import { attempt } from '@/shared/ui/prompts';
 import { needsReview } from '../model/stopBadges';
 import { useRouteForm } from '../model/useRouteForm';
@@ -52,7 +56,7 @@ function AlreadyStarted({
   useFocusEffect(
     useCallback(
       () =>
-        navigation.replace(status === 'active' ? 'RouteRun' : 'RouteDetail', {
+        navigation.replace(ROUTE_SCREENS[status], {
           routeId,
         }),
       [navigation, routeId, status]
@@ -112,6 +116,7 @@ function Editor({ plan }: { plan: Plan }): ReactElement {
       onPressImport={() => navigation.navigate('StopImport', { routeId })}
       onPressOptimize={() => optimizer.run()}
       onPressKeepOrder={() => optimizer.run({ kind: 'retime' })}
+      onPressShare={() => navigation.navigate('StopSharing', { routeId })}
       onPressResult={showResult}
       onPressDelete={() =>
         void askToDelete(

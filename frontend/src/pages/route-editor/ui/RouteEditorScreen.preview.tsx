@@ -36,6 +36,7 @@ function Editor({ plan }: { plan: Plan }): ReactElement {
       onPressImport={ignore}
       onPressOptimize={ignore}
       onPressKeepOrder={ignore}
+      onPressShare={ignore}
       onPressResult={ignore}
       onPressDelete={ignore}
       onPressBack={ignore}

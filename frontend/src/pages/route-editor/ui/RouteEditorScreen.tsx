@@ -47,6 +47,7 @@ interface RouteEditorScreenProps extends VisitActions {
   onPressImport: () => void;
   onPressOptimize: () => void;
   onPressKeepOrder: () => void;
+  onPressShare: () => void;
   onPressResult: () => void;
   onPressDelete: () => void;
   onPressBack: () => void;
@@ -71,6 +72,7 @@ export function RouteEditorScreen({
   onPressImport,
   onPressOptimize,
   onPressKeepOrder,
+  onPressShare,
   onPressResult,
   onPressDelete,
   onPressBack,
@@ -190,6 +192,11 @@ export function RouteEditorScreen({
                 plan={plan}
                 form={form}
                 vehicles={vehicles}
+                onPressShare={
+                  visits.length > 1 && !blocker && !plan.route.fleetId
+                    ? () => saveThen(onPressShare)
+                    : undefined
+                }
                 asksForStart={hasAskedWhy && blocker?.reason === 'no-start'}
                 onPressStop={onPressStop}
               />

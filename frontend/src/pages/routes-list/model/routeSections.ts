@@ -14,14 +14,20 @@ const GROUPS: Record<string, RouteStatus[]> = {
 };
 
 function sortKey({ route }: TalliedRoute): string {
-  return route.date + route.departTime + route.createdAt + route.id;
+  return route.date + route.departTime + route.createdAt;
 }
 
 /** The groups that hold a route, each with its latest departure first. */
 export function routeSections(routes: TalliedRoute[]): RouteSection[] {
   const listed = routes
     .filter(({ route, tally }) => !isUntouched(route, tally.visits))
-    .sort((a, b) => (sortKey(a) < sortKey(b) ? 1 : -1));
+    .sort((a, b) =>
+      sortKey(a) === sortKey(b)
+        ? a.route.name.localeCompare(b.route.name)
+        : sortKey(a) < sortKey(b)
+          ? 1
+          : -1
+    );
   return Object.entries(GROUPS)
     .map(([key, statuses]) => ({
       key,

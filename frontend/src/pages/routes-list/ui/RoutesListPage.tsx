@@ -8,17 +8,10 @@ import { askToDelete } from '@/features/delete-route';
 import { OpenRouteFileButton } from '@/features/transfer-routes';
 import { useServerStatus } from '@/shared/api';
 import { useOneAtATime } from '@/shared/lib/useOneAtATime';
-import { useAppNavigation } from '@/shared/navigation';
+import { ROUTE_SCREENS, useAppNavigation } from '@/shared/navigation';
 import { attempt, describeFailure } from '@/shared/ui/prompts';
 import { discardUntouchedDrafts } from '../model/untouchedDrafts';
 import { RoutesListScreen } from './RoutesListScreen';
-
-const SCREEN_BY_STATUS = {
-  draft: 'RouteEditor',
-  optimized: 'OptimizedRoute',
-  active: 'RouteRun',
-  completed: 'RouteDetail',
-} as const;
 
 export function RoutesListPage(): ReactElement {
   const navigation = useAppNavigation();
@@ -34,7 +27,7 @@ export function RoutesListPage(): ReactElement {
 
   const open = useCallback(
     ({ route, tally }: TalliedRoute) =>
-      navigation.navigate(SCREEN_BY_STATUS[tally.status], {
+      navigation.navigate(ROUTE_SCREENS[tally.status], {
         routeId: route.id,
       }),
     [navigation]

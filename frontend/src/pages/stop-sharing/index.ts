@@ -1,0 +1,1 @@
+export { StopSharingPage } from './ui/StopSharingPage';
