@@ -20,6 +20,9 @@ test('a double tap never presses what its first half brought up', async ({
 
   await page.getByTestId('address-notices-review').click();
   await doubleTap('address-review-suggestion-0');
+  await expect(page.getByTestId('address-review-address')).toHaveText(
+    '2 Ambiguous Road'
+  );
   await doubleTap('address-review-suggestion-0');
   await doubleTap('address-review-finish');
 

@@ -41,7 +41,9 @@ function StopPin({ plan, stop }: { plan: Plan; stop: Stop }): ReactElement {
       address={stop.address}
       isLocated={opened.stop.location.status === 'ok'}
       firstView={firstView(opened.plan, opened.stop, bounds)}
-      otherPins={planPins(opened.plan).filter(({ id }) => id !== stop.id)}
+      otherPins={planPins(opened.plan)
+        .filter(({ id }) => id !== stop.id)
+        .map((pin) => (pin.label ? { ...pin, kind: 'upcoming' } : pin))}
       busy={busy}
       onSave={(point) =>
         saveAndLeave(() => correctStop(stop, locatedAt(point)))

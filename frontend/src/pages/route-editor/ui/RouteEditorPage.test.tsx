@@ -68,6 +68,22 @@ test.each([
   expect((await saved()).route.name).toBe(renamed);
 });
 
+test('keeps the end address while the route returns to its start', async () => {
+  const { saved } = await open(draftPlan());
+  fireEvent.changeText(field('end'), '5 Garage Street');
+  fireEvent.press(field('return'));
+  await waitFor(async () =>
+    expect((await saved()).route.returnToStart).toBe(true)
+  );
+  fireEvent.press(field('return'));
+  await waitFor(async () =>
+    expect(await saved()).toMatchObject({
+      route: { returnToStart: false },
+      end: { address: '5 Garage Street' },
+    })
+  );
+});
+
 test('lets a screen reader move a stop', async () => {
   await open(draftPlan({ visits: [{}, {}, {}] }));
   fireEvent(screen.getByText('Stop 3'), 'accessibilityAction', {
