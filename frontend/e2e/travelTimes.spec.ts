@@ -59,6 +59,7 @@ test('On the demo town’s real roads, each hindrance is named and has a way out
     async function toggleTolls() {
       await page.goto(`${server.url}/settings`);
       await page.getByTestId('settings-vehicle-car').click();
+      await page.getByTestId('vehicle-editor-roads').click();
       await page.getByTestId('vehicle-editor-tolls').click();
       await page.getByTestId('vehicle-editor-save').click();
       await page.getByTestId('vehicle-editor').waitFor({ state: 'detached' });
