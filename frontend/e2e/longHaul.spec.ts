@@ -100,7 +100,9 @@ test('The second part of a split follows the first when that ends later', async 
     ),
   });
   await page.getByTestId('route-editor-optimize').click();
-  await expect(page.getByTestId('optimize-opening-hours')).toBeVisible();
+  await expect(page.getByTestId('optimize-failure')).toContainText(/at least/i);
+  // No order would fit, so opening hours cannot help.
+  await expect(page.getByTestId('optimize-opening-hours')).toBeHidden();
   await page.getByTestId('optimize-split').click();
   await page.getByTestId('map').waitFor();
   await page.getByTestId('optimized-route-opening-hours-action').click();
