@@ -19,7 +19,7 @@ const STYLE = `
   img { max-width: 48%; max-height: 220pt; margin: 6pt 1% 0 0; vertical-align: top }
   img[alt=Signature] { height: 130pt; object-fit: contain; border: ${RULE} }`;
 
-/** For the stop's customer, so it has nothing of the route, of other stops or of the office's notes. */
+/** For the stop's customer, so it has no other stop, and neither the office's notes nor its planned times. */
 export function proofHtml(
   plan: Plan,
   stop: Stop,
@@ -27,7 +27,8 @@ export function proofHtml(
   photos: Photos,
   formats: Formats
 ): string {
-  const rows = attemptRowsOf(plan, stop, proofs, formats);
+  const record = plan.record && { ...plan.record, promised: null };
+  const rows = attemptRowsOf({ ...plan, record }, stop, proofs, formats);
   const hours = formatHours(stop.hours, formats);
 
   function attemptHtml(row: AttemptRow, index: number): string {

@@ -25,6 +25,8 @@ export const ENTRIES = {
 
 const plainName = z.string().check(z.regex(PLAIN_NAME));
 
+const point = z.object({ lat: z.number(), lon: z.number() });
+
 const vehicle = z.custom<VehicleProfile>((value) => {
   const profile = value as VehicleProfile;
   return (
@@ -44,7 +46,7 @@ const proof = z.object({
   ),
   recipientName: z.string(),
   comment: z.string(),
-  position: z.nullable(z.object({ lat: z.number(), lon: z.number() })),
+  position: z.nullable(point),
 });
 
 /** All that a later release must keep of the manifest, for this one to know its files as newer. */
@@ -70,7 +72,11 @@ export const belongingsSchema = z.object({
 export const deviceSchema = z.object({
   settings: z.looseObject({ defaultVehicleId: z.optional(z.string()) }),
   vehicles: z.array(vehicle),
-  rows: rowsSchema,
+  rows: rowsSchema.check(
+    z.refine(({ address_corrections: corrections = [] }) =>
+      corrections.every(({ body }) => point.parse(JSON.parse(String(body))))
+    )
+  ),
 });
 
 export type DeviceData = z.infer<typeof deviceSchema>;

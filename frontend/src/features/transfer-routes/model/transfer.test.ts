@@ -430,6 +430,7 @@ describe('nothing changes', () => {
       ],
     ],
     ['a stop without tags', () => ['\\"tags\\":[],', '']],
+    ['a correction without a place', () => ['lat\\":1,', 'x\\":1,']],
     ['an impossible vehicle', () => ['"heightM":2.9', '"heightM":-1']],
   ])('for a well-formed file with %s', async (_, swap) => {
     const altered = await rewritten(file, (text) => text.replaceAll(...swap()));
