@@ -118,6 +118,7 @@ test('200 real addresses and a delivery are backed up, and restored in a new pro
     await expectPrompt(other, '1 route already here');
     expect(await photoFileSizes(other)).toEqual(await photoFileSizes(page));
     await other.goto(server.url);
+    await other.getByText('Baltimore County').click();
     await expectStop(other, 2);
     await deliver(other);
     await expectStop(other, 3);

@@ -22,7 +22,7 @@ import {
 } from '@/entities/route';
 import { getSettings, saveSettings } from '@/entities/settings';
 import { getVehicle, loadVehicles, storeVehicle } from '@/entities/vehicle';
-import { readTile } from '@/shared/map/tiles/tileStore';
+import { readDrawnTiles } from '@/shared/map/tiles/tileStore';
 import {
   DATA_FORMAT,
   DEVICE_TABLES,
@@ -254,7 +254,8 @@ describe('a route file', () => {
     expect(await routes()).toEqual({ Round: ['optimized', 'Truck (2) 4.2'] });
     expect(getVehicle('truck').heightM).toBe(3.2);
     expect((await loadRoadTable(id)).facts.vehicle.heightM).toBe(4.2);
-    expect([...(await readTile({ z: 14, x: 1, y: 2 })).data]).toEqual([7]);
+    const tiles = await readDrawnTiles([1, 2].map((y) => ({ z: 14, x: 1, y })));
+    expect(tiles.map(({ y, data }) => [y, ...data])).toEqual([[2, 7]]);
     await serve(id, 'Stop 1');
     const atNoon = await sent(id);
     await serve(id, 'Stop 2');

@@ -1,13 +1,21 @@
 import type { Point } from '@route-optimizer/core/geo';
+import { delay } from '../../lib/turns';
 import type { TileAddress } from '../messages';
 import { tilesForRoute } from './routeTiles';
 import { keepStreetTiles } from './streetTiles';
-import { readTile, writeTile, type StoredTile } from './tileStore';
+import {
+  readDrawnTiles,
+  readTile,
+  writeTile,
+  type StoredTile,
+} from './tileStore';
 
 export type CarriedTile = TileAddress & StoredTile;
 
 /** Leaves a route file small enough for an e-mail. */
 const MAX_CARRIED_BYTES = 10 * 2 ** 20;
+/** A route can be driven without its map, and the streets at its stops come first. */
+const MAX_WAIT_MS = 5000;
 
 /** A route's most useful tiles, for another device. With the server's `region`, missing ones are fetched first. */
 export async function storedTilesFor(
@@ -16,17 +24,16 @@ export async function storedTilesFor(
   region: string | undefined
 ): Promise<CarriedTile[]> {
   const wanted = await tilesForRoute(stops, lines);
-  // A route can be driven without its map.
-  if (region) await keepStreetTiles(wanted, region).catch(() => undefined);
-  const tiles: CarriedTile[] = [];
+  if (region)
+    await Promise.race([
+      keepStreetTiles(wanted, region).catch(() => undefined),
+      delay(MAX_WAIT_MS),
+    ]);
+  const stored = await readDrawnTiles(wanted);
   let bytes = 0;
-  for (const address of wanted) {
-    const stored = await readTile(address);
-    bytes += stored?.data.length ?? 0;
-    if (bytes > MAX_CARRIED_BYTES) break;
-    if (stored?.data.length) tiles.push({ ...address, ...stored });
-  }
-  return tiles;
+  return stored.filter(
+    ({ data }) => (bytes += data.length) <= MAX_CARRIED_BYTES
+  );
 }
 
 /** Another device's tile never replaces one from this device's server. */

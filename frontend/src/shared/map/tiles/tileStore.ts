@@ -31,6 +31,23 @@ export async function readTile(tile: TileAddress): Promise<StoredTile | null> {
   return row && { region: row.region, data: row.data ?? new Uint8Array() };
 }
 
+/** In the order given, and in one read, since each would wait behind a download's writes. */
+export async function readDrawnTiles(
+  tiles: TileAddress[]
+): Promise<(TileAddress & StoredTile)[]> {
+  const rows = await database.read((connection) =>
+    connection.getAllAsync<StoredTile & { position: number }>(
+      `SELECT wanted.key AS position, region, data FROM json_each(?) AS wanted
+       JOIN tiles ON tiles.key = wanted.value WHERE data IS NOT NULL ORDER BY position`,
+      [JSON.stringify(tiles.map(tileKey))]
+    )
+  );
+  return rows.map(({ position, ...stored }) => ({
+    ...tiles[position],
+    ...stored,
+  }));
+}
+
 /** An empty tile never replaces a drawn one, which a route from another region may need. */
 export async function writeTile(
   tile: TileAddress,
