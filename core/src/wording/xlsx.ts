@@ -44,7 +44,8 @@ const FIXED_PARTS = {
     <fills count="2"><fill><patternFill patternType="none"/></fill><fill><patternFill patternType="gray125"/></fill></fills>
     <borders count="1"><border/></borders>
     <cellStyleXfs count="1"><xf/></cellStyleXfs>
-    <cellXfs count="4">${[0, 49, 164, 165].map((format) => `<xf numFmtId="${format}" xfId="0" applyNumberFormat="1"/>`).join('')}</cellXfs></styleSheet>`,
+    <cellXfs count="4">${[0, 49, 164, 165].map((format) => `<xf numFmtId="${format}" xfId="0" applyNumberFormat="1"/>`).join('')}</cellXfs>
+    <cellStyles count="1"><cellStyle name="Normal" xfId="0" builtinId="0"/></cellStyles></styleSheet>`,
 };
 
 function sheetStart(columns: number): string {
