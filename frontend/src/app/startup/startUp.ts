@@ -5,7 +5,7 @@ import { loadAsync } from 'expo-font';
 import { finishDeletions } from '@/entities/route';
 import { loadSettings, saveSettings } from '@/entities/settings';
 import { loadVehicles } from '@/entities/vehicle';
-import { tidyOutbox } from '@/shared/lib/outbox';
+import { tidyOutbox } from '@/shared/outbox';
 import { NewerDatabaseError } from '@/shared/storage';
 import { attempt, describeFailure } from '@/shared/ui/prompts';
 import { driveToResume } from '../navigation/resume';

@@ -7,8 +7,7 @@ import { readProofs } from '@/entities/proof';
 import { loadPlan, readExtraNames } from '@/entities/route';
 import { getSettings } from '@/entities/settings';
 import { assertUnlocked } from '@/shared/entitlements';
-import { shareFile } from '@/shared/lib/outbox';
-import type { Append } from '@/shared/lib/outgoingFile';
+import { shareFile, type Append } from '@/shared/outbox';
 
 const WRITERS = { csv: csvWriter, xlsx: xlsxWriter };
 

@@ -1,6 +1,6 @@
 import { File } from 'expo-file-system';
 import { printAsync, printToFileAsync } from 'expo-print';
-import { shareFile } from '@/shared/lib/outbox';
+import { shareFile } from '@/shared/outbox';
 import { discardTemporary } from '@/shared/lib/temporaryFile';
 import { MARGIN_POINTS as MARGIN } from './html';
 

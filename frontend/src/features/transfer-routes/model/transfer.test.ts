@@ -22,7 +22,6 @@ import {
 } from '@/entities/route';
 import { getSettings, saveSettings } from '@/entities/settings';
 import { getVehicle, loadVehicles, storeVehicle } from '@/entities/vehicle';
-import { readDrawnTiles } from '@/shared/map/tiles/tileStore';
 import {
   DATA_FORMAT,
   DEVICE_TABLES,
@@ -39,6 +38,7 @@ jest.mock('expo-file-system', () => jest.requireActual('@test/fileSystem'));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 
+const { readDrawnTiles } = jest.requireActual('@/shared/map/tiles/tileStore');
 const { truck, van } = BUILT_IN_VEHICLES;
 const SERVER = { serverUrl: 'https://office.example', serverToken: 's3cret' };
 const DAMAGED = /damaged or incomplete.*Nothing was changed/;

@@ -6,7 +6,7 @@ import { Directory, Paths } from '@test/fileSystem';
 import { fileThatLeft, offerInPicker, takePhone } from '@test/phones';
 import { renderInApp } from '@test/render';
 import { planned } from '@test/workingDay';
-import { saveFile, shareFile, tidyOutbox } from '@/shared/lib/outbox';
+import { saveFile, shareFile, tidyOutbox } from '@/shared/outbox';
 import { BackupRows } from './BackupRows';
 
 jest.mock('expo-file-system', () => jest.requireActual('@test/fileSystem'));

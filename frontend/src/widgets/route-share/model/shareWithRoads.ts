@@ -4,7 +4,7 @@ import { gpxOf } from '@route-optimizer/core/wording';
 import { getVehicle } from '@/entities/vehicle';
 import { gatherRoadLines } from '@/features/optimize-route';
 import { sendRoute } from '@/features/transfer-routes';
-import { shareFile } from '@/shared/lib/outbox';
+import { shareFile } from '@/shared/outbox';
 import { storedTilesFor } from '@/shared/map';
 import { confirm } from '@/shared/ui/prompts';
 

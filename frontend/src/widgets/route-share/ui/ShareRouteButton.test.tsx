@@ -15,7 +15,6 @@ import { renderInApp } from '@test/render';
 import { act, planned, serve } from '@test/workingDay';
 import { loadPlan } from '@/entities/route';
 import { saveSettings } from '@/entities/settings';
-import { planningPorts } from '@/features/optimize-route/api/planningPorts';
 import { ShareProofButton } from '@/features/print-route';
 import { ShareRouteButton } from './ShareRouteButton';
 
@@ -44,6 +43,10 @@ jest.mock('expo-image-manipulator', () => ({
 jest.mock('@/shared/api/useServerStatus', () => ({
   useServerStatus: () => ({}),
 }));
+
+const { planningPorts } = jest.requireActual(
+  '@/features/optimize-route/api/planningPorts'
+);
 
 configure({ asyncUtilTimeout: 60_000 });
 

@@ -1,7 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Platform } from 'react-native';
 import { readPart, readWhole } from './pickedContent';
-import { discardTemporary } from './temporaryFile';
+import { discardTemporary } from '../temporaryFile';
 
 export interface PickedFile {
   name: string;

@@ -1,0 +1,1 @@
+export { type PickedFile, withPickedFile } from './pickedFile';

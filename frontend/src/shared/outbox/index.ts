@@ -1,0 +1,2 @@
+export { saveFile, shareFile, tidyOutbox } from './outbox';
+export type { Append, OutgoingFile } from './outgoingFile';
