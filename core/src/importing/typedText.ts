@@ -15,8 +15,27 @@ type PastedText =
 
 const MAX_LINE_CHARS = 20_000;
 const OPENING_LINES = 10;
-const NEXT_STOP =
-  /[ ,.;]*\b(?:next (?:stop|address)|arrêt suivant|prochain arrêt|(?:siguiente|pr[oó]xima) parada|prossima fermata|volgende stop|n(?:ä|ae)chster (?:stopp?|halt))\b[ ,.;:!]*/gi;
+const STOP_PHRASES = [
+  '(?:and |then |the )*next (?:stop|address)(?: is)?',
+  'n(?:ä|ae)chster? (?:stopp?|halt|adresse)',
+  'arrêt suivant|prochain arrêt|adresse suivante',
+  '(?:siguiente|pr[oó]xima) (?:parada|paragem|dirección)',
+  'prossima (?:fermata|tappa)|prossimo indirizzo',
+  'volgende? (?:stop|adres)',
+  'następny (?:przystanek|adres)',
+  'n[äæe]st[ae] (?:stopp?|adresse?)|seuraava (?:pysähdys|osoite)',
+];
+const NEXT_STOP = new RegExp(
+  `[ ,.;]*\\b(?:${STOP_PHRASES.join('|')})\\b[ ,.;:!]*`,
+  'gi'
+);
+
+/** In capitals these are a shop's name: `Last Stop Cafe`. */
+const COUNTED_STOP =
+  /[ ,.;]*\b(?:[Aa]nd |[Tt]hen? )*(?:[Ff]irst|[Ss]econd|[Tt]hird|[Ll]ast|[Ff]inal) (?:stop|address)(?: is)?\b[ ,.;:!]*/g;
+/** The end of a sentence or of a street's name, before a further house. */
+const BEFORE_HOUSE =
+  /(?:(?<=[a-z]{3})\.|(?<= (?:Street|Road|Avenue|Lane|Drive|Boulevard))) (?=\d+[a-z]? [A-Z]\w+ [A-Z])/g;
 
 /** Cells copied from a spreadsheet, or text under a header row, are a table. Anything else is a list. */
 export async function readPastedText(
@@ -52,7 +71,11 @@ export async function readPastedText(
 
 /** Dictation has no line breaks unless they are spoken, so "next stop" starts a new address too. Each item stands alone. */
 export async function readDictation(text: string): Promise<Reading> {
-  const lines = text.replace(NEXT_STOP, '\n').replace(/[.!?]+ *$/gm, '');
+  const lines = text
+    .replace(NEXT_STOP, '\n')
+    .replace(COUNTED_STOP, '\n')
+    .replace(BEFORE_HOUSE, ', ')
+    .replace(/[.!?]+ *$/gm, '');
   return readList(
     rowsOf(lines).filter(([line]) => line.trim()),
     ignoreProgress,

@@ -28,7 +28,7 @@ export const STREET_WORD =
   /\b(?:st|street|rd|road|ave?|avenue|blvd|boulevard|dr|drive|ln|lane|way|ct|court|pl|place|sq|square|ter|terrace|cir|circle|pkwy|parkway|hwy|highway|pike|trail|loop|close|crescent|row|mews|walk|rise|parade|quay|grove|gardens|alley|plaza|broadway|rue|quai|impasse|chemin)\b/;
 /** And here it follows the street. */
 export const STREET_OPENING =
-  /(?:^|[ ,])(?:rua|travessa|estrada|alameda|praca|largo|calle|avenida|avda|paseo|carrera|carrer|camino|via|viale|corso|piazza|vicolo|ul|ulica|aleja|strada|utca|улица|ул|проспект|пр-т|переулок|шоссе|вулиця|вул)[ .,]/;
+  /(?:^|[ ,])(?:rua|travessa|estrada|alameda|praca|largo|calle|avenida|avda|paseo|carrera|carrer|camino|via|viale|corso|piazza|vicolo|ul|ulica|aleja|al(?=\.)|os(?=\.)|strada|utca|улица|ул|проспект|пр-т|переулок|шоссе|вулиця|вул)[ .,]/;
 export const STREET_ENDING =
   /(?:strasse|str\.?|weg|platz|gasse|allee|ring|damm|ufer|steig|markt|straat|laan|gracht|plein|kade|gatan|vagen|gade|vej|veien|gata|katu)\.? ?\d/;
 /** `Alameda, CA 94501` is no street. */

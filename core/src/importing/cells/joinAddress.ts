@@ -55,9 +55,9 @@ export function joinAddress(
     else if (
       part === 'houseSuffix' &&
       parts.houseNumber &&
-      /^[a-z]$/i.test(text)
+      /^(?:[a-z]|bis|ter|quater|1\/2)$/i.test(text)
     )
-      parts.houseNumber += text;
+      parts.houseNumber += text.length > 1 ? ` ${text}` : text;
     // As Russian maps write one building of a house.
     else if (part === 'block' && parts.houseNumber)
       parts.houseNumber += ` к${text}`;
@@ -90,7 +90,9 @@ export function joinAddress(
           columnOf('houseNumber', columns) < columnOf('line1', columns) &&
           !STREET_ENDING.test(`${line} 1`)
         ) &&
-        /^(?:[A-Z]{1,2}-)?\d{4}/.test(parts.postcode ?? '') &&
+        /^(?:[A-Z]{1,2}-)?(?:\d{4}|\d\d-\d{3}|\d{3} \d\d)/.test(
+          parts.postcode ?? ''
+        ) &&
         !STREET_WORD.test(line));
   if (parts.houseNumber && lines.length > 0) {
     const isNumberFirst = continental

@@ -25,20 +25,21 @@ export const LOAD_UNITS: Record<keyof Load, Map<string, number>> = {
   weightKg: sizes({
     'kg kgs kilo kilos kilogram kilograms kilogramm кг': 1,
     'g gr gram grams gramm г': 0.001,
-    'lb lbs pound pounds': 0.45359237,
+    'lb lbs pound pounds #': 0.45359237,
     'oz ounce ounces': 0.028349523,
-    't tonne tonnes tonnen т': 1000,
+    't ton tons tonne tonnes tonnen toneladas tonnellate т': 1000,
   }),
   volumeM3: sizes({
     'm3 cbm cubicmeters cubicmetres м3': 1,
     'l ltr liter liters litre litres litros litri dm3 л': 0.001,
+    'gal gallon gallons': 0.003785412,
     'cm3 ml': 1e-6,
-    'ft3 cuft cft cf cubicfeet': 0.028316847,
+    'ft3 cuft cbf cft cf cubicfeet': 0.028316847,
     'in3 cuin cubicinches': 0.000016387,
     'yd3 cuyd cubicyards': 0.764554858,
   }),
   parcels: sizes({
-    'x pc pcs piece pieces parcel parcels package packages box boxes bag bags stk stück colis colli szt шт': 1,
+    'x pc pcs piece pieces parcel parcels package packages box boxes bag bags carton cartons ctn ctns case cases crate crates pallet pallets pkg pkgs stk stück paket pakete karton kartons palette paletten colis colli kolli bultos cajas caixas st stuks szt шт': 1,
   }),
 };
 const NAMES: Record<keyof Load, string> = {
@@ -46,7 +47,8 @@ const NAMES: Record<keyof Load, string> = {
   volumeM3: 'volume',
   parcels: 'number of parcels',
 };
-const AMOUNT = /^(\d[\d.,' ]*(?:e[+-]?\d+)?|[.,]\d+)(.*)$/;
+/** With the count of `2 x 15 kg`. */
+const AMOUNT = /^(?:(\d+) ?[x×*] ?)?(\d[\d.,' ]*(?:e[+-]?\d+)?|[.,]\d+)(.*)$/;
 const ROUGHLY = /^(?:~|ca\.?|approx\.?|about) ?/;
 /** One point two, or twelve hundred. */
 const UNCLEAR = /^[1-9]\d{0,2}[.,]\d{3}$/;
@@ -61,12 +63,17 @@ export function decimalMarkOf(text: string): DecimalMark | null {
   return last === '.' ? ',' : '.';
 }
 
-/** `2 lb 4 oz` is `36 oz`. */
+/** `2 lb 4 oz` is `36 oz`, and `120x80x100 cm` is `960000 cm3`. */
 function inOneUnit(text: string): string {
-  return text.replace(
-    /^(\d+) ?lbs?\.?,? (\d+(?:\.\d+)?) ?oz\.?$/,
-    (_, pounds, ounces) => `${pounds * 16 + Number(ounces)} oz`
-  );
+  return text
+    .replace(
+      /^(\d+) ?lbs?\.?,? (\d+(?:\.\d+)?) ?oz\.?$/,
+      (_, pounds, ounces) => `${pounds * 16 + Number(ounces)} oz`
+    )
+    .replace(
+      /^(\d+) ?[x×*] ?(\d+) ?[x×*] ?(\d+) ?(cm|m|in|ft)$/,
+      (_, length, width, height, unit) => `${length * width * height} ${unit}3`
+    );
 }
 
 export function readAmount(
@@ -76,7 +83,7 @@ export function readAmount(
   warn: Warn
 ): number {
   if (!text) return 0;
-  const [, number = '', suffix = ''] =
+  const [, count = '1', number = '', suffix = ''] =
     AMOUNT.exec(inOneUnit(folded(text).replace(ROUGHLY, ''))) ?? [];
   const digits = number.replace(/[' ]/g, '');
   const unit = suffix.replace(/[ .^]/g, '');
@@ -87,7 +94,9 @@ export function readAmount(
   // Taking it for the larger amount cannot overload a vehicle.
   const plain = digits.replace(/[.,]/g, (mark) => (mark === known ? '.' : ''));
   const amount =
-    Math.round(Number(plain || NaN) * (size ?? NaN) * LOAD_STEPS) / LOAD_STEPS;
+    Math.round(
+      Number(count) * Number(plain || NaN) * (size ?? NaN) * LOAD_STEPS
+    ) / LOAD_STEPS;
 
   if (!(amount <= MAX_LOAD) || (measure === 'parcels' && amount % 1 !== 0)) {
     warn(

@@ -36,9 +36,12 @@ function isStreetPart({ part }: AddressColumn): boolean {
   return part === 'line1' || part === 'fullAddress';
 }
 
-/** `5th Avenue` has a number, but not a house's. */
+/** `5th Avenue` and `Rua 25 de Março` have a number, but not a house's. */
 function lacksHouseNumbers(streets: string[]): boolean {
-  return mostly(streets, (street) => !/\d(?!\d|st|nd|rd|th)/i.test(street));
+  return mostly(
+    streets,
+    (street) => !/\d(?!\d|st|nd|rd|th| de |\. [a-z]{3})/i.test(street)
+  );
 }
 
 export function holdsPostcodes(sample: string[][], column: number): boolean {
@@ -86,7 +89,15 @@ function withHouseNumbers(
     return address;
   const streets = columnValues(sample, street.column);
   const header = headers[street.column] ?? UNKNOWN_HEADER;
-  if (!lacksHouseNumbers(streets)) return address;
+  const [next, afterNext] = headers.slice(street.column + 1);
+  // `Calle 45` and `Plein 1945` have a number of their own.
+  const isAmidAddress =
+    afterNext &&
+    isBareNumber(next) &&
+    isAddressPart(afterNext.meaning) &&
+    !mostly(streets, /^\d+ /) &&
+    holdsHouseNumbers(sample, street.column + 1);
+  if (!isAmidAddress && !lacksHouseNumbers(streets)) return address;
   // Named places have no numbers either.
   const isStreet =
     header.meaning === 'line1' ||

@@ -202,6 +202,13 @@ export function withUnnamedStreet(
         holds(column, isPlaceName) &&
         holdsHouseNumbers(sample, column + 1) &&
         !holdsPostcodes(sample, column + 1)
+    ) ??
+    free.find(
+      (column) =>
+        holds(column, isPlaceName) &&
+        /^(?:houseNumber|houseSuffix|streetAffix)$/.test(
+          headers[column - 1]?.meaning ?? ''
+        )
     );
   return street === undefined ? address : [street, ...address];
 }

@@ -4,6 +4,7 @@ import { parseOpenings } from '../hours/openingHours';
 import type { Columns } from './fields';
 import { addressKey, WEAK_RANK, type Header, type Party } from './headers';
 import type { Meaning } from './knownHeaders';
+import { labelColumns } from './labelColumns';
 import { hasStreetColumn, type Column } from './sampledColumns';
 
 const PARTY_ORDER: Party[] = [
@@ -31,11 +32,13 @@ export function columnsByHeader(headers: Column[]): Columns {
         (column.party !== 'sender' && column.party !== 'pickup')) &&
       !locatesAnother(column, owner)
   );
-  function best(meaning: Meaning): number[] {
+  function every(meaning: Meaning): number[] {
     return usable
       .filter((column) => column.meaning === meaning)
-      .slice(0, 1)
       .map(({ index }) => index);
+  }
+  function best(meaning: Meaning): number[] {
+    return every(meaning).slice(0, 1);
   }
   /** The best column, and those for a second window or another weekday. */
   function series(meaning: Meaning): number[] {
@@ -67,20 +70,16 @@ export function columnsByHeader(headers: Column[]): Columns {
     externalId: best('externalId'),
     windowStart: series('windowStart'),
     windowEnd: series('windowEnd'),
-    window: series('window').filter(
-      (column) => !hasEnds || holdsWindows(column)
-    ),
+    window: [
+      ...series('window').filter((column) => !hasEnds || holdsWindows(column)),
+      ...every('closed'),
+    ],
     date: best('deliveryDate'),
     serviceMin: best('service'),
     priority: best('priority'),
     tags: best('tags'),
-    note: usable
-      .filter(({ meaning }) => meaning === 'note')
-      .map(({ index }) => index)
-      .sort((a, b) => a - b),
-    phone: usable
-      .filter(({ meaning }) => meaning === 'phone')
-      .map(({ index }) => index),
+    note: every('note').sort((a, b) => a - b),
+    phone: every('phone'),
     task: [...best('task'), ...best('collectionFlag')].slice(0, 1),
     shipment: best('shipment'),
     collectFrom: owner?.party === 'pickup' ? [] : collectionAddress(all),
@@ -99,10 +98,15 @@ export function columnsByHeader(headers: Column[]): Columns {
   };
 }
 
-/** Where goods are collected on the way. One address for all rows is the depot instead. */
+/** Where goods are collected on the way. One address for several rows is more likely the depot. */
 function collectionAddress(all: Column[]): number[] {
   const parts = oneAddress(all.filter(({ party }) => party === 'pickup'));
-  const varies = parts.some(({ values }) => new Set(values).size > 1);
+  const rows = Math.max(...all.map(({ values }) => values.length));
+  const varies =
+    rows === 1 ||
+    parts.some(({ values }) => new Set(values).size > 1) ||
+    (parts.some(({ values }) => values.length > 0) &&
+      parts.every(({ values }) => values.length < rows));
   return hasStreetColumn(parts) && varies
     ? parts.map(({ index }) => index)
     : [];
@@ -249,47 +253,4 @@ function oneAddress(columns: Column[]): Column[] {
     full.rank >= WEAK_RANK ||
     (hasTown && street.values.length >= full.values.length);
   return best.filter((column) => column !== (keepsStreet ? full : street));
-}
-
-/** The recipient's name, or failing that the company. */
-function labelColumns(usable: Column[]): number[] {
-  const filled = usable.filter(({ values }) => values.length > 0);
-  function find(meaning: Meaning, parties: Party[]): Column | undefined {
-    return filled.find(
-      (column) => column.meaning === meaning && parties.includes(column.party)
-    );
-  }
-  for (const parties of [
-    ['recipient'],
-    ['unnamed', 'work'],
-    ['pickup', 'sender'],
-    ['payer'],
-  ] satisfies Party[][]) {
-    const [name, first, last] = (
-      ['name', 'firstName', 'lastName'] as const
-    ).map((meaning) => find(meaning, parties));
-    // German lists pair `Vorname` with `Name`, which is then the surname.
-    const isSurname =
-      first &&
-      !last &&
-      !name?.values.some((value) => value.includes(first.values[0]));
-    // And `Nombre` or `Nome` beside a surname is the first name.
-    const isForename =
-      last &&
-      !first &&
-      name?.isTranslated &&
-      !name.values[0].includes(last.values[0]);
-    const person = isForename
-      ? [name, last]
-      : first && (last || isSurname)
-        ? [first, last ?? name]
-        : [name ?? last];
-    const company = find('company', ['recipient', ...parties]);
-    const columns = [...person, company].flatMap(
-      (column) => column?.index ?? []
-    );
-    if (person.some(Boolean) || (company && parties[0] !== 'recipient'))
-      return columns;
-  }
-  return [];
 }

@@ -245,6 +245,11 @@ const EXPORTS: Record<string, [string[], object[]]> = {
     ],
     [
       {
+        address: '1 Yard Road, Reno',
+        task: 'collection',
+        windowStart: '06:00',
+      },
+      {
         address: '14 Quill Lane, Amherst',
         externalId: 'F1',
         windowStart: '09:00',

@@ -6,13 +6,10 @@ import {
   widthOf,
   type Sheet,
 } from '../sheet';
-import {
-  confirmedByEachOther,
-  knownHeader,
-  likelyHeader,
-  withSecondAddress,
-} from './headers';
+import { confirmedByEachOther, withSecondAddress } from './headers';
 import { byKeyword } from './keywords';
+import { knownHeader, likelyHeader } from './matchHeader';
+import { withOriginsAsPickups } from './origins';
 import { sampledColumns, type Column } from './sampledColumns';
 
 /** How far down a header row is looked for. */
@@ -48,18 +45,17 @@ export function headersOf(sheet: Sheet, headerRow: number | null): Column[] {
   const row = rows[headerRow];
   const known = headersByRow.get(row);
   if (known) return known;
-  const titles = withGroupTitles(row, rows[headerRow - 1] ?? []);
   const sample = sampleRows(sheet, headerRow);
+  const titles = withOriginsAsPickups(
+    withGroupTitles(row, rows[headerRow - 1] ?? []).map(cellLine),
+    sample
+  );
   const headers = sampledColumns(
     confirmedByEachOther(withSecondAddress(titles.map(likelyHeader))).map(
       (header, column) =>
         header.meaning
           ? header
-          : byKeyword(
-              header,
-              cellLine(titles[column]),
-              columnValues(sample, column)
-            )
+          : byKeyword(header, titles[column], columnValues(sample, column))
     ),
     sample
   );

@@ -2,6 +2,8 @@ import { LOAD_UNITS } from '../cells/loads';
 import { WEEKDAY_NAMES } from '../hours/timeWords';
 import { folded, wordsIn } from '../sheet';
 import type { Weekday } from '../../time';
+import { KNOWN_HEADERS, PARTY_WORDS } from './knownHeaders';
+import { TRANSLATED_HEADERS } from './translatedHeaders';
 
 export const SECOND_WORDS = wordsIn('s sec secs second seconds sek sekunden');
 export const MINUTE_WORDS = wordsIn(
@@ -22,9 +24,14 @@ const FILLER = new Set(
 );
 /** Words that tell a row's windows or phone numbers apart. */
 const COUNTING =
-  /^(?:\d|1st|2nd|3rd|first|second|morning|afternoon|evening|am|pm|vormittag|nachmittag)$/;
-const JOINED_PARTY =
-  /\b(liefer|versand|rechnungs|empfanger|empfaenger|absender|abhol|kunden|bezorg|aflever|factuur|ophaal|leverans|leverings|faktura|toimitus|laskutus)(?=adres|anschrift|str|ort|plz|postleitzahl|land|name|zeit|hinweis|fenster|osoite|tijd|tid|aika)/;
+  /^(?:\d|1st|2nd|3rd|first|second|morning|afternoon|evening|am|pm|vormittag|nachmittag|matin|apresmidi|manana|manha|tarde|mattina|pomeriggio|ochtend|middag|rano)$/;
+const KNOWN = new Set(
+  [KNOWN_HEADERS, TRANSLATED_HEADERS].flatMap(Object.values).flatMap(wordsIn)
+);
+const OWNERS = new Set([
+  'kunden',
+  ...Object.values(PARTY_WORDS).flatMap(wordsIn),
+]);
 
 /** As databases shorten their columns' names. */
 const ABBREVIATIONS = new Map(
@@ -49,13 +56,13 @@ export function headerWords(text: string): string[] {
   return folded(
     text
       .replace(/^q?\d\d?[._):-]+ ?(?=\D)/i, '')
+      .replace(/(gew.*)\bto\W*$/i, '$1t')
       .replace('#', ' number ')
       .replace('№', ' номер ')
       .replace(/\bn\.? ?[º°]/i, ' numero ')
       .replace(/([a-z]|^[A-Z]{2}(?=[A-Z][a-z]))([A-Z])/g, '$1 $2')
   )
-    .replace(/\bde la? |\bde l['’]/, '')
-    .replace(JOINED_PARTY, '$1 ')
+    .replace(/\bde la? |\bde l['’]|\bpara [ao] /, '')
     .replace(
       /^(shipping|billing|delivery|recipient|shipto|billto)(?=[a-z]{3})/,
       '$1 '
@@ -64,13 +71,34 @@ export function headerWords(text: string): string[] {
       verb === 'sold' ? verb : `${verb}to`
     )
     .replace(
-      /(ship(?=.from)|drop(?=.off)|pick(?=.up)|post(?=.code|.town)|\bcu(?:bic)?(?=\W+[fimy]))[\W_]+/g,
+      /(apres(?=.midi)|ship(?=.from)|drop(?=.off)|pick(?=.up)|post(?=.code|.town)|\bcu(?:bic)?(?=\W+[fimy]))[\W_]+/g,
       '$1'
     )
     .replace(/(\D)0(\d)$/, '$1$2')
     .split(/[^a-z\d\u0370-\u04ff]+/)
     .filter(Boolean)
-    .map((word) => ABBREVIATIONS.get(word) ?? word);
+    .flatMap((word) => ABBREVIATIONS.get(word) ?? partsOf(word));
+}
+
+/** German, Dutch and the Nordic languages join whose it is to what it is: `Lieferort`, `Leveringspostnr`. */
+function partsOf(word: string): string[] {
+  if (KNOWN.has(word)) return [word];
+  for (let at = 3; at < word.length - 1; at++) {
+    const [head, tail] = [word.slice(0, at), word.slice(at)];
+    const owner = [head, head.replace(/s$/, '')].find((each) =>
+      OWNERS.has(each)
+    );
+    if (owner && KNOWN.has(tail) && (tail.length > 2 || tail === 'by'))
+      return [owner, tail];
+    if (
+      KNOWN.has(head) &&
+      OWNERS.has(tail) &&
+      tail.length > 7 &&
+      !OWNERS.has(word)
+    )
+      return [head, tail];
+  }
+  return [word];
 }
 
 /** `t` and `l` are units only after another word. */

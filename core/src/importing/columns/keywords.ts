@@ -1,8 +1,10 @@
+import { parseTask } from '../cells/loads';
 import { parseMoment } from '../hours/moments';
 import { parseOpenings } from '../hours/openingHours';
-import { exactMatch, WEAK_RANK, type Header } from './headers';
+import { WEAK_RANK, type Header } from './headers';
 import { headerWords, weekdayIn, withoutCounting } from './headerWords';
 import type { Meaning } from './knownHeaders';
+import { exactMatch } from './matchHeader';
 
 /** `Shift start`, `Lunch hours` and `Item weight` are not the stop's. */
 const OF_SOMETHING_ELSE =
@@ -26,6 +28,19 @@ function isHours(value: string): boolean {
   return /\d/.test(value) && parseOpenings(value, null) !== null;
 }
 
+/** Under `Shipping method`, a pickup is the customer's own. */
+const OF_THE_CUSTOMER =
+  /^(?:method|option|mode|fulfill?ment|shipping|versand|versandart|delivery|status)$/;
+
+function namesTasks(words: string[], values: string[]): boolean {
+  return (
+    !words.some((word) => OF_THE_CUSTOMER.test(word)) &&
+    words.some((word) => exactMatch(word)?.meaning === 'task') &&
+    values.length > 0 &&
+    values.every((value) => value.length > 1 && parseTask(value))
+  );
+}
+
 /** The first that fits wins: `Hours from` is a start. */
 const FITTING_VALUES: [Meaning, (value: string) => boolean][] = [
   ['windowStart', isTimeOfDay],
@@ -44,6 +59,11 @@ export function byKeyword(
 ): Header {
   const all = headerWords(title);
   if (all.some((word) => OF_SOMETHING_ELSE.test(word))) return header;
+  if (namesTasks(all, values))
+    return { ...header, meaning: 'task', rank: WEAK_RANK };
+  // A Polish `Kod` may be any code, but no other has this shape.
+  if (all[0] === 'kod' && values.some((value) => /^\d\d-\d{3}$/.test(value)))
+    return { ...header, meaning: 'postcode', rank: WEAK_RANK };
   const words = withoutCounting(all);
   const meanings = words.map((word) => exactMatch(word)?.meaning);
   const [meaning] =

@@ -1,4 +1,5 @@
 import type { AddressPart } from '../cells/address';
+import { wordsIn } from '../sheet';
 
 export type Meaning =
   | AddressPart
@@ -12,6 +13,7 @@ export type Meaning =
   | 'window'
   | 'deliveryDate'
   | 'weekdays'
+  | 'closed'
   | 'vagueDate'
   | 'service'
   | 'priority'
@@ -31,6 +33,7 @@ export type Meaning =
   | 'depot'
   | 'orderStatus'
   | 'cancelled'
+  | 'deliveryMethod'
   | 'item'
   | 'irrelevant';
 
@@ -48,7 +51,7 @@ export const KNOWN_HEADERS: Record<Meaning, string> = {
   fullAddress: `fulladdress completeaddress formattedaddress formatted address addresses adress addr stopaddress
     postaladdress mailingaddress siteaddress jobaddress serviceaddress locationaddress propertyaddress
     adresse adressen anschrift`,
-  houseNumber: `housenumber housenum house addressnumber addressnum addressno addrnum addnumber stnum stnumber addrhousenumber civicnumber streetnum streetnr houseno housenr streetnumber streetno buildingnumber buildinghousenumber housenamenumber hausnummer hausnr hnr`,
+  houseNumber: `housenumber housenum house addressnumber addressnum addressno addrnum addnumber stnum stnumber addrhousenumber civicnumber streetnum streetnr houseno housenr streetnumber streetno buildingnumber buildinghousenumber housenamenumber hausnummer hausnr hnr haus`,
   houseSuffix: `housenumbersuffix housenumberaddition housenumberextension hausnummernzusatz hausnummerzusatz hausnrzusatz`,
   block: `korpus`,
   flat: `apartment apt aptsuite aptunit aptnumber aptno apartmentnumber apartmentsuite suite flat flatnumber unitnumber unit wohnung`,
@@ -91,10 +94,13 @@ export const KNOWN_HEADERS: Record<Meaning, string> = {
     zeitfensterbis zeitfensterende zeitbis uhrzeitbis spatestens spaetestens bis ende closing openuntil opento closesat schliesst`,
   window: `timewindow timewindows window arrivalwindow appointmentwindow timeslot slot timeframe timerange openinghours openingtimes openhours
     businesshours storehours operatinghours hoursofoperation hoursopen receivinghours dayshours daysandhours tw hours time times zeitfenster
-    zeitraum offnungszeiten oeffnungszeiten uhrzeit zeit`,
+    fenster zeitraum offnungszeiten oeffnungszeiten uhrzeit zeit`,
   deliveryDate: `deliverydate deliverydatetime deliveryday dateofdelivery dropoffdate scheduleddate scheduledate servicedate visitdate
     appointmentdate fulfillmentdate fulfilmentdate routedate windowdate lieferdatum liefertermin liefertag termin tourdatum`,
   weekdays: `daysopen opendays openingdays daysofoperation days weekdays weekday dayofweek day wochentag wochentage`,
+  closed: `closed closedon closedday closeddays daysclosed dayclosed dayoff closedfrom closeduntil closedto closedbetween closedforlunch
+    lunch lunchbreak lunchtime lunchstart lunchend lunchfrom lunchto
+    geschlossen ruhetag ruhetage mittagspause mittagspausevon mittagspausebis`,
   // As often the day of ordering as the day of delivery.
   vagueDate: `date datum`,
   service: `servicetime serviceduration timeatstop stopduration stoptime duration visitduration jobduration estduration
@@ -115,21 +121,22 @@ export const KNOWN_HEADERS: Record<Meaning, string> = {
   phone: `phone phonenumber phoneno phonenum telephone telephonenumber tel telno mobile mobilephone mobilenumber cell cellphone
     contactnumber phonevalue telefon telefonnummer telefonnr telnr mobil handy mobiltelefon rufnummer`,
   weight: `totalweight orderweight grossweight weight wt loadweight packageweight parcelweight mass
-    gesamtgewicht bruttogewicht gewicht kg kgs kilos lb lbs pounds grams`,
+    gesamtgewicht bruttogewicht ladegewicht gewicht gew kg kgs kilos lb lbs pounds grams`,
   weightUnit: `weightunit weightunits weightuom gewichtseinheit`,
-  volume: `totalvolume ordervolume volume vol cube gesamtvolumen volumen m3 cbm cuft ft3 cubicfeet cubicmeters cubicmetres litres liters`,
+  volume: `totalvolume ordervolume volume vol cube gesamtvolumen ladevolumen volumen m3 cbm cuft ft3 cubicfeet cubicmeters cubicmetres litres liters`,
   parcels: `totalparcels totalpackages parcels parcelcount numberparcels noparcels packages packagecount numberpackages nopackages
     numpackages noitems numberitems pkgs pieces numberpieces pcs boxes numberboxes cartons cases totes bags crates pallets pakete anzahlpakete paketanzahl
-    packstucke paletten quantity qty load demand anzahl menge`,
+    packstucke lademenge paletten quantity qty load demand anzahl menge`,
   task: `stoptype tasktype jobtype ordertype visittype servicetype pickupordelivery pickupdelivery deliverypickup deliveryorpickup
     pickupdropoff deliverycollection collectiondelivery deliveryorcollection collectionordelivery type task action activity kind pd coldel delcol
     auftragsart typ art`,
   collectionFlag: `ispickup pickup iscollection collection collect abholung`,
-  shipment: `shipmentkey pair pairid pairkey pairnumber pairing paar shipment shipmentid shipmentnumber shipmentno shipmentref
+  shipment: `shipmentkey pair pairid pairkey pairnumber pairing paar relatedorder relatedorderid relatedorderno linkedorder linkedjob shipment shipmentid shipmentnumber shipmentno shipmentref
     shipmentreference sendung`,
   depot: `isdepot depot`,
   orderStatus: `orderstatus status fulfillmentstatus fulfilmentstatus financialstatus paymentstatus bestellstatus auftragsstatus`,
   cancelled: `cancelledat canceledat cancelled canceled iscancelled storniert storniertam`,
+  deliveryMethod: `shippingmethod shippingmethodtitle shippingmethodname deliverymethod deliveryoption fulfillmenttype fulfillmentmethod versandart`,
   item: `lineitemname lineitemsku sku item itemname itemtitle itemnumber product productname artikel
     artikelnummer artikelname`,
   // Near enough to a known header to mislead the fuzzy match.
@@ -143,15 +150,15 @@ export const PARTY_WORDS = {
   recipient: `shipping ship shipto shipment delivery deliver deliverto recipient destination dest dst dropoff
     consignee receiver post postto liefer lieferung anlieferung lieferadresse lieferanschrift versand versandadresse
     empfanger empfaenger empfangers empf recv drop livraison destinataire envio entrega destinatario
-    destino consegna spedizione bezorg aflever ontvanger leverans leverings mottagare modtager mottaker toimitus vastaanottaja
+    destino consegna spedizione bezorg bezorging verzending verz aflever los entlade ontvanger leverans leverings mottagare modtager mottaker toimitus vastaanottaja
     dostawy odbiorca odbiorcy dodaci doruceni prijemce szallitasi cimzett livrare destinatar доставки получатель получателя
     отримувач παραδοσης teslimat alici`,
   payer: `billing bill billto buyer payment payer invoice sold rechnung rechnungs rechnungsadresse
     rechnungsanschrift kaufer kaeufer kaufers facturation facturacion fatturazione
-    cobranca faturacao factuur faktura laskutus fakturacni szamlazasi facturare плательщика fatura`,
+    cobranca comprador faturacao factuur facturatie fact faktura betaling laskutus fakturacni szamlazasi facturare плательщика fatura`,
   sender: `sender shipper shipfrom seller origin return warehouse store vendor absender expediteur remitente remetente
     mittente afzender nadawcy отправителя`,
-  pickup: `pickup collection collect abholung abhol enlevement collecte recogida coleta recolha ritiro ophaal odbioru забора`,
+  pickup: `pickup collection collect abholung abhol enlevement collecte recogida coleta recolha ritiro ophaal afhaal laad lade belade hamt hente afhentning nouto odbioru забора`,
   home: `home privat`,
   work: `business work geschaftlich`,
   other: `other weitere weiteres`,
@@ -159,8 +166,8 @@ export const PARTY_WORDS = {
 
 /** Words that name a party only before an address part or a name: `To City`, but not `To Time`. */
 export const PARTY_PREFIXES = {
-  recipient: 'to la sa kl',
-  payer: 'ra po',
+  recipient: 'to la lf sa kl',
+  payer: 'r ra re rg po',
   sender: 'from send',
 };
 
@@ -169,4 +176,6 @@ export const RECIPIENT_WORDS = `recipient consignee receiver buyer empfanger emp
   ontvanger mottagare modtager mottaker vastaanottaja odbiorca prijemce cimzett получатель отримувач alici primatelj primalac prejemnik gavejas sanemejs saaja`;
 
 /** A house number in an address, and otherwise an ID. */
-export const NUMBER_WORDS = `number num no nr nummer numero nro numer cislo numar номер αριθμος broj`;
+export const BARE_NUMBERS = wordsIn(
+  `number num no nr nummer numero nro numer cislo numar номер αριθμος broj`
+);

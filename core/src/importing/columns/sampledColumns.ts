@@ -10,7 +10,7 @@ import {
 } from '../hours/openingHours';
 import { parseRange } from '../hours/ranges';
 import { columnValues } from '../sheet';
-import { WEAK_RANK, type Header } from './headers';
+import { isBareNumber, WEAK_RANK, type Header } from './headers';
 import { loneUnit, MINUTE_WORDS, SECOND_WORDS } from './headerWords';
 import type { Meaning } from './knownHeaders';
 
@@ -27,7 +27,26 @@ export function sampledColumns(
   headers: Header[],
   sample: string[][]
 ): Column[] {
+  // Without its letter, 12B would be found at 12.
+  function isHouseLetter({ meaning, key }: Header, index: number): boolean {
+    const number = headers[index - 1];
+    if ((meaning && key !== 'bis') || !number) return false;
+    const values = columnValues(sample, index);
+    return (
+      (number.meaning === 'houseNumber' ||
+        (isBareNumber(number) && headers[index - 2]?.meaning === 'line1')) &&
+      values.every((value) => /^(?:[a-h]|bis|ter)$/i.test(value)) &&
+      values.length > 0 &&
+      // A zone or a class is given for every row, a letter for a few.
+      (values.length < sample.length || key === 'bis')
+    );
+  }
   return headers
+    .map((header, index): Header =>
+      isHouseLetter(header, index)
+        ? { ...headers[index - 1], meaning: 'houseSuffix', key: '' }
+        : header
+    )
     .map((header, index) => ({
       ...header,
       unit: header.unit || loneUnit(sample[0]?.[index] ?? ''),
@@ -80,8 +99,16 @@ function correctedByValues(
       countedTimeUnit(ends.flatMap((end) => end.values)) === 1;
     if (isInSeconds) return { ...column, meaning: 'service', unit: 's' };
   }
+  const hasTimes = all.some((other) => other.meaning?.startsWith('window'));
+  if (meaning === 'closed') {
+    const fits =
+      (hasTimes || !key.startsWith('lunch')) &&
+      values.some(
+        (value) => isNoDate(value) && /\D/.test(value) && readsAsTime(value)
+      );
+    return fits ? column : { ...column, meaning: null };
+  }
   if (meaning === 'weekdays') {
-    const hasTimes = all.some((other) => other.meaning?.startsWith('window'));
     const fits = hasTimes && values.some(parseWeekdays);
     return {
       ...column,
@@ -200,7 +227,7 @@ function pairsStops({ key, values }: Column, all: Column[]): boolean {
     (value) => parseTask(value) === 'collection' || isYes(value)
   );
   return (
-    /^pa|key$/.test(key) ||
+    /^pa|^related|^linked|key$/.test(key) ||
     (hasCollections && new Set(values).size < tasks.length)
   );
 }

@@ -7,7 +7,7 @@ import type { Meaning } from './knownHeaders';
  * Bulgarian, Lithuanian, Latvian and Estonian.
  */
 export const TRANSLATED_HEADERS: Partial<Record<Meaning, string>> = {
-  line1: `rue voie nomrue nomvoie numéroetrue calle nombrevía nombrecalle nomerua nomevia calleynúmero dirección1 rua logradouro endereço1 morada1 via indirizzo1
+  line1: `rue voie nomrue nomvoie libellévoie numéroetrue calle nombrevía nombrecalle nomerua nomevia calleynúmero dirección1 rua logradouro endereço1 morada1 via indirizzo1
     straat straatnaam straatenhuisnummer adres1 gata gatuadress gatunamn vej vejnavn gade gateadresse gatenavn katu katuosoite lähiosoite
     ulica ulicainumer ulice utca közterület strada
     улица вулиця οδός sokak cadde
@@ -23,7 +23,7 @@ export const TRANSLATED_HEADERS: Partial<Record<Meaning, string>> = {
     nrdomu numerdomu nrbudynku numerbudynku číslopopisné číslodomu házszám
     дом номердома будинок kapıno binano
     kućnibroj kbr hišnaštevilka namonr namas mājasnr maja majanumber`,
-  houseSuffix: `toevoeging huisnummertoevoeging huisletter bokstav indicerépétition`,
+  houseSuffix: `toevoeging toev huisnummertoevoeging huisletter bokstav bokst bogstav indicerépétition indice`,
   block: `корпус корп`,
   flat: `appartement appt app piso pisodepto depto apto apartamento númerointerior numint noint interno
     bus lägenhet lgh lejlighed leilighet asunto
@@ -31,11 +31,13 @@ export const TRANSLATED_HEADERS: Partial<Record<Meaning, string>> = {
     квартира кв daire
     stan апартамент butonr butas dzīvoklis korter`,
   line2: `complément complémentadresse bâtiment dirección2 complemento compl endereço2 morada2 indirizzo2 adres2`,
-  line3: `puerta escalier étage andar piano`,
-  district: `quartier barrio colonia bairro freguesia frazione wijk dzielnica район mahalle`,
+  line3: `escalier escalera scala`,
+  line4: `étage planta andar piano våning etasje`,
+  line5: `puerta dør`,
+  district: `quartier barrio colonia bairro freguesia frazione wijk dzielnica wieś район mahalle`,
   city: `ville commune localité ciudad localidad población municipio alcaldía delegación comuna cidade localidade concelho città comune località
     plaats woonplaats gemeente stad postort poststed sted bynavn kaupunki postitoimipaikka paikkakunta
-    miejscowość miasto město obec város település oraș localitate
+    miejscowość miasto poczta město obec város település oraș localitate
     город населённыйпункт місто πόλη şehir ilçe
     població ciutat municipi grad mjesto naselje град населеномясто miestas pilsēta linn`,
   state: `provincia estado uf provincie województwo megye județ область регион il`,
@@ -60,21 +62,21 @@ export const TRANSLATED_HEADERS: Partial<Record<Meaning, string>> = {
   company: `société entreprise raisonsociale empresa razónsocial razãosocial nomefantasia azienda ragionesociale
     bedrijf bedrijfsnaam företag virksomhed yritys nazwafirmy společnost cégnév компания организация`,
   externalId: `numérocommande ncommande nocommande commande réfcommande réfclient codeclient commandenuméro códcliente códigocliente codicecliente pedido númeropedido npedido nopedido idpedido referencia folio guía númeroguía albarán númeroalbarán encomenda númeroencomenda ordine numeroordine nordine riferimento
-    ordernummer kundnr klantnummer referentie referens ordrenummer ordrenr tilausnumero
+    ordernummer kundnr klantnummer referentie referens ordrenummer ordrenr ordre tilausnumero
     nrzamówienia numerzamówienia zamówienie čísloobjednávky objednávka rendelésszám comandă nrcomandă numărcomandă
     номерзаказа заказ номерзамовлення замовлення αριθμόςπαραγγελίας siparişno
     número nro numer číslo număr номер αριθμός
     brojnarudžbe narudžba naročilo поръчка užsakymonr pasūtījumanr tellimus`,
   phone: `numérotéléphone portable teléfono teléf telf tfno móvil celular telefone telemóvel cellulare
-    telefoon telefoonnummer mobiel tlf puhelin puhelinnumero
+    telefoon telefoonnummer telnummer mobiel tlf puhelin puhelinnumero
     nrtelefonu numertelefonu telefonszám
     телефон тел номертелефона τηλέφωνο
     mobitel telefonas tālrunis`,
-  windowStart: `heuredébut début débutcréneau ouverture desde horadesde horainicio horamínima inicio apertura horáriodesde horárioinicial janelainício abertura dalle orainizio inizio
+  windowStart: `heuredébut début débutcréneau ouverture desde horadesde horainicio horamínima inicio apertura horáriodesde horárioinicial janelainício abertura dalle dalleore orainizio inizio
     van vanaf tijdvan begintijd starttijd från tidigast fra tidligst alkaen
     od godzinaod časod
     с от времяс`,
-  windowEnd: `heurefin fin fincréneau fermeture hasta horahasta horafin horamáxima cierre até horafim fim horáriofinal janelafim alle orafine chiusura
+  windowEnd: `heurefin fin fincréneau fermeture hasta horahasta horafin horamáxima cierre até horafim fim horáriofinal janelafim alle alleore orafine chiusura
     tot tijdtot eindtijd till senast til senest mennessä
     do godzinado časdo
     до по времядо`,
@@ -87,18 +89,19 @@ export const TRANSLATED_HEADERS: Partial<Record<Meaning, string>> = {
     leverdatum bezorgdatum afleverdatum leveransdatum leveringsdato toimituspäivä
     datadostawy datumdoručení datalivrare датадоставки teslimattarihi`,
   weekdays: `jours joursouverture días giorni dagen dagar dni дни`,
+  closed: `fermé jourfermeture joursfermeture pausedéjeuner cerrado díacierre fechado giornochiusura pausapranzo gesloten przerwa stängt lukket stengt`,
   vagueDate: `fecha data dato päivämäärä дата ημερομηνία tarih`,
   service: `durée tempsservice tempsarrêt duración tiemposervicio duração temposerviço tempoatendimento durata sosta
-    duur stoptijd servicetijd stopptid servicetid varighed kesto
+    duur lostijd stoptijd servicetijd stopptid servicetid varighed kesto
     czasobsługi czaspostoju длительность времяобслуживания süre`,
   priority: `priorité prioridad prioridade priorità prioriteit prioritet priorytet prioritás prioritate приоритет öncelik`,
   tags: `étiquettes etiquetas etichette taggar tagi štítky теги метки`,
   note: `remarque remarques commentaire commentaires consignes nota notas observaciones comentario comentarios instrucciones referencias observação observações obs instruções istruzioni
-    opmerking opmerkingen notitie anteckning anteckningar bemærkning merknad lisätiedot
+    opmerking opmerkingen notitie anteckning anteckningar meddelande besked melding bemærkning merknad lisätiedot
     uwagi komentarz notatka poznámka megjegyzés observații
     комментарий примечание коментар σχόλια παρατηρήσεις notlar açıklama
     observacions napomena opombe бележка pastabos piezīmes märkused`,
-  weight: `poids peso vikt vægt vekt paino waga masa hmotnost váha súly tömeg greutate вес масса вага βάρος ağırlık
+  weight: `poids peso laadgewicht vikt vægt vekt paino waga masa hmotnost váha súly tömeg greutate вес масса вага βάρος ağırlık
     pes težina teža тегло svoris svars kaal`,
   volume: `cubagem inhoud volym volum rumfang tilavuus objętość objem térfogat объём обєм όγκος hacim`,
   parcels: `colis nombrecolis nbcolis bultos paquetes númerobultos volumes pacotes colli numerocolli ncolli

@@ -1,5 +1,6 @@
 import { EVERY_DAY } from '../../model';
 import type { Weekday } from '../../time';
+import { around, closureIn } from './closures';
 import { meansAnyTime, type DateOrder } from './moments';
 import { parseRanges, plainHours, type MomentRange } from './ranges';
 import {
@@ -19,7 +20,13 @@ export interface Opening {
   ranges: MomentRange[];
 }
 
+type DayOpening = Opening & { weekdays: Weekday[] };
+
 const LONGEST_HOURS = 500;
+const ALWAYS: Opening = {
+  weekdays: null,
+  ranges: [{ start: null, end: null }],
+};
 const DAY_SETS: [RegExp, string][] = [
   [new RegExp(EVERY_DAY_WORDS, 'g'), '{1}-{7}'],
   [new RegExp(WORKDAY_WORDS, 'g'), '{1}-{5}'],
@@ -39,7 +46,7 @@ const DAY_RUN = new RegExp(
   `(?:${RANGE_OPENING} |on )?(\\{\\d\\}(?:(?: ?[-,/&+] ?| |,? ${AND} )\\{\\d\\})*)`
 );
 const CLOSED_BEFORE_DAYS = new RegExp(`${CLOSED} ${DAY_RUN.source}[).]?$`);
-const IS_CLOSED = new RegExp(`^(?:${CLOSED}|off)$`);
+const IS_CLOSED = new RegExp(`^(?:${CLOSED}|off|zu)$`);
 const PUNCTUATION = new RegExp(`^[ ,;:|/()]+|(?: ${AND})?[ ,;:|/()]*$`, 'g');
 
 /** Reads `9-12, 2-5pm` and `Mon-Fri 10-4; Sat 9-1`. Null unless the whole text is understood. */
@@ -54,6 +61,8 @@ export function parseOpenings(
   );
   const ranges = parseRanges(text, order);
   if (ranges) return [{ weekdays: null, ranges }];
+  const interrupted = parseInterrupted(text, order);
+  if (interrupted) return interrupted;
   const withSets = DAY_SETS.reduce(
     (all, [words, days]) => all.replace(words, days),
     text
@@ -65,6 +74,29 @@ export function parseOpenings(
     if (openings) return openings;
   }
   return null;
+}
+
+/** `8-5 (closed 12-1)`. A closure holds for all the hours before it, or else for those after it. */
+function parseInterrupted(
+  text: string,
+  order: DateOrder | null
+): Opening[] | null {
+  const closure = closureIn(text);
+  if (!closure) return null;
+  const [open = [ALWAYS], others = []] = [closure.before, closure.after]
+    .filter(Boolean)
+    .map((part) => parseOpenings(part, order));
+  if (!open || !others) return null;
+  const parted = open.map(({ weekdays, ranges }) => ({
+    weekdays,
+    ranges: ranges.flatMap((range) => around(range, closure.gap)),
+  }));
+  const isCut = parted.some(({ ranges }, at) =>
+    ranges.some((range) => !open[at].ranges.includes(range))
+  );
+  return isCut && parted.every(({ ranges }) => ranges.length > 0)
+    ? [...parted, ...others]
+    : null;
 }
 
 /** The days of a text such as `Mon/Wed`, which names no time. */
@@ -110,7 +142,7 @@ function parseNumbered(text: string): Opening[] | null {
   if (pieces[0] && pieces[pieces.length - 1]) return null;
   const toTimes = pieces[0] ? -1 : 1;
 
-  const openings: { weekdays: Weekday[]; ranges: MomentRange[] }[] = [];
+  const openings: DayOpening[] = [];
   for (let at = 1; at < pieces.length; at += 2) {
     const [weekdays, times] = [daysOf(pieces[at]), pieces[at + toTimes]];
     const ranges = meansAnyTime(times) ? [] : parseRanges(times, null);
@@ -119,12 +151,29 @@ function parseNumbered(text: string): Opening[] | null {
     else return null;
   }
   const open = openings
-    .map(({ weekdays, ranges }) => ({
-      weekdays: weekdays.filter((day) => !closed.includes(day)),
-      ranges,
-    }))
+    .map((opening) => {
+      const elsewhere = openings
+        .filter((other) => isException(other, opening))
+        .flatMap(({ weekdays }) => weekdays);
+      return {
+        ...opening,
+        weekdays: opening.weekdays.filter(
+          (day) => ![...closed, ...elsewhere].includes(day)
+        ),
+      };
+    })
     .filter(({ weekdays }) => weekdays.length > 0);
   return open.length > 0 ? open : null;
+}
+
+/** After `Mon-Fri 9-5`, `Wed 9-12` replaces that day's hours, while `Wed 6-8pm` adds to them. */
+function isException(opening: DayOpening, rule: DayOpening): boolean {
+  return (
+    opening.weekdays.length < rule.weekdays.length &&
+    rule.ranges.some((range) =>
+      opening.ranges.some((own) => around(range, own)[0] !== range)
+    )
+  );
 }
 
 export function meansClosed(text: string): boolean {

@@ -75,9 +75,29 @@ export function parseRanges(
     )
       continue;
     const others = parseRanges(rest, order);
-    return others && [range, ...others];
+    const both = others?.length === 1 && bothLimits(range, others[0]);
+    return both ? [both] : others && [range, ...others];
   }
   return null;
+}
+
+/** `after 10, before 2` is one window, and `before 10 or after 3` two. */
+function bothLimits(
+  first: MomentRange,
+  second: MomentRange
+): MomentRange | null {
+  const [from, until] = first.start ? [first, second] : [second, first];
+  if (from.end || until.start || (from === second && lacksHalf(from.start)))
+    return null;
+  const range = { start: from.start, end: until.end };
+  const [start, end] = [range.start?.time, settledEnd(range)?.time];
+  // In `after 3 or before 10` the 3 is in the afternoon.
+  const startsLater =
+    lacksHalf(range.start) &&
+    range.start.time < '06:00' &&
+    lacksHalf(range.end) &&
+    range.end.time >= '08:00';
+  return start && end && start < end && !startsLater ? range : null;
 }
 
 export function inAfternoon(moment: Moment): Moment {

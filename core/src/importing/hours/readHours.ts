@@ -1,12 +1,7 @@
-import {
-  ANY_TIME,
-  EVERY_DAY,
-  MAX_WINDOW_DAYS,
-  MAX_WINDOWS,
-  type TimeWindow,
-} from '../../model';
-import { daysBetween, type Weekday } from '../../time';
+import { ANY_TIME, EVERY_DAY, MAX_WINDOWS } from '../../model';
+import type { Weekday } from '../../time';
 import type { Candidate, Warn } from '../candidate';
+import { around } from './closures';
 import {
   hasDate,
   meansAnyTime,
@@ -28,6 +23,7 @@ import {
   settledStart,
   type MomentRange,
 } from './ranges';
+import { ALL_DAY, windowOf } from './windowOf';
 
 /** A pair of columns for a window's ends, or one cell that holds whole windows. */
 export type WindowCells = (
@@ -35,6 +31,8 @@ export type WindowCells = (
 ) & {
   /** Given by a header such as `Monday`. */
   weekday?: Weekday | null;
+  /** The days or hours are those to avoid, as under `Lunch break`. */
+  isClosed?: boolean;
 };
 
 /** What the rest of a file tells about the times in a row. */
@@ -44,8 +42,9 @@ export interface TimeStyle {
   uses24Hours: boolean;
 }
 
+type DayRange = MomentRange & Pick<Opening, 'weekdays'>;
+
 const NO_RANGE: MomentRange = { start: null, end: null };
-const ALL_DAY: TimeWindow = { start: '00:00', end: '23:59', endsAfterDays: 0 };
 /** Without am or pm, an hour before this is seldom meant as the morning. */
 const EARLIEST_MORNING = '06:00';
 /** Nor are `after 6` and `by 6`. */
@@ -61,12 +60,17 @@ export function readHours(
   const { dateOrder } = style;
   const openDays = parseWeekdays(dayText);
   const day = openDays ? null : readDay(dayText, dateOrder, warn);
-  const filled = cells.filter((cell) => textOf(cell));
+  const filled = cells.filter((cell) => textOf(cell) && !cell.isClosed);
+  const closures = cells
+    .filter((cell) => cell.isClosed)
+    .map(textOf)
+    .filter((text) => text && !/^(?:no|none|keine?r?)$/i.test(text));
   if (filled.length === 0 && (openDays || (day?.time ?? '00:00') !== '00:00'))
     filled.push({ text: dayText });
-  if (filled.length === 0 && !day) return { hours: ANY_TIME, date: null };
+  if (filled.length + closures.length === 0 && !day)
+    return { hours: ANY_TIME, date: null };
 
-  const ranges: (MomentRange & Pick<Opening, 'weekdays'>)[] = [];
+  let ranges: DayRange[] = [];
   for (const cell of filled) {
     for (const opening of readOpenings(cell, dateOrder, warn)) {
       const weekdays =
@@ -82,6 +86,8 @@ export function readHours(
       }
     }
   }
+  for (const text of closures)
+    ranges = withoutClosure(ranges, text, style, warn);
 
   const moments = [...ranges.flatMap(({ start, end }) => [start, end]), day];
   const dated = moments.find(hasDate);
@@ -129,6 +135,31 @@ export function readWrittenHours(
     { dateOrder: null, uses24Hours: false },
     warn
   );
+}
+
+function withoutClosure(
+  ranges: DayRange[],
+  text: string,
+  style: TimeStyle,
+  warn: Warn
+): DayRange[] {
+  const days = parseWeekdays(text);
+  const written = parseRange(text, null);
+  const gap = written && inLikelyHalf(written, text, style, warn);
+  const open = ranges.length > 0 ? ranges : [{ ...NO_RANGE, weekdays: null }];
+  const left = open.flatMap((range) => {
+    if (gap) return around(range, gap).map((part) => ({ ...range, ...part }));
+    const weekdays = (range.weekdays ?? EVERY_DAY).filter(
+      (day) => days && !days.includes(day)
+    );
+    return weekdays.length > 0 ? [{ ...range, weekdays }] : [];
+  });
+  if (left.length > 0) return left;
+  warn(
+    'bad_time',
+    `"${text}" is not a closing time that fits the stop's hours, so it was left out.`
+  );
+  return ranges;
 }
 
 function textOf(cell: WindowCells): string {
@@ -238,43 +269,4 @@ function warnOfLostParts(moments: (Moment | null)[], warn: Warn): void {
       'time_zone',
       `The time zone (${zone}) was left out: the window is read as the stop's local time.`
     );
-}
-
-function windowOf(range: MomentRange, warn: Warn): TimeWindow | null {
-  const opensAtMidnight = range.start?.time === '24:00';
-  if (opensAtMidnight)
-    warn('bad_time', 'A window cannot start at 24:00, so it has no start.');
-  const start = opensAtMidnight ? null : (range.start?.time ?? null);
-  const end = range.end?.time ?? null;
-  const [from, to] = [range.start?.date, range.end?.date];
-  const days = from && to ? daysBetween(from, to) : 0;
-
-  if (days > 0 && days <= MAX_WINDOW_DAYS)
-    return {
-      start: start ?? ALL_DAY.start,
-      end: end ?? ALL_DAY.end,
-      endsAfterDays: days,
-    };
-  if (days !== 0) {
-    const fault = days < 0 ? 'ends before it starts' : 'is longer than a year';
-    warn(
-      'bad_time',
-      `The window from ${from} to ${to} ${fault}, so only its start is kept.`
-    );
-    return start ? { start, end: null, endsAfterDays: 0 } : null;
-  }
-  // Exports write 00:00 twice for "no window".
-  if (start === end && (start ?? '00:00') === '00:00') return null;
-  if (start === end)
-    warn(
-      'zero_length_window',
-      `The window starts and ends at ${start}, so it is added as one minute long.`
-    );
-  const isOvernight = start !== null && end !== null && end < start;
-  if (isOvernight)
-    warn(
-      'window_ends_next_day',
-      `The window ${start}–${end} is read as ending the next day. Check that this is meant.`
-    );
-  return { start, end, endsAfterDays: Number(isOvernight) };
 }

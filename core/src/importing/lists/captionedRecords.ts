@@ -1,5 +1,6 @@
 import { hasStreet } from '../cells/address';
-import { isOtherParty, knownHeader } from '../columns/headers';
+import { isOtherParty } from '../columns/headers';
+import { knownHeader } from '../columns/matchHeader';
 import { LINE_BREAK } from '../sheet';
 import { captionOf, phoneIn } from './lineExtras';
 

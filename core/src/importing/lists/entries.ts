@@ -18,6 +18,7 @@ export interface LineEntry extends ListEntry {
   /** The lines that it is made of. */
   rows: number[];
   task?: StopTask;
+  shipment?: string;
   note: string;
   /** The window or hours written beside the address. */
   times: string;
@@ -55,6 +56,7 @@ export function orderOf({
   label,
   phone = '',
   task = 'delivery',
+  shipment = '',
   note,
   times,
   doubts,
@@ -80,6 +82,7 @@ export function orderOf({
       label,
       phone,
       task,
+      shipment,
       note,
       serviceMin: null,
       lat: point?.lat ?? null,

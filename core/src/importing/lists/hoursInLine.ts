@@ -1,14 +1,15 @@
 import { hasStreet } from '../cells/address';
+import { closureIn } from '../hours/closures';
 import { parseMoment } from '../hours/moments';
 import { parseOpenings, weekdayNamed } from '../hours/openingHours';
 import { plainHours } from '../hours/ranges';
 import * as words from '../hours/timeWords';
 
-const LIMIT = `(?:${words.ONLY_BEFORE}|${words.ONLY_AFTER}|between|zwischen)`;
+const LIMIT = `(?:${words.ONLY_BEFORE}|${words.ONLY_AFTER}|between|zwischen|entre|tra|tussen|miedzy|mell[aeo][nm])`;
 const CLOCK = String.raw`\d:\d\d|\d ?(?:[ap]\.?m|uhr|uur)\b|\d ?h(?:\d\d|\b)(?=.*\dh)|\dh\d\d\b|\d\.\d\d ?- ?\d\d?\.\d\d(?!\d)`;
 /** No address holds these. */
 const SURE_TIME = new RegExp(
-  `${CLOCK}|(?:^|[ (])${LIMIT} (?:${words.BEFORE_CLOCK} ){0,2}(?:noon|\\d\\d?h?(?:$|[),]| (?:and|und|to) \\d))`
+  `${CLOCK}|(?:^|[ (])${LIMIT} (?:${words.BEFORE_CLOCK} ){0,2}(?:noon|\\d\\d?h?(?:$|[),]| (?:${words.AND}|${words.RANGE_JOINT}) (?:${words.BEFORE_CLOCK} )?\\d))`
 );
 /** Hours after a weekday or in brackets, and otherwise house numbers. */
 const BARE_RANGE = /(?:^|[ (])\d\d? ?(?:-|to) ?\d\d?h?(?:$|[ ),;])/;
@@ -27,6 +28,12 @@ const DOUBTFUL_DAY = new RegExp(
 const ENGLISH_DAY = /^(?:mon|tue|wed|thu|fri|sat|sun)/i;
 /** In `1012 AB 12` nothing starts at noon. */
 const AFTER_DUTCH_POSTCODE = /\b[A-Z]{2} \d\d?(?=$|,)/;
+/** Times after `do not ring` or before `not possible` may be those to avoid. In capitals these are names: `Pas de Calais`. */
+const NEGATION = String.raw`\b(?:[Nn]ot|NOT|no|[Nn]ever|[Dd]on['’]t|can['’]?n?o?t|out|[Cc]losed|nicht|keine?|pas|niet|geen|nie|non|não|inte|ikke)\b`;
+const NEGATED_AHEAD = new RegExp(`${NEGATION}[^\\d,.;]{0,25}$`);
+const NEGATED_BEHIND = new RegExp(
+  `^${NEGATION}(?: (?:at |zu )?(?:home|hause|in|da|possible|möglich|available|deliver\\w+))?$`
+);
 const MAX_WORDS = 80;
 const MAX_TRIMMED = 4;
 
@@ -59,7 +66,10 @@ export function splitTimes(line: string): TimedLine {
           all.slice(end),
         ].map((part) => part.join(' '));
         const split = splitAround(before, times, after);
-        if (split) return split;
+        if (split)
+          return NEGATED_AHEAD.test(before) || NEGATED_BEHIND.test(after)
+            ? untimed
+            : split;
       }
     }
     from = to;
@@ -106,6 +116,10 @@ function splitAround(
   )
     return null;
   const [head, tail] = [trimmed(before), trimmed(after)];
+  const hasClosure = closureIn(plainHours(times)) !== null;
+  // `on` is no Swedish Wednesday before a date, and `closed` belongs to the hours behind it.
+  if (/ (?:on|to|do|so)$/.test(times) && tail) return null;
+  if (hasClosure && /\D$/.test(times) && BARE_RANGE.test(tail)) return null;
   // The house has its number already, and `2-3` is more likely a floor and door.
   const followsTown =
     /^(?:[6-9]|1\d)\b/.test(times) &&
@@ -115,12 +129,16 @@ function splitAround(
     !tail;
   if (
     !mentionsTime(times) &&
-    !(openings && /\d/.test(times) && (hasDays || isBracketed || followsTown))
+    !(
+      openings &&
+      /\d/.test(times) &&
+      (hasDays || isBracketed || followsTown || hasClosure)
+    )
   )
     return null;
 
   const takesHouseNumber =
-    /^\d\d? /.test(written) &&
+    /^\d\d?(?:-\d\d?(?= [a-z]{4}))? /i.test(written) &&
     (UNIT_WORD.test(head) ||
       (head !== '' && !/\d/.test(head + tail) && hasStreet(`${head} 1`)));
   const takesNextNumber =

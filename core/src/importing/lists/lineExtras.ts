@@ -1,4 +1,5 @@
 import type { StopTask } from '../../model';
+import { hasStreet } from '../cells/address';
 
 /** What a messenger puts before each copied message: `[25/03/2027, 08:12] Sam: `. */
 const CHAT_STAMP =
@@ -20,8 +21,19 @@ const TRAILING_PHONE = new RegExp(
 const LONG_ZIP = /^\d{5}-\d{4}$/;
 const INSTRUCTION =
   /^(?:[Ll]eave|[Rr]ing|[Cc]all|[Kk]nock|[Bb]uzz|[Pp]lease|[Uu]se|[Bb]eware|[Dd]o|[Dd]on't|[Bb]itte) [a-z]|^(?:[Gg]ate |[Dd]oor )?[Cc]ode:? #?\d/;
-const TASK =
-  /^(?:(?:pick[ -]?up|collect(?:ion)?|abholung)(?: (\d+ [a-z]+))?(?: from| at| bei|:| [-–])|(deliver|delivery|drop(?:[ -]?off)?|lieferung)(?: (\d+ [a-z]+))?(?: to| at| an|:| [-–])):? (.+)$/i;
+const COLLECT =
+  'pick[ -]?up|p/?u|collect(?:ion)?|abhol(?:ung|en)|enl[eè]vement|recog(?:ida|er)|coleta|recolha|ritiro|ophalen|odbi[oó]r|(?:upp)?hämtning|afhentning|henting|nouto';
+const DELIVER =
+  'deliver(?:y| it)?|drop(?:[ -]?off)?|lieferung|livraison|entrega|consegna|bezorgen|dostawa|leverans|levering|toimitus';
+const TASK = `(?:(${COLLECT})|${DELIVER})`;
+const LEADING_TASK = new RegExp(
+  String.raw`^${TASK}(?:(?: (\d+ [a-z]+))?( (?:from|to|at|bei|an|en|em|bij|chez)|:| [-–]):?)? (.+)$`,
+  'i'
+);
+const TRAILING_TASK = new RegExp(
+  String.raw`^(.+?)(?:, | [-–] | \()${TASK}\)?$`,
+  'i'
+);
 
 type CaptionedField = keyof typeof CAPTIONS;
 
@@ -58,14 +70,20 @@ export function isInstruction(line: string): boolean {
   return INSTRUCTION.test(line);
 }
 
-/** Reads `Pick up 3 boxes from 5 Oak Street`. */
+/** Reads `Pick up 3 boxes from 5 Oak Street` and `5 Oak Street (pickup)`. */
 export function splitTask(line: string): {
   text: string;
   task: StopTask;
   goods: string;
 } {
-  const [match, collected, delivery, delivered, text = line] =
-    TASK.exec(line) ?? [];
-  const task = match && !delivery ? 'collection' : 'delivery';
-  return { text, task, goods: collected ?? delivered ?? '' };
+  const [, collects, goods = '', joint, place] = LEADING_TASK.exec(line) ?? [];
+  // `Collection Road 5` and `Pickup Truck Parts` are names.
+  if (
+    place &&
+    (joint ||
+      (hasStreet(place.split(',')[0]) && !/^[a-z]{2,6} \d/i.test(place)))
+  )
+    return { text: place, task: collects ? 'collection' : 'delivery', goods };
+  const [, text = line, isCollected] = TRAILING_TASK.exec(line) ?? [];
+  return { text, task: isCollected ? 'collection' : 'delivery', goods: '' };
 }

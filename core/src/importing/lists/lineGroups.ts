@@ -7,15 +7,23 @@ import {
   mayBeName,
   startsNextHouse,
 } from './addressLines';
-import { phoneIn } from './lineExtras';
+import { isInstruction, phoneIn } from './lineExtras';
 
 const HOUSE =
-  /^(?:[^\d:]{2,40}: )?(?:\d+[a-z]? (?!floor\b)|\D+ \d+ ?[a-z]?(?:$| \d{4,5} ))/i;
+  /^(?:[^\d:]{2,40}: )?(?:\d+[a-z]?(?:[-/]\d+)? (?!floor\b)|\D+ \d+ ?[a-z]?(?:[-/]\w{1,3})?(?:$| \d{4,5} ))/i;
 /** A house on a street without a word for "street": `14 Kings Ridge`. */
 const NUMBER_AND_NAME = /^\d{1,4}[a-z]?(?: [A-Z][a-z]+){2,3}$/;
 const PART_OF_A_SITE =
   /^(?:apt|apartment|unit|suite|flat|floor|block|building|bldg|dock|gate|lot|exit|highway|hwy|route)\b/i;
+const MAX_ENVELOPE_LINES = 6;
 const TOWN_AND_STATE = /^[^\d,]+,? [A-Z]{2}$/;
+
+const KIND_OF_PLACE =
+  /\b(?:library|lodge|hotel|inn|cafe|restaurant|bakery|pharmacy|market|mall|store|shop|school|college|university|hospital|clinic|church|cathedral|castle|palace|tower|gallery|theat(?:re|er)|cent(?:re|er)|hall|house|office|station|airport|zoo|farm|depot|warehouse|viewpoint|schloss|chateau)\b|mus[eé](?:um|[eou])|kirche\b|bahnhof|rathaus/i;
+
+export function opensWithHouse(text: string): boolean {
+  return HOUSE.test(text) && hasStreet(text) && !PART_OF_A_SITE.test(text);
+}
 
 /** Parts a line into its addresses, where commas or semicolons lead to a further house on a street. */
 export function addressesInLine(line: string): string[] {
@@ -28,9 +36,9 @@ export function addressesInLine(line: string): string[] {
   let previous = '';
   // Brazil and Spain write `Rua Augusta, 1500`.
   for (const piece of line.split(
-    /(?=,(?! ?\d{1,4}[a-z]?(?:,|$))| (?:and|und|then) (?=\d+[a-z]? \D{3}))/
+    /(?=,(?! ?\d{1,4}[a-z]?(?:,|$))|(?<! and) (?:and then|and|und|then) (?=\d+[a-z]? \D{3})|(?<=\d) (?:und|en|och|og|i) (?=\D{3,40} \d))/
   )) {
-    const text = piece.replace(/^,? ?(?:(?:and|und|then) )*/, '');
+    const text = piece.replace(/^,? ?(?:(?:and|und|then|en|och|og|i) )*/, '');
     const isHouse =
       HOUSE.test(text) &&
       (hasStreet(text) ||
@@ -61,6 +69,27 @@ function withOwnNames(addresses: string[]): string[] {
   return parts.map((pieces) => pieces.join(', '));
 }
 
+/** Not a phone number, a flat or a country, which some blocks have and others lack. */
+function isMainLine(text: string): boolean {
+  return !phoneIn(text) && (hasPostcode(text) || !continuesAddress(text));
+}
+
+/** Nothing but a street between two names, of which neither is a kind of place. */
+export function isLoneEnvelope(lines: string[]): boolean {
+  const filled = lines.filter(Boolean);
+  if (filled.length > MAX_ENVELOPE_LINES) return false;
+  const [name, street = '', town = '', ...more] = filled.filter(isMainLine);
+  return (
+    more.length === 0 &&
+    hasStreet(street) &&
+    name.includes(' ') &&
+    /^[^\d ]+(?: [^\d ]+){0,2}$/.test(town) &&
+    !TOWN_AND_STATE.test(town) &&
+    !KIND_OF_PLACE.test(`${name} ${town}`) &&
+    !isInstruction(town)
+  );
+}
+
 /**
  * The lines that are the town of the street above them, though no postcode says so. A named place may
  * stand there too, so it takes a state, a town that recurs, or several blocks of one shape.
@@ -68,10 +97,7 @@ function withOwnNames(addresses: string[]): string[] {
 export function townLines(all: string[]): Set<number> {
   const lines = all
     .map((text, index) => ({ text, index }))
-    .filter(
-      ({ text }) =>
-        !phoneIn(text) && (hasPostcode(text) || !continuesAddress(text))
-    );
+    .filter(({ text }) => isMainLine(text));
   const textAt = (at: number): string => lines[at]?.text ?? '';
   const isStreet = (text: string): boolean =>
     hasStreet(text) || (isNumberedName(text) && !hasPostcode(text));
@@ -103,7 +129,7 @@ export function townLines(all: string[]): Set<number> {
     candidates.length * 2 === lines.filter(({ text }) => text).length;
   const towns = takesTurns
     ? candidates
-    : [...sure, ...(framed.length > 1 ? framed : [])];
+    : [...sure, ...(framed.length > 1 || isLoneEnvelope(all) ? framed : [])];
   // A state or county recurs under the towns.
   const below = towns
     .map((at) => at + 1)

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { readPasted } from '../testFiles';
-import { readPastedText } from '../typedText';
+import { readDictation, readPastedText } from '../typedText';
 
 test.each([
   [
@@ -70,4 +70,52 @@ test('one long line loses no address, and an endless one is refused', async () =
   const line = '12 Oak Street, Reno, NV 89501, '.repeat(200);
   expect((await readPasted(line)).stops).toHaveLength(200);
   await expect(readPasted(line.repeat(5))).rejects.toThrow('Line 1 has over');
+});
+
+test.each([
+  [
+    '1-86 Oak Street\n2-3702 Elm Road\n3-12 Ash Lane',
+    '86 Oak Street|3702 Elm Road|12 Ash Lane',
+  ],
+  ['1:12 Oak Street\n2:3702 Elm Road', '12 Oak Street|3702 Elm Road'],
+  ['1-123 Oak Street\n2-123 Oak Street', '1-123 Oak Street|2-123 Oak Street'],
+  ['4-86 Oak Street\n5-123 Elm Road', '4-86 Oak Street|5-123 Elm Road'],
+  ['9.30 Clock Museum\n10.15 Town Hall', '9.30 Clock Museum|10.15 Town Hall'],
+  ['- Ann Lee\n- 12 Oak Street\n- Reno', 'Ann Lee|12 Oak Street|Reno'],
+  [
+    'Åsa Berg\nStorgatan 12\n114 55 Solna\nSverige',
+    'Storgatan 12, 114 55 Solna, Sverige',
+  ],
+  [
+    'Ana Gil\nC/ Alcalá, 45, 3º B\n28014 Madrid',
+    'C/ Alcalá, 45, 3º B, 28014 Madrid',
+  ],
+  ['ul. Polna 7/3, al. Lipowa 5', 'ul. Polna 7/3|al. Lipowa 5'],
+  ['Hauptstraße 5 und Bergweg 3', 'Hauptstraße 5|Bergweg 3'],
+  ['16 Oak Street before 2pm 5 Elm Road after 3pm', '16 Oak Street|5 Elm Road'],
+])('keeps each house of %j', async (text, addresses) => {
+  const { stops } = await readPasted(text);
+  expect(stops.map(({ address }) => address).join('|')).toBe(addresses);
+});
+
+test('a lone name, street and town are one stop, with a warning', async () => {
+  expect(await readPasted('Ann Lee', '12 Oak Street', 'Reno')).toMatchObject({
+    stops: [{ label: 'Ann Lee', address: '12 Oak Street, Reno' }],
+    warnings: [{ code: 'joined_lines' }],
+  });
+});
+
+test.each([
+  [
+    'First stop 12 Oak Street and then 9 Elm Road. The last stop is Clock Museum.',
+    '12 Oak Street|9 Elm Road|Clock Museum',
+  ],
+  [
+    '12 Oak Street 9 Elm Road. 3 Ash Lane.',
+    '12 Oak Street|9 Elm Road|3 Ash Lane',
+  ],
+  ['Storgatan 12 nästa stopp Last Stop Cafe', 'Storgatan 12|Last Stop Cafe'],
+])('parts the dictation "%s"', async (text, addresses) => {
+  const { stops } = await readDictation(text);
+  expect(stops.map(({ address }) => address).join('|')).toBe(addresses);
 });

@@ -5,7 +5,6 @@ import {
   hasPostcode,
   hasStreet,
   looksLikeAddress,
-  namesStreet,
 } from '../cells/address';
 import { createOrderBook } from '../orders/orderBook';
 import { ROWS_PER_STEP, stage, type Progress } from '../progress';
@@ -16,30 +15,22 @@ import {
   isNameLine,
   isNumberedName,
   isUnitLine,
-  listMarkOf,
   mayBeName,
   startsNextHouse,
-  withoutListMark,
 } from './addressLines';
-import { orderOf, type LineEntry } from './entries';
+import { orderOf } from './entries';
 import { splitTimes } from './hoursInLine';
 import {
   captionOf,
   isInstruction,
   phoneIn,
-  splitPhone,
-  splitTask,
   withoutChatStamp,
 } from './lineExtras';
-import { addressesInLine, townLines } from './lineGroups';
+import { entriesOf, type Entry } from './lineEntries';
+import { isLoneEnvelope, townLines } from './lineGroups';
+import { listMarkOf, withoutListMark } from './listMarks';
 import { isHeading, isReportLine } from './remarks';
 
-interface Entry extends LineEntry {
-  /** A caption such as `Name:`, or an address of several lines, shows that lines come in blocks. */
-  isInBlock: boolean;
-}
-
-const NAME_THEN_ADDRESS = /^([^\d,:]{2,40}?)(?::| [-–—]) (.+)$/;
 const MAX_TITLE_LINES = 3;
 const MAX_NAME_LINES = 2;
 const MAX_NAMED_HOUSE_LINES = 5;
@@ -62,7 +53,10 @@ export async function readList(
     lines.push(withoutListMark(lineOf(cells), mark))
   );
 
+  // A line with a list's mark of its own is an item, and not the town of the item above.
   const towns = townLines(lines);
+  for (const index of towns)
+    if (lines[index] !== lineOf(rows[index])) towns.delete(index);
   const entries: Entry[] = [];
   await inSteps(lines, stage(progress, 0.2, 0.7), (text, index) => {
     const row = index + 1;
@@ -92,6 +86,11 @@ export async function readList(
     stops[0].doubts.push([
       'maybe_no_stop',
       'This line has no street. Leave it out if it is a title.',
+    ]);
+  if (stops.length === 1 && isLoneEnvelope(lines))
+    stops[0].doubts.push([
+      'joined_lines',
+      'These lines were read as a name, a street and a town. If they are three stops, put an empty line between them.',
     ]);
   await inSteps(stops, stage(progress, 0.7, 1), (entry) =>
     book.add(orderOf(entry))
@@ -167,48 +166,6 @@ function addTo(
     entry.isInBlock = true;
   } else return false;
   return true;
-}
-
-function entriesOf(line: string, row: number): Entry[] {
-  const { field, value } = captionOf(line);
-  const pieces = addressesInLine(value);
-  // `3 Rose Court, 12 Mill Lane, York` may be one address.
-  const mayBeOne =
-    pieces.length === 2 &&
-    !pieces[0].includes(',') &&
-    pieces[1].includes(',') &&
-    !line.includes(';');
-  return pieces.map((piece, index) => {
-    const { text: place, task, goods } = splitTask(piece);
-    // The phone number may stand on either side of the times.
-    const ending = splitPhone(place);
-    const { text: untimed, times, note } = splitTimes(ending.text);
-    const { text, phone } = ending.phone
-      ? { ...ending, text: untimed }
-      : splitPhone(untimed);
-    const [, name, rest = ''] = NAME_THEN_ADDRESS.exec(text) ?? [];
-    const isNamed =
-      hasStreet(rest) && (text.startsWith(`${name}:`) || !namesStreet(name));
-    return {
-      address: isNamed ? rest : text,
-      label: isNamed ? name : '',
-      phone,
-      task,
-      note: `${goods}\n${note}`.trim(),
-      times,
-      rows: [row],
-      isInBlock: field !== null,
-      doubts:
-        mayBeOne && index === 0
-          ? [
-              [
-                'split_line',
-                'This line was read as two addresses. Check that it is not one.',
-              ],
-            ]
-          : [],
-    };
-  });
 }
 
 /** Whether a line is the rest of the address above it. */

@@ -1,11 +1,6 @@
 import { hasPostcode, hasStreet, looksLikeAddress } from '../cells/address';
-import {
-  continuesAddress,
-  isNameLine,
-  isNumberedName,
-  listMarkOf,
-  withoutListMark,
-} from './addressLines';
+import { continuesAddress, isNameLine, isNumberedName } from './addressLines';
+import { listMarkOf, withoutListMark } from './listMarks';
 import type { ListEntry } from './entries';
 import { splitTimes } from './hoursInLine';
 import { withMisreadingsFixed } from './misreadings';

@@ -12,7 +12,7 @@ const WHEN_OR_WHOSE =
 const TIME_OR_VEHICLE =
   /^(?:(?:mon|tues|wednes|thurs|fri|satur|sun|to)day|(?:mon|diens|donners|frei|sams|sonn|vormit|nachmit)tag|mittwoch|tomorrow|heute|morgen|morning|afternoon|evening|am|pm|week|kw|day|van|truck|driver|run|round|tour|fahrer|january?|februar(?:y)?|march|marz|april|ma[iy]|june|juni|jul[iy]|august|september|o[ck]tober|november|de[cz]ember|jan|feb|mar|apr|jun|jul|aug|sept?|o[ck]t|nov|de[cz]|st|nd|rd|th)$/;
 const GREETING =
-  /^(?:(?:hi|hello|hey|dear|hallo)(?: \w+)?|thanks|thank you|cheers|(?:best |kind )?regards|danke|(?:viele )?grusse)[.!]?$/;
+  /^(?:(?:hi|hello|hey|dear|hallo)(?: \w+)?|(?:ok(?:ay)?,? )?(?:thanks|thank you)|ok(?:ay)?|cheers|(?:best |kind )?regards|danke|(?:viele )?grusse)[.!]?$/;
 
 export function isTotal(text: string): boolean {
   return TOTAL.test(folded(text));

@@ -9,6 +9,7 @@ import {
 } from '../candidate';
 import { isRoundedId } from '../cells/values';
 import { isItemOf, mergeItemRow } from './itemRows';
+import { linkPairs } from './linkedOrders';
 import { leftOutNotices, namedRows } from './rowNames';
 
 /** More repeats than this are how the list is, and no slip. */
@@ -37,7 +38,7 @@ export interface OrderBook {
   close(): Reading;
 }
 
-export function warnerOf({ candidate, warnings }: OrderRow): Warn {
+function warnerOf({ candidate, warnings }: OrderRow): Warn {
   return (code, message) =>
     warnings.push({ row: candidate.row, code, message });
 }
@@ -101,11 +102,13 @@ export function createOrderBook(): OrderBook {
           text: candidate.externalId,
         });
     }
+    const withIds = located.filter((order) => numbered.has(order));
+    linkPairs(withIds.map(({ candidate }) => candidate));
     checkPairs(located);
     const notices = [
       ...leftOutNotices(leftOut),
       ...checkRepeats(
-        located.filter((order) => numbered.has(order)),
+        withIds,
         'ID',
         ({ externalId, task }) => `${task} ${externalId}`
       ),

@@ -4,6 +4,7 @@ import { otherColumns } from '../columns/columnSummary';
 import { headersOf } from '../columns/headerRow';
 import { SECOND_ADDRESS, type Header } from '../columns/headers';
 import type { Layout } from '../columns/fields';
+import { hasStreetColumn } from '../columns/sampledColumns';
 import type { Sheet } from '../sheet';
 
 /** What is doubtful about the choice of columns. */
@@ -20,11 +21,33 @@ export function layoutWarnings(sheet: Sheet, layout: Layout): Warning[] {
     warnings.push({ row, code: 'billing_address', message });
   }
 
+  const weight = headers[columns.weightKg[0]];
+  const hasQuantities =
+    headers.some(({ meaning }) => meaning === 'item') &&
+    headers.some(
+      ({ meaning, values }) =>
+        meaning === 'parcels' && values.some((value) => Number(value) > 1)
+    );
+  if (hasQuantities && weight && !/total|order|gesamt/.test(weight.key)) {
+    const message =
+      "Each weight is read as its whole row's, and is not multiplied by the quantity.";
+    warnings.push({ row, code: 'bad_load', message });
+  }
+
   const usedHeaders = Object.values(columns)
     .flat()
     .flatMap((column) => headers[column] ?? []);
   const isGuessed = !headers[columns.address[0]]?.meaning;
-  const unread = otherColumns(sheet, layout).filter(
+  const others = otherColumns(sheet, layout);
+  const depot = others.find(
+    ({ column }) =>
+      headers[column]?.party === 'pickup' && hasStreetColumn([headers[column]])
+  );
+  if (depot) {
+    const message = `The collection at "${depot.samples[0]}" is no stop. Start the route there, or choose ${depot.title} for "Collect from".`;
+    warnings.push({ row, code: 'unread_column', message });
+  }
+  const unread = others.filter(
     ({ column, samples }) =>
       headerRow === null ||
       isRival(headers[column], usedHeaders) ||
