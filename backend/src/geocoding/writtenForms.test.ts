@@ -56,6 +56,8 @@ function drawStreetsAndSights() {
     map.labelled(label, lat, lon, { name, 'addr:city': 'Augsburg', ...tags });
   place('castle', 48.39, 10.9, 'Schloss Falkenau', { historic: 'castle' });
   place('cathedral', 48.375, 10.93, 'Hoher Dom Sankt Afra', { building: 'cathedral', wikidata: 'Q1' });
+  place('town hall', 48.372, 10.94, 'Rathaus Augsburg', { amenity: 'townhall' });
+  place('old house', 48.373, 10.95, 'Altes Haus', { historic: 'building' });
   place('stop', 48.394, 10.9, 'Schloss Falkenau', { amenity: 'bus_station' });
   place('café', 48.386, 10.9, 'Schloss Falkenau', { amenity: 'cafe' });
   place('other castle', 48.45, 10.9, 'Schloss Falkenai', { historic: 'castle' });
@@ -107,12 +109,16 @@ const FORMS = {
     '27 Finch Rd, P.O. Box 1180, Columbus, OH 43216 => Finch Road|27', 'PO Box 8 27 Finch Rd Columbus => Finch Road|27', 'Drosselweg 9, Postfach 10 14 20, 86004 Augsburg => Drosselweg|9|',
     '6 rue des Grives, 75381 Paris Cedex 8', '6 rue des Grives, 44412 Rezé Cedex', 'BP 6, rue des Grives, Nantes', 'PO Box 27, Finch Rd, Columbus',
   ],
+  'floors and door codes': [
+    'Drosselweg 14, 2., th, 86150 Augsburg => Drosselweg|14', '27 Finch Rd (gate code 827), Columbus => Finch Road|27', 'Drosselweg 14, 2, 86150 Augsburg', 'Finch Rd gate code 827, Columbus',
+  ],
   crossings: [
     'Finch Rd & Wren Ave => corner', 'SE corner of Wren and Finch => corner', 'wren and finch, columbus => corner', 'Corner of Finch Road and Wren Avenue, Columbus, OH => corner', 'Wren Ave / Finch Rd => corner', 'Finch Rd at Wren Ave, Downtown, 43215 => corner', 'Drosselweg Ecke Kirchstr., Augsburg => ecke', 'Ecke Kirchstraße/Drosselweg => ecke',
     'Finch Rd & High Viaduct', 'Finch Rd & Gorse Ave', 'Finch Rd & Wren Ave, Toledo', '5 Finch Rd & Wren Ave, Columbus',
   ],
   sights: [
     'Schloss Falkenau => castle', 'Falkenau Castle, Augsburg => castle', 'Museum der Moderne => museum', 'Augsburg Cathedral => cathedral', 'Cathedral', 'Graz Cathedral', 'Augsburg Castle', 'the Eulenpark => 48.40', 'Eulenpark => 48.40', 'Annakapelle', 'Schloss', 'Museum', 'Schloss Falkenau, Hamburg',
+    'Augsburg town hall => town hall', 'Old House, Augsburg => old house', 'Graz town hall', 'Augsburg town',
   ],
   'links and short plus codes': [
     'https://www.google.com/maps/search/?api=1&query=Drosselweg+14%2C+Augsburg => Drosselweg|14', 'geo:0,0?q=Drosselweg 14 => Drosselweg|14', '9WC2+22 Augsburg, Germany => 48.3701 10.9001', '9WC2+222, Augsburg => Drosselweg|9|', '9WC2+22 Hamburg', '9WC2+22',

@@ -3,12 +3,19 @@ import { feature } from '@rapideditor/country-coder';
 import { type NameRow, PROMINENCE } from '../indexFormat';
 import { COST, nameOf } from '../text/names';
 import { readQuery } from '../text/readQuery';
+import { keyOf } from '../text/spelling';
 import { hasRole, isLatin, type Token } from '../text/tokens';
 import { type Candidate, type SearchContext, placesOf } from './candidates';
 import { distinct } from './gazetteer';
 
 const CATHEDRAL =
   'cathedral kathedrale dom cathedrale catedral cattedrale duomo katedra';
+/** Asked for as sights are, though maps do not tag them so. */
+const PUBLIC_BUILDINGS = [
+  'townhall cityhall rathaus mairie ayuntamiento municipio stadhuis ratusz radhus',
+  'trainstation railwaystation bahnhof gare estacion estacao stazione dworzec',
+  'parliament parliamentbuilding parlament parlement parlamento landtag',
+];
 /** Visitors say what a sight is in their own language. */
 const KINDS_OF_SIGHT = [
   'castle burg schloss chateau castillo castelo castello kasteel zamek hrad slott',
@@ -20,8 +27,30 @@ const KINDS_OF_SIGHT = [
   'chapel kapelle chapelle capilla capela cappella',
   'bridge brucke pont ponte punte brug most',
   'tower turm tour torre toren wieza',
-].map((row) => row.split(' '));
+  'stadium stadion stade estadio stadio',
+  'monastery abbey kloster abtei abbaye monasterio mosteiro abbazia klooster klasztor',
+  'fountain brunnen fontaine fuente fontana',
+  'house haus maison casa huis',
+  'old alte alter altes vieux vieille viejo vecchio oude',
+  'red rote roter rotes rouge',
+  ...PUBLIC_BUILDINGS,
+].map(keysOf);
+const PUBLIC_KEYS = PUBLIC_BUILDINGS.flatMap(keysOf);
 const SHORTEST_STEM = 4;
+
+function keysOf(row: string): string[] {
+  return row.split(' ').map(keyOf);
+}
+
+/** Both words of "town hall" stand for the one word that other languages have. */
+function withCompounds(tokens: Token[]): Token[] {
+  return tokens.map((token, at) => {
+    const compound = [token.runs[1], tokens[at - 1]?.runs[1]].find((run) =>
+      PUBLIC_KEYS.includes(run?.key)
+    );
+    return compound ? { ...token, key: compound.key, forms: [] } : token;
+  });
+}
 
 function isSameWord(typed: Token, mapped: Token): boolean {
   return (
@@ -50,10 +79,8 @@ export function rewordedSights(
   context: SearchContext,
   rows: NameRow[]
 ): Candidate[] {
-  const {
-    index,
-    query: { tokens },
-  } = context;
+  const { index } = context;
+  const tokens = withCompounds(context.query.tokens);
   // "Schloss Vaduz" is filed under its rarer word, which "Vaduz Castle" lacks.
   const translations = KINDS_OF_SIGHT.filter((words) =>
     tokens.some(({ key }) => words.includes(key))
@@ -84,7 +111,7 @@ export function rewordedSights(
     // A town has one cathedral, so "Vaduz Cathedral" needs no saint's name.
     const isKindAlone =
       typed.length === 1 &&
-      CATHEDRAL.split(' ').includes(typed[0].key) &&
+      keysOf(CATHEDRAL).includes(typed[0].key) &&
       isLatin(typed[0]) === isLatin(name.words[0]);
     const reading = {
       row,
@@ -95,8 +122,10 @@ export function rewordedSights(
       unfinished: false,
       mistyped: false,
     };
-    if (index.spots(row).every(({ source }) => source > PROMINENCE.sight))
-      return [];
+    const humblest = typed.some(({ key }) => PUBLIC_KEYS.includes(key))
+      ? PROMINENCE.ordinary
+      : PROMINENCE.sight;
+    if (index.spots(row).every(({ source }) => source > humblest)) return [];
     return placesOf(context, reading).filter(({ spot, fit }) => {
       if (
         isKindAlone &&
@@ -112,7 +141,7 @@ export function rewordedSights(
           feature(country)?.properties.nameEn ?? '',
         ]);
       return (
-        spot.source <= PROMINENCE.sight &&
+        spot.source <= humblest &&
         (missing.length === 0 || typed.length + fit.agreements > 1) &&
         !typed.every(isArea) &&
         missing.every(isArea)

@@ -14,6 +14,14 @@ function isLabelled(tokens: Token[], free: boolean[], at: number): boolean {
     free[other] &&
     (hasRole(tokens[other], 'unit') || tokens[other].kind === 'glyph');
   if (tokens[at].gap === '#') return true;
+  // A floor in a cell of its own, behind the house: "45, 2., th".
+  if (
+    tokens[at].dotted &&
+    tokens[at].text.length === 1 &&
+    tokens[at].gap === ',' &&
+    tokens[at + 1]?.gap === ','
+  )
+    return true;
   if (
     !startsSegment(tokens, at + 1) &&
     isLabel(at + 1) &&

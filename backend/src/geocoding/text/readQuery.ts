@@ -4,6 +4,9 @@ import { hasRole, relinked, type Token, tokenize } from './tokens';
 export const PHONE_NUMBER =
   /(?:\+|\b(?:tel|phone|mob|cell)[a-z]*[.:]* ?\+?)\(?\d[\d ()./-]{6,}\d|\(?\b\d{3}\)?[ .-]\d{3}[.-]\d{4}\b/gi;
 
+const DOOR_CODE =
+  /\b(?:(?:gate|door|entry|access|buzzer) ?code|digicode|buzzer|t(?:ü|ue)rcode|portkod|ovikoodi)[ :#]*[a-z]?\d[\da-z]*[#*]?/gi;
+
 /** "1204 - 224 Tern Street". Elsewhere in a query such a dash is a comma. */
 const SPACED_DASH = /^(\s*\d{1,4}) \p{Pd} (?=\d)/u;
 
@@ -25,10 +28,13 @@ export function postBoxIn(tokens: Token[]): Span | null {
   return null;
 }
 
-/** The text's tokens, less the phone number and the post box, which say nothing of the door. */
+/** The text's tokens, less the phone number, the door code and the post box, which say nothing of the door. */
 export function readQuery(text: string, open: boolean): Query {
   const tokens = tokenize(
-    text.replace(PHONE_NUMBER, ',').replace(SPACED_DASH, '$1-')
+    text
+      .replace(PHONE_NUMBER, ',')
+      .replace(DOOR_CODE, ',')
+      .replace(SPACED_DASH, '$1-')
   );
   const box = postBoxIn(tokens);
   if (!box)
