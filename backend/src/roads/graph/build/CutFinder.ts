@@ -3,6 +3,10 @@ import type { Network } from '../format';
 /** The share of a part's junctions, at each end, that must come to lie on different sides. */
 const END_SHARE = 0.25;
 
+/** In place of the round in which a junction was reached. */
+const SOURCE = 2 ** 31 - 1;
+const SINK = -1;
+
 export interface Cut {
   /** In drivable edges. */
   size: number;
@@ -18,8 +22,9 @@ export class CutFinder {
   private readonly room: Int8Array;
   private readonly reachedIn: Int32Array;
   private readonly reachedBy: Int32Array;
-  private readonly sinkIn: Int32Array;
   private readonly queue: Int32Array;
+  /** The junction that each of `junctions.exits` leads to. */
+  private readonly neighbours: Int32Array;
   private round = 0;
 
   constructor(private readonly network: Network) {
@@ -27,58 +32,75 @@ export class CutFinder {
     this.capacity = new Uint8Array(tail.length / 2).map(
       (_, segment) => isDrivable[2 * segment] + isDrivable[2 * segment + 1]
     );
+    this.neighbours = network.junctions.exits.map((edge) => tail[edge ^ 1]);
     this.room = new Int8Array(tail.length);
-    [this.reachedIn, this.reachedBy, this.sinkIn, this.queue] = Array.from(
-      { length: 4 },
+    [this.reachedIn, this.reachedBy, this.queue] = Array.from(
+      { length: 3 },
       () => new Int32Array(network.junctions.rule.length)
     );
   }
 
   /** Null unless the cut is smaller than `bound`. */
   cut(line: Int32Array, bound: number): Cut | null {
-    const { room, capacity, sinkIn } = this;
+    const { room, capacity, reachedIn } = this;
     const { firstExit, exits } = this.network.junctions;
     const endCount = Math.max(1, Math.floor(line.length * END_SHARE));
-    const attempt = ++this.round;
     for (let index = 0; index < line.length; index++) {
       const junction = line[index];
-      if (index >= line.length - endCount) sinkIn[junction] = attempt;
+      if (index < endCount) reachedIn[junction] = SOURCE;
+      else reachedIn[junction] = index < line.length - endCount ? 0 : SINK;
       for (let at = firstExit[junction]; at < firstExit[junction + 1]; at++)
         room[exits[at]] = capacity[exits[at] >> 1];
     }
-    const sources = line.subarray(0, endCount);
+    const firstOuter = this.queueSources(line, endCount);
+    this.round = 0;
     for (let size = 0; size < bound;) {
-      const { paths, reached } = this.flood(sources, attempt);
+      const { paths, reached } = this.flood(firstOuter, endCount);
       if (paths === 0) return { size, side: this.queue.slice(0, reached) };
       size += paths;
     }
     return null;
   }
 
-  /** One breadth-first search, which sends flow along every path to a sink that still has room. */
-  private flood(
-    sources: Int32Array,
-    attempt: number
-  ): { paths: number; reached: number } {
-    const { room, reachedIn, reachedBy, sinkIn, queue } = this;
+  /** Queues first the sources that border only on sources, which no flood needs, and counts them. */
+  private queueSources(line: Int32Array, count: number): number {
+    const { room, reachedIn, reachedBy, queue, neighbours } = this;
     const { firstExit, exits } = this.network.junctions;
-    const { tail } = this.network.edges;
-    const round = ++this.round;
-    let reached = 0;
-    let paths = 0;
-    for (; reached < sources.length; reached++) {
-      const junction = sources[reached];
-      queue[reached] = junction;
-      reachedIn[junction] = round;
+    let inner = 0;
+    let outer = count;
+    for (let index = 0; index < count; index++) {
+      const junction = line[index];
+      let isOuter = false;
+      for (let at = firstExit[junction]; at < firstExit[junction + 1]; at++)
+        isOuter ||= reachedIn[neighbours[at]] !== SOURCE && room[exits[at]] > 0;
+      queue[isOuter ? --outer : inner++] = junction;
       reachedBy[junction] = -1;
     }
-    for (let next = 0; next < reached; next++) {
+    return inner;
+  }
+
+  /** One breadth-first search, which sends flow along every path to a sink that still has room. */
+  private flood(
+    firstOuter: number,
+    sourceCount: number
+  ): { paths: number; reached: number } {
+    const { room, reachedIn, reachedBy, queue, neighbours } = this;
+    const { firstExit, exits } = this.network.junctions;
+    const round = ++this.round;
+    let reached = sourceCount;
+    let paths = 0;
+    for (let next = firstOuter; next < reached; next++) {
       const junction = queue[next];
-      for (let at = firstExit[junction]; at < firstExit[junction + 1]; at++) {
+      for (
+        let at = firstExit[junction], end = firstExit[junction + 1];
+        at < end;
+        at++
+      ) {
+        const neighbour = neighbours[at];
+        if (reachedIn[neighbour] >= round) continue;
         const edge = exits[at];
-        const neighbour = tail[edge ^ 1];
-        if (room[edge] === 0 || reachedIn[neighbour] === round) continue;
-        if (sinkIn[neighbour] === attempt) {
+        if (room[edge] === 0) continue;
+        if (reachedIn[neighbour] === SINK) {
           while (this.send(edge)) paths++;
           continue;
         }

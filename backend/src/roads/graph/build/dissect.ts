@@ -21,8 +21,9 @@ function junctionLines({
   });
   return DIRECTIONS.map(([east, north]) =>
     sortPositions(
-      new Float64Array(pointOf).map(
-        (point) => east * points[2 * point] + north * points[2 * point + 1]
+      pointOf.map(
+        (point) =>
+          (east * points[2 * point] + north * points[2 * point + 1]) / 2
       )
     )
   );

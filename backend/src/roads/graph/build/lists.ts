@@ -47,8 +47,13 @@ export function groupPositions(keys: Int32Array, keyCount: number): Groups {
 }
 
 /** The positions of `keys`, by ascending key. */
-export function sortPositions(keys: Int32Array | Float64Array): Int32Array {
-  return new Int32Array(keys.length)
-    .map((_, at) => at)
-    .sort((a, b) => keys[a] - keys[b]);
+export function sortPositions(keys: Int32Array): Int32Array {
+  // As the halves of 64-bit numbers, which sort many times quicker than by a function.
+  const pairs = new Int32Array(2 * keys.length);
+  for (let at = 0; at < keys.length; at++) {
+    pairs[2 * at] = at;
+    pairs[2 * at + 1] = keys[at];
+  }
+  new BigInt64Array(pairs.buffer).sort();
+  return keys.map((_, at) => pairs[2 * at]);
 }
