@@ -92,7 +92,9 @@ export class Snapper {
         if (edges.length > 0) {
           const island = own === road ? NONE : this.islandOf(own, unhindered);
           const stop = stopAt(door, road, edges, false, island);
-          return island === NONE ? this.onDoorSide(stop, road, vehicle) : stop;
+          return island === NONE
+            ? this.onDoorSide(door, stop, road, vehicle)
+            : stop;
         }
         if (this.joinedEdges(road, car).length > 0)
           limit = Math.min(limit, road.metres + LEEWAY_METRES);
@@ -108,7 +110,7 @@ export class Snapper {
         true
       );
     const edges = edgesAt(own).filter((edge) => vehicle.gradeOf(edge) < BARRED);
-    return this.onDoorSide(stopAt(door, own, edges, true), own, vehicle);
+    return this.onDoorSide(door, stopAt(door, own, edges, true), own, vehicle);
   }
 
   /** The roads where one can stop: the street of the address first, and then the nearest. */
@@ -176,16 +178,27 @@ export class Snapper {
     );
   }
 
+  /** A house has a side even where the map draws its street almost through it. */
+  private isBeside(road: Projection, door: Door): boolean {
+    const aside = Math.abs(road.metresRight);
+    return (
+      aside >= CENTRE_METRES ||
+      (aside >= CENTRE_METRES / 10 &&
+        this.streets.among([road], door).length > 0)
+    );
+  }
+
   private onDoorSide(
+    door: Door,
     stop: Stop,
-    { metresRight }: Projection,
+    road: Projection,
     access: Access
   ): Stop {
     const { network } = this;
     const [forward, backward] = stop.edges;
     if (
       stop.edges.length < 2 ||
-      Math.abs(metresRight) < CENTRE_METRES ||
+      !this.isBeside(road, door) ||
       !needsDoorSide(wayOf(network, forward), access.conditions.vehicle)
     )
       return stop;
@@ -198,7 +211,7 @@ export class Snapper {
     return {
       ...stop,
       along: Math.max(corner, Math.min(1 - corner, stop.along)),
-      edges: [metresRight > 0 === drivesOnRight ? forward : backward],
+      edges: [road.metresRight > 0 === drivesOnRight ? forward : backward],
     };
   }
 }
