@@ -8,6 +8,8 @@ export interface Job {
   /** Requests of one client queue together. */
   client: string;
   signal: AbortSignal;
+  /** When the request came. */
+  askedMs: number;
   /** Current speeds and closures, for an engine that can take them. */
   reports: readonly RoadReport[];
   /** The instant whose timed rules a table obeys. */

@@ -54,12 +54,14 @@ export function createRoadsService(parts: RoadsParts): RoadsService {
         });
       // Every waiting part of a request listens for its caller leaving.
       setMaxListeners(0, signal);
+      const askedMs = Date.now();
       openRequests++;
       try {
         return await answer(request, (departMs) => ({
           vehicle,
           client,
           signal,
+          askedMs,
           reports: reportsAt(departMs),
           departMs,
         }));

@@ -1,5 +1,7 @@
+import { bisectRight, range } from 'd3-array';
 import { ApiError } from '../../../common';
 import { FairQueue } from '../../FairQueue';
+import type { Job } from '../../roadEngine';
 import type { Conditions } from '../costing/Access';
 import type { Graph } from '../format';
 import {
@@ -15,6 +17,8 @@ import { Weighings } from './Weighings';
 
 /** A caller waits this long for its metric, which leaves it time to search within the app's 15 s. */
 const MAX_WAIT_MS = 12_000;
+/** A weighing as short as this is quicker than asking again. */
+const LEAST_WAIT_MS = 2000;
 
 export interface Searches<Item, Answer> {
   conditions: Conditions;
@@ -48,6 +52,8 @@ export class MetricStore {
   private readonly entries = new Set<Entry>();
   /** So few users at once that some metric is always free to go. */
   private readonly users: FairQueue<Float64Array>;
+  /** By level. Were many metrics weighed side by side, none would be ready in time. */
+  private readonly queues: FairQueue<number>[];
   private readonly weighings: Weighings;
 
   constructor(
@@ -57,6 +63,10 @@ export class MetricStore {
     keptCount: number
   ) {
     this.users = new FairQueue(memory.cliques.slice(keptCount));
+    this.queues = Array.from(
+      graph.cells.firstOfLevel,
+      () => new FairQueue(range(pool.size))
+    );
     this.weighings = new Weighings(graph, memory, pool);
   }
 
@@ -67,31 +77,54 @@ export class MetricStore {
   }
 
   search<Item, Answer>(
-    caller: Caller,
+    caller: Job,
     searches: Searches<Item, Answer>
   ): Promise<Answer[]> {
-    const deadline = Date.now() + MAX_WAIT_MS;
-    // The weighing outlasts a caller that is sent away, so that it is done at its return.
-    const stayer = { ...caller, signal: new AbortController().signal };
+    const { conditions, within } = searches;
+    const deadline = caller.askedMs + MAX_WAIT_MS;
+    const known = this.find(conditions);
+    const isReady = known && this.weighings.isWeighed(known.layout, within);
+    const level = bisectRight(this.graph.cells.firstOfLevel, within) - 1;
     return new Promise((resolve, reject) => {
-      const sendAway = (): void =>
-        reject(
-          new ApiError(
-            'busy',
-            'The server is preparing the roads for this vehicle.'
-          )
-        );
-      const work = async (): Promise<Answer[]> => {
-        const entry = this.hold(searches.conditions);
-        return this.widen(caller, searches, (cell) => {
-          const timer = setTimeout(sendAway, deadline - Date.now());
-          return this.weighings
-            .weigh(stayer, entry.layout, cell)
-            .finally(() => clearTimeout(timer));
-        }).finally(() => entry.users--);
-      };
-      this.users.run(caller, work).then(resolve, reject);
+      const start = (): Promise<Answer[]> =>
+        this.users.run(caller, () => {
+          const entry = this.hold(conditions);
+          return this.widen(caller, searches, (cell) =>
+            this.weighBy(deadline, caller, entry.layout, cell, reject)
+          ).finally(() => entry.users--);
+        });
+      (isReady ? start() : this.queues[level].run(caller, start)).then(
+        resolve,
+        reject
+      );
     });
+  }
+
+  /** The weighing outlasts a caller that leaves or is sent away, so that it is done at its return. */
+  private async weighBy(
+    deadline: number,
+    { client }: Caller,
+    layout: MetricLayout,
+    cell: number,
+    sendAway: (error: ApiError) => void
+  ): Promise<MetricHandle> {
+    let late: ApiError | undefined;
+    const timer = setTimeout(
+      () => {
+        late = new ApiError(
+          'busy',
+          'The server is preparing the roads for this vehicle.'
+        );
+        sendAway(late);
+      },
+      Math.max(LEAST_WAIT_MS, deadline - Date.now())
+    );
+    const stayer = { client, signal: new AbortController().signal };
+    const handle = await this.weighings
+      .weigh(stayer, layout, cell)
+      .finally(() => clearTimeout(timer));
+    if (late) throw late;
+    return handle;
   }
 
   /** Weighs ever larger cells until every search has its answer, so a round in town never weighs the country. */
@@ -114,11 +147,18 @@ export class MetricStore {
     return answers as Answer[];
   }
 
+  private find(conditions: Conditions): Entry | undefined {
+    return [...this.entries].find(({ layout }) =>
+      areSame(layout.conditions, conditions)
+    );
+  }
+
   private hold(conditions: Conditions): Entry {
     const { entries } = this;
-    const entry = [...entries].find(({ layout }) =>
-      areSame(layout.conditions, conditions)
-    ) ?? { layout: this.layOut(conditions), users: 0 };
+    const entry = this.find(conditions) ?? {
+      layout: this.layOut(conditions),
+      users: 0,
+    };
     entries.delete(entry);
     entries.add(entry);
     entry.users++;

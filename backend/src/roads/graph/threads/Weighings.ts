@@ -102,7 +102,7 @@ export class Weighings {
     return cacheKey(this.graph, banks[cell], cell);
   }
 
-  private isWeighed(layout: MetricLayout, cell: number): boolean {
+  isWeighed(layout: MetricLayout, cell: number): boolean {
     return this.states[this.keyOf(layout, cell)] === WEIGHED;
   }
 
