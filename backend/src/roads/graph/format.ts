@@ -99,8 +99,6 @@ export const SCHEMA = {
   up: { first: Int32Array, rank: Uint16Array },
   /** Arcs into a vertex from higher ranks. */
   down: { first: Int32Array, rank: Uint16Array },
-  /** The downward arcs again, listed under the vertex that they leave. */
-  lower: { first: Int32Array, rank: Uint16Array },
 };
 
 type Schema = typeof SCHEMA;
@@ -130,13 +128,7 @@ export const NETWORK_TABLES = [
   'addresses',
   'restrictions',
 ] as const;
-export const HIERARCHY_TABLES = [
-  'cells',
-  'vertices',
-  'up',
-  'down',
-  'lower',
-] as const;
+export const HIERARCHY_TABLES = ['cells', 'vertices', 'up', 'down'] as const;
 
 export type Network = Pick<Tables, (typeof NETWORK_TABLES)[number]> & {
   rules: Rule[];

@@ -16,9 +16,7 @@ export const USUAL_VEHICLES: Vehicle[] = [
   { type: 'car' },
   { type: 'truck' },
   { type: 'van' },
-  { type: 'truck', weightT: 40, lengthM: 16.5 },
   { type: 'truck', weightT: 7.5, heightM: 3.5, widthM: 2.5, lengthM: 8 },
-  { type: 'truck', weightT: 13, heightM: 3.2, widthM: 2.3, lengthM: 8 },
 ];
 
 function jobFor(vehicle: Vehicle): Job {

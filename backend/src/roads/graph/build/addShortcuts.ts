@@ -25,12 +25,10 @@ class GrowingArcs {
 export function addShortcuts(
   graph: Network & Pick<Hierarchy, 'cells' | 'vertices'>,
   onProgress: Progress
-): Pick<Hierarchy, 'up' | 'down' | 'lower'> {
+): Pick<Hierarchy, 'up' | 'down'> {
   const { state, leafRank, parentRank } = graph.vertices;
-  const [up, down, lower] = Array.from(
-    { length: 3 },
-    () => new GrowingArcs(parentRank.length)
-  );
+  const up = new GrowingArcs(parentRank.length);
+  const down = new GrowingArcs(parentRank.length);
   const entries = new ChildEntries(graph);
 
   /** Those one turn away in a leaf, and one child away in any other cell. */
@@ -60,7 +58,6 @@ export function addShortcuts(
         if (!isReached[other]) continue;
         isReached[other] = 0;
         if (other < Math.min(rank, innerCount)) {
-          lower.ranks.push(other);
           tailsOf[other].push(rank);
           const { items } = up.ranks;
           const end = up.first[firstVertex + other + 1];
@@ -71,7 +68,6 @@ export function addShortcuts(
         }
       }
       up.endVertex(firstVertex + rank);
-      lower.endVertex(firstVertex + rank);
     }
     tailsOf.forEach((tails, rank) => {
       for (const tail of tails) down.ranks.push(tail);
@@ -81,5 +77,5 @@ export function addShortcuts(
   }
 
   graph.cells.parent.forEach((_, id) => contract(cellAt(graph, id)));
-  return { up: up.finish(), down: down.finish(), lower: lower.finish() };
+  return { up: up.finish(), down: down.finish() };
 }

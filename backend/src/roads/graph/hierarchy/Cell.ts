@@ -1,4 +1,4 @@
-import type { Hierarchy } from '../format';
+import type { Arcs, Hierarchy } from '../format';
 
 /** Ranks are stored in 16 bits. */
 export const MAX_CELL_SIZE = 2 ** 16;
@@ -54,6 +54,23 @@ export function weightCount(
   return (
     2 * (up.first[end] - up.first[start] + down.first[end] - down.first[start])
   );
+}
+
+/** A cell's downward arcs, listed under the rank that they leave. Stored, they would be a sixth of the index. */
+export function arcsToLower(
+  { down }: Hierarchy,
+  { firstVertex, innerCount, size }: Cell
+): Arcs {
+  const start = down.first[firstVertex];
+  const end = down.first[firstVertex + innerCount];
+  const first = new Int32Array(size + 2);
+  const rank = new Uint16Array(end - start);
+  for (let arc = start; arc < end; arc++) first[down.rank[arc] + 2]++;
+  for (let at = 1; at < first.length; at++) first[at] += first[at - 1];
+  for (let lower = 0, arc = start; lower < innerCount; lower++)
+    for (const last = down.first[firstVertex + lower + 1]; arc < last; arc++)
+      rank[first[down.rank[arc] + 1]++] = lower;
+  return { first, rank };
 }
 
 /** Tells which child each vertex of a cell enters. It is quickest when asked about one cell at a time. */

@@ -1,6 +1,6 @@
 import type { Costing } from '../costing/Costing';
-import type { Graph } from '../format';
-import { ChildEntries, MAX_CELL_SIZE, type Cell } from './Cell';
+import type { Arcs, Graph } from '../format';
+import { arcsToLower, ChildEntries, MAX_CELL_SIZE, type Cell } from './Cell';
 
 /** Where a cell's first weights come from, and where its clique goes. */
 export interface WeightSource {
@@ -47,13 +47,14 @@ export class CellWeigher {
   /** Fills in the cell's arcs and its clique. The cliques of its children must be there already. */
   weigh(cell: Cell, source: WeightSource, weights: Float64Array): void {
     const { graph, nextDownArc } = this;
+    const lower = arcsToLower(graph, cell);
     const shift = downShift(graph, cell);
     for (let rank = 0; rank < cell.innerCount; rank++)
       nextDownArc[rank] = graph.down.first[cell.firstVertex + rank] + shift;
     for (let rank = 0; rank < cell.firstExit; rank++) {
       if (cell.isLeaf) this.startFromTurns(cell, rank, source.costing);
       else this.startFromChild(cell, rank, source);
-      this.passLowerRanks(cell, rank, weights);
+      this.passLowerRanks(cell, lower, rank, weights);
       if (rank < cell.innerCount) this.storeUpArcs(cell, rank, weights);
       else this.storeCliqueRow(cell, rank, source.bankOf(cell.id));
     }
@@ -87,16 +88,16 @@ export class CellWeigher {
 
   private passLowerRanks(
     cell: Cell,
+    { first: firstLower, rank: lowerRank }: Arcs,
     rank: number,
     weights: Float64Array
   ): void {
     const { graph, row, nextDownArc } = this;
     const { first: firstUp, rank: upRank } = graph.up;
-    const { first: firstLower, rank: lowerRank } = graph.lower;
     const { firstVertex } = cell;
     const shift = upShift(graph, cell);
-    const lastLink = firstLower[firstVertex + rank + 1];
-    for (let link = firstLower[firstVertex + rank]; link < lastLink; link++) {
+    const lastLink = firstLower[rank + 1];
+    for (let link = firstLower[rank]; link < lastLink; link++) {
       const via = lowerRank[link];
       const cost = row[2 * via];
       const extent = row[2 * via + 1];

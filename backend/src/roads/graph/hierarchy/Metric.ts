@@ -1,6 +1,6 @@
 import type { Costing } from '../costing/Costing';
 import type { Arcs, Graph } from '../format';
-import { cellAt, weightCount, type Cell } from './Cell';
+import { arcsToLower, cellAt, weightCount, type Cell } from './Cell';
 import {
   downShift,
   upShift,
@@ -32,6 +32,7 @@ export class NotWeighed extends Error {}
 /** The hierarchy's weights under one set of conditions, for the length of one task. */
 export class Metric implements WeightSource {
   private readonly arcWeights = new Map<number, Float64Array>();
+  private readonly lowerArcs = new Map<number, Arcs>();
 
   constructor(
     readonly graph: Graph,
@@ -78,6 +79,13 @@ export class Metric implements WeightSource {
       weights,
       shift: side === 'up' ? upShift(graph, cell) : downShift(graph, cell),
     };
+  }
+
+  arcsToLower(cell: Cell): Arcs {
+    const { graph, lowerArcs } = this;
+    let arcs = lowerArcs.get(cell.id);
+    if (!arcs) lowerArcs.set(cell.id, (arcs = arcsToLower(graph, cell)));
+    return arcs;
   }
 
   private weightsOf(cell: Cell): Float64Array {

@@ -48,16 +48,12 @@ function partsOf(
   metric: Metric,
   { cell, from, to, cost, extent }: Shortcut
 ): Shortcut[] {
-  const { first, rank } = metric.graph.lower;
+  const { first, rank } = metric.arcsToLower(cell);
   const up = metric.arcsOf(cell, 'up');
   const down = metric.arcsOf(cell, 'down');
   const { weights } = up;
-  const end = first[cell.firstVertex + from + 1];
-  for (
-    let link = first[cell.firstVertex + from];
-    link < end && rank[link] < to;
-    link++
-  ) {
+  const end = first[from + 1];
+  for (let link = first[from]; link < end && rank[link] < to; link++) {
     const via = rank[link];
     const second = findArc(up, cell, via, to);
     if (second === NONE || weights[second] > cost) continue;
