@@ -5,13 +5,13 @@ export interface Heat {
 }
 
 export const HEAT = {
-  coarse: { hot: 4, cold: 0.3 },
-  fresh: { hot: 1.5, cold: 0.4 },
-  shaped: { hot: 0.8, cold: 0.45 },
-  finalist: { hot: 0.9, cold: 0.3 },
-  winner: { hot: 0.6, cold: 0.05 },
-  beamed: { hot: 0.2, cold: 0.05 },
+  coarse: { hot: 3.5, cold: 0.4 },
+  fresh: { hot: 2, cold: 0.4 },
+  shaped: { hot: 0.75, cold: 0.3 },
+  winner: { hot: 0.6, cold: 0.08 },
+  beamed: { hot: 0.15, cold: 0.02 },
   polish: { hot: 0.25, cold: 0.05 },
+  longPolish: { hot: 3, cold: 0.4 },
 } satisfies Record<string, Heat>;
 
 /** A share is from 0 to 1. */
@@ -19,76 +19,65 @@ export const TUNING = {
   // The budget
   /** Times sites ^ 2.5, the work past which a search gains next to nothing. */
   enoughWork: 20_000,
-  rounds: 6,
-  tripRounds: 1,
-  tripFinalists: 0,
-  roundsShare: 0.55,
-  finalists: 2,
+  /** For each site, the budget that is just enough for one round. */
+  roundWork: 40_000,
+  roundsShare: 0.58,
+  finalistShare: 0.3,
   /** The search ends once this many rounds come to the same cost. */
   agreeingRounds: 3,
-  polishShare: 0.15,
-  /** A change is put to the true clock if it is within this multiple of the fixed times' usual error. */
-  clockDoubt: 3,
+  polishShare: 0.04,
+  /** On a route of more than a day. */
+  longPolishShare: 0.35,
 
   // Neighbours
   neighbours: 16,
   /** What a unit of forced waiting adds to the drive when neighbours are chosen. */
-  forcedWaitWeight: 0.6,
+  forcedWaitWeight: 0.2,
 
   // Kicks
   mostStrings: 3,
-  mostStringLength: 9,
-  /** The share of ruins around a high or low stop that take others of its priority instead of its neighbours. */
-  samePriorityShare: 0.7,
-  /** With several trips, the share of recreations that begin with the largest or the farthest. */
-  sortedShare: 0.5,
-  /** An insertion passes over one in this many better places. */
-  blinkGap: 50,
+  mostStringLength: 10,
   /** An insertion looks past its neighbours when penalties are more than this share of its best cost. */
   scanAboveShare: 0.28,
-  /** With several trips, the share of insertions that do so anyway. */
-  scanShare: 0.04,
   /** Against the width of a narrow window. */
   harmlessDelayShare: 0.1,
+  /** The shares of kicks that make a double bridge, turn a loop round, and move a reload or a trip. */
   bridgeShare: 0.3,
-  turnShare: 0.05,
-  crossShare: 0.1,
-  reloadShare: 0.03,
+  turnShare: 0.08,
+  tripShare: 0.04,
 
   // Descent
   /** The most that a descent is taken to win back after a kick, in mean detours. */
-  descentHope: 8,
+  descentHope: 15,
   /** The driving that a swap's first steps may add, where priority can repay it. */
   priorityLeeway: 60,
+  mostReliefs: 3,
 
   // Acceptance
-  firstLateWeight: 0.5,
+  firstLateWeight: 0.6,
+  /** In mean detours for a typical stop's load. */
   firstLoadWeight: 2.5,
-  rise: 0.035,
-  fall: 0.025,
-  loadRise: 0.012,
-  loadFall: 0.014,
+  /** The shares by which the weights move after each kick. */
+  lateStep: 0.025,
+  loadStep: 0.013,
   /** What the cost of lateness for each site adds to the temperature's scale. */
-  latenessHeat: 0.22,
-  /** How far into the pause before its next opening a site may be late instead of waiting. */
-  overstayShare: 0.25,
-  /** Accepted tours between two splices into the round's best. */
-  spliceGap: 20,
+  latenessHeat: 0.9,
+  /** How many seconds into the pause before its next opening a site may be late instead of waiting. */
+  overstay: 1200,
 
   // Coarse problems
-  coarseShare: 0.5,
+  coarseShare: 0.55,
+  overloadedCoarseShare: 0.2,
   /** A site takes in a neighbour only if that costs at most this share of its window. */
   mergedWindowShare: 0.06,
-  /** The share of the drive to a merged neighbour and back that counts as service. */
-  mergedDriveShare: 0.38,
   priorityBoost: 0.7,
 
   // Overloaded days
   /** A day is overloaded when its lateness is more than this multiple of its driving. */
   overloadedLateness: 0.6,
   /** A wide beam runs if a narrow one costs at most this multiple of the best so far. */
-  probeDoubt: 1.3,
-  beamShare: 0.7,
+  probeDoubt: 1.1,
+  beamShare: 0.6,
   /** In stops. */
   beamHorizon: 22,
   /** A site's horizon grows by this power of its mean drive to the others. */

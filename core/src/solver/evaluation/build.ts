@@ -64,46 +64,6 @@ export function createTour(rules: Rules, roads: Roads[], visits: Site[]): Tour {
   return tour;
 }
 
-/** An empty tour with the same sites, but for their neighbours. */
-export function copyTour({ rules, routes, visits }: Tour): Tour {
-  const sites = visits.map((site) => {
-    const copy = createSite(site.members, 0);
-    const {
-      service,
-      isTimed,
-      span,
-      spans,
-      deadlines,
-      slope,
-      size,
-      rank,
-      stage,
-      isPickup,
-    } = site;
-    const holds = site.holds.map((hold) => ({ ...hold }));
-    return Object.assign(copy, {
-      service,
-      isTimed,
-      span,
-      spans,
-      deadlines,
-      slope,
-      size,
-      rank,
-      stage,
-      isPickup,
-      holds,
-    });
-  });
-  const copy = createTour(
-    rules,
-    routes.map((route) => route.roads),
-    sites
-  );
-  copy.work = 4000 * sites.length;
-  return copy;
-}
-
 function createRoute(
   { problem, dimensions }: Rules,
   vehicle: Vehicle,

@@ -6,7 +6,6 @@ import type { Gap, Route, Site } from '../evaluation/site';
 import { priceDelay, timeRoughly } from '../evaluation/timing';
 import { insertBehind, type Tour } from '../evaluation/tour';
 import { NO_ROAD } from '../problem/types';
-import type { Random } from '../random';
 import { TUNING } from '../tuning';
 
 /** The cheapest way found to insert a site. */
@@ -15,8 +14,6 @@ export interface Spot {
   cost: number;
   /** The part of the cost that is not driving or priority. */
   penalty: number;
-  /** So many better spots from now, one is passed over for variety. */
-  blink: number;
 }
 
 /** The approach of a removed site that makes the shorter drive behind `before`. */
@@ -139,7 +136,6 @@ function tryGaps(
     }
     penalty += priceTime(tour, site, before, driveIn, driveOut);
     if (cost + penalty < least) {
-      if (--spot.blink === 0 && spot.before !== null) continue;
       spot.before = before;
       spot.cost = least = cost + penalty;
       spot.penalty = penalty;
@@ -154,29 +150,21 @@ function tryGaps(
   tour.work += (isTwoWay ? 150 : 110) * count;
 }
 
-/** The cheapest spot beside the site's neighbours or the depot, or anywhere if those are dear. */
-export function findSpot(tour: Tour, site: Site, random: Random): Spot {
+/** The cheapest spot beside the site's neighbours, or anywhere if those are dear. */
+export function findSpot(tour: Tour, site: Site): Spot {
   const { routes } = tour;
   const spot: Spot = {
     before: null,
     cost: Infinity,
     penalty: Infinity,
-    blink: (random() * TUNING.blinkGap) | 0,
   };
   tryGaps(tour, site, site.nearGaps, spot, false);
   const isDear =
     site.slope !== 0 ||
     (spot.penalty > 0 && spot.penalty >= TUNING.scanAboveShare * spot.cost);
-  if (!isDear && !(tour.hasTrips && random() < TUNING.scanShare)) return spot;
+  if (!isDear) return spot;
   for (let at = 0; at < routes.length; at++) {
     let from = routes[at].start;
-    if (
-      from.next === from.route.end &&
-      at > 0 &&
-      routes[at - 1].start.next.size === 0 &&
-      routes[at - 1].capacity[0] === from.route.capacity[0]
-    )
-      continue;
     if (site.holds.length > 0 && !tour.collects && !tour.canReload) {
       tour.work += 150;
       if (tour.loadWeight * addedExcess(tour, site, from) >= spot.cost)

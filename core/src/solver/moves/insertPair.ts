@@ -3,8 +3,6 @@ import { excessCarrying } from '../evaluation/loads';
 import { mayFollow } from '../evaluation/order';
 import type { Site } from '../evaluation/site';
 import type { Tour } from '../evaluation/tour';
-import type { Random } from '../random';
-import { TUNING } from '../tuning';
 import { approachBehind, priceInsertion, priceTime } from './insert';
 
 export interface PairSpot {
@@ -18,8 +16,7 @@ export interface PairSpot {
 export function findPairSpot(
   tour: Tour,
   pickup: Site,
-  delivery: Site,
-  random: Random
+  delivery: Site
 ): PairSpot {
   const spot: PairSpot = {
     beforePickup: null,
@@ -27,7 +24,6 @@ export function findPairSpot(
     cost: Infinity,
   };
   const isFree = !tour.isRanked;
-  let blink = (random() * TUNING.blinkGap) | 0;
   refresh(tour);
   for (const { start, end, roads } of tour.routes) {
     let collectAt: Site | null = null;
@@ -45,7 +41,7 @@ export function findPairSpot(
       if (mayDeliver && carried < spot.cost) {
         const cost =
           carried + priceInsertion(tour, delivery, before, spot.cost - carried);
-        if (cost < spot.cost && (--blink !== 0 || spot.beforePickup === null)) {
+        if (cost < spot.cost) {
           spot.beforePickup = collectAt;
           spot.beforeDelivery = before;
           spot.cost = cost;
@@ -62,10 +58,7 @@ export function findPairSpot(
       if (!mayDeliver) continue;
       const together =
         loadCost + priceTogether(tour, pickup, delivery, before, roads.rows);
-      if (
-        together < spot.cost &&
-        (--blink !== 0 || spot.beforePickup === null)
-      ) {
+      if (together < spot.cost) {
         spot.beforePickup = spot.beforeDelivery = before;
         spot.cost = together;
       }

@@ -23,7 +23,7 @@ export function kick(tour: Tour, random: Random, hopeless: number): boolean {
   if (seed.isRemoved || seed.nearby.length === 0)
     return recreate(tour, ruin(tour, seed, random), random, hopeless);
 
-  if (tour.canReload && random() < TUNING.reloadShare) {
+  if (tour.canReload && random() < TUNING.tripShare) {
     const { route } = seed;
     const head = headOfTrip(seed);
     seed = head.next;
@@ -33,8 +33,7 @@ export function kick(tour: Tour, random: Random, hopeless: number): boolean {
     return recreate(tour, removed, random, hopeless);
   }
   if (tour.hasTrips) {
-    if (random() < TUNING.crossShare) crossTrips(tour, seed, random);
-    else if (random() < TUNING.reloadShare) exchangeTrips(tour, seed, random);
+    if (random() < TUNING.tripShare) exchangeTrips(tour, seed, random);
   } else if (tour.isTimed || tour.isOrdered) {
     if (random() < TUNING.turnShare) turn(tour, seed, random);
   } else if (random() < TUNING.bridgeShare && bridge(tour, seed, random))
@@ -47,23 +46,6 @@ function headOfTrip(site: Site): Site {
   return site;
 }
 
-function reverseTrip(tour: Tour, site: Site): void {
-  const head = headOfTrip(site);
-  reverseRun(tour, head, lastOfTrip(head));
-}
-
-/** Has `site` drive on to a neighbour in another trip, and through that trip in either direction. */
-function crossTrips(tour: Tour, site: Site, random: Random): void {
-  const head = headOfTrip(site);
-  for (let tries = 0; tries < 4; tries++) {
-    const other = pick(site.nearby, random);
-    tour.work += 800;
-    if (other.isRemoved || headOfTrip(other) === head) continue;
-    if (random() < 0.3) reverseTrip(tour, other);
-    return exchangeTails(tour, site, other.prev);
-  }
-}
-
 /** Gives the site's whole trip another turn in the day, another vehicle or the other direction. */
 function exchangeTrips(tour: Tour, site: Site, random: Random): void {
   const head = headOfTrip(site);
@@ -72,7 +54,7 @@ function exchangeTrips(tour: Tour, site: Site, random: Random): void {
     random
   );
   const staysPut = other === head || other.isRemoved;
-  if (staysPut || random() < 0.5) reverseTrip(tour, site);
+  if (staysPut || random() < 0.5) reverseRun(tour, head, lastOfTrip(head));
   if (!staysPut) exchangeTails(tour, head, other);
 }
 

@@ -2,7 +2,6 @@ import { costOf, refresh } from '../evaluation/cost';
 import type { Site } from '../evaluation/site';
 import type { Tour } from '../evaluation/tour';
 import { shuffle, type Random } from '../random';
-import { TUNING } from '../tuning';
 import { catchUp, findSpot, insertRoughly } from './insert';
 import { findPairSpot } from './insertPair';
 import { dropIdleReloads, findNewTrip, insertReload } from './reloads';
@@ -15,23 +14,13 @@ export function recreate(
   hopeless: number
 ): boolean {
   shuffle(removed, random);
-  if (tour.hasTrips && random() < TUNING.sortedShare) {
-    const { row } = tour.routes[0].start;
-    const isByLoad = tour.loadScales.length > 0 && random() < 0.5;
-    removed.sort(
-      isByLoad
-        ? (a, b) => b.holds[0].drop - a.holds[0].drop
-        : (a, b) => row[b.place] - row[a.place]
-    );
-    tour.work += 400 * removed.length;
-  }
   let cost = refresh(tour);
   let isWhole = tour.unplaced.length === 0;
   for (let at = 0, last = removed.length - 1; at <= last; at++) {
     const site = removed[at];
     if (cost > hopeless) return false;
     if (!site.isRemoved) continue;
-    cost += insertCheapest(tour, site, random);
+    cost += insertCheapest(tour, site);
     if (site.isRemoved) isWhole = false;
     else if (at < last) catchUp(tour, site.route);
   }
@@ -44,31 +33,25 @@ export function recreate(
  * Inserts a site, with the other half of its pair, on a trip of its own if that is cheapest. Gives
  * about the least that this cost. A site that fits nowhere stays removed.
  */
-export function insertCheapest(tour: Tour, site: Site, random: Random): number {
+export function insertCheapest(tour: Tour, site: Site): number {
   const { partner } = site;
   if (partner !== null)
     return site.isPickup
-      ? insertPair(tour, site, partner, random)
-      : insertPair(tour, partner, site, random);
-  const { before, cost, penalty } = findSpot(tour, site, random);
+      ? insertPair(tour, site, partner)
+      : insertPair(tour, partner, site);
+  const { before, cost, penalty } = findSpot(tour, site);
   const reload =
     penalty > 0 && tour.canReload ? openTrip(tour, site, cost) : null;
   if (reload ?? before) insertRoughly(tour, (reload ?? before)!, site);
   return before && !reload ? cost : 0;
 }
 
-function insertPair(
-  tour: Tour,
-  pickup: Site,
-  delivery: Site,
-  random: Random
-): number {
+function insertPair(tour: Tour, pickup: Site, delivery: Site): number {
   if (pickup.rank > delivery.rank) return 0;
   const { beforePickup, beforeDelivery, cost } = findPairSpot(
     tour,
     pickup,
-    delivery,
-    random
+    delivery
   );
   const before = beforePickup ?? openTrip(tour, pickup, Infinity);
   if (before === null) return 0;

@@ -3,15 +3,11 @@ import { link, markStale, remove, unseat, type Tour } from '../evaluation/tour';
 import { pick, type Random } from '../random';
 import { TUNING } from '../tuning';
 
-/** Takes out a few strings of consecutive sites, around `seed` and sites that have something in common with it. */
+/** Takes out a few strings of consecutive sites, around `seed` and its neighbours. */
 export function ruin(tour: Tour, seed: Site, random: Random): Site[] {
   const removed: Site[] = [];
   let strings = 1 + ((random() * TUNING.mostStrings) | 0);
-  let related = seed.nearby;
-  if (seed.slope !== 0 && random() < TUNING.samePriorityShare) {
-    related = nearestOfSamePriority(tour, seed);
-    strings += 2;
-  }
+  const { nearby } = seed;
   tour.work += 600 * strings;
   if (seed.isRemoved) removed.push(seed);
   else removeString(tour, seed, random, removed);
@@ -20,10 +16,10 @@ export function ruin(tour: Tour, seed: Site, random: Random): Site[] {
     removed.push(pick(tour.unplaced, random));
   for (
     let tries = 2 * strings;
-    strings > 1 && tries > 0 && related.length > 0;
+    strings > 1 && tries > 0 && nearby.length > 0;
     tries--
   ) {
-    const site = pick(related, random);
+    const site = pick(nearby, random);
     if (site.isRemoved) continue;
     removeString(tour, site, random, removed);
     strings--;
@@ -37,16 +33,6 @@ export function ruin(tour: Tour, seed: Site, random: Random): Site[] {
   }
   tour.work += 200 * removed.length;
   return removed;
-}
-
-/** Such stops are worth a lap of their own only if several move at once. */
-function nearestOfSamePriority(tour: Tour, { place, slope }: Site): Site[] {
-  const row = tour.routes[0].roads.rows[place];
-  tour.work += 60 * tour.visits.length;
-  return tour.visits
-    .filter((site) => site.slope * slope > 0)
-    .sort((a, b) => row[a.place] - row[b.place] || a.place - b.place)
-    .slice(0, 6);
 }
 
 function removeString(

@@ -1,15 +1,31 @@
 import { costOf, EPSILON, meritOf, unplacedCost } from '../evaluation/cost';
 import { NEVER } from '../evaluation/site';
-import { keep, layoutOf, revert, type Tour } from '../evaluation/tour';
+import {
+  keep,
+  layoutOf,
+  revert,
+  type Layout,
+  type Tour,
+} from '../evaluation/tour';
 import { descend } from '../moves/descent';
 import { kick } from '../moves/kick';
 import { enqueueChanges } from '../moves/queue';
+import { tryRelief } from '../moves/relieve';
 import { STEP_WORK, type Steps } from '../steps';
 import { TUNING, type Heat } from '../tuning';
 import type { Context } from './context';
-import { createSplicer, draftOf, type Draft } from './draft';
 
 const LEAST_WEIGHT = 0.025;
+
+/** A tour that was met. */
+export interface Draft {
+  layout: Layout;
+  merit: number;
+}
+
+function draftOf(tour: Tour): Draft {
+  return { merit: meritOf(tour), layout: layoutOf(tour) };
+}
 
 /** How much longer the tour's drives are than the shortest from each site: the scale of its choices. */
 export function meanDetour({ visits }: Tour): number {
@@ -41,19 +57,22 @@ export function* anneal(
 ): Steps<Draft> {
   const { tour, random, problem } = context;
   const heatNow = coolFrom(context, until, heat);
-  const spliceInto = createSplicer(tour);
   const detour = meanDetour(tour);
   let best = draftOf(tour);
   let { cost, late, excess } = tour;
   let unplaced = unplacedCost(tour);
-  let accepted = 0;
+  let leastLate = context.best.lateStops > 0 ? late : 0;
   let loadWeight = TUNING.firstLoadWeight * detour;
-  tour.lateWeight = Math.min(problem.lateWeight, TUNING.firstLateWeight);
+  const isOverloaded = leastLate > Math.abs(cost);
+  tour.lateWeight = isOverloaded
+    ? problem.lateWeight
+    : Math.min(problem.lateWeight, TUNING.firstLateWeight);
   while (context.spent < until) {
-    // Where lateness dwarfs the driving, so do the differences between tours.
+    leastLate = Math.min(leastLate, late);
+    // Where unavoidable lateness dwarfs the driving, so do the differences between tours.
     const scale =
       detour +
-      (TUNING.latenessHeat * tour.lateWeight * late) / tour.visits.length;
+      (TUNING.latenessHeat * tour.lateWeight * leastLate) / tour.visits.length;
     const temperature = scale * heatNow();
     for (const pauseAt = tour.work + STEP_WORK; tour.work < pauseAt;) {
       // An overload would make room for any unplaced stop.
@@ -65,7 +84,14 @@ export function* anneal(
       if (kick(tour, random, hopeless) && costOf(tour) < Infinity) {
         if (Math.abs(tour.weighted - before) > EPSILON) {
           enqueueChanges(tour);
-          while (!descend(tour, false)) yield;
+          let reliefs = isOverloaded ? 0 : TUNING.mostReliefs;
+          do while (!descend(tour, false)) yield;
+          while (
+            tour.late > 0 &&
+            tour.cost < limit &&
+            reliefs-- > 0 &&
+            tryRelief(tour, limit - tour.cost)
+          );
         }
         if (meritOf(tour, best.merit) < best.merit - EPSILON)
           best = draftOf(tour);
@@ -73,12 +99,6 @@ export function* anneal(
           keep(tour);
           ({ cost, late, excess } = tour);
           unplaced = unplacedCost(tour);
-          if (
-            Math.abs(tour.weighted - before) > EPSILON &&
-            !tour.hasTrips &&
-            ++accepted % TUNING.spliceGap < 1
-          )
-            best = spliceInto(best, layoutOf(tour));
         }
       }
       revert(tour);
@@ -86,16 +106,9 @@ export function* anneal(
         tour.lateWeight,
         late,
         problem.lateWeight,
-        TUNING.rise,
-        TUNING.fall
+        TUNING.lateStep
       );
-      loadWeight = adapted(
-        loadWeight,
-        excess,
-        NEVER,
-        TUNING.loadRise,
-        TUNING.loadFall
-      );
+      loadWeight = adapted(loadWeight, excess, NEVER, TUNING.loadStep);
     }
     context.unpriced = { tour, layout: best.layout };
     yield;
@@ -110,9 +123,8 @@ function adapted(
   weight: number,
   breach: number,
   most: number,
-  rise: number,
-  fall: number
+  step: number
 ): number {
-  const next = weight * (breach > 0 ? 1 + rise : 1 - fall);
+  const next = weight * (breach > 0 ? 1 + step : 1 - step);
   return next > most ? most : next < LEAST_WEIGHT ? weight : next;
 }

@@ -1,26 +1,29 @@
 import { STATE_ETA } from '../../schedule';
+import { DAY } from '../../time';
 import { NEVER, type Site, type Span } from '../evaluation/site';
 import type { Tour } from '../evaluation/tour';
 import { openingsOf } from '../problem/nodes';
+import type { Routes } from '../problem/types';
 import type { Steps } from '../steps';
 import { TUNING } from '../tuning';
 import type { Context } from './context';
 
-const FEW_OPENINGS = 2;
-
-/** A moment of the best route on both clocks. */
+/** A moment of a route on both clocks. */
 interface Mark {
   real: number;
   fixed: number;
 }
 
 /**
- * Gives every site the openings that the moves work with, as the best routes suggest. The tour must be
+ * Gives every site the openings that the moves work with, as these routes suggest. The tour must be
  * loaded afterwards.
  */
-export function* alignOpenings(context: Context, tour: Tour): Steps {
+export function* alignOpenings(
+  context: Context,
+  tour: Tour,
+  routes: Routes
+): Steps {
   if (!tour.isTimed) return;
-  const { routes } = context.best;
   const marks = routes.map((route, vehicle) =>
     markRoute(context, vehicle, route)
   );
@@ -41,6 +44,12 @@ export function* alignOpenings(context: Context, tour: Tour): Steps {
   }
 }
 
+export function takesDays(context: Context): boolean {
+  return context.best.routes.some((route, vehicle) =>
+    markRoute(context, vehicle, route).some(({ real }) => real > DAY)
+  );
+}
+
 /**
  * Rush hours and rests make the true clock drift from the fixed times, by much the same on any good
  * route, so each opening moves by that drift. Openings after the finish are left out.
@@ -58,15 +67,12 @@ function alignSite(site: Site, marks: Mark[], finish: number): void {
     const open = shift(span.open);
     const close = shift(span.close);
     const pause = Math.max(0, (trueSpans[at + 1]?.open ?? -NEVER) - span.close);
-    // Over many days, any change shifts all later stops, and each simply takes the opening that it meets.
-    if (met.length > FEW_OPENINGS && at + 1 < met.length)
-      return { open, close: NEVER, until: close, pause };
-    // Otherwise a close guides the moves like a deadline, which they may overstay for a while at a price.
+    // A close guides the moves like a deadline, which they may overstay for a while at a price.
     const reopens = shift(span.close + pause);
     return {
       open,
       close,
-      until: (close + TUNING.overstayShare * (reopens - close)) | 0,
+      until: close + Math.min(TUNING.overstay, (reopens - close) >> 1),
       pause,
     };
   });
@@ -77,7 +83,7 @@ function alignSite(site: Site, marks: Mark[], finish: number): void {
 function markRoute(
   { problem, meters }: Context,
   vehicle: number,
-  route: number[]
+  route: readonly number[]
 ): Mark[] {
   const { pace = 1, reload = 0 } = problem.vehicles[vehicle];
   const { timetable, placesOf, drive } = meters[vehicle];

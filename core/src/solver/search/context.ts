@@ -20,6 +20,15 @@ export interface Context {
   spent: number;
 }
 
+/** What will be spent after this share of the way from now to `until`. */
+export function partWay(
+  { spent }: Context,
+  until: number,
+  share: number
+): number {
+  return spent + share * (until - spent);
+}
+
 /** The cost on the true clock, or Infinity if a leg has no road. */
 export function trueCost({ problem, meters }: Context, routes: Routes): number {
   const prices = routes.map((route, vehicle) => meters[vehicle].price(route));

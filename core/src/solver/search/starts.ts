@@ -19,7 +19,7 @@ import { offer, type Context } from './context';
 
 export function* findFirstRoutes(context: Context): Steps {
   const { tour } = context;
-  yield* alignOpenings(context, tour);
+  yield* alignOpenings(context, tour, context.best.routes);
   yield* complete(context, []);
   offer(context, routesOf(tour, layoutOf(tour)));
 }
@@ -44,7 +44,7 @@ export function* complete(
   );
   for (const site of sites) {
     refresh(tour);
-    if (site.isRemoved) insertCheapest(tour, site, random);
+    if (site.isRemoved) insertCheapest(tour, site);
     yield;
   }
   tour.unplaced = sites.filter((site) => site.isRemoved);

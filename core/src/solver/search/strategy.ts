@@ -1,104 +1,154 @@
 import { EPSILON } from '../evaluation/cost';
 import { connect } from '../evaluation/neighbours';
-import { load, routesOf } from '../evaluation/tour';
+import { layoutOf, load, routesOf } from '../evaluation/tour';
+import { splice } from '../moves/splice';
 import type { Routes } from '../problem/types';
 import type { Steps } from '../steps';
 import { HEAT, TUNING, type Heat } from '../tuning';
-import { anneal } from './anneal';
-import { startOverloaded } from './beam/start';
-import { alignOpenings } from './clock';
+import { anneal, type Draft } from './anneal';
+import { isOverloaded, startOverloaded } from './beam/start';
+import { alignOpenings, takesDays } from './clock';
 import { coarsen } from './coarsen';
-import { layoutOfRoutes, offer, type Context } from './context';
-import { createSplicer, draftOf, type Draft } from './draft';
+import {
+  layoutOfRoutes,
+  offer,
+  partWay,
+  trueCost,
+  type Context,
+} from './context';
 import { isTiny, tryEveryPlan } from './exhaustive';
 import { runPlainMethod } from './plainMethod';
 import { polish } from './polish';
 import { complete, settle } from './starts';
-
-/** The results of the rounds so far. */
-interface Elite {
-  /** Best first, and no two alike. */
-  drafts: Draft[];
-  /** How many rounds came to the best on their own. */
-  agreeing: number;
-}
 
 /** The whole search, from the first routes on. `current` is a warm start. */
 export function* optimize(
   context: Context,
   current: Routes | undefined
 ): Steps {
-  const { tour, problem } = context;
+  const { tour } = context;
   if (isTiny(context)) return yield* tryEveryPlan(context);
-  yield* alignOpenings(context, tour);
+  yield* alignOpenings(context, tour, context.best.routes);
   yield* connect(tour);
   yield* runPlainMethod(context);
+  if (!hasOwnClock(context))
+    return yield* searchFixedTimes(context, current, 1);
 
-  const hasOwnClock = problem.vehicles.some((vehicle) => vehicle.timetable);
-  const polishShare = hasOwnClock ? TUNING.polishShare : 0;
-  yield* searchFixedTimes(context, current, 1 - polishShare);
-  if (hasOwnClock)
-    yield* polish(context, Math.min(1, context.spent * (1 + 2 * polishShare)));
+  // Nights are where the fixed times know least of the true clock.
+  const isLong = takesDays(context);
+  const share = isLong ? TUNING.longPolishShare : TUNING.polishShare;
+  yield* searchFixedTimes(context, current, 1 - share);
+  yield* polish(
+    context,
+    Math.min(1, 2 * context.spent),
+    isLong ? HEAT.longPolish : HEAT.polish
+  );
 }
 
-/** Rounds from fresh starts find the shape of the day, and the best of them are annealed again. */
+function hasOwnClock({ problem }: Context): boolean {
+  return problem.vehicles.some((vehicle) => vehicle.timetable);
+}
+
+/** Rounds from fresh starts find shapes of the day. It ends early once some of them agree. */
 function* searchFixedTimes(
   context: Context,
   current: Routes | undefined,
   until: number
 ): Steps {
   const { tour } = context;
-  const elite: Elite = { drafts: [], agreeing: 0 };
-  const rounds = Math.round(tour.hasTrips ? TUNING.tripRounds : TUNING.rounds);
-
-  function* improve(start: Routes, end: number, heat: Heat): Steps {
-    yield* complete(context, layoutOfRoutes(context, start));
-    yield* settle(tour);
-    yield* admit(context, elite, yield* anneal(context, end, heat));
-  }
-
-  for (let round = 0; round < rounds && context.spent < until; round++) {
-    const end =
-      context.spent +
-      (until * TUNING.roundsShare - context.spent) / (rounds - round);
+  const costs: number[] = [];
+  const drafts: Draft[] = [];
+  let { coarseShare } = TUNING;
+  for (let round = 0, left = Infinity; left > 1; round++) {
+    left = Math.max(1, countRounds(context) - round);
+    const end = partWay(context, until * TUNING.roundsShare, 1 / left);
     const start =
-      (round === 0 && current) || (yield* startCoarse(context, round, end));
-    yield* improve(start ?? [], end, start ? HEAT.shaped : HEAT.fresh);
-    if (elite.agreeing >= TUNING.agreeingRounds) return;
-    const beamed =
-      round === 0 && (yield* startOverloaded(context, elite.drafts[0], until));
+      (round === 0 && current) ||
+      (yield* startCoarse(context, coarseShare, round, end));
+    const draft = yield* improve(
+      context,
+      start,
+      end,
+      start ? HEAT.shaped : HEAT.fresh
+    );
+    drafts.push(draft);
+    costs.push(trueCost(context, routesOf(tour, draft.layout)));
+    const agreeing = costs.filter(
+      (cost) => Math.abs(cost - context.best.cost) < EPSILON
+    );
+    if (agreeing.length >= TUNING.agreeingRounds || context.spent >= until)
+      return;
+    if (round > 0 || !isOverloaded(context, draft)) continue;
+    coarseShare = TUNING.overloadedCoarseShare;
+    const beamed = yield* startOverloaded(context, draft, until);
     if (!beamed) continue;
-    return yield* improve(beamed, until, HEAT.beamed);
+    yield* improve(context, beamed, until, HEAT.beamed);
+    return;
   }
+  yield* playOff(context, drafts, until);
+}
 
-  const finalists = elite.drafts.slice(
-    0,
-    tour.hasTrips ? TUNING.tripFinalists : TUNING.finalists
+/** A larger budget goes to longer rounds rather than more. Days of several trips differ less in shape. */
+function countRounds({ tour, spent }: Context): number {
+  const rounds = Math.cbrt(
+    tour.work / spent / tour.visits.length / TUNING.roundWork
   );
+  return Math.round(tour.hasTrips ? rounds / 2 : rounds);
+}
+
+/** Anneals the best drafts again. The winner takes the better stretches of all others, and is annealed once more. */
+function* playOff(context: Context, drafts: Draft[], until: number): Steps {
+  const { tour } = context;
+  drafts.sort(byMerit);
   for (
-    let left = finalists.length;
-    left >= 0 && context.spent < until;
+    let left = Math.ceil(TUNING.finalistShare * drafts.length);
+    left > 0;
     left--
   ) {
-    const { layout } = left > 0 ? finalists[left - 1] : elite.drafts[0];
-    const end = context.spent + (until - context.spent) / (left + 1);
-    yield* improve(
-      routesOf(tour, layout),
-      end,
-      left > 0 ? HEAT.finalist : HEAT.winner
-    );
+    const routes = routesOf(tour, drafts[left - 1].layout);
+    const end = partWay(context, until, 1 / (left + 1));
+    drafts.push(yield* improve(context, routes, end, HEAT.shaped));
   }
+
+  const [winner, ...others] = drafts.sort(byMerit);
+  if (hasOwnClock(context))
+    yield* alignOpenings(context, tour, routesOf(tour, winner.layout));
+  load(tour, winner.layout);
+  for (const { layout } of others) {
+    splice(tour, layout);
+    yield;
+  }
+  yield* improve(context, routesOf(tour, layoutOf(tour)), until, HEAT.winner);
+}
+
+/** Anneals some routes, or fresh ones, and offers the result. */
+function* improve(
+  context: Context,
+  start: Routes | null,
+  until: number,
+  heat: Heat
+): Steps<Draft> {
+  const { tour } = context;
+  if (hasOwnClock(context))
+    yield* alignOpenings(context, tour, start ?? context.best.routes);
+  yield* complete(context, layoutOfRoutes(context, start ?? []));
+  yield* settle(tour);
+  const draft = yield* anneal(context, until, heat);
+  offer(context, routesOf(tour, draft.layout));
+  return draft;
 }
 
 /** Solves a coarse copy of the problem. Some rounds overstate priority, to find laps made for it. */
 function* startCoarse(
   context: Context,
+  share: number,
   round: number,
   end: number
 ): Steps<Routes | null> {
   const { tour } = context;
   const coarse = yield* coarsen(
     context,
+    share,
     1 + (round % 3) * TUNING.priorityBoost
   );
   if (!coarse) return null;
@@ -107,43 +157,12 @@ function* startCoarse(
   yield* settle(coarse);
   const { layout } = yield* anneal(
     context,
-    (context.spent + end) / 2,
+    partWay(context, end, TUNING.coarseTime ?? 0.5),
     HEAT.coarse
   );
   tour.work = coarse.work;
   context.tour = tour;
   return routesOf(coarse, layout);
-}
-
-/** Adds a round's result, after it and the leader have taken each other's better stretches. */
-function* admit(context: Context, elite: Elite, result: Draft): Steps {
-  const { tour } = context;
-  offer(context, routesOf(tour, result.layout));
-  yield* alignOpenings(context, tour);
-  // Aligning may have moved the windows since the drafts were priced.
-  const others: Draft[] = [];
-  for (const { layout } of [...elite.drafts, result]) {
-    load(tour, layout);
-    others.push(draftOf(tour));
-    yield;
-  }
-  let draft = others.pop()!;
-  others.sort(byMerit);
-  const lead = others.length > 0 ? others[0].merit - draft.merit : Infinity;
-  if (lead > -EPSILON) elite.agreeing = lead > EPSILON ? 1 : elite.agreeing + 1;
-
-  const spliceInto = createSplicer(tour);
-  for (const other of others) {
-    draft = spliceInto(draft, other.layout);
-    yield;
-  }
-  if (others.length > 0) others[0] = spliceInto(others[0], draft.layout);
-  elite.drafts = [
-    draft,
-    ...others.filter(({ merit }) => Math.abs(merit - draft.merit) > EPSILON),
-  ].sort(byMerit);
-  yield;
-  offer(context, routesOf(tour, elite.drafts[0].layout));
 }
 
 function byMerit(a: Draft, b: Draft): number {
