@@ -5,28 +5,29 @@ export interface Heat {
 }
 
 export const HEAT = {
-  coarse: { hot: 3.5, cold: 0.4 },
+  coarse: { hot: 3.5, cold: 0.3 },
   fresh: { hot: 2, cold: 0.4 },
-  shaped: { hot: 0.75, cold: 0.3 },
+  shaped: { hot: 0.7, cold: 0.4 },
   winner: { hot: 0.6, cold: 0.08 },
   beamed: { hot: 0.15, cold: 0.02 },
-  polish: { hot: 0.25, cold: 0.05 },
-  longPolish: { hot: 3, cold: 0.4 },
+  // These two are in the mean cost of a site.
+  polish: { hot: 0.1, cold: 0.02 },
+  longPolish: { hot: 0.7, cold: 0.05 },
 } satisfies Record<string, Heat>;
 
 /** A share is from 0 to 1. */
 export const TUNING = {
   // The budget
   /** Times sites ^ 2.5, the work past which a search gains next to nothing. */
-  enoughWork: 20_000,
+  enoughWork: 14_000,
   /** For each site, the budget that is just enough for one round. */
   roundWork: 40_000,
   roundsShare: 0.58,
-  finalistShare: 0.3,
+  finalists: 2,
   /** The search ends once this many rounds come to the same cost. */
   agreeingRounds: 3,
   polishShare: 0.04,
-  /** On a route of more than a day. */
+  /** On a small problem, or a route of more than a day. */
   longPolishShare: 0.35,
 
   // Neighbours
@@ -57,16 +58,16 @@ export const TUNING = {
   firstLateWeight: 0.6,
   /** In mean detours for a typical stop's load. */
   firstLoadWeight: 2.5,
-  /** The shares by which the weights move after each kick. */
-  lateStep: 0.025,
-  loadStep: 0.013,
+  /** The share by which the weights move after a kick at first, and the kicks after which it begins to shrink. */
+  weightStep: 0.035,
+  settlingKicks: 50,
   /** What the cost of lateness for each site adds to the temperature's scale. */
   latenessHeat: 0.9,
   /** How many seconds into the pause before its next opening a site may be late instead of waiting. */
   overstay: 1200,
 
   // Coarse problems
-  coarseShare: 0.55,
+  coarseShare: 0.6,
   overloadedCoarseShare: 0.2,
   /** A site takes in a neighbour only if that costs at most this share of its window. */
   mergedWindowShare: 0.06,

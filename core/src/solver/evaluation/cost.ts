@@ -17,7 +17,8 @@ export function costOf(tour: Tour): number {
   let cost = 0;
   let late = 0;
   let excess = 0;
-  let longestDay = 0;
+  let mostWork = 0;
+  let lastFinish = 0;
   for (let at = routes.length - 1; at >= 0; at--) {
     const route = routes[at];
     if (!route.isMeasured) measure(tour, route);
@@ -26,12 +27,14 @@ export function costOf(tour: Tour): number {
     cost += route.cost;
     late += route.late;
     excess += route.excess;
-    if (end.busy > longestDay) longestDay = end.busy;
+    if (end.busy > mostWork) mostWork = end.busy;
+    if (end.busy + route.wait > lastFinish) lastFinish = end.busy + route.wait;
   }
-  tour.cost = cost += tour.longestDayWeight * longestDay;
+  tour.cost = cost += tour.longestDayWeight * (mostWork + lastFinish);
   tour.late = late;
   tour.excess = excess;
-  tour.longestDay = longestDay;
+  tour.mostWork = mostWork;
+  tour.lastFinish = lastFinish;
   tour.work += 70 * routes.length + 100;
   return (tour.weighted =
     cost +

@@ -36,7 +36,8 @@ export interface Tour {
   cost: number;
   late: number;
   excess: number;
-  longestDay: number;
+  mostWork: number;
+  lastFinish: number;
   /** The cost with both, at the search's own prices. */
   weighted: number;
 

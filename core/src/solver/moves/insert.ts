@@ -3,7 +3,7 @@ import { addedExcess, weighRoughly } from '../evaluation/loads';
 import { mayFollow } from '../evaluation/order';
 import { priorityOfInsertion } from '../evaluation/priority';
 import type { Gap, Route, Site } from '../evaluation/site';
-import { priceDelay, timeRoughly } from '../evaluation/timing';
+import { priceDelay, timeRoughly, waitAhead } from '../evaluation/timing';
 import { insertBehind, type Tour } from '../evaluation/tour';
 import { NO_ROAD } from '../problem/types';
 import { TUNING } from '../tuning';
@@ -58,14 +58,15 @@ export function priceTime(
     ? priceDelay(tour, site, before, driveIn, driveOut)
     : 0;
   if (tour.longestDayWeight === 0) return cost;
-  const over =
-    before.route.end.busy +
-    driveIn +
-    site.service +
-    driveOut -
-    before.drive -
-    tour.longestDay;
-  return over > 0 ? cost + tour.longestDayWeight * over : cost;
+  const { end, wait } = before.route;
+  const work = end.busy + driveIn + site.service + driveOut - before.drive;
+  const finish = tour.isTimed ? work + wait - waitAhead(before) : work;
+  return (
+    cost +
+    tour.longestDayWeight *
+      (Math.max(0, work - tour.mostWork) +
+        Math.max(0, finish - tour.lastFinish))
+  );
 }
 
 /** Improves `spot` from a list of gaps. A gap is priced in full only if its detour leaves it a chance. */
@@ -159,10 +160,11 @@ export function findSpot(tour: Tour, site: Site): Spot {
     penalty: Infinity,
   };
   tryGaps(tour, site, site.nearGaps, spot, false);
-  const isDear =
+  const looksFurther =
     site.slope !== 0 ||
+    tour.visits.length <= TUNING.neighbours ||
     (spot.penalty > 0 && spot.penalty >= TUNING.scanAboveShare * spot.cost);
-  if (!isDear) return spot;
+  if (!looksFurther) return spot;
   for (let at = 0; at < routes.length; at++) {
     let from = routes[at].start;
     if (site.holds.length > 0 && !tour.collects && !tour.canReload) {

@@ -13,9 +13,12 @@ export function nudge(tour: Tour, random: Random): boolean {
     turn(tour, site, random);
     return true;
   }
-  const near = pick(site.nearby, random);
+  const near =
+    random() < 0.2
+      ? pick(tour.routes, random).start
+      : pick(site.nearby, random);
   if (near.isRemoved) return false;
-  const isBehind = random() < 0.5;
+  const isBehind = near.size === 0 || random() < 0.5;
   // The sites that follow may come too, and end up beside `near` in their order or against it.
   for (
     let moved = site, { next } = site;
@@ -25,6 +28,12 @@ export function nudge(tour: Tour, random: Random): boolean {
     remove(tour, moved);
     const before = isBehind ? near : near.prev;
     insertBehind(tour, before, moved, approachBehind(moved, before));
+    const { partner } = moved;
+    if (partner !== null && random() < 0.5) {
+      remove(tour, partner);
+      const beside = moved.isPickup ? moved : moved.prev;
+      insertBehind(tour, beside, partner, approachBehind(partner, beside));
+    }
     if (random() < 0.5) break;
   }
   dropIdleReloads(tour);

@@ -20,6 +20,7 @@ export interface RoutePrice {
   lateStops: number;
   /** Driving at the vehicle's usual pace, service and reloads. */
   work: number;
+  finish: number;
   /** Legs that no road serves. */
   gaps: number;
 }
@@ -59,12 +60,14 @@ export function solutionOf(
 export function totalCost(problem: Problem, prices: RoutePrice[]): number {
   return (
     prices.reduce((sum, price) => sum + price.cost, 0) +
-    longestDayWeight(problem) * Math.max(...prices.map((price) => price.work))
+    longestDayWeight(problem) *
+      (Math.max(...prices.map((price) => price.work)) +
+        Math.max(...prices.map((price) => price.finish)))
   );
 }
 
 export function longestDayWeight({ goal, vehicles }: Problem): number {
-  return goal === 'even-days' && vehicles.length > 1 ? vehicles.length : 0;
+  return goal === 'even-days' && vehicles.length > 1 ? vehicles.length / 2 : 0;
 }
 
 /** What a stop's priority costs at `index` among a route's `count` visits. */
@@ -106,7 +109,7 @@ export function createMeter(problem: Problem, vehicle: Vehicle): Meter {
   }
 
   function price(route: readonly number[]): RoutePrice {
-    const total = { cost: 0, lateStops: 0, work: 0, gaps: 0 };
+    const total = { cost: 0, lateStops: 0, work: 0, finish: 0, gaps: 0 };
     if (route.length === 0) return total;
     const places = placesOf(route);
     const count = route.filter((node) => node !== depot).length;
@@ -127,6 +130,7 @@ export function createMeter(problem: Problem, vehicle: Vehicle): Meter {
         );
     }
     total.cost += state[STATE_COST];
+    total.finish = state[STATE_ETA];
     total.lateStops = state[STATE_LATE_STOPS];
     return total;
   }

@@ -14,7 +14,7 @@ export interface Problem {
   pairs?: readonly Pair[];
   lateWeight: number;
   waitWeight: number;
-  /** `even-days` also charges every vehicle for the longest day's driving, service and reloading. */
+  /** `even-days` also charges every vehicle for the mean of the last finish and the most work that one does. */
   goal?: 'least-driving' | 'even-days';
 }
 

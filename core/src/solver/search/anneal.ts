@@ -28,7 +28,7 @@ function draftOf(tour: Tour): Draft {
 }
 
 /** How much longer the tour's drives are than the shortest from each site: the scale of its choices. */
-export function meanDetour({ visits }: Tour): number {
+function meanDetour({ visits }: Tour): number {
   let sum = 1;
   for (let at = 0; at < visits.length; at++) {
     const { isRemoved, drive, successors } = visits[at];
@@ -38,7 +38,7 @@ export function meanDetour({ visits }: Tour): number {
   return sum / (visits.length + 1);
 }
 
-/** Gives the temperature, in mean detours, at any moment from now to `until`. */
+/** Gives the heat at any moment from now to `until`. */
 export function coolFrom(
   context: Context,
   until: number,
@@ -61,6 +61,7 @@ export function* anneal(
   let best = draftOf(tour);
   let { cost, late, excess } = tour;
   let unplaced = unplacedCost(tour);
+  let kicks = 0;
   let leastLate = context.best.lateStops > 0 ? late : 0;
   let loadWeight = TUNING.firstLoadWeight * detour;
   const isOverloaded = leastLate > Math.abs(cost);
@@ -102,13 +103,16 @@ export function* anneal(
         }
       }
       revert(tour);
+      // A weight that goes on swinging stirs the tour as heat would.
+      const step =
+        TUNING.weightStep / Math.sqrt(1 + kicks++ / TUNING.settlingKicks);
       tour.lateWeight = adapted(
         tour.lateWeight,
         late,
         problem.lateWeight,
-        TUNING.lateStep
+        step
       );
-      loadWeight = adapted(loadWeight, excess, NEVER, TUNING.loadStep);
+      loadWeight = adapted(loadWeight, excess, NEVER, step);
     }
     context.unpriced = { tour, layout: best.layout };
     yield;

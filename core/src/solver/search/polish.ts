@@ -3,10 +3,12 @@ import { keep, layoutOf, load, revert, routesOf } from '../evaluation/tour';
 import { kick } from '../moves/kick';
 import { nudge } from '../moves/nudge';
 import { STEP_WORK, type Steps } from '../steps';
-import { HEAT, TUNING } from '../tuning';
-import { coolFrom, meanDetour } from './anneal';
+import type { Heat } from '../tuning';
+import { coolFrom } from './anneal';
 import { layoutOfRoutes, offer, trueCost, type Context } from './context';
 
+/** A change is put to the true clock if it is within this multiple of the fixed times' usual error. */
+const DOUBT = 3;
 /** The weight of the latest change in the running mean of the fixed times' error. */
 const ERROR_MEMORY = 0.05;
 
@@ -14,21 +16,22 @@ const ERROR_MEMORY = 0.05;
  * Anneals the best routes against the true clock. The fixed times only suggest changes, and rule out
  * those that cost more than their own usual error could explain.
  */
-export function* polish(context: Context, until: number): Steps {
+export function* polish(context: Context, until: number, heat: Heat): Steps {
   const { tour, random } = context;
   load(tour, layoutOfRoutes(context, context.best.routes));
   tour.loadWeight = Infinity;
-  const heatNow = coolFrom(context, until, HEAT.polish);
-  const detour = meanDetour(tour);
+  const heatNow = coolFrom(context, until, heat);
+  const scale = context.best.cost / (tour.visits.length + 1);
   const unplaced = unplacedCost(tour);
   let fixed = costOf(tour);
   let real = context.best.cost;
-  let error = detour;
+  let error = scale;
 
   function attempt(allowed: number): void {
-    const hopeless = fixed + allowed + TUNING.clockDoubt * error;
+    const hopeless = fixed + allowed + DOUBT * error;
     const hasMoved =
       random() < 0.5 ? kick(tour, random, hopeless) : nudge(tour, random);
+    while (hasMoved && random() < 0.3) nudge(tour, random);
     if (!hasMoved || costOf(tour) > hopeless || unplacedCost(tour) !== unplaced)
       return;
     if (Math.abs(tour.weighted - fixed) < EPSILON) return;
@@ -46,7 +49,7 @@ export function* polish(context: Context, until: number): Steps {
   }
 
   while (context.spent < until) {
-    const temperature = detour * heatNow();
+    const temperature = scale * heatNow();
     for (
       const pauseAt = tour.work + STEP_WORK;
       tour.work < pauseAt;

@@ -144,11 +144,9 @@ export function* prepare(problem: Problem, seed: number): Steps<Context> {
 
 /** More work than this gains next to nothing. */
 function enoughWork({ tour }: Context): number {
-  return (
-    (tour.hasTrips ? 2 : 1) *
-    TUNING.enoughWork *
-    (tour.visits.length + 12) ** 2.5
-  );
+  const sites = tour.visits.length + 8;
+  const isIntricate = tour.hasTrips || tour.rules.pickups.size > 0;
+  return TUNING.enoughWork * (isIntricate ? 1.5 * sites + 16 : sites) ** 2.5;
 }
 
 function isWorthChanging(current: Solution, best: Solution): boolean {

@@ -21,6 +21,8 @@ import { runPlainMethod } from './plainMethod';
 import { polish } from './polish';
 import { complete, settle } from './starts';
 
+const FEW_SITES = 20;
+
 /** The whole search, from the first routes on. `current` is a warm start. */
 export function* optimize(
   context: Context,
@@ -31,18 +33,20 @@ export function* optimize(
   yield* alignOpenings(context, tour, context.best.routes);
   yield* connect(tour);
   yield* runPlainMethod(context);
-  if (!hasOwnClock(context))
-    return yield* searchFixedTimes(context, current, 1);
 
-  // Nights are where the fixed times know least of the true clock.
-  const isLong = takesDays(context);
-  const share = isLong ? TUNING.longPolishShare : TUNING.polishShare;
+  const { share, heat } = polishFor(context);
   yield* searchFixedTimes(context, current, 1 - share);
-  yield* polish(
-    context,
-    Math.min(1, 2 * context.spent),
-    isLong ? HEAT.longPolish : HEAT.polish
-  );
+  if (share > 0) yield* polish(context, Math.min(1, 2 * context.spent), heat);
+}
+
+/** Nights are where the fixed times know least of the true clock, and a small problem is cheap to price in full. */
+function polishFor(context: Context): { share: number; heat: Heat } {
+  return context.tour.visits.length <= FEW_SITES || takesDays(context)
+    ? { share: TUNING.longPolishShare, heat: HEAT.longPolish }
+    : {
+        share: hasOwnClock(context) ? TUNING.polishShare : 0,
+        heat: HEAT.polish,
+      };
 }
 
 function hasOwnClock({ problem }: Context): boolean {
@@ -101,7 +105,7 @@ function* playOff(context: Context, drafts: Draft[], until: number): Steps {
   const { tour } = context;
   drafts.sort(byMerit);
   for (
-    let left = Math.ceil(TUNING.finalistShare * drafts.length);
+    let left = Math.min(TUNING.finalists, drafts.length >> 1);
     left > 0;
     left--
   ) {
