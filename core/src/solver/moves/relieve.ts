@@ -1,7 +1,6 @@
 import { EPSILON, refresh } from '../evaluation/cost';
 import { priorityOfSwap } from '../evaluation/priority';
 import type { Site } from '../evaluation/site';
-import { priceDelay } from '../evaluation/timing';
 import { insertBehind, remove, type Tour } from '../evaluation/tour';
 import { approachBehind } from './insert';
 import { enqueueDrive, hasGained } from './queue';

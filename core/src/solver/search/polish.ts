@@ -7,8 +7,8 @@ import type { Heat } from '../tuning';
 import { coolFrom } from './anneal';
 import { layoutOfRoutes, offer, trueCost, type Context } from './context';
 
-/** A change is put to the true clock if it is within this multiple of the fixed times' usual error. */
-const DOUBT = 3;
+/** A change is put to the true clock if it is within a multiple of the fixed times' usual error: this over the number of sites. */
+const DOUBT = 600;
 /** The weight of the latest change in the running mean of the fixed times' error. */
 const ERROR_MEMORY = 0.05;
 
@@ -28,7 +28,7 @@ export function* polish(context: Context, until: number, heat: Heat): Steps {
   let error = scale;
 
   function attempt(allowed: number): void {
-    const hopeless = fixed + allowed + DOUBT * error;
+    const hopeless = fixed + allowed + (DOUBT / tour.visits.length) * error;
     const hasMoved =
       random() < 0.5 ? kick(tour, random, hopeless) : nudge(tour, random);
     while (hasMoved && random() < 0.3) nudge(tour, random);

@@ -161,7 +161,7 @@ function* startCoarse(
   yield* settle(coarse);
   const { layout } = yield* anneal(
     context,
-    partWay(context, end, TUNING.coarseTime ?? 0.5),
+    partWay(context, end, 1 / 2),
     HEAT.coarse
   );
   tour.work = coarse.work;
