@@ -512,6 +512,9 @@ components:
             properties:
               index: { type: integer, description: A position in coordinates }
               metres: { type: integer, description: In a straight line }
+        crossesBans:
+          type: boolean
+          description: Present when the only road between some pair is closed at departure. Ask for the legs to learn where.
         closures:
           type: array
           description: The times in the two weeks from departure when timed bans close every way to a point for this vehicle. It is routed all the same. Absent when there are none.
@@ -548,6 +551,30 @@ components:
               fromApproach: { $ref: '#/components/schemas/Approach' }
               toApproach: { $ref: '#/components/schemas/Approach' }
               departAt: { $ref: '#/components/schemas/Instant' }
+              takesSeconds:
+                type: number
+                minimum: 0
+                maximum: 2592000
+                description: How long the caller expects the leg to take, with traffic and rests, so that it also obeys the bans met that late
+    BannedStretch:
+      type: object
+      required: [start, end, closed]
+      properties:
+        start:
+          {
+            type: number,
+            description: How many of the leg's seconds come before it,
+          }
+        end: { type: number }
+        closed:
+          type: array
+          description: From the day of departure to at least four days after the arrival
+          items:
+            type: object
+            required: [from]
+            properties:
+              from: { $ref: '#/components/schemas/Instant' }
+              until: { $ref: '#/components/schemas/Instant' }
     RoutedLeg:
       type: object
       description: Where no road leads, steps is empty and every other field is null.
@@ -575,6 +602,10 @@ components:
           nullable: true
           description: How urban the leg is, from 0 to 255
         steps: { type: array, items: { $ref: '#/components/schemas/Step' } }
+        bans:
+          type: array
+          description: The parts of the line that timed bans close to this vehicle, in driving order. Absent when there are none.
+          items: { $ref: '#/components/schemas/BannedStretch' }
     Step:
       type: object
       required: [turn, street, metres, lat, lon]

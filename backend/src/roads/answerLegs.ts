@@ -23,11 +23,19 @@ const NO_ROAD: RoutedLeg = {
 };
 
 function legOf(hop: Hop, path: RoadPath, profile: TrafficProfile): RoutedLeg {
-  const { seconds, metres, line, steps } = path;
+  const { seconds, metres, line, steps, bans = [] } = path;
   const urban = Math.round(path.urban);
   const factors = typicalFactors(profile, hop.from, hop.departMs);
   const minutes = (seconds / 60) * factorFor(factors, urban / FULLY_URBAN);
-  return { minutes, km: metres / 1000, line, seconds, urban, steps };
+  return {
+    minutes,
+    km: metres / 1000,
+    line,
+    seconds,
+    urban,
+    steps,
+    ...(bans.length > 0 && { bans }),
+  };
 }
 
 export async function answerLegs(
@@ -35,9 +43,10 @@ export async function answerLegs(
   jobAt: (departMs: number) => Job,
   { engineFor, profile }: { engineFor: EngineChoice; profile: TrafficProfile }
 ): Promise<RoutedLeg[]> {
-  const hops = legs.map(({ departAt, ...ends }): Hop => ({
+  const hops = legs.map(({ departAt, takesSeconds = 0, ...ends }): Hop => ({
     ...ends,
     departMs: Date.parse(departAt),
+    arriveMs: Date.parse(departAt) + 1000 * takesSeconds,
   }));
   const byReports = new Map<Job['reports'], { job: Job; group: Hop[] }>();
   for (const hop of hops) {

@@ -158,6 +158,7 @@ export async function answerMatrix(
     ),
     problems: problems.sort((a, b) => a.index - b.index),
     ...roadGapsOf(stops, problems),
+    ...(routed.crossesBans && { crossesBans: true }),
     ...(await timedRulesOf(onRoads, engine, job, reportChanges())),
   };
 }

@@ -1,4 +1,4 @@
-import type { Door, Limit, Point, Step } from '../generated';
+import type { BannedStretch, Door, Limit, Point, Step } from '../generated';
 import type { ResolvedVehicle, Span } from './rules';
 import { factorFor, type TrafficFactors } from './traffic/typicalTraffic';
 
@@ -24,6 +24,8 @@ export interface Hop {
   to: Door;
   /** The instant whose timed rules this leg obeys. */
   departMs: number;
+  /** With traffic and rests, where the caller knows them. */
+  arriveMs?: number;
   /** The best one when absent. */
   fromApproach?: Approach;
   toApproach?: Approach;
@@ -59,6 +61,8 @@ export interface RoadTable {
   metres: Float32Array;
   /** The urban share of the time, from 0 to 255. */
   urban: Uint8Array;
+  /** Some pair has no road but one that a timed ban closes. */
+  crossesBans?: true;
 }
 
 export interface RoadPath {
@@ -68,6 +72,7 @@ export interface RoadPath {
   /** An encoded polyline with six decimals. */
   line: string;
   steps: Step[];
+  bans?: BannedStretch[];
 }
 
 /** A source of road routing. All but `locate` take only doors that it found a road for. */

@@ -7,6 +7,7 @@ import {
 } from '@route-optimizer/core/addressing';
 import {
   addStops,
+  callsAhead,
   createPlan,
   DEFAULT_SERVICE_MIN,
   type Departure,
@@ -27,9 +28,12 @@ import {
   optimizePlan,
   sharePlan,
 } from '@route-optimizer/core/planning';
+import { dateOf } from '@route-optimizer/core/time';
 import type { PlanningPorts } from '@route-optimizer/core/travel';
 import {
   describeFailure,
+  describeRest,
+  formatEta,
   METRIC,
   roadNoticesAt,
 } from '@route-optimizer/core/wording';
@@ -172,6 +176,24 @@ export async function planOrders(
       )
     ))
       warn(`${cite(stop)}: ${notice}.`);
+  for (const stop of plan.visits)
+    for (const { eta, wait } of schedules.flatMap(
+      ({ calls }) => calls[stop.id] ?? []
+    ))
+      if (
+        stop.hours.kind === 'weekly' &&
+        wait > 0 &&
+        dateOf(eta) > request.date
+      )
+        warn(
+          `${cite(stop)} is closed until ${formatEta(eta, request.date, METRIC)}, and the route waits for it.`
+        );
+  for (const { stop, call } of plans.flatMap((timed) =>
+    timed ? callsAhead(timed) : []
+  ))
+    for (const rest of call.leg.rests)
+      if (rest.kind === 'ban')
+        warn(`On the way to "${stop.address}": ${describeRest(rest, METRIC)}.`);
   if (schedules.some(({ roadGaps }) => roadGaps.length > 0))
     warn(
       'The map has no usable road that comes closer, so the times allow for going the rest slowly or on foot.'

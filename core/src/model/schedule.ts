@@ -7,7 +7,8 @@ export type WeatherKind = 'rain' | 'fog' | 'snow' | 'ice' | 'storm';
 export type Approach = 0 | 1;
 
 export interface Rest {
-  kind: 'break' | 'daily' | 'weekly';
+  /** At a `ban`, the vehicle waits for a closed road to open. */
+  kind: 'break' | 'daily' | 'weekly' | 'ban';
   startAt: IsoInstant;
   endAt: IsoInstant;
 }
@@ -26,6 +27,7 @@ export interface Leg extends Drive {
     fromApproach: Approach;
     toApproach: Approach;
     departAt: IsoInstant;
+    takesSeconds?: Seconds;
     /** Of the road table, which is fetched anew for another vehicle or newer traffic. */
     fetchedAt: Seconds;
   };

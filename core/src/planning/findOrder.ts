@@ -8,6 +8,7 @@ import {
   type Trip,
 } from '../schedule';
 import type { Hop } from '../travel';
+import { withClosedStopsLast } from './closedToday';
 import { completeTable, type Job, type JobRoads, routeEstimates } from './job';
 import { refuseLeftOut, refuseOversized, withRoomForLoads } from './loading';
 import { problemOf } from './problem';
@@ -144,7 +145,10 @@ async function searchTrip(
   }
   client.report('ordering', 1);
   await client.yieldToScreen();
-  return inOrder(trip, (best as Solution).routes[0]);
+  return withClosedStopsLast(
+    inOrder(trip, (best as Solution).routes[0]),
+    roads.table
+  );
 }
 
 /**

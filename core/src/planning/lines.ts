@@ -85,6 +85,7 @@ export async function fetchLines(
       fromApproach: routing?.fromApproach,
       toApproach: routing?.toApproach,
       departAt: routing?.departAt ?? departAt,
+      takesSeconds: routing?.takesSeconds,
     }));
     await fetchLegs(
       createClient(ports, job),

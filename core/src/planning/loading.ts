@@ -17,7 +17,7 @@ const FAILURES: Partial<Record<SolutionFault, 'not-collected' | 'not-aboard'>> =
     goods_not_aboard: 'not-aboard',
   };
 
-function fits(load: Load, { capacity }: VehicleProfile): boolean {
+export function fits(load: Load, { capacity }: VehicleProfile): boolean {
   return LOAD_MEASURES.every(
     (measure) => load[measure] <= (capacity[measure] ?? Infinity)
   );

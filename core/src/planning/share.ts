@@ -4,6 +4,7 @@ import {
   partName,
   pointOf,
   resolveLimits,
+  type Stop,
   sumOf,
   type TimedPlan,
   type VehicleProfile,
@@ -11,6 +12,7 @@ import {
 import { createLegTimer, GRACE, inOrder, type Trip } from '../schedule';
 import { timeOf } from '../time';
 import { type PlanningPorts, RoadTable } from '../travel';
+import { withClosedStopsLast } from './closedToday';
 import {
   completeTable,
   type Job,
@@ -21,7 +23,7 @@ import {
   runJob,
   tableFor,
 } from './job';
-import { refuseLeftOut, refuseOversized } from './loading';
+import { fits, refuseLeftOut, refuseOversized } from './loading';
 import { settlePart } from './parts';
 import { problemOf, type TripDrives } from './problem';
 import { budgetOf, drivesOf, searchRoutes } from './search';
@@ -68,13 +70,16 @@ async function roadsOfFleet(
       await completeTable(itsJob, { ...trip, visits: [] }, roads);
     fleet.push(roads);
   }
-  // A stop that one vehicle cannot reach goes to another.
+  // A stop that one vehicle cannot reach goes to another that has room for its load.
+  const carriersOf = ({ load }: Stop): JobRoads[] =>
+    fleet.filter((_, index) => fits(load, job.vehicles[index]));
   const beyondAll = trip.visits.filter((stop) =>
-    fleet.every(
+    carriersOf(stop).every(
       ({ table }) => !table.quickest(trip.origin.point, pointOf(stop))
     )
   );
-  refuseUnreachable({ ...trip, visits: beyondAll }, fleet[0].table);
+  for (const { table } of new Set(beyondAll.flatMap(carriersOf)))
+    refuseUnreachable({ ...trip, visits: beyondAll }, table);
   return fleet;
 }
 
@@ -140,7 +145,10 @@ export function sharePlan(
       const part = await settlePart(
         plan,
         { ...shell, route },
-        inOrder(drives[index].trip, nodes),
+        withClosedStopsLast(
+          inOrder(drives[index].trip, nodes),
+          fleet[index].table
+        ),
         fleet[index]
       );
       routes.push({ plan: part, table: fleet[index].table });

@@ -3,14 +3,22 @@ import type { Seconds } from '../time';
 import {
   approachAt,
   APPROACHES,
+  type Ban,
   type Hop,
   indexAt,
   placeOf,
+  type Road,
   RoadTable,
 } from '../travel';
 import { chooseApproaches } from './approaches';
+import { bansToWaitFor, spanAround } from './bans';
 import { rulesOf } from './rules';
-import { createTimetable, type LegLog, STATE_ETA } from './timetable';
+import {
+  createTimetable,
+  type DriveTimes,
+  type LegLog,
+  STATE_ETA,
+} from './timetable';
 import { nodePointsOf, nodesInOrder, type Trip } from './trip';
 
 /** A trip's places in a table, and the whole seconds between two of them on empty roads. */
@@ -68,33 +76,71 @@ export function createLegTimer(
   rules = rulesOf(trip, table)
 ): LegTimer {
   const { tablePlaces, seconds } = roadsOf(trip, table);
-  const { fetchedAt } = table.facts;
+  const { fetchedAt, changesAt } = table.facts;
   return (nodes, stretch = 1) => {
     const places = chooseApproaches([0, ...nodes], seconds);
     let [base, urban] = [0, 0];
-    const logs: LegLog[] = [];
-    const timetable = createTimetable(
-      rules,
-      { seconds: () => base, urban: () => urban },
-      (log) => logs.push(log)
-    );
+    let log: LegLog;
+    const drives: DriveTimes = { seconds: () => base, urban: () => urban };
+    const timetable = createTimetable(rules, drives, (leg) => (log = leg));
     const state = new Float64Array(timetable.stateSize);
     timetable.start(state);
+
+    function driveLeg(
+      index: number,
+      road: Road | null,
+      on: Float64Array,
+      bans?: Ban[]
+    ): LegLog {
+      base =
+        road && road.seconds < Infinity
+          ? Math.round(road.seconds * stretch)
+          : 0;
+      urban = road?.urban ?? 0;
+      drives.bans = bans;
+      timetable.advance(on, places[index], places[index + 1]);
+      return log;
+    }
+
+    function bansOn(
+      index: number,
+      road: (Road & { bans?: Ban[] }) | null
+    ): Ban[] | undefined {
+      if (!road?.bans) return undefined;
+      // No wait gets a stop served whose hours lie within a ban. It is marked instead.
+      const { eta } = driveLeg(index, road, state.slice());
+      if (spanAround(rules.closed[nodes[index]], eta)) return undefined;
+      return bansToWaitFor(
+        { seconds: road.seconds, bans: road.bans },
+        index > 0 || rules.isUnderWay,
+        stretch,
+        trip.startAt
+      );
+    }
+
+    /** The road depends on when the leg ends, and that on the road: first the table's, then the one routed for it. */
+    function withDuration(index: number, hop: Hop): Hop {
+      if (changesAt.length === 0) return hop;
+      function along(known: Hop): Hop {
+        const road = table.road(known);
+        const trial = driveLeg(index, road, state.slice(), bansOn(index, road));
+        return { ...hop, takes: trial.arrival - trial.leftAt };
+      }
+      const first = along({ from: hop.from, to: hop.to });
+      return table.road(first).takesSeconds ? along(first) : first;
+    }
+
     return nodes.map((node, index) => {
       const from = tablePlaces[places[index]];
       const to = tablePlaces[places[index + 1]];
       const leftAt =
         trip.startAt + state[STATE_ETA] + rules.service[indexAt(places[index])];
       const hop =
-        from !== to && from >= 0 && to >= 0 ? { from, to, leftAt } : null;
+        from !== to && from >= 0 && to >= 0
+          ? withDuration(index, { from, to, leftAt })
+          : null;
       const road = hop && table.road(hop);
-      base =
-        road && road.seconds < Infinity
-          ? Math.round(road.seconds * stretch)
-          : 0;
-      urban = road?.urban ?? 0;
-      timetable.advance(state, places[index], places[index + 1]);
-      return Object.assign(logs[index], {
+      return Object.assign(driveLeg(index, road, state, bansOn(index, road)), {
         node,
         hop,
         km: road
@@ -112,6 +158,7 @@ export function createLegTimer(
                 toApproach: approachAt(to),
                 departAt: road.departAt,
                 fetchedAt,
+                ...(road.takesSeconds && { takesSeconds: road.takesSeconds }),
               }
             : undefined,
       });

@@ -9,12 +9,10 @@ import {
   zoneOf,
 } from '../model';
 import {
-  clockOf,
   dateOf,
   DAY,
   instantIn,
   type IsoDate,
-  MINUTE,
   offsetAt,
   type Seconds,
   shiftDate,
@@ -23,14 +21,11 @@ import {
   weekdayOf,
   type Zone,
 } from '../time';
-import type { Closure } from '../travel';
 
 /** Lateness is judged in whole minutes, so the window's last minute is on time. */
 export const GRACE: Seconds = 59;
 /** A weekly series begins early enough to hold the origin in any zone, and a window of several days. */
 export const DAYS_BEFORE_ORIGIN = 8;
-/** A weekend's ban is waited out. A longer closure is only pointed out. */
-const LONGEST_WAIT = 3 * DAY;
 
 /** When a place is open, in order, counted from an origin. An empty end is infinite. */
 export interface Openings {
@@ -48,22 +43,7 @@ export type Calendar = (
   shut?: readonly Span[]
 ) => Openings;
 
-type Span = [from: Seconds, until: Seconds];
-
-/** When a timed ban keeps a stop from being served. The work must be over before the ban begins. */
-export function shutSpansOf(
-  closures: readonly Closure[],
-  zone: Zone,
-  service: Seconds
-): Span[] {
-  const time = (local: string): Seconds =>
-    timeAt(dateOf(local), clockOf(local), zone);
-  return closures.flatMap(({ from, until }): Span[] =>
-    until && time(until) - time(from) <= LONGEST_WAIT
-      ? [[time(from) - service - MINUTE, time(until)]]
-      : []
-  );
-}
+export type Span = [from: Seconds, until: Seconds];
 
 function spanOf(
   { start, end, endsAfterDays }: TimeWindow,

@@ -106,21 +106,21 @@ export function enteredDrive(
 
 /** What the map says of the stops that are due at these times. */
 export function roadNoticesOf(
-  { facts }: RoadTable,
+  table: RoadTable,
   due: readonly { stop: Stop; at: IsoInstant }[]
 ): Pick<Schedule, 'roadGaps' | 'closedRoads'> {
   const gaps = new Map<string, number>();
   const closed = new Map<string, string | null>();
   for (const { stop, at } of due) {
     const point = pointOf(stop);
-    const key = point ? pointKey(point) : '';
+    if (!point) continue;
     const local = at.slice(0, 16);
-    const closure = facts.closures[key]?.find(
-      ({ from, until }) => from <= local && (!until || local < until)
-    );
+    const closure = table
+      .closuresAt(point)
+      .find(({ from, until }) => from <= local && (!until || local < until));
     if (closure && !closed.has(stop.id))
       closed.set(stop.id, closure.until ?? null);
-    const metres = facts.roadGaps[key];
+    const metres = table.facts.roadGaps[pointKey(point)];
     if (metres) gaps.set(stop.id, metres);
   }
   return {

@@ -1,5 +1,5 @@
-import { pointKey } from '../geo';
-import { ANY_TIME, serviceOf } from '../model';
+import { isSamePoint, pointKey } from '../geo';
+import { ANY_TIME, pointOf, serviceOf } from '../model';
 import {
   dateOf,
   instantIn,
@@ -13,13 +13,14 @@ import {
   zoneAt,
 } from '../time';
 import { RoadTable } from '../travel';
+import { closedSpansAt, shutSpansOf } from './bans';
 import { createDrivingLimits } from './drivingLimits';
 import type { DutyRule } from './duty';
 import {
   type Calendar,
   createCalendar,
   type Openings,
-  shutSpansOf,
+  type Span,
 } from './openings';
 import { createSlowdown, type Slowdown } from './traffic';
 import { nodePointsOf, type Trip } from './trip';
@@ -30,6 +31,10 @@ export interface Rules {
   zones: Zone[];
   service: Seconds[];
   openings: Openings[];
+  /** When timed bans shut each node in. */
+  closed: Span[][];
+  /** False while the vehicle is still at its start, where it can wait for a ban to end. */
+  isUnderWay: boolean;
   /** Of the drive that leaves each node. */
   slowdowns: (Slowdown | null)[];
   duty: DutyRule | null;
@@ -84,18 +89,33 @@ export function rulesOf(trip: Trip, table: RoadTable): Rules {
       ),
     ])
   );
+  const slowdowns = zones.map((zone) => slowdownIn.get(zone) ?? null);
+  const closed = points.map((point) => closedSpansAt(table, point));
+  const mustDriveOut =
+    destination !== null ||
+    visits.some((_, index) => closed[index + 1].length === 0);
   return {
     zones,
     service,
     openings: points.map((point, node) => {
-      const closures = point && table.facts.closures[pointKey(point)];
+      const depth = point && table.facts.banDepths[pointKey(point)];
+      const drivesOut = mustDriveOut && node !== visits.length + 1;
+      const needs = {
+        wayIn: depth?.wayIn ?? 0,
+        wayOut: depth && drivesOut ? depth.wayOut : 0,
+        service: service[node],
+      };
       return calendar(
         hours[node],
         zones[node],
-        closures ? shutSpansOf(closures, zones[node], service[node]) : []
+        shutSpansOf(closed[node], needs, slowdowns[node], startAt)
       );
     }),
-    slowdowns: zones.map((zone) => slowdownIn.get(zone) ?? null),
+    closed: closed.map((spans) =>
+      spans.map(([from, until]) => [from - startAt, until - startAt])
+    ),
+    isUnderWay: !isSamePoint(trip.origin.point, pointOf(trip.depot)),
+    slowdowns,
     duty: dutyOf(trip, service, zones, calendar),
     waitWeight: trip.waitWeight,
   };

@@ -1,5 +1,7 @@
 import type { Rest } from '../model';
 import { DAY, type Seconds } from '../time';
+import type { Ban } from '../travel';
+import { spanAround } from './bans';
 import { type DutyRule, FIRST_DUTY_SLOT } from './duty';
 import { GRACE } from './openings';
 import type { Rules } from './rules';
@@ -25,6 +27,8 @@ export interface Timetable {
 export interface DriveTimes {
   seconds(from: number, to: number): Seconds;
   urban(from: number, to: number): number;
+  /** Known only for a leg that has been routed. The search goes by the openings alone. */
+  bans?: readonly Ban[];
 }
 
 /** Stands in for a pair with no road, so that the clock goes on. A result that uses one is refused. */
@@ -47,17 +51,17 @@ export interface LegLog {
  * driver's rests. A rest costs what waiting does. With `onLeg`, it tells what happened on each leg.
  */
 export function createTimetable(
-  { service, openings, slowdowns, duty, waitWeight }: Rules,
+  { service, openings, slowdowns, duty, waitWeight, closed, isUnderWay }: Rules,
   drives: DriveTimes,
   onLeg?: (log: LegLog) => void
 ): Timetable {
   const end = service.length - 2;
   let rests: LegLog['rests'] = [];
   let driven = 0;
+  const leavesAt = isUnderWay ? 0 : (spanAround(closed[0], 0)?.[1] ?? 0);
 
-  /** Gives the arrival, and leaves the time at the wheel in `driven`. */
-  function driveOnDuty(
-    rule: DutyRule,
+  /** Gives the arrival, and adds the time at the wheel to `driven`. */
+  function drive(
     state: Float64Array,
     leftAt: number,
     base: number,
@@ -65,16 +69,20 @@ export function createTimetable(
     from: number
   ): number {
     const slowdown = slowdowns[from];
+    if (!duty) {
+      const seconds = slowdown ? slowdown.duration(leftAt, base, urban) : base;
+      driven += seconds;
+      return leftAt + seconds;
+    }
     let time = leftAt;
-    driven = 0;
     for (let left = base; left > 0;) {
-      const allowed = rule.allowance(state, time, from);
+      const allowed = duty.allowance(state, time, from);
       if (allowed <= 0) {
-        const until = rule.restEnd(state, time, from);
-        rule.stand(state, time, until, 0, from);
+        const until = duty.restEnd(state, time, from);
+        duty.stand(state, time, until, 0, from);
         if (onLeg)
           rests.push({
-            kind: rule.restKind(time, until, from),
+            kind: duty.restKind(time, until, from),
             from: time,
             until,
           });
@@ -89,11 +97,45 @@ export function createTimetable(
           ? slowdown.progress(time, time + seconds, urban)
           : seconds;
       }
-      rule.drive(state, seconds);
+      duty.drive(state, seconds);
       time += seconds;
       driven += seconds;
     }
     return time;
+  }
+
+  function waitAtBan(
+    state: Float64Array,
+    from: number,
+    until: number,
+    node: number
+  ): number {
+    duty?.stand(state, from, until, 0, node);
+    if (onLeg) rests.push({ kind: 'ban', from, until });
+    return until;
+  }
+
+  /** Like `drive`, but stops before each stretch that it could not pass while it is open. */
+  function drivePastBans(
+    state: Float64Array,
+    leftAt: number,
+    base: number,
+    urban: number,
+    from: number,
+    bans: readonly Ban[]
+  ): number {
+    let [time, done] = [leftAt, 0];
+    for (const ban of bans) {
+      time = drive(state, time, ban.start - done, urban, from);
+      done = ban.start;
+      const length = ban.end - ban.start;
+      for (const [begins, ends] of ban.closed) {
+        const takes = slowdowns[from]?.duration(time, length, urban) ?? length;
+        if (time < ends && time + takes > begins)
+          time = waitAtBan(state, time, ends, from);
+      }
+    }
+    return drive(state, time, base - done, urban, from);
   }
 
   function advance(
@@ -107,13 +149,14 @@ export function createTimetable(
     const seconds = drives.seconds(fromPlace, toPlace);
     const base = seconds < Infinity ? seconds : NO_ROAD;
     const urban = drives.urban(fromPlace, toPlace);
-    let arrival: number;
-    if (duty) arrival = driveOnDuty(duty, state, leftAt, base, urban, from);
-    else {
-      const slowdown = slowdowns[from];
-      driven = slowdown ? slowdown.duration(leftAt, base, urban) : base;
-      arrival = leftAt + driven;
-    }
+    driven = 0;
+    const setOff =
+      from === 0 && leavesAt > 0
+        ? waitAtBan(state, leftAt, leavesAt, from)
+        : leftAt;
+    const arrival = drives.bans
+      ? drivePastBans(state, setOff, base, urban, from, drives.bans)
+      : drive(state, setOff, base, urban, from);
 
     const { opens, closes, nextAt } = openings[to];
     const opening = closes[0] < arrival - GRACE ? nextAt(arrival - GRACE) : 0;

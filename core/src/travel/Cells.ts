@@ -23,6 +23,8 @@ export interface Hop {
   from: number;
   to: number;
   leftAt?: Seconds;
+  /** With traffic, rests and waits on the way. */
+  takes?: Seconds;
 }
 
 export const APPROACHES: readonly Approach[] = [0, 1];

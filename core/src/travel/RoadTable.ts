@@ -7,6 +7,7 @@ import {
   type VehicleLimits,
 } from '../model';
 import { DAY, instantIn, type IsoInstant, MINUTE, type Seconds } from '../time';
+import { measureBanDepths } from './banDepths';
 import {
   approachAt,
   type Block,
@@ -17,9 +18,9 @@ import {
 } from './Cells';
 import { callForEach, checkAnswer, type Client } from './client';
 import { createEstimator, type Estimator } from './estimates';
-import { fetchLegs, roadOf } from './legs';
+import { bansOf, fetchLegs, roadOf } from './legs';
 import { allowedPlaceOf, joiningHops, layoutOf, nearBlocks } from './nearPairs';
-import type { Door, RoutedLeg } from './ports';
+import type { Closure, Door, RoutedLeg } from './ports';
 import {
   emptyFacts,
   type RoutedRoad,
@@ -37,6 +38,8 @@ const ROADS_HOLD = DAY;
 const FEW_POINTS = 10;
 /** Of a wide table's progress. The long legs take the rest. */
 const NEAR_PAIRS_SHARE = 0.8;
+/** The most that the server takes for a leg's duration. */
+const LONGEST_LEG = 30 * DAY;
 
 /**
  * One route's road data, for one vehicle and departure. It is keyed by point, so stops can be
@@ -45,6 +48,7 @@ const NEAR_PAIRS_SHARE = 0.8;
 export class RoadTable {
   /** By point. They are not stored, so a better map clears them. */
   readonly problems = new Map<number, RoadProblem>();
+  private readonly keys: string[];
   private readonly indexes: Map<string, number>;
   private estimate: Estimator | null = null;
 
@@ -52,9 +56,8 @@ export class RoadTable {
     private known: TableFacts,
     readonly cells: Cells
   ) {
-    this.indexes = new Map(
-      known.points.map((point, index) => [pointKey(point), index])
-    );
+    this.keys = known.points.map((point) => pointKey(point));
+    this.indexes = new Map(this.keys.map((key, index) => [key, index]));
   }
 
   static empty(
@@ -101,6 +104,14 @@ export class RoadTable {
   /** −1 for a point that the table lacks. */
   indexOf(point: Point | null): number {
     return (point && this.indexes.get(pointKey(point))) ?? -1;
+  }
+
+  /** When timed bans keep this route from a point. */
+  closuresAt(point: Point): Closure[] {
+    const key = pointKey(point);
+    return this.known.banDepths[key] === null
+      ? []
+      : (this.known.closures[key] ?? []);
   }
 
   holdsFor(vehicle: VehicleLimits, now: Seconds): boolean {
@@ -224,6 +235,8 @@ export class RoadTable {
         (fraction) => client.report('roads', fraction)
       );
     check();
+    const banDepths = await measureBanDepths(this, client);
+    this.known = { ...this.known, banDepths };
   }
 
   /** Routes single legs, each under the bans and live reports of its own time. */
@@ -241,10 +254,18 @@ export class RoadTable {
       toApproach: approachAt(hop.to),
       departAt:
         hop.leftAt && keys[index] ? instantIn(hop.leftAt, 'UTC') : departAt,
+      takesSeconds:
+        hop.takes && keys[index] ? Math.min(hop.takes, LONGEST_LEG) : undefined,
     }));
     const keep = (leg: RoutedLeg, index: number): void => {
       const key = keys[index];
-      const road = { ...roadOf(leg), departAt: legs[index].departAt };
+      const { departAt, takesSeconds } = legs[index];
+      const road = {
+        ...roadOf(leg),
+        departAt,
+        takesSeconds,
+        bans: bansOf(leg),
+      };
       if (key) this.known.laterRoads[key] = road;
       else this.cells.set(hops[index].from, hops[index].to, road);
       this.estimate = null;
@@ -257,18 +278,23 @@ export class RoadTable {
     return (this.estimate ??= createEstimator(this.cells))(from, to);
   }
 
-  /** Names a leg that ends after the cells cease to hold, with the periods in which it begins and ends. */
-  private laterKey({ from, to, leftAt }: Hop): string | null {
-    const { changesAt, points } = this.known;
-    if (changesAt.length === 0 || leftAt === undefined) return null;
-    const period = [leftAt, leftAt + this.secondsBetween(from, to)].map(
-      (time) => changesAt.filter((change) => change <= time).pop()
+  /**
+   * Names a leg that the cells cannot answer: one that ends after they cease to hold, or that may
+   * have to wait at a ban. It holds for a whole period, but across a change only for its own minutes.
+   */
+  private laterKey({ from, to, leftAt, takes }: Hop): string | null {
+    const { changesAt, closures, crossesBans, fetchedAt } = this.known;
+    if (leftAt === undefined || fetchedAt === 0) return null;
+    const times = [leftAt, leftAt + (takes ?? this.secondsBetween(from, to))];
+    const [first, last] = times.map((time) =>
+      changesAt.filter((change) => change <= time).pop()
     );
-    if (period[1] === undefined) return null;
-    const ends = [from, to].map(
-      (place) => `${pointKey(points[indexAt(place)])}/${approachAt(place)}`
-    );
-    return `${period} ${ends.join(' ')}`;
+    const ends = [from, to].map((place) => this.keys[indexAt(place)]);
+    const mayWait = crossesBans || ends.some((key) => closures[key]);
+    if (last === undefined && !mayWait) return null;
+    const when =
+      first === last ? first : times.map((time) => Math.floor(time / MINUTE));
+    return [when, ...ends, approachAt(from), approachAt(to)].join(' ');
   }
 
   /** Routes the pairs that a good order is likely to use, and enough others to estimate the rest. */

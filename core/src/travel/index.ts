@@ -29,3 +29,4 @@ export {
   type RoutedLeg,
   type TurnStep,
 } from './ports';
+export { type Ban } from './tableFacts';

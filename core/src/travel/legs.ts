@@ -1,8 +1,10 @@
 import { greatCircleKm } from '../geo';
 import { pointOf, type ResolvedLimits, type Stop } from '../model';
+import { timeOf } from '../time';
 import { FULLY_URBAN, type Road } from './Cells';
 import { callForEach, checkAnswer, type Client } from './client';
 import type { Door, LegRequest, RoutedLeg } from './ports';
+import type { Ban } from './tableFacts';
 
 // A call of either size ends well inside the 15 s timeout.
 const LEGS_PER_CALL = 50;
@@ -45,6 +47,17 @@ export function fetchLegs(
     },
     onProgress
   );
+}
+
+export function bansOf({ bans }: RoutedLeg): Ban[] | undefined {
+  return bans?.map((ban) => ({
+    ...ban,
+    closed: ban.closed.map(({ from, until }) => [
+      timeOf(from),
+      // A table is stored as JSON, which has no Infinity.
+      until ? timeOf(until) : Number.MAX_SAFE_INTEGER,
+    ]),
+  }));
 }
 
 export function roadOf({ seconds, km, urban }: RoutedLeg): Road {

@@ -52,6 +52,7 @@ export interface Matrix extends Conditions {
   problems: ({ index: number } & RoadProblem)[];
   roadGaps?: { index: number; metres: number }[];
   closures?: ({ index: number } & Closure)[];
+  crossesBans?: boolean;
   /** When the timed bans or live reports behind the cells change. */
   changesAt?: IsoInstant[];
 }
@@ -62,6 +63,7 @@ export interface LegRequest {
   fromApproach?: Approach;
   toApproach?: Approach;
   departAt: IsoInstant;
+  takesSeconds?: Seconds;
 }
 
 export interface LegsRequest {
@@ -93,6 +95,11 @@ export interface RoutedLeg {
   urban: number | null;
   line: string | null;
   steps: TurnStep[];
+  bans?: {
+    start: Seconds;
+    end: Seconds;
+    closed: { from: IsoInstant; until?: IsoInstant }[];
+  }[];
 }
 
 /** Why a call failed. */

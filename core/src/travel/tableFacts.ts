@@ -15,9 +15,24 @@ import type { Road } from './Cells';
 import { checkAnswer } from './client';
 import type { Capabilities, Closure, Conditions, Door, Matrix } from './ports';
 
-/** A road, and the departure for which the server gave it. */
+/** A part of a road that is closed at times. Its ends are in seconds of the drive on empty roads. */
+export interface Ban {
+  start: Seconds;
+  end: Seconds;
+  closed: [from: Seconds, until: Seconds][];
+}
+
+/** The drives on empty roads between a point and the edge of the ban that shuts it in. */
+export interface BanDepth {
+  wayIn: Seconds;
+  wayOut: Seconds;
+}
+
+/** A road, and the times for which the server gave it. */
 export interface RoutedRoad extends Road {
   departAt: IsoInstant;
+  takesSeconds?: Seconds;
+  bans?: Ban[];
 }
 
 /** All of a road table but its cells. Points are named by `pointKey`. */
@@ -38,9 +53,13 @@ export interface TableFacts {
   roadGaps: Record<string, number | undefined>;
   /** When timed bans close every way to a point. */
   closures: Record<string, Closure[] | undefined>;
+  /** Of those points. Null where the whole route lies behind the ban, and never meets it. */
+  banDepths: Record<string, BanDepth | null | undefined>;
+  /** Some cell's only road is closed at departure. */
+  crossesBans?: boolean;
   /** The cells hold until the first of these. Each begins a period with other bans or live reports. */
   changesAt: Seconds[];
-  /** The legs that have been routed for those later periods. */
+  /** The legs that have been routed for those later periods, or to and from a point with closures. */
   laterRoads: Record<string, RoutedRoad | undefined>;
 }
 
@@ -65,6 +84,7 @@ export function emptyFacts(
     points: [],
     roadGaps: {},
     closures: {},
+    banDepths: {},
     changesAt: [],
     laterRoads: {},
   };
@@ -107,6 +127,7 @@ export function withAnswer(
       : facts.trafficFrom,
     roadGaps,
     closures: { ...facts.closures, ...closures },
+    crossesBans: facts.crossesBans ?? matrix.crossesBans,
     changesAt: Array.from(changesAt).sort((a, b) => a - b),
   };
 }

@@ -38,6 +38,7 @@ export {
 export { gpxOf, type Track } from './gpx';
 export { askAboutOpeningHours, formatHours, WEEKDAY_NAMES } from './hours';
 export {
+  describeRest,
   type Interlude,
   type Itinerary,
   itineraryOf,

@@ -88,6 +88,7 @@ const REST_NAMES = {
   break: 'Break',
   daily: 'Night’s rest',
   weekly: 'Weekly rest',
+  ban: 'Road closed, wait',
 };
 
 /** `Break 10:30–11:15 · 45 min` */

@@ -1,6 +1,6 @@
 import { LRUCache } from 'lru-cache';
 import type { Bounds, Door, Limit } from '../../generated';
-import type { RoadPath, RoadReport, RoadTable } from '../roadEngine';
+import type { Hop, RoadPath, RoadReport, RoadTable } from '../roadEngine';
 import { paceKey, type ResolvedVehicle, type Span } from '../rules';
 import { resolveVehicle, vehicleKey } from '../vehicles';
 import { Access, type Slowdowns } from './costing/Access';
@@ -12,6 +12,7 @@ import { CellWeigher } from './hierarchy/CellWeigher';
 import { Metric } from './hierarchy/Metric';
 import type { MetricHandle } from './hierarchy/shareCells';
 import type { WeightMemory } from './hierarchy/WeightMemory';
+import { bansAlong, signsRunInto } from './search/bansAlong';
 import { describeRoute } from './search/describeRoute';
 import { ESCAPE_METRES, findClosures } from './search/findClosures';
 import { findRoute, type Leg } from './search/findRoute';
@@ -105,10 +106,9 @@ export class RoadIndex {
     return findTable(this.metricOf(handle), sources, targets);
   }
 
-  /** A ban counts if it is in force when the leg begins, or when the vehicle gets there. */
   paths(
     handle: MetricHandle,
-    legs: (Leg & { departMs: number })[]
+    legs: (Leg & Pick<Hop, 'departMs' | 'arriveMs'>)[]
   ): PathAnswer[] {
     const metric = this.metricOf(handle);
     const { vehicle, grades } = handle.conditions;
@@ -116,16 +116,15 @@ export class RoadIndex {
     return legs.map((leg) => {
       const route = findRoute(metric, leg);
       if (!route) return { path: null };
-      const bans = new Map<number, number>();
-      for (const { sign, seconds } of signsPassed(metric, route)) {
-        for (const instantMs of [leg.departMs, leg.departMs + 1000 * seconds]) {
-          const grade = this.timetable.gradeAt(grader, sign, instantMs);
-          if (grade > (bans.get(sign) ?? grades[sign])) bans.set(sign, grade);
-        }
-      }
+      const path = describeRoute(this.graph, this.shapes, route);
+      const passed = signsPassed(metric, route);
+      const passage = { ...leg, passed, seconds: path.seconds };
+      const bans = signsRunInto(this.timetable, grader, grades, passage);
       return bans.size > 0
         ? { bans }
-        : { path: describeRoute(this.graph, this.shapes, route) };
+        : {
+            path: { ...path, bans: bansAlong(this.timetable, grader, passage) },
+          };
     });
   }
 

@@ -104,6 +104,7 @@ class GraphEngine implements Required<RoadEngine> {
     });
     const table = emptyTable(from.length, to.length);
     blocks.forEach((block, index) => {
+      if (block.crossesBans) table.crossesBans = true;
       for (const measure of ['seconds', 'metres', 'urban'] as const)
         table[measure].set(block[measure], cellOf(index * rows, 0, to.length));
     });

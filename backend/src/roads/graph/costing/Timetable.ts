@@ -1,17 +1,20 @@
 import { extent, groups, range } from 'd3-array';
+import { millisecondsInDay } from 'date-fns/constants';
 import type { LonLat } from '../../../common';
-import type { Bounds, Point } from '../../../generated';
+import type { BannedStretch, Bounds, Point } from '../../../generated';
 import { contains } from '../../contains';
 import {
   calendarOf,
   hoursOf,
   inForceAt,
+  instantOfClock,
+  localClockMs,
   spansOf,
   type Span,
 } from '../../rules';
 import { signOf, type Rule } from '../format';
 import { metresAlong, rulerFor } from '../geometry';
-import type { Grader, Grades } from './grades';
+import { CLOSED, type Grader, type Grades } from './grades';
 
 /** How far a drive may stray from the box round its stops: a fixed way and a share of the box. */
 const STRAY_METRES = 15_000;
@@ -79,6 +82,29 @@ export class Timetable {
     return groups(this.rulesIn(area), (rule) => this.scheduleOf(rule))
       .flatMap(([, alike]) => this.changesOf(grader, alike, within))
       .sort((a, b) => a.time - b.time);
+  }
+
+  /** When a sign closes its road, in the whole local days from one instant to another. */
+  closedTimes(
+    grader: Grader,
+    sign: number,
+    instantsMs: [number, number]
+  ): BannedStretch['closed'] {
+    const { place } = this.rules[sign >> 1];
+    if (!place) return [];
+    const [from, lastDay] = instantsMs
+      .map((ms) => localClockMs(place, ms))
+      .map((clock) => clock - (clock % millisecondsInDay));
+    const changes = this.changesOf(grader, [sign >> 1], {
+      from,
+      until: lastDay + millisecondsInDay,
+    }).filter(({ signs }) => signs[0] === sign);
+    const instants = changes.map(({ time }) =>
+      new Date(instantOfClock(place, time)).toISOString()
+    );
+    return changes.flatMap(({ grade }, at) =>
+      grade === CLOSED ? { from: instants[at], until: instants.at(at + 1) } : []
+    );
   }
 
   /** Groups the legs that one set of grades suits, since each set has to be weighed. */

@@ -6,9 +6,10 @@ import { manyToMany } from '../hierarchy/manyToMany';
 import type { Metric } from '../hierarchy/Metric';
 import { unpack } from '../hierarchy/unpack';
 import { UpwardSearch } from '../hierarchy/UpwardSearch';
-import { edgeOf } from '../topology';
+import { edgeOf, signOnEdge } from '../topology';
 import { DoorToDoor, liesAhead, staysOffRoad } from './DoorToDoor';
-import { Kerbside } from './Kerbside';
+import { kerbsideOf } from './findTable';
+import type { Kerbside } from './Kerbside';
 import { shareBefore } from './RoadShapes';
 import type { Stop } from './Snapper';
 
@@ -41,15 +42,23 @@ function standingAt(stop: Stop, direction: number): Traversal {
   return { state: edge, edge, start: share, end: share };
 }
 
-function allowed({ approaches }: Kerbside, wanted?: Approach): number[] {
-  return approaches.filter((approach) => approach === (wanted ?? approach));
+/** On a street that is one-way at some hours, the approach of another hour's table gives way to this hour's. */
+function allowed(
+  { graph }: Metric,
+  { approaches, stop }: Kerbside,
+  wanted?: Approach
+): number[] {
+  if (wanted === undefined || approaches.length === 0) return approaches;
+  if (approaches.includes(wanted)) return [wanted];
+  const { place } = graph.rules[signOnEdge(graph, 2 * stop.segment) >> 1];
+  return place ? approaches : [];
 }
 
 /** The drive behind a cell of the table, edge by edge. */
 export function findRoute(metric: Metric, leg: Leg): Route | null {
   const { graph, costing } = metric;
-  const from = new Kerbside(graph, costing, leg.from);
-  const to = new Kerbside(graph, costing, leg.to);
+  const from = kerbsideOf(metric, leg.from);
+  const to = kerbsideOf(metric, leg.to);
   const sources = from
     .departures()
     .map((seeds) => new UpwardSearch(metric, 'up', seeds));
@@ -58,8 +67,8 @@ export function findRoute(metric: Metric, leg: Leg): Route | null {
     .map((seeds) => new UpwardSearch(metric, 'down', seeds));
   const drives = manyToMany(sources, targets);
   const choices = cross(
-    allowed(from, leg.fromApproach),
-    allowed(to, leg.toApproach),
+    allowed(metric, from, leg.fromApproach),
+    allowed(metric, to, leg.toApproach),
     (first, last) => {
       const joined = new DoorToDoor(costing, [from], [to], drives);
       joined.join(0, 0, first, last);

@@ -1,5 +1,5 @@
 import { cellOf, emptyTable, type RoadTable } from '../../roadEngine';
-import { CLOSED } from '../costing/grades';
+import { CLOSED, ENTRY_PENALTIES } from '../costing/grades';
 import { metresIn, secondsIn, urbanIn } from '../costing/weight';
 import { fewToMany } from '../hierarchy/fewToMany';
 import { manyToMany, type WeightTable } from '../hierarchy/manyToMany';
@@ -13,7 +13,7 @@ import type { Stop } from './Snapper';
 const FEW_STOPS = 6;
 
 /** A street that is one-way at this hour has one approach. */
-function kerbsideOf({ graph, costing }: Metric, stop: Stop): Kerbside {
+export function kerbsideOf({ graph, costing }: Metric, stop: Stop): Kerbside {
   const edges = stop.edges.filter(
     (edge) => costing.access.gradeOf(edge) < CLOSED
   );
@@ -52,6 +52,7 @@ export function findTable(metric: Metric, from: Stop[], to: Stop[]): RoadTable {
         for (const toApproach of targets[target].approaches) {
           leg.join(source, target, fromApproach, toApproach);
           if (leg.cost === Infinity) continue;
+          if (leg.cost >= ENTRY_PENALTIES[CLOSED]) table.crossesBans = true;
           const cell = cellOf(
             source,
             target,

@@ -1,4 +1,5 @@
 import type { ItineraryRow } from '@route-optimizer/core/wording';
+import Ban from 'lucide-react-native/icons/ban';
 import Coffee from 'lucide-react-native/icons/coffee';
 import Globe from 'lucide-react-native/icons/globe';
 import Moon from 'lucide-react-native/icons/moon';
@@ -13,6 +14,7 @@ const MARKS = {
   break: { glyph: Coffee, color: 'done' },
   daily: { glyph: Moon, color: 'done' },
   weekly: { glyph: Moon, color: 'done' },
+  ban: { glyph: Ban, color: 'late' },
   reload: { glyph: PackagePlus, color: 'ink' },
   clocks: { glyph: Globe, color: 'body' },
 } as const;

@@ -1,5 +1,6 @@
 import { formatCount } from '@route-optimizer/core/model';
 import type { Interlude } from '@route-optimizer/core/wording';
+import Ban from 'lucide-react-native/icons/ban';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Clock from 'lucide-react-native/icons/clock';
 import Coffee from 'lucide-react-native/icons/coffee';
@@ -17,6 +18,7 @@ const GLYPHS: Record<Interlude['kind'], Glyph> = {
   break: Coffee,
   daily: Moon,
   weekly: Moon,
+  ban: Ban,
 };
 /** A day's worth: a drive of a week has a dozen. */
 const MOST_SHOWN = 4;

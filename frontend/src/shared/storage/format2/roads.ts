@@ -63,6 +63,7 @@ export function newTable({
       points,
       roadGaps,
       closures,
+      banDepths: {},
       changesAt: [],
       laterRoads: {},
     })
