@@ -25,6 +25,7 @@ it('starts nothing more for a caller that left', async () => {
     [0, 1, 2, 3, 4],
     async (item) => {
       started.push(item);
+      await setImmediate();
       leaving.abort();
     }
   );

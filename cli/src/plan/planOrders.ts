@@ -181,7 +181,7 @@ export async function planOrders(
       ({ calls }) => calls[stop.id] ?? []
     ))
       if (
-        stop.hours.kind === 'weekly' &&
+        ['weekly', 'any'].includes(stop.hours.kind) &&
         wait > 0 &&
         dateOf(eta) > request.date
       )

@@ -37,6 +37,8 @@ import {
   RoadTable,
 } from '../travel';
 
+type KerbLeg = Required<Omit<LegRequest, 'takesSeconds'>>;
+
 export const NOW = '2027-03-01T12:00:00.000Z';
 export const BERLIN: Point = { lat: 52.52, lon: 13.405 };
 
@@ -109,7 +111,7 @@ export interface FakeRoads extends Partial<
     departAt: string
   ) => { minutes: number; km: number; urban?: number } | null;
   /** The minutes that leaving and arriving in these approaches add. By default only approach 0 is allowed. */
-  turning?: (leg: Required<LegRequest>) => number;
+  turning?: (leg: KerbLeg) => number;
   /** The same factors for town and country. */
   hourlyFactors?: number[];
   problemAt?: (
@@ -142,7 +144,7 @@ export function fakePorts({
   let clock = Date.parse(NOW);
   const matrixCalls: MatrixRequest[] = [];
   const legsCalls: LegsRequest[] = [];
-  function drive(leg: Required<LegRequest>): Road {
+  function drive(leg: KerbLeg): Road {
     const stays = isSamePoint(leg.from, leg.to);
     const found = stays
       ? { minutes: 0, km: 0, urban: 0 }

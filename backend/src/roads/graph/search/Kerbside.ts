@@ -7,9 +7,10 @@ import {
   walkSeconds,
 } from '../../rules';
 import type { Costing } from '../costing/Costing';
-import { BARRED } from '../costing/grades';
+import { BARRED, CLOSED } from '../costing/grades';
 import { costOf, extentOf, sumOfWeights, type Weight } from '../costing/weight';
 import { NONE, type Network } from '../format';
+import type { Metric } from '../hierarchy/Metric';
 import type { Seeds } from '../hierarchy/UpwardSearch';
 import { statesOf, wayOf } from '../topology';
 import { edgesAt, shareBefore } from './RoadShapes';
@@ -106,4 +107,15 @@ export class Kerbside {
       this.turnsOnLeaving[edge & 1].cost < Infinity
     );
   }
+}
+
+/** A street that is one-way at this hour has one approach, whichever side the door is on. */
+export function kerbsideOf({ graph, costing }: Metric, stop: Stop): Kerbside {
+  const { access } = costing;
+  const edges = edgesAt(stop).filter(
+    (edge) =>
+      access.gradeOf(edge) < CLOSED && access.gradeOf(edge ^ 1) === CLOSED
+  );
+  const isOneWayNow = edges.length > 0 && stop.edges.length > 0;
+  return new Kerbside(graph, costing, isOneWayNow ? { ...stop, edges } : stop);
 }

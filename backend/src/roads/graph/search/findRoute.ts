@@ -8,8 +8,7 @@ import { unpack } from '../hierarchy/unpack';
 import { UpwardSearch } from '../hierarchy/UpwardSearch';
 import { edgeOf, signOnEdge } from '../topology';
 import { DoorToDoor, liesAhead, staysOffRoad } from './DoorToDoor';
-import { kerbsideOf } from './findTable';
-import type { Kerbside } from './Kerbside';
+import { kerbsideOf, type Kerbside } from './Kerbside';
 import { shareBefore } from './RoadShapes';
 import type { Stop } from './Snapper';
 

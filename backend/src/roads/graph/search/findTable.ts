@@ -6,20 +6,11 @@ import { manyToMany, type WeightTable } from '../hierarchy/manyToMany';
 import type { Metric } from '../hierarchy/Metric';
 import { UpwardSearch } from '../hierarchy/UpwardSearch';
 import { DoorToDoor } from './DoorToDoor';
-import { Kerbside } from './Kerbside';
+import { kerbsideOf, type Kerbside } from './Kerbside';
 import type { Stop } from './Snapper';
 
 /** Up to this many rows or columns count as few. */
 const FEW_STOPS = 6;
-
-/** A street that is one-way at this hour has one approach. */
-export function kerbsideOf({ graph, costing }: Metric, stop: Stop): Kerbside {
-  const edges = stop.edges.filter(
-    (edge) => costing.access.gradeOf(edge) < CLOSED
-  );
-  const isOneWayNow = edges.length === 1 && stop.edges.length === 2;
-  return new Kerbside(graph, costing, isOneWayNow ? { ...stop, edges } : stop);
-}
 
 function findDrives(
   metric: Metric,
