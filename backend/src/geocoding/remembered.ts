@@ -1,16 +1,15 @@
-/** Remembers a function's results, and starts afresh at `limit` so that memory stays bounded. */
-export function remembered<Key, Value>(
-  limit: number,
-  compute: (key: Key) => Value
-): (key: Key) => Value {
-  const known = new Map<Key, Value>();
-  return (key) => {
-    let value = known.get(key);
-    if (value === undefined) {
-      if (known.size >= limit) known.clear();
-      value = compute(key);
-      known.set(key, value);
-    }
-    return value;
-  };
+import { LRUCache } from 'lru-cache';
+
+/** Remembers a function's latest `limit` results. */
+export function remembered<
+  Key extends NonNullable<unknown>,
+  Value extends NonNullable<unknown>,
+>(limit: number, compute: (key: Key) => Value): (key: Key) => Value {
+  // Unlike `max`, `maxSize` sets no room aside, and some of these last for one query.
+  const known = new LRUCache<Key, Value>({
+    maxSize: limit,
+    sizeCalculation: () => 1,
+    memoMethod: (key) => compute(key),
+  });
+  return (key) => known.memo(key);
 }

@@ -21,6 +21,8 @@ function drawHouses() {
   map.town([41.01, 28.97], 'İstanbul', '34110', ['Serçe Sokak|15', 'Serçe Sokak|4']);
   map.town([54.69, 25.28], 'Vilnius', '01103', ['Gandrų gatvė|10', 'Gandrų gatvė|14']);
   map.town([51.05, 3.72], 'Gent', '9000', ['Merelkaai|30', 'Merelkaai|2']);
+  map.town([59.92, 10.72], 'Oslo', '0368', ['Lerkeveien|4']);
+  map.town([51.05, 13.73], 'Dresden', '01067', ['Elsterweg|3']);
   map.town([57.7, 11.97], 'Göteborg', '411 03', ['Svalgatan|16']);
   map.town([60.39, 5.32], 'Bergen', '5014', ['Måkeveien|3']);
   map.town([39.47, -0.38], 'Valencia', '46002', ['Calle del Mirlo|22', 'Calle del Mirlo|4']);
@@ -111,6 +113,9 @@ const FORMS = {
   ],
   'floors and door codes': [
     'Drosselweg 14, 2., th, 86150 Augsburg => Drosselweg|14', '27 Finch Rd (gate code 827), Columbus => Finch Road|27', 'Drosselweg 14, 2, 86150 Augsburg', 'Finch Rd gate code 827, Columbus',
+  ],
+  'parts that come from a spreadsheet': [
+    'Lerkeveien 4, 368 Oslo => Lerkeveien|4', 'Elsterweg 3, 1067 Dresden => Elsterweg|3', 'Elsterweg 3, 1099 Dresden', 'Vinkstraat 21, A, Groningen => Vinkstraat|21', 'Vinkstraat 8, A, Groningen',
   ],
   crossings: [
     'Finch Rd & Wren Ave => corner', 'SE corner of Wren and Finch => corner', 'wren and finch, columbus => corner', 'Corner of Finch Road and Wren Avenue, Columbus, OH => corner', 'Wren Ave / Finch Rd => corner', 'Finch Rd at Wren Ave, Downtown, 43215 => corner', 'Drosselweg Ecke Kirchstr., Augsburg => ecke', 'Ecke Kirchstraße/Drosselweg => ecke',

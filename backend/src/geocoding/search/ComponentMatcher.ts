@@ -6,7 +6,7 @@ import type { Gazetteer } from './gazetteer';
 import { takePostcode } from './postcodeFit';
 import type { Reading } from './readings';
 import { takeStateAndCountry } from './stateAndCountry';
-import { mayBeHouseNumber, strayNumbers } from './strayNumbers';
+import { hasStrayLetter, mayBeHouseNumber, strayNumbers } from './strayNumbers';
 import { strayPositions, straysCastDoubt } from './strayWords';
 import { TokenCoverage } from './TokenCoverage';
 import { TownMatcher } from './TownMatcher';
@@ -130,9 +130,9 @@ export class ComponentMatcher {
           !townConfirmed &&
           (spot.postcodeIsOwn === 1 ||
             (!spot.postcode && locality.local.length === 0))),
-      otherNumber: numbers.some((at) =>
-        mayBeHouseNumber(leftovers, at, isHouse)
-      ),
+      otherNumber:
+        hasStrayLetter(leftovers, isHouse) ||
+        numbers.some((at) => mayBeHouseNumber(leftovers, at, isHouse)),
       agreements: Number(townConfirmed) + Number(agrees.postcode),
       strays: strays.length,
       strayNumbers: numbers,

@@ -68,7 +68,11 @@ function typedPostcodes(
           OUTWARD_CODE.test(code) &&
           tokens[start].gap !== '' &&
           tokens[start + 1].gap === '');
-      if (whole && (code === mapped || (looksRight && !isFlat)))
+      // A spreadsheet drops the zero of 01067.
+      const lacksZero = code.length > 2 && code === mapped.replace(/^0+/, '');
+      if (whole && lacksZero && !isFlat)
+        found.push({ start, end, code: mapped });
+      else if (whole && (code === mapped || (looksRight && !isFlat)))
         found.push({ start, end, code });
     }
   }

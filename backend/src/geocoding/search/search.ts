@@ -23,6 +23,7 @@ import { type Reading, readingsOf } from './readings';
 import { rewordedSights } from './rewordedSights';
 
 const MOST_TOKENS = 48;
+const READINGS_KEPT = 10_000;
 
 /** Words that are the town's name, such as "Owings Mills", do not also suggest its boulevard. */
 function isInsideTown(
@@ -106,10 +107,10 @@ export function search(
     (reading) => isOwnName(reading) && !isNearMiss(reading, whole)
   );
   const streets = readings.filter(({ row }) => row.kind === 'street');
-  const precise = remembered(Infinity, (reading: Reading) =>
+  const precise = remembered(READINGS_KEPT, (reading: Reading) =>
     preciseCandidatesOf(context, reading)
   );
-  const coarse = remembered(Infinity, (reading: Reading) =>
+  const coarse = remembered(READINGS_KEPT, (reading: Reading) =>
     coarseCandidatesOf(context, reading)
   );
 

@@ -93,3 +93,17 @@ export function mayBeHouseNumber(
     country.bareFlat?.test(gap + text);
   return !isFlat;
 }
+
+/** The "B" of "12, B" is a door, unless the street has a 12B. */
+export function hasStrayLetter(
+  { tokens, free, number }: Leftovers,
+  isHouse: (key: string) => boolean
+): boolean {
+  if (!number || !free[number.end]) return false;
+  const letter = tokens[number.end];
+  return (
+    /^[a-z]$/.test(letter.text) &&
+    startsSegment(tokens, number.end + 1) &&
+    isHouse(numberKey([...number.parts, letter]))
+  );
+}

@@ -58,6 +58,9 @@ export function joinAddress(
       /^(?:[a-z]|bis|ter|quater|1\/2)$/i.test(text)
     )
       parts.houseNumber += text.length > 1 ? ` ${text}` : text;
+    // As Dutch maps write a floor.
+    else if (part === 'houseSuffix' && parts.houseNumber && /^\d+$/.test(text))
+      parts.houseNumber += `-${text}`;
     // As Russian maps write one building of a house.
     else if (part === 'block' && parts.houseNumber)
       parts.houseNumber += ` к${text}`;

@@ -1,3 +1,4 @@
+import { parseCoordinates } from '../../geo';
 import { isAddressPart, looksLikeAddress, namesStreet } from '../cells/address';
 import { columnValues, wordsIn } from '../sheet';
 import { headerWords } from './headerWords';
@@ -21,7 +22,8 @@ export function withOriginsAsPickups(
   function holdsStreets(column: number): boolean {
     const values = columnValues(sample, column);
     const streets = values.filter(
-      (value) => looksLikeAddress(value) || namesStreet(value)
+      (value) =>
+        looksLikeAddress(value) || namesStreet(value) || parseCoordinates(value)
     );
     return streets.length > values.length / 2;
   }
@@ -47,12 +49,15 @@ export function withOriginsAsPickups(
     retitled(column, ORIGIN_WORDS, 'pickup')
   );
   function streets(isPickup: boolean): string[] {
-    return columnValues(
-      sample,
-      pickups.findIndex(
-        (pickup, column) => Boolean(pickup) === isPickup && holdsStreets(column)
-      )
+    const column = pickups.findIndex(
+      (pickup, at) =>
+        Boolean(pickup) === isPickup &&
+        (/^(?:line1|fullAddress)$/.test(
+          knownHeader(pickup ?? titles[at]).meaning ?? ''
+        ) ||
+          holdsStreets(at))
     );
+    return columnValues(sample, column);
   }
   const origins = streets(true);
   if (new Set(origins).size < 2) return titles;

@@ -3,6 +3,11 @@ import { readLines } from '../testFiles';
 
 test.each([
   [
+    'Molenweg 7-2, Utrecht',
+    'Straat;Huisnr;Toev;Plaats',
+    'Molenweg;7;2;Utrecht',
+  ],
+  [
     'Plein 1945 12, 3511 AB Utrecht',
     'Straat;Nr;Postcode;Plaats',
     'Plein 1945;12;3511 AB;Utrecht',

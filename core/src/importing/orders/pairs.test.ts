@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { readLines, readPasted } from '../testFiles';
 
 test.each([
@@ -12,6 +12,12 @@ test.each([
     'Auftrag|Von|Nach',
     '1|1 Mill Lane|5 Oak Street',
     '2|9 Elm Road|7 Ash Street',
+  ],
+  [
+    'From Address|To Address',
+    '1 Mill Lane|5 Oak Street',
+    'Clock Museum|Zoo',
+    '39.4, -76.6|Zoo Café',
   ],
   ['Laadadres|Losadres', '1 Mill Lane|5 Oak Street'],
   [
@@ -99,4 +105,79 @@ test.each([
   ['Drop Inn, 4 High Street', 'Drop Inn, 4 High Street', 'delivery'],
 ])('reads the task of %s', async (line, address, task) => {
   expect((await readPasted(line)).stops).toMatchObject([{ address, task }]);
+});
+
+describe('shipments', () => {
+  test('share a shipment key', async () => {
+    const { stops } = await readLines(
+      'Shipment,Type,Address',
+      'S1,Pick-up,5 Oak Street',
+      'S1,Drop off,9 Elm Road'
+    );
+    expect(stops).toMatchObject([
+      { task: 'collection', shipment: 'S1' },
+      { task: 'delivery', shipment: 'S1' },
+    ]);
+  });
+
+  test("are not made of a carrier's shipment numbers", async () => {
+    const { stops } = await readLines(
+      'Shipment ID,Type,Address',
+      'S1,Pickup,5 Oak Street',
+      'S2,Delivery,9 Elm Road'
+    );
+    expect(stops).toMatchObject([
+      { externalId: 'S1', shipment: '' },
+      { externalId: 'S2', shipment: '' },
+    ]);
+  });
+
+  test('name a missing half or a negative weight, and keep the stop', async () => {
+    expect(
+      await readLines(
+        'Pair,Type,Address,Weight kg',
+        'S1,Pickup,5 Oak Street,4',
+        ',Delivery,9 Elm Road,-3'
+      )
+    ).toMatchObject({
+      stops: [{ shipment: 'S1' }, { load: { weightKg: 0 } }],
+      warnings: [
+        { row: 2, message: expect.stringContaining('S1 has no delivery') },
+        { row: 3, message: expect.stringContaining('"-3"') },
+      ],
+    });
+  });
+
+  test('may stand in one row', async () => {
+    expect(
+      await readLines(
+        'Ref,Pickup address,Pickup window,Delivery address,Delivery window,Weight kg',
+        'J1,1 Yard Road,8-10,5 Oak Street,13-15,40',
+        'J2,2 Dock Road,,,,7'
+      )
+    ).toMatchObject({
+      stops: [
+        {
+          address: '1 Yard Road',
+          task: 'collection',
+          shipment: 'J1, row 2',
+          windows: '08:00-10:00',
+        },
+        {
+          address: '5 Oak Street',
+          task: 'delivery',
+          shipment: 'J1, row 2',
+          windows: '13:00-15:00',
+          extras: [],
+        },
+        {
+          address: '2 Dock Road',
+          task: 'collection',
+          shipment: '',
+          load: { weightKg: 7 },
+        },
+      ],
+      warnings: [],
+    });
+  });
 });

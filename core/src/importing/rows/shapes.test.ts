@@ -60,7 +60,11 @@ test.each([
     '08:00,10:00,14:00,16:00',
     '08:00-10:00, 14:00-16:00',
   ],
-  ['Distribution hours,Lunch hours', 'Wed 10am-3pm,12-1', '3 10:00-15:00'],
+  [
+    'Distribution hours,Lunch hours',
+    'Wed 10am-3pm,12-1',
+    '3 10:00-12:00, 3 13:00-15:00',
+  ],
   [
     'Mon open,Mon close,Sat hours',
     '8:00,16:00,10-2',
