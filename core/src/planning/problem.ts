@@ -90,8 +90,11 @@ export function loadProblemOf({
       {
         capacity: amountsOf(vehicle.capacity),
         carried: amountsOf(cargo.carried),
-        reload:
-          vehicle.reloadMin === null ? undefined : vehicle.reloadMin * MINUTE,
+        ...(vehicle.reloadMin !== null && {
+          reload: vehicle.reloadMin * MINUTE,
+          // Dearer than waiting as long, or a reload that no load needs would pay by filling a wait.
+          reloadCost: (waitWeight * vehicle.reloadMin + 1) * MINUTE,
+        }),
       },
     ],
     lateWeight: LATE_WEIGHT,

@@ -12,9 +12,11 @@ import {
   draftPlan,
   fakePorts,
   jobFor,
+  north,
   optimized,
   testContext,
 } from '../planningFixtures';
+import { nodesInOrder, tripOf } from '../schedule';
 import { createRandom, shuffle } from '../solver';
 import { clockAfter, HOUR, MINUTE, timeOf } from '../time';
 import { sharePlan } from './share';
@@ -31,6 +33,11 @@ const town = () =>
   });
 
 const van = { ...BUILT_IN_VEHICLES.van, hours: DEFAULT_WORKDAY };
+const vanOf = (weightKg) => ({
+  ...van,
+  capacity: { ...van.capacity, weightKg },
+  reloadMin: 15,
+});
 const slot = (from, hours) =>
   between(clockAfter(from * HOUR), clockAfter((from + hours) * HOUR));
 const shopHours = {
@@ -87,14 +94,23 @@ describe('with hourly traffic, turns and a lunch break', () => {
       task: index % 11 === 0 ? 'collection' : 'delivery',
       ...(index % 8 === 0 && { hours: shopHours }),
     }));
-    const small = {
-      ...van,
-      capacity: { ...van.capacity, weightKg: 450 },
-      reloadMin: 15,
-    };
-    expect(Math.max(...(await drivesOf(visits, small)))).toBeLessThan(
+    expect(Math.max(...(await drivesOf(visits, vanOf(450))))).toBeLessThan(
       1.02 * 106.3
     );
+  });
+
+  it('a wait is not filled with a reload that no load needs', async () => {
+    const visits = orders(12, (index) => ({
+      ...north(0.1 * (index + 1)),
+      load: { weightKg: 10, volumeM3: 0, parcels: 0 },
+      hours: slot(9 + 2 * (index % 4), 1),
+    }));
+    const vehicle = vanOf(100);
+    const { plan } = await optimized(draftPlan({ visits }), town(), {
+      vehicle,
+    });
+    const nodes = nodesInOrder(tripOf(plan, vehicle));
+    expect(nodes).toHaveLength(visits.length + 1);
   });
 
   it('even days in three slots end within a quarter of an hour of each other', async () => {

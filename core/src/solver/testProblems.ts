@@ -218,6 +218,7 @@ export function drawProblem(
           ? [10 + 5 * share, pick([4 + 2 * share, Infinity], random), 2 + share]
           : undefined,
         reload: has('reloads', 0.8) ? upTo(600) : undefined,
+        reloadCost: 50,
         carried: has('running') ? load() : undefined,
       };
     }

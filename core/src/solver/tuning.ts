@@ -7,7 +7,7 @@ export interface Heat {
 export const HEAT = {
   coarse: { hot: 3.5, cold: 0.3 },
   fresh: { hot: 2, cold: 0.4 },
-  shaped: { hot: 0.7, cold: 0.4 },
+  shaped: { hot: 0.62, cold: 0.4 },
   winner: { hot: 0.6, cold: 0.08 },
   beamed: { hot: 0.15, cold: 0.02 },
   // These two are in the mean cost of a site.
@@ -67,7 +67,7 @@ export const TUNING = {
   overstay: 1200,
 
   // Coarse problems
-  coarseShare: 0.6,
+  coarseShare: 0.67,
   overloadedCoarseShare: 0.2,
   /** A site takes in a neighbour only if that costs at most this share of its window. */
   mergedWindowShare: 0.06,

@@ -87,6 +87,7 @@ function createRoute(
     start,
     end,
     service: 0,
+    reloadCost: 0,
     wait: 0,
     late: 0,
     excess: 0,

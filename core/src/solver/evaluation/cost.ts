@@ -99,7 +99,7 @@ function measure(tour: Tour, route: Route): void {
   const isSound =
     (!tour.isOrdered || isInOrder(tour, route)) && drive < NO_ROAD;
   route.cost = isSound
-    ? drive + tour.waitWeight * route.wait + priority
+    ? drive + tour.waitWeight * route.wait + route.reloadCost + priority
     : Infinity;
   route.isMeasured = true;
 }

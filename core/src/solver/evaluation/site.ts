@@ -139,12 +139,13 @@ export interface Route {
   start: Site;
   end: Site;
   service: number;
+  reloadCost: number;
   wait: number;
   late: number;
   excess: number;
   /** What a high stop pays for each stop before it. */
   priorityUnit: number;
-  /** Driving, waiting and priority. Infinity if a hard rule other than capacity is broken. */
+  /** Driving, waiting, reloads and priority. Infinity if a hard rule other than capacity is broken. */
   cost: number;
   /** The sites between these two have changed since the last refresh. */
   staleFrom: Site;

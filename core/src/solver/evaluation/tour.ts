@@ -93,7 +93,10 @@ export function seat(
 ): void {
   if (!site.isRemoved) unseat(tour, site);
   else if (!site.isTouched) touch(tour, site);
-  if (site.isReload) site.service = Math.round(route.vehicle.reload ?? 0);
+  if (site.isReload) {
+    site.service = Math.round(route.vehicle.reload ?? 0);
+    route.reloadCost += route.vehicle.reloadCost ?? 0;
+  }
   route.service += site.service;
   site.route = route;
   site.isRemoved = false;
@@ -112,6 +115,7 @@ export function unseat(tour: Tour, site: Site): void {
   if (!site.isTouched) touch(tour, site);
   const { route } = site;
   route.service -= site.service;
+  if (site.isReload) route.reloadCost -= route.vehicle.reloadCost ?? 0;
   route.late -= site.late;
   site.late = 0;
   site.isRemoved = true;

@@ -44,3 +44,14 @@ it('parts goods that are aboard from goods at the depot', () => {
     groupByDoor(atOneDoor([{ goods: 'aboard' }, { goods: 'depot' }, {}]))
   ).toEqual([[1, 3], [2]]);
 });
+
+it('frees collections from goods aboard when one trip cannot take them all', () => {
+  const door = (door) => [
+    { door, drop: [2], goods: 'aboard' },
+    { door, collect: [7] },
+  ];
+  const groupsWith = (capacity) =>
+    groupByDoor(atOneDoor([...door(1), ...door(2)], [{ capacity }]));
+  expect(groupsWith([14])).toHaveLength(2);
+  expect(groupsWith([13])).toHaveLength(4);
+});

@@ -25,9 +25,20 @@ export function groupByDoor(problem: Problem): number[][] {
     else doors.set(door, [...(doors.get(door) ?? []), node]);
   });
   const isLimited = dimensionsOf(problem).length > 0;
+  const visit = (node: number): Visit => problem.visits[node - 1];
+  const isAboard = (node: number): boolean => visit(node).goods === 'aboard';
+  // Goods aboard tie their doors to this trip, which may have no room for all that is collected there.
+  const tied = Array.from(doors.values()).filter((stops) =>
+    stops.some(isAboard)
+  );
+  const isCrowded = isLimited && !fitTogether(problem, tied.flat().map(visit));
   doors.forEach((stops) => {
-    if (stops.length === 1) groups.push(stops);
-    else groups.push(...splitDoor(problem, stops, isLimited));
+    const parts = isCrowded
+      ? [stops.filter(isAboard), stops.filter((node) => !isAboard(node))]
+      : [stops];
+    for (const part of parts)
+      if (part.length === 1) groups.push(part);
+      else groups.push(...splitDoor(problem, part, isLimited));
   });
   return groups;
 }

@@ -83,7 +83,7 @@ export function priorityCost(
 
 export function createMeter(problem: Problem, vehicle: Vehicle): Meter {
   const { visits } = problem;
-  const { approaches, pace = 1 } = vehicle;
+  const { approaches, pace = 1, reloadCost = 0 } = vehicle;
   const table = approaches ?? vehicle.drive ?? [];
   const shift = approaches ? 0 : 1;
   const depot = depotNode(problem);
@@ -129,7 +129,7 @@ export function createMeter(problem: Problem, vehicle: Vehicle): Meter {
           count
         );
     }
-    total.cost += state[STATE_COST];
+    total.cost += state[STATE_COST] + reloadCost * (route.length - count);
     total.finish = state[STATE_ETA];
     total.lateStops = state[STATE_LATE_STOPS];
     return total;

@@ -69,6 +69,8 @@ export interface Vehicle {
   capacity?: Load;
   /** The time that a reload takes. Without it the vehicle does not reload. */
   reload?: number;
+  /** What each reload costs besides its driving. */
+  reloadCost?: number;
   /** On a running route, what was collected earlier. It stays to the next reload or the end. */
   carried?: Load;
   /** The true clock, where it differs from the table and the openings. It decides the result. Without `approaches`, its places are all of approach 0. */

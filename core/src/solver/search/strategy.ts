@@ -92,8 +92,13 @@ function* searchFixedTimes(
   yield* playOff(context, drafts, until);
 }
 
-/** A larger budget goes to longer rounds rather than more. Days of several trips differ less in shape. */
+/**
+ * A larger budget goes to longer rounds rather than more. Days of several trips differ less in shape,
+ * and a day of mostly pairs is too slow to settle twice.
+ */
 function countRounds({ tour, spent }: Context): number {
+  if (4 * tour.rules.pickups.size > Math.max(FEW_SITES, tour.visits.length))
+    return 1;
   const rounds = Math.cbrt(
     tour.work / spent / tour.visits.length / TUNING.roundWork
   );
