@@ -36,7 +36,7 @@ export class DamagedFileError extends Error {
 }
 
 export function textOf(bytes: Uint8Array): string {
-  return Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length).toString();
+  return new TextDecoder().decode(bytes);
 }
 
 function paddingAfter(size: number): number {
