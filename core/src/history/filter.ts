@@ -14,7 +14,7 @@ export interface HistoryFilter {
 /** The completed routes that pass the filter, latest first. */
 export function completedRoutes<Row extends TalliedRoute>(
   routes: readonly Row[],
-  { from, to, tag }: HistoryFilter
+  { from = null, to = null, tag }: Partial<HistoryFilter> = {}
 ): Row[] {
   const wanted = tag?.toLowerCase();
   return routes

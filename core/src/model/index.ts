@@ -97,6 +97,7 @@ export {
   emptyCopyOf,
   overflowPlans,
   partName,
+  leftoverVisits,
   repeatPlan,
   wholeName,
 } from './repeat';

@@ -1,8 +1,8 @@
 import { expect, test } from 'vitest';
 import { draftPlan, optimized, testContext } from '../planningFixtures';
-import { driven, parcelRound } from '../runningFixtures';
+import { driven, parcelRound, runOf } from '../runningFixtures';
 import { statusOf } from './plan';
-import { repeatPlan } from './repeat';
+import { leftoverVisits, repeatPlan } from './repeat';
 import { stopsOf } from './route';
 import { detailsOf } from './stops';
 
@@ -40,4 +40,14 @@ test('a dated window moves with the route', () => {
   });
   const again = repeatPlan(plan, { date: '2027-03-30' }, testContext());
   expect(again.visits[0].hours.date).toBe('2027-04-01');
+});
+
+test('collected goods that were not delivered need no second collection', async () => {
+  const load = { weightKg: 40, volumeM3: 0, parcels: 0 };
+  const run = await runOf({}, [
+    { task: 'collection', shipment: 'A', load },
+    { shipment: 'A' },
+  ]);
+  run.act('start', '09:00').act('deliver', '09:10').act('skip', '09:11');
+  expect(leftoverVisits(run.plan)).toMatchObject([{ shipment: '', load }]);
 });

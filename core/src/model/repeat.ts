@@ -9,8 +9,10 @@ import {
 } from './editing';
 import { MAX_LENGTH } from './limits';
 import type { Plan } from './plan';
+import { stateOf } from './record';
 import type { Route, RouteRequest } from './route';
-import type { NewStop } from './stops';
+import { shipmentsOf } from './shipments';
+import type { NewStop, Stop } from './stops';
 
 /** A new draft with a route's start, end and settings, and no visit. */
 export function emptyCopyOf(
@@ -43,6 +45,21 @@ export function repeatPlan(
         : hours,
   }));
   return addStops(draft, visits, context).plan;
+}
+
+/** What a driven route leaves for another. A pair that was collected is a plain delivery now. */
+export function leftoverVisits(plan: Plan): Stop[] {
+  const isDone = ({ id }: Stop): boolean =>
+    stateOf(plan, id).status === 'delivered';
+  const { pairs } = shipmentsOf(plan.visits);
+  return plan.visits
+    .filter((stop) => !isDone(stop))
+    .map((stop) => {
+      const pair = pairs.find(({ delivery }) => delivery === stop);
+      return pair && isDone(pair.collection)
+        ? { ...stop, shipment: '', load: pair.load }
+        : stop;
+    });
 }
 
 /** `Tuesday (2 of 3)`, cut to fit. */

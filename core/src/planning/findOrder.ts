@@ -1,4 +1,4 @@
-import { exceedsRouteLimit, type Stop, sumOf } from '../model';
+import { exceedsRouteLimit, hasLoad, type Stop, sumOf } from '../model';
 import {
   createLegTimer,
   inOrder,
@@ -52,14 +52,22 @@ export async function orderWithNew(
   for (const { collection, delivery } of trip.cargo.pairs)
     if (added.has(collection) || added.has(delivery))
       added.add(collection).add(delivery);
-  const kept = withRoomForLoads(
+  const { trip: kept, failure } = withRoomForLoads(
     { ...trip, visits: trip.visits.filter((stop) => !added.has(stop)) },
     table
-  ).trip;
+  );
+  const { carried, handlings } = trip.cargo;
+  const isLoaded =
+    hasLoad(carried) ||
+    Array.from(handlings.values()).some(({ goods }) => goods === 'aboard');
+  // An order that failed goods have overloaded is no reason to refuse a stop. Only a search can mend it.
+  const vehicles = problem.vehicles.map((vehicle) =>
+    failure && isLoaded ? { ...vehicle, capacity: undefined } : vehicle
+  );
   const nodeOf = (stop?: Stop): number =>
     stop ? trip.visits.indexOf(stop) + 1 : trip.visits.length + 2;
   return insertNodes(
-    problem,
+    { ...problem, vehicles },
     nodesInOrder(kept).map((node) => nodeOf(kept.visits[node - 1])),
     Array.from(added, nodeOf),
     client

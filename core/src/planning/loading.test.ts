@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import {
   addStops,
+  between,
   BUILT_IN_VEHICLES,
   defaultStopDetails,
   locatedAt,
@@ -61,6 +62,15 @@ test('a pair is collected first, and is not aboard at the start', async () => {
 test('0.1 and 0.2 fit in 0.3', async () => {
   const { plan } = await planned([deliver(1, 0.1), deliver(2, 0.2)], van(0.3));
   expect(plan.schedule.peakLoad.weightKg).toBe(0.3);
+});
+
+test('no reload is planned to fill a wait', async () => {
+  const hours = between('11:00', '16:00');
+  const { plan } = await planned(
+    [5, 6, 7, 8, 9, 10].map((km) => ({ ...deliver(km, 30), hours })),
+    van(100, 20)
+  );
+  expect(visitsOf(plan).map(({ trip }) => trip)).toEqual([1, 1, 1, 2, 2, 2]);
 });
 
 test('a reload is a drive back and its minutes at the start', async () => {

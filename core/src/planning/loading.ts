@@ -61,6 +61,17 @@ export function refuseLeftOut(trip: Trip, placed: readonly number[]): void {
   });
 }
 
+/** A reload that no load needs would only fill a wait, or outlast the stops that it was for. */
+export function withoutIdleReloads(trip: Trip): Trip {
+  if (trip.reloadsBefore.length === 0) return trip;
+  const problem = loadProblemOf(trip);
+  return trip.reloadsBefore.reduce((kept, stop) => {
+    const reloadsBefore = kept.reloadsBefore.filter((other) => other !== stop);
+    const fewer = { ...kept, reloadsBefore };
+    return findBrokenRule(problem, [nodesInOrder(fewer)]) ? kept : fewer;
+  }, trip);
+}
+
 /** The trip in its own order, with its reloads moved if its loads need that. Otherwise, why it cannot be driven so. */
 export function withRoomForLoads(
   trip: Trip,
@@ -68,9 +79,9 @@ export function withRoomForLoads(
 ): { trip: Trip; failure: Failure | null } {
   const { handlings, pairs } = trip.cargo;
   if (handlings.size === 0 && pairs.length === 0)
-    return { trip, failure: null };
+    return { trip: { ...trip, reloadsBefore: [] }, failure: null };
   const broken = findBrokenRule(loadProblemOf(trip), [nodesInOrder(trip)]);
-  if (!broken) return { trip, failure: null };
+  if (!broken) return { trip: withoutIdleReloads(trip), failure: null };
   if (trip.vehicle.reloadMin !== null) {
     const rows = driveRowsOf(trip, table).map((rowOf) => rowOf());
     const nodes = placeReloads(

@@ -28,6 +28,7 @@ import {
   fitLoads,
   refuseLeftOut,
   refuseOversized,
+  withoutIdleReloads,
   withRoomForLoads,
 } from './loading';
 import { refuseHopeless } from './lowerBound';
@@ -38,6 +39,15 @@ export interface Planned {
   kind: 'planned';
   plan: TimedPlan;
 }
+
+/** What a place off the map or off the roads can cause. */
+const PLACE_FAULTS: Outcome<Planned>['kind'][] = [
+  'road-problems',
+  'no-road',
+  'far-stops',
+  'too-long',
+  'leg-too-long',
+];
 
 export function refuseIfTooLong(plan: Plan): void {
   const { km } = routeTotalsOf(plan);
@@ -69,9 +79,10 @@ function recordedUpTo(
 /** The plan with the trip's order and times on routed legs, refused if it is over the limit. */
 export async function settle(
   plan: Plan,
-  trip: Trip,
+  ordered: Trip,
   roads: JobRoads
 ): Promise<Planned> {
+  const trip = withoutIdleReloads(ordered);
   await routeEstimates(trip, roads);
   await roads.client.yieldIfDue();
   const now = nowOf(roads.client);
@@ -114,14 +125,19 @@ export function fetchRoads(
 }
 
 /** Orders and times a route, or with `origin` the rest of a running one, whose numbers are kept. */
-export function optimizePlan(
+export async function optimizePlan(
   job: Job,
   ports: PlanningPorts
 ): Promise<Outcome<Planned>> {
-  return runJob(job, ports, async function (trip, roads) {
+  const outcome = await runJob(job, ports, async function (trip, roads) {
     await refuseHopeless(trip, roads);
     return settle(job.plan, await findOrder(job, trip, roads), roads);
   });
+  if (!job.origin?.drivenFrom || !PLACE_FAULTS.includes(outcome.kind))
+    return outcome;
+  // The driver cannot correct a position, so the last stop reached stands in for it.
+  const origin = { point: job.origin.drivenFrom, at: job.origin.at };
+  return optimizePlan({ ...job, origin }, ports);
 }
 
 /** On the road, a new delivery with a load is fetched from the start by a vehicle that reloads. */

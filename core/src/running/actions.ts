@@ -160,7 +160,9 @@ function handled(
     ),
     ...stranded.map(skip),
   ];
-  if (hasArrived && left.length > 0)
+  // Goods that stay aboard may leave a collection no room, so it goes back to planning.
+  const needsRoom = action.kind === 'fail' && left[0]?.task === 'collection';
+  if (hasArrived && left.length > 0 && !needsRoom)
     attempts.push(arrived(left[0], arrivals[chosen.length]));
   return logged(reloaded(plan, now) ?? plan, attempts);
 }

@@ -73,7 +73,7 @@ export function scanForLoading(
   const list = loadingList(plan);
   return scan(plan, code, list, loaded, (stop) => {
     if (list.includes(stop)) return 'load';
-    return isLoadedAtStart(stop) ? 'later-trip' : 'collected';
+    return isLoadedAtStart(plan, stop) ? 'later-trip' : 'collected';
   });
 }
 

@@ -7,7 +7,12 @@ export {
 } from './barcodes';
 export { callLink, dialledNumber, textLink } from './contactLinks';
 export { atFirstAddress, currentDoor, doorsAhead } from './door';
-export { firstWithoutRoom, hasParcels, loadingList } from './loading';
+export {
+  firstWithoutRoom,
+  hasParcels,
+  loadingList,
+  unloadingList,
+} from './loading';
 export {
   browserLink,
   type DeviceKind,

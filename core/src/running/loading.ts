@@ -3,9 +3,11 @@ import {
   hasLoad,
   LOAD_MEASURES,
   type Plan,
+  shipmentsOf,
+  stateOf,
   type Stop,
 } from '../model';
-import { openVisits } from './progress';
+import { isMissed, openVisits } from './progress';
 
 /** A route of plain addresses has nothing to load or scan. */
 export function hasParcels({ visits }: Plan): boolean {
@@ -15,17 +17,45 @@ export function hasParcels({ visits }: Plan): boolean {
   );
 }
 
-/** Half of a pair is taken aboard on the way. */
-export function isLoadedAtStart({ task, shipment }: Stop): boolean {
-  return task === 'delivery' && !shipment;
+/** A pair's goods are taken aboard on the way, unless they were brought back. */
+export function isLoadedAtStart(
+  { record }: Plan,
+  { id, task, shipment }: Stop
+): boolean {
+  return (
+    task === 'delivery' &&
+    (!shipment || (record?.leftAtDepotIds ?? []).includes(id))
+  );
+}
+
+/** The failed and skipped deliveries whose goods exist. */
+function undelivered(plan: Plan): Stop[] {
+  const uncollected = shipmentsOf(plan.visits)
+    .pairs.filter(({ collection }) => isMissed(stateOf(plan, collection.id)))
+    .map(({ delivery }) => delivery);
+  return plan.visits.filter(
+    (stop) =>
+      stop.task === 'delivery' &&
+      isMissed(stateOf(plan, stop.id)) &&
+      !uncollected.includes(stop)
+  );
+}
+
+/** The undelivered goods aboard. They come off at a reload, since the next trip counts on their room. */
+export function unloadingList(plan: Plan): Stop[] {
+  return undelivered(plan).filter(
+    ({ id }) => !plan.record?.leftAtDepotIds.includes(id)
+  );
 }
 
 /** The deliveries that stay behind when the vehicle is loaded for a trip. */
-export function leftBehind({ visits, schedule }: Plan, trip: number): string[] {
-  return visits
-    .filter(isLoadedAtStart)
-    .map(({ id }) => id)
-    .filter((id) => (schedule?.calls[id]?.trip ?? 0) > trip);
+export function leftBehind(plan: Plan, trip: number): string[] {
+  const later = plan.visits.filter(
+    (stop) =>
+      isLoadedAtStart(plan, stop) &&
+      (plan.schedule?.calls[stop.id]?.trip ?? 0) > trip
+  );
+  return [...later, ...undelivered(plan)].map(({ id }) => id);
 }
 
 /** What goes aboard for the next stop's trip, in the order of loading: the last stop first. */
@@ -36,7 +66,7 @@ export function loadingList(plan: Plan): Stop[] {
   );
   return open
     .slice(0, reload < 0 ? undefined : reload)
-    .filter(isLoadedAtStart)
+    .filter((stop) => isLoadedAtStart(plan, stop))
     .reverse();
 }
 

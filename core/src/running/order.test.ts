@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { attemptsAt, NO_LOAD, routeTotalsOf, statusOf } from '../model';
 import { runOf } from '../runningFixtures';
-import { firstWithoutRoom, loadingList } from './loading';
+import { firstWithoutRoom, loadingList, unloadingList } from './loading';
 import { canRetry, doNext } from './order';
 
 const CLOSED = { reason: 'Closed' };
@@ -100,6 +100,23 @@ describe('what is aboard', () => {
     run.act('reload', '10:20');
     expect(run.plan.schedule.calls[run.idOf(3)].reload).toBeUndefined();
     expect(routeTotalsOf(run.plan).km).toBeCloseTo(km);
+  });
+
+  it('comes off at a reload, and is fetched for a later attempt', async () => {
+    const run = await runOf({}, [kg(90), kg(90)], { capacity, reloadMin: 20 });
+    const stopId = run.idOf(1);
+    run.act('start', '09:00').act('fail', '09:20', CLOSED);
+    expect(unloadingList(run.plan)).toMatchObject([{ id: stopId }]);
+    run.act('reload', '10:00').act('retry', '10:01', { stopId });
+    expect(run.plan.schedule.calls[stopId].reload).toBeDefined();
+    expect(run.plan.schedule.peakLoad.weightKg).toBe(90);
+  });
+
+  it('needs no reload once the collection that filled it is skipped', async () => {
+    const full = kg(90, { task: 'collection' });
+    const run = await runOf({}, [full, full], { capacity, reloadMin: 20 });
+    run.act('start', '09:00').act('skip', '09:00');
+    expect(run.etas()).toEqual([null, '09:10']);
   });
 
   it('is tried again before the reload', async () => {

@@ -1,18 +1,18 @@
 import { expect, it } from 'vitest';
 import { between, routeTotalsOf } from '../model';
-import { north, optimized } from '../planningFixtures';
+import { fakePorts, north, optimized } from '../planningFixtures';
 import { runOf } from '../runningFixtures';
 import { originOf } from './progress';
 import { weighReordering } from './reoptimizing';
 
-async function weigh(run, position) {
+async function weigh(run, position, ports) {
   const { now, ...roads } = run.at('09:00');
   const origin = originOf(run.plan, now, position);
-  const { plan, table } = await optimized(run.plan, undefined, {
+  const { plan, table } = await optimized(run.plan, ports, {
     ...roads,
     origin,
   });
-  return weighReordering(run.plan, plan, origin, { ...roads, table });
+  return weighReordering(run.plan, plan, origin.at, { ...roads, table });
 }
 
 async function farthestFirst(stops) {
@@ -46,4 +46,13 @@ it('between two stops, keeps the distance driven and takes it for no gain', asyn
   expect(routeTotalsOf(kept).km).toBeCloseTo(15);
   run.plan = kept;
   expect(run.etas()[1]).toBe('09:01');
+});
+
+it('plans from the last stop when the position is off the map', async () => {
+  const run = (await runOf()).act('start', '08:50').act('deliver', '08:56');
+  const ports = fakePorts({
+    problemAt: ({ lat }) => (lat > north(50).lat ? 'off_map' : null),
+  });
+  run.plan = (await weigh(run, north(99), ports)).kept;
+  expect(run.etas()[1]).toBe('09:05');
 });

@@ -1,8 +1,9 @@
 import { pendingVisits, PLACEMENT_RANKS, type Plan, sumOf } from '../model';
 import { comparePlans, type PlanChange, rescheduleRest } from '../planning';
-import type { Origin, RoadData } from '../schedule';
+import type { RoadData } from '../schedule';
 import { MINUTE, type Seconds } from '../time';
 import { firstWithoutRoom } from './loading';
+import { lastReached } from './progress';
 
 const LEAST_GAIN: Seconds = 2 * MINUTE;
 /** An estimate of the search for a parcel that is no longer next on its shelf. */
@@ -44,13 +45,15 @@ function breaksPlacement(plan: Plan): boolean {
     .some((rank, index, ranks) => rank < ranks[index - 1]);
 }
 
+/** `at` is the moment from which `found` was timed. */
 export function weighReordering(
   before: Plan,
   found: Plan,
-  origin: Origin,
+  at: Seconds,
   roads: RoadData
 ): Reordering {
   const stops = new Map(found.visits.map((stop) => [stop.id, stop]));
+  const origin = { ...lastReached(found), at };
   const kept = {
     ...found,
     visits: before.visits.map((stop) => stops.get(stop.id) ?? stop),

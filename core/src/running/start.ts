@@ -34,11 +34,10 @@ export function dateToMoveTo(plan: Plan, now: IsoInstant): IsoDate | null {
   if (late < 0 && plan.visits.every(({ hours }) => hours.kind !== 'once'))
     return null;
   const today = dateOf(instantIn(time, zone));
-  const yesterday = shiftDate(today, -1);
   const day =
-    time - timeAt(yesterday, departTime, zone) <= SAME_SHIFT
-      ? yesterday
-      : today;
+    [shiftDate(today, -1), shiftDate(today, 1)].find(
+      (near) => Math.abs(time - timeAt(near, departTime, zone)) <= SAME_SHIFT
+    ) ?? today;
   return day === date ? null : day;
 }
 

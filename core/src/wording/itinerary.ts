@@ -24,6 +24,7 @@ import { badgesOf, type StopBadge } from './badges';
 import {
   formatClock,
   formatDay,
+  formatDistance,
   formatDuration,
   formatLeg,
   formatLoad,
@@ -152,7 +153,7 @@ function createNarrator(
       const parts = [
         `Reload ${drive(call.reload).clock}`,
         formatLoad(call.reload.aboard, formats.units),
-        stopName(plan.start),
+        `${formatDistance(call.reload.leg.km, formats.units)} back to ${stopName(plan.start)}`,
       ];
       interludes.push({
         kind: 'reload',
@@ -193,6 +194,7 @@ export function itineraryOf(plan: Plan, formats: Formats): Itinerary {
       stop.label && stop.address,
       hours,
       formatLoad(stop.load, formats.units),
+      stop.shipment && `Shipment ${stop.shipment}`,
       !stop.label && town,
       stop.externalId,
       ...stop.tags,

@@ -1,4 +1,8 @@
-import { type Plan, stateOf, type Stop } from '@route-optimizer/core/model';
+import {
+  leftoverVisits,
+  type Plan,
+  type Stop,
+} from '@route-optimizer/core/model';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useOneAtATime } from '@/shared/lib/useOneAtATime';
@@ -11,9 +15,7 @@ import { repeatRoute } from '../model/drafts';
 export function RepeatRoute({ plan }: { plan: Plan }): ReactElement {
   const navigation = useAppNavigation();
   const [, exclusively] = useOneAtATime();
-  const left = plan.visits.filter(
-    ({ id }) => stateOf(plan, id).status !== 'delivered'
-  );
+  const left = leftoverVisits(plan);
 
   async function open(visits: Stop[]): Promise<void> {
     const routeId = await repeatRoute({ ...plan, visits });

@@ -20,11 +20,7 @@ function FormatButton({ kind, ...button }: FormatButtonProps): ReactElement {
   const [busy, exclusively] = useOneAtATime();
 
   async function exportAll(): Promise<void> {
-    const routeIds = completedRoutes(rows ?? [], {
-      from: null,
-      to: null,
-      tag: null,
-    }).map(({ route }) => route.id);
+    const routeIds = completedRoutes(rows ?? []).map(({ route }) => route.id);
     if (routeIds.length === 0) toast('There are no completed routes to export');
     else await exportHistory('route-history', kind, routeIds.reverse());
   }

@@ -13,6 +13,7 @@ import {
   isOpen,
   type RunAction,
   type UndoStep,
+  unloadingList,
 } from '@route-optimizer/core/running';
 import {
   describeMissedCollection,
@@ -124,6 +125,9 @@ export function runViewOf(plan: Plan, formats: Formats): RunView {
         place: stopName(plan.start),
         facts: [
           `ETA ${formatEta(reload.eta, day, formats)} · ${formatDistance(reload.leg.km, formats.units)}`,
+          ...unloadingList(plan).map(
+            (stop) => `Unload the goods of stop ${numberOf(plan, stop.id)}`
+          ),
           `Leave with ${formatLoad(reload.aboard, formats.units) || 'an empty vehicle'}`,
         ],
       };

@@ -81,7 +81,7 @@ export function useReplanning(plan: Plan): Replanning {
       found: Plan,
       roads: RoadData
     ): Promise<Plan> {
-      const reordering = weighReordering(before, found, origin, roads);
+      const reordering = weighReordering(before, found, origin.at, roads);
       const isTaken =
         reordering.isWorthIt &&
         (await confirm({
