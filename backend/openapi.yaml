@@ -1,7 +1,7 @@
 openapi: 3.0.3
 info:
   title: Route Optimizer API
-  version: 0.2.0
+  version: 0.3.0
   description: Geocoding, travel times, street tiles and text recognition for one region. It stores nothing of the user's.
 security:
   - {}

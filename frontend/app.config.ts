@@ -25,7 +25,7 @@ export default {
   name: 'Route Optimizer',
   slug: 'route-optimizer',
   scheme: 'routeoptimizer',
-  version: '0.2.0',
+  version: '0.3.0',
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
