@@ -122,6 +122,11 @@ export const DEFAULT_LIMITS: Record<
 const HEAVIEST_AXLE = { share: 11.5 / 18, mostT: 11.5 };
 /** Gives 18 t two axles, 26 t three and 44 t five. */
 const MEAN_AXLE_T = 9;
+/** The EU's longest articulated and rigid lorries, with the weight that a shorter kind cannot pass. */
+const HEAVY_LORRIES = [
+  { overT: 32, lengthM: 16.5 },
+  { overT: 18, lengthM: 12 },
+];
 
 /** The part of a profile that goes to the server, with every default filled in. */
 export function resolveLimits(
@@ -147,7 +152,9 @@ export function resolveLimits(
     maxSpeedKmh: vehicle.maxSpeedKmh ?? defaults.maxSpeedKmh,
     heightM: vehicle.heightM ?? defaults.heightM,
     widthM: vehicle.widthM ?? defaults.widthM,
-    lengthM: vehicle.lengthM ?? defaults.lengthM,
+    lengthM:
+      vehicle.lengthM ??
+      (HEAVY_LORRIES.find(({ overT }) => weightT > overT) ?? defaults).lengthM,
     weightT,
     axles,
     axleLoadT:
