@@ -2,7 +2,7 @@ import type { Rest } from '../model';
 import { DAY, type Seconds } from '../time';
 import type { Ban } from '../travel';
 import { spanAround } from './bans';
-import { type DutyRule, FIRST_DUTY_SLOT } from './duty';
+import { FIRST_DUTY_SLOT } from './duty';
 import { GRACE } from './openings';
 import type { Rules } from './rules';
 
