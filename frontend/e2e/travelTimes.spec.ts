@@ -60,7 +60,8 @@ test('On the demo town’s real roads, each hindrance is named and has a way out
       await page.goto(`${server.url}/settings`);
       await page.getByTestId('settings-vehicle-car').click();
       const fold = page.getByTestId('vehicle-editor-roads');
-      if ((await fold.getAttribute('aria-expanded')) !== 'true') await fold.click();
+      if ((await fold.getAttribute('aria-expanded')) !== 'true')
+        await fold.click();
       await page.getByTestId('vehicle-editor-tolls').click();
       await page.getByTestId('vehicle-editor-save').click();
       await page.getByTestId('vehicle-editor').waitFor({ state: 'detached' });
