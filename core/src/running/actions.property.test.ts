@@ -7,6 +7,7 @@ import {
   BUILT_IN_VEHICLES,
   departureOf,
   findStop,
+  findStop,
   pointOf,
   repeatedDaily,
   routeTotalsOf,
@@ -132,7 +133,7 @@ it('keeps the state rules through any actions', async () => {
           if (action.kind === 'retry' && stop.status !== old.status) {
             expect(['failed', 'skipped']).toContain(old.status);
             expect(stop).toMatchObject({
-              id: action.stopId,
+              location: findStop(before, action.stopId).location,
               status: 'pending',
             });
             expect(after.record.events).toMatchObject(before.record.events);

@@ -13,8 +13,9 @@ import {
 import { instantIn, type IsoDate, type Seconds, timeOf, zoneAt } from '../time';
 import { currentDoor } from './door';
 import { leftBehind } from './loading';
-import { doNext, retried } from './order';
+import { doNext } from './order';
 import { lastReached, openVisits, retimed, type RunContext } from './progress';
+import { retried } from './retry';
 import { started } from './start';
 import { arrivalsAt, arrived, attempted, skipped } from './stopStates';
 

@@ -53,3 +53,12 @@ it('moves a door whole', async () => {
     '2p 3p 1p'
   );
 });
+
+it('tries a door again whole, but not a parcel that failed alone', async () => {
+  const run = (await runOf({}, [HERE, HERE, HERE, {}])).act('start', '09:00');
+  run.act('fail', '09:05', { reason: 'Damaged' });
+  run.act('fail', '09:06', { alsoIds: [run.idOf(3)], reason: 'Nobody there' });
+  expect(run.act('retry', '09:07', { stopId: run.idOf(3) }).order()).toBe(
+    '1f 4p 2p 3p'
+  );
+});

@@ -19,7 +19,7 @@ export {
   type NavigationLink,
   navigationLinks,
 } from './navigationLinks';
-export { canDoNext, canRetry, doNext, missedCollectionOf } from './order';
+export { canDoNext, doNext } from './order';
 export {
   currentStop,
   isOpen,
@@ -38,5 +38,6 @@ export {
   provesDelivery,
 } from './proof';
 export { type Reordering, weighReordering } from './reoptimizing';
+export { canRetry, missedCollectionOf } from './retry';
 export { canPutBack, dateToMoveTo, putBack } from './start';
 export { canUndo, undo, type UndoStep, undoStepOf } from './undo';

@@ -2,7 +2,8 @@ import { describe, expect, it } from 'vitest';
 import { attemptsAt, NO_LOAD, routeTotalsOf, statusOf } from '../model';
 import { runOf } from '../runningFixtures';
 import { firstWithoutRoom, loadingList, unloadingList } from './loading';
-import { canRetry, doNext } from './order';
+import { doNext } from './order';
+import { canRetry } from './retry';
 
 const CLOSED = { reason: 'Closed' };
 const kg = (weightKg, more = {}) => ({

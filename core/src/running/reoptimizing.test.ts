@@ -56,3 +56,18 @@ it('plans from the last stop when the position is off the map', async () => {
   run.plan = (await weigh(run, north(99), ports)).kept;
   expect(run.etas()[1]).toBe('09:05');
 });
+
+it('does not go straight back to a door that has just failed, unless it would close', async () => {
+  async function orderAfterRetry(first) {
+    const run = await runOf({}, [first, north(20), north(40), north(60)]);
+    run.act('start', '08:50').act('fail', '09:00', { reason: 'Nobody there' });
+    run.act('retry', '09:00', { stopId: run.idOf(1) });
+    run.act('do-next', '09:00', { stopId: run.idOf(3) });
+    run.plan = (await weigh(run)).offered;
+    return run.order();
+  }
+  expect(await orderAfterRetry(north(5))).toBe('2p 3p 4p 1p');
+  expect(
+    await orderAfterRetry({ ...north(5), hours: between(null, '09:30') })
+  ).toBe('1p 2p 3p 4p');
+});

@@ -4,6 +4,7 @@ import type { RoadData } from '../schedule';
 import { MINUTE, type Seconds } from '../time';
 import { firstWithoutRoom } from './loading';
 import { lastReached } from './progress';
+import { withRetriesPutOff } from './retry';
 
 const LEAST_GAIN: Seconds = 2 * MINUTE;
 /** An estimate of the search for a parcel that is no longer next on its shelf. */
@@ -13,6 +14,8 @@ const COST_OF_A_MOVE: Seconds = 15;
 export interface Reordering {
   /** The present order, timed from the same place and moment. */
   kept: Plan;
+  /** The order found, but for a door that has only just failed. */
+  offered: Plan;
   change: PlanChange;
   /** Of all the late stops together, after minus before. */
   lateness: Seconds;
@@ -59,9 +62,13 @@ export function weighReordering(
     visits: before.visits.map((stop) => stops.get(stop.id) ?? stop),
     schedule: rescheduleRest(before, origin, roads).schedule,
   };
-  const change = comparePlans(kept, found);
-  const lateness = latenessOf(found) - latenessOf(kept);
-  const moved = countMoved(kept, found);
+  const putOff = withRetriesPutOff(kept, found);
+  const spaced = putOff && rescheduleRest(putOff, origin, roads);
+  const offered =
+    spaced && latenessOf(spaced) <= latenessOf(found) ? spaced : found;
+  const change = comparePlans(kept, offered);
+  const lateness = latenessOf(offered) - latenessOf(kept);
+  const moved = countMoved(kept, offered);
   const mendsRules =
     breaksPlacement(kept) ||
     firstWithoutRoom(kept, roads.vehicle.capacity) !== undefined;
@@ -70,5 +77,5 @@ export function weighReordering(
     mendsRules ||
     change.lateStops < 0 ||
     gain >= Math.max(LEAST_GAIN, moved * COST_OF_A_MOVE);
-  return { kept, change, lateness, moved, mendsRules, isWorthIt };
+  return { kept, offered, change, lateness, moved, mendsRules, isWorthIt };
 }

@@ -93,7 +93,7 @@ export function useReplanning(plan: Plan): Replanning {
       news.current = isTaken
         ? PLANNED
         : `Your order is kept${reordering.isWorthIt ? '' : ': no other saves enough'}`;
-      return isTaken ? found : reordering.kept;
+      return isTaken ? reordering.offered : reordering.kept;
     }
     run({
       kind: 'optimize',

@@ -126,8 +126,12 @@ function Run({ plan }: { plan: Plan }): ReactElement {
     const after = (await recordAction(plan, action))?.plan;
     close();
     if (!after) return;
-    if (action.kind === 'retry')
-      toast(`Stop ${numberOf(plan, action.stopId)} is back on the list`);
+    if (action.kind === 'retry') {
+      const others = openVisits(after).length - openVisits(plan).length - 1;
+      toast(
+        `Stop ${numberOf(plan, action.stopId)} is back on the list${others > 0 ? `, with ${others} more` : ''}`
+      );
+    }
     const stranded = attemptsEnded(plan, after).find((ended) =>
       missedCollectionOf(after, ended.stopId)
     );
