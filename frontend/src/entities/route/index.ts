@@ -9,7 +9,7 @@ export {
   type PlanWriter,
 } from './api/planStore';
 export { storeImportBatch } from './api/importBatches';
-export { loadedQuery, markLoaded } from './api/loadedStops';
+export { loadedQuery, markLoaded, markUnloaded } from './api/loadedStops';
 export { readPlansAhead } from './api/readAhead';
 export { loadRoadTable, writeRoadTable } from './api/roadTable';
 export { findCompletedStops } from './api/stopSearch';

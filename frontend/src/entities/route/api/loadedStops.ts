@@ -6,6 +6,7 @@ import {
   userDatabase,
   writeRouteJson,
 } from '@/shared/storage';
+import type { PlanWriter } from './planStore';
 
 const RECORD = 'loaded';
 
@@ -24,6 +25,21 @@ export function loadedQuery(routeId: string): UseQueryOptions<Set<string>> {
       userDatabase.read((connection) => selectLoaded(connection, routeId)),
     gcTime: 0,
   };
+}
+
+/** For goods that have come off the vehicle. It runs in the transaction of that step. */
+export async function markUnloaded(
+  { connection, onCommit }: PlanWriter,
+  routeId: string,
+  stopIds: readonly string[]
+): Promise<void> {
+  if (stopIds.length === 0) return;
+  const loaded = [...(await selectLoaded(connection, routeId))];
+  const kept = loaded.filter((id) => !stopIds.includes(id));
+  await writeRouteJson(connection, routeId, RECORD, kept);
+  onCommit(() =>
+    queryClient.setQueryData(loadedQuery(routeId).queryKey, new Set(kept))
+  );
 }
 
 export async function markLoaded(

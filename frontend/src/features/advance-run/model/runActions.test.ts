@@ -1,6 +1,12 @@
-import { draftPlan, north } from '@route-optimizer/core/planningFixtures';
+import { BUILT_IN_VEHICLES, NO_LOAD } from '@route-optimizer/core/model';
+import {
+  draftPlan,
+  north,
+  optimized,
+} from '@route-optimizer/core/planningFixtures';
 import { storeAs } from '@test/plans';
 import { readDraft, readProofs, saveDraft } from '@/entities/proof';
+import { loadedQuery, markLoaded, savePlans } from '@/entities/route';
 import { queryClient } from '@/shared/lib/queryClient';
 import { recordAction, undoAction } from './runActions';
 
@@ -52,4 +58,29 @@ test('one proof covers a door, and each attempt has its own', async () => {
   expect(await told()).toEqual(['1 shut.jpg', '1 shut.jpg', '2 open.jpg']);
   await undoAction(queryClient.getQueryData(['undo', routeId]));
   expect(await told()).toEqual(['1 shut.jpg', '1 shut.jpg']);
+});
+
+test('goods that come off at a reload lose their tick on the loading list', async () => {
+  const { car } = BUILT_IN_VEHICLES;
+  const capacity = { ...car.capacity, weightKg: 100 };
+  const load = { ...NO_LOAD, weightKg: 90 };
+  const { plan: trips } = await optimized(
+    draftPlan({ visits: [{ load }, { load }] }),
+    undefined,
+    { vehicle: { ...car, capacity, reloadMin: 20 } }
+  );
+  await savePlans(({ put }) => put(trips));
+  const [failedId, nextId] = trips.visits.map(({ id }) => id);
+  await markLoaded(trips.route.id, failedId, true);
+  await recordAction(trips, { kind: 'start' });
+  await recordAction(trips, {
+    kind: 'fail',
+    stopId: failedId,
+    reason: 'Closed',
+  });
+  await markLoaded(trips.route.id, nextId, true);
+  await recordAction(trips, { kind: 'reload' });
+  expect(await queryClient.fetchQuery(loadedQuery(trips.route.id))).toEqual(
+    new Set([nextId])
+  );
 });

@@ -15,6 +15,7 @@ import {
   type RunAction,
   undo,
   undoStepOf,
+  unloadingList,
 } from '@route-optimizer/core/running';
 import type { RoadData } from '@route-optimizer/core/schedule';
 import {
@@ -28,6 +29,7 @@ import {
   changePlan,
   editContext,
   loadRoadTable,
+  markUnloaded,
   savePlans,
 } from '@/entities/route';
 import { getVehicle } from '@/entities/vehicle';
@@ -82,7 +84,8 @@ export async function recordAction(
 ): Promise<{ plan: Plan; proofs: Proof[] } | null> {
   const routeId = plan.route.id;
   const roads = await roadsOf(plan);
-  return savePlans(async ({ connection, context, load, put, onCommit }) => {
+  return savePlans(async (writer) => {
+    const { connection, context, load, put, onCommit } = writer;
     const before = await load(routeId);
     const after = before && advance(before, action, { ...roads, ...context });
     if (!after || after === before) return null;
@@ -96,7 +99,11 @@ export async function recordAction(
       context
     );
     const record = action.kind === 'start' ? null : { ...step, drafts };
+    const unloadedIds = unloadingList(before)
+      .map(({ id }) => id)
+      .filter((id) => after.record?.leftAtDepotIds.includes(id));
     await put(after);
+    await markUnloaded(writer, routeId, unloadedIds);
     await commitProofs(connection, routeId, proofs, drafts);
     await writeUndo(connection, routeId, record);
     onCommit(() => {
