@@ -1,5 +1,5 @@
 import type { Plan } from '@route-optimizer/core/model';
-import type { RunAction } from '@route-optimizer/core/running';
+import type { Parcels, RunAction } from '@route-optimizer/core/running';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/shared/ui/Button';
@@ -12,6 +12,8 @@ interface FailDialogProps {
   plan: Plan;
   /** A photo, a signature or a comment has been taken at this door. */
   hasEvidence: boolean;
+  /** What the driver has ticked already. */
+  ticked?: Parcels | null;
   onConfirm: (action: RunAction) => void;
   onDismiss: () => void;
 }
@@ -29,6 +31,7 @@ const MAX_REASON_LENGTH = 200;
 export function FailDialog({
   plan,
   hasEvidence,
+  ticked,
   onConfirm,
   onDismiss,
 }: FailDialogProps): ReactElement {
@@ -38,7 +41,8 @@ export function FailDialog({
   const { parcels, field } = useParcelChoice(
     plan,
     'What failed',
-    'fail-parcel'
+    'fail-parcel',
+    ticked
   );
   function confirm(): void {
     if (isBlank) setRefused(true);

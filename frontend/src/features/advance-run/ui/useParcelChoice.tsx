@@ -21,12 +21,15 @@ interface ParcelChoice {
 export function useParcelChoice(
   plan: Plan,
   label: string,
-  testID: string
+  testID: string,
+  initial?: Parcels | null
 ): ParcelChoice {
   const { units } = useSettings();
   const [door] = useState(() => currentDoor(plan));
   const [ids, setIds] = useState(() =>
-    atFirstAddress(door).map(({ id }) => id)
+    initial
+      ? [initial.stopId, ...(initial.alsoIds ?? [])]
+      : atFirstAddress(door).map(({ id }) => id)
   );
   const [stopId, ...alsoIds] = ids;
   const field = (

@@ -79,9 +79,8 @@ async function storedStatuses() {
   return visits.map(({ id }) => stateOf({ record }, id).status);
 }
 
-beforeEach(async () => {
-  setCamera('granted');
-  const { plan, table } = await optimized(draftPlan({ visits: [{}, {}] }));
+async function startRoute(visits) {
+  const { plan, table } = await optimized(draftPlan({ visits }));
   const active = advance(
     plan,
     { kind: 'start' },
@@ -90,6 +89,21 @@ beforeEach(async () => {
   await savePlans(({ put }) => put(active));
   routeId = active.route.id;
   stopId = active.visits[0].id;
+}
+
+beforeEach(async () => {
+  setCamera('granted');
+  await startRoute([{}, {}]);
+});
+
+test('Fail begins with the parcels that the proof was to cover', async () => {
+  const door = { ...north(5), address: '5 Mill Lane' };
+  await startRoute([door, door]);
+  await openProof();
+  fireEvent.press(screen.getByTestId('proof-parcel-1'));
+  await act(async () => fireEvent.press(screen.getByText('Fail')));
+  expect(screen.getByTestId('fail-parcel-1')).not.toBeChecked();
+  expect(screen.getByTestId('fail-parcel-2')).toBeChecked();
 });
 
 test('a refused camera hides photos and links to settings, and a comment still delivers', async () => {

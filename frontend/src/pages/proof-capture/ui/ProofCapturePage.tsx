@@ -214,6 +214,7 @@ function Capture({
         <FailDialog
           plan={plan}
           hasEvidence={provesDelivery(draft)}
+          ticked={parcels}
           onConfirm={(action) => void attempt(() => end(action))}
           onDismiss={() => setFailing(false)}
         />
