@@ -78,6 +78,11 @@ export function describeParcel(stop: Stop, units: Units): string {
     .join(' · ');
 }
 
+/** `Gate code: 0882` */
+export function describeExtra({ name, value }: Stop['extras'][number]): string {
+  return `${name}: ${value}`;
+}
+
 /** A text to the customer. It promises no time that has passed. */
 export function arrivalMessage(
   { stop, status, call }: StopRow,

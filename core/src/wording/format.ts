@@ -158,15 +158,21 @@ export function describeConditions({
   return ownPace ? [...conditions, `Your pace: ${ownPace}`] : conditions;
 }
 
-/** `Load at departure: 480 kg` and `Highest load: 495 kg`, on a route that carries any. */
+/** `Load at departure: 480 kg`, `Highest load: 495 kg` and the trips, on a route that carries any. */
 export function describeLoads(
-  { departureLoad, peakLoad }: Schedule,
+  { calls, departureLoad, peakLoad }: Schedule,
   units: Units
 ): string[] {
+  const reloads = Object.values(calls).filter((call) => call?.reload).length;
   return hasLoad(peakLoad)
     ? [
         `Load at departure: ${formatLoad(departureLoad, units) || 'none'}`,
         `Highest load: ${formatLoad(peakLoad, units)}`,
+        ...(reloads > 0
+          ? [
+              `${reloads + 1} trips, with ${formatCount(reloads, 'reload')} at the start`,
+            ]
+          : []),
       ]
     : [];
 }

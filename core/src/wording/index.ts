@@ -9,6 +9,7 @@ export { roadNoticesAt, type StopBadge } from './badges';
 export { csvWriter } from './csv';
 export {
   arrivalMessage,
+  describeExtra,
   describeParcel,
   describeReordering,
   describeTurn,

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { between, BUILT_IN_VEHICLES } from '../model';
-import { METRIC } from './format';
+import { describeLoads, METRIC } from './format';
 import { itineraryOf } from './itinerary';
 import { draftPlan, fakePorts, north, optimized } from '../planningFixtures';
 
@@ -106,4 +106,19 @@ test.each([
 ])('names %s by its street', async (address, name, detail) => {
   const { plan } = await optimized(draftPlan({ visits: [{ address }] }));
   expect(itineraryOf(plan, METRIC).stops[0]).toMatchObject({ name, detail });
+});
+
+test('the loads say how many trips they take', async () => {
+  const load = { weightKg: 60, volumeM3: 0, parcels: 0 };
+  const capacity = { weightKg: 100, volumeM3: null, parcels: null };
+  const { plan } = await optimized(
+    draftPlan({ visits: [{ load }, { load }] }),
+    fakePorts(),
+    { vehicle: { ...BUILT_IN_VEHICLES.van, capacity, reloadMin: 20 } }
+  );
+  expect(describeLoads(plan.schedule, 'km')).toEqual([
+    'Load at departure: 60 kg',
+    'Highest load: 60 kg',
+    '2 trips, with 1 reload at the start',
+  ]);
 });

@@ -78,3 +78,13 @@ test('gives times and distances in the user’s units, and names a lost photo', 
   expect(html).toMatch(/<td>08:05<\/td>\s*<td>3.1 mi<\/td>/);
   expect(html).toContain('A photo could not be read.');
 });
+
+test('a sheet to drive by has the phone number and the gate code', async () => {
+  const extras = [{ name: 'Gate code', value: '0882' }];
+  const { plan } = await optimized(
+    draftPlan({ visits: [{ phone: '555-0102', extras }] })
+  );
+  expect(routeHtml(plan, [], new Map(), METRIC)).toContain(
+    '<p>555-0102 · Gate code: 0882</p>'
+  );
+});

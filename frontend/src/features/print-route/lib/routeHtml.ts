@@ -9,6 +9,7 @@ import {
 import {
   type AttemptRow,
   attemptRowsOf,
+  describeExtra,
   formatDistance,
   formatDuration,
   formatFullDay,
@@ -69,8 +70,11 @@ export function routeHtml(
       attemptHtml
     );
     const ahead = row.status === 'pending' ? row.badges : [];
+    const forDriver = isCompleted
+      ? ''
+      : line(stop.phone, ...stop.extras.map(describeExtra));
     return `${interludesHtml(row)}<tr><td><b>${row.number}</b></td>
-      <td class="wide"><b>${line(stop.label, stop.address)}</b>${line(stop.externalId, formatLoad(stop.load, units), ...stop.tags, stop.note)}${attempts.join('')}${line(...ahead.map(({ label }) => label))}</td>
+      <td class="wide"><b>${line(stop.label, stop.address)}</b>${line(stop.externalId, formatLoad(stop.load, units), ...stop.tags, stop.note)}${forDriver}${attempts.join('')}${line(...ahead.map(({ label }) => label))}</td>
       <td>${escapeHtml(row.hours ?? '')}</td>
       <td>${row.time.text}</td>
       <td>${leg ? `${leg.estimated ? 'about ' : ''}${formatDistance(leg.km, units)}` : ''}</td></tr>`;
