@@ -10,11 +10,14 @@ interface IconProps {
   color?: Color;
 }
 
+/** A browser would squeeze it beside a long text. */
+const RIGID = { flexShrink: 0 };
+
 export const Icon = memo(function Icon({
   glyph: Shape,
   size = 20,
   color = 'ink',
 }: IconProps): ReactElement {
   const colors = useColors();
-  return <Shape size={size} color={colors[color]} aria-hidden />;
+  return <Shape size={size} color={colors[color]} style={RIGID} aria-hidden />;
 });

@@ -1,6 +1,8 @@
 import {
   callsAhead,
   destinationOf,
+  formatCount,
+  lateVisits,
   numberOf,
   type Plan,
   stopName,
@@ -15,11 +17,13 @@ import {
   type UndoStep,
   unloadingList,
 } from '@route-optimizer/core/running';
+import { MINUTE } from '@route-optimizer/core/time';
 import {
   describeMissedCollection,
   describePlannedFinish,
   type Figure,
   formatDistance,
+  formatDuration,
   formatEta,
   formatLoad,
   type Formats,
@@ -49,13 +53,17 @@ export type RunPhase =
 export interface RunView {
   title: string;
   summary: string;
+  /** Lateness and waiting ahead. Empty when there is none. */
+  warning: string;
   done: number;
   total: number;
   phase: RunPhase;
   stops: StopRow[];
   upcoming: StopRow[];
+  /** Failed or skipped, latest first. They are apart, so that they can be found and tried again. */
+  missed: StopRow[];
   /** Latest first. */
-  handled: StopRow[];
+  delivered: StopRow[];
   destination: Destination | null;
   hasDriveAhead: boolean;
   hasParcels: boolean;
@@ -63,6 +71,8 @@ export interface RunView {
   isLoading: boolean;
   canPutBack: boolean;
 }
+
+const LONG_WAIT = 15 * MINUTE;
 
 const UNDO_NAMES: Record<RunAction['kind'], string> = {
   start: 'start',
@@ -93,6 +103,21 @@ function forDriver(
     badges: [...row.badges, ...marks],
     failReason: row.failReason ?? describeMissedCollection(plan, row.stop),
   };
+}
+
+/** A short delay can miss a shop’s morning hours, far down the list where the driver does not look. */
+function warningOf(plan: Plan): string {
+  const late = lateVisits(plan).length;
+  const waiting = callsAhead(plan).find(
+    ({ stop, call }) => plan.visits.includes(stop) && call.wait >= LONG_WAIT
+  );
+  return [
+    late > 0 && `${formatCount(late, 'stop')} will be late`,
+    waiting &&
+      `${formatDuration(waiting.call.wait)} wait at stop ${numberOf(plan, waiting.stop.id)}`,
+  ]
+    .filter(Boolean)
+    .join(' · ');
 }
 
 export function runViewOf(plan: Plan, formats: Formats): RunView {
@@ -149,6 +174,7 @@ export function runViewOf(plan: Plan, formats: Formats): RunView {
     summary: record?.completion
       ? ending
       : `${formatDistance(kmLeft, formats.units)} left · finish ${finish.time.text}`,
+    warning: warningOf(plan),
     done: handled.length,
     total: stops.length,
     phase: phase(),
@@ -158,7 +184,8 @@ export function runViewOf(plan: Plan, formats: Formats): RunView {
     hasParcels: hasParcels(plan),
     isLoading: reload !== undefined || lastEvent?.kind !== 'attempt',
     canPutBack: canPutBack(plan),
-    handled,
+    missed: handled.filter(({ status }) => status !== 'delivered'),
+    delivered: handled.filter(({ status }) => status === 'delivered'),
     destination: destinationOf(plan) && {
       ...finish,
       action: route.returnToStart ? 'Navigate back' : 'Navigate to the end',

@@ -48,7 +48,13 @@ type Item =
   | ({ kind: 'end'; id: string } & Destination)
   | ({ kind: 'stop' } & StopRow);
 
-function itemsOf({ upcoming, handled, destination, phase }: RunView): Item[] {
+function itemsOf({
+  upcoming,
+  missed,
+  delivered,
+  destination,
+  phase,
+}: RunView): Item[] {
   const section = (title: string, rows: StopRow[]): Item[] =>
     rows.length === 0
       ? []
@@ -63,7 +69,8 @@ function itemsOf({ upcoming, handled, destination, phase }: RunView): Item[] {
   return [
     ...section('Up next', upcoming),
     ...end,
-    ...section('Behind you', handled),
+    ...section('Failed or skipped', missed),
+    ...section('Behind you', delivered),
   ];
 }
 
@@ -122,6 +129,16 @@ export function RouteRunScreen({
       <Text variant="label" numberOfLines={2} testID="route-run-summary">
         {view.summary}
       </Text>
+      {view.warning !== '' && (
+        <Text
+          variant="label"
+          color="late"
+          numberOfLines={2}
+          testID="route-run-warning"
+        >
+          {view.warning}
+        </Text>
+      )}
     </View>
   );
 
