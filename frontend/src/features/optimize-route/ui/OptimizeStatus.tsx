@@ -13,8 +13,10 @@ import { Banner } from '@/shared/ui/Banner';
 import { attempt } from '@/shared/ui/prompts';
 import { isSameBasis } from '../model/basis';
 import {
+  IDLE,
   useOptimizerState,
   type OptimizerState,
+  type PlanRequest,
 } from '../model/optimizerState';
 import { describeSetback } from '../model/setbackNotice';
 import type { Optimizer } from '../model/useOptimizer';
@@ -24,6 +26,8 @@ import { ShareOffer } from './ShareOffer';
 interface OptimizeStatusProps {
   plan: Plan;
   optimizer: Optimizer;
+  /** The one kind of request whose failure belongs on this screen. */
+  only?: PlanRequest['kind'];
   /** The screen's own buttons, which give way to the progress bar. */
   children?: ReactNode;
 }
@@ -34,7 +38,9 @@ const MAX_HEIGHT_SHARE = 0.35;
 /** For an action bar: the step, its progress and Cancel while a route is planned, and the way out when that fails. */
 export function OptimizeStatus(props: OptimizeStatusProps): ReactElement {
   const state = useOptimizerState(props.plan.route.id);
-  return <OptimizeStatusView {...props} state={state} />;
+  const isForeign =
+    props.only && state.kind === 'failed' && state.request.kind !== props.only;
+  return <OptimizeStatusView {...props} state={isForeign ? IDLE : state} />;
 }
 
 export function OptimizeStatusView({

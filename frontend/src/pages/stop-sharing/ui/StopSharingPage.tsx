@@ -103,7 +103,7 @@ function Sharing({
         />
       </ScreenScroll>
       <ActionBar>
-        <OptimizeStatus plan={plan} optimizer={optimizer}>
+        <OptimizeStatus plan={plan} optimizer={optimizer} only="share">
           <Button
             label={
               vehicles.length < FEWEST
