@@ -12,7 +12,8 @@ import { CellWeigher } from './hierarchy/CellWeigher';
 import { Metric } from './hierarchy/Metric';
 import type { MetricHandle } from './hierarchy/shareCells';
 import type { WeightMemory } from './hierarchy/WeightMemory';
-import { bansAlong, signsRunInto } from './search/bansAlong';
+import { bansAlong, signsAround, signsRunInto } from './search/bansAlong';
+import { dependsOnBansBeside } from './search/bansBeside';
 import { describeRoute } from './search/describeRoute';
 import { ESCAPE_METRES, findClosures } from './search/findClosures';
 import { findRoute, type Leg } from './search/findRoute';
@@ -119,7 +120,12 @@ export class RoadIndex {
       const path = describeRoute(this.graph, this.shapes, route);
       const passed = signsPassed(metric, route);
       const passage = { ...leg, passed, seconds: path.seconds };
-      const bans = signsRunInto(this.timetable, grader, grades, passage);
+      const bans = new Map([
+        ...(dependsOnBansBeside(metric, route)
+          ? signsAround(this.timetable, grader, grades, passage)
+          : []),
+        ...signsRunInto(this.timetable, grader, grades, passage),
+      ]);
       return bans.size > 0
         ? { bans }
         : {

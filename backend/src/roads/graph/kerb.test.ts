@@ -14,7 +14,7 @@ const BLOCK = 200;
 const VAN = { type: 'van' };
 const TRUCK = { type: 'truck' };
 
-// A grid of streets. Each case is a street that runs south from its southern edge, in metres.
+// A grid of streets. Each case is a street that runs out from its edge, in metres.
 describe.each([
   {
     country: 'Germany',
@@ -70,6 +70,19 @@ describe.each([
       [1400, 0]
     );
     way({ bridge: 'viaduct' }, [1600, 0], [1600, -300], [1800, 0]);
+    for (const [north, zone] of [
+      [400, { 'motor_vehicle:conditional': 'no @ (11:00-19:00)' }],
+      [
+        1400,
+        {
+          highway: 'pedestrian',
+          'motor_vehicle:conditional': 'delivery @ (06:00-11:00)',
+        },
+      ],
+    ]) {
+      way({ name: 'West Street' }, [0, north], [-200, north]);
+      way({ name: 'Precinct', ...zone }, [-200, north], [0, north + 200]);
+    }
     way({ name: 'Lost Road' }, [2200, -200], [2200, -400]);
     return map.write(path);
   }
@@ -200,6 +213,27 @@ describe.each([
       );
     }
   });
+
+  it('turns a truck before a street that is closed at that hour', async () => {
+    const door = at(-100, 400 - 10 * kerb);
+    const departAt = `2027-03-02T12:00:00${zone}`;
+    const { turnings, bans } = await leg(TRUCK, depot, door, { departAt });
+    expect(turnings.map((step) => metresApart(step, at(-200, 400)))).toEqual([
+      0,
+    ]);
+    expect(bans).toBeUndefined();
+  });
+
+  it.each(['08:00', '12:00'])(
+    'turns a truck at a precinct only when the table does: %s',
+    async (time) => {
+      const ends = [at(50, 1400 + 10 * kerb), at(50, 1400 - 10 * kerb)];
+      const departAt = `2027-03-02T${time}:00${zone}`;
+      const { km, turnings } = await leg(TRUCK, ...ends, { departAt });
+      expect(turnings).toHaveLength(time === '08:00' ? 1 : 0);
+      expect((await matrix(TRUCK, ends, departAt)).km[0][1]).toBeCloseTo(km, 3);
+    }
+  );
 
   it('lists the turns with their streets', async () => {
     const { steps } = await leg(VAN, at(0, -200), at(400, -300));

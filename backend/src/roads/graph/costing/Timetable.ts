@@ -71,10 +71,16 @@ export class Timetable {
   /** The signs in the area at that instant, and all others at their mildest. */
   gradesAt(grader: Grader, area: Bounds, instantMs: number): Grades {
     const grades = grader.mildest.slice();
-    for (const rule of this.rulesIn(area))
-      for (const sign of [signOf(rule, 0), signOf(rule, 1)])
-        grades[sign] = this.gradeAt(grader, sign, instantMs);
+    for (const sign of this.signsIn(area))
+      grades[sign] = this.gradeAt(grader, sign, instantMs);
     return grades;
+  }
+
+  signsIn(area: Bounds): number[] {
+    return this.rulesIn(area).flatMap((rule) => [
+      signOf(rule, 0),
+      signOf(rule, 1),
+    ]);
   }
 
   /** In order of time. Signs begin at their mildest, so those in force at the start change then. */

@@ -1,9 +1,9 @@
 import { isDeepStrictEqual } from 'node:util';
 import { millisecondsInDay } from 'date-fns/constants';
-import type { BannedStretch } from '../../../generated';
+import type { BannedStretch, Point } from '../../../generated';
 import type { Hop } from '../../roadEngine';
 import type { Grader, Grades } from '../costing/grades';
-import type { Timetable } from '../costing/Timetable';
+import { areaAround, type Timetable } from '../costing/Timetable';
 import type { PassedSign } from './signsPassed';
 
 /** Past the arrival: enough to tell a weekend's ban from a long closure. */
@@ -45,6 +45,25 @@ export function signsRunInto(
         stricter.set(sign, grade);
     }
   });
+  return stricter;
+}
+
+/** The signs round a leg's ends that are stricter than `grades` when it begins or ends. */
+export function signsAround(
+  timetable: Timetable,
+  grader: Grader,
+  grades: Grades,
+  passage: Passage & Record<'from' | 'to', Point>
+): Map<number, number> {
+  const stricter = new Map<number, number>();
+  for (const end of [passage.from, passage.to])
+    for (const sign of timetable.signsIn(areaAround([end]))) {
+      const grade = Math.max(
+        timetable.gradeAt(grader, sign, passage.departMs),
+        timetable.gradeAt(grader, sign, arrivalOf(passage))
+      );
+      if (grade > grades[sign]) stricter.set(sign, grade);
+    }
   return stricter;
 }
 
