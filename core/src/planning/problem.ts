@@ -162,7 +162,10 @@ function vehicleOf({ trip, table, rows }: TripDrives): {
       .map((open, index) => ({ open, close: closes[first + index] }));
   });
   const needsClock =
-    slowdown || rules.duty || lists.some((list) => list && list.length > 1);
+    slowdown ||
+    rules.duty ||
+    rules.closed.some((spans) => spans.length > 0) ||
+    lists.some((list) => list && list.length > 1);
   return {
     vehicle: {
       ...loadProblemOf(trip).vehicles[0],
@@ -179,8 +182,14 @@ function vehicleOf({ trip, table, rows }: TripDrives): {
   };
 }
 
-/** The solver's view of one list of visits, as each of some vehicles would drive it. */
-export function problemOf(fleet: readonly TripDrives[]): Problem {
+/**
+ * The solver's view of one list of visits, as each of some vehicles would drive it. Its moves know
+ * one set of openings for a visit: those of the vehicle that `guides` names for it, or of the first.
+ */
+export function problemOf(
+  fleet: readonly TripDrives[],
+  guides: readonly number[] = []
+): Problem {
   const [{ trip, table }] = fleet;
   const views = fleet.map(vehicleOf);
   const [{ openings }] = views;
@@ -189,7 +198,7 @@ export function problemOf(fleet: readonly TripDrives[]): Problem {
     ...loads,
     visits: trip.visits.map((stop, index) => ({
       ...loads.visits[index],
-      openings: openings[index + 1],
+      openings: views[guides[index] ?? 0].openings[index + 1],
       priority: PRIORITIES[stop.priority],
       placement: PLACEMENT_RANKS[stop.placement],
       door: table.indexOf(pointOf(stop)),

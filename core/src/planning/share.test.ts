@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { between, BUILT_IN_VEHICLES, NO_LOAD, statusOf } from '../model';
 import {
   draftPlan,
@@ -68,6 +68,56 @@ test('a stop that the truck cannot reach goes to the van', async () => {
     'Stop 1',
     'Stop 2',
   ]);
+});
+
+describe.each([
+  ['van', 'truck'],
+  ['truck', 'van'],
+])('a %s and a %s, where trucks are banned by day', (...types) => {
+  const plain = fakePorts();
+  const isInZone = ({ lat }) => lat > north(10).lat;
+  const ports = {
+    ...plain,
+    getMatrix: async (request) => ({
+      ...(await plain.getMatrix(request)),
+      closures: request.coordinates.flatMap((point, index) =>
+        request.vehicle.type === 'truck' && isInZone(point)
+          ? { index, from: '2027-03-02T07:00', until: '2027-03-02T19:00' }
+          : []
+      ),
+    }),
+  };
+  async function schedulesOf(visits) {
+    const { routes } = await share(
+      draftPlan({ visits }),
+      types.map((type) => (type === 'van' ? van : truck)),
+      'least-driving',
+      ports
+    );
+    return routes.flatMap((route) => route?.plan.schedule ?? []);
+  }
+  const lastHourOf = (schedules) =>
+    Math.max(...schedules.map(({ finish }) => +finish.eta.slice(11, 13)));
+  const fortyOf = (kg: number) =>
+    Array.from({ length: 40 }, (_, index) =>
+      parcel(0.25 + index / 2, kg, { serviceMin: 1 })
+    );
+
+  test('send the van, so that nobody waits', async () => {
+    expect(lastHourOf(await schedulesOf(fortyOf(4)))).toBe(8);
+  });
+
+  test('send the van where a window lies within the ban', async () => {
+    const schedules = await schedulesOf([
+      parcel(9, 500),
+      parcel(11, 10, { hours: between('08:00', '12:00') }),
+    ]);
+    expect(schedules.flatMap(({ closedRoads }) => closedRoads)).toEqual([]);
+  });
+
+  test('let the truck wait when the van has too little room', async () => {
+    expect(lastHourOf(await schedulesOf(fortyOf(40)))).toBe(19);
+  });
 });
 
 test.each([

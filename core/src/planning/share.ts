@@ -13,6 +13,7 @@ import { createLegTimer, GRACE, inOrder, type Trip } from '../schedule';
 import { timeOf } from '../time';
 import { type PlanningPorts, RoadTable } from '../travel';
 import { withClosedStopsLast } from './closedToday';
+import { searchFleet } from './fleetSearch';
 import {
   completeTable,
   type Job,
@@ -45,8 +46,7 @@ export interface SharedRoute {
   table: RoadTable;
 }
 
-// Of one Optimize's time: sharing ends within 10 s, and each try of a fleet's size within 1 s.
-const SHARE_TIME = 3.3;
+/** Of one Optimize's time, so that each try of a fleet's size ends within 1 s. */
 const TRIAL_TIME = 0.3;
 
 /** Each vehicle's roads. Those with the same limits share a table. */
@@ -115,13 +115,7 @@ export function sharePlan(
         trip: { ...trip, vehicle: vehicles[drives.length] },
       });
     }
-    const solution = await searchRoutes(
-      { ...problemOf(drives), goal: job.goal },
-      {},
-      budgetOf(job, SHARE_TIME),
-      client,
-      (fraction) => client.report('ordering', fraction)
-    );
+    const solution = await searchFleet(job, drives, client);
     refuseLeftOut(trip, solution.routes.flat());
 
     const context = { now: nowOf(client), newId: job.newId };

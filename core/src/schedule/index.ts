@@ -1,3 +1,4 @@
+export { spanAround } from './bans';
 export { loadsAlong } from './cargo';
 export { chooseApproaches } from './approaches';
 export { createLegTimer, nodesToEnd, roadsOf, type TimedLeg } from './legs';
