@@ -114,6 +114,14 @@ describe('a ban that shuts a stop in', () => {
     expect(plan.schedule.closedRoads).toEqual([]);
   });
 
+  test('is pointed out where it begins during work that cannot wait', async () => {
+    const plan = await around('08:15', '12:00', between('08:00', '08:14'));
+    expect(told(visitsOf(plan)[0])).toContain('02 08:10');
+    expect(plan.schedule.closedRoads).toMatchObject([
+      { until: '2027-03-02T12:00' },
+    ]);
+  });
+
   test('is pointed out where it covers the whole window', async () => {
     const plan = await around('07:00', '12:00', between('09:00', '10:00'));
     expect(plan.schedule.closedRoads).toMatchObject([

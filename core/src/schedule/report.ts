@@ -1,5 +1,12 @@
-import { pointKey } from '../geo';
-import { type Drive, pointOf, type Schedule, type Stop, sumOf } from '../model';
+import { type Point, pointKey } from '../geo';
+import {
+  type Drive,
+  pointOf,
+  type Schedule,
+  serviceOf,
+  type Stop,
+  sumOf,
+} from '../model';
 import {
   clockOf,
   type ClockTime,
@@ -8,9 +15,11 @@ import {
   type IsoInstant,
   MINUTE,
   type Seconds,
+  timeOf,
   type Zone,
+  zoneAt,
 } from '../time';
-import { RoadTable } from '../travel';
+import { type Closure, RoadTable } from '../travel';
 import {
   createLegTimer,
   type LegTimer,
@@ -104,6 +113,24 @@ export function enteredDrive(
     : null;
 }
 
+/** The first that holds at some moment of the work at a point. */
+function closureDuring(
+  table: RoadTable,
+  point: Point,
+  at: IsoInstant,
+  service: Seconds
+): Closure | undefined {
+  const closures = table.closuresAt(point);
+  if (closures.length === 0) return undefined;
+  const lastSecond = timeOf(at) + Math.max(0, service - 1);
+  const [begins, ends] = [at, instantIn(lastSecond, zoneAt(point))].map(
+    (instant) => instant.slice(0, 16)
+  );
+  return closures.find(
+    ({ from, until }) => from <= ends && (!until || begins < until)
+  );
+}
+
 /** What the map says of the stops that are due at these times. */
 export function roadNoticesOf(
   table: RoadTable,
@@ -114,10 +141,7 @@ export function roadNoticesOf(
   for (const { stop, at } of due) {
     const point = pointOf(stop);
     if (!point) continue;
-    const local = at.slice(0, 16);
-    const closure = table
-      .closuresAt(point)
-      .find(({ from, until }) => from <= local && (!until || local < until));
+    const closure = closureDuring(table, point, at, serviceOf(stop));
     if (closure && !closed.has(stop.id))
       closed.set(stop.id, closure.until ?? null);
     const metres = table.facts.roadGaps[pointKey(point)];
