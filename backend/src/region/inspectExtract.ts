@@ -9,7 +9,7 @@ import type { Bounds } from '../generated';
 import { TruncationCheck } from './TruncationCheck';
 
 /** Raise it with each new check, so that cached regions are inspected again. */
-export const INSPECTION_VERSION = 2;
+export const INSPECTION_VERSION = 3;
 
 const KINDS = ['node', 'way', 'relation'] as const;
 
@@ -65,6 +65,12 @@ export async function inspectExtract(
   }
   if (!hasRoads || south > north)
     throw new SetupError(`${label} holds no roads.`);
+  // The builds would follow such a road until memory ran out.
+  if (
+    Math.max(-south, north) > 90 * UNITS_PER_DEGREE ||
+    Math.max(-west, east) > 180 * UNITS_PER_DEGREE
+  )
+    throw new SetupError(`${label} is damaged: it has nodes off the globe.`);
   const evidence = truncation.evidence();
   if (evidence)
     throw new SetupError(

@@ -267,6 +267,15 @@ test.each([
     /not sorted: node 1 follows node 2.*osmium sort/,
   ],
   [
+    'off the globe',
+    () =>
+      writeExtract(extract, {
+        nodes: NODES.map((node) => ({ ...node, lat: node.lat + 180 })),
+        ways: WAYS,
+      }),
+    /damaged: it has nodes off the globe/,
+  ],
+  [
     'without roads',
     () => writeExtract(extract, { nodes: NODES, ways: [] }),
     /holds no roads/,
