@@ -91,6 +91,13 @@ test('prints JSON of the visits in driving order, with local times', async () =>
   expect(err).toBe('Row 4: skipped, as it has no address.\n');
 });
 
+test('does not write the GPX over the orders', async () => {
+  const file = orders(TWO_STOPS);
+  const { err } = await run(file, ...START, '--gpx', file);
+  expect(err).toContain('would overwrite the orders');
+  expect(readFileSync(file, 'utf8')).toBe(TWO_STOPS);
+});
+
 test('prints a table by default', async () => {
   expect((await run(orders(TWO_STOPS), ...START)).out.split('\n')).toEqual([
     '#  ETA    Window    Timing      ID  Address',

@@ -1,3 +1,4 @@
+import { resolve } from 'node:path';
 import { ImportError, type CodePage } from '@route-optimizer/core/importing';
 import {
   BUILT_IN_VEHICLES,
@@ -64,6 +65,8 @@ export function planCommand(): Command {
     .option('--json', 'print JSON in place of a table')
     .action(async (file: string, options: Options, command: Command) => {
       const { writeOut, writeErr } = command.configureOutput();
+      if (options.gpx && resolve(options.gpx) === resolve(file))
+        command.error('--gpx would overwrite the orders. Name another file.');
       try {
         const server = connect(options.server, options.token);
         const planned = await planOrders(
