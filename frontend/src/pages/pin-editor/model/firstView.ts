@@ -7,17 +7,34 @@ import {
 } from '@route-optimizer/core/model';
 import type { Status } from '@/shared/api';
 
+type Bounds = Status['region']['bounds'];
+
+function isWithin({ lat, lon }: Point, bounds: Bounds): boolean {
+  return (
+    lat >= bounds.south &&
+    lat <= bounds.north &&
+    lon >= bounds.west &&
+    lon <= bounds.east
+  );
+}
+
 /** What the map shows first: the stop, else its best guess, else the route, else the region. */
 export function firstView(
   plan: Plan,
   stop: Stop,
-  bounds: Status['region']['bounds'] | undefined
+  bounds: Bounds | undefined
 ): Point[] {
   const own =
     pointOf(stop) ??
     (stop.location.status === 'ambiguous' && stop.location.suggestions[0]);
-  if (own) return [{ lat: own.lat, lon: own.lon }];
   const others = stopsOf(plan).flatMap((other) => pointOf(other) ?? []);
+  const isMapped = (point: Point): boolean =>
+    !bounds || isWithin(point, bounds);
+  const mapped = others.filter(isMapped);
+  // Swapped coordinates or `0, 0` would open on an empty sea, far from any door of the route.
+  if (own && (isMapped(own) || mapped.length === 0))
+    return [{ lat: own.lat, lon: own.lon }];
+  if (mapped.length > 0) return mapped;
   if (others.length > 0 || !bounds) return others;
   return [
     { lat: bounds.south, lon: bounds.west },
