@@ -7,7 +7,6 @@ import {
   BUILT_IN_VEHICLES,
   departureOf,
   findStop,
-  findStop,
   pointOf,
   repeatedDaily,
   routeTotalsOf,

@@ -38,6 +38,6 @@ export {
   provesDelivery,
 } from './proof';
 export { type Reordering, weighReordering } from './reoptimizing';
-export { canRetry, missedCollectionOf } from './retry';
+export { canRetry, missedCollectionOf, withRetriesHeldBack } from './retry';
 export { canPutBack, dateToMoveTo, putBack } from './start';
 export { canUndo, undo, type UndoStep, undoStepOf } from './undo';

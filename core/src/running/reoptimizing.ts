@@ -1,10 +1,17 @@
-import { pendingVisits, PLACEMENT_RANKS, type Plan, sumOf } from '../model';
+import {
+  findStop,
+  mapStops,
+  patched,
+  pendingVisits,
+  PLACEMENT_RANKS,
+  type Plan,
+  sumOf,
+} from '../model';
 import { comparePlans, type PlanChange, rescheduleRest } from '../planning';
 import type { RoadData } from '../schedule';
 import { MINUTE, type Seconds } from '../time';
 import { firstWithoutRoom } from './loading';
 import { lastReached } from './progress';
-import { withRetriesPutOff } from './retry';
 
 const LEAST_GAIN: Seconds = 2 * MINUTE;
 /** An estimate of the search for a parcel that is no longer next on its shelf. */
@@ -14,7 +21,7 @@ const COST_OF_A_MOVE: Seconds = 15;
 export interface Reordering {
   /** The present order, timed from the same place and moment. */
   kept: Plan;
-  /** The order found, but for a door that has only just failed. */
+  /** The order found, timed by the stops' own hours. */
   offered: Plan;
   change: PlanChange;
   /** Of all the late stops together, after minus before. */
@@ -48,6 +55,13 @@ function breaksPlacement(plan: Plan): boolean {
     .some((rank, index, ranks) => rank < ranks[index - 1]);
 }
 
+/** Undoes `withRetriesHeldBack`. */
+function withOwnHours(found: Plan, before: Plan): Plan {
+  return mapStops(found, (stop) =>
+    patched(stop, { hours: (findStop(before, stop.id) ?? stop).hours })
+  );
+}
+
 /** `at` is the moment from which `found` was timed. */
 export function weighReordering(
   before: Plan,
@@ -55,17 +69,14 @@ export function weighReordering(
   at: Seconds,
   roads: RoadData
 ): Reordering {
-  const stops = new Map(found.visits.map((stop) => [stop.id, stop]));
   const origin = { ...lastReached(found), at };
+  const offered = rescheduleRest(withOwnHours(found, before), origin, roads);
+  const stops = new Map(offered.visits.map((stop) => [stop.id, stop]));
   const kept = {
     ...found,
     visits: before.visits.map((stop) => stops.get(stop.id) ?? stop),
     schedule: rescheduleRest(before, origin, roads).schedule,
   };
-  const putOff = withRetriesPutOff(kept, found);
-  const spaced = putOff && rescheduleRest(putOff, origin, roads);
-  const offered =
-    spaced && latenessOf(spaced) <= latenessOf(found) ? spaced : found;
   const change = comparePlans(kept, offered);
   const lateness = latenessOf(offered) - latenessOf(kept);
   const moved = countMoved(kept, offered);

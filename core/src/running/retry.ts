@@ -1,15 +1,30 @@
 import { isSamePoint } from '../geo';
 import {
   attemptsAt,
+  type Hours,
   pendingVisits,
   type Plan,
   pointOf,
   shipmentsOf,
   stateOf,
   type Stop,
+  type TimeWindow,
   type VisitState,
+  zoneOf,
 } from '../model';
-import { HOUR, type IsoInstant, timeOf } from '../time';
+import { windowAround } from '../schedule';
+import {
+  clockOf,
+  dateOf,
+  daysBetween,
+  HOUR,
+  instantIn,
+  type IsoDate,
+  type IsoInstant,
+  MINUTE,
+  type Seconds,
+  timeOf,
+} from '../time';
 import { currentDoor } from './door';
 import { isMissed, retimed, type RunContext } from './progress';
 
@@ -67,10 +82,8 @@ function atEndOfTrip(plan: Plan, stops: readonly Stop[]): Stop[] {
     ({ id }) => !plan.record?.leftAtDepotIds.includes(id)
   );
   const follower = pendingVisits(plan).find(
-    (stop) =>
-      !stops.includes(stop) &&
-      (stop.placement === 'last' ||
-        (isAboard && plan.schedule?.calls[stop.id]?.reload))
+    ({ id, placement }) =>
+      placement === 'last' || (isAboard && plan.schedule?.calls[id]?.reload)
   );
   const visits = plan.visits.filter((stop) => !stops.includes(stop));
   visits.splice(
@@ -105,35 +118,40 @@ export function retried(plan: Plan, stopId: string, context: RunContext): Plan {
   );
 }
 
-function isRetriedSoon(plan: Plan, stopId: string): boolean {
-  const last = attemptsAt(plan, stopId).pop();
-  const call = plan.schedule?.calls[stopId];
-  return (
-    last?.status === 'failed' &&
-    call !== undefined &&
-    timeOf(call.eta) < timeOf(last.completedAt) + RETRY_AFTER
-  );
+/** What is left of a stop's hours from that time, on the day that they next open. Null if they have closed. */
+function hoursFrom(plan: Plan, stop: Stop, from: Seconds): Hours | null {
+  const zone = zoneOf(plan, stop);
+  const windows: TimeWindow[] = [];
+  let date: IsoDate | null = null;
+  for (let at = from; at < Infinity;) {
+    const { opensAt, closesAt } = windowAround(plan, stop, at);
+    if (closesAt < at) break;
+    const start = instantIn(Math.max(at, opensAt), zone);
+    date ??= dateOf(start);
+    if (dateOf(start) !== date) break;
+    const end = closesAt < Infinity ? instantIn(closesAt, zone) : null;
+    windows.push({
+      start: clockOf(start),
+      end: end && clockOf(end),
+      endsAfterDays: end ? daysBetween(date, dateOf(end)) : 0,
+    });
+    at = closesAt + MINUTE;
+  }
+  return date ? { kind: 'once', date, windows } : null;
 }
 
 /**
- * The door that has just failed is the nearest, so a search takes it first. This puts it off again,
- * unless the driver is on the way there, and is null if nothing moves. Time the result again.
+ * The plan to search by. The door that has just failed is the nearest and would go first, so it is
+ * shut for a while, unless the driver has chosen it.
  */
-export function withRetriesPutOff(kept: Plan, found: Plan): Plan | null {
-  const nextIds = currentDoor(kept).map(({ id }) => id);
-  const hasty = pendingVisits(found).filter(
-    ({ id }) => isRetriedSoon(found, id) && !nextIds.includes(id)
-  );
-  if (hasty.length === 0 || !found.schedule) return null;
-  const stops = withDeliveries(found, hasty).filter(
-    ({ id }) => stateOf(found, id).status === 'pending'
-  );
-  // Without their calls they join the trip that they are put in.
-  const calls = { ...found.schedule.calls };
-  for (const { id } of stops) delete calls[id];
-  return {
-    ...found,
-    visits: atEndOfTrip(found, stops),
-    schedule: { ...found.schedule, calls },
-  };
+export function withRetriesHeldBack(plan: Plan): Plan {
+  const door = currentDoor(plan);
+  const visits = plan.visits.map((stop) => {
+    const last = attemptsAt(plan, stop.id).pop();
+    if (last?.status !== 'failed' || !last.isRetried || door.includes(stop))
+      return stop;
+    const hours = hoursFrom(plan, stop, timeOf(last.completedAt) + RETRY_AFTER);
+    return hours ? { ...stop, hours } : stop;
+  });
+  return { ...plan, visits };
 }

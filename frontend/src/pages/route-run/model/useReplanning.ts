@@ -11,6 +11,7 @@ import {
   currentStop,
   originOf,
   weighReordering,
+  withRetriesHeldBack,
 } from '@route-optimizer/core/running';
 import type { Origin, RoadData } from '@route-optimizer/core/schedule';
 import { describeReordering } from '@route-optimizer/core/wording';
@@ -98,6 +99,7 @@ export function useReplanning(plan: Plan): Replanning {
     run({
       kind: 'optimize',
       origin: (current) => (origin = originNow(current, position)),
+      edit: withRetriesHeldBack,
       choose,
     });
   }
