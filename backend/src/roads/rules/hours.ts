@@ -1,5 +1,7 @@
 import { createRequire } from 'node:module';
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 import { LRUCache } from 'lru-cache';
 import type OpeningHours from 'opening_hours';
 import type { Point } from '../../generated';
@@ -46,8 +48,9 @@ function sunTwin(place: Point, midnight: number): Point {
 }
 
 /**
- * The same hours for one day, with seasons as months and holidays as weekdays. The parser has the
- * holidays of few countries. School holidays are not known, so every day counts as term time.
+ * The same hours for one day, with dates in the parser's form, seasons as months and holidays as
+ * weekdays. The parser has the holidays of few countries. School holidays are not known, so every
+ * day counts as term time.
  */
 function spelledOut(
   hours: string,
@@ -59,6 +62,7 @@ function spelledOut(
     return WEEKDAYS[new Date(day).getUTCDay()];
   }
   return hours
+    .replace(/\d{4}-\d\d-\d\d/g, (day) => format(parseISO(day), 'yyyy MMM dd'))
     .replace(/winter|summer/gi, (season) =>
       /winter/i.test(season) === lat >= 0 ? 'Nov-Apr' : 'May-Oct'
     )

@@ -195,6 +195,12 @@ describe('a way, for a car, a van and a truck', () => {
       '03-02T16:30',
       '---',
     ],
+    [
+      'access:conditional=no @ (2027-02-25 - 2027-03-02)',
+      '---',
+      '03-03T00:00',
+      '+++',
+    ],
     ['access:conditional=no @ winter', '---', '07-01T12:00', '+++'],
     [
       'access:conditional=no @ (2027 Feb 25 - 2027 Mar 02)',
