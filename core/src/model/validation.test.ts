@@ -67,3 +67,11 @@ test.each([
   };
   expect(Object.keys(validateVehicle(vehicle, 'km'))).toEqual([field]);
 });
+
+test('names the axles when they are too few for the weight', () => {
+  const truck = { ...BUILT_IN_VEHICLES.truck, weightT: 100 };
+  expect(validateVehicle({ ...truck, axles: 3 }, 'km')).toEqual({
+    axles: 'So few axles cannot carry this weight.',
+  });
+  expect(validateVehicle({ ...truck, axles: 4 }, 'km')).toEqual({});
+});

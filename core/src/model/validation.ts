@@ -212,11 +212,15 @@ function nameFault(
     : requiredFault(name, 'a name', MAX_LENGTH.name);
 }
 
-function axlesFault(axles: number | null): Fault {
+function axlesFault(vehicle: VehicleProfile): Fault {
+  if (vehicle.axles === null) return undefined;
+  const { axles, weightT } = resolveLimits(vehicle);
   const { min, max } = VEHICLE_RANGES.axles;
-  return axles === null || (axles >= min && axles <= max)
-    ? wholeFault(axles)
-    : `Enter ${min} to ${max}, or leave it empty.`;
+  if (!(axles >= min && axles <= max))
+    return `Enter ${min} to ${max}, or leave it empty.`;
+  return axles * VEHICLE_RANGES.axleLoadT.max < weightT
+    ? 'So few axles cannot carry this weight.'
+    : wholeFault(axles);
 }
 
 function axleLoadFault(vehicle: VehicleProfile): Fault {
@@ -256,7 +260,7 @@ export function validateVehicle(
     widthM: sizeFault('widthM'),
     lengthM: sizeFault('lengthM'),
     weightT: sizeFault('weightT'),
-    axles: axlesFault(vehicle.axles),
+    axles: axlesFault(vehicle),
     axleLoadT: sizeFault('axleLoadT') ?? axleLoadFault(vehicle),
     pace: paceFault(vehicle.pace),
     reloadMin: countFault(vehicle.reloadMin ?? 0, 'minutes', MAX_SERVICE_MIN),
