@@ -8,8 +8,8 @@ export const HEAT = {
   coarse: { hot: 3.5, cold: 0.3 },
   fresh: { hot: 2, cold: 0.4 },
   shaped: { hot: 0.62, cold: 0.4 },
-  winner: { hot: 0.6, cold: 0.08 },
-  beamed: { hot: 0.15, cold: 0.02 },
+  winner: { hot: 0.6, cold: 0.05 },
+  beamed: { hot: 0.12, cold: 0.005 },
   // These two are in the mean cost of a site.
   polish: { hot: 0.1, cold: 0.02 },
   longPolish: { hot: 0.7, cold: 0.05 },
@@ -37,47 +37,50 @@ export const TUNING = {
 
   // Kicks
   mostStrings: 3,
-  mostStringLength: 10,
+  mostStringLength: 13,
   /** An insertion looks past its neighbours when penalties are more than this share of its best cost. */
   scanAboveShare: 0.28,
+  /** Ahead of more late stops than these, a site with a deadline never does. */
+  fewLateStops: 2,
   /** Against the width of a narrow window. */
-  harmlessDelayShare: 0.1,
+  harmlessDelayShare: 0.25,
   /** The shares of kicks that make a double bridge, turn a loop round, and move a reload or a trip. */
-  bridgeShare: 0.3,
-  turnShare: 0.08,
+  bridgeShare: 0.5,
+  turnShare: 0.1,
   tripShare: 0.04,
 
   // Descent
   /** The most that a descent is taken to win back after a kick, in mean detours. */
-  descentHope: 15,
+  descentHope: 22,
   /** The driving that a swap's first steps may add, where priority can repay it. */
   priorityLeeway: 60,
   mostReliefs: 3,
 
   // Acceptance
-  firstLateWeight: 0.6,
+  firstLateWeight: 0.3,
   /** In mean detours for a typical stop's load. */
   firstLoadWeight: 2.5,
   /** The share by which the weights move after a kick at first, and the kicks after which it begins to shrink. */
   weightStep: 0.035,
   settlingKicks: 50,
   /** What the cost of lateness for each site adds to the temperature's scale. */
-  latenessHeat: 0.9,
+  latenessHeat: 3.5,
   /** How many seconds into the pause before its next opening a site may be late instead of waiting. */
   overstay: 1200,
 
   // Coarse problems
-  coarseShare: 0.67,
-  overloadedCoarseShare: 0.2,
+  coarseShare: 0.48,
   /** A site takes in a neighbour only if that costs at most this share of its window. */
   mergedWindowShare: 0.06,
+  /** The share of the round trip to a merged neighbour that serving it in passing takes. */
+  mergedDriveShare: 0.35,
   priorityBoost: 0.7,
 
   // Overloaded days
   /** A day is overloaded when its lateness is more than this multiple of its driving. */
   overloadedLateness: 0.6,
   /** A wide beam runs if a narrow one costs at most this multiple of the best so far. */
-  probeDoubt: 1.1,
+  probeDoubt: 1.15,
   beamShare: 0.6,
   /** In stops. */
   beamHorizon: 22,

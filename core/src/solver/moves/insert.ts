@@ -151,6 +151,21 @@ function tryGaps(
   tour.work += (isTwoWay ? 150 : 110) * count;
 }
 
+function looksFurther(tour: Tour, site: Site, spot: Spot): boolean {
+  const { before, cost, penalty } = spot;
+  if (before === null || tour.visits.length <= TUNING.neighbours) return true;
+  // Wherever else it goes on one trip, a site with a deadline delays many late stops too or is late itself.
+  if (
+    before.next.pressure > TUNING.fewLateStops &&
+    !tour.hasTrips &&
+    site.deadlines > 0
+  )
+    return false;
+  return (
+    site.slope !== 0 || (penalty > 0 && penalty >= TUNING.scanAboveShare * cost)
+  );
+}
+
 /** The cheapest spot beside the site's neighbours, or anywhere if those are dear. */
 export function findSpot(tour: Tour, site: Site): Spot {
   const { routes } = tour;
@@ -160,11 +175,7 @@ export function findSpot(tour: Tour, site: Site): Spot {
     penalty: Infinity,
   };
   tryGaps(tour, site, site.nearGaps, spot, false);
-  const looksFurther =
-    site.slope !== 0 ||
-    tour.visits.length <= TUNING.neighbours ||
-    (spot.penalty > 0 && spot.penalty >= TUNING.scanAboveShare * spot.cost);
-  if (!looksFurther) return spot;
+  if (!looksFurther(tour, site, spot)) return spot;
   for (let at = 0; at < routes.length; at++) {
     let from = routes[at].start;
     if (site.holds.length > 0 && !tour.collects && !tour.canReload) {

@@ -30,12 +30,11 @@ interface Merger {
 }
 
 /**
- * A smaller problem in which neighbours with compatible windows are one site, down to `share` of the
- * sites. The shape of the day is far quicker to find there. Null when too few sites can be merged.
+ * A smaller problem in which neighbours with compatible windows are one site. The shape of the day
+ * is far quicker to find there. Null when too few sites can be merged.
  */
 export function* coarsen(
   context: Context,
-  share: number,
   priorityBoost: number
 ): Steps<Tour | null> {
   const { tour, random, rules } = context;
@@ -45,7 +44,7 @@ export function* coarsen(
   yield;
   mergers.sort((a, b) => a.rank - b.rank);
   yield;
-  const clusters = merge(tour, mergers, share);
+  const clusters = merge(tour, mergers);
   tour.work += 2500 * mergers.length;
   if (clusters.length > most) return null;
 
@@ -114,14 +113,14 @@ function possibleMergers({ visits, routes }: Tour, random: Random): Merger[] {
   return mergers;
 }
 
-function merge({ visits }: Tour, mergers: Merger[], share: number): Cluster[] {
+function merge({ visits }: Tour, mergers: Merger[]): Cluster[] {
   const clusters = new Map(
     visits.map((site) => [
       site,
       { members: site.members, slope: site.slope, drive: 0 },
     ])
   );
-  const goal = Math.max(LEAST_SITES, share * visits.length);
+  const goal = Math.max(LEAST_SITES, TUNING.coarseShare * visits.length);
   for (const { host, guest, roundTrip } of mergers) {
     if (clusters.size <= goal) break;
     const into = clusters.get(host);
@@ -131,7 +130,7 @@ function merge({ visits }: Tour, mergers: Merger[], share: number): Cluster[] {
       continue;
     into.members = into.members.concat(from.members);
     into.slope += from.slope;
-    into.drive += from.drive + roundTrip / 2;
+    into.drive += from.drive + TUNING.mergedDriveShare * roundTrip;
     clusters.delete(guest);
   }
   return Array.from(clusters.values());

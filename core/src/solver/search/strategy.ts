@@ -62,13 +62,11 @@ function* searchFixedTimes(
   const { tour } = context;
   const costs: number[] = [];
   const drafts: Draft[] = [];
-  let { coarseShare } = TUNING;
   for (let round = 0, left = Infinity; left > 1; round++) {
     left = Math.max(1, countRounds(context) - round);
     const end = partWay(context, until * TUNING.roundsShare, 1 / left);
     const start =
-      (round === 0 && current) ||
-      (yield* startCoarse(context, coarseShare, round, end));
+      (round === 0 && current) || (yield* startCoarse(context, round, end));
     const draft = yield* improve(
       context,
       start,
@@ -83,7 +81,6 @@ function* searchFixedTimes(
     if (agreeing.length >= TUNING.agreeingRounds || context.spent >= until)
       return;
     if (round > 0 || !isOverloaded(context, draft)) continue;
-    coarseShare = TUNING.overloadedCoarseShare;
     const beamed = yield* startOverloaded(context, draft, until);
     if (!beamed) continue;
     yield* improve(context, beamed, until, HEAT.beamed);
@@ -150,14 +147,12 @@ function* improve(
 /** Solves a coarse copy of the problem. Some rounds overstate priority, to find laps made for it. */
 function* startCoarse(
   context: Context,
-  share: number,
   round: number,
   end: number
 ): Steps<Routes | null> {
   const { tour } = context;
   const coarse = yield* coarsen(
     context,
-    share,
     1 + (round % 3) * TUNING.priorityBoost
   );
   if (!coarse) return null;
