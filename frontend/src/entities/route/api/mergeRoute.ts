@@ -110,7 +110,7 @@ export async function mergeRoute(
       vehicleProfileId: await vehicleId(),
     };
     const plan = { ...stored, route };
-    await storePlan(connection, null, plan);
+    await storePlan(connection, stored, plan);
     await writeRouteJson(connection, routeId, RECEIVED, lineageOf(copy));
     const outcome = own ? 'updated' : number === 1 ? 'added' : 'forked';
     return { outcome, routeId, plan };

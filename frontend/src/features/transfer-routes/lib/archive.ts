@@ -56,7 +56,7 @@ function headerOf(name: string, size: number): Uint8Array {
   header.fill(' ', AT.sum, AT.type);
   const sum = header.reduce((total, byte) => total + byte, 0);
   header.write(octal(sum, 6), AT.sum);
-  return new Uint8Array(header);
+  return header;
 }
 
 function checksumLine(name: string, hash: ArrayBuffer): string {
@@ -75,9 +75,11 @@ export async function writeArchive(
     if (bytes.length > MAX_ENTRY_BYTES)
       throw new Error(`${name} is too large to be read back.`);
     checksums += checksumLine(name, await sha256(bytes));
-    const padding = new Uint8Array(paddingAfter(bytes.length));
-    for (const part of [headerOf(name, bytes.length), bytes, padding])
-      await append(part);
+    const size = bytes.length;
+    const entry = new Uint8Array(BLOCK + size + paddingAfter(size));
+    entry.set(headerOf(name, size));
+    entry.set(bytes, BLOCK);
+    await append(entry);
   };
   await fill(add);
   await add(CHECKSUMS, checksums);
