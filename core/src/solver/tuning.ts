@@ -9,6 +9,7 @@ export const HEAT = {
   fresh: { hot: 2, cold: 0.4 },
   shaped: { hot: 0.62, cold: 0.4 },
   winner: { hot: 0.6, cold: 0.05 },
+  brief: { hot: 2, cold: 0.1 },
   beamed: { hot: 0.12, cold: 0.005 },
   // These two are in the mean cost of a site.
   polish: { hot: 0.1, cold: 0.02 },
@@ -22,6 +23,8 @@ export const TUNING = {
   enoughWork: 14_000,
   /** For each site, the budget that is just enough for one round. */
   roundWork: 40_000,
+  /** With less than this for each site, setting rounds up would leave no time to anneal. */
+  leastRoundsWork: 600_000,
   roundsShare: 0.58,
   finalists: 2,
   /** The search ends once this many rounds come to the same cost. */

@@ -60,6 +60,10 @@ function* searchFixedTimes(
   until: number
 ): Steps {
   const { tour } = context;
+  if (workPerSite(context) < TUNING.leastRoundsWork) {
+    yield* improve(context, current ?? context.best.routes, until, HEAT.brief);
+    return;
+  }
   const costs: number[] = [];
   const drafts: Draft[] = [];
   for (let round = 0, left = Infinity; left > 1; round++) {
@@ -89,16 +93,20 @@ function* searchFixedTimes(
   yield* playOff(context, drafts, until);
 }
 
+/** What the whole budget comes to, at the pace so far. */
+function workPerSite({ tour, spent }: Context): number {
+  return tour.work / spent / tour.visits.length;
+}
+
 /**
  * A larger budget goes to longer rounds rather than more. Days of several trips differ less in shape,
  * and a day of mostly pairs is too slow to settle twice.
  */
-function countRounds({ tour, spent }: Context): number {
+function countRounds(context: Context): number {
+  const { tour } = context;
   if (4 * tour.rules.pickups.size > Math.max(FEW_SITES, tour.visits.length))
     return 1;
-  const rounds = Math.cbrt(
-    tour.work / spent / tour.visits.length / TUNING.roundWork
-  );
+  const rounds = Math.cbrt(workPerSite(context) / TUNING.roundWork);
   return Math.round(tour.hasTrips ? rounds / 2 : rounds);
 }
 
