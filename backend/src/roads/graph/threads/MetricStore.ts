@@ -13,11 +13,14 @@ import {
 import type { WeightMemory } from '../hierarchy/WeightMemory';
 import type { Caller, SearchPool } from './SearchPool';
 import type { SearchThread } from './SearchThread';
+import { waitAtMost } from './waitAtMost';
 import { Weighings } from './Weighings';
 
 /** A caller waits this long for its metric, which leaves it time to search within the app's 15 s. */
 const MAX_WAIT_MS = 12_000;
-/** A weighing as short as this is quicker than asking again. */
+/** It waits only this long for its turn, since a crowded server also searches slowly. */
+const MAX_QUEUE_MS = 6000;
+/** A wait as short as this is quicker than asking again. */
 const LEAST_WAIT_MS = 2000;
 
 export interface Searches<Item, Answer> {
@@ -85,18 +88,18 @@ export class MetricStore {
     const known = this.find(conditions);
     const isReady = known && this.weighings.isWeighed(known.layout, within);
     const level = bisectRight(this.graph.cells.firstOfLevel, within) - 1;
+    const enqueue = (turn: () => Promise<Answer[]>): Promise<Answer[]> =>
+      isReady
+        ? this.users.run(caller, turn)
+        : this.queues[level].run(caller, () => this.users.run(caller, turn));
+    const queueMs = caller.askedMs + MAX_QUEUE_MS - Date.now();
     return new Promise((resolve, reject) => {
-      const start = (): Promise<Answer[]> =>
-        this.users.run(caller, () => {
-          const entry = this.hold(conditions);
-          return this.widen(caller, searches, (cell) =>
-            this.weighBy(deadline, caller, entry.layout, cell, reject)
-          ).finally(() => entry.users--);
-        });
-      (isReady ? start() : this.queues[level].run(caller, start)).then(
-        resolve,
-        reject
-      );
+      waitAtMost(Math.max(LEAST_WAIT_MS, queueMs), enqueue, () => {
+        const entry = this.hold(conditions);
+        return this.widen(caller, searches, (cell) =>
+          this.weighBy(deadline, caller, entry.layout, cell, reject)
+        ).finally(() => entry.users--);
+      }).then(resolve, reject);
     });
   }
 
