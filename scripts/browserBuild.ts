@@ -17,6 +17,10 @@ export const ROOT = fileURLToPath(new URL('..', import.meta.url));
 export const WEB_DIR = join(ROOT, 'frontend/dist');
 /** By itself Metro uses only one of two cores. */
 const WORKERS = Math.min(availableParallelism(), 6);
+/** Babel's trees die young, and a larger nursery spares most of their collection. */
+export const LARGE_NURSERY = {
+  NODE_OPTIONS: `${process.env.NODE_OPTIONS ?? ''} --max-semi-space-size=64`,
+};
 
 /** Runs Expo's command with only the given public settings, since those end up in the bundle. */
 export function runExpo(
@@ -92,13 +96,7 @@ export async function updateBrowserBuild(signal?: AbortSignal): Promise<void> {
   // All on stderr, since npm pack's own answer is on stdout.
   const expo = runExpo(
     ['export', '--platform=web', '--no-minify', `--max-workers=${WORKERS}`],
-    {
-      stdio: ['ignore', 2, 2],
-      // Babel's trees die young, and a larger nursery spares most of their collection.
-      env: {
-        NODE_OPTIONS: `${process.env.NODE_OPTIONS ?? ''} --max-semi-space-size=64`,
-      },
-    }
+    { stdio: ['ignore', 2, 2], env: LARGE_NURSERY }
   );
   process.once('exit', () => expo.kill());
   const [code] = await once(expo, 'exit', { signal });

@@ -4,12 +4,13 @@ import { join } from 'node:path';
 import { chromium } from '@playwright/test';
 import concurrently, { type CloseEvent } from 'concurrently';
 import { launchOptions } from '../frontend/e2e/support/chromium';
-import { ROOT } from './browserBuild';
+import { LARGE_NURSERY, ROOT } from './browserBuild';
 
 interface Step {
   name: string;
   command: string;
   folder?: string;
+  env?: NodeJS.ProcessEnv;
   /** The steps whose output this one reads. */
   needs?: string[];
   /** Left out unless it is asked for by name. */
@@ -58,12 +59,14 @@ const STAGES: Step[][] = [
     {
       name: 'phones',
       command: 'tsx scripts/exportApp.ts phones',
+      env: LARGE_NURSERY,
       needs: ['map'],
     },
     { name: 'vitest', command: 'vitest run --maxWorkers 2' },
     {
       name: 'jest',
       command: 'jest --ci --maxWorkers 2',
+      env: LARGE_NURSERY,
       folder: 'frontend',
       needs: ['map'],
     },
@@ -120,10 +123,11 @@ function requireChromium(): void {
 }
 
 function runStage(steps: Step[]): Promise<CloseEvent[]> {
-  const commands = steps.map(({ name, command, folder = '.' }) => ({
+  const commands = steps.map(({ name, command, folder = '.', env }) => ({
     name,
     command,
     cwd: join(ROOT, folder),
+    env,
   }));
   return concurrently(commands, {
     maxProcesses: AT_ONCE,

@@ -5,4 +5,7 @@ import { afterEach } from 'vitest';
 // Taken now, since a test may fake the timers.
 const nextTurn = setImmediate;
 
-afterEach(() => new Promise<void>((resolve) => nextTurn(resolve)));
+// Messages are read between two turns.
+afterEach(
+  () => new Promise<void>((resolve) => nextTurn(() => nextTurn(resolve)))
+);
