@@ -1,6 +1,2 @@
 export { MAX_IMAGE_BYTES } from './checkImage';
-export {
-  createRecognitionService,
-  serverStopping,
-  type RecognitionService,
-} from './recognitionService';
+export { createRecognitionService, serverStopping } from './recognitionService';

@@ -1,6 +1,6 @@
 import type { BuildStep } from '../common';
 
-export { openTiles, type TileService } from './tileService';
+export { openTiles } from './tileService';
 
 export const tilesBuildStep: BuildStep = {
   version: 2,

@@ -9,7 +9,6 @@ export { evaluateRoutes } from './problem/price';
 export { findBrokenRule } from './problem/rules';
 export {
   NO_ROAD,
-  type DriveTable,
   type Load,
   type Opening,
   type Pair,

@@ -47,5 +47,5 @@ export {
   type StopRow,
   type TimeText,
 } from './itinerary';
-export { type SheetWriter, stopSheet } from './sheet';
+export { stopSheet } from './sheet';
 export { xlsxWriter } from './xlsx';

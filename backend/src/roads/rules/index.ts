@@ -37,7 +37,6 @@ export {
 export {
   readTurnRestriction,
   turnVerdict,
-  type TurnBan,
   type TurnRules,
 } from './turnRestrictions';
 export { isHgv, toHundredths, type ResolvedVehicle } from './vehicle';

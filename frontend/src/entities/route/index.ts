@@ -6,7 +6,6 @@ export {
   loadPlan,
   routesQuery,
   savePlans,
-  type PlanWriter,
 } from './api/planStore';
 export { storeImportBatch } from './api/importBatches';
 export { loadedQuery, markLoaded, markUnloaded } from './api/loadedStops';

@@ -1,6 +1,6 @@
 export { MapCanvas } from './MapCanvas';
 export type { MapCanvasProps } from './MapWebView';
-export type { MapPin, MapRoute, PinKind } from './messages';
+export type { MapPin, PinKind } from './messages';
 export { useOfflineTiles } from './tiles/useOfflineTiles';
 export {
   adoptTile,
