@@ -181,7 +181,7 @@ components:
       {
         type: http,
         scheme: bearer,
-        description: Demanded when the server listens beyond loopback,
+        description: Demanded with --lan or --behind-proxy,
       }
   responses:
     Failure:
