@@ -1,6 +1,6 @@
 import { millisecondsInDay } from 'date-fns/constants';
+import { contains } from '@route-optimizer/core/geo';
 import type { Bounds, Matrix, MatrixRequest } from '../generated';
-import { contains } from './contains';
 import { findCutOff, type Problem, type Stop } from './cutOff';
 import {
   emptyTable,

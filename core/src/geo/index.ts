@@ -1,3 +1,4 @@
+export { contains } from './contains';
 export {
   formatCoordinates,
   parseCoordinates,

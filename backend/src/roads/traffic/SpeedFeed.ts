@@ -3,9 +3,9 @@ import axios from 'axios';
 import { millisecondsInHour } from 'date-fns/constants';
 import Papa from 'papaparse';
 import { z } from 'zod';
+import { contains } from '@route-optimizer/core/geo';
 import type { Logger } from '../../common';
 import type { Bounds } from '../../generated';
-import { contains } from '../contains';
 import type { RoadReport } from '../roadEngine';
 import { typicalFactors, type TrafficProfile } from './typicalTraffic';
 

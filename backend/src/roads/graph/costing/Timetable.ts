@@ -1,8 +1,8 @@
 import { extent, groups, range } from 'd3-array';
 import { millisecondsInDay } from 'date-fns/constants';
+import { contains } from '@route-optimizer/core/geo';
 import type { LonLat } from '../../../common';
 import type { BannedStretch, Bounds, Point } from '../../../generated';
-import { contains } from '../../contains';
 import {
   calendarOf,
   hoursOf,

@@ -1,4 +1,4 @@
-import type { Point } from '@route-optimizer/core/geo';
+import { contains, type Point } from '@route-optimizer/core/geo';
 import {
   type Plan,
   pointOf,
@@ -8,15 +8,6 @@ import {
 import type { Status } from '@/shared/api';
 
 type Bounds = Status['region']['bounds'];
-
-function isWithin({ lat, lon }: Point, bounds: Bounds): boolean {
-  return (
-    lat >= bounds.south &&
-    lat <= bounds.north &&
-    lon >= bounds.west &&
-    lon <= bounds.east
-  );
-}
 
 /** What the map shows first: the stop, else its best guess, else the route, else the region. */
 export function firstView(
@@ -29,7 +20,7 @@ export function firstView(
     (stop.location.status === 'ambiguous' && stop.location.suggestions[0]);
   const others = stopsOf(plan).flatMap((other) => pointOf(other) ?? []);
   const isMapped = (point: Point): boolean =>
-    !bounds || isWithin(point, bounds);
+    !bounds || contains(bounds, point);
   const mapped = others.filter(isMapped);
   // Swapped coordinates or `0, 0` would open on an empty sea, far from any door of the route.
   if (own && (isMapped(own) || mapped.length === 0))
